@@ -1,0 +1,7 @@
+export default {
+  rootDir: '..',
+  roots: ['backend', 'common'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 60_000,
+  transform: {},
+};

@@ -1,0 +1,35 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import { TIME_ZONE } from './city.js';
+
+const NO_BREAK_SPACE = '\u00a0';
+const DATE_LOCALES = { en: enGB, nl };
+
+/** Money and distances travel as decimal strings, and are never turned into floats to be shown. */
+function formatDecimal(decimal, language) {
+  const [thousands, point] = language === 'nl' ? '.,' : ',.';
+  const [whole, fraction] = decimal.split('.');
+  return `${whole.replace(/\B(?=(\d{3})+$)/g, thousands)}${point}${fraction}`;
+}
+
+/** To a reader of Dutch in Suriname, a bare "$" means Surinamese dollars. */
+export const formatMoney = (amount, language) =>
+  `${language === 'nl' ? `US$${NO_BREAK_SPACE}` : '$'}${formatDecimal(amount, language)}`;
+
+export const formatKm = (distanceKm, language) =>
+  `${formatDecimal(distanceKm, language)}${NO_BREAK_SPACE}km`;
+
+/** A wait in whole minutes. It never reads 0 while the car is still under way. */
+export const wholeMinutes = (seconds) => Math.max(1, Math.round(seconds / 60));
+
+const inParamaribo = (pattern) => (moment, language) =>
+  format(moment, pattern, { in: tz(TIME_ZONE), locale: DATE_LOCALES[language] ?? enGB });
+
+export const formatTime = inParamaribo('HH:mm');
+export const formatDate = inParamaribo('d MMM yyyy');
+export const formatDateTime = inParamaribo('d MMM yyyy, HH:mm');
+
+/** The Paramaribo day that holds a moment, as `2027-01-31`. */
+export const localDay = inParamaribo('yyyy-MM-dd');

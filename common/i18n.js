@@ -1,0 +1,33 @@
+import { createInstance } from 'i18next';
+import enErrors from './locales/en/errors.js';
+import enRide from './locales/en/ride.js';
+import nlErrors from './locales/nl/errors.js';
+import nlRide from './locales/nl/ride.js';
+
+export const LANGUAGES = ['en', 'nl'];
+export const DEFAULT_LANGUAGE = 'en';
+
+/** The first of a device's language tags (`nl-SR`, `en`) that Tyari speaks. */
+export const pickLanguage = (tags) =>
+  tags.map((tag) => tag.split('-')[0]).find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
+
+/**
+ * An i18next instance that holds `errors.*`, `ride.*` and the given sections, so that each
+ * program carries only its own words.
+ */
+export function createI18n({ en, nl }, language = DEFAULT_LANGUAGE) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    initAsync: false,
+    showSupportNotice: false,
+    // React, SMS and PDFs take plain text; none of them wants HTML entities.
+    interpolation: { escapeValue: false },
+    resources: {
+      en: { translation: { errors: enErrors, ride: enRide, ...en } },
+      nl: { translation: { errors: nlErrors, ride: nlRide, ...nl } },
+    },
+  });
+  return i18n;
+}

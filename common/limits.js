@@ -1,0 +1,46 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const SIGN_IN_CODE = {
+  digits: 6,
+  lifeMs: 5 * MINUTE,
+  attempts: 5,
+  resendAfterMs: MINUTE,
+  sendsPerHour: 5,
+};
+
+export const QUOTE_LIFE_MS = 5 * MINUTE;
+export const SHORTEST_TRIP_METRES = 100;
+export const FARTHEST_FROM_ROAD_METRES = 300;
+
+export const DRIVER_SEARCH_MS = 3 * MINUTE;
+export const DRIVER_ANSWER_MS = MINUTE;
+export const DRIVER_SILENT_AFTER_MS = 90 * SECOND;
+export const NO_SHOW_AFTER_MS = 5 * MINUTE;
+
+export const FIX_EVERY_MS = { onRide: 5 * SECOND, idle: 30 * SECOND };
+export const ETA_ROUTED_EVERY_MS = 30 * SECOND;
+export const CAR_STALE_AFTER_MS = MINUTE;
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+export const PAGE_SIZE = 20;
+export const MOST_SAVED_PLACES = 20;
+export const MOST_STARS = 5;
+export const LOW_BATTERY_PERCENT = 20;
+export const ERASED_WITHIN_DAYS = 30;
+export const APPROVAL_REF_DIGITS = 4;
+
+/** The most characters that each kind of text may hold. */
+export const MAX_LENGTH = {
+  firstName: 50,
+  fullName: 100,
+  phone: 40,
+  placeLabel: 200,
+  savedPlaceName: 40,
+  search: 100,
+  pickupNote: 140,
+  cancelReason: 200,
+  feedback: 500,
+};

@@ -1,0 +1,31 @@
+export default {
+  status: {
+    requested: 'Finding a driver',
+    assigned: 'Driver assigned',
+    en_route: 'Driver on the way',
+    arrived: 'Driver has arrived',
+    in_progress: 'On the trip',
+    awaiting_payment: 'Awaiting payment',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+    no_driver: 'No drivers available',
+  },
+  cancelReason: {
+    rider_no_show: "Rider didn't show",
+    rider_asked: 'Rider asked to cancel',
+    cannot_reach_pickup: 'Pickup cannot be reached',
+    too_many_passengers: 'Too many passengers',
+    car_problem: 'Problem with the car',
+    felt_unsafe: 'Safety concern',
+  },
+  fare: {
+    hailingFee: 'Hailing fee',
+    distanceCharge: 'Distance charge',
+    minimumAdjustment: 'Minimum adjustment',
+    total: 'Total',
+  },
+  pickup: 'Pickup',
+  destination: 'Destination',
+  paidByCard: 'Paid by card in car',
+  updating: 'Updating…',
+};

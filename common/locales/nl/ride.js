@@ -1,0 +1,31 @@
+export default {
+  status: {
+    requested: 'Chauffeur zoeken',
+    assigned: 'Chauffeur toegewezen',
+    en_route: 'Chauffeur onderweg',
+    arrived: 'Chauffeur is er',
+    in_progress: 'Rit bezig',
+    awaiting_payment: 'Wacht op betaling',
+    completed: 'Voltooid',
+    cancelled: 'Geannuleerd',
+    no_driver: 'Geen chauffeurs beschikbaar',
+  },
+  cancelReason: {
+    rider_no_show: 'Passagier kwam niet',
+    rider_asked: 'Passagier wilde annuleren',
+    cannot_reach_pickup: 'Ophaalpunt is onbereikbaar',
+    too_many_passengers: 'Te veel passagiers',
+    car_problem: 'Probleem met de auto',
+    felt_unsafe: 'Onveilige situatie',
+  },
+  fare: {
+    hailingFee: 'Starttarief',
+    distanceCharge: 'Afstandstarief',
+    minimumAdjustment: 'Aanvulling tot minimum',
+    total: 'Totaal',
+  },
+  pickup: 'Ophaalpunt',
+  destination: 'Bestemming',
+  paidByCard: 'Met kaart betaald in de auto',
+  updating: 'Bijwerken…',
+};

@@ -1,0 +1,71 @@
+/** States in which a ride holds its driver, in the order that a ride passes them. */
+export const DRIVEN_STATUSES = [
+  'assigned',
+  'en_route',
+  'arrived',
+  'in_progress',
+  'awaiting_payment',
+];
+export const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
+export const RIDE_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'no_driver'];
+
+const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
+
+/**
+ * Everything that can happen to a booked ride: who may take each step, and from which states.
+ * A step with no `to` leaves the state as it is. `stamp` names the time that the step records.
+ */
+export const RIDE_STEPS = {
+  assign: { to: 'assigned', stamp: 'assignedAt', by: { system: ['requested'] } },
+  release: { to: 'requested', by: { driver: ['assigned'], system: ['assigned'] } },
+  give_up: { to: 'no_driver', by: { driver: ['assigned'], system: ['requested', 'assigned'] } },
+  accept: { to: 'en_route', stamp: 'acceptedAt', by: { driver: ['assigned'] } },
+  arrive: { to: 'arrived', stamp: 'arrivedAt', by: { driver: ['en_route'] } },
+  start: { to: 'in_progress', stamp: 'startedAt', by: { driver: ['arrived'] } },
+  end: { to: 'awaiting_payment', stamp: 'endedAt', by: { driver: ['in_progress'] } },
+  card_declined: { by: { driver: ['awaiting_payment'] } },
+  // A driver's phone can die at any point of the trip, so ops may record the slip from any of them.
+  pay: { to: 'completed', by: { driver: ['awaiting_payment'], ops: ACCEPTED_STATUSES } },
+  cancel: {
+    to: 'cancelled',
+    by: {
+      rider: ['requested', 'assigned', 'en_route'],
+      driver: ['en_route', 'arrived'],
+      ops: OPEN_STATUSES,
+    },
+  },
+  charge_after_cancel: { by: { driver: ['cancelled'], ops: ['cancelled'] } },
+  settle: { by: { ops: ['cancelled'] } },
+  refund: { by: { ops: ['cancelled'] } },
+  rate: { by: { rider: ['completed'] } },
+};
+
+/** The driver's four buttons, keyed by the state that each one leads to. */
+export const TRIP_STEPS = Object.fromEntries(
+  ['accept', 'arrive', 'start', 'end'].map((step) => [RIDE_STEPS[step].to, step]),
+);
+
+export const NO_SHOW_REASON = 'rider_no_show';
+
+/** Reasons that apps translate. Any other reason is shown as it was typed. */
+export const DRIVER_CANCEL_REASONS = [
+  NO_SHOW_REASON,
+  'rider_asked',
+  'cannot_reach_pickup',
+  'too_many_passengers',
+  'car_problem',
+  'felt_unsafe',
+];
+
+export const isOpen = (status) => OPEN_STATUSES.includes(status);
+export const isDriven = (status) => DRIVEN_STATUSES.includes(status);
+export const mayTakeStep = (role, step, status) =>
+  RIDE_STEPS[step].by[role]?.includes(status) ?? false;
+
+/** The state that the driver's main button leads to, if there is one. */
+export const nextTripStatus = (status) =>
+  Object.keys(TRIP_STEPS).find((next) => mayTakeStep('driver', TRIP_STEPS[next], status));
+
+/** Replies and socket messages overtake each other, so a client keeps the higher version. */
+export const newerRide = (known, heard) =>
+  known?.id === heard.id && known.version > heard.version ? known : heard;
