@@ -1,0 +1,57 @@
+import { SECOND } from '@tyari/common/limits.js';
+import { showNotice } from './notices.js';
+import { devSettings } from './settings.js';
+
+const TORARICA = { lat: 5.8271, lng: -55.1454 };
+
+const permission = () => devSettings.locationPermission ?? 'granted';
+const position = () => devSettings.position ?? TORARICA;
+
+let onShiftFixes;
+let shiftTimer = null;
+
+/** A phone in Paramaribo, wherever the browser is. */
+export const location = {
+  permission: async () => permission(),
+
+  async requestPermission() {
+    if (permission() === 'undetermined') devSettings.locationPermission = 'granted';
+    return permission();
+  },
+
+  async current() {
+    if (permission() !== 'granted') throw new Error('Location permission is not granted');
+    return position();
+  },
+
+  watch(listener) {
+    let last;
+    const timer = setInterval(() => {
+      if (permission() === 'granted' && position() !== last) listener((last = position()));
+    }, SECOND / 4);
+    return () => clearInterval(timer);
+  },
+
+  async openSettings() {
+    devSettings.locationPermission = 'granted';
+    showNotice({ title: 'Settings', body: 'Location is now allowed.' });
+    // What the app hears when a person comes back from the phone's settings.
+    document.dispatchEvent(new Event('visibilitychange'));
+  },
+
+  shift: {
+    onFixes(handler) {
+      onShiftFixes = handler;
+    },
+    async start() {
+      shiftTimer ??= setInterval(() => {
+        if (permission() !== 'granted') return;
+        onShiftFixes([{ heading: null, ...position(), takenAt: Date.now() }]);
+      }, SECOND);
+    },
+    async stop() {
+      clearInterval(shiftTimer);
+      shiftTimer = null;
+    },
+  },
+};

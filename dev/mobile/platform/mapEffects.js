@@ -1,0 +1,63 @@
+import { toLngLat } from '@tyari/common/geo.js';
+import { CAMERA_MOVE_MS, sidesOf } from '@tyari/mobile/src/platform/camera.js';
+import { useEffect, useRef, useState } from 'react';
+
+/** Loads the base style, and keeps the app's own sources and layers on top of it. */
+export function useOverlays(map, styleUrl, overlays) {
+  // A new style drops every source, so each load starts a fresh record of what is drawn.
+  const [loaded, setLoaded] = useState(null);
+
+  useEffect(() => {
+    if (!map) return;
+    const load = map.on('style.load', () => setLoaded({ styleUrl, drawn: new Map() }));
+    map.setStyle(styleUrl, { diff: false });
+    return load.unsubscribe;
+  }, [map, styleUrl]);
+
+  useEffect(() => {
+    if (loaded?.styleUrl === styleUrl) draw(map, loaded.drawn, overlays ?? []);
+  }, [map, loaded, styleUrl, overlays]);
+}
+
+const looksOf = (overlays) => JSON.stringify(overlays.map(({ id, layers }) => [id, layers]));
+
+function draw(map, drawn, overlays) {
+  if (looksOf([...drawn.values()]) !== looksOf(overlays)) {
+    for (const { id, layers } of drawn.values()) {
+      layers.forEach((layer) => map.removeLayer(layer.id));
+      map.removeSource(id);
+    }
+    drawn.clear();
+  }
+  for (const overlay of overlays) {
+    const { id, data, layers } = overlay;
+    if (!drawn.has(id)) {
+      map.addSource(id, { type: 'geojson', data });
+      layers.forEach((layer) => map.addLayer({ ...layer, source: id }));
+    } else if (drawn.get(id).data !== data) {
+      map.getSource(id).setData(data);
+    }
+    drawn.set(id, overlay);
+  }
+}
+
+export function useCamera(map, camera) {
+  const placed = useRef(false);
+
+  useEffect(() => {
+    if (!map || !camera) return;
+    const duration = placed.current ? CAMERA_MOVE_MS : 0;
+    const padding = sidesOf(camera.padding);
+    placed.current = true;
+    map.resize();
+    if (camera.bounds) {
+      // fitBounds adds its padding to the map's own.
+      const held = map.getPadding();
+      const extra = Object.keys(held).map((side) => [side, padding[side] - held[side]]);
+      map.fitBounds(camera.bounds, { padding: Object.fromEntries(extra), duration, linear: true });
+    } else {
+      const zoom = camera.zoom ?? map.getZoom();
+      map.easeTo({ center: toLngLat(camera.centre), zoom, padding, duration });
+    }
+  }, [map, camera]);
+}

@@ -1,0 +1,25 @@
+import { onDevMessage } from './messageFeed.js';
+import { showNotice } from './notices.js';
+import { devSettings } from './settings.js';
+
+const TOKEN_KEY = 'dev.pushToken';
+const openListeners = new Set();
+
+onDevMessage('push', ({ token, title, body, data }) => {
+  if (token !== sessionStorage.getItem(TOKEN_KEY)) return;
+  showNotice({ title, body, onOpen: () => openListeners.forEach((listener) => listener(data)) });
+});
+
+export const notifications = {
+  async register() {
+    if (devSettings.notificationPermission === 'denied') return null;
+    const token = sessionStorage.getItem(TOKEN_KEY) ?? `tab-${Math.random().toString(36).slice(2)}`;
+    sessionStorage.setItem(TOKEN_KEY, token);
+    return { token, platform: 'web' };
+  },
+
+  onOpened(listener) {
+    openListeners.add(listener);
+    return () => openListeners.delete(listener);
+  },
+};

@@ -1,0 +1,13 @@
+import { showNotice } from './notices.js';
+
+export const sharing = {
+  async shareLink({ message, url }) {
+    showNotice({ title: message, body: url, onOpen: () => window.open(url) });
+  },
+
+  async sharePdf({ fileName, bytes }) {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
+  },
+};

@@ -1,0 +1,19 @@
+// Runs Expo's command line without the internet, with MapLibre's worker in place.
+import { copyFileSync, mkdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+const WORKER = 'maplibre-gl-worker.mjs';
+const publicDir = new URL('../public/', import.meta.url);
+
+mkdirSync(publicDir, { recursive: true });
+copyFileSync(require.resolve(`maplibre-gl/dist/${WORKER}`), new URL(WORKER, publicDir));
+
+Object.assign(process.env, {
+  BROWSER: 'none',
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+});
+require('expo/bin/cli');

@@ -1,0 +1,26 @@
+const ES_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@rnmapbox',
+  '@sentry/react-native',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/jest.setup.js'],
+  // Babel is most of a cold run, so it gets only the packages that Node can't load as they are.
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
+};

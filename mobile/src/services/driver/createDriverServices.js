@@ -1,0 +1,4 @@
+/** Driver mode's work outside React. */
+export function createDriverServices(_services) {
+  return {};
+}
