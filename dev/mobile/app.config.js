@@ -1,10 +1,10 @@
-const { name, slug, version, primaryColor } = require('@tyari/mobile/app.config.js');
+const { slug, version, primaryColor, extra } = require('@tyari/mobile/app.config.js');
 
 module.exports = {
-  name,
+  name: 'Tyari',
   slug,
   version,
   platforms: ['web'],
   web: { favicon: '../../mobile/assets/logo.png', themeColor: primaryColor },
-  extra: { serverUrl: process.env.SERVER_URL ?? 'http://localhost:4000' },
+  extra: { serverUrl: extra.serverUrl ?? 'http://localhost:4000' },
 };

@@ -43,6 +43,7 @@ export const location = {
     onFixes(handler) {
       onShiftFixes = handler;
     },
+    isAllowed: async () => permission() === 'granted',
     async start() {
       shiftTimer ??= setInterval(() => {
         if (permission() !== 'granted') return;

@@ -22,4 +22,10 @@ export const notifications = {
     openListeners.add(listener);
     return () => openListeners.delete(listener);
   },
+
+  async ring() {
+    // A browser refuses sound until the page has been touched.
+    if (!navigator.userActivation.hasBeenActive) return;
+    await new Audio(require('@tyari/mobile/assets/ride_alert.wav')).play();
+  },
 };

@@ -1,0 +1,6 @@
+/** Words that the phone shows outside the app: in permission prompts and in its settings. */
+export default {
+  locationPurpose:
+    'Tyari uses your location to set your pickup point. Drivers share theirs with riders and dispatch, only while on shift.',
+  channels: { 'ride-updates': 'Ride updates', 'driver-alerts': 'Alerts for drivers' },
+};

@@ -1,0 +1,8 @@
+export default {
+  locationPurpose:
+    'Tyari gebruikt je locatie om je ophaalpunt te bepalen. Chauffeurs delen hun locatie met passagiers en de centrale, alleen tijdens hun dienst.',
+  channels: {
+    'ride-updates': 'Berichten over je rit',
+    'driver-alerts': 'Meldingen voor chauffeurs',
+  },
+};
