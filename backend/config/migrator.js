@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+import pg from 'pg';
+import { Umzug } from 'umzug';
+import { SetupError } from '../utils/setupError.js';
+import { connectionOptions } from './database.js';
+
+function createMigrator(query) {
+  const apply = async (path) =>
+    path.endsWith('.sql')
+      ? query(await readFile(path, 'utf8'))
+      : (await import(pathToFileURL(path).href)).up(query);
+
+  return new Umzug({
+    migrations: {
+      glob: ['../migrations/*.{sql,js}', { cwd: import.meta.dirname }],
+      resolve: ({ name, path }) => ({ name, up: () => apply(path) }),
+    },
+    storage: {
+      executed: async () =>
+        (await query('SELECT name FROM migrations')).rows.map((row) => row.name),
+      logMigration: ({ name }) => query('INSERT INTO migrations VALUES ($1)', [name]),
+      unlogMigration: ({ name }) => query('DELETE FROM migrations WHERE name = $1', [name]),
+    },
+    logger: undefined,
+  });
+}
+
+/** One locked transaction holds the whole run, so a crash or a second server can't leave it half done. */
+async function withMigrator(databaseUrl, work) {
+  const client = new pg.Client(connectionOptions(databaseUrl));
+  await client.connect().catch((error) => {
+    throw new SetupError(
+      `Cannot reach the database (${error.message || error.code}). Check DATABASE_URL, and that PostgreSQL is running.`,
+    );
+  });
+  try {
+    await client.query(`
+      BEGIN;
+      SELECT pg_advisory_xact_lock(hashtext('migrations'));
+      CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`);
+    const migrations = await work(createMigrator((text, values) => client.query(text, values)));
+    await client.query('COMMIT');
+    return migrations.map(({ name }) => name);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Brings the database up to date, and gives the names of the migrations that it ran. */
+export const migrate = (databaseUrl) => withMigrator(databaseUrl, (migrator) => migrator.up());
+
+export async function assertMigrated(databaseUrl) {
+  const pending = await withMigrator(databaseUrl, (migrator) => migrator.pending());
+  if (pending.length > 0) {
+    throw new SetupError('The database is not up to date. Run: npm run db:migrate');
+  }
+}

@@ -1,0 +1,56 @@
+import { defineDeviceToken } from './deviceToken.model.js';
+import { defineDriver } from './driver.model.js';
+import { defineDriverPhoto } from './driverPhoto.model.js';
+import { defineOpsLog } from './opsLog.model.js';
+import { definePayment } from './payment.model.js';
+import { definePushTicket } from './pushTicket.model.js';
+import { defineQuote } from './quote.model.js';
+import { defineRating } from './rating.model.js';
+import { defineReceipt } from './receipt.model.js';
+import { defineRide } from './ride.model.js';
+import { defineRideEvent } from './rideEvent.model.js';
+import { defineSavedPlace } from './savedPlace.model.js';
+import { defineServiceArea } from './serviceArea.model.js';
+import { defineSession } from './session.model.js';
+import { defineSettings } from './settings.model.js';
+import { defineSignInCode } from './signInCode.model.js';
+import { defineTripShare } from './tripShare.model.js';
+import { defineUser } from './user.model.js';
+import { defineVehicle } from './vehicle.model.js';
+
+function associate({ DeviceToken, Driver, User, Vehicle }) {
+  DeviceToken.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+  Driver.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+  Driver.belongsTo(Vehicle, { as: 'vehicle', foreignKey: 'vehicleId' });
+}
+
+/** The models on one connection. Their constraints and defaults live in migrations/. */
+export function defineModels(connection) {
+  const models = {
+    DeviceToken: defineDeviceToken(connection),
+    Driver: defineDriver(connection),
+    DriverPhoto: defineDriverPhoto(connection),
+    OpsLog: defineOpsLog(connection),
+    Payment: definePayment(connection),
+    PushTicket: definePushTicket(connection),
+    Quote: defineQuote(connection),
+    Rating: defineRating(connection),
+    Receipt: defineReceipt(connection),
+    Ride: defineRide(connection),
+    RideEvent: defineRideEvent(connection),
+    SavedPlace: defineSavedPlace(connection),
+    ServiceArea: defineServiceArea(connection),
+    Session: defineSession(connection),
+    Settings: defineSettings(connection),
+    SignInCode: defineSignInCode(connection),
+    TripShare: defineTripShare(connection),
+    User: defineUser(connection),
+    Vehicle: defineVehicle(connection),
+  };
+  associate(models);
+  return {
+    ...models,
+    ...connection,
+    transaction: (work) => connection.sequelize.transaction(work),
+  };
+}

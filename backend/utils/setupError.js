@@ -1,0 +1,12 @@
+/** A fault that the person running a command can mend. Its message names the cure. */
+export class SetupError extends Error {}
+
+/** Runs a command, and shows a SetupError without a stack trace. */
+export async function runCommand(command) {
+  try {
+    await command();
+  } catch (error) {
+    console.error(error instanceof SetupError ? error.message : error);
+    process.exit(1);
+  }
+}

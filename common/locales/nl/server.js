@@ -1,0 +1,41 @@
+export default {
+  sms: {
+    code: '{{code}} is je Tyari-code. Hij is {{minutes}} minuten geldig. Deel hem met niemand.',
+  },
+  push: {
+    rider: {
+      driver_en_route: {
+        title: 'Je chauffeur is onderweg',
+        body: '{{driverName}} komt eraan in een {{model}}, {{plate}}.',
+      },
+      driver_arrived: {
+        title: 'Je chauffeur is er',
+        body: 'Kijk uit naar de {{model}} met kenteken {{plate}}.',
+      },
+      no_driver: {
+        title: 'Geen chauffeurs beschikbaar',
+        body: 'Er komt geen auto en je betaalt niets. Tik om het opnieuw te proberen.',
+      },
+      ride_cancelled: {
+        title: 'Je rit is geannuleerd',
+        body: 'Tik om te zien waarom, of om opnieuw te boeken.',
+      },
+    },
+    driver: {
+      ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit aan te nemen.' },
+      ride_lost: { title: 'Rit ingetrokken', body: 'Deze rit is niet meer voor jou.' },
+      ride_cancelled: { title: 'Rit geannuleerd', body: 'Je huidige rit is geannuleerd.' },
+    },
+  },
+  receipt: {
+    title: 'Kwitantie',
+    number: 'Kwitantienummer',
+    paidAt: 'Betaald op',
+    rider: 'Passagier',
+    driver: 'Chauffeur',
+    car: 'Auto',
+    distance: 'Afstand',
+    taxNumber: 'Fiscaal nummer {{number}}',
+    footer: 'Bedragen zijn in Amerikaanse dollars. Tijden zijn die van Paramaribo.',
+  },
+};
