@@ -1,0 +1,27 @@
+export default {
+  title: 'Account',
+  firstName: 'First name',
+  firstNameMissing: 'Enter your first name.',
+  editName: 'Edit name',
+  language: {
+    title: 'Language',
+    message: 'Also for text messages, notifications and receipts.',
+    phone: 'Same as phone',
+    en: 'English',
+    nl: 'Nederlands',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your rides stay in your account. To sign in again you need a new code.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'You are signed out everywhere, and your personal data is removed within {{days}} days. Receipts are kept without your name or places. This cannot be undone.',
+    word: 'DELETE',
+    prompt: 'Type {{word}} to confirm',
+    confirm: 'Delete my account',
+  },
+};

@@ -1,0 +1,21 @@
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  minutes: '{{minutes}}\u00a0min',
+  offline: 'You are offline. Reconnecting…',
+  noConnection: 'No connection',
+  loadsWhenOnline: 'This will load as soon as you are back online.',
+  couldNotLoad: 'This did not load',
+  unexpectedError: 'That did not work. Please try again.',
+  car: 'The car',
+  recentre: 'Recentre the map',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Sorry about that. Your account and any ride in progress are safe.',
+  },
+};

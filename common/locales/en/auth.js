@@ -1,0 +1,44 @@
+export default {
+  phone: {
+    title: 'Welcome to Tyari',
+    message: 'Electric rides in Paramaribo, at a fare you know before you book.',
+    label: 'Phone number',
+    hint: 'We will text you a code to sign in.',
+    missing: 'Enter your phone number.',
+    send: 'Send code',
+    haveCode: 'I have a code',
+    deleted: 'Your account is closed. Your personal data will be removed within {{days}} days.',
+  },
+  country: {
+    title: 'Country code',
+    change: 'Country code: {{name}}, +{{callingCode}}',
+    search: 'Search country or code',
+    noneTitle: 'No country found',
+    noneMessage: 'Check the spelling, or type the code, such as 597.',
+  },
+  code: {
+    title: 'Enter your code',
+    message: 'We sent it by SMS to {{phone}}.',
+    label: '{{digits}}-digit code',
+    resendIn: 'Resend code in {{seconds}} s',
+    resend: 'Resend code',
+    resent: 'We sent you a new code.',
+    changeNumber: 'Change number',
+  },
+  profile: {
+    title: 'What is your name?',
+    message: 'Your driver sees only your first name, to greet you at the pickup.',
+    continue: 'Continue',
+  },
+  ops: {
+    title: 'Operations account',
+    message: 'This app is for riders and drivers. Operations work in the web admin.',
+    open: 'Open the admin',
+  },
+  unreadable: {
+    title: 'One moment',
+    message:
+      'Your phone did not let us read your sign-in. Make sure it is unlocked, and try again.',
+    signIn: 'Sign in with a new code',
+  },
+};

@@ -1,0 +1,27 @@
+export default {
+  title: 'Account',
+  firstName: 'Voornaam',
+  firstNameMissing: 'Vul je voornaam in.',
+  editName: 'Naam wijzigen',
+  language: {
+    title: 'Taal',
+    message: 'Ook voor sms-berichten, meldingen en bonnen.',
+    phone: 'Zelfde als telefoon',
+    en: 'English',
+    nl: 'Nederlands',
+  },
+  signOut: {
+    action: 'Uitloggen',
+    title: 'Uitloggen?',
+    message: 'Je ritten blijven in je account. Om weer in te loggen heb je een nieuwe code nodig.',
+  },
+  deletion: {
+    action: 'Account verwijderen',
+    title: 'Je account verwijderen?',
+    message:
+      'Je wordt overal uitgelogd en je persoonsgegevens worden binnen {{days}} dagen gewist. Bonnen blijven bewaard zonder je naam of adressen. Dit kan niet ongedaan worden gemaakt.',
+    word: 'VERWIJDER',
+    prompt: 'Typ {{word}} om te bevestigen',
+    confirm: 'Verwijder mijn account',
+  },
+};

@@ -1,0 +1,21 @@
+export default {
+  back: 'Terug',
+  cancel: 'Annuleren',
+  close: 'Sluiten',
+  done: 'Klaar',
+  save: 'Opslaan',
+  tryAgain: 'Opnieuw proberen',
+  loading: 'Laden',
+  minutes: '{{minutes}}\u00a0min',
+  offline: 'Je bent offline. Verbinden…',
+  noConnection: 'Geen verbinding',
+  loadsWhenOnline: 'Dit wordt geladen zodra je weer online bent.',
+  couldNotLoad: 'Laden is niet gelukt',
+  unexpectedError: 'Dat is niet gelukt. Probeer het opnieuw.',
+  car: 'De auto',
+  recentre: 'Kaart centreren',
+  crash: {
+    title: 'Er ging iets mis',
+    message: 'Onze excuses. Je account en een lopende rit blijven bewaard.',
+  },
+};

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../hooks/useOnline.js';
+import { makeStyles } from '../styles/theme/index.js';
+import { Icon } from './Icon.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+/** Holds every screen: under the offline banner, and clear of the keyboard. */
+export function AppFrame({ children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const online = useOnline();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      {!online && (
+        <Stack role="alert" aria-live="polite" style={[styles.banner, { paddingTop: insets.top }]}>
+          <Row gap="sm" style={styles.bannerContent}>
+            <Icon name="cloud-off" tone="warning" size={18} />
+            <Text variant="smallStrong" color="warningText" style={styles.bannerText}>
+              {t('app.offline')}
+            </Text>
+          </Row>
+        </Stack>
+      )}
+      <SafeAreaInsetsContext value={online ? insets : { ...insets, top: 0 }}>
+        {children}
+      </SafeAreaInsetsContext>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  banner: { backgroundColor: colors.warningTint },
+  bannerContent: { justifyContent: 'center', padding: spacing.sm },
+  bannerText: { flexShrink: 1 },
+}));

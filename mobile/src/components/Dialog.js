@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../styles/theme/index.js';
+import { Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+/** Shows for as long as it is rendered. Android's back button calls `onDismiss`. */
+export function Dialog({ title, message, actions, onDismiss, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: top, marginBottom: bottom }}
+          contentContainerStyle={styles.centre}
+        >
+          <Stack gap="lg" style={styles.dialog}>
+            <Stack gap="sm">
+              <Text role="heading" variant="h3">
+                {title}
+              </Text>
+              {message && <Text color="textMuted">{message}</Text>}
+            </Stack>
+            {children}
+            <Stack gap="sm">{actions}</Stack>
+          </Stack>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    padding: spacing.xl,
+    paddingBottom: spacing.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../services/api.js';
+import { makeStyles, useTheme } from '../styles/theme/index.js';
+import { Icon } from './Icon.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+const ICONS = {
+  danger: 'error-outline',
+  warning: 'warning-amber',
+  success: 'check-circle-outline',
+};
+
+/** A tinted box with a stripe. Children go under the text. */
+export function Notice({ tone = 'primary', icon, title, message, children }) {
+  const styles = useStyles();
+  const { accent, text, tint } = useTheme().tones[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      gap="sm"
+      style={[styles.box, { backgroundColor: tint, borderLeftColor: accent }]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? 'info-outline'} tone={tone} size={20} />
+      <Stack grow>
+        {title && (
+          <Text variant="smallStrong" style={{ color: text }}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="small" style={{ color: text }}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+/** Shows a failed call, or a sentence, beside what caused it. Nothing without an `error`. */
+export function InlineError({ error }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <Notice tone="danger" message={typeof error === 'string' ? error : describeError(error, t)} />
+  );
+}
+
+const useStyles = makeStyles(({ radius, size, spacing }) => ({
+  box: {
+    alignItems: 'flex-start',
+    padding: spacing.md,
+    borderRadius: radius.control,
+    borderLeftWidth: size.stripe,
+  },
+}));

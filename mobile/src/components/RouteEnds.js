@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../styles/theme/index.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+/** A green dot for the pickup and a blue one for the destination, as on the map. */
+export function EndDot({ end }) {
+  const styles = useStyles();
+  return <View style={[styles.dot, styles[end]]} />;
+}
+
+/** Pickup above destination, joined by a line. `compact` drops the captions. */
+export function RouteEnds({ pickup, dropoff, compact }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <End end="pickup" caption={t('ride.pickup')} place={pickup} compact={compact} />
+      <End end="dropoff" caption={t('ride.destination')} place={dropoff} compact={compact} />
+    </View>
+  );
+}
+
+function End({ end, caption, place, compact }) {
+  const styles = useStyles();
+  return (
+    <Row accessible>
+      <View style={styles.rail}>
+        <View style={[styles.line, end === 'dropoff' && styles.drawn]} />
+        <EndDot end={end} />
+        <View style={[styles.line, end === 'pickup' && styles.drawn]} />
+      </View>
+      <Stack grow style={styles.words}>
+        {!compact && (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
+        <Text
+          variant={compact ? 'smallStrong' : 'bodyStrong'}
+          numberOfLines={compact ? 1 : undefined}
+        >
+          {place.label}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  rail: { alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  line: { flex: 1, width: 2 },
+  drawn: { backgroundColor: colors.border },
+  dot: { width: 14, height: 14, borderWidth: 4, borderRadius: radius.round },
+  pickup: { borderColor: colors.success },
+  dropoff: { borderColor: colors.primary },
+  words: { paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,36 @@
+import { routeOverlay, serviceAreaOverlay, walksOverlay } from '@tyari/common/mapLayers.js';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
+import { useTheme } from '../../styles/theme/index.js';
+import { PlaceMarker } from './markers.js';
+
+/** The platform's map in the theme's colours. `trip` is a ride or a quote: its route and its ends. */
+export function CityMap({ areas, trip, children, ...props }) {
+  const { Map, serverUrl } = useServices();
+  const { colors, scheme } = useTheme();
+  const { pickup, dropoff, routeGeometry } = trip ?? {};
+
+  const layers = useMemo(
+    () =>
+      [
+        areas && serviceAreaOverlay(areas, colors),
+        routeGeometry && walksOverlay({ pickup, dropoff, routeGeometry }, colors),
+        routeGeometry && routeOverlay(routeGeometry, colors),
+      ].filter(Boolean),
+    [areas, pickup, dropoff, routeGeometry, colors],
+  );
+
+  return (
+    <Map
+      styleUrl={`${serverUrl}/map/style.json?scheme=${scheme}`}
+      layers={layers}
+      style={StyleSheet.absoluteFill}
+      {...props}
+    >
+      {pickup && <PlaceMarker end="pickup" point={pickup} />}
+      {dropoff && <PlaceMarker end="dropoff" point={dropoff} />}
+      {children}
+    </Map>
+  );
+}

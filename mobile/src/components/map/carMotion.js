@@ -1,0 +1,63 @@
+import { headingBetween, metresBetween } from '@tyari/common/geo.js';
+import { FIX_EVERY_MS } from '@tyari/common/limits.js';
+import { useEffect, useRef, useState } from 'react';
+import {
+  Easing,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const TURN_MS = 600;
+// A parked car's position wanders by a few metres, which must not spin it round.
+const MOVED_METRES = 8;
+// About a metre. A smaller step is not worth a render.
+const VISIBLE_STEP_DEGREES = 0.00001;
+
+/** The angle equal to `heading` that is nearest to `angle`, so that 350° to 10° is a small turn. */
+export const nearestTurn = (angle, heading) => heading + 360 * Math.round((angle - heading) / 360);
+
+/** Follows a point, taking as long over each move as the next one is likely to be in coming. */
+export function useGlide({ lat, lng }) {
+  const [shown, setShown] = useState({ lat, lng });
+  const position = useSharedValue({ lat, lng });
+  const lastShown = useSharedValue({ lat, lng });
+  const lastMoveAt = useRef(0);
+
+  useEffect(() => {
+    const duration = Math.min(Date.now() - lastMoveAt.current, FIX_EVERY_MS.onRide);
+    lastMoveAt.current = Date.now();
+    position.set(withTiming({ lat, lng }, { duration, easing: Easing.linear }));
+  }, [position, lat, lng]);
+
+  useAnimatedReaction(
+    () => ({ lat: position.get().lat, lng: position.get().lng }),
+    (now) => {
+      const last = lastShown.get();
+      if (Math.hypot(now.lat - last.lat, now.lng - last.lng) < VISIBLE_STEP_DEGREES) return;
+      lastShown.set(now);
+      scheduleOnRN(setShown, now);
+    },
+  );
+
+  return shown;
+}
+
+/** A style that turns the car's nose to its heading, or else to where it last moved. */
+export function useTurn({ lat, lng, heading }) {
+  const angle = useSharedValue(heading ?? 0);
+  const from = useRef({ lat, lng });
+
+  useEffect(() => {
+    const to = { lat, lng };
+    const moved = metresBetween(from.current, to) > MOVED_METRES;
+    const facing = heading ?? (moved ? headingBetween(from.current, to) : null);
+    if (moved) from.current = to;
+    if (facing !== null)
+      angle.set(withTiming(nearestTurn(angle.get(), facing), { duration: TURN_MS }));
+  }, [angle, lat, lng, heading]);
+
+  return useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+}

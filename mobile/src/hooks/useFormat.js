@@ -1,0 +1,24 @@
+import {
+  formatDate,
+  formatDateTime,
+  formatKm,
+  formatMoney,
+  formatTime,
+  wholeMinutes,
+} from '@tyari/common/format.js';
+import { useTranslation } from 'react-i18next';
+
+/** The shared formats, in the user's language. */
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const localised = (format) => (value) => format(value, i18n.language);
+  return {
+    money: localised(formatMoney),
+    km: localised(formatKm),
+    time: localised(formatTime),
+    date: localised(formatDate),
+    dateTime: localised(formatDateTime),
+    minutes: (seconds) => t('app.minutes', { minutes: wholeMinutes(seconds) }),
+    countdown: (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+  };
+}

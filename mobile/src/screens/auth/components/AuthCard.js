@@ -1,0 +1,37 @@
+import { Image, ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '../../../../assets/logo.png';
+import { Card } from '../../../components/Card.js';
+import { Stack } from '../../../components/Layout.js';
+import { Text } from '../../../components/Text.js';
+import { useStyles } from './AuthCard.styles.js';
+
+const SHORT_PHONE_HEIGHT = 700;
+
+/** A centred card under the round logo. `below` goes under the card. */
+export function AuthCard({ title, message, below, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const short = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={{ marginTop: top, marginBottom: bottom }}
+      contentContainerStyle={styles.page}
+    >
+      <Image source={logo} aria-label="Tyari" style={short ? styles.smallLogo : styles.logo} />
+      <Card style={[styles.card, !short && styles.roomyCard]}>
+        <Stack gap="sm">
+          <Text role="heading" variant="h2" centred>
+            {title}
+          </Text>
+          <Text color="textMuted" centred>
+            {message}
+          </Text>
+        </Stack>
+        {children}
+      </Card>
+      {below}
+    </ScrollView>
+  );
+}

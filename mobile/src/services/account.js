@@ -1,0 +1,88 @@
+import { settingsChanged } from '../store/deviceSlice.js';
+import { sessionEnded, sessionUnreadable } from '../store/sessionSlice.js';
+
+const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
+
+// For calls that nobody waits for, and that are made again at the next connection.
+const tryAgainLater = () => {};
+
+/** What a user does with their account, on the server and on this phone. */
+export function createAccount({ api, session, store, i18n, secureStorage, notifications }) {
+  let pushesRegisteredFor = null;
+
+  async function update(changes) {
+    const { user } = await api.patch('/me', changes);
+    await session.updateUser(user);
+  }
+
+  // SMS, pushes and PDFs are written by the server, in the language that it last heard.
+  async function sendLanguage() {
+    if (session.user().language !== i18n.language) await update({ language: i18n.language });
+  }
+
+  async function refresh() {
+    const { user } = await api.get('/me');
+    await session.updateUser(user);
+    await sendLanguage();
+  }
+
+  async function sendSignOut() {
+    const token = await secureStorage.get(UNSENT_SIGN_OUT_KEY);
+    if (!token) return;
+    await api.post('/auth/sign-out', undefined, { token }).catch((error) => {
+      if (error.code !== 'signed_out') throw error;
+    });
+    await secureStorage.remove(UNSENT_SIGN_OUT_KEY);
+  }
+
+  async function sendDeviceToken() {
+    const sessionToken = session.token();
+    if (pushesRegisteredFor === sessionToken) return;
+    const device = await notifications.register();
+    if (!device) return;
+    await api.put('/me/device-token', device);
+    pushesRegisteredFor = sessionToken;
+  }
+
+  const finishSignOut = () => sendSignOut().catch(tryAgainLater);
+
+  return {
+    /** Picks up the saved session. If only its token was saved, the server says whose it is. */
+    async resume() {
+      await session.restore();
+      if (!session.token() || session.user()) return;
+      await refresh().catch(() => store.dispatch(sessionUnreadable()));
+    },
+
+    requestCode: (phone) => api.post('/auth/code', { phone, language: i18n.language }),
+
+    async signIn(phone, code) {
+      await session.begin(await api.post('/auth/verify', { phone, code, language: i18n.language }));
+      finishSignOut();
+    },
+
+    rename: (firstName) => update({ firstName }),
+    refresh: () => refresh().catch(tryAgainLater),
+    registerForPushes: () => sendDeviceToken().catch(tryAgainLater),
+
+    chooseLanguage(language) {
+      store.dispatch(settingsChanged({ language }));
+      if (session.user()) sendLanguage().catch(tryAgainLater);
+    },
+
+    /** Works with no signal too: the server is told as soon as it can be reached. */
+    async signOut() {
+      await secureStorage.set(UNSENT_SIGN_OUT_KEY, session.token());
+      await session.end('signOut');
+      await finishSignOut();
+    },
+    finishSignOut,
+
+    async requestDeletion() {
+      await api.delete('/me', { endsSession: true });
+      await session.end('deletion');
+      // The server closes the socket too, and if that came first it was taken for an expiry.
+      store.dispatch(sessionEnded('deletion'));
+    },
+  };
+}

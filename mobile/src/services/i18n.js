@@ -1,0 +1,30 @@
+import { createI18n, pickLanguage } from '@tyari/common/i18n.js';
+import enAccount from '@tyari/common/locales/en/account.js';
+import enApp from '@tyari/common/locales/en/app.js';
+import enAuth from '@tyari/common/locales/en/auth.js';
+import enDriver from '@tyari/common/locales/en/driver.js';
+import enRider from '@tyari/common/locales/en/rider.js';
+import nlAccount from '@tyari/common/locales/nl/account.js';
+import nlApp from '@tyari/common/locales/nl/app.js';
+import nlAuth from '@tyari/common/locales/nl/auth.js';
+import nlDriver from '@tyari/common/locales/nl/driver.js';
+import nlRider from '@tyari/common/locales/nl/rider.js';
+import { getLocales } from 'expo-localization';
+import { selectChosenLanguage } from '../store/deviceSlice.js';
+import { watchStore } from '../store/watchStore.js';
+
+const WORDS = {
+  en: { app: enApp, auth: enAuth, account: enAccount, rider: enRider, driver: enDriver },
+  nl: { app: nlApp, auth: nlAuth, account: nlAccount, rider: nlRider, driver: nlDriver },
+};
+
+const phoneLanguage = () => pickLanguage(getLocales().map((locale) => locale.languageTag));
+
+/** Speaks the language chosen in Account, or else the phone's. */
+export function createAppI18n({ store }) {
+  const i18n = createI18n(WORDS, phoneLanguage());
+  watchStore(store, selectChosenLanguage, (chosen) =>
+    i18n.changeLanguage(chosen ?? phoneLanguage()),
+  );
+  return i18n;
+}

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { MINUTE } from '@tyari/common/limits.js';
+import { cacheRestored } from '../store/sessionSlice.js';
+
+const KEPT = 'kept';
+
+/** A query under such a key is saved on the phone, and can be read with no network. */
+export const keptKey = (...parts) => [KEPT, ...parts];
+
+export function createQueryCache({ session, store, crashReporter }) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: MINUTE,
+        // A refusal would only be repeated, and a timeout has kept the user waiting long enough.
+        retry: (failures, error) => error.code === 'offline' && failures < 2,
+      },
+      // By default a tap made offline is sent whenever the network returns, however much later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+  queryClient.setQueryDefaults(keptKey(), { gcTime: Infinity });
+
+  session.whileSignedIn((user) => {
+    const key = `tyari.cache.${user.id}`;
+    let open = true;
+    // Saves are throttled, so one can come after the wipe; a slow read can too.
+    const storage = {
+      getItem: () => AsyncStorage.getItem(key).then((saved) => (open ? saved : null)),
+      setItem: (_, value) => open && AsyncStorage.setItem(key, value),
+      removeItem: () => AsyncStorage.removeItem(key),
+    };
+    const [stopSaving, restored] = persistQueryClient({
+      queryClient,
+      persister: createAsyncStoragePersister({ storage }),
+      maxAge: Infinity,
+      dehydrateOptions: {
+        // The default would drop a query whose last refresh failed, just when it is needed.
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          queryKey[0] === KEPT && state.data !== undefined,
+      },
+    });
+    restored.catch(crashReporter.report).then(() => open && store.dispatch(cacheRestored()));
+
+    return () => {
+      open = false;
+      stopSaving();
+      queryClient.clear();
+      return storage.removeItem();
+    };
+  });
+
+  return queryClient;
+}

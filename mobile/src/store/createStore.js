@@ -1,0 +1,7 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { deviceSlice } from './deviceSlice.js';
+import { driverSlice } from './driverSlice.js';
+import { sessionSlice } from './sessionSlice.js';
+
+export const createStore = () =>
+  configureStore({ reducer: combineSlices(sessionSlice, deviceSlice, driverSlice) });

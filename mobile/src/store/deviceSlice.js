@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: {
+    online: true,
+    socketUp: false,
+    // Kept across restarts. A null language follows the phone's.
+    settings: { language: null, clockOffsetMs: 0 },
+  },
+  reducers: {
+    onlineChanged(device, { payload }) {
+      device.online = payload;
+    },
+    socketChanged(device, { payload }) {
+      device.socketUp = payload;
+    },
+    settingsChanged(device, { payload }) {
+      Object.assign(device.settings, payload);
+    },
+  },
+  selectors: {
+    selectOnline: (device) => device.online,
+    selectSocketUp: (device) => device.socketUp,
+    selectSettings: (device) => device.settings,
+    selectChosenLanguage: (device) => device.settings.language,
+  },
+});
+
+export const { onlineChanged, socketChanged, settingsChanged } = deviceSlice.actions;
+export const { selectOnline, selectSocketUp, selectSettings, selectChosenLanguage } =
+  deviceSlice.selectors;
