@@ -1,0 +1,32 @@
+// Rows are [lat, lng, name, ...other names].
+const ROWS = [
+  [5.827, -55.158, 'Centrum', 'Binnenstad', 'De Stad', 'Downtown', 'City Centre', 'Foto'],
+  [5.8325, -55.1465, 'Combé'],
+  [5.837, -55.138, 'Rainville'],
+  [5.85, -55.12, 'Blauwgrond'],
+  [5.858, -55.127, 'Geyersvlijt'],
+  [5.86, -55.111, 'Morgenstond'],
+  [5.868, -55.102, 'Leonsberg'],
+  [5.846, -55.15, 'Tourtonne'],
+  [5.847, -55.184, 'Munder', 'Munderbuiten'],
+  [5.837, -55.21, 'Welgelegen'],
+  [5.826, -55.198, 'Uitvlugt'],
+  [5.82, -55.217, 'Tammenga'],
+  [5.809, -55.204, 'Flora'],
+  [5.817, -55.186, 'Zorg en Hoop'],
+  [5.822, -55.17, 'Frimangron'],
+  [5.811, -55.175, 'Abrabroki'],
+  [5.803, -55.175, 'Beekhuizen'],
+  [5.79, -55.19, 'Latour'],
+  [5.783, -55.17, 'Livorno'],
+  [5.782, -55.207, 'Pontbuiten'],
+];
+
+/** OpenStreetMap names few of Paramaribo's neighbourhoods. These are their rough centres. */
+export const NEIGHBOURHOODS = ROWS.map(([lat, lng, name, ...aliases]) => ({
+  lat,
+  lng,
+  name,
+  aliases,
+  category: 'neighbourhood',
+}));

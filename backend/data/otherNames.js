@@ -1,0 +1,34 @@
+/**
+ * What else people call a street or a chain, keyed by words that its name on the map ends with.
+ * Many streets were renamed, and the old names are still in daily use.
+ */
+export const OTHER_NAMES = {
+  'Henck Arronstraat': ['Gravenstraat'],
+  Pengelstraat: ['Wanicastraat', 'Jopie Pengelstraat'],
+  Lachmonstraat: ['Coppenamestraat'],
+  Derbystraat: ['Rust en Vredestraat', 'Frederik Derbystraat'],
+  'Afi Jabbastraat': ['Nepveustraat'],
+  Brumastraat: ['Weidestraat', 'Eddy Brumastraat'],
+  'Sophie Redmondstraat': ['Steenbakkersgracht'],
+  'Indira Gandhiweg': ['Pad van Wanica'],
+  'Martin Luther Kingweg': ['Highway', 'MLK-weg'],
+  'Anton de Komstraat': ['Pontewerfstraat'],
+  'Letitia Vriesdelaan': ['Cultuurtuinlaan'],
+  Kwattaweg: ['Weg naar Kwatta'],
+  Kernkampweg: ['Prof. W.J.A. Kernkampweg'],
+  Waterkant: ['Waterfront', 'Waterside', 'Watrasei'],
+  'Jules Wijdenboschbrug': ['Bosjebrug', 'Surinamebrug', 'Wijdenbosch Bridge'],
+
+  KFC: ['Kentucky Fried Chicken'],
+  "McDonald's": ['Mac Donalds', 'McD'],
+  'Surinaamsche Bank': ['DSB'],
+  DSB: ['De Surinaamsche Bank'],
+  'Republic Bank': ['RBC', 'RBTT'],
+  Postspaarbank: ['SPSB'],
+  Volkscredietbank: ['VCB'],
+  EBS: ['Energiebedrijven Suriname'],
+  SWM: ['Surinaamsche Waterleiding Maatschappij'],
+  SZF: ['Staatsziekenfonds'],
+  Staatsziekenfonds: ['SZF'],
+  'Surinam Airways': ['SLM'],
+};

@@ -1,0 +1,72 @@
+import { LANDMARKS } from '../../data/landmarks.js';
+import { NEIGHBOURHOODS } from '../../data/neighbourhoods.js';
+import { groupBy } from '../groupBy.js';
+import { packLine } from '../packedLines.js';
+import { roadClassOf } from '../roadClasses.js';
+import { numbersIn } from '../search/houseNumbers.js';
+import { nameKey } from '../search/words.js';
+import { addHouses, streetFinder } from './addresses.js';
+import { collectNamedPlaces } from './namedPlaces.js';
+import { namesIn } from './names.js';
+import { neighbourhoodFinder } from './neighbourhoodFinder.js';
+import { joinStreets } from './streets.js';
+
+const OWN_PLACES = [
+  ...LANDMARKS.map((place) => ({ ...place, isLandmark: true })),
+  ...NEIGHBOURHOODS,
+];
+
+const secondLine = (...parts) => [...new Set(parts.filter(Boolean))].join(', ') || null;
+const spotOf = (place) => place.stops?.[Math.floor(place.stops.length / 2)] ?? place;
+
+/** Where namesakes would read the same, each gets the nearest street that is still unused. */
+function tellApart(namesakes, streetsAround) {
+  for (const alike of groupBy(namesakes, ({ detail }) => detail).values()) {
+    if (alike.length === 1) continue;
+    const used = new Set();
+    for (const place of alike) {
+      const isNew = ({ name }) =>
+        name !== place.name && !used.has(name) && !place.detail?.includes(name);
+      const corner = streetsAround(spotOf(place)).find(isNew)?.name;
+      used.add(corner);
+      place.detail = secondLine(place.detail, corner);
+    }
+  }
+}
+
+/**
+ * Everything that can be searched for or can name a pin, from GeoJSON features with OpenStreetMap
+ * tags. Only points that `canReach` accepts are kept, so every result can be driven to.
+ */
+export function buildGazetteer(features, canReach) {
+  const ways = joinStreets(
+    features.filter((way) => roadClassOf(way) && namesIn(way.properties).length > 0),
+  );
+  const { streetsAround, streetAt } = streetFinder(ways);
+  const named = collectNamedPlaces(features, OWN_PLACES).filter(canReach);
+  const neighbourhoodAt = neighbourhoodFinder(named);
+
+  const namedPlaces = named.map(({ tags, ...place }) => {
+    const givenName = tags['addr:street'];
+    const street = streetAt(place, givenName)?.name ?? givenName;
+    const address =
+      street && [street, ...numbersIn(tags['addr:housenumber']).slice(0, 1)].join(' ');
+    const neighbourhood = place.category !== 'neighbourhood' && neighbourhoodAt(place);
+    return { ...place, detail: secondLine(address, neighbourhood) };
+  });
+
+  const unmappedStreets = addHouses(features, { streetAt, neighbourhoodAt, canReach });
+  const streets = [...new Set(ways.map(({ street }) => street)), ...unmappedStreets]
+    .map((street) => ({ ...street, stops: street.stops.filter(canReach) }))
+    .filter(({ stops }) => stops.length > 0)
+    .map((street) => ({ ...street, detail: neighbourhoodAt(spotOf(street)) }));
+
+  const places = [...namedPlaces, ...streets];
+  for (const namesakes of groupBy(places, ({ name }) => nameKey(name)).values()) {
+    tellApart(namesakes, streetsAround);
+  }
+  return {
+    places,
+    namedRoads: ways.map(({ street, line }) => ({ name: street.name, line: packLine(line) })),
+  };
+}

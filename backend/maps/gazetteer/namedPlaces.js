@@ -1,0 +1,100 @@
+import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
+import { indexPoints } from '../nearbyIndex.js';
+import { isMinorWord, nameKey, nameWords, soundOf } from '../search/words.js';
+import { centreOf } from '../shapes.js';
+import { aliasesOf, namesIn } from './names.js';
+
+/** How far apart the map may hold one place twice: say, once as a node and once as its grounds. */
+const TWIN_METRES = { similarName: 50, sameName: 150, wideGrounds: 400, neighbourhood: 2500 };
+const WIDE_KINDS = ['airport', 'hospital', 'mall', 'park', 'school', 'sport'];
+const FAITHS = ['church', 'mosque', 'temple', 'synagogue'];
+
+const CATEGORIES = Object.keys(PLACE_CATEGORIES);
+const KIND_WORDS = new Set(Object.values(PLACE_CATEGORIES).flatMap(({ words }) => words));
+
+/** Where tags say no more than "a shop", a name such as "Apotheek Sibilo" may. */
+const TOLD_BY_NAME = {
+  worship: FAITHS,
+  shop: ['supermarket', 'pharmacy', 'bakery', 'butcher', 'hairdresser', 'hardware', 'cambio'],
+  place: [...FAITHS, 'pharmacy', 'embassy', 'supermarket'],
+};
+
+function categoryOf(tags, name) {
+  const hasTag = ({ key, values }) => key in tags && (values?.includes(tags[key]) ?? true);
+  const tagged = CATEGORIES.find((category) => PLACE_CATEGORIES[category].tagRules.some(hasTag));
+  const isInName = (category) =>
+    nameWords(name).some((word) => PLACE_CATEGORIES[category].words.includes(word));
+  return TOLD_BY_NAME[tagged]?.find(isInName) ?? tagged;
+}
+
+function placeOf(feature) {
+  const tags = feature.properties;
+  const [name, ...aliases] = namesIn(tags);
+  const category = name && feature.geometry.type !== 'LineString' && categoryOf(tags, name);
+  return category ? { ...centreOf(feature), name, aliases, category, tags } : [];
+}
+
+const ownSounds = (name) =>
+  nameWords(name)
+    .filter((word) => !isMinorWord(word) && !KIND_WORDS.has(word))
+    .map(soundOf);
+const kindOf = ({ category }) => PLACE_CATEGORIES[category].kind;
+
+function twinMetres(place) {
+  if (place.category === 'neighbourhood') return TWIN_METRES.neighbourhood;
+  return WIDE_KINDS.includes(kindOf(place)) ? TWIN_METRES.wideGrounds : TWIN_METRES.sameName;
+}
+
+function isSamePlace(place, other, metres) {
+  if ((place.category === 'neighbourhood') !== (other.category === 'neighbourhood')) return false;
+  const sound = soundOf(nameKey(other.name));
+  if ([place.name, ...place.aliases].some((name) => soundOf(nameKey(name)) === sound)) return true;
+  if (metres > TWIN_METRES.similarName) return false;
+
+  const [fewer, more] = [ownSounds(place.name), ownSounds(other.name)].sort(
+    (a, b) => a.length - b.length,
+  );
+  if (fewer.length === 0) return false;
+  if (place.category === other.category) {
+    return fewer.join('') === more.join('') || fewer.every((word) => more.includes(word));
+  }
+  const isVague = [place, other].some(({ category }) => category in TOLD_BY_NAME);
+  return (isVague || kindOf(place) === kindOf(other)) && fewer.join('') === more.join('');
+}
+
+/** The named places of a map, each once. One of `ownPlaces` takes in the map's copies of it. */
+export function collectNamedPlaces(features, ownPlaces) {
+  const fullestFirst = (a, b) => b.name.length - a.name.length;
+  const candidates = [...ownPlaces, ...features.flatMap(placeOf).sort(fullestFirst)];
+  const index = indexPoints(candidates);
+  const taken = new Set();
+
+  return candidates.flatMap((place) => {
+    if (taken.has(place)) return [];
+    taken.add(place);
+    const twins = index
+      .within(place, twinMetres(place))
+      .filter(
+        ({ item, metres }) => item.tags && !taken.has(item) && isSamePlace(place, item, metres),
+      )
+      .map(({ item }) => item);
+    for (const twin of twins) taken.add(twin);
+    return mergeTwins(place, twins);
+  });
+}
+
+function mergeTwins(place, twins) {
+  const all = [place, ...twins];
+  const spellings = new Map(twins.map(({ name }) => [nameKey(name), name]));
+  spellings.delete(nameKey(place.name));
+  return {
+    ...place,
+    category: (all.find(({ category }) => !(category in TOLD_BY_NAME)) ?? place).category,
+    otherSpellings: [...spellings.values()],
+    aliases: aliasesOf(
+      place.name,
+      all.flatMap(({ aliases }) => aliases),
+    ),
+    tags: all.find(({ tags }) => tags?.['addr:street'])?.tags ?? place.tags ?? {},
+  };
+}

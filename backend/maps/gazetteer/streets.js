@@ -1,0 +1,72 @@
+import { fromLngLat } from '@tyari/common/geo.js';
+import { groupBy } from '../groupBy.js';
+import { flatMetres, indexLines } from '../nearbyIndex.js';
+import { nameKey } from '../search/words.js';
+import { roundPoint } from '../shapes.js';
+import { aliasesOf, namesIn } from './names.js';
+
+/** Ways of one name that lie further apart than this are two streets. */
+const WIDEST_GAP_METRES = 400;
+const STOP_EVERY_METRES = 150;
+
+const lineOf = (way) => way.geometry.coordinates;
+
+function splitIntoStreets(ways) {
+  const index = indexLines(ways, lineOf);
+  const streetOf = new Map(ways.map((way) => [way, [way]]));
+  for (const way of ways) {
+    const ends = [lineOf(way)[0], lineOf(way).at(-1)].map(fromLngLat);
+    for (const { item } of ends.flatMap((end) => index.within(end, WIDEST_GAP_METRES))) {
+      const [street, other] = [streetOf.get(way), streetOf.get(item)];
+      if (street === other) continue;
+      street.push(...other);
+      for (const joined of other) streetOf.set(joined, street);
+    }
+  }
+  return [...new Set(streetOf.values())];
+}
+
+/** Evenly spaced points along a way, clear of its ends, which other streets share. */
+function stopsAlong(way) {
+  const points = lineOf(way).map(fromLngLat);
+  const lengths = points.slice(1).map((point, at) => flatMetres(points[at], point));
+  const total = lengths.reduce((sum, length) => sum + length, 0);
+  const spacing = total / Math.ceil(total / STOP_EVERY_METRES);
+  const stops = [];
+  let ahead = spacing / 2;
+  lengths.forEach((length, at) => {
+    const [from, to] = [points[at], points[at + 1]];
+    for (; ahead < length; ahead += spacing) {
+      const along = (axis) => from[axis] + ((to[axis] - from[axis]) * ahead) / length;
+      stops.push(roundPoint({ lat: along('lat'), lng: along('lng') }));
+    }
+    ahead -= length;
+  });
+  return stops;
+}
+
+function commonestName(ways) {
+  const spellings = groupBy(ways, (way) => namesIn(way.properties)[0]);
+  const capitalsFirst = (a, b) => (a < b ? -1 : 1);
+  return [...spellings.keys()].sort(
+    (a, b) => spellings.get(b).length - spellings.get(a).length || capitalsFirst(a, b),
+  )[0];
+}
+
+export const streetNamed = (name, otherNames, stops) => ({
+  name,
+  aliases: aliasesOf(name, otherNames),
+  category: 'street',
+  stops,
+  houses: [],
+});
+
+/** Joins named ways into streets. Gives each way as `{ street, line }`. */
+export function joinStreets(namedWays) {
+  const namesakes = groupBy(namedWays, (way) => nameKey(namesIn(way.properties)[0]));
+  return [...namesakes.values()].flatMap(splitIntoStreets).flatMap((ways) => {
+    const otherNames = ways.flatMap((way) => namesIn(way.properties));
+    const street = streetNamed(commonestName(ways), otherNames, ways.flatMap(stopsAlong));
+    return ways.map((way) => ({ street, line: lineOf(way) }));
+  });
+}

@@ -1,0 +1,7 @@
+import { createPlaceSearch } from './placeSearch.js';
+import { createSpotNamer } from './spotNamer.js';
+
+export const createGeocoder = (gazetteer) => ({
+  search: createPlaceSearch(gazetteer.places),
+  nameSpot: createSpotNamer(gazetteer),
+});

@@ -1,0 +1,71 @@
+import { soundOf, withoutStreetEnding } from './words.js';
+
+/** How well a typed word stands for a term, from 0 to 1. */
+export const FIT = {
+  exact: 1,
+  unfinished: 0.9,
+  shortened: 0.8,
+  nearby: 0.75,
+  sameSound: 0.74,
+  letterDroppedOrSwapped: 0.72,
+  oneSlip: 0.68,
+  otherEnding: 0.6,
+  slipInUnfinished: 0.55,
+  twoSlips: 0.5,
+};
+
+const FEWEST_LETTERS = { oneSlip: 3, slipInUnfinished: 5, twoSlips: 7 };
+
+// Each lookup calls `found(term, fit)` for the terms that a run of typed words may stand for.
+
+export function asTyped({ terms }, { text, typedText, isLast }, found) {
+  found(terms.get(text), FIT.exact);
+  if (!isLast && text.length < 3) return;
+  for (const start of new Set([text, typedText])) {
+    // A title's short form is no start of a word: "dokter" must not find all that starts with "dr".
+    if (start.length < typedText.length) continue;
+    for (const term of terms.atPrefix(start).values()) {
+      if (term.text !== text) found(term, isLast ? FIT.unfinished : FIT.shortened);
+    }
+  }
+}
+
+const swapAt = (text, at) =>
+  text.slice(0, at) + text.charAt(at + 1) + text[at] + text.slice(at + 2);
+
+function startsWithOneSlip(term, text) {
+  let at = 0;
+  while (at < text.length && term[at] === text[at]) at++;
+  const rest = text.slice(at + 1);
+  return (
+    term.startsWith(rest, at + 1) ||
+    term.startsWith(rest, at) ||
+    term.startsWith(text.slice(at), at + 1) ||
+    term.startsWith(swapAt(text, at))
+  );
+}
+
+export function withOneSlip({ terms, termsBySound }, { text }, found) {
+  if (text.length < FEWEST_LETTERS.oneSlip || /\d/.test(text)) return;
+  for (const term of termsBySound.get(soundOf(text)) ?? []) found(term, FIT.sameSound);
+  for (let at = 0; at < text.length - 1; at++) {
+    found(terms.get(swapAt(text, at)), FIT.letterDroppedOrSwapped);
+  }
+  for (const [term] of terms.fuzzyGet(text, 1).values()) {
+    found(term, term.text.length > text.length ? FIT.letterDroppedOrSwapped : FIT.oneSlip);
+  }
+  const stem = withoutStreetEnding(text);
+  if (stem) found(terms.get(stem), FIT.otherEnding);
+}
+
+export function withMoreSlips({ terms }, { text, isLast, first, last }, found) {
+  if (first < last || terms.has(text) || /\d/.test(text)) return;
+  if (isLast && text.length >= FEWEST_LETTERS.slipInUnfinished) {
+    for (const term of terms.atPrefix(text.slice(0, 2)).values()) {
+      if (startsWithOneSlip(term.text, text)) found(term, FIT.slipInUnfinished);
+    }
+  }
+  if (text.length >= FEWEST_LETTERS.twoSlips) {
+    for (const [term] of terms.fuzzyGet(text, 2).values()) found(term, FIT.twoSlips);
+  }
+}

@@ -1,0 +1,89 @@
+import { CITY_CENTRE } from '@tyari/common/city.js';
+import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
+import { flatMetres } from '../nearbyIndex.js';
+import { closestByNumber, splitAddress } from './houseNumbers.js';
+import { matchNames } from './matchNames.js';
+import { servedParts } from './servedPlaces.js';
+import { indexTerms } from './termIndex.js';
+import { plainWords } from './words.js';
+
+const MOST_RESULTS = 8;
+const KNOWN_HOUSE_WORTH = 0.03;
+const NUMBER_IN_NAME_WORTH = 0.1;
+/** The middle of a longer street is too wild a guess to fix a fare on. */
+const LONGEST_GUESS_METRES = 1000;
+
+function placeOffer({ place, label, score }, { spot, radiusMetres }) {
+  const { kind } = PLACE_CATEGORIES[place.category];
+  return {
+    spot,
+    label,
+    detail: place.detail,
+    kind,
+    needsPin: radiusMetres > LONGEST_GUESS_METRES,
+    score,
+  };
+}
+
+function addressOffers({ place, score }, { spot, houses }, number) {
+  const address = { label: `${place.name} ${number}`, kind: 'address' };
+  const known = houses.filter((house) => house.number === number);
+  if (known.length === 0) {
+    return {
+      ...address,
+      spot: closestByNumber(houses, number) ?? spot,
+      detail: place.detail,
+      needsPin: true,
+      score,
+    };
+  }
+  return known.map((house) => ({
+    ...address,
+    spot: house,
+    detail: house.detail,
+    needsPin: false,
+    score: score + KNOWN_HOUSE_WORTH,
+  }));
+}
+
+function bestOffers(offers, near) {
+  const scores = Float64Array.from(offers, ({ score }) => score).sort();
+  const lowestScore = scores.at(-MOST_RESULTS) ?? 0;
+  return offers
+    .filter(({ score }) => score >= lowestScore)
+    .map((offer) => ({ offer, metres: flatMetres(near, offer.spot) }))
+    .sort((a, b) => b.offer.score - a.offer.score || a.metres - b.metres)
+    .slice(0, MOST_RESULTS)
+    .map(({ offer: { spot, label, detail, kind, needsPin } }) => ({
+      lat: spot.lat,
+      lng: spot.lng,
+      label,
+      detail,
+      kind,
+      needsPin,
+    }));
+}
+
+export function createPlaceSearch(places) {
+  const index = indexTerms(places);
+
+  return function search(text, { areas, near = CITY_CENTRE }) {
+    const words = plainWords(text);
+    const partOf = servedParts(areas);
+    const offers = matchNames(index, words, partOf).map((match) =>
+      placeOffer(match, partOf(match.place)),
+    );
+
+    // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
+    const address = splitAddress(words);
+    if (address) {
+      for (const offer of offers) offer.score += NUMBER_IN_NAME_WORTH;
+      const isServedStreet = (place) => place.category === 'street' && partOf(place);
+      const streets = matchNames(index, address.streetWords, isServedStreet);
+      offers.push(
+        ...streets.flatMap((match) => addressOffers(match, partOf(match.place), address.number)),
+      );
+    }
+    return bestOffers(offers, near);
+  };
+}

@@ -1,0 +1,58 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
+import { groupBy } from '../groupBy.js';
+import { isMinorWord, nameKey, nameWords, soundOf, spellingsOf } from './words.js';
+
+/** Sets of words are bit masks, so only this many words of a name or a query count. */
+export const MOST_WORDS = 12;
+const LONGEST_RUN = 5;
+
+/** Every run of neighbouring words, joined, so that it never matters where the spaces fall. */
+export function runsOf(words) {
+  const runs = [];
+  for (let first = 0; first < words.length; first++) {
+    let [text, mask] = ['', 0];
+    for (let last = first; last < Math.min(words.length, first + LONGEST_RUN); last++) {
+      text += words[last];
+      mask |= 1 << last;
+      runs.push({ text, mask, first, last });
+    }
+  }
+  return runs;
+}
+
+function entriesOf(place) {
+  const shownNames = [place.name, ...(place.otherSpellings ?? [])];
+  return [...shownNames, ...(place.aliases ?? [])].map((name, rank) => {
+    const words = nameWords(name).slice(0, MOST_WORDS);
+    return {
+      place,
+      label: shownNames[rank] ?? place.name,
+      isMainName: rank === 0,
+      words,
+      weights: words.map((word) => (isMinorWord(word) ? 0.1 : 1)),
+    };
+  });
+}
+
+/**
+ * Maps each term to `{ text, uses }`. A use is `{ entry, mask }`: one name of one place, and the
+ * words of that name which the term spells. A word for the place's kind has an empty mask.
+ */
+export function indexTerms(places) {
+  const terms = new SearchableMap();
+  const add = (text, entry, mask) =>
+    terms.fetch(text, () => ({ text, uses: [] })).uses.push({ entry, mask });
+
+  for (const entry of places.flatMap(entriesOf)) {
+    const { words, place } = entry;
+    for (const { text, mask, first, last } of runsOf(words)) {
+      if (first < last || first === 0 || !isMinorWord(text)) add(text, entry, mask);
+    }
+    // So that "dokt" is already on its way to "Dr. Loestraat".
+    for (const spelling of spellingsOf(words[0])) add(spelling, entry, 1);
+    for (const word of PLACE_CATEGORIES[place.category].words) add(nameKey(word), entry, 0);
+  }
+
+  return { terms, termsBySound: groupBy(terms.values(), ({ text }) => soundOf(text)) };
+}

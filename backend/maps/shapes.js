@@ -1,0 +1,29 @@
+import { bbox } from '@turf/bbox';
+import { fromLngLat } from '@tyari/common/geo.js';
+import { flatMetres } from './nearbyIndex.js';
+
+export const featureOf = (type, coordinates, properties) => ({
+  type: 'Feature',
+  geometry: { type, coordinates },
+  properties,
+});
+
+export const isArea = ({ geometry }) => geometry.type.endsWith('Polygon');
+
+/** `[west, south, east, north]` */
+export const boundsOf = (features) => bbox({ type: 'FeatureCollection', features });
+
+export function centreOf(feature) {
+  const [west, south, east, north] = bbox(feature);
+  return roundPoint({ lat: (south + north) / 2, lng: (west + east) / 2 });
+}
+
+/** Metres from corner to corner. */
+export function spanOf(features) {
+  const bounds = boundsOf(features);
+  return flatMetres(fromLngLat(bounds), fromLngLat(bounds.slice(2)));
+}
+
+const toDecimetre = (degrees) => Math.round(degrees * 1e6) / 1e6;
+
+export const roundPoint = ({ lat, lng }) => ({ lat: toDecimetre(lat), lng: toDecimetre(lng) });
