@@ -33,6 +33,7 @@ const permissionTexts = (words) => ({
   ios: {
     NSLocationWhenInUseUsageDescription: words.locationPurpose,
     NSLocationAlwaysAndWhenInUseUsageDescription: words.locationPurpose,
+    NSMotionUsageDescription: words.motionPurpose,
   },
 });
 
@@ -87,7 +88,8 @@ module.exports = {
         locationWhenInUsePermission: en.locationPurpose,
         locationAlwaysAndWhenInUsePermission: en.locationPurpose,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, and the App Store rejects that without a text.
+        motionUsagePermission: en.motionPurpose,
         // A shift starts on screen, so "while using the app" is enough on both systems.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -7,8 +7,8 @@ import { Map, MapMarker } from './platform/Map.js';
 import { onDevMessage } from './platform/messageFeed.js';
 import { showNotice } from './platform/notices.js';
 import { notifications } from './platform/notifications.js';
-import { hasSession, secureStorage } from './platform/secureStorage.js';
-import { serverUrl } from './platform/settings.js';
+import { secureStorage } from './platform/secureStorage.js';
+import { devSettings, serverUrl } from './platform/settings.js';
 import { sharing } from './platform/sharing.js';
 
 const services = createServices({
@@ -22,10 +22,20 @@ const services = createServices({
   crashReporter: { report: console.error },
 });
 
+const hasSession = () => Boolean(services.session.token());
+
 onDevMessage('sms', ({ to, text }) => {
   if (document.visibilityState === 'visible' && !hasSession()) {
     showNotice({ title: `SMS to ${to}`, body: text, until: hasSession });
   }
 });
 
-registerRootComponent(createApp(services));
+/** Only once a tab, so that signing out and reloading behave as they do on a phone. */
+async function signInWith(token) {
+  if (!token || sessionStorage.getItem('dev.tokenUsed')) return;
+  const { user } = await services.api.get('/me', { token });
+  await services.session.begin({ token, user });
+  sessionStorage.setItem('dev.tokenUsed', 'yes');
+}
+
+signInWith(devSettings.token).finally(() => registerRootComponent(createApp(services)));

@@ -39,6 +39,11 @@ export const location = {
     document.dispatchEvent(new Event('visibilitychange'));
   },
 
+  async openDirections(point) {
+    devSettings.position = point;
+    showNotice({ title: 'Navigation', body: 'You have been driven there.' });
+  },
+
   shift: {
     onFixes(handler) {
       onShiftFixes = handler;

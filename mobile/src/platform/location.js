@@ -2,7 +2,7 @@ import { FIX_EVERY_MS, SECOND } from '@tyari/common/limits.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const SHIFT_TASK = 'shift-location';
 const GOOD_ENOUGH = { maxAge: 15 * SECOND, requiredAccuracy: 50 };
@@ -53,6 +53,15 @@ export const location = {
       // With location switched off there is nothing to hear, and `current` reports that.
     ).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
+  },
+
+  /** Android offers the driver's own choice of app. iOS has no such link, so two are tried. */
+  openDirections({ lat, lng }) {
+    const spot = `${lat},${lng}`;
+    if (Platform.OS === 'android') return Linking.openURL(`geo:${spot}?q=${spot}`);
+    return Linking.openURL(`comgooglemaps://?daddr=${spot}&directionsmode=driving`).catch(() =>
+      Linking.openURL(`maps://?daddr=${spot}&dirflg=d`),
+    );
   },
 
   /** Updates that go on with the phone locked. A fix is `{ lat, lng, heading, takenAt }`. */

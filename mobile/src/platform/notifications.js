@@ -6,6 +6,8 @@ import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
 
+const ALARM_ID = 'driver-alarm';
+const ALERT_SOUND = 'ride_alert.wav';
 const ALERT_VIBRATION = [0, 500, 200, 500, 200, 500];
 
 const CHANNELS = {
@@ -13,7 +15,7 @@ const CHANNELS = {
   'driver-alerts': {
     importance: Notifications.AndroidImportance.MAX,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
-    sound: 'ride_alert.wav',
+    sound: ALERT_SOUND,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     enableVibrate: true,
     vibrationPattern: ALERT_VIBRATION,
@@ -39,7 +41,7 @@ async function createChannels() {
   }
 }
 
-async function isPermitted() {
+async function askOnce() {
   // `status` is no guide: Android says "denied" before it has ever asked.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted || !canAskAgain || hasAsked) return granted;
@@ -51,15 +53,18 @@ export const notifications = {
   async register() {
     // Android shows no permission prompt until the app has a channel.
     if (Platform.OS === 'android') await createChannels();
-    if (!(await isPermitted())) return null;
+    if (!(await askOnce())) return null;
     const { data } = await Notifications.getExpoPushTokenAsync();
     return { token: data, platform: Platform.OS };
   },
 
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
   onOpened(listener) {
     function open(response) {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      const { data } = response.notification.request.content;
+      if (data?.rideId) listener(data);
     }
 
     const launchedBy = Notifications.getLastNotificationResponse();
@@ -78,4 +83,18 @@ export const notifications = {
     await chime.seekTo(0);
     chime.play();
   },
+
+  /** The system shows it, even if the app has been killed. Setting it again puts it off. */
+  setAlarm: ({ title, body, seconds }) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: ALARM_ID,
+      content: { title, body, sound: ALERT_SOUND, interruptionLevel: 'timeSensitive' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        channelId: 'driver-alerts',
+        seconds,
+      },
+    }),
+
+  clearAlarm: () => Notifications.cancelScheduledNotificationAsync(ALARM_ID),
 };
