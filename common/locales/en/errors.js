@@ -1,6 +1,7 @@
 export default {
   offline: 'No connection. Check your signal and try again.',
   timeout: 'The server took too long to answer. Please try again.',
+  no_position: 'Your phone cannot find its position. Switch location on, or move outside.',
 
   invalid_input: 'Something in that request is not valid.',
   too_large: 'That is too large to send.',

@@ -1,6 +1,7 @@
 export default {
   offline: 'Geen verbinding. Controleer je bereik en probeer het opnieuw.',
   timeout: 'De server antwoordt niet op tijd. Probeer het opnieuw.',
+  no_position: 'Je telefoon vindt geen positie. Zet locatie aan of ga naar buiten.',
 
   invalid_input: 'Er klopt iets niet in dit verzoek.',
   too_large: 'Dit is te groot om te versturen.',
