@@ -45,3 +45,20 @@ export const MAX_LENGTH = {
   cancelReason: 200,
   feedback: 500,
 };
+
+/** What ops may enter. */
+export const OPS_MAX_LENGTH = {
+  vehicleModel: 60,
+  plate: 16,
+  colour: 30,
+  areaName: 60,
+  companyName: 100,
+  companyAddress: 200,
+  companyTaxNumber: 40,
+  companyEmail: 100,
+};
+export const ETA_SCALE = { least: 0.5, most: 3 };
+export const LARGEST_UPLOAD_MB = 10;
+export const MOST_AREA_CORNERS = 2000;
+export const LONGEST_REPORT_DAYS = 62;
+export const RIDE_WORDS_SEARCHED_DAYS = 7;
