@@ -1,0 +1,48 @@
+import { decodeRoute } from '@tyari/common/geo.js';
+import { pointsOfTrip } from '@tyari/common/mapLayers.js';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useSelector } from 'react-redux';
+import { CarMarker } from '../../../components/map/CarMarker.js';
+import { MapScreen } from '../../../components/map/MapScreen.js';
+import { selectPosition } from '../../../store/driverSlice.js';
+import { CallDispatchButton } from '../components/CallDispatchButton.js';
+import { LocationNotice } from '../components/LocationNotice.js';
+import { OutboxNotice } from '../components/OutboxNotice.js';
+import { useStyles } from './AssignedRideScreen.styles.js';
+import { NavigateButton } from './components/NavigateButton.js';
+import { RideActions } from './components/RideActions.js';
+import { RideDetails } from './components/RideDetails.js';
+import { RideStage } from './components/RideStage.js';
+
+export function AssignedRideScreen({ job }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const styles = useStyles();
+  const car = useSelector(selectPosition);
+  const { ride, status } = job;
+
+  // The route ends on the road, which can be some way from the rider's pins.
+  const route = decodeRoute(ride.routeGeometry);
+  const toPickup = status === 'en_route';
+  const stop = route.at(toPickup ? 0 : -1);
+  const ahead = toPickup ? [stop, ride.pickup] : pointsOfTrip(ride);
+
+  return (
+    <MapScreen
+      trip={ride}
+      focus={car ? [car, ...ahead] : ahead}
+      markers={car && <CarMarker car={car} />}
+      top={
+        <>
+          <CallDispatchButton style={styles.onMap} />
+          {status !== 'assigned' && <NavigateButton to={stop} style={styles.onMap} />}
+        </>
+      }
+      footer={<RideActions key={status} job={job} car={car} stop={stop} />}
+    >
+      <RideStage job={job} />
+      <LocationNotice />
+      <RideDetails job={job} />
+      <OutboxNotice />
+    </MapScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
+import { DRIVER_CANCEL_REASONS, NO_SHOW_REASON } from '@tyari/common/rideStates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '../../../../components/ActionDialog.js';
+import { Stack } from '../../../../components/Layout.js';
+import { InlineError } from '../../../../components/Notice.js';
+import { useSecondsUntil } from '../../../../hooks/useClock.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+import { useServices } from '../../../../hooks/useServices.js';
+import { Choice } from './Choice.js';
+
+export function CancelDialog({ ride, onClose }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { trip } = useServices().driver;
+  const noShowWait = useNoShowWait(ride);
+  const [chosen, setChosen] = useState(null);
+
+  return (
+    <ActionDialog
+      destructive
+      title={t('driver.cancel.title')}
+      confirmLabel={t('driver.cancel.action')}
+      dismissLabel={t('driver.ride.keep')}
+      disabled={!chosen || !online}
+      action={() => trip.cancel(ride.id, chosen)}
+      onClose={onClose}
+    >
+      <InlineError error={!online && t('driver.cancel.needsSignal')} />
+      <Stack role="radiogroup">
+        {DRIVER_CANCEL_REASONS.map((reason) => {
+          const wait = reason === NO_SHOW_REASON ? noShowWait : null;
+          return (
+            <Choice
+              key={reason}
+              role="radio"
+              label={t(`ride.cancelReason.${reason}`)}
+              detail={wait}
+              disabled={Boolean(wait)}
+              checked={reason === chosen}
+              onPress={() => setChosen(reason)}
+            />
+          );
+        })}
+      </Stack>
+    </ActionDialog>
+  );
+}
+
+/** Why it is too early to call it a no-show, or null. The wait runs from when the rider was told. */
+function useNoShowWait({ status, statusAt }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const seconds = useSecondsUntil(Date.parse(statusAt) + NO_SHOW_AFTER_MS);
+  if (status !== 'arrived')
+    return t('driver.cancel.opensLater', { minutes: NO_SHOW_AFTER_MS / MINUTE });
+  return seconds > 0 ? t('driver.cancel.opensIn', { time: format.countdown(seconds) }) : null;
+}

@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { metresBetween } from '@tyari/common/geo.js';
+import { AT_PICKUP_WITHIN_METRES } from '@tyari/common/limits.js';
+import { nextTripStatus } from '@tyari/common/rideStates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '../../../../components/ActionDialog.js';
+import { Button } from '../../../../components/Button.js';
+import { Row } from '../../../../components/Layout.js';
+import { InlineError } from '../../../../components/Notice.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+import { useServices } from '../../../../hooks/useServices.js';
+import { StepButton } from '../../components/StepButton.js';
+import { useStyles } from '../AssignedRideScreen.styles.js';
+import { RideOptionsDialog } from './RideOptionsDialog.js';
+
+/** The button for the ride's next step, beside the way out of it. */
+export function RideActions({ job, car, stop }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const online = useOnline();
+  const { trip } = useServices().driver;
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  const { ride, status } = job;
+  const next = nextTripStatus(status);
+  const advance = () => trip.advance(ride.id, next);
+  const { mutate, isPending, error } = useMutation({ mutationFn: advance });
+
+  const offered = status === 'assigned';
+  const needsSignal = offered && !online;
+  const metresAway = car ? metresBetween(car, stop) : 0;
+  const tooFar = next === 'arrived' && metresAway > AT_PICKUP_WITHIN_METRES;
+
+  return (
+    <>
+      <InlineError error={needsSignal ? t('driver.ride.needsSignal') : error} />
+      <Row gap="sm">
+        <Button
+          label={t(offered ? 'driver.ride.decline' : 'driver.ride.more')}
+          variant={offered ? 'dangerSoft' : 'secondary'}
+          size="small"
+          style={styles.sideAction}
+          disabled={needsSignal}
+          onPress={() => setDialog(offered ? 'decline' : 'options')}
+        />
+        <StepButton
+          label={t(`driver.ride.step.${next}`)}
+          variant={next === 'in_progress' ? 'success' : 'primary'}
+          style={styles.mainAction}
+          disabled={needsSignal}
+          loading={isPending}
+          onPress={() => (tooFar ? setDialog('far') : mutate())}
+        />
+      </Row>
+
+      {dialog === 'options' && <RideOptionsDialog job={job} onClose={close} />}
+      {dialog === 'decline' && (
+        <ActionDialog
+          destructive
+          title={t('driver.ride.declineTitle')}
+          message={t('driver.ride.declineMessage')}
+          confirmLabel={t('driver.ride.declineConfirm')}
+          dismissLabel={t('driver.ride.keep')}
+          action={() => trip.decline(ride.id)}
+          onClose={close}
+        />
+      )}
+      {dialog === 'far' && (
+        <ActionDialog
+          title={t('driver.ride.farTitle')}
+          message={t('driver.ride.farMessage', {
+            distance: format.km((metresAway / 1000).toFixed(1)),
+          })}
+          confirmLabel={t('driver.ride.farConfirm')}
+          dismissLabel={t('driver.ride.farDismiss')}
+          action={advance}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

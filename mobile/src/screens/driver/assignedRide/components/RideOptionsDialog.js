@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { mayTakeStep } from '@tyari/common/rideStates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/Button.js';
+import { Dialog } from '../../../../components/Dialog.js';
+import { Stack } from '../../../../components/Layout.js';
+import { InlineError } from '../../../../components/Notice.js';
+import { useServices } from '../../../../hooks/useServices.js';
+import { useShift } from '../../hooks/useShift.js';
+import { PAUSE_ICONS } from '../../pauses.js';
+import { CancelDialog } from './CancelDialog.js';
+import { Choice } from './Choice.js';
+
+export function RideOptionsDialog({ job, onClose }) {
+  const { t } = useTranslation();
+  const pause = useShift().data?.pause;
+  const { mutate, error } = useMutation({ mutationFn: useServices().driver.shift.update });
+  const [cancelling, setCancelling] = useState(false);
+
+  if (cancelling) return <CancelDialog ride={job.ride} onClose={onClose} />;
+  return (
+    <Dialog
+      title={t('driver.ride.options')}
+      onDismiss={onClose}
+      actions={
+        <>
+          {mayTakeStep('driver', 'cancel', job.status) && (
+            <Button
+              label={t('driver.cancel.action')}
+              variant="dangerSoft"
+              onPress={() => setCancelling(true)}
+            />
+          )}
+          <Button label={t('app.done')} variant="text" onPress={onClose} />
+        </>
+      }
+    >
+      <Stack>
+        {Object.keys(PAUSE_ICONS).map((kind) => (
+          <Choice
+            key={kind}
+            role="checkbox"
+            label={t(`driver.ride.pauseAfter.${kind}`)}
+            checked={pause === kind}
+            onPress={() => mutate({ pause: pause === kind ? null : kind })}
+          />
+        ))}
+      </Stack>
+      <InlineError error={error} />
+    </Dialog>
+  );
+}

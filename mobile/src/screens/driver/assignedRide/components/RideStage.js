@@ -1,0 +1,72 @@
+import { DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { Pill, statusTone } from '../../../../components/Pill.js';
+import { Text } from '../../../../components/Text.js';
+import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useStyles } from '../AssignedRideScreen.styles.js';
+import { useEtaSeconds } from '../hooks/useEtaSeconds.js';
+
+/** Where the ride stands, with the time that matters there. */
+export function RideStage({ job: { ride, status } }) {
+  if (status === 'assigned') return <Answering ride={ride} />;
+  if (status === 'arrived') return <Waiting ride={ride} />;
+  return <Driving key={status} status={status} />;
+}
+
+function StageRow({ status, time }) {
+  const { t } = useTranslation();
+  return (
+    <Row spread>
+      <Pill label={t(`driver.ride.stage.${status}`)} tone={statusTone(status)} />
+      {time && <Text variant="smallStrong">{time}</Text>}
+    </Row>
+  );
+}
+
+function Answering({ ride }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const seconds = useSecondsUntil(ride.deadlineAt);
+  const time = t(seconds > 0 ? 'driver.ride.answerWithin' : 'driver.ride.timeUp', {
+    time: format.countdown(seconds),
+  });
+  return (
+    <Stack gap="sm">
+      <StageRow status="assigned" time={time} />
+      <View style={styles.timeTrack}>
+        <View
+          style={[styles.timeLeft, { width: `${(100 * seconds * SECOND) / DRIVER_ANSWER_MS}%` }]}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+function Waiting({ ride }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const seconds = useClock((now) =>
+    Math.max(0, Math.floor((now - new Date(ride.statusAt)) / SECOND)),
+  );
+  const riderTold = ride.status === 'arrived';
+  const time = riderTold
+    ? t('driver.ride.waiting', { time: format.countdown(seconds) })
+    : t('driver.ride.riderNotTold');
+  return <StageRow status="arrived" time={time} />;
+}
+
+function Driving({ status }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const seconds = useEtaSeconds();
+  return (
+    <StageRow
+      status={status}
+      time={seconds !== null && t('driver.ride.toGo', { time: format.minutes(seconds) })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useServices } from '../../../hooks/useServices.js';
+import { selectLocationSilent } from '../../../store/driverSlice.js';
+import { usePermissions } from '../hooks/usePermissions.js';
+import { ActionNotice } from './ActionNotice.js';
+
+/** Says why dispatch can't see the car, if it can't. */
+export function LocationNotice() {
+  const { t } = useTranslation();
+  const { location, driver } = useServices();
+  const { locationRefused, askForLocation } = usePermissions();
+  const silent = useSelector(selectLocationSilent);
+
+  // After a refusal the system may not ask again, which leaves its settings.
+  const allow = async () =>
+    (await askForLocation()) ? driver.tracking.resume() : location.openSettings();
+
+  if (locationRefused) {
+    return (
+      <ActionNotice
+        tone="danger"
+        icon="location-off"
+        title={t('driver.location.refusedTitle')}
+        message={t('driver.location.refusedMessage')}
+        actionLabel={t('driver.location.allow')}
+        onAction={allow}
+      />
+    );
+  }
+  if (!silent) return null;
+  return (
+    <ActionNotice
+      tone="danger"
+      icon="gps-off"
+      title={t('driver.location.silentTitle')}
+      message={t('driver.location.silentMessage')}
+      actionLabel={t('app.tryAgain')}
+      onAction={driver.tracking.resume}
+    />
+  );
+}

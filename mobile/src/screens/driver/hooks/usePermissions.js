@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../../hooks/useServices.js';
+import { permissionsQuery } from '../../../services/driver/queries.js';
+
+export function usePermissions() {
+  const services = useServices();
+  const { data, refetch } = useQuery(permissionsQuery(services));
+  return {
+    ...data,
+
+    /** Resolves with whether a shift can use the phone's location. */
+    async askForLocation() {
+      await services.location.requestPermission();
+      refetch();
+      return services.location.shift.isAllowed();
+    },
+  };
+}

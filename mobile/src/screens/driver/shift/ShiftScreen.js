@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../../components/States.js';
+import { DriverScreen } from '../components/DriverScreen.js';
+import { useShift } from '../hooks/useShift.js';
+import { CarCard } from './components/CarCard.js';
+import { ShiftNotices } from './components/ShiftNotices.js';
+import { StatusCard } from './components/StatusCard.js';
+import { SummaryCard } from './components/SummaryCard.js';
+
+export function ShiftScreen() {
+  const { t } = useTranslation();
+  const query = useShift();
+  const shift = query.data;
+  return (
+    <DriverScreen inTabs title={t('driver.tabs.shift')}>
+      <ShiftNotices shift={shift} />
+      {shift ? (
+        <>
+          <StatusCard shift={shift} />
+          <CarCard shift={shift} />
+          {shift.startedAt && <SummaryCard shift={shift} />}
+        </>
+      ) : (
+        <QueryState query={query} />
+      )}
+    </DriverScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { DialogRow } from '../../../../components/account/DialogRow.js';
+import { Card } from '../../../../components/Card.js';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { ListRow } from '../../../../components/ListRow.js';
+import { Plate } from '../../../../components/Plate.js';
+import { Text } from '../../../../components/Text.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useServices } from '../../../../hooks/useServices.js';
+import { useStyles } from '../ShiftScreen.styles.js';
+import { BatteryDialog } from './BatteryDialog.js';
+
+const DAYS_IN_WEEK = 7;
+
+export function CarCard({ shift }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { vehicle } = shift;
+  return (
+    <Card flush>
+      {vehicle ? (
+        <Row spread style={styles.car}>
+          <Stack style={styles.carName}>
+            <Text variant="bodyStrong">{vehicle.model}</Text>
+            <Text variant="small" color="textMuted">
+              {vehicle.colour}
+            </Text>
+          </Stack>
+          <Plate plate={vehicle.plate} />
+        </Row>
+      ) : (
+        <ListRow icon="no-crash" tone="neutral" title={t('driver.car.none')} />
+      )}
+      <Divider />
+      {shift.onShift && <BatteryRow shift={shift} />}
+      <HoursRow hours={shift.hours} />
+    </Card>
+  );
+}
+
+function BatteryRow({ shift: { batteryPercent, batteryAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { update } = useServices().driver.shift;
+  const low = batteryPercent <= LOW_BATTERY_PERCENT;
+  const row = batteryAt
+    ? {
+        icon: low ? 'battery-alert' : 'battery-charging-full',
+        tone: low ? 'danger' : 'success',
+        title: t('driver.battery.level', { percent: batteryPercent }),
+        detail: format.dateTime(batteryAt),
+      }
+    : {
+        icon: 'battery-unknown',
+        tone: 'neutral',
+        title: t('driver.battery.unknown'),
+        detail: t('driver.battery.notGiven'),
+      };
+  const action = (percent) => update({ batteryPercent: percent });
+  return <DialogRow {...row} dialog={BatteryDialog} dialogProps={{ action }} />;
+}
+
+function HoursRow({ hours }) {
+  const { t } = useTranslation();
+  if (!hours) return <ListRow icon="schedule" tone="neutral" title={t('driver.car.noHours')} />;
+  const days = hours.days.map((day) => t(`driver.car.days.${day}`));
+  return (
+    <ListRow
+      icon="schedule"
+      title={t('driver.car.hours', hours)}
+      detail={days.length === DAYS_IN_WEEK ? t('driver.car.everyDay') : days.join(', ')}
+    />
+  );
+}

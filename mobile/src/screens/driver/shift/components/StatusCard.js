@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Card } from '../../../../components/Card.js';
+import { IconDisc } from '../../../../components/Icon.js';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { Notice } from '../../../../components/Notice.js';
+import { Text } from '../../../../components/Text.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+import { selectLocationSilent } from '../../../../store/driverSlice.js';
+import { PAUSE_ICONS } from '../../pauses.js';
+import { PauseButtons } from './PauseButtons.js';
+import { ShiftToggle } from './ShiftToggle.js';
+
+const LOOKS = {
+  off: { icon: 'power-settings-new', tone: 'neutral' },
+  ready: { icon: 'sensors', tone: 'success' },
+  unreachable: { icon: 'sensors-off', tone: 'warning' },
+  break: { icon: PAUSE_ICONS.break, tone: 'warning' },
+  charging: { icon: PAUSE_ICONS.charging, tone: 'primary' },
+  unanswered: { icon: 'pause', tone: 'danger' },
+};
+
+function stateOf({ onShift, pause }, reachable) {
+  if (!onShift) return 'off';
+  return pause ?? (reachable ? 'ready' : 'unreachable');
+}
+
+/** Whether rides can come in, and the controls that change that. */
+export function StatusCard({ shift }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const silent = useSelector(selectLocationSilent);
+  const state = stateOf(shift, online && !silent);
+  const { icon, tone } = LOOKS[state];
+  const endedByOthers = !shift.onShift && shift.endedBy && shift.endedBy !== 'driver';
+
+  return (
+    <Card tone={tone}>
+      <Row aria-live="polite">
+        <IconDisc name={icon} tone={tone} size={52} />
+        <Stack grow>
+          <Text role="heading" aria-level={2} variant="h3">
+            {t(`driver.state.${state}.title`)}
+          </Text>
+          <Text variant="small" color="textMuted">
+            {t(`driver.state.${state}.message`)}
+          </Text>
+        </Stack>
+      </Row>
+      {endedByOthers && (
+        <Notice
+          message={t(`driver.shift.endedBy.${shift.endedBy}`, { time: format.time(shift.endedAt) })}
+        />
+      )}
+      {!shift.vehicle && <Notice tone="warning" message={t('errors.no_vehicle')} />}
+      {shift.onShift && <PauseButtons pause={shift.pause} />}
+      <ShiftToggle shift={shift} />
+    </Card>
+  );
+}

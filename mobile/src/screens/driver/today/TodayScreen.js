@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card.js';
+import { EmptyState, QueryState } from '../../../components/States.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { todayQuery } from '../../../services/driver/queries.js';
+import { DriverScreen } from '../components/DriverScreen.js';
+import { Figures } from '../components/Figures.js';
+import { OutboxNotice } from '../components/OutboxNotice.js';
+import { DrivenRideCard } from './components/DrivenRideCard.js';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // Subscribing anew at each visit refreshes the list, so that it turns over after midnight.
+  const query = useQuery({ ...todayQuery(useServices()), subscribed: useIsFocused() });
+  const day = query.data;
+  return (
+    <DriverScreen inTabs title={t('driver.tabs.today')} subtitle={day && format.date(day.asOf)}>
+      <OutboxNotice />
+      {day ? <Day {...day} /> : <QueryState query={query} />}
+    </DriverScreen>
+  );
+}
+
+function Day({ rides, summary }) {
+  const { t } = useTranslation();
+  if (rides.length === 0) {
+    return (
+      <EmptyState
+        icon="receipt-long"
+        title={t('driver.today.emptyTitle')}
+        message={t('driver.today.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Card tone="primary">
+        <Figures summary={summary} />
+      </Card>
+      {rides.map((ride) => (
+        <DrivenRideCard key={ride.id} ride={ride} />
+      ))}
+    </>
+  );
+}

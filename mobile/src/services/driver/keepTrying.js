@@ -1,0 +1,35 @@
+import { backoffMs } from '@tyari/common/backoff.js';
+import { ApiError } from '../api.js';
+
+/**
+ * Gives a function that runs `attempt` now, and again after every failure, with backoff. Attempts
+ * never overlap: a call during one leads to one more.
+ */
+export function keepTrying(attempt, crashReporter) {
+  let running = null;
+  let wanted = false;
+  let failures = 0;
+  let timer;
+
+  async function work() {
+    while (wanted) {
+      wanted = false;
+      clearTimeout(timer);
+      try {
+        await attempt();
+        failures = 0;
+      } catch (error) {
+        if (failures === 0 && !(error instanceof ApiError)) crashReporter.report(error);
+        timer = setTimeout(run, backoffMs(failures++));
+      }
+    }
+    running = null;
+  }
+
+  function run() {
+    wanted = true;
+    return (running ??= Promise.resolve().then(work));
+  }
+
+  return run;
+}

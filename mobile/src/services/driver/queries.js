@@ -1,0 +1,25 @@
+import { keptKey } from '../queryCache.js';
+
+export const DRIVER_QUERIES = { queryKey: keptKey('driver') };
+
+export const shiftQuery = ({ api }) => ({
+  queryKey: keptKey('driver', 'shift'),
+  queryFn: async () => (await api.get('/driver/shift')).shift,
+});
+
+export const todayQuery = ({ api, clock }) => ({
+  queryKey: keptKey('driver', 'today'),
+  queryFn: async () => ({ ...(await api.get('/driver/today')), asOf: clock.now() }),
+});
+
+/** What the phone's settings forbid. It is read again whenever the driver returns to the app. */
+export const permissionsQuery = ({ location, notifications }) => ({
+  queryKey: ['driverPermissions'],
+  queryFn: async () => ({
+    locationRefused:
+      (await location.permission()) !== 'undetermined' && !(await location.shift.isAllowed()),
+    notificationsRefused: !(await notifications.isAllowed()),
+  }),
+  staleTime: 0,
+  networkMode: 'always',
+});

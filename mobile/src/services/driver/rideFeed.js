@@ -1,0 +1,53 @@
+import { isOpen } from '@tyari/common/rideStates.js';
+import { selectJobs } from '../../store/driverJobs.js';
+import { rideFinished, rideHeard, selectRides } from '../../store/driverSlice.js';
+import { keepTrying } from './keepTrying.js';
+import { DRIVER_QUERIES } from './queries.js';
+
+/** Every word from the server about a driver's ride passes through here. */
+export function createRideFeed({ api, store, session, queryClient, crashReporter, logbook, ring }) {
+  const known = (rideId) => selectRides(store.getState()).find(({ id }) => id === rideId);
+  const finish = (rideId) => store.dispatch(rideFinished(rideId));
+
+  function onNewRide(ride) {
+    for (const job of selectJobs(store.getState())) {
+      if (!job.needsDriver && !job.paymentUnsent) finish(job.ride.id);
+    }
+    if (ride.status === 'assigned') ring();
+  }
+
+  function hear(ride) {
+    if (!logbook.isOpen()) return;
+    if (!isOpen(ride.status)) queryClient.invalidateQueries(DRIVER_QUERIES);
+
+    const isMine = ride.driverId === session.user().id && ride.status !== 'no_driver';
+    if (!isMine) return void finish(ride.id);
+
+    const before = known(ride.id);
+    store.dispatch(rideHeard(ride));
+    const after = known(ride.id);
+    if (after?.status === before?.status) return;
+    if (!before) onNewRide(after);
+    else if (after.status === 'cancelled' && after.cancelledBy !== 'driver') ring();
+  }
+
+  async function askAfter(rideId) {
+    try {
+      hear((await api.get(`/rides/${rideId}`)).ride);
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      finish(rideId);
+    }
+  }
+
+  const catchUp = keepTrying(async () => {
+    if (!logbook.isOpen()) return;
+    const { ride: current } = await api.get('/rides/current');
+    for (const { id, status } of selectRides(store.getState())) {
+      if (isOpen(status) && id !== current?.id) await askAfter(id);
+    }
+    if (current) hear(current);
+  }, crashReporter);
+
+  return { hear, finish, catchUp };
+}

@@ -1,0 +1,49 @@
+import { nextTripStatus } from '@tyari/common/rideStates.js';
+import { selectJobs } from '../../store/driverJobs.js';
+
+/** What a driver does with a ride. */
+export function createTrip({ api, store, outbox, rideFeed }) {
+  const jobFor = (rideId) => selectJobs(store.getState()).find(({ ride }) => ride.id === rideId);
+
+  // These decide whose ride it is, so they can't wait in the outbox.
+  async function ask(rideId, call, body) {
+    try {
+      return await api.post(`/rides/${rideId}/${call}`, body);
+    } catch (error) {
+      // The ride may have moved on, or only the reply may have been lost.
+      rideFeed.catchUp();
+      throw error;
+    }
+  }
+
+  return {
+    /** Takes the step that leads to `status`, unless it has been taken. */
+    async advance(rideId, status) {
+      if (nextTripStatus(jobFor(rideId)?.status) !== status) return;
+      if (status === 'en_route') rideFeed.hear((await ask(rideId, 'status', { status })).ride);
+      else outbox.add(rideId, 'status', { status });
+    },
+
+    async decline(rideId) {
+      await ask(rideId, 'decline');
+      rideFeed.finish(rideId);
+    },
+
+    async cancel(rideId, reason) {
+      rideFeed.hear((await ask(rideId, 'cancel', { reason })).ride);
+    },
+
+    reportDeclinedCard(rideId) {
+      if (jobFor(rideId)?.cardDeclined === false) outbox.add(rideId, 'card-declined');
+    },
+
+    confirmPayment(rideId, approvalRef) {
+      const job = jobFor(rideId);
+      if (!job || job.paid) return;
+      outbox.add(rideId, 'payment', { amount: job.ride.fare, ...(approvalRef && { approvalRef }) });
+    },
+
+    /** Puts away a ride that has ended. */
+    dismiss: rideFeed.finish,
+  };
+}
