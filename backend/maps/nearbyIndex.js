@@ -29,7 +29,7 @@ const segmentCount = (line) => Math.max(1, line.length - 1);
  */
 export function indexLines(items, lineOf) {
   const total = items.reduce((sum, item) => sum + segmentCount(lineOf(item)), 0);
-  if (total === 0) return { within: () => [], crossedBy: () => [] };
+  if (total === 0) return { within: () => [], mayHoldWithin: () => false, crossedBy: () => [] };
 
   const boxes = new Flatbush(total);
   const ends = new Float64Array(total * 4);
@@ -48,16 +48,18 @@ export function indexLines(items, lineOf) {
 
   const segment = (id) => [ends[id * 4], ends[id * 4 + 1], ends[id * 4 + 2], ends[id * 4 + 3]];
 
+  function idsAround({ lat, lng }, metres) {
+    const [wide, high] = [metres / metresPerDegreeEast(lat), metres / METRES_PER_DEGREE];
+    return boxes.search(lng - wide, lat - high, lng + wide, lat + high);
+  }
+
   return {
+    /** A quick test by bounding boxes, which errs toward yes. */
+    mayHoldWithin: (point, reachMetres) => idsAround(point, reachMetres).length > 0,
+
     /** One `{ item, spot, metres }` for each segment in reach, nearest first. */
     within(point, reachMetres) {
-      const { lat, lng } = point;
-      const [wide, high] = [
-        reachMetres / metresPerDegreeEast(lat),
-        reachMetres / METRES_PER_DEGREE,
-      ];
-      return boxes
-        .search(lng - wide, lat - high, lng + wide, lat + high)
+      return idsAround(point, reachMetres)
         .map((id) => {
           const spot = closestOnSegment(point, segment(id));
           return { item: items[owners[id]], spot, metres: flatMetres(point, spot) };

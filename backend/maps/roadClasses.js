@@ -11,8 +11,8 @@ const CLASS_BY_HIGHWAY = new Map(
   Object.entries(HIGHWAYS).flatMap(([name, highways]) => highways.map((tag) => [tag, name])),
 );
 
-/** The class of an OpenStreetMap feature that is a road or path, else undefined. */
-export const roadClassOf = ({ geometry, properties: tags }) =>
-  geometry.type === 'LineString'
-    ? CLASS_BY_HIGHWAY.get(tags.highway?.replace('_link', ''))
-    : undefined;
+export const classOfHighway = (highway) => CLASS_BY_HIGHWAY.get(highway?.replace('_link', ''));
+
+/** The class of a feature that is a road or path, else undefined. */
+export const roadClassOf = ({ geometry, properties }) =>
+  geometry.type === 'LineString' ? classOfHighway(properties.highway) : undefined;

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { SetupError } from '../utils/setupError.js';
+import { buildFiles, MAP_FORMAT, readJson, readManifest, sizesOf } from './mapFolder.js';
+import { loadEngine } from './routing/engine.js';
+import { createRouteEngine } from './routing/routeEngine.js';
+import { createGeocoder } from './search/geocoder.js';
+import { openTileArchive } from './tiles/tileArchive.js';
+
+const CURE = 'Build it with `npm run map:import -- FILE_OR_URL` (see docs/map.md).';
+
+/** The manifest and the files of the map in a folder, once they are known to be whole. */
+export async function locateMap(dir) {
+  const manifest = await readManifest(dir);
+  if (!manifest) throw new SetupError(`There is no map in ${dir}. ${CURE}`);
+  if (manifest.format !== MAP_FORMAT) {
+    throw new SetupError(`The map in ${dir} was built by another version of Tyari. ${CURE}`);
+  }
+  const files = buildFiles(path.resolve(dir, manifest.build));
+  const sizes = sizesOf(files);
+  const damaged = Object.keys(files).find((part) => sizes[part] !== manifest.sizes[part]);
+  if (damaged)
+    throw new SetupError(`The map is damaged: ${files[damaged]} is missing or cut off. ${CURE}`);
+  return { manifest, files };
+}
+
+export async function openMap(dir) {
+  const { manifest, files } = await locateMap(dir);
+  const { openGraph } = await loadEngine();
+  const { bounds, attribution } = manifest;
+  return {
+    routeEngine: createRouteEngine(openGraph(files.graph), await readJson(files.kerbs)),
+    geocoder: createGeocoder(await readJson(files.gazetteer)),
+    baseMap: { bounds, attribution, ...(await openTileArchive(files)) },
+  };
+}

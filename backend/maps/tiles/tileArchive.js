@@ -1,0 +1,47 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { readJson, writeJson } from '../mapFolder.js';
+import { DEEPEST_ZOOM } from './drawnFeatures.js';
+import { versionOf } from './tileCutter.js';
+
+// All tiles lie end to end in one file, and an index gives the bytes of each address.
+
+/** Cuts and compresses every tile now, so that a server only has to send them. Gives their count. */
+export async function writeTileArchive(files, cut) {
+  const chunks = [];
+  const rangeByAddress = {};
+  const rangeByContent = new Map();
+  let size = 0;
+
+  function add(z, x, y) {
+    const tile = cut(z, x, y);
+    if (!tile) return;
+    // Open sea and forest repeat thousands of times.
+    const content = versionOf(tile);
+    if (!rangeByContent.has(content)) {
+      rangeByContent.set(content, [size, size + tile.length]);
+      chunks.push(Buffer.from(tile));
+      size += tile.length;
+    }
+    rangeByAddress[`${z}/${x}/${y}`] = rangeByContent.get(content);
+    if (z === DEEPEST_ZOOM) return;
+    for (const quarter of [0, 1, 2, 3]) add(z + 1, 2 * x + (quarter & 1), 2 * y + (quarter >> 1));
+  }
+
+  add(0, 0, 0);
+  const bytes = Buffer.concat(chunks);
+  await writeFile(files.tiles, bytes);
+  await writeJson(files.tileIndex, { version: versionOf(bytes), rangeByAddress });
+  return Object.keys(rangeByAddress).length;
+}
+
+export async function openTileArchive(files) {
+  const bytes = await readFile(files.tiles);
+  const { version, rangeByAddress } = await readJson(files.tileIndex);
+  return {
+    version,
+    tile(z, x, y) {
+      const range = rangeByAddress[`${z}/${x}/${y}`];
+      return range ? bytes.subarray(...range) : null;
+    },
+  };
+}
