@@ -13,6 +13,8 @@ export default {
   couldNotLoad: 'This did not load',
   unexpectedError: 'That did not work. Please try again.',
   car: 'The car',
+  clear: 'Clear',
+  pin: 'Pin. Drag it to choose the spot.',
   recentre: 'Recentre the map',
   crash: {
     title: 'Something went wrong',

@@ -13,6 +13,8 @@ export default {
   couldNotLoad: 'Laden is niet gelukt',
   unexpectedError: 'Dat is niet gelukt. Probeer het opnieuw.',
   car: 'De auto',
+  clear: 'Wissen',
+  pin: 'Pin. Sleep hem naar de juiste plek.',
   recentre: 'Kaart centreren',
   crash: {
     title: 'Er ging iets mis',

@@ -19,7 +19,7 @@ export function AppFrame({ children }) {
         <Stack role="alert" aria-live="polite" style={[styles.banner, { paddingTop: insets.top }]}>
           <Row gap="sm" style={styles.bannerContent}>
             <Icon name="cloud-off" tone="warning" size={18} />
-            <Text variant="smallStrong" color="warningText" style={styles.bannerText}>
+            <Text variant="smallStrong" color="warningText" shrinks>
               {t('app.offline')}
             </Text>
           </Row>
@@ -36,5 +36,4 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   banner: { backgroundColor: colors.warningTint },
   bannerContent: { justifyContent: 'center', padding: spacing.sm },
-  bannerText: { flexShrink: 1 },
 }));

@@ -44,7 +44,7 @@ export function Button({
       <View style={styles.content}>
         {loading && <ActivityIndicator aria-hidden color={colors[ink]} />}
         {icon && !loading && <Icon name={icon} color={ink} size={size === 'huge' ? 28 : 20} />}
-        <Text variant={LABEL_VARIANTS[size]} color={ink} centred style={styles.label}>
+        <Text variant={LABEL_VARIANTS[size]} color={ink} centred shrinks>
           {label}
         </Text>
       </View>
@@ -68,5 +68,4 @@ const useStyles = makeStyles(({ radius, size, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  label: { flexShrink: 1 },
 }));

@@ -20,7 +20,7 @@ export function Pill({ label, icon, tone = 'primary', style }) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tint }, style]}>
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <Text variant="caption" style={[styles.label, { color: text }]}>
+      <Text variant="caption" shrinks style={{ color: text }}>
         {label}
       </Text>
     </Row>
@@ -39,5 +39,4 @@ const useStyles = makeStyles(({ radius, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.round,
   },
-  label: { flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import { SECOND } from '@tyari/common/limits.js';
 import { settingsChanged } from '../store/deviceSlice.js';
 import { sessionEnded, sessionUnreadable } from '../store/sessionSlice.js';
 
@@ -7,7 +8,7 @@ const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
 const tryAgainLater = () => {};
 
 /** What a user does with their account, on the server and on this phone. */
-export function createAccount({ api, session, store, i18n, secureStorage, notifications }) {
+export function createAccount({ api, session, store, clock, i18n, secureStorage, notifications }) {
   let pushesRegisteredFor = null;
 
   async function update(changes) {
@@ -54,7 +55,12 @@ export function createAccount({ api, session, store, i18n, secureStorage, notifi
       await refresh().catch(() => store.dispatch(sessionUnreadable()));
     },
 
-    requestCode: (phone) => api.post('/auth/code', { phone, language: i18n.language }),
+    /** A refusal because a code has only just been sent is as good as a new code. */
+    requestCode: (phone) =>
+      api.post('/auth/code', { phone, language: i18n.language }).catch((error) => {
+        if (error.code !== 'resend_too_soon') throw error;
+        return { phone, resendAt: clock.now() + error.details.retryAfterSeconds * SECOND };
+      }),
 
     async signIn(phone, code) {
       await session.begin(await api.post('/auth/verify', { phone, code, language: i18n.language }));

@@ -8,6 +8,7 @@ import { createDriverServices } from './driver/createDriverServices.js';
 import { createAppI18n } from './i18n.js';
 import { createQueryCache } from './queryCache.js';
 import { createRealtime } from './realtime.js';
+import { createRiderServices } from './rider/createRiderServices.js';
 import { createSession } from './session.js';
 
 /**
@@ -24,6 +25,7 @@ export function createServices(platform) {
   services.queryClient = createQueryCache(services);
   services.realtime = createRealtime(services);
   services.account = createAccount(services);
+  services.rider = createRiderServices(services);
   services.driver = createDriverServices(services);
 
   keepDeviceSettings(services).then(services.account.resume);

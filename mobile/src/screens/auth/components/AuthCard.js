@@ -1,18 +1,17 @@
-import { Image, ScrollView, useWindowDimensions } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../../assets/logo.png';
 import { Card } from '../../../components/Card.js';
 import { Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
+import { useShortPhone } from '../../../hooks/useShortPhone.js';
 import { useStyles } from './AuthCard.styles.js';
-
-const SHORT_PHONE_HEIGHT = 700;
 
 /** A centred card under the round logo. `below` goes under the card. */
 export function AuthCard({ title, message, below, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const short = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const short = useShortPhone();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

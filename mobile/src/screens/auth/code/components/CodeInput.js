@@ -1,0 +1,36 @@
+import { SIGN_IN_CODE } from '@tyari/common/limits.js';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Row } from '../../../../components/Layout.js';
+import { Text } from '../../../../components/Text.js';
+import { useStyles } from '../CodeScreen.styles.js';
+
+/** One unseen input lies over the boxes, so that autofill and pasting work as in any field. */
+export function CodeInput({ code, refused, onChangeText }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <Row aria-hidden gap="sm">
+        {Array.from({ length: SIGN_IN_CODE.digits }, (_, place) => (
+          <View
+            key={place}
+            style={[styles.box, place === code.length && styles.next, refused && styles.refused]}
+          >
+            <Text variant="h2">{code[place]}</Text>
+          </View>
+        ))}
+      </Row>
+      <TextInput
+        aria-label={t('auth.code.label', { digits: SIGN_IN_CODE.digits })}
+        autoFocus
+        caretHidden
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        value={code}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+    </View>
+  );
+}

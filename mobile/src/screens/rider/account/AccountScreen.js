@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
+import { EditNameRow } from '../../../components/account/EditNameRow.js';
+import { LanguageRow } from '../../../components/account/LanguageRow.js';
+import { ProfileCard } from '../../../components/account/ProfileCard.js';
+import { SignOutRow } from '../../../components/account/SignOutRow.js';
+import { Card } from '../../../components/Card.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { InlineError } from '../../../components/Notice.js';
+import { Screen } from '../../../components/Screen.js';
+import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
+import { formatPhone } from '../../../services/phoneNumbers.js';
+import { useDialler } from '../hooks/useDialler.js';
+
+export function AccountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { dispatchPhone } = useServiceInfo();
+  const { dial, problem } = useDialler();
+  return (
+    <Screen title={t('account.title')} onBack={navigation.goBack}>
+      <ProfileCard />
+      <Card flush>
+        <EditNameRow />
+        <Divider />
+        <ListRow
+          icon="star"
+          title={t('rider.saved.title')}
+          chevron
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+        <Divider />
+        <LanguageRow />
+      </Card>
+      {dispatchPhone && (
+        <Card flush>
+          <ListRow
+            icon="support-agent"
+            title={t('rider.callDispatch')}
+            detail={formatPhone(dispatchPhone)}
+            chevron
+            onPress={() => dial(dispatchPhone)}
+          />
+        </Card>
+      )}
+      <InlineError error={problem} />
+      <Card flush>
+        <SignOutRow />
+        <Divider />
+        <DeleteAccountRow />
+      </Card>
+    </Screen>
+  );
+}

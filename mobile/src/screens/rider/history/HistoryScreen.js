@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button } from '../../../components/Button.js';
+import { Screen } from '../../../components/Screen.js';
+import { EmptyState, QueryState } from '../../../components/States.js';
+import { OlderRides } from './components/OlderRides.js';
+import { RideCard } from './components/RideCard.js';
+import { useStyles } from './HistoryScreen.styles.js';
+import { useHistory } from './hooks/useHistory.js';
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { query, rides, refreshing, refresh, loadOlder } = useHistory();
+
+  return (
+    <Screen title={t('rider.history.title')} onBack={navigation.goBack} scroll={false}>
+      {rides ? (
+        <FlatList
+          data={rides}
+          renderItem={({ item }) => <RideCard ride={item} />}
+          contentContainerStyle={styles.list}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          onEndReached={loadOlder}
+          ListFooterComponent={<OlderRides query={query} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="receipt-long"
+              title={t('rider.history.noneTitle')}
+              message={t('rider.history.noneMessage')}
+            >
+              <Button label={t('rider.history.book')} onPress={() => navigation.popToTop()} />
+            </EmptyState>
+          }
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
+    </Screen>
+  );
+}

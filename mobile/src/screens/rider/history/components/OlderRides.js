@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/Button.js';
+import { Stack } from '../../../../components/Layout.js';
+import { InlineError } from '../../../../components/Notice.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+
+export function OlderRides({ query }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  return (
+    <Stack gap="sm">
+      <InlineError error={online && query.error} />
+      {query.hasNextPage && (
+        <Button
+          label={t('rider.history.older')}
+          variant="text"
+          disabled={!online}
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpen } from '@tyari/common/rideStates.js';
+import { memo } from 'react';
+import { TouchableRipple } from 'react-native-paper';
+import { Card } from '../../../../components/Card.js';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { StatusPill, statusTone } from '../../../../components/Pill.js';
+import { RouteEnds } from '../../../../components/RouteEnds.js';
+import { Text } from '../../../../components/Text.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { RebookButton } from '../../components/RebookButton.js';
+import { useStyles } from '../HistoryScreen.styles.js';
+
+export const RideCard = memo(function RideCard({ ride }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { dateTime, money } = useFormat();
+  const open = isOpen(ride.status);
+  const neverCharged = !open && !ride.receipt;
+
+  return (
+    <Card flush tone={statusTone(ride.status)}>
+      <TouchableRipple
+        role="button"
+        onPress={() =>
+          open ? navigation.popToTop() : navigation.navigate('PastRide', { rideId: ride.id })
+        }
+      >
+        <Stack gap="sm" style={styles.ride}>
+          <Row spread>
+            <Text variant="small" color="textMuted">
+              {dateTime(ride.createdAt)}
+            </Text>
+            <StatusPill status={ride.status} />
+          </Row>
+          <RouteEnds compact pickup={ride.pickup} dropoff={ride.dropoff} />
+          <Row style={styles.fare}>
+            <Text
+              variant="h3"
+              color={neverCharged ? 'textMuted' : 'text'}
+              maxFontSizeMultiplier={1.15}
+              style={neverCharged && styles.struck}
+            >
+              {money(ride.fare)}
+            </Text>
+          </Row>
+        </Stack>
+      </TouchableRipple>
+      {!open && <RebookButton ride={ride} size="small" style={styles.rebook} />}
+    </Card>
+  );
+});

@@ -1,0 +1,63 @@
+import { MINUTE } from '@tyari/common/limits.js';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useServices } from '../../../../hooks/useServices.js';
+import { pickupForgotten, positionFound, positionLost } from '../../../../store/pickupSlice.js';
+
+// A rider who has been away this long has moved on, and the old pin would call a car to nobody.
+const PICKUP_KEPT_MS = 10 * MINUTE;
+
+/** Keeps the phone's position in the store. Returns a function for when the rider asks for it. */
+export function useDevicePosition() {
+  const { location } = useServices();
+  const dispatch = useDispatch();
+  // A new object for every check, so that each one also looks for the position again.
+  const [access, setAccess] = useState(null);
+
+  useEffect(() => {
+    const settle = (permission) => setAccess({ granted: permission === 'granted' });
+    location
+      .permission()
+      .then((permission) =>
+        permission === 'undetermined' ? location.requestPermission() : permission,
+      )
+      .then(settle, settle);
+
+    let leftAt = Infinity;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') leftAt = Date.now();
+      if (state !== 'active') return;
+      if (Date.now() - leftAt > PICKUP_KEPT_MS) dispatch(pickupForgotten());
+      leftAt = Infinity;
+      location.permission().then(settle, settle);
+    });
+    return () => subscription.remove();
+  }, [location, dispatch]);
+
+  useEffect(() => {
+    if (!access) return;
+    if (!access.granted) return void dispatch(positionLost('denied'));
+
+    let waiting = true;
+    function report(position) {
+      waiting = false;
+      dispatch(positionFound(position));
+    }
+    location.current().then(
+      (position) => waiting && report(position),
+      () => waiting && dispatch(positionLost('unavailable')),
+    );
+    const stopWatching = location.watch(report);
+    return () => {
+      waiting = false;
+      stopWatching();
+    };
+  }, [access, location, dispatch]);
+
+  return async function locate() {
+    const granted = (await location.requestPermission()) === 'granted';
+    setAccess({ granted });
+    if (!granted) await location.openSettings();
+  };
+}

@@ -1,0 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { formatPhone } from '../../../services/phoneNumbers.js';
+
+/** On a device that cannot call, `problem` gives the number to dial elsewhere. */
+export function useDialler() {
+  const { t } = useTranslation();
+  const { mutate, isError, variables } = useMutation({
+    mutationFn: (phone) => Linking.openURL(`tel:${phone}`),
+  });
+  return {
+    dial: mutate,
+    problem: isError ? t('rider.cannotDial', { phone: formatPhone(variables) }) : null,
+  };
+}

@@ -1,0 +1,54 @@
+import { pointsOfTrip } from '@tyari/common/mapLayers.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { Row } from '../../../components/Layout.js';
+import { MapScreen } from '../../../components/map/MapScreen.js';
+import { InlineError, Notice } from '../../../components/Notice.js';
+import { useOnline } from '../../../hooks/useOnline.js';
+import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
+import { MapBackButton } from '../components/MapBackButton.js';
+import { EditableEnds } from './components/EditableEnds.js';
+import { NoQuote } from './components/NoQuote.js';
+import { PickupNoteButton } from './components/PickupNoteButton.js';
+import { QuoteDetails } from './components/QuoteDetails.js';
+import { useBooking } from './hooks/useBooking.js';
+import { useStyles } from './QuoteScreen.styles.js';
+
+export function QuoteScreen({ route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ends = route.params;
+  const online = useOnline();
+  const { areas } = useServiceInfo();
+  const [note, setNote] = useState('');
+  const { quote, quoting, confirm, confirming, renewed, refusal } = useBooking(ends);
+
+  return (
+    <MapScreen
+      trip={quote ?? ends}
+      focus={pointsOfTrip(quote ?? ends)}
+      areas={quoting.isError ? areas : undefined}
+      top={<MapBackButton />}
+      footer={
+        <>
+          {renewed && <Notice icon="update" message={t('errors.quote_expired')} />}
+          <InlineError error={refusal} />
+          <Row gap="sm" style={styles.buttons}>
+            {quote && <PickupNoteButton note={note} onChange={setNote} />}
+            <Button
+              label={t('rider.quote.confirm')}
+              disabled={!quote || !online}
+              loading={confirming}
+              style={styles.confirm}
+              onPress={() => confirm(note)}
+            />
+          </Row>
+        </>
+      }
+    >
+      <EditableEnds ends={ends} />
+      {quote ? <QuoteDetails quote={quote} /> : <NoQuote quoting={quoting} ends={ends} />}
+    </MapScreen>
+  );
+}

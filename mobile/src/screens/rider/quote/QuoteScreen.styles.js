@@ -1,0 +1,17 @@
+import { makeStyles } from '../../../styles/theme/index.js';
+
+export const useStyles = makeStyles(({ colors, radius, size, spacing }) => ({
+  end: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+  facts: { flexWrap: 'wrap' },
+  buttons: { alignItems: 'stretch' },
+  confirm: { flex: 1 },
+}));

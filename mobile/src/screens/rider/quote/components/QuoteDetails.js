@@ -1,0 +1,56 @@
+import { SEATS } from '@tyari/common/city.js';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { IconDisc } from '../../../../components/Icon.js';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { Pill } from '../../../../components/Pill.js';
+import { Text } from '../../../../components/Text.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useShortPhone } from '../../../../hooks/useShortPhone.js';
+import { FareLines } from '../../components/FareLines.js';
+import { useStyles } from '../QuoteScreen.styles.js';
+
+const FARE_PARTS = ['hailingFee', 'distanceCharge', 'minimumAdjustment'];
+
+export function QuoteDetails({ quote }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { km, minutes } = useFormat();
+  const roomy = !useShortPhone();
+  const carFree = quote.pickupSeconds !== null;
+
+  return (
+    <Stack gap={roomy ? 'md' : 'sm'}>
+      <Row>
+        <IconDisc
+          name="electric-car"
+          tone={carFree ? 'success' : 'warning'}
+          size={roomy ? 48 : 40}
+        />
+        <Stack grow>
+          <Text role="heading" variant={roomy ? 'h3' : 'bodyStrong'}>
+            {carFree
+              ? t('rider.quote.pickupIn', { wait: minutes(quote.pickupSeconds) })
+              : t('rider.noCarFree')}
+          </Text>
+          <Text variant="small" color="textMuted">
+            {t('rider.quote.trip', {
+              distance: km(quote.distanceKm),
+              duration: minutes(quote.tripSeconds),
+            })}
+          </Text>
+        </Stack>
+      </Row>
+      {roomy && <Divider />}
+      <FareLines
+        lines={FARE_PARTS.map((code) => ({ code, amount: quote[code] }))}
+        total={quote.total}
+      />
+      <Row gap="xs" style={styles.facts}>
+        {roomy && <Pill tone="neutral" icon="lock" label={t('rider.quote.fixed')} />}
+        <Pill tone="neutral" icon="person" label={t('rider.quote.seats', { seats: SEATS })} />
+        <Pill tone="neutral" icon="credit-card" label={t('rider.quote.card')} />
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Row, Stack } from '../../../components/Layout.js';
+import { Screen } from '../../../components/Screen.js';
+import { QueryState } from '../../../components/States.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { RebookButton } from '../components/RebookButton.js';
+import { RateButton } from './components/RateButton.js';
+import { RideRecord } from './components/RideRecord.js';
+
+/** A ride from History. Its summary shows at once, offline too; the server adds the route. */
+export function PastRideScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { rider } = useServices();
+  const { rideId } = route.params;
+  const query = useQuery(rider.rides.rideQuery(rideId));
+  const ride = query.data ?? rider.history.find(rideId);
+
+  return (
+    <Screen
+      title={t(ride?.receipt ? 'rider.receipt.title' : 'rider.receipt.summaryTitle')}
+      onBack={navigation.goBack}
+      footer={
+        ride && (
+          <Row gap="sm">
+            <Stack grow>
+              <RebookButton ride={ride} />
+            </Stack>
+            {ride.receipt && !ride.rating && (
+              <Stack grow>
+                <RateButton ride={ride} />
+              </Stack>
+            )}
+          </Row>
+        )
+      }
+    >
+      {ride ? <RideRecord ride={ride} /> : <QueryState query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { isDriven, isOpen } from '@tyari/common/rideStates.js';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { InlineError } from '../../../components/Notice.js';
+import { useFollowedRide } from '../hooks/useFollowedRide.js';
+import { Outcome, OutcomeActions } from './components/Outcome.js';
+import { RideMap } from './components/RideMap.js';
+import { Searching } from './components/Searching.js';
+import { Tracking } from './components/Tracking.js';
+import { TrackingActions } from './components/TrackingActions.js';
+import { useCancel } from './hooks/useCancel.js';
+import { useRideAlerts } from './hooks/useRideAlerts.js';
+
+/** Searching, Tracking and a ride that came to nothing: one map, with the card for the ride's state. */
+export function RideScreen() {
+  const ride = useFollowedRide();
+  return ride && <FollowedRide ride={ride} />;
+}
+
+function FollowedRide({ ride }) {
+  const { t } = useTranslation();
+  const { cancel, cancelling, refusal } = useCancel(ride);
+  useRideAlerts(ride.status);
+
+  if (!isOpen(ride.status)) {
+    return (
+      <RideMap ride={ride} footer={<OutcomeActions ride={ride} />}>
+        <Outcome ride={ride} />
+      </RideMap>
+    );
+  }
+
+  const driven = isDriven(ride.status);
+  return (
+    <RideMap
+      ride={ride}
+      footer={
+        <>
+          <InlineError error={refusal} />
+          {driven ? (
+            <TrackingActions ride={ride} cancelling={cancelling} onCancel={cancel} />
+          ) : (
+            <Button
+              label={t('app.cancel')}
+              variant="dangerSoft"
+              loading={cancelling}
+              onPress={cancel}
+            />
+          )}
+        </>
+      }
+    >
+      {driven ? <Tracking ride={ride} /> : <Searching ride={ride} />}
+    </RideMap>
+  );
+}

@@ -1,0 +1,32 @@
+import { decodeRoute, metresBetween } from '@tyari/common/geo.js';
+import { boundsAround, pointsOfTrip } from '@tyari/common/mapLayers.js';
+import { isDriven } from '@tyari/common/rideStates.js';
+
+const CLOSE_ENOUGH_METRES = 300;
+const ZOOM_IN_AT_SHARE_LEFT = 0.6;
+// The camera's padding shows this much beyond its bounds.
+const MARGIN_SHARE = 0.08;
+
+const targetOf = (ride) => (ride.startedAt ? ride.dropoff : ride.pickup);
+
+/** What the map keeps in view: the car and the pickup, then the car and the road still ahead. */
+export function pointsToFrame(ride, car) {
+  if (!car || !isDriven(ride.status)) return pointsOfTrip(ride);
+  if (ride.status !== 'in_progress') return [car, targetOf(ride)];
+  const route = decodeRoute(ride.routeGeometry);
+  const distances = route.map((point) => metresBetween(point, car));
+  return [car, ...route.slice(distances.indexOf(Math.min(...distances))), ride.dropoff];
+}
+
+/** A camera that moved with every position would never rest, so it waits until it has to. */
+export function needsReframing(ride, framedCar, car) {
+  if (!framedCar || !car) return framedCar !== car;
+
+  const framedGap = metresBetween(framedCar, targetOf(ride));
+  const gap = metresBetween(car, targetOf(ride));
+  if (framedGap > CLOSE_ENOUGH_METRES && gap < framedGap * ZOOM_IN_AT_SHARE_LEFT) return true;
+
+  const [west, south, east, north] = boundsAround(pointsToFrame(ride, framedCar));
+  const margin = Math.max(east - west, north - south) * MARGIN_SHARE;
+  return Math.max(west - car.lng, car.lng - east, south - car.lat, car.lat - north) > margin;
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '../../../../components/ActionDialog.js';
+import { IconButton } from '../../../../components/IconButton.js';
+import { ListRow } from '../../../../components/ListRow.js';
+import { useServices } from '../../../../hooks/useServices.js';
+import { placeIcon } from '../../placeIcons.js';
+
+export function SavedPlaceRow({ id, kind, title, place }) {
+  const { t } = useTranslation();
+  const { rider } = useServices();
+  const [removing, setRemoving] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={placeIcon(kind)}
+        title={title}
+        detail={place.label}
+        action={
+          <IconButton
+            icon="delete-outline"
+            color="textMuted"
+            label={t('rider.saved.removeNamed', { title })}
+            onPress={() => setRemoving(true)}
+          />
+        }
+      />
+      {removing && (
+        <ActionDialog
+          title={t('rider.saved.removeQuestion', { title })}
+          message={place.label}
+          confirmLabel={t('rider.saved.remove')}
+          destructive
+          action={() => rider.places.remove(id)}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { createFollowedRide } from './followedRide.js';
+import { createHistory } from './history.js';
+import { createPlaces } from './places.js';
+import { createRides } from './rides.js';
+
+export function createRiderServices(services) {
+  const { realtime, session } = services;
+  const places = createPlaces(services);
+  const history = createHistory(services);
+  const followed = createFollowedRide(services);
+  const rides = createRides({ ...services, places, history, followed });
+
+  const listen = (type, listener) =>
+    realtime.on(type, (message) => session.user()?.role === 'rider' && listener(message));
+  listen('ready', rides.catchUp);
+  listen('ready', history.keepForOffline);
+  listen('ride.state', ({ ride }) => rides.remember(ride));
+  listen('driver.location', followed.moveCar);
+
+  return { places, history, followed, rides };
+}

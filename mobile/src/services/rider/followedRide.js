@@ -1,0 +1,46 @@
+import { isDriven, isOpen, newerRide } from '@tyari/common/rideStates.js';
+import { keptKey } from '../queryCache.js';
+
+export const FOLLOWED_RIDE_KEY = keptKey('followedRide');
+export const CAR_KEY = keptKey('car');
+
+/**
+ * The ride that holds the screen: from booking until the rider has seen how it ended. Its car is
+ * kept apart, so that a new position reaches only what shows the car.
+ */
+export function createFollowedRide({ queryClient }) {
+  const get = () => queryClient.getQueryData(FOLLOWED_RIDE_KEY) ?? null;
+  const car = () => queryClient.getQueryData(CAR_KEY) ?? null;
+  const laterCar = (heard) => (heard && car()?.recordedAt > heard.recordedAt ? car() : heard);
+
+  function follow(ride) {
+    const known = get();
+    if (newerRide(known, ride) !== ride) return;
+    if (known && known.id !== ride.id && isOpen(known.status) && !isOpen(ride.status)) return;
+    const sameCar = known?.id === ride.id && known.driverId === ride.driverId;
+    queryClient.setQueryData(CAR_KEY, sameCar ? laterCar(ride.car) : ride.car);
+    queryClient.setQueryData(FOLLOWED_RIDE_KEY, { ...ride, car: null });
+  }
+
+  return {
+    get,
+    car,
+    follow,
+
+    update(ride) {
+      if (isOpen(ride.status) || ride.id === get()?.id) follow(ride);
+    },
+
+    markShared: (shared) =>
+      queryClient.setQueryData(FOLLOWED_RIDE_KEY, (ride) => ride && { ...ride, shared }),
+
+    moveCar({ rideId, type, ...heard }) {
+      if (get()?.id === rideId && isDriven(get().status))
+        queryClient.setQueryData(CAR_KEY, laterCar(heard));
+    },
+
+    dismiss() {
+      queryClient.setQueryData(FOLLOWED_RIDE_KEY, null);
+    },
+  };
+}

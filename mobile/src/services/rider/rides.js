@@ -1,0 +1,96 @@
+import { isOpen, newerRide } from '@tyari/common/rideStates.js';
+import { pickupForgotten } from '../../store/pickupSlice.js';
+import { FOLLOWED_RIDE_KEY } from './followedRide.js';
+
+const rideKey = (id) => ['ride', id];
+
+/** What a rider does with a ride. Every copy that the server sends goes through `remember`. */
+export function createRides({ api, queryClient, store, places, history, followed }) {
+  function remember(heard) {
+    const ride = newerRide(queryClient.getQueryData(rideKey(heard.id)), heard);
+    queryClient.setQueryData(rideKey(ride.id), ride);
+    history.update(ride);
+    followed.update(ride);
+    return ride;
+  }
+
+  const rememberReply = ({ ride }) => remember(ride);
+  const fetchRide = (id) => api.get(`/rides/${id}`).then(rememberReply);
+  const catchUp = () => queryClient.invalidateQueries({ queryKey: FOLLOWED_RIDE_KEY });
+
+  async function findFollowedRide() {
+    const { ride } = await api.get('/rides/current');
+    const known = followed.get();
+    if (ride) remember(ride);
+    else if (known && isOpen(known.status)) await fetchOutcome(known.id);
+    return followed.get();
+  }
+
+  const fetchOutcome = (id) =>
+    fetchRide(id).catch((error) => {
+      if (error.code !== 'not_found') throw error;
+      followed.dismiss();
+    });
+
+  return {
+    remember,
+    catchUp,
+    followedQuery: {
+      queryKey: FOLLOWED_RIDE_KEY,
+      queryFn: findFollowedRide,
+      initialData: null,
+      staleTime: Infinity,
+    },
+    rideQuery: (id) => ({ queryKey: rideKey(id), queryFn: () => fetchRide(id) }),
+
+    quoteQuery: (ends) => ({
+      queryKey: ['quote', ends],
+      async queryFn() {
+        const [pickup, dropoff] = await Promise.all([ends.pickup, ends.dropoff].map(places.named));
+        return (await api.post('/quotes', { pickup, dropoff })).quote;
+      },
+      // Each visit gets a quote of its own, and it never changes under the rider's eyes.
+      staleTime: Infinity,
+      gcTime: 0,
+    }),
+
+    /** Safe to repeat after a lost reply: the same quote gives the same ride. */
+    async book({ quoteId, pickupNote }) {
+      const reply = await api.post('/rides', { quoteId, pickupNote }).catch((error) => {
+        if (!error.status || error.code === 'ride_in_progress') catchUp();
+        throw error;
+      });
+      followed.follow(rememberReply(reply));
+    },
+
+    /** Back to Home, once the rider has seen how the ride ended. By now they are somewhere else. */
+    finish() {
+      store.dispatch(pickupForgotten());
+      queryClient.invalidateQueries(places.recentQuery);
+      followed.dismiss();
+    },
+
+    open: (id) => fetchRide(id).then(followed.follow, catchUp),
+    cancel: (id) => api.post(`/rides/${id}/cancel`, {}).then(rememberReply),
+
+    // After a lost reply the rating is there already, which is what the rider wanted.
+    rate: (id, rating) =>
+      api.post(`/rides/${id}/rating`, rating).then(rememberReply, (error) => {
+        if (error.code !== 'already_rated') throw error;
+        return fetchRide(id);
+      }),
+
+    async startSharing(id) {
+      const { url } = await api.post(`/rides/${id}/share`);
+      followed.markShared(true);
+      return url;
+    },
+
+    async stopSharing(id) {
+      await api.delete(`/rides/${id}/share`);
+      followed.markShared(false);
+    },
+
+    receiptPdf: (id) => api.get(`/rides/${id}/receipt.pdf`, { responseType: 'arraybuffer' }),
+  };
+}
