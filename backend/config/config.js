@@ -1,9 +1,10 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
 import Joi from 'joi';
 import { SetupError } from '../utils/setupError.js';
 
-export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
+export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 dotenv.config({ path: path.join(PROJECT_ROOT, '.env'), quiet: true });
 

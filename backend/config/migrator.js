@@ -3,6 +3,7 @@ import { pathToFileURL } from 'node:url';
 import pg from 'pg';
 import { Umzug } from 'umzug';
 import { SetupError } from '../utils/setupError.js';
+import { PROJECT_ROOT } from './config.js';
 import { connectionOptions } from './database.js';
 
 function createMigrator(query) {
@@ -13,7 +14,7 @@ function createMigrator(query) {
 
   return new Umzug({
     migrations: {
-      glob: ['../migrations/*.{sql,js}', { cwd: import.meta.dirname }],
+      glob: ['backend/migrations/*.{sql,js}', { cwd: PROJECT_ROOT }],
       resolve: ({ name, path }) => ({ name, up: () => apply(path) }),
     },
     storage: {

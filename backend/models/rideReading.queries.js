@@ -22,7 +22,7 @@ const wholeRides = (condition) => `
          r.pickup_note, r.status_at, r.deadline_at, r.card_declined_at, r.lost_driver_id,
          r.eta_seconds, q.route_geometry, u.first_name, u.phone,
          d.work_phone, d.last_lat, d.last_lng, d.last_heading, d.last_seen_at, d.off_road,
-         EXISTS (SELECT FROM trip_shares s WHERE s.ride_id = r.id) AS shared
+         r.is_open AND EXISTS (SELECT FROM trip_shares s WHERE s.ride_id = r.id) AS shared
   FROM rides r ${SUMMARY_JOINS} JOIN users u ON u.id = r.rider_id
   WHERE ${condition}`;
 

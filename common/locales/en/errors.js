@@ -3,7 +3,7 @@ export default {
   timeout: 'The server took too long to answer. Please try again.',
   no_position: 'Your phone cannot find its position. Switch location on, or move outside.',
 
-  invalid_input: 'Something in that request is not valid.',
+  invalid_input: 'That is not valid: {{problem}}.',
   too_large: 'That is too large to send.',
   signed_out: 'Your session has ended. Please sign in again.',
   forbidden: 'Your account may not do this.',

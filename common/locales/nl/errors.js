@@ -3,7 +3,8 @@ export default {
   timeout: 'De server antwoordt niet op tijd. Probeer het opnieuw.',
   no_position: 'Je telefoon vindt geen positie. Zet locatie aan of ga naar buiten.',
 
-  invalid_input: 'Er klopt iets niet in dit verzoek.',
+  invalid_input:
+    'Er klopt iets niet in wat je hebt ingevuld. Controleer het en probeer het opnieuw.',
   too_large: 'Dit is te groot om te versturen.',
   signed_out: 'Je sessie is verlopen. Log opnieuw in.',
   forbidden: 'Dit kan niet met jouw account.',

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { SECOND } from '@tyari/common/limits.js';
+import { PROJECT_ROOT } from './config/config.js';
+import { connectDatabase } from './config/database.js';
+import { createJobs } from './jobs/index.js';
+import { defineModels } from './models/index.js';
+import { createEventBus } from './realtime/eventBus.js';
+import { relayToSockets } from './realtime/relay.js';
+import { createSocketHub } from './realtime/socketHub.js';
+import { createHttpApp } from './routes/index.js';
+import { createServices } from './services/index.js';
+import { createBackground } from './utils/background.js';
+import { SetupError } from './utils/setupError.js';
+
+const ADMIN_DIR = path.join(PROJECT_ROOT, 'admin/dist');
+const DRAIN_WITHIN_MS = 15 * SECOND;
+// Longer than proxies keep an idle connection, so that they never reuse one that we are closing.
+const KEEP_ALIVE_MS = 75 * SECOND;
+
+/**
+ * Builds the backend from what it is handed:
+ * `{ settings, databaseUrl, clock, logger, smsSender, pushSender, routeEngine, geocoder, baseMap }`.
+ */
+export function createBackend({ adminDir = ADMIN_DIR, extraRoutes = [], ...handedIn }) {
+  const { settings, databaseUrl, logger } = handedIn;
+  const db = defineModels(connectDatabase(databaseUrl, logger));
+  const background = createBackground(logger);
+  const bus = createEventBus({ ...handedIn, db });
+  const parts = { ...handedIn, db, bus, background };
+
+  const services = createServices(parts);
+  const jobs = createJobs({ ...parts, services });
+  const app = createHttpApp({ ...parts, services, adminDir, extraRoutes });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const hub = createSocketHub({ ...parts, ...services, server });
+  relayToSockets({ ...parts, ...services, hub });
+
+  /** Starts to serve, and gives the port. The jobs start apart, so a test can run them by hand. */
+  async function listen() {
+    await bus.start();
+    await once(server.listen(settings.port, settings.host), 'listening').catch((error) => {
+      throw new SetupError(`Cannot serve: ${error.message}. Set another PORT or HOST.`);
+    });
+    return server.address().port;
+  }
+
+  async function drainRequests() {
+    const closed = once(server.close(), 'close');
+    const hangUpIdle = setInterval(() => server.closeIdleConnections(), 50);
+    const hangUpAll = setTimeout(() => server.closeAllConnections(), DRAIN_WITHIN_MS);
+    await closed;
+    clearInterval(hangUpIdle);
+    clearTimeout(hangUpAll);
+  }
+
+  /** Takes no new work, and finishes what it has. */
+  async function stop() {
+    hub.close();
+    await Promise.all([jobs.stop(), drainRequests()]);
+    await bus.stop();
+    await background.idle();
+    await db.close();
+  }
+
+  return { app, server, db, bus, background, services, jobs, listen, stop };
+}

@@ -1,0 +1,27 @@
+export const createPlaceController = ({ places }) => ({
+  async search(req, res) {
+    const { q, lat, lng } = req.input;
+    res.json({ places: await places.search(q, lat === undefined ? undefined : { lat, lng }) });
+  },
+
+  nameSpot(req, res) {
+    res.json({ place: places.nameSpot(req.input) });
+  },
+
+  async listRecent(req, res) {
+    res.json({ places: await places.recent(req.user.id) });
+  },
+
+  async listSaved(req, res) {
+    res.json({ savedPlaces: await places.listSaved(req.user.id) });
+  },
+
+  async save(req, res) {
+    res.json({ savedPlace: await places.save(req.user.id, req.input) });
+  },
+
+  async forget(req, res) {
+    await places.forget(req.user.id, req.input.id);
+    res.sendStatus(204);
+  },
+});

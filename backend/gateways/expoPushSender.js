@@ -1,0 +1,74 @@
+import { SECOND } from '@tyari/common/limits.js';
+import { Expo } from 'expo-server-sdk';
+import { Agent } from 'undici';
+
+const ANSWER_WITHIN_MS = 10 * SECOND;
+
+// The channels and the sound are the ones that the app sets up.
+const ALERT_BY_ROLE = {
+  rider: { channelId: 'ride-updates', sound: 'default' },
+  driver: {
+    channelId: 'driver-alerts',
+    sound: 'ride_alert.wav',
+    interruptionLevel: 'time-sensitive',
+  },
+};
+
+const toExpoMessage = ({ token, role, title, body, data, lifeMs }) => ({
+  to: token,
+  title,
+  body,
+  data,
+  priority: 'high',
+  ttl: lifeMs / SECOND,
+  ...ALERT_BY_ROLE[role],
+});
+
+const UNKNOWN_DEVICE = 'DeviceNotRegistered';
+const failure = (error) => ({ status: 'error', details: { error } });
+
+/** A PushSender on Expo's push service. */
+export function createExpoPushSender({ accessToken, logger }) {
+  const httpAgent = new Agent({ headersTimeout: ANSWER_WITHIN_MS, bodyTimeout: ANSWER_WITHIN_MS });
+  const expo = new Expo({ accessToken, httpAgent });
+
+  // One request each, since a single token from another project would fail a whole batch.
+  async function sendOne(message) {
+    if (!Expo.isExpoPushToken(message.token)) return failure(UNKNOWN_DEVICE);
+    try {
+      return (await expo.sendPushNotificationsAsync([toExpoMessage(message)]))[0];
+    } catch (error) {
+      return failure(error.code ?? error.statusCode ?? error.cause?.code);
+    }
+  }
+
+  // Only the cause is logged: Expo's own messages quote the token.
+  function deadTokensAmong(outcomes) {
+    const failed = outcomes.filter(({ status }) => status === 'error');
+    for (const { details } of failed) logger.warn('a push failed', { cause: details?.error });
+    return failed
+      .filter(({ details }) => details?.error === UNKNOWN_DEVICE)
+      .map(({ token }) => token);
+  }
+
+  return {
+    async send(messages) {
+      const outcomes = await Promise.all(
+        messages.map(async (message) => ({ ...(await sendOne(message)), token: message.token })),
+      );
+      const accepted = outcomes.filter(({ status }) => status === 'ok');
+      return {
+        tickets: accepted.map(({ id, token }) => ({ id, token })),
+        deadTokens: deadTokensAmong(outcomes),
+      };
+    },
+
+    async findDeadTokens(tickets) {
+      const receipts = {};
+      for (const ids of expo.chunkPushNotificationReceiptIds(tickets.map(({ id }) => id))) {
+        Object.assign(receipts, await expo.getPushNotificationReceiptsAsync(ids));
+      }
+      return deadTokensAmong(tickets.map(({ id, token }) => ({ ...receipts[id], token })));
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@tyari/common/i18n.js';
+import { describeError } from '../utils/logger.js';
+import { Refusal } from '../utils/refusal.js';
+import { translatorFor } from '../utils/translate.js';
+
+/** Express and its body parsers mark what they turn down with a 4xx `status`. */
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status === 404) return new Refusal('not_found');
+  if (error.status === 413) return new Refusal('too_large');
+  if (error.status < 500) {
+    return new Refusal('invalid_input', { problem: 'the address or the body cannot be read' });
+  }
+  return null;
+}
+
+export function notFound() {
+  throw new Refusal('not_found');
+}
+
+export const replyWithError = (logger) => (error, req, res, next) => {
+  if (res.headersSent) return next(error);
+  const refusal = asRefusal(error);
+  if (!refusal) logger.error('request failed', { requestId: req.id, ...describeError(error) });
+
+  const { code, details, beside } = refusal ?? new Refusal('server_error');
+  const t = translatorFor(req.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE);
+  if (details?.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
+  res.status(ERROR_STATUS[code]).json({
+    error: { code, message: t(`errors.${code}`, { replace: details }), details },
+    ...beside,
+  });
+};

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import morgan from 'morgan';
+
+/** Gives every reply an id and the server's time. Nothing is cached unless its route says so. */
+export const stampReply = (clock) => (req, res, next) => {
+  req.id = randomUUID();
+  res.setHeader('X-Request-Id', req.id);
+  res.setHeader('X-Server-Time', clock.now().getTime());
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+/** Logs the route's pattern and never the URL, which can hold search text, a position or a link's token. */
+export const logRequests = (logger) =>
+  morgan((tokens, req, res) => {
+    logger.log({
+      level: 'http',
+      message: `${req.method} ${req.route?.path ?? '(no route)'}`,
+      status: res.statusCode,
+      ms: Number(tokens['response-time'](req, res, 1)),
+      requestId: req.id,
+    });
+  });

@@ -1,0 +1,97 @@
+import { EventEmitter } from 'node:events';
+import { SECOND } from '@tyari/common/limits.js';
+import pg from 'pg';
+import { connectionOptions } from '../config/database.js';
+import { describeError } from '../utils/logger.js';
+
+const CHANNEL = 'tyari';
+const CHECK_EVERY_MS = 5 * SECOND;
+const RETRY_AFTER_MS = SECOND / 2;
+
+/**
+ * News between servers, over LISTEN/NOTIFY. The topics are:
+ *
+ *   ride      { id, version, status, riderId, driverId, pushDue }
+ *   location  { riderId, driverId, offRoad, position }
+ *   shift     { driverId }
+ *   sessions  { userId }, some of whose sessions ended
+ *   service   the areas or the settings changed
+ *   resync    { since }, local only: news sent after that time may have been missed
+ */
+export function createEventBus({ databaseUrl, db, clock, logger }) {
+  const subscribers = new EventEmitter();
+  const notify = db.prepare(`SELECT pg_notify('${CHANNEL}', $1)`);
+  let listener = null;
+  let lastAnsweredAt;
+  let timer;
+  let stopped = false;
+
+  async function listen() {
+    const client = new pg.Client({
+      ...connectionOptions(databaseUrl),
+      application_name: 'tyari listener',
+      query_timeout: CHECK_EVERY_MS,
+    });
+    client.on('error', (error) => lose(client, error));
+    client.on('notification', ({ payload }) => subscribers.emit(...JSON.parse(payload)));
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      client.end();
+      throw error;
+    }
+    if (stopped) return client.end();
+    listener = client;
+    keepChecking(client);
+  }
+
+  // A connection that only listens would never notice that the network had dropped it.
+  function keepChecking(client) {
+    if (client !== listener) return;
+    lastAnsweredAt = clock.now();
+    timer = setTimeout(async () => {
+      try {
+        await client.query(`LISTEN ${CHANNEL}`);
+        keepChecking(client);
+      } catch (error) {
+        lose(client, error);
+      }
+    }, CHECK_EVERY_MS);
+  }
+
+  function lose(client, error) {
+    if (client !== listener) return;
+    logger.warn('lost the LISTEN connection', describeError(error));
+    hangUp();
+    listenAgain(lastAnsweredAt);
+  }
+
+  async function listenAgain(since) {
+    try {
+      await listen();
+      if (!stopped) subscribers.emit('resync', { since });
+    } catch {
+      if (!stopped) timer = setTimeout(listenAgain, RETRY_AFTER_MS, since);
+    }
+  }
+
+  async function hangUp() {
+    clearTimeout(timer);
+    const client = listener;
+    listener = null;
+    await client?.end();
+  }
+
+  return {
+    start: listen,
+    stop() {
+      stopped = true;
+      return hangUp();
+    },
+    isListening: () => listener !== null,
+    on: (topic, subscriber) => subscribers.on(topic, subscriber),
+    /** Inside a transaction, the news goes out only if that commits. */
+    publish: (topic, news, transaction) => notify([JSON.stringify([topic, news])], transaction),
+  };
+}

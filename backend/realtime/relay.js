@@ -1,0 +1,78 @@
+import { MINUTE } from '@tyari/common/limits.js';
+import { Op } from 'sequelize';
+import { earlier } from '../utils/clock.js';
+import { rideView } from '../views/ride.view.js';
+
+// Covers transactions that were still open when the connection broke, and clocks that differ.
+const RESYNC_MARGIN_MS = MINUTE;
+
+/** Turns news from the bus into socket messages, each for those who may see it. */
+export function relayToSockets({ bus, hub, db, shifts, background }) {
+  async function sendRide(id) {
+    const ride = await db.Ride.read(id);
+    const stateFor = (role) => ({ type: 'ride.state', ride: rideView(ride, role) });
+    hub.sendToUser(ride.rider_id, stateFor('rider'));
+    hub.sendToUser(ride.driver_id, stateFor('driver'));
+    hub.sendToOps(stateFor('ops'));
+  }
+
+  function sendLocation({ riderId, driverId, offRoad, position }) {
+    const message = { type: 'driver.location', ...position };
+    hub.sendToOps({ ...message, driverId, offRoad });
+    if (!position.rideId || offRoad) return;
+    hub.sendToUser(riderId, message);
+    hub.sendToUser(driverId, message);
+  }
+
+  async function sendShift(driverId) {
+    if (!hub.isWatching(driverId)) return;
+    const message = { type: 'shift.state', driverId, shift: await shifts.read(driverId) };
+    hub.sendToUser(driverId, message);
+    hub.sendToOps(message);
+  }
+
+  const sendServiceChanged = () => hub.sendToAll({ type: 'service.changed' });
+
+  async function resync({ since }) {
+    const from = earlier(since, RESYNC_MARGIN_MS);
+    await hub.checkAllSessions();
+    sendServiceChanged();
+    for (const rideId of await db.RideEvent.rideIdsSince(from)) await sendRide(rideId);
+    const drivers = await db.Driver.findAll({
+      attributes: ['userId'],
+      where: {
+        [Op.or]: { onShift: true, shiftEndedAt: { [Op.gte]: from }, userId: hub.userIds() },
+      },
+    });
+    for (const { userId } of drivers) await sendShift(userId);
+  }
+
+  // Messages about one ride or shift go out in order, so the last that a client hears is the truth.
+  const lastInLine = new Map();
+
+  function relayInOrder(subject, relay) {
+    const before = lastInLine.get(subject);
+    const turn = background.run('relay', async () => {
+      await before;
+      try {
+        await relay();
+      } catch (error) {
+        // Clients fetch the true state when they reconnect.
+        hub.dropAll();
+        throw error;
+      } finally {
+        if (lastInLine.get(subject) === turn) lastInLine.delete(subject);
+      }
+    });
+    lastInLine.set(subject, turn);
+  }
+
+  bus.on('ride', ({ id, riderId, driverId }) => {
+    if (hub.isWatching(riderId, driverId)) relayInOrder(id, () => sendRide(id));
+  });
+  bus.on('location', sendLocation);
+  bus.on('shift', ({ driverId }) => relayInOrder(driverId, () => sendShift(driverId)));
+  bus.on('sessions', ({ userId }) => relayInOrder(userId, () => hub.checkSessionsOf(userId)));
+  bus.on('service', sendServiceChanged);
+  bus.on('resync', (gap) => relayInOrder('resync', () => resync(gap)));
+}

@@ -1,0 +1,16 @@
+import { MAX_LENGTH } from '@tyari/common/limits.js';
+import { createBookingController } from '../controllers/booking.controller.js';
+import { validate } from '../middlewares/validate.middleware.js';
+import { id, line, place, point } from './fields.js';
+
+const trip = { pickup: place.required(), dropoff: place.required() };
+const booking = { quoteId: id.required(), pickupNote: line(MAX_LENGTH.pickupNote) };
+
+export function addBookingRoutes(router, { allow, services }) {
+  const bookings = createBookingController(services);
+  const riders = allow.roles('rider');
+
+  router.get('/cars/nearest', riders, validate({ query: point }), bookings.showNearestCar);
+  router.post('/quotes', riders, validate({ body: trip }), bookings.quote);
+  router.post('/rides', riders, validate({ body: booking }), bookings.book);
+}

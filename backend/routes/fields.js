@@ -1,0 +1,57 @@
+import { LANGUAGES } from '@tyari/common/i18n.js';
+import { MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+
+// PostgreSQL refuses a NUL, and direction overrides would garble the text around a name.
+const UNPRINTABLE = /(?!\s)\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+
+const printable = (text) => text.toWellFormed().normalize().replace(UNPRINTABLE, '');
+
+/** A string that is tidied before any rule sees it. Null and blank both mean "not given". */
+const tidied = (tidy) =>
+  Joi.extend({
+    type: 'typed',
+    base: Joi.string(),
+    coerce: { from: 'string', method: (text) => ({ value: tidy(printable(text)) }) },
+  })
+    .typed()
+    .empty(['', null]);
+
+// Counts as people do, to whom an emoji is one character.
+const atMost = (limit) => (text, helpers) =>
+  [...text].length > limit ? helpers.error('string.max', { limit }) : text;
+
+const oneLine = tidied((text) => text.replace(/\s+/g, ' ').trim());
+const manyLines = tidied((text) => text.replace(/\r\n?/g, '\n').trim());
+const ungrouped = tidied((text) => text.replace(/[\s-]/g, ''));
+
+export const line = (limit) => oneLine.custom(atMost(limit));
+export const paragraph = (limit) => manyLines.custom(atMost(limit));
+
+export const digits = (count) =>
+  ungrouped
+    .pattern(new RegExp(`^\\d{${count}}$`))
+    .message(`{#label} must be exactly ${count} digits`);
+
+export const id = Joi.string()
+  .lowercase()
+  .pattern(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
+  .message('{#label} must be a uuid');
+
+export const phone = line(MAX_LENGTH.phone);
+export const language = Joi.string().valid(...LANGUAGES);
+export const lat = Joi.number().unsafe().min(-90).max(90);
+export const lng = Joi.number().unsafe().min(-180).max(180);
+export const point = Joi.object({ lat: lat.required(), lng: lng.required() });
+export const place = point.keys({ label: line(MAX_LENGTH.placeLabel).required() });
+
+/** However wrong a phone's clock is, its request is taken. The services bound the age. */
+export const ageMs = Joi.number().unsafe().empty(null);
+
+export const money = Joi.alternatives(
+  oneLine
+    .replace(',', '.')
+    .pattern(/^\d{1,6}(\.\d{1,2})?$/)
+    .message('{#label} must be an amount such as 12.06'),
+  Joi.number().strict().min(0),
+);

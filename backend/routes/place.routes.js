@@ -1,0 +1,32 @@
+import { MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { createPlaceController } from '../controllers/place.controller.js';
+import { validate } from '../middlewares/validate.middleware.js';
+import { SAVED_PLACE_KINDS } from '../services/place.service.js';
+import { id, lat, line, lng, place, point } from './fields.js';
+
+const search = Joi.object({ q: line(MAX_LENGTH.search).default(''), lat, lng }).and('lat', 'lng');
+
+const savedPlace = {
+  kind: Joi.string()
+    .valid(...SAVED_PLACE_KINDS)
+    .required(),
+  name: Joi.when('kind', {
+    is: 'other',
+    then: line(MAX_LENGTH.savedPlaceName).required(),
+    otherwise: Joi.any().strip(),
+  }),
+  place: place.required(),
+};
+
+export function addPlaceRoutes(router, { allow, services }) {
+  const places = createPlaceController(services);
+  const riders = allow.roles('rider');
+
+  router.get('/places', allow.signedIn, validate({ query: search }), places.search);
+  router.get('/places/reverse', allow.signedIn, validate({ query: point }), places.nameSpot);
+  router.get('/places/recent', riders, places.listRecent);
+  router.get('/me/places', riders, places.listSaved);
+  router.post('/me/places', riders, validate({ body: savedPlace }), places.save);
+  router.delete('/me/places/:id', riders, validate({ params: { id } }), places.forget);
+}

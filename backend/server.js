@@ -1,0 +1,41 @@
+import { createBackend } from './app.js';
+import {
+  readDatabaseUrl,
+  readGatewaySettings,
+  readMapSettings,
+  readServerSettings,
+} from './config/config.js';
+import { assertMigrated } from './config/migrator.js';
+import { createExpoPushSender } from './gateways/expoPushSender.js';
+import { createKannelSmsSender } from './gateways/kannelSmsSender.js';
+import { openMap } from './maps/openMap.js';
+import { systemClock } from './utils/clock.js';
+import { createLogger } from './utils/logger.js';
+import { runCommand } from './utils/setupError.js';
+import { stopSignal } from './utils/stopSignal.js';
+
+runCommand(async () => {
+  const settings = readServerSettings();
+  const databaseUrl = readDatabaseUrl();
+  const gateways = readGatewaySettings();
+  const logger = createLogger(settings.logLevel);
+  await assertMigrated(databaseUrl);
+
+  const backend = createBackend({
+    settings,
+    databaseUrl,
+    logger,
+    clock: systemClock,
+    smsSender: createKannelSmsSender(gateways.sms),
+    pushSender: createExpoPushSender({ ...gateways.push, logger }),
+    ...(await openMap(readMapSettings().dir)),
+  });
+  const port = await backend.listen();
+  backend.jobs.start();
+  logger.info('serving', { host: settings.host, port });
+
+  await stopSignal();
+  logger.info('draining');
+  await backend.stop();
+  logger.info('stopped');
+});

@@ -1,0 +1,29 @@
+import { locked } from '../models/columns.js';
+import { Refusal } from '../utils/refusal.js';
+
+export function createAccountService({ db, clock, sessions, shifts }) {
+  async function update({ id }, { firstName, language }) {
+    const user = await db.User.findByPk(id);
+    return user.update({ firstName, language });
+  }
+
+  /** Closes the account at once. The erasure sweep does the rest. */
+  const requestDeletion = ({ id, role }) =>
+    db.transaction(async (transaction) => {
+      const user = await db.User.findByPk(id, locked(transaction));
+      if (await db.Ride.findOne({ where: { riderId: id, isOpen: true }, transaction })) {
+        throw new Refusal('ride_in_progress');
+      }
+      if (role === 'driver') await shifts.endWithin(transaction, id, { by: 'driver' });
+      await user.update({ deletionRequestedAt: clock.now() }, { transaction });
+      await sessions.revokeAll(id, transaction);
+    });
+
+  async function readPhoto(id) {
+    const photo = await db.DriverPhoto.findByPk(id);
+    if (!photo) throw new Refusal('not_found');
+    return photo.jpeg;
+  }
+
+  return { update, requestDeletion, readPhoto };
+}

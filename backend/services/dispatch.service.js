@@ -1,0 +1,31 @@
+import { isDriven } from '@tyari/common/rideStates.js';
+
+/** Gives each waiting ride, oldest first, the nearest free car. Every server may do so at once. */
+export function createDispatchService({ db, bus, clock, background, roads, assignments }) {
+  async function serve(ride, freeCars) {
+    let outcome;
+    do {
+      const allowed = [...freeCars].filter((car) => car.driverId !== ride.lostDriverId);
+      const nearest = await roads.nearestOf(allowed, ride.pickup);
+      if (!nearest) return;
+      outcome = await assignments.assign(ride, nearest);
+      if (outcome !== 'ride_changed') freeCars.delete(nearest.car);
+    } while (outcome === 'car_taken');
+  }
+
+  const serveWaitingRides = background.oneAtATime('dispatch', async () => {
+    const freeCars = new Set(await roads.freeCars());
+    if (freeCars.size === 0) return;
+    for (const ride of await db.Ride.findWaiting(clock.now())) {
+      // Run apart, so that a ride that fails holds up no other.
+      await background.run('dispatch of a ride', () => serve(ride, freeCars));
+      if (freeCars.size === 0) return;
+    }
+  });
+
+  // A ride outside the driven states either waits for a car or has just freed one.
+  bus.on('ride', ({ status }) => isDriven(status) || serveWaitingRides());
+  bus.on('shift', serveWaitingRides);
+
+  return { serveWaitingRides };
+}

@@ -1,0 +1,51 @@
+import { tz } from '@date-fns/tz';
+import { TIME_ZONE } from '@tyari/common/city.js';
+import { PAGE_SIZE } from '@tyari/common/limits.js';
+import { startOfDay } from 'date-fns/startOfDay';
+import { Refusal } from '../utils/refusal.js';
+import { receiptPdf } from '../views/receiptPdf.view.js';
+import { rideSummaryView, rideView } from '../views/ride.view.js';
+import { maySeeRide } from './moveRide.js';
+
+/** Rides as each user may see them. */
+export function createRideService({ db, clock, operation }) {
+  async function readRow(user, rideId) {
+    const row = await db.Ride.read(rideId);
+    if (row && maySeeRide(user, { riderId: row.rider_id, driverId: row.driver_id })) return row;
+    throw new Refusal('not_found');
+  }
+
+  const read = async (user, rideId) => rideView(await readRow(user, rideId), user.role);
+
+  async function current(user) {
+    const row = await db.Ride.readOpenOf(user);
+    return row ? rideView(row, user.role) : null;
+  }
+
+  async function history(user, cursor) {
+    const rows = await db.Ride.readPageOf(user, cursor);
+    const page = rows.slice(0, PAGE_SIZE);
+    return {
+      rides: page.map((row) => rideSummaryView(row, user.role)),
+      nextCursor: rows.length > PAGE_SIZE ? page.at(-1).serial : null,
+    };
+  }
+
+  async function drivenToday(driverId) {
+    const midnight = new Date(startOfDay(clock.now(), { in: tz(TIME_ZONE) }).getTime());
+    const [rows, summary] = await Promise.all([
+      db.Ride.readDrivenSince(driverId, midnight),
+      db.Payment.totalsSince(driverId, midnight),
+    ]);
+    return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
+  }
+
+  async function printReceipt(user, rideId) {
+    const ride = rideView(await readRow(user, rideId), 'ops');
+    if (!ride.receipt) throw new Refusal('not_found');
+    const pdf = await receiptPdf(ride, await operation.current(), user.language);
+    return { number: ride.receipt.number, pdf };
+  }
+
+  return { read, current, history, drivenToday, printReceipt };
+}

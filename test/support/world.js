@@ -1,0 +1,65 @@
+import { createApiClient } from '../../dev/apiClient.js';
+import { createFakeSmsSender } from '../../dev/backend/fakeSmsSender.js';
+import { standInMap } from '../../dev/maps/standInMap.js';
+import { createTestClock } from './clock.js';
+import { borrowDatabase } from './database.js';
+import { createPeople } from './people.js';
+import { createRecordingPushSender } from './recordingPushSender.js';
+import { startServer } from './server.js';
+
+const map = standInMap();
+
+/**
+ * A real backend on an empty database, with a clock, senders and a map of the test's own. `env`
+ * gives settings, and anything else replaces that part of the backend. A test may also replace a
+ * method of `routeEngine`, `sms` or `pushes` as it goes.
+ */
+export async function startWorld({ now = Date.now(), ...replaced } = {}) {
+  const { databaseUrl, release } = await borrowDatabase();
+  const parts = {
+    ...map,
+    routeEngine: { ...map.routeEngine },
+    databaseUrl,
+    clock: createTestClock(now),
+    smsSender: createFakeSmsSender(),
+    pushSender: createRecordingPushSender(),
+    logs: [],
+    ...replaced,
+  };
+  const { clock, routeEngine, logs } = parts;
+  const servers = [];
+
+  /** Another server on the same database. */
+  async function addServer() {
+    servers.push(await startServer(parts));
+    return servers.at(-1);
+  }
+
+  const server = await addServer();
+
+  return {
+    ...server,
+    ...createPeople({ ...server, clock }),
+    stranger: createApiClient(server.url),
+    sms: parts.smsSender,
+    pushes: parts.pushSender,
+    databaseUrl,
+    clock,
+    routeEngine,
+    logs,
+    addServer,
+    sql: (text, values) => server.db.prepare(text)(values),
+
+    /** Moves the clock on, and runs every job once. */
+    async advance(ms) {
+      clock.advance(ms);
+      await server.jobs.runOnce();
+      await server.settle();
+    },
+
+    async stop() {
+      await Promise.all(servers.map((each) => each.stop()));
+      await release();
+    },
+  };
+}
