@@ -1,0 +1,22 @@
+import { Button } from './Button.jsx';
+import { Notice } from './Notice.jsx';
+
+export function DiscardQuestion({ onKeep, onDiscard }) {
+  return (
+    <Notice
+      tone="warning"
+      actions={
+        <>
+          <Button small autoFocus onClick={onKeep}>
+            Keep editing
+          </Button>
+          <Button small variant="danger" onClick={onDiscard}>
+            Discard
+          </Button>
+        </>
+      }
+    >
+      Your changes are not saved.
+    </Notice>
+  );
+}

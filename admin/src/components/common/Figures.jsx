@@ -1,0 +1,27 @@
+import classNames from 'classnames';
+import { TONES } from './tones.js';
+
+/** A row of stat cards. */
+export function Figures({ figures }) {
+  return (
+    <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
+      {figures.map(({ label, value, note, tone, icon: Icon }) => (
+        <div
+          key={label}
+          role="group"
+          aria-label={label}
+          className="flex items-start justify-between gap-3 rounded-xl bg-surface p-4 shadow-card"
+        >
+          <div>
+            <p className="text-sm font-medium text-text-muted">{label}</p>
+            <p className="mt-1 text-[28px] leading-9 font-bold">{value}</p>
+            <p className="mt-1 text-sm text-text-muted">{note}</p>
+          </div>
+          <span className={classNames('rounded-full p-2.5', TONES[tone].tinted)}>
+            <Icon size={20} />
+          </span>
+        </div>
+      ))}
+    </div>
+  );
+}

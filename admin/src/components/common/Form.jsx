@@ -1,0 +1,116 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { Button } from './Button.jsx';
+import { CheckboxGroup } from './CheckboxGroup.jsx';
+import { Control } from './Control.jsx';
+import { Notice } from './Notice.jsx';
+
+const byName = (fields, pick) => Object.fromEntries(fields.map((each) => [each.name, pick(each)]));
+
+/**
+ * The admin's one form. A field is `{ name, label, rule, half? }` plus the props of its input, and
+ * `rule` is its yup schema. A refusal that names a field shows beside it.
+ *
+ * `choices` turns a refusal into a question. Keyed by the refusal's code, each has the
+ * `consequence` of going on, the wording to `accept` or `decline`, and the values that accepting
+ * `adds` when the form is sent again.
+ */
+export function Form({
+  fields = [],
+  values = {},
+  choices = {},
+  submitLabel,
+  cancelLabel = 'Cancel',
+  isDanger = false,
+  fullWidth = false,
+  onSubmit,
+  onCancel,
+  onDirtyChange,
+}) {
+  const { register, handleSubmit, setError, setFocus, formState } = useForm({
+    values: byName(fields, ({ name }) => values[name] ?? ''),
+    // A refresh from the server never overwrites what someone is typing.
+    resetOptions: { keepDirtyValues: true },
+    resolver: yupResolver(object(byName(fields, ({ rule }) => rule))),
+  });
+  const { errors, isDirty, isSubmitting } = formState;
+  const [refusal, setRefusal] = useState(null);
+  const choice = choices[refusal?.code];
+
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
+
+  const send = (added) =>
+    handleSubmit(async (entered) => {
+      setRefusal(null);
+      try {
+        await onSubmit({ ...entered, ...added });
+      } catch (error) {
+        const field = fields.find(
+          ({ name, refusals }) => name === error.details?.field || refusals?.includes(error.code),
+        );
+        if (!field || error.code in choices) setRefusal(error);
+        else setError(field.name, { message: error.message }, { shouldFocus: true });
+      }
+    });
+
+  function decline() {
+    setRefusal(null);
+    if (choice.field) setFocus(choice.field, { shouldSelect: true });
+    else onCancel();
+  }
+
+  return (
+    <form
+      noValidate
+      className="flex flex-col gap-4"
+      onChange={() => setRefusal(null)}
+      onSubmit={isSubmitting ? (event) => event.preventDefault() : send()}
+    >
+      {fields.length > 0 && (
+        <div className="grid grid-cols-2 gap-4">
+          {fields.map(({ name, rule, refusals, half, ...input }) => {
+            const Input = input.type === 'checkbox' ? CheckboxGroup : Control;
+            return (
+              <Input
+                key={name}
+                className={half ? 'max-sm:col-span-2' : 'col-span-2'}
+                error={errors[name]?.message}
+                {...input}
+                {...register(name)}
+              />
+            );
+          })}
+        </div>
+      )}
+      {refusal && (
+        <Notice tone={choice ? 'warning' : 'danger'}>
+          {refusal.message} {choice?.consequence}
+        </Notice>
+      )}
+      {choice ? (
+        <div key="choice" className="flex flex-wrap justify-end gap-2">
+          <Button autoFocus onClick={decline}>
+            {choice.decline}
+          </Button>
+          <Button variant="danger" onClick={send(choice.adds)}>
+            {choice.accept}
+          </Button>
+        </div>
+      ) : (
+        <div className="flex flex-wrap justify-end gap-2">
+          {onCancel && <Button onClick={onCancel}>{cancelLabel}</Button>}
+          <Button
+            type="submit"
+            variant={isDanger ? 'danger' : 'primary'}
+            busy={isSubmitting}
+            className={fullWidth && 'flex-1'}
+          >
+            {submitLabel}
+          </Button>
+        </div>
+      )}
+    </form>
+  );
+}

@@ -1,0 +1,41 @@
+import { Description, Dialog, DialogBackdrop, DialogPanel, DialogTitle } from '@headlessui/react';
+import { X } from 'lucide-react';
+import { useState } from 'react';
+import { Button } from './Button.jsx';
+import { DiscardQuestion } from './DiscardQuestion.jsx';
+import { Form } from './Form.jsx';
+
+/** The admin's one modal: a `Form` that closes once it is sent. With no fields it asks yes or no. */
+export function FormModal({ title, description, fields = [], onSubmit, onClose, ...form }) {
+  const [isDirty, setIsDirty] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
+  const leave = () => (isDirty ? setIsAsking(true) : onClose());
+
+  return (
+    <Dialog open onClose={leave} className="fixed inset-0 z-30 flex overflow-y-auto p-4">
+      <DialogBackdrop className="fixed inset-0 bg-scrim" />
+      <DialogPanel className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-6 shadow-raised">
+        <div className="flex items-start justify-between gap-4">
+          <div className="min-w-0 wrap-anywhere">
+            <DialogTitle className="text-xl font-bold">{title}</DialogTitle>
+            {description && (
+              <Description className="mt-1 text-sm text-text-muted">{description}</Description>
+            )}
+          </div>
+          <Button small variant="quiet" icon={X} label="Close" onClick={leave} />
+        </div>
+        {isAsking && <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
+        <Form
+          {...form}
+          fields={fields.map((field, index) => ({ ...field, autoFocus: index === 0 }))}
+          onDirtyChange={setIsDirty}
+          onCancel={leave}
+          onSubmit={async (values) => {
+            await onSubmit(values);
+            onClose();
+          }}
+        />
+      </DialogPanel>
+    </Dialog>
+  );
+}

@@ -1,0 +1,25 @@
+import { Button } from './Button.jsx';
+import { Notice } from './Notice.jsx';
+import { Spinner } from './Spinner.jsx';
+
+/** Calls `children` with a query's data. When a refresh fails, the older data stays in view. */
+export function Loaded({ query, children }) {
+  return (
+    <>
+      {query.isError && (
+        <Notice
+          className="m-4"
+          actions={
+            <Button small busy={query.isFetching} onClick={() => query.refetch()}>
+              Try again
+            </Button>
+          }
+        >
+          {query.error.message}
+        </Notice>
+      )}
+      {query.isPending && <Spinner />}
+      {query.data && children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import classNames from 'classnames';
+import { TONES } from './tones.js';
+
+export function Pill({ tone = 'neutral', icon: Icon, children }) {
+  return (
+    <span
+      className={classNames(
+        'inline-flex items-center gap-1 rounded-full px-2.5 py-1 text-xs font-semibold whitespace-nowrap',
+        TONES[tone].tinted,
+      )}
+    >
+      {Icon && <Icon size={14} />}
+      {children}
+    </span>
+  );
+}

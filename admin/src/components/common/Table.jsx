@@ -1,0 +1,81 @@
+import classNames from 'classnames';
+import { ChevronLeft, ChevronRight, SearchX } from 'lucide-react';
+import { useRef } from 'react';
+import { Blank } from './Blank.jsx';
+import { Button } from './Button.jsx';
+import { Loaded } from './Loaded.jsx';
+
+const NO_MATCH = {
+  icon: SearchX,
+  title: 'Nothing matches',
+  hint: 'Change or clear the filters to see more.',
+};
+
+const cellClass = ({ alignEnd, wideOnly, isActions }) =>
+  classNames('px-2 py-3 first:pl-4 last:pr-4 xl:px-4', {
+    'text-right tabular-nums': alignEnd,
+    'max-xl:hidden': wideOnly,
+    'w-0': isActions,
+  });
+
+/**
+ * The admin's one table. `list` comes from `usePagedList`. A column is `{ header, cell }`, and may
+ * be `alignEnd`, `wideOnly` (left out on a narrow screen) or `isActions`.
+ */
+export function Table({ label, list, columns, rowKey = (row) => row.id, blank, filters }) {
+  const { query, rows, toPrevious, toNext } = list;
+  const top = useRef(null);
+  const isFiltered = Object.keys(filters?.values ?? {}).length > 0;
+
+  function turn(toPage) {
+    toPage();
+    top.current?.scrollIntoView({ block: 'nearest' });
+  }
+
+  const table = () => (
+    <div className="relative overflow-x-auto">
+      <table aria-label={label} aria-busy={query.isPlaceholderData} className="w-full text-sm">
+        <thead ref={top} className="border-y bg-background text-left text-xs text-text-muted">
+          <tr>
+            {columns.map((column) => (
+              <th key={column.header} scope="col" className={cellClass(column)}>
+                <span className={column.isActions ? 'sr-only' : 'font-semibold'}>
+                  {column.header}
+                </span>
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody className={classNames('divide-y', { 'animate-pulse': query.isPlaceholderData })}>
+          {rows.map((row) => (
+            <tr key={rowKey(row)} className="hover:bg-background">
+              {columns.map((column) => (
+                <td key={column.header} className={cellClass(column)}>
+                  {column.cell(row) ?? <span className="text-text-muted">–</span>}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+
+  return (
+    <>
+      <Loaded query={query}>
+        {() => (rows.length > 0 ? table() : <Blank {...(isFiltered ? NO_MATCH : blank)} />)}
+      </Loaded>
+      {(toPrevious || toNext) && (
+        <nav aria-label={`Pages of ${label}`} className="flex justify-end gap-2 border-t px-4 py-3">
+          <Button small icon={ChevronLeft} disabled={!toPrevious} onClick={() => turn(toPrevious)}>
+            Previous
+          </Button>
+          <Button small disabled={!toNext} onClick={() => turn(toNext)}>
+            Next <ChevronRight size={16} />
+          </Button>
+        </nav>
+      )}
+    </>
+  );
+}

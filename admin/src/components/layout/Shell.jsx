@@ -1,0 +1,36 @@
+import { Suspense } from 'react';
+import { Outlet, useLocation } from 'react-router-dom';
+import { useSocket } from '../../context/SocketContext.jsx';
+import { Spinner } from '../common/Spinner.jsx';
+import { OfflineBanner } from './OfflineBanner.jsx';
+import { Sidebar } from './Sidebar.jsx';
+
+export function Shell({ user }) {
+  const { isDown } = useSocket();
+  const { pathname } = useLocation();
+
+  return (
+    <div className="flex h-dvh">
+      <a
+        href="#page"
+        className="link fixed top-2 left-2 z-40 bg-surface p-3 shadow-raised not-focus:sr-only"
+      >
+        Skip to the page
+      </a>
+      <Sidebar user={user} />
+      <main id="page" tabIndex={-1} className="flex min-w-0 flex-1 flex-col outline-none">
+        {isDown && (
+          <OfflineBanner>
+            No connection, so this page may be out of date. Reconnecting…
+          </OfflineBanner>
+        )}
+        {/* The key starts each page scrolled to its top. */}
+        <div key={pathname} className="relative flex-1 overflow-y-auto">
+          <Suspense fallback={<Spinner />}>
+            <Outlet />
+          </Suspense>
+        </div>
+      </main>
+    </div>
+  );
+}

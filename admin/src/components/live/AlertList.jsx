@@ -1,0 +1,115 @@
+import { formatMoney, formatTime } from '@tyari/common/format.js';
+import classNames from 'classnames';
+import {
+  AlarmClock,
+  BatteryLow,
+  CircleCheck,
+  CreditCard,
+  Hourglass,
+  MapPinOff,
+  Star,
+  WifiOff,
+} from 'lucide-react';
+import { memo } from 'react';
+import { Link } from 'react-router-dom';
+import { counted, orErased } from '../../utils/format.js';
+import { RIDE_STATUS } from '../../utils/rideStatuses.js';
+import { Age } from '../common/Age.jsx';
+import { Blank } from '../common/Blank.jsx';
+import { PhoneLink } from '../common/cells.jsx';
+import { TONES } from '../common/tones.js';
+
+const KINDS = {
+  silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => 'Silent car on a ride' },
+  card_declined: {
+    icon: CreditCard,
+    tone: 'danger',
+    title: ({ amount }) => `Card declined for ${formatMoney(amount)}`,
+  },
+  stuck_ride: {
+    icon: Hourglass,
+    tone: 'danger',
+    title: ({ status }) => `${RIDE_STATUS[status].label} for too long`,
+  },
+  charged_after_cancel: {
+    icon: CreditCard,
+    tone: 'danger',
+    title: ({ amount }) => `${formatMoney(amount)} charged on a cancelled ride`,
+  },
+  silent_car: { icon: WifiOff, tone: 'warning', title: () => 'Silent car, so it gets no rides' },
+  off_road: {
+    icon: MapPinOff,
+    tone: 'warning',
+    title: () => 'Car reports a spot far from any road',
+  },
+  low_battery: {
+    icon: BatteryLow,
+    tone: 'warning',
+    title: ({ batteryPercent }) => `Battery at ${batteryPercent}%`,
+  },
+  driver_missing: {
+    icon: AlarmClock,
+    tone: 'warning',
+    title: ({ since }) => `Due at ${formatTime(since)}, not on shift`,
+  },
+  low_rating: {
+    icon: Star,
+    tone: 'warning',
+    title: ({ stars }) => `Rated ${counted(stars, 'star')}`,
+  },
+};
+
+/** The page on which the trouble can be put right. */
+function pageFor({ kind, rideId, driverId, driverName, stars }) {
+  if (kind === 'low_rating') return `/feedback?stars=${stars}&handled=false`;
+  if (kind === 'driver_missing') return `/drivers?${new URLSearchParams({ q: driverName })}`;
+  return rideId ? `/rides/${rideId}` : `/?car=${driverId}`;
+}
+
+function Alert({ alert }) {
+  const { icon: Icon, tone, title } = KINDS[alert.kind];
+
+  return (
+    <li className="relative flex items-start gap-3 px-4 py-3 hover:bg-background">
+      <span className={classNames('rounded-full p-2', TONES[tone].tinted)}>
+        <Icon size={18} />
+      </span>
+      <div className="min-w-0 flex-1 wrap-anywhere">
+        <Link to={pageFor(alert)} className="font-semibold after:absolute after:inset-0">
+          {title(alert)}
+        </Link>
+        <p className="flex flex-wrap gap-x-2 text-text-muted">
+          {orErased(alert.driverName)}
+          {alert.driverPhone && (
+            <span className="relative">
+              <PhoneLink phone={alert.driverPhone} />
+            </span>
+          )}
+        </p>
+      </div>
+      <span className="pt-0.5 text-xs text-text-muted">
+        <Age since={alert.since} />
+      </span>
+    </li>
+  );
+}
+
+export const AlertList = memo(function AlertList({ alerts }) {
+  if (alerts.length === 0) {
+    return (
+      <Blank
+        icon={CircleCheck}
+        title="All is well"
+        hint="Silent cars, slow rides, card trouble and low ratings show here as they happen."
+      />
+    );
+  }
+
+  return (
+    <ul className="divide-y text-sm">
+      {alerts.map((alert) => (
+        <Alert key={`${alert.kind} ${alert.rideId ?? alert.driverId}`} alert={alert} />
+      ))}
+    </ul>
+  );
+});

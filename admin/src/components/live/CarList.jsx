@@ -1,0 +1,67 @@
+import { CarFront } from 'lucide-react';
+import { useState } from 'react';
+import { Blank } from '../common/Blank.jsx';
+import { Control } from '../common/Control.jsx';
+import { CarState } from '../drivers/CarState.jsx';
+import { Battery } from './Battery.jsx';
+
+const MOST_LISTED = 50;
+
+const { compare } = new Intl.Collator('en');
+const squeeze = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[^\p{L}\d]/gu, '')
+    .toLowerCase();
+
+export function CarList({ cars, onChoose }) {
+  const [search, setSearch] = useState('');
+  const wanted = squeeze(search);
+  const matches = cars
+    .filter((car) => !wanted || squeeze(car.fullName + car.vehicle.plate).includes(wanted))
+    .sort((one, other) => compare(one.fullName, other.fullName));
+
+  return (
+    <>
+      <Control
+        label="Find a car"
+        type="search"
+        placeholder="Driver or plate"
+        className="p-4 pb-2"
+        value={search}
+        onChange={(event) => setSearch(event.target.value)}
+      />
+      {matches.length === 0 && (
+        <Blank
+          icon={CarFront}
+          title="No cars to show"
+          hint="A car is listed while its driver is on shift."
+        />
+      )}
+      <ul className="divide-y text-sm">
+        {matches.slice(0, MOST_LISTED).map((car) => (
+          <li key={car.driverId}>
+            <button
+              type="button"
+              className="relative flex w-full items-center justify-between gap-3 px-4 py-3 text-left -outline-offset-2 hover:bg-background"
+              onClick={() => onChoose(car)}
+            >
+              <span className="min-w-0">
+                <span className="block truncate font-semibold">{car.fullName}</span>
+                <span className="flex gap-3 text-text-muted">
+                  {car.vehicle.plate} <Battery percent={car.batteryPercent} />
+                </span>
+              </span>
+              <CarState car={car} />
+            </button>
+          </li>
+        ))}
+      </ul>
+      {matches.length > MOST_LISTED && (
+        <p className="border-t p-4 text-sm text-text-muted">
+          Search to find the other {matches.length - MOST_LISTED}.
+        </p>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
+import { serviceAreaOverlay } from '@tyari/common/mapLayers.js';
+import { PALETTE } from '@tyari/common/palette.js';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useNavigate } from 'react-router-dom';
+import { CAR_STATES } from '../../utils/carStates.js';
+import { MapView, Overlay, useMap } from '../map/MapView.jsx';
+import { dotsOverlay } from '../map/overlays.js';
+
+const colours = PALETTE.light;
+// Beyond this many, labels would only bury the map, so just the cars that need a look keep theirs.
+const MOST_LABELLED = 60;
+
+function carDot(car, { isChosen, isCrowded }) {
+  const { driverId, position, vehicle, batteryPercent, state } = car;
+  const hasBattery = batteryPercent !== null;
+  const needsALook = isChosen || (hasBattery && batteryPercent <= LOW_BATTERY_PERCENT);
+  const label = hasBattery ? `${vehicle.plate} · ${batteryPercent}%` : vehicle.plate;
+
+  return {
+    id: driverId,
+    point: position,
+    colour: CAR_STATES[state].colour,
+    label: needsALook || !isCrowded ? label : '',
+    radius: isCrowded ? 5 : 8,
+    ...(isChosen && { radius: 11, ring: colours.text }),
+  };
+}
+
+const riderDot = ({ id, pickup, rider }, isCrowded) => ({
+  id,
+  point: pickup,
+  label: isCrowded ? '' : (rider.firstName ?? ''),
+  colour: colours.surface,
+  ring: colours.text,
+  radius: 4,
+});
+
+function Clickable({ layer, onClick }) {
+  const map = useMap();
+  const click = useEffectEvent((event) => onClick(event.features[0].properties.id));
+
+  useEffect(() => {
+    const setCursor = (cursor) => map.getCanvas().style.setProperty('cursor', cursor);
+    const listeners = [
+      map.on('click', layer, click),
+      map.on('mouseenter', layer, () => setCursor('pointer')),
+      map.on('mouseleave', layer, () => setCursor('')),
+    ];
+    return () => listeners.forEach((listener) => listener.unsubscribe());
+  }, [map, layer]);
+
+  return null;
+}
+
+export function FleetMap({ cars, waiting, areas, chosenId, onChoose, ...map }) {
+  const navigate = useNavigate();
+  const area = useMemo(() => serviceAreaOverlay(areas ?? [], colours), [areas]);
+  const isCrowded = cars.length > MOST_LABELLED;
+  const carDots = cars
+    .filter((car) => car.position)
+    .map((car) => carDot(car, { isChosen: car.driverId === chosenId, isCrowded }));
+
+  return (
+    <MapView label="Map of the fleet" {...map}>
+      <Overlay overlay={area} />
+      <Overlay
+        overlay={dotsOverlay(
+          'riders',
+          waiting.map((ride) => riderDot(ride, isCrowded)),
+        )}
+      />
+      <Overlay overlay={dotsOverlay('cars', carDots)} />
+      <Clickable layer="riders" onClick={(rideId) => navigate(`/rides/${rideId}`)} />
+      <Clickable layer="cars" onClick={onChoose} />
+    </MapView>
+  );
+}

@@ -1,0 +1,102 @@
+import { CITY_CENTRE } from '@tyari/common/city.js';
+import { toLngLat } from '@tyari/common/geo.js';
+import classNames from 'classnames';
+import { MapLibreMap, NavigationControl, setWorkerUrl } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { Component, createContext, use, useEffect, useRef, useState } from 'react';
+
+setWorkerUrl(workerUrl);
+
+const CITY_ZOOM = 11.5;
+const CLOSEST_FIT_ZOOM = 15.5;
+const PADDING = 48;
+const CAMERA_MOVE_MS = 600;
+
+const MapContext = createContext(null);
+
+/** The loaded map, for a child of `MapView`. */
+export const useMap = () => use(MapContext);
+
+function draw(map, { id, data, layers }) {
+  if (map.getSource(id)) {
+    map.getSource(id).setData(data);
+  } else {
+    map.addSource(id, { type: 'geojson', data });
+    layers.forEach((layer) => map.addLayer({ ...layer, source: id }));
+  }
+}
+
+/** Draws one overlay of common/mapLayers.js for as long as the map lives. Only its data may change. */
+export function Overlay({ overlay }) {
+  const map = useMap();
+  useEffect(() => draw(map, overlay), [map, overlay]);
+  return null;
+}
+
+function Canvas({ label, camera, sharesScrolling = false, children }) {
+  const container = useRef(null);
+  const isPlaced = useRef(false);
+  const [map, setMap] = useState(null);
+
+  useEffect(() => {
+    const created = new MapLibreMap({
+      container: container.current,
+      style: '/map/style.json?scheme=light',
+      center: toLngLat(CITY_CENTRE),
+      zoom: CITY_ZOOM,
+      dragRotate: false,
+      scrollZoom: !sharesScrolling,
+      attributionControl: { compact: false },
+      locale: { 'Map.Title': label },
+    });
+    created.touchZoomRotate.disableRotation();
+    if (matchMedia('(pointer: fine)').matches) {
+      created.addControl(new NavigationControl({ showCompass: false }));
+    }
+    created.once('style.load', () => setMap(created));
+    return () => created.remove();
+  }, [label, sharesScrolling]);
+
+  useEffect(() => {
+    if (!map || !camera) return;
+    map.fitBounds(camera.bounds, {
+      padding: PADDING,
+      maxZoom: CLOSEST_FIT_ZOOM,
+      linear: true,
+      duration: isPlaced.current ? CAMERA_MOVE_MS : 0,
+    });
+    isPlaced.current = true;
+  }, [map, camera]);
+
+  return (
+    <>
+      <div ref={container} className="size-full [&_a]:underline!" />
+      {map && <MapContext value={map}>{children}</MapContext>}
+    </>
+  );
+}
+
+/**
+ * Our base map, which moves whenever `camera` (`{ bounds }`) is a new object. In a browser with no
+ * WebGL it shows `unavailable`, and the rest of the page goes on working.
+ */
+export class MapView extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    const { className, unavailable = 'This browser cannot draw the map.', ...canvas } = this.props;
+
+    return (
+      <div className={classNames('relative bg-surface-muted', className)}>
+        <div className="absolute inset-0 grid place-items-center">
+          {this.state.hasFailed ? <p className="text-sm">{unavailable}</p> : <Canvas {...canvas} />}
+        </div>
+      </div>
+    );
+  }
+}

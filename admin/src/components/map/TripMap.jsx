@@ -1,0 +1,55 @@
+import { toLngLat } from '@tyari/common/geo.js';
+import { boundsAround, pointsOfTrip, routeOverlay } from '@tyari/common/mapLayers.js';
+import { PALETTE } from '@tyari/common/palette.js';
+import { Marker } from 'maplibre-gl';
+import { useEffect, useMemo, useState } from 'react';
+import carUrl from '../../../../mobile/assets/car.svg';
+import { MapView, Overlay, useMap } from './MapView.jsx';
+import { dotsOverlay } from './overlays.js';
+
+const colours = PALETTE.light;
+
+function CarMarker({ car }) {
+  const map = useMap();
+
+  useEffect(() => {
+    const element = Object.assign(new Image(), { src: carUrl, alt: '', className: 'h-11' });
+    const marker = new Marker({ element, rotation: car.heading ?? 0 });
+    marker.setLngLat(toLngLat(car)).addTo(map);
+    return () => marker.remove();
+  }, [map, car]);
+
+  return null;
+}
+
+const holds = ([west, south, east, north], { lat, lng }) =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
+
+/** The whole trip and its car. The view only moves again when the car drives out of it. */
+function useTripCamera(trip) {
+  const frame = () => ({ bounds: boundsAround([...pointsOfTrip(trip), trip.car].filter(Boolean)) });
+  const [camera, setCamera] = useState(frame);
+  if (trip.car && !holds(camera.bounds, trip.car)) setCamera(frame());
+  return camera;
+}
+
+export function TripMap({ trip, pickupLabel, destinationLabel, ...map }) {
+  const { pickup, dropoff, routeGeometry, car } = trip;
+  const route = useMemo(() => routeOverlay(routeGeometry, colours), [routeGeometry]);
+  const ends = useMemo(
+    () =>
+      dotsOverlay('ends', [
+        { point: pickup, label: pickupLabel, colour: colours.success },
+        { point: dropoff, label: destinationLabel, colour: colours.danger },
+      ]),
+    [pickup, dropoff, pickupLabel, destinationLabel],
+  );
+
+  return (
+    <MapView camera={useTripCamera(trip)} {...map}>
+      <Overlay overlay={route} />
+      <Overlay overlay={ends} />
+      {car && <CarMarker car={car} />}
+    </MapView>
+  );
+}

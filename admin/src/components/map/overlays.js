@@ -1,0 +1,45 @@
+import { toLngLat } from '@tyari/common/geo.js';
+import { PALETTE } from '@tyari/common/palette.js';
+
+const { surface, text } = PALETTE.light;
+
+/**
+ * A labelled dot for each `{ point, label, colour }`, which may also have an `id`, a `radius` and
+ * a `ring` colour. However many there are, they are drawn in one pass.
+ */
+export const dotsOverlay = (id, dots) => ({
+  id,
+  data: {
+    type: 'FeatureCollection',
+    features: dots.map(({ point, ...properties }) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: toLngLat(point) },
+      properties: { radius: 7, ring: surface, ...properties },
+    })),
+  },
+  layers: [
+    {
+      id,
+      type: 'circle',
+      layout: { 'circle-sort-key': ['get', 'radius'] },
+      paint: {
+        'circle-color': ['get', 'colour'],
+        'circle-radius': ['get', 'radius'],
+        'circle-stroke-color': ['get', 'ring'],
+        'circle-stroke-width': 2.5,
+      },
+    },
+    {
+      id: `${id}-labels`,
+      type: 'symbol',
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': ['Noto Sans Regular'],
+        'text-size': 12,
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1,
+      },
+      paint: { 'text-color': text, 'text-halo-color': surface, 'text-halo-width': 2 },
+    },
+  ],
+});

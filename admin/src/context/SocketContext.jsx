@@ -1,0 +1,79 @@
+import { SECOND } from '@tyari/common/limits.js';
+import { openSocket } from '@tyari/common/socketClient.js';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { PAGE_DATA, queryClient } from '../services/queryClient.js';
+import { forgetSession } from '../services/session.js';
+
+const REFRESH_EVERY_MS = SECOND;
+const CHANGES = ['ride.state', 'shift.state', 'service.changed'];
+
+const SocketContext = createContext(null);
+
+/** Gives `{ isDown, listen }`. `listen` takes a listener for every message and returns its stop. */
+export const useSocket = () => use(SocketContext);
+
+const refreshKeptFresh = () =>
+  queryClient.invalidateQueries({ predicate: (query) => query.meta?.keptFresh });
+
+// A reply that is already under way may predate the connection, so it is not waited for.
+async function catchUp() {
+  await queryClient.cancelQueries(PAGE_DATA);
+  await queryClient.invalidateQueries(PAGE_DATA);
+}
+
+/** Runs `refresh` at once, then no more often than it can finish, however many changes come. */
+function paced(refresh) {
+  let wanted = false;
+  let running = false;
+  return async () => {
+    wanted = true;
+    if (running) return;
+    running = true;
+    while (wanted) {
+      wanted = false;
+      await refresh();
+      await new Promise((resolve) => setTimeout(resolve, REFRESH_EVERY_MS));
+    }
+    running = false;
+  };
+}
+
+export function SocketProvider({ children }) {
+  const [listeners] = useState(() => new Set());
+  const [isDown, setIsDown] = useState(false);
+
+  useEffect(() => {
+    const refresh = paced(refreshKeptFresh);
+    const socket = openSocket({
+      serverUrl: window.location.origin,
+      onReady() {
+        setIsDown(false);
+        catchUp();
+      },
+      onMessage(message) {
+        listeners.forEach((listener) => listener(message));
+        if (CHANGES.includes(message.type)) refresh();
+      },
+      onDown: () => setIsDown(true),
+      onSignedOut: forgetSession,
+    });
+    window.addEventListener('online', socket.reconnectNow);
+    return () => {
+      window.removeEventListener('online', socket.reconnectNow);
+      socket.close();
+    };
+  }, [listeners]);
+
+  const socket = useMemo(
+    () => ({
+      isDown,
+      listen(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+    }),
+    [isDown, listeners],
+  );
+
+  return <SocketContext value={socket}>{children}</SocketContext>;
+}

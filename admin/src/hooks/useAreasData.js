@@ -1,0 +1,3 @@
+import { useServerData } from './useServerData.js';
+
+export const useAreasData = () => useServerData('/ops/areas');

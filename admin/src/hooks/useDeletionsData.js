@@ -1,0 +1,3 @@
+import { usePagedList } from './usePagedList.js';
+
+export const useDeletionsData = () => usePagedList('/ops/deletions', 'deletions');

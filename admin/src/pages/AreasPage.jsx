@@ -1,0 +1,73 @@
+import { PenLine, Upload } from 'lucide-react';
+import { useRef, useState } from 'react';
+import { loadFileForm, saveArea } from '../components/areas/areaForms.js';
+import { AreaList } from '../components/areas/AreaList.jsx';
+import { AreaMap } from '../components/areas/AreaMap.jsx';
+import { DraftCard } from '../components/areas/DraftCard.jsx';
+import { OutlineEditor } from '../components/areas/OutlineEditor.jsx';
+import { Button } from '../components/common/Button.jsx';
+import { Card } from '../components/common/Card.jsx';
+import { Loaded } from '../components/common/Loaded.jsx';
+import { Page } from '../components/common/Page.jsx';
+import { useFormModal } from '../context/FormModalContext.jsx';
+import { useAreasData } from '../hooks/useAreasData.js';
+
+export default function AreasPage() {
+  const query = useAreasData();
+  const openForm = useFormModal();
+  const editor = useRef(null);
+  const [draft, setDraft] = useState(null);
+
+  const redraw = () => setDraft({ ...draft, polygon: null, redraws: (draft.redraws ?? 0) + 1 });
+  const takeFile = ({ name, polygon }) => setDraft({ name, ...draft, polygon });
+
+  async function saveDraft({ name }) {
+    const polygon = editor.current ? editor.current.outline() : draft.polygon;
+    await saveArea({ id: draft.id, name, polygon });
+    setDraft(null);
+  }
+
+  return (
+    <Page
+      title="Service areas"
+      subtitle="A ride starts and ends inside an area that is on. The app follows changes at once."
+      className="h-full min-h-220 lg:min-h-150"
+      actions={
+        <>
+          <Button icon={Upload} onClick={() => openForm(loadFileForm(takeFile))}>
+            Load GeoJSON
+          </Button>
+          {!draft && (
+            <Button variant="primary" icon={PenLine} onClick={() => setDraft({})}>
+              Draw an area
+            </Button>
+          )}
+        </>
+      }
+    >
+      <Loaded query={query}>
+        {({ areas }) => (
+          <div className="map-with-panel">
+            <Card flush className="xl:col-span-2">
+              <AreaMap areas={areas} draft={draft}>
+                {draft && (
+                  <OutlineEditor key={draft.redraws} ref={editor} polygon={draft.polygon} />
+                )}
+              </AreaMap>
+            </Card>
+            {draft ? (
+              <DraftCard
+                draft={draft}
+                onSave={saveDraft}
+                onRedraw={redraw}
+                onDiscard={() => setDraft(null)}
+              />
+            ) : (
+              <AreaList areas={areas} onEdit={setDraft} />
+            )}
+          </div>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

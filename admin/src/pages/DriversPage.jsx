@@ -1,0 +1,36 @@
+import { Plus } from 'lucide-react';
+import { Button } from '../components/common/Button.jsx';
+import { Card } from '../components/common/Card.jsx';
+import { Filters } from '../components/common/Filters.jsx';
+import { Page } from '../components/common/Page.jsx';
+import { newDriverForm } from '../components/drivers/driverForms.js';
+import { RosterTable } from '../components/drivers/RosterTable.jsx';
+import { useFormModal } from '../context/FormModalContext.jsx';
+import { useRosterData } from '../hooks/useRosterData.js';
+
+export default function DriversPage() {
+  const { filters, list, cars } = useRosterData();
+  const openForm = useFormModal();
+
+  return (
+    <Page
+      title="Drivers"
+      subtitle="Only people added here can sign in to driver mode."
+      actions={
+        <Button
+          variant="primary"
+          icon={Plus}
+          disabled={!cars}
+          onClick={() => openForm(newDriverForm(cars))}
+        >
+          Add driver
+        </Button>
+      }
+    >
+      <Card flush>
+        <Filters filters={filters} />
+        <RosterTable list={list} filters={filters} cars={cars} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { formatDateTime, formatKm } from '@tyari/common/format.js';
+import { ChevronLeft } from 'lucide-react';
+import { useLocation, useNavigate } from 'react-router-dom';
+import { Card } from '../components/common/Card.jsx';
+import { Loaded } from '../components/common/Loaded.jsx';
+import { Page } from '../components/common/Page.jsx';
+import { PaymentCard } from '../components/rides/PaymentCard.jsx';
+import { PeopleCard } from '../components/rides/PeopleCard.jsx';
+import { MoneyTrouble, RideActions } from '../components/rides/RideActions.jsx';
+import { RideStatus } from '../components/rides/RideStatus.jsx';
+import { RouteCard } from '../components/rides/RouteCard.jsx';
+import { Timeline } from '../components/rides/Timeline.jsx';
+import { useRideData } from '../hooks/useRideData.js';
+
+/** Returns to the list that led here, with its filters, or to all rides after a pasted link. */
+function Back() {
+  const navigate = useNavigate();
+  const isFirstPage = useLocation().key === 'default';
+
+  return (
+    <button
+      type="button"
+      className="link mb-1 -ml-1 flex items-center text-sm"
+      onClick={() => navigate(isFirstPage ? '/rides' : -1)}
+    >
+      <ChevronLeft size={18} /> Back
+    </button>
+  );
+}
+
+export default function RidePage() {
+  const query = useRideData();
+  const ride = query.data?.ride;
+
+  return (
+    <Page
+      above={<Back />}
+      title={ride?.dropoff ? `Ride to ${ride.dropoff.label}` : 'Ride'}
+      badge={ride && <RideStatus status={ride.status} />}
+      subtitle={ride && `Booked ${formatDateTime(ride.createdAt)} · ${formatKm(ride.distanceKm)}`}
+      actions={ride && <RideActions ride={ride} />}
+    >
+      <Loaded query={query}>
+        {({ events, driverPhone }) => (
+          <>
+            <MoneyTrouble ride={ride} />
+            <div className="grid items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
+              <div className="grid gap-4 sm:max-lg:grid-cols-2 lg:order-last">
+                <PeopleCard ride={ride} driverPhone={driverPhone} />
+                <PaymentCard ride={ride} />
+              </div>
+              <div className="grid gap-4">
+                <RouteCard ride={ride} />
+                <Card title="Timeline">
+                  <Timeline events={events} />
+                </Card>
+              </div>
+            </div>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

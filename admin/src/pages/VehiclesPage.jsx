@@ -1,0 +1,31 @@
+import { Plus } from 'lucide-react';
+import { Button } from '../components/common/Button.jsx';
+import { Card } from '../components/common/Card.jsx';
+import { Filters } from '../components/common/Filters.jsx';
+import { Page } from '../components/common/Page.jsx';
+import { newVehicleForm } from '../components/vehicles/vehicleForms.js';
+import { VehicleTable } from '../components/vehicles/VehicleTable.jsx';
+import { useFormModal } from '../context/FormModalContext.jsx';
+import { useVehiclesData } from '../hooks/useVehiclesData.js';
+
+export default function VehiclesPage() {
+  const { filters, list } = useVehiclesData();
+  const openForm = useFormModal();
+
+  return (
+    <Page
+      title="Vehicles"
+      subtitle="Drivers can share a car, one shift at a time."
+      actions={
+        <Button variant="primary" icon={Plus} onClick={() => openForm(newVehicleForm())}>
+          Add vehicle
+        </Button>
+      }
+    >
+      <Card flush>
+        <Filters filters={filters} />
+        <VehicleTable list={list} filters={filters} />
+      </Card>
+    </Page>
+  );
+}

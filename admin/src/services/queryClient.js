@@ -1,0 +1,12 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure shows at once with "Try again", where the default would pause behind a spinner.
+    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+  },
+});
+
+/** Matches everything that pages have fetched, which is all but the session. */
+export const PAGE_DATA = { queryKey: ['page'] };
+export const pageDataKey = (path, params = {}) => [...PAGE_DATA.queryKey, path, params];

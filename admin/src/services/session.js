@@ -1,0 +1,36 @@
+import { http } from './http.js';
+import { PAGE_DATA, queryClient } from './queryClient.js';
+
+const SIGNED_OUT = { user: null };
+
+export const sessionQuery = {
+  queryKey: ['session'],
+  staleTime: Infinity,
+  queryFn: () =>
+    http.get('/me').catch((error) => {
+      if (error.code === 'signed_out') return SIGNED_OUT;
+      throw error;
+    }),
+};
+
+export function forgetSession() {
+  queryClient.setQueryData(sessionQuery.queryKey, SIGNED_OUT);
+  queryClient.removeQueries(PAGE_DATA);
+}
+
+export const requestCode = (phone) => http.post('/auth/code', { phone });
+
+export async function signIn(phone, code) {
+  const session = await http.post('/auth/ops-verify', { phone, code });
+  queryClient.setQueryData(sessionQuery.queryKey, session);
+}
+
+export async function signOut() {
+  await http.post('/auth/sign-out');
+  forgetSession();
+}
+
+http.interceptors.response.use(null, (error) => {
+  if (error.code === 'signed_out') forgetSession();
+  throw error;
+});
