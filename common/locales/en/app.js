@@ -12,6 +12,7 @@ export default {
   loadsWhenOnline: 'This will load as soon as you are back online.',
   couldNotLoad: 'This did not load',
   unexpectedError: 'That did not work. Please try again.',
+  cannotDial: 'This device cannot make calls. Dial {{phone}} on a phone.',
   car: 'The car',
   clear: 'Clear',
   pin: 'Pin. Drag it to choose the spot.',

@@ -4,7 +4,6 @@ export default {
   noCarFree: 'No car free right now',
   offlineBooking: 'Booking needs a connection',
   callDispatch: 'Call dispatch',
-  cannotDial: 'This device cannot make calls. Dial {{phone}} on a phone.',
   home: {
     greeting: 'Hello, {{name}}',
     tagline: 'Electric rides at a fixed fare',

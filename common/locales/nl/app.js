@@ -12,6 +12,7 @@ export default {
   loadsWhenOnline: 'Dit wordt geladen zodra je weer online bent.',
   couldNotLoad: 'Laden is niet gelukt',
   unexpectedError: 'Dat is niet gelukt. Probeer het opnieuw.',
+  cannotDial: 'Dit toestel kan niet bellen. Bel {{phone}} met een telefoon.',
   car: 'De auto',
   clear: 'Wissen',
   pin: 'Pin. Sleep hem naar de juiste plek.',

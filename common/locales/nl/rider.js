@@ -4,7 +4,6 @@ export default {
   noCarFree: 'Nu geen auto vrij',
   offlineBooking: 'Boeken kan alleen met verbinding',
   callDispatch: 'Centrale bellen',
-  cannotDial: 'Dit toestel kan niet bellen. Bel {{phone}} met een telefoon.',
   home: {
     greeting: 'Hallo, {{name}}',
     tagline: 'Elektrische ritten voor een vaste prijs',

@@ -1,6 +1,6 @@
 import { SECOND } from '@tyari/common/limits.js';
 import { settingsChanged } from '../store/deviceSlice.js';
-import { sessionEnded, sessionUnreadable } from '../store/sessionSlice.js';
+import { sessionEnded } from '../store/sessionSlice.js';
 
 const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
 
@@ -48,13 +48,6 @@ export function createAccount({ api, session, store, clock, i18n, secureStorage,
   const finishSignOut = () => sendSignOut().catch(tryAgainLater);
 
   return {
-    /** Picks up the saved session. If only its token was saved, the server says whose it is. */
-    async resume() {
-      await session.restore();
-      if (!session.token() || session.user()) return;
-      await refresh().catch(() => store.dispatch(sessionUnreadable()));
-    },
-
     /** A refusal because a code has only just been sent is as good as a new code. */
     requestCode: (phone) =>
       api.post('/auth/code', { phone, language: i18n.language }).catch((error) => {

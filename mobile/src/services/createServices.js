@@ -28,6 +28,6 @@ export function createServices(platform) {
   services.rider = createRiderServices(services);
   services.driver = createDriverServices(services);
 
-  keepDeviceSettings(services).then(services.account.resume);
+  keepDeviceSettings(services).then(services.session.restore);
   return services;
 }

@@ -1,7 +1,6 @@
 import { selectUser, sessionEnded, sessionUnreadable, userKnown } from '../store/sessionSlice.js';
 
-const TOKEN_KEY = 'session';
-const USER_KEY = 'user';
+const STORAGE_KEY = 'session';
 
 /** Who is signed in. The user is saved beside the token, so that the app opens with no network. */
 export function createSession({ store, secureStorage, crashReporter }) {
@@ -12,25 +11,22 @@ export function createSession({ store, secureStorage, crashReporter }) {
 
   const user = () => selectUser(store.getState());
 
-  // If the keychain refuses a write, the session still lasts until the app closes.
-  const save = (key, value) => secureStorage.set(key, value).catch(crashReporter.report);
+  // If the keychain refuses the write, the session still lasts until the app closes.
+  const save = () =>
+    secureStorage
+      .set(STORAGE_KEY, JSON.stringify({ token, user: user() }))
+      .catch(crashReporter.report);
 
-  function showUser(known) {
-    const justBegun = !user();
-    store.dispatch(userKnown(known));
-    if (justBegun) stops = tasks.map((start) => start(known));
-  }
-
-  function updateUser(changed) {
-    showUser(changed);
-    return save(USER_KEY, JSON.stringify(changed));
+  function open(credentials) {
+    token = credentials.token;
+    store.dispatch(userKnown(credentials.user));
+    stops = tasks.map((start) => start(credentials.user));
   }
 
   async function read() {
-    let savedUser;
+    let saved;
     try {
-      savedUser = JSON.parse(await secureStorage.get(USER_KEY));
-      token = await secureStorage.get(TOKEN_KEY);
+      saved = JSON.parse(await secureStorage.get(STORAGE_KEY));
     } catch (error) {
       // A keychain can fail for a moment, as just after a reboot. That is no sign-out.
       restoring = null;
@@ -38,41 +34,45 @@ export function createSession({ store, secureStorage, crashReporter }) {
       store.dispatch(sessionUnreadable());
       return;
     }
-    if (!token) store.dispatch(sessionEnded(null));
-    else if (savedUser) showUser(savedUser);
+    if (saved) open(saved);
+    else store.dispatch(sessionEnded(null));
+  }
+
+  /** Reads the saved session once, or again after a failed read. */
+  async function restore() {
+    if (!token) await (restoring ??= read());
+  }
+
+  async function end(reason) {
+    if (!token) return;
+    token = null;
+    store.dispatch(sessionEnded(reason));
+    const cleanUps = stops.splice(0).map((stop) => stop?.(reason));
+    await Promise.all([secureStorage.remove(STORAGE_KEY), ...cleanUps]).catch(crashReporter.report);
   }
 
   return {
     token: () => token,
     user,
-    updateUser,
-
-    /** Reads the saved session once, or again after a failed read. */
-    async restore() {
-      if (!token) await (restoring ??= read());
-    },
+    restore,
+    end,
 
     async begin(credentials) {
-      token = credentials.token;
-      await updateUser(credentials.user);
-      await save(TOKEN_KEY, credentials.token);
+      await restore();
+      await end('expiry');
+      open(credentials);
+      await save();
     },
 
-    async end(reason) {
-      if (!token) return;
-      token = null;
-      store.dispatch(sessionEnded(reason));
-      await Promise.all([
-        secureStorage.remove(TOKEN_KEY),
-        secureStorage.remove(USER_KEY),
-        ...stops.splice(0).map((stop) => stop?.(reason)),
-      ]).catch(crashReporter.report);
+    async updateUser(changed) {
+      store.dispatch(userKnown(changed));
+      await save();
     },
 
     /** Runs `start(user)` for this and every later session, and what it returns at the end. */
     whileSignedIn(start) {
       tasks.push(start);
-      if (user()) stops.push(start(user()));
+      if (token) stops.push(start(user()));
     },
   };
 }

@@ -24,7 +24,7 @@ export function stayConnected({ api, session, realtime, connectivity, account, q
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state !== 'active') return;
-    account.resume();
+    session.restore();
     realtime.reconnectNow();
   });
 }

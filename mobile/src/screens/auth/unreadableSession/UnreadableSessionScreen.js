@@ -7,11 +7,11 @@ import { AuthCard } from '../components/AuthCard.js';
 
 export function UnreadableSessionScreen() {
   const { t } = useTranslation();
-  const { account } = useServices();
+  const { session } = useServices();
   const dispatch = useDispatch();
   return (
     <AuthCard title={t('auth.unreadable.title')} message={t('auth.unreadable.message')}>
-      <Button label={t('app.tryAgain')} onPress={account.resume} />
+      <Button label={t('app.tryAgain')} onPress={session.restore} />
       <Button
         label={t('auth.unreadable.signIn')}
         variant="text"

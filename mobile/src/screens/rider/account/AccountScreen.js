@@ -11,7 +11,7 @@ import { InlineError } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
 import { formatPhone } from '../../../services/phoneNumbers.js';
-import { useDialler } from '../hooks/useDialler.js';
+import { useDialler } from '../../../hooks/useDialler.js';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Row, Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
 import { useServiceInfo } from '../../../../hooks/useServiceInfo.js';
-import { useDialler } from '../../hooks/useDialler.js';
+import { useDialler } from '../../../../hooks/useDialler.js';
 import { useTripSharing } from '../hooks/useTripSharing.js';
 import { useStyles } from '../RideScreen.styles.js';
 import { CancelAction } from './CancelAction.js';

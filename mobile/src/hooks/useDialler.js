@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { formatPhone } from '../../../services/phoneNumbers.js';
+import { formatPhone } from '../services/phoneNumbers.js';
 
 /** On a device that cannot call, `problem` gives the number to dial elsewhere. */
 export function useDialler() {
@@ -11,6 +11,6 @@ export function useDialler() {
   });
   return {
     dial: mutate,
-    problem: isError ? t('rider.cannotDial', { phone: formatPhone(variables) }) : null,
+    problem: isError ? t('app.cannotDial', { phone: formatPhone(variables) }) : null,
   };
 }
