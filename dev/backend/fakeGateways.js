@@ -3,13 +3,12 @@ import { Refusal } from '../../backend/utils/refusal.js';
 import { createFakeSmsSender } from './fakeSmsSender.js';
 
 /** SMS and push stand-ins that deliver to the browser, and the /dev routes through which they do. */
-export function createFakeGateways({ quietNumbers }) {
+export function createFakeGateways() {
   const browsers = new Set();
   const deliver = (message) =>
     browsers.forEach((res) => res.write(`data: ${JSON.stringify(message)}\n\n`));
 
   const smsSender = createFakeSmsSender((sms) => {
-    if (quietNumbers.includes(sms.to)) return;
     console.log(`SMS to ${sms.to}: ${sms.text}`);
     deliver({ kind: 'sms', ...sms });
   });

@@ -1,0 +1,28 @@
+const DAYS = { start: '07:00', end: '15:00', days: [1, 2, 3, 4, 5] };
+const EVENINGS = { start: '15:00', end: '23:00', days: [2, 3, 4, 5, 6] };
+
+const driver = (phone, fullName, [model, plate, colour], hours) => ({
+  phone,
+  fullName,
+  car: { model, plate, colour },
+  hours,
+});
+
+export const OPS_LOGIN = { phone: '+5978990001', firstName: 'Marlies' };
+export const DRIVER_LOGIN = driver(
+  '+5978990002',
+  'Ravi Kensmil',
+  ['BYD Dolphin', 'PE 10-01', 'White'],
+  DAYS,
+);
+
+export const SIMULATED_DRIVERS = [
+  driver('+5978990011', 'Shanice Pinas', ['BYD Atto 3', 'PE 24-17', 'Blue'], DAYS),
+  driver('+5978990012', 'Wesley Kromo', ['Nissan Leaf', 'PE 31-08', 'Silver'], DAYS),
+  driver('+5978990013', 'Priya Ramdin', ['BYD Dolphin', 'PE 45-62', 'White'], EVENINGS),
+  driver('+5978990014', 'Kevin Tjon', ['Hyundai Kona Electric', 'PE 52-90', 'Grey'], EVENINGS),
+];
+
+export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Naomi'].map(
+  (firstName, index) => ({ phone: `+597899002${index}`, firstName }),
+);

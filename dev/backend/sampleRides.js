@@ -1,0 +1,87 @@
+import { formatTime } from '@tyari/common/format.js';
+import { isInsideAreas, metresBetween } from '@tyari/common/geo.js';
+import { DRIVER_SEARCH_MS, HOUR, MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
+import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
+import { LANDMARKS } from '../../backend/data/landmarks.js';
+
+export const SAMPLE_DAYS = 3;
+
+const RATINGS = [
+  { stars: 5, feedback: 'Quiet, clean and on time.' },
+  null,
+  { stars: 4, feedback: 'Vriendelijke chauffeur, lekker koele auto.' },
+  { stars: 5 },
+  null,
+  { stars: 2, feedback: 'The car stopped on the wrong side of the road, in the rain.' },
+  { stars: 5, feedback: 'Fijn dat je de prijs vooraf weet.' },
+  null,
+  { stars: 3, feedback: 'A longer wait than the app said.' },
+];
+
+const pick = (list, index) => list[index % list.length];
+
+/** Plays out the last few days through the real services, by moving their clock. */
+export async function driveSampleRides({ services, clock, ops, drivers, riders }) {
+  const { assignments, bookings, dispatch, operation, payments, quotes, shifts, trips } = services;
+  const { areas } = await operation.current();
+  const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
+    ({ lat, lng, name }) => ({ lat, lng, label: name }),
+  );
+  const placesAround = (centre, least, most) =>
+    places.filter(
+      (place) => metresBetween(place, centre) > least && metresBetween(place, centre) < most,
+    );
+  const wait = (ms) => clock.set(clock.now().getTime() + ms);
+
+  async function playRide(number) {
+    const [rider, driver] = [pick(riders, number), pick(drivers, number)];
+    const pickup = pick(places, number * 7);
+    const dropoff = pick(placesAround(pickup, 1000, 8000), number * 11);
+    const isEvery = (count) => number % count === count - 1;
+    const hasCar = !isEvery(8);
+
+    if (hasCar)
+      await shifts.start(driver.id, pick(placesAround(pickup, 400, 2500), number) ?? dropoff);
+    const quote = await quotes.create(rider.id, { pickup, dropoff });
+    const rideId = await bookings.book(rider, { quoteId: quote.id });
+    const by = (actor) => ({ rideId, actor });
+
+    async function after(ms, status) {
+      wait(ms);
+      await trips.advance(by(driver), status);
+    }
+
+    if (!hasCar) {
+      wait(DRIVER_SEARCH_MS);
+      return assignments.giveUpOnUnserved();
+    }
+    await dispatch.serveWaitingRides();
+    await after(12 * SECOND, 'en_route');
+    if (isEvery(13)) return trips.cancel(by(rider));
+    await after(quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number), 'arrived');
+    if (isEvery(19)) {
+      wait(NO_SHOW_AFTER_MS);
+      return trips.cancel(by(driver), NO_SHOW_REASON);
+    }
+    await after(MINUTE, 'in_progress');
+    await after(quote.tripSeconds * SECOND, 'awaiting_payment');
+    wait(40 * SECOND);
+    if (isEvery(22)) {
+      await payments.reportDeclinedCard(by(driver));
+      await trips.cancel(by(ops), 'Card declined twice');
+      if (!isEvery(44)) return;
+    }
+    await payments.confirm(by(driver), {
+      amount: quote.total,
+      approvalRef: String(1000 + number * 37),
+    });
+    const rating = !isEvery(22) && pick(RATINGS, number);
+    if (rating) await trips.rate(by(rider), rating);
+  }
+
+  for (let number = 0; Date.now() - clock.now() > HOUR; wait(20 * MINUTE)) {
+    if (formatTime(clock.now()) < '07:00') continue;
+    await playRide(number);
+    await shifts.end(pick(drivers, number++).id, { by: 'driver' });
+  }
+}

@@ -1,0 +1,53 @@
+import { localDay } from '@tyari/common/format.js';
+import { DAY } from '@tyari/common/limits.js';
+import { createBackend } from '../../backend/app.js';
+import { earlier } from '../../backend/utils/clock.js';
+import { DRIVER_LOGIN, OPS_LOGIN, SAMPLE_RIDERS, SIMULATED_DRIVERS } from './accounts.js';
+import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
+
+async function addPeople(db, createdAt) {
+  const addUser = (role, { phone, firstName }) =>
+    db.User.create({ role, phone, firstName, createdAt });
+
+  async function addDriver({ phone, fullName, car, hours }) {
+    const user = await addUser('driver', { phone, firstName: fullName.split(' ')[0] });
+    await db.Driver.create({
+      userId: user.id,
+      fullName,
+      hours,
+      vehicleId: (await db.Vehicle.create(car)).id,
+      workPhone: phone,
+      vettedOn: localDay(earlier(createdAt, 40 * DAY)),
+      trainedOn: localDay(earlier(createdAt, 12 * DAY)),
+    });
+    return user;
+  }
+
+  await addDriver(DRIVER_LOGIN);
+  return {
+    ops: await addUser('ops', OPS_LOGIN),
+    drivers: await Promise.all(SIMULATED_DRIVERS.map(addDriver)),
+    riders: await Promise.all(SAMPLE_RIDERS.map((rider) => addUser('rider', rider))),
+  };
+}
+
+/**
+ * Fills a database that has no users with test logins and a few days of rides. One that has any
+ * user is left alone, so test logins can never land among real accounts.
+ */
+export async function seedIfEmpty(parts) {
+  let moment = earlier(new Date(), SAMPLE_DAYS * DAY);
+  const clock = { now: () => moment, set: (ms) => (moment = new Date(ms)) };
+  const { db, services, stop } = createBackend({ ...parts, clock });
+  try {
+    if ((await db.User.count()) > 0) return;
+    console.log('Adding test logins and a few days of rides…');
+    await db.Settings.update(
+      { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
+      { where: {} },
+    );
+    await driveSampleRides({ services, clock, ...(await addPeople(db, moment)) });
+  } finally {
+    await stop();
+  }
+}

@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PROJECT_ROOT } from '../backend/config/config.js';
+import { runCommand, SetupError } from '../backend/utils/setupError.js';
+import { stopSignal } from '../backend/utils/stopSignal.js';
+import { DRIVER_LOGIN, OPS_LOGIN } from './backend/accounts.js';
+import { startDevBackend } from './backend/devBackend.js';
+
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const APP_URL = `http://localhost:${APP_PORT}`;
+
+/** Runs a workspace's script for as long as this process lives. */
+function runBeside(workspace, script, args, env) {
+  const child = spawn('npm', ['run', '--silent', script, '-w', workspace, '--', ...args], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // A process group of its own, so that its workers end with it.
+    detached: true,
+  });
+  const endChild = () => process.kill(-child.pid);
+  process.on('exit', endChild);
+  child.on('exit', () => {
+    console.error(`"npm run ${script} -w ${workspace}" stopped.`);
+    process.off('exit', endChild).exit(1);
+  });
+}
+
+async function assertAppPortIsFree() {
+  const probe = createServer().listen(APP_PORT, 'localhost');
+  await once(probe, 'listening').catch(() => {
+    throw new SetupError(`Port ${APP_PORT} is in use. Free it, or set APP_PORT to another.`);
+  });
+  await once(probe.close(), 'close');
+}
+
+/** Has Metro bundle the app now, so that the printed address opens at once. */
+async function bundleApp() {
+  let page;
+  while (!(page = await fetch(APP_URL).catch(() => null))) await sleep(500);
+  const [, bundle] = (await page.text()).match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundle, APP_URL))).arrayBuffer();
+}
+
+runCommand(async () => {
+  await assertAppPortIsFree();
+  const { serverUrl, host, stop } = await startDevBackend();
+  stopSignal().then(stop).then(process.exit);
+  process.on('SIGHUP', () => process.exit());
+
+  console.log('Bundling the app and the admin. The first time takes a minute…');
+  runBeside('@tyari/admin', 'build', ['--watch']);
+  const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
+  runBeside('@tyari/dev-mobile', 'start', ['--port', APP_PORT, reach], { SERVER_URL: serverUrl });
+  await bundleApp();
+
+  console.log(`
+Tyari is running. Codes show in the app and here. Ctrl-C stops everything.
+
+  App     ${APP_URL}          rider: any mobile number, such as 741 2345
+                                         driver: ${DRIVER_LOGIN.phone}
+  Admin   ${serverUrl}/admin/   ops: ${OPS_LOGIN.phone}
+  API     ${serverUrl}
+`);
+});
