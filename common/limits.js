@@ -55,7 +55,6 @@ export const OPS_MAX_LENGTH = {
   companyName: 100,
   companyAddress: 200,
   companyTaxNumber: 40,
-  companyEmail: 100,
 };
 export const ETA_SCALE = { least: 0.5, most: 3 };
 export const LARGEST_UPLOAD_MB = 10;

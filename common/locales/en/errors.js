@@ -41,4 +41,27 @@ export default {
   no_vehicle: 'You have no car yet. Ask dispatch to assign one.',
   vehicle_in_use: '{{driverName}} is still on shift in this car. Ask dispatch to end that shift.',
   not_on_shift: 'Start your shift first.',
+
+  phone_is_rider: "This number already has a rider's account.",
+  phone_taken: 'This number already belongs to {{name}}.',
+  phone_deactivated:
+    'This number belongs to {{name}}, who is deactivated. Reactivate that account instead.',
+  rider_on_ride: 'The rider with this number is on a ride. Try again when it has ended.',
+  own_account: 'You cannot deactivate your own account.',
+  driver_on_ride: '{{driverName}} has a ride that is still open.',
+  shift_running: '{{driverName}} is on shift in this car. End that shift first.',
+  plate_taken: 'A car in service already has this plate.',
+  vehicle_unavailable: 'That car is not in service. Choose another.',
+  not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
+  not_geojson:
+    'That is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
+  outline_missing: 'There is no polygon in it. Points and lines enclose no area.',
+  outline_not_in_degrees:
+    'The coordinates are not WGS 84 degrees. Save the file again with the CRS EPSG:4326.',
+  outline_swapped:
+    'Latitude and longitude are swapped. GeoJSON puts the longitude first, as in [-55.16, 5.83].',
+  outline_crosses_itself:
+    'The outline crosses itself at latitude {{lat}}, longitude {{lng}}. Move a corner so that no edges cross.',
+  outline_flat: 'The outline encloses nothing. It needs three corners that are not on one line.',
+  outline_too_detailed: 'The outline has more than {{most}} corners. Simplify it first.',
 };

@@ -43,4 +43,26 @@ export default {
   vehicle_in_use:
     '{{driverName}} heeft nog dienst in deze auto. Vraag de centrale die dienst te beëindigen.',
   not_on_shift: 'Start eerst je dienst.',
+
+  phone_is_rider: 'Dit nummer heeft al een passagiersaccount.',
+  phone_taken: 'Dit nummer is al van {{name}}.',
+  phone_deactivated:
+    'Dit nummer is van {{name}}, die is gedeactiveerd. Activeer dat account opnieuw.',
+  rider_on_ride: 'De passagier met dit nummer maakt nu een rit. Probeer het daarna opnieuw.',
+  own_account: 'U kunt uw eigen account niet deactiveren.',
+  driver_on_ride: '{{driverName}} heeft nog een open rit.',
+  shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
+  plate_taken: 'Een auto in dienst heeft dit kenteken al.',
+  vehicle_unavailable: 'Die auto is niet in dienst. Kies een andere.',
+  not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
+  not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
+  outline_missing: 'Er staat geen polygoon in. Punten en lijnen omsluiten geen gebied.',
+  outline_not_in_degrees:
+    'De coördinaten zijn geen WGS 84-graden. Sla het bestand opnieuw op met CRS EPSG:4326.',
+  outline_swapped:
+    'Breedte en lengte zijn verwisseld. In GeoJSON komt de lengte eerst, zoals in [-55.16, 5.83].',
+  outline_crosses_itself:
+    'De omtrek kruist zichzelf op breedte {{lat}}, lengte {{lng}}. Verplaats een hoek zodat geen randen kruisen.',
+  outline_flat: 'De omtrek omsluit niets. Er zijn drie hoeken nodig die niet op één lijn liggen.',
+  outline_too_detailed: 'De omtrek heeft meer dan {{most}} hoeken. Vereenvoudig hem eerst.',
 };
