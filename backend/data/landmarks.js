@@ -13,7 +13,7 @@ const ROWS = {
   ],
   mall: [
     [5.81905, -55.20493, 'Hermitage Mall', 'Hermitage Shopping Mall'],
-    [5.856, -55.1732, 'International Mall of Suriname', 'IMS', 'Ringweg Mall'],
+    [5.856, -55.1732, 'International Mall of Suriname', 'IMS'],
     [5.8464, -55.1377, 'Maretraite Mall', 'Ma Retraite Mall'],
     [5.8258, -55.1611, 'Times Mall'],
     [5.8194, -55.203, 'Connection Mall'],
@@ -58,7 +58,7 @@ const ROWS = {
     [5.825, -55.1542, 'De Waag', 'Waaggebouw', 'Weigh House'],
   ],
   museum: [
-    [5.8252, -55.1497, 'Fort Zeelandia', 'Surinaams Museum', 'Suriname Museum'],
+    [5.8252, -55.1497, 'Fort Zeelandia', 'Surinaams Museum', 'Suriname Museum', 'Fort Zeelandia Complex'],
     [5.8334, -55.1574, 'Koto Museum'],
   ],
   sight: [
@@ -91,9 +91,9 @@ const ROWS = {
   ],
   university: [
     [5.8141, -55.2164, 'Anton de Kom Universiteit', 'AdeK', 'AdeKUS', 'UvS', 'Universiteit van Suriname', 'University of Suriname'],
-    [5.8369, -55.1842, 'Medisch Wetenschappelijk Instituut', 'MWI', 'Medische Faculteit'],
   ],
   school: [
+    [5.8369, -55.1842, 'Medisch Wetenschappelijk Instituut', 'MWI', 'Medische Faculteit', 'Medical Faculty', 'Faculty of Medicine Science'],
     [5.8099, -55.2139, 'NATIN', 'Natuurtechnisch Instituut'],
     [5.8153, -55.181, 'Mr. Dr. J.C. de Miranda Lyceum', 'Lyceum 1', 'Lyco 1'],
   ],

@@ -3,7 +3,7 @@
  * Many streets were renamed, and the old names are still in daily use.
  */
 export const OTHER_NAMES = {
-  'Henck Arronstraat': ['Gravenstraat'],
+  'Henck Arronstraat': ['Gravenstraat', 'Henk Arronstraat'],
   Pengelstraat: ['Wanicastraat', 'Jopie Pengelstraat'],
   Lachmonstraat: ['Coppenamestraat'],
   Derbystraat: ['Rust en Vredestraat', 'Frederik Derbystraat'],
@@ -14,6 +14,8 @@ export const OTHER_NAMES = {
   'Martin Luther Kingweg': ['Highway', 'MLK-weg'],
   'Anton de Komstraat': ['Pontewerfstraat'],
   'Letitia Vriesdelaan': ['Cultuurtuinlaan'],
+  'De Mirandastraat': ['Oranjestraat'],
+  Frimangronplein: ['Bronsplein'],
   Kwattaweg: ['Weg naar Kwatta'],
   Kernkampweg: ['Prof. W.J.A. Kernkampweg'],
   Waterkant: ['Waterfront', 'Waterside', 'Watrasei'],

@@ -1,4 +1,5 @@
 import { featureOf } from '../../backend/maps/shapes.js';
+import { ROADS } from './sketchRoads.js';
 
 // A freehand Paramaribo. A point "157,826" lies at 55.157° west, 5.826° north.
 
@@ -27,10 +28,7 @@ const GROUNDS = [
   ],
   [{ landuse: 'residential' }, '157,815 132,815 122,803 130,796 150,796'],
   [{ landuse: 'industrial' }, '166,815 168,814 172,806 174,799 163,796 165,805'],
-  [
-    { aeroway: 'aerodrome' },
-    '190,814.6 193,814.6 193,814.6 192.6,806.5 192.6,806.5 189.6,806.5 189.6,806.5 190,814.6',
-  ],
+  [{ aeroway: 'aerodrome' }, '187.2,811.6 195,813.2 195.4,810.6 187.6,809'],
   [{ leisure: 'park' }, '151.2,827.4 149.8,826.7 148.5,827.9 149.9,829.6'],
   [{ leisure: 'park' }, '152,826.1 151.2,825.5 150.7,826 151.5,826.6'],
   [{ leisure: 'park' }, '163,837 159,836 155.5,846 158,850.5 163,849'],
@@ -40,83 +38,7 @@ const GROUNDS = [
   [{ amenity: 'hospital' }, '184.8,838.4 181.6,837.8 182.4,835 184.8,835'],
 ];
 
-const RUNWAY = '191.5,814 191.1,807';
-
-const ROADS = {
-  primary: {
-    'Henck Arronstraat': '150.5,826.2 154,828.4 159,831 166,834',
-    Kwattaweg: '166,834 171,836 182,839.4 191,841.4 215,843.4 227,846 300,853',
-    Keizerstraat: '155,824.8 157.6,827.3 161,829 167,832 172,834.6',
-    Zwartenhovenbrugstraat: '159,831 161,829 164,823.4 166,819.4 168,816',
-    "Van 't Hogerhuysstraat": '168,816 170,812 173,806.4 176,798',
-    'Martin Luther Kingweg': '176,798 179,787 179,777 171,764 161,749 146,742',
-    'Indira Gandhiweg': '185,800 189,792 197,776 211,750 216,720',
-    Latourweg: '179,787 189,792',
-    'Jules Wijdenboschbrug': '173,806.4 165,805.4 157,807',
-    'Oost-Westverbinding':
-      '157,807 154,809 153,814.6 136,813.6 128,809 122,801 109,790 84,776 20,784',
-  },
-  secondary: {
-    Waterkant: '150.5,826.2 152,825.2 155,824.8 160,823.4',
-    Saramaccastraat: '160,823.4 165.2,821',
-    'Kleine Waterstraat': '150.5,826.2 148.4,827.4 146,829.2',
-    'Cornelis Jongbawstraat': '146,829.2 139,832',
-    'Anton Dragtenweg': '139,832 125,837 113,846 104.4,857 100,869.6',
-    'Johan Adolf Pengelstraat': '166,834 167,832 172.4,823 178,814',
-    'Fred Derbystraat': '163,832.7 168,824 174,813',
-    'Willem Campagnestraat': '170,812 174,813 178,814',
-    'Mr. Jagernath Lachmonstraat': '178,814 188,815 199,816 206,813.4 216,809',
-    'Commissaris Weythingweg': '216,809 230,809.6 300,817',
-    'Van Idsingastraat': '171,836 172,834.6 177,824.6',
-  },
-  tertiary: {
-    'Dr. Sophie Redmondstraat': '160,823.4 163,825.2 171,830 182,835',
-    Gemenelandsweg: '166,819.4 172.4,823 177,824.6 185,827.4',
-    'Verlengde Gemenelandsweg': '185,827.4 193,828 200,826.4',
-    Kasabaholoweg: '200,826.4 208,823.4 224,822.6',
-    Gravenberchstraat: '175.8,827 185,831',
-    'Johannes Mungrastraat': '185,831 202,832.2',
-    Hendrikstraat: '202,832.2 233,835',
-    'Derde Rijweg': '233,835 231.6,846.4',
-    'Tweede Rijweg': '201,842.2 202,832.2',
-    'Lalla Rookhweg': '202,832.2 202.4,825.5 204.4,820 206,813.4',
-    Franchepanestraat: '188,815 197,820 206.4,824',
-    Leysweg: '208,823.4 212,816 216,809',
-    Kernkampweg: '185,827.4 185,840.1',
-    Zonnebloemstraat: '185,827.4 186,821 188,815',
-    Coesewijnestraat: '186,814.8 188,802 192,790',
-    Duisburglaan: '187.7,804 205,806 206,813.4',
-    Hernhutterstraat: '176,813.5 181,806 185,800',
-    Slangenhoutstraat: '174.4,802.6 181,806',
-    'Nieuw Weergevondenweg': '189,792 192,790 220,792 230,795',
-    Magentakanaalweg: '230,809.6 230,790 245,758',
-    'Sir Winston Churchillweg': '176,798 172,796 165,789 168,776 153,765',
-    'Henri Fernandesweg': '227,846 226,898',
-    Munderweg: '182,839.4 181,847 180,858',
-    Ringweg: '180,858 170,856.8 160,856 150,853',
-    Tourtonnelaan: '156,829.4 153,837 148,845.8 145.6,850.5',
-    Anamoestraat: '145.6,850.5 137,864',
-    'Grote Combéweg': '152,827.1 147,835',
-    'Jacques Gompertsstraat': '147,835 141,847.8',
-    Wilhelminastraat: '146,829.2 142,837 137,845.4',
-    Copernicusstraat: '125,837 137,845.4 150,853',
-    Plutostraat: '131,834.9 139.4,841.4 152,848 150,853',
-    Kristalstraat: '137,845.4 132.6,852 126,864',
-    Bonistraat: '113,846 122,852 130.4,856',
-    Powisistraat: '108,852.4 126,864',
-  },
-  residential: {
-    Domineestraat: '156.6,826.3 162.4,826.4',
-    Jodenbreestraat: '158.4,823.9 159.2,828.1',
-    Watermolenstraat: '154,828.4 156,824.5',
-    Mahonylaan: '144,833.1 147,835 153,837',
-    'Letitia Vriesdelaan': '163,832.7 160,838 158.8,847',
-    Hoogestraat: '153,837 160,838 168.4,835',
-    Molenpad: '168,816 174.3,820',
-    'Nieuwe Charlesburgweg': '168.4,835 168,847 170,856.8',
-    Cleviaweg: '102.6,862 119,870',
-  },
-};
+const RUNWAY = '188,810.4 194.6,811.8';
 
 const lineOf = (text) =>
   text.split(/\s+/).map((point) => {
@@ -131,18 +53,14 @@ const rounded = (ring) =>
     return [0.2, 0.8].map((share) => [x + (nextX - x) * share, y + (nextY - y) * share]);
   });
 
-function area(tags, text) {
-  const ring = rounded(rounded(lineOf(text)));
-  return featureOf('Polygon', [[...ring, ring[0]]], tags);
-}
-
+const area = (tags, ring) => featureOf('Polygon', [[...ring, ring[0]]], tags);
 const line = (tags, text) => featureOf('LineString', lineOf(text), tags);
 
 /** The sketch, tagged as OpenStreetMap would, so that it passes through the real map's code. */
 export const SKETCH = [
   featureOf('Point', lineOf('170,838')[0], { place: 'city', name: 'Paramaribo' }),
-  ...GROUNDS.map(([tags, text]) => area(tags, text)),
-  ...WATER.map((text) => area({ natural: 'water' }, text)),
+  ...GROUNDS.map(([tags, text]) => area(tags, lineOf(text))),
+  ...WATER.map((text) => area({ natural: 'water' }, rounded(rounded(lineOf(text))))),
   ...WATERWAYS.map(([waterway, name, text]) => line({ waterway, name }, text)),
   line({ aeroway: 'runway' }, RUNWAY),
   ...Object.entries(ROADS).flatMap(([highway, roads]) =>

@@ -1,20 +1,22 @@
 import { FARTHEST_FROM_ROAD_METRES } from '@tyari/common/limits.js';
 import { flatMetres, indexLines } from '../nearbyIndex.js';
 import { numbersIn } from '../search/houseNumbers.js';
-import { nameKey, nameWords, soundOf, withoutStreetEnding } from '../search/words.js';
+import { nameKey, nameWords, soundKey, soundOf, withoutStreetEnding } from '../search/words.js';
 import { centreOf } from '../shapes.js';
 import { streetNamed } from './streets.js';
 
 /** The same number twice within this distance is one house. */
 const SAME_HOUSE_METRES = 200;
+/** The map and the people who live there may disagree on where a street's name begins. */
+const FARTHEST_FROM_OWN_STREET_METRES = 1000;
 
 /** Addresses spell their street loosely: "Gompertstraat" for the Jacques Gompertsstraat. */
 const looseKey = (name) => soundOf(nameWords(name).slice(-2).join(''));
 
 export function streetFinder(ways) {
   const index = indexLines(ways, ({ line }) => line);
-  const streetsAround = (point) => [
-    ...new Set(index.within(point, FARTHEST_FROM_ROAD_METRES).map(({ item }) => item.street)),
+  const streetsAround = (point, metres = FARTHEST_FROM_ROAD_METRES) => [
+    ...new Set(index.within(point, metres).map(({ item }) => item.street)),
   ];
 
   /** The street that an address names, or with no name given the nearest one. */
@@ -23,7 +25,11 @@ export function streetFinder(ways) {
     if (!givenName) return streets[0];
     const goesBy = (keyOf) => (street) =>
       [street.name, ...street.aliases].some((name) => keyOf(name) === keyOf(givenName));
-    return streets.find(goesBy(nameKey)) ?? streets.find(goesBy(looseKey));
+    return (
+      streets.find(goesBy(soundKey)) ??
+      streetsAround(point, FARTHEST_FROM_OWN_STREET_METRES).find(goesBy(soundKey)) ??
+      streets.find(goesBy(looseKey))
+    );
   }
 
   return { streetsAround, streetAt };

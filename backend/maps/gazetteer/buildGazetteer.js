@@ -1,6 +1,8 @@
+import { CITY_CENTRE } from '@tyari/common/city.js';
 import { LANDMARKS } from '../../data/landmarks.js';
 import { NEIGHBOURHOODS } from '../../data/neighbourhoods.js';
 import { groupBy } from '../groupBy.js';
+import { flatMetres } from '../nearbyIndex.js';
 import { packLine } from '../packedLines.js';
 import { roadClassOf } from '../roadClasses.js';
 import { numbersIn } from '../search/houseNumbers.js';
@@ -18,6 +20,15 @@ const OWN_PLACES = [
 
 const secondLine = (...parts) => [...new Set(parts.filter(Boolean))].join(', ') || null;
 const spotOf = (place) => place.stops?.[Math.floor(place.stops.length / 2)] ?? place;
+
+const isJustItsStreet = ({ name, category, isLandmark }, street) =>
+  street && category === 'sight' && !isLandmark && nameKey(name) === nameKey(street.name);
+
+/** The first two from the centre, since a road may run on for a hundred kilometres. */
+function neighbourhoodsAlong({ stops }, neighbourhoodAt) {
+  const outward = stops.toSorted((a, b) => flatMetres(CITY_CENTRE, a) - flatMetres(CITY_CENTRE, b));
+  return secondLine(...[...new Set(outward.map(neighbourhoodAt))].slice(0, 2));
+}
 
 /** Where namesakes would read the same, each gets the nearest street that is still unused. */
 function tellApart(namesakes, streetsAround) {
@@ -46,9 +57,11 @@ export function buildGazetteer(features, canReach) {
   const named = collectNamedPlaces(features, OWN_PLACES).filter(canReach);
   const neighbourhoodAt = neighbourhoodFinder(named);
 
-  const namedPlaces = named.map(({ tags, ...place }) => {
+  const namedPlaces = named.flatMap(({ tags, ...place }) => {
     const givenName = tags['addr:street'];
     const street = streetAt(place, givenName)?.name ?? givenName;
+    // A bridge or a square may be on the map both as a road and as a sight.
+    if (isJustItsStreet(place, streetAt(place))) return [];
     const address =
       street && [street, ...numbersIn(tags['addr:housenumber']).slice(0, 1)].join(' ');
     const neighbourhood = place.category !== 'neighbourhood' && neighbourhoodAt(place);
@@ -59,7 +72,7 @@ export function buildGazetteer(features, canReach) {
   const streets = [...new Set(ways.map(({ street }) => street)), ...unmappedStreets]
     .map((street) => ({ ...street, stops: street.stops.filter(canReach) }))
     .filter(({ stops }) => stops.length > 0)
-    .map((street) => ({ ...street, detail: neighbourhoodAt(spotOf(street)) }));
+    .map((street) => ({ ...street, detail: neighbourhoodsAlong(street, neighbourhoodAt) }));
 
   const places = [...namedPlaces, ...streets];
   for (const namesakes of groupBy(places, ({ name }) => nameKey(name)).values()) {

@@ -1,8 +1,8 @@
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { indexPoints } from '../nearbyIndex.js';
-import { isMinorWord, nameKey, nameWords, soundOf } from '../search/words.js';
+import { isMinorWord, nameWords, soundKey, soundOf } from '../search/words.js';
 import { centreOf } from '../shapes.js';
-import { aliasesOf, namesIn } from './names.js';
+import { aliasesOf, namesIn, otherThan } from './names.js';
 
 /** How far apart the map may hold one place twice: say, once as a node and once as its grounds. */
 const TWIN_METRES = { similarName: 50, sameName: 150, wideGrounds: 400, neighbourhood: 2500 };
@@ -47,19 +47,23 @@ function twinMetres(place) {
 
 function isSamePlace(place, other, metres) {
   if ((place.category === 'neighbourhood') !== (other.category === 'neighbourhood')) return false;
-  const sound = soundOf(nameKey(other.name));
-  if ([place.name, ...place.aliases].some((name) => soundOf(nameKey(name)) === sound)) return true;
+  const sound = soundKey(other.name);
+  if ([place.name, ...place.aliases].some((name) => soundKey(name) === sound)) return true;
   if (metres > TWIN_METRES.similarName) return false;
 
   const [fewer, more] = [ownSounds(place.name), ownSounds(other.name)].sort(
     (a, b) => a.length - b.length,
   );
-  if (fewer.length === 0) return false;
+
   if (place.category === other.category) {
     return fewer.join('') === more.join('') || fewer.every((word) => more.includes(word));
   }
   const isVague = [place, other].some(({ category }) => category in TOLD_BY_NAME);
-  return (isVague || kindOf(place) === kindOf(other)) && fewer.join('') === more.join('');
+  return (
+    (isVague || kindOf(place) === kindOf(other)) &&
+    fewer.length > 0 &&
+    fewer.join('') === more.join('')
+  );
 }
 
 /** The named places of a map, each once. One of `ownPlaces` takes in the map's copies of it. */
@@ -85,12 +89,13 @@ export function collectNamedPlaces(features, ownPlaces) {
 
 function mergeTwins(place, twins) {
   const all = [place, ...twins];
-  const spellings = new Map(twins.map(({ name }) => [nameKey(name), name]));
-  spellings.delete(nameKey(place.name));
   return {
     ...place,
     category: (all.find(({ category }) => !(category in TOLD_BY_NAME)) ?? place).category,
-    otherSpellings: [...spellings.values()],
+    otherSpellings: otherThan(
+      place.name,
+      twins.map(({ name }) => name),
+    ),
     aliases: aliasesOf(
       place.name,
       all.flatMap(({ aliases }) => aliases),

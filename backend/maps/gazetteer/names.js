@@ -39,9 +39,12 @@ function localNamesOf(name) {
   );
 }
 
-/** The given other names and those that locals use, each once. */
-export function aliasesOf(name, given) {
-  const byKey = new Map([...given, ...localNamesOf(name)].map((alias) => [nameKey(alias), alias]));
-  byKey.delete(nameKey(name));
+/** The names that really differ from the main one, each once. */
+export function otherThan(mainName, names) {
+  const byKey = new Map(names.map((name) => [nameKey(name), name]));
+  byKey.delete(nameKey(mainName));
   return [...byKey.values()];
 }
+
+/** The given other names and those that locals use. */
+export const aliasesOf = (name, given) => otherThan(name, [...given, ...localNamesOf(name)]);

@@ -1,24 +1,29 @@
 import { fromLngLat } from '@tyari/common/geo.js';
 import { groupBy } from '../groupBy.js';
 import { flatMetres, indexLines } from '../nearbyIndex.js';
-import { nameKey } from '../search/words.js';
+import { nameKey, nameWords, soundKey } from '../search/words.js';
 import { roundPoint } from '../shapes.js';
-import { aliasesOf, namesIn } from './names.js';
+import { aliasesOf, namesIn, otherThan } from './names.js';
 
-/** Ways of one name that lie further apart than this are two streets. */
-const WIDEST_GAP_METRES = 400;
+/** Ways that lie further apart than this are two streets. */
+const WIDEST_GAP_METRES = { sameName: 400, sameSound: 30 };
 const STOP_EVERY_METRES = 150;
 
 const lineOf = (way) => way.geometry.coordinates;
+const nameOf = (way) => namesIn(way.properties)[0];
 
 function splitIntoStreets(ways) {
   const index = indexLines(ways, lineOf);
   const streetOf = new Map(ways.map((way) => [way, [way]]));
   for (const way of ways) {
     const ends = [lineOf(way)[0], lineOf(way).at(-1)].map(fromLngLat);
-    for (const { item } of ends.flatMap((end) => index.within(end, WIDEST_GAP_METRES))) {
+    for (const { item, metres } of ends.flatMap((end) =>
+      index.within(end, WIDEST_GAP_METRES.sameName),
+    )) {
       const [street, other] = [streetOf.get(way), streetOf.get(item)];
       if (street === other) continue;
+      if (metres > WIDEST_GAP_METRES.sameSound && nameKey(nameOf(way)) !== nameKey(nameOf(item)))
+        continue;
       street.push(...other);
       for (const joined of other) streetOf.set(joined, street);
     }
@@ -45,11 +50,14 @@ function stopsAlong(way) {
   return stops;
 }
 
-function commonestName(ways) {
-  const spellings = groupBy(ways, (way) => namesIn(way.properties)[0]);
-  const capitalsFirst = (a, b) => (a < b ? -1 : 1);
+/** The spelling with its titles, then the commonest, then the one with capitals. */
+function bestName(ways) {
+  const spellings = groupBy(ways, nameOf);
   return [...spellings.keys()].sort(
-    (a, b) => spellings.get(b).length - spellings.get(a).length || capitalsFirst(a, b),
+    (a, b) =>
+      nameWords(b).length - nameWords(a).length ||
+      spellings.get(b).length - spellings.get(a).length ||
+      (a < b ? -1 : 1),
   )[0];
 }
 
@@ -63,10 +71,11 @@ export const streetNamed = (name, otherNames, stops) => ({
 
 /** Joins named ways into streets. Gives each way as `{ street, line }`. */
 export function joinStreets(namedWays) {
-  const namesakes = groupBy(namedWays, (way) => nameKey(namesIn(way.properties)[0]));
+  const namesakes = groupBy(namedWays, (way) => soundKey(nameOf(way)));
   return [...namesakes.values()].flatMap(splitIntoStreets).flatMap((ways) => {
-    const otherNames = ways.flatMap((way) => namesIn(way.properties));
-    const street = streetNamed(commonestName(ways), otherNames, ways.flatMap(stopsAlong));
+    const otherNames = ways.flatMap((way) => namesIn(way.properties).slice(1));
+    const street = streetNamed(bestName(ways), otherNames, ways.flatMap(stopsAlong));
+    street.otherSpellings = otherThan(street.name, ways.map(nameOf));
     return ways.map((way) => ({ street, line: lineOf(way) }));
   });
 }

@@ -36,7 +36,8 @@ export async function buildGraph(xmlLines, workDir, graphFile) {
       // With a hierarchy the search soon stops looking at side streets, and misses short routes.
       hierarchy: false,
       shortcuts: false,
-      data_processing: { use_admin_db: false },
+      // Told to use a database of countries and given none, Valhalla drives on the left.
+      data_processing: { use_admin_db: true },
     },
   });
   await runValhalla(['build_tiles', '-c', 'valhalla.json', 'roads.osm'], workDir);

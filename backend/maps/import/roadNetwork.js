@@ -3,7 +3,7 @@ import { stretchesOf } from './chains.js';
 import { strongComponents } from './strongComponents.js';
 
 /** An island's roads are a network of their own. Anything smaller than this is a cut-off piece. */
-const SMALLEST_SHARE_OF_NETWORK = 0.05;
+const SMALLEST_NETWORK = { nodes: 10, shareOfLargest: 0.05 };
 
 const NO_CARS = ['no', 'agricultural', 'forestry', 'emergency', 'psv', 'military', 'discouraged'];
 const FIXED_BARRIERS = [
@@ -51,10 +51,9 @@ export function roadNetwork({ taggedNodes, ways, positionOf }) {
 
   const components = strongComponents(edgesOf(roads));
   const largest = components.reduce((most, { length }) => Math.max(most, length), 0);
+  const fewestNodes = Math.max(SMALLEST_NETWORK.nodes, largest * SMALLEST_NETWORK.shareOfLargest);
   const networkOf = new Map();
-  for (const nodes of components.filter(
-    ({ length }) => length > largest * SMALLEST_SHARE_OF_NETWORK,
-  )) {
+  for (const nodes of components.filter(({ length }) => length >= Math.min(fewestNodes, largest))) {
     for (const id of nodes) networkOf.set(id, nodes);
   }
   return keepSteps(

@@ -7,8 +7,10 @@ export const COSTING = {
     auto: {
       use_distance: 0.93,
       use_living_streets: 0.5,
-      service_penalty: 150,
-      destination_only_penalty: 3600,
+      // In seconds, which that same weighting shrinks. They keep routes off yards and car parks.
+      service_penalty: 1500,
+      alley_penalty: 1500,
+      destination_only_penalty: 7200,
     },
   },
 };

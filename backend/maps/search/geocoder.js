@@ -2,6 +2,6 @@ import { createPlaceSearch } from './placeSearch.js';
 import { createSpotNamer } from './spotNamer.js';
 
 export const createGeocoder = (gazetteer) => ({
-  search: createPlaceSearch(gazetteer.places),
+  search: createPlaceSearch(gazetteer),
   nameSpot: createSpotNamer(gazetteer),
 });

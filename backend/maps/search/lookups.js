@@ -45,8 +45,9 @@ function startsWithOneSlip(term, text) {
   );
 }
 
-export function withOneSlip({ terms, termsBySound }, { text }, found) {
-  if (text.length < FEWEST_LETTERS.oneSlip || /\d/.test(text)) return;
+export function withOneSlip({ terms, termsBySound }, { text, first, last, isLast }, found) {
+  const isWorthTrying = first === last || isLast;
+  if (!isWorthTrying || text.length < FEWEST_LETTERS.oneSlip || /\d/.test(text)) return;
   for (const term of termsBySound.get(soundOf(text)) ?? []) found(term, FIT.sameSound);
   for (let at = 0; at < text.length - 1; at++) {
     found(terms.get(swapAt(text, at)), FIT.letterDroppedOrSwapped);

@@ -1,6 +1,9 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
+import { isInsideAreas } from '@tyari/common/geo.js';
+import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { flatMetres } from '../nearbyIndex.js';
+import { cornerFinder, splitCorner } from './corners.js';
 import { closestByNumber, splitAddress } from './houseNumbers.js';
 import { matchNames } from './matchNames.js';
 import { servedParts } from './servedPlaces.js';
@@ -64,26 +67,67 @@ function bestOffers(offers, near) {
     }));
 }
 
-export function createPlaceSearch(places) {
+export function createPlaceSearch({ places, namedRoads }) {
   const index = indexTerms(places);
+  const cornerOf = cornerFinder(namedRoads);
+
+  const placesFor = (words, partOf) =>
+    matchNames(index, words, partOf).map((match) => placeOffer(match, partOf(match.place)));
+
+  const streetsFor = (words, partOf) =>
+    matchNames(index, words, (place) => place.category === 'street' && partOf(place))
+      .sort((a, b) => b.score - a.score)
+      .slice(0, MOST_RESULTS);
+
+  // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
+  function offersWithNumber(words, { streetWords, number, laterWords }, partOf) {
+    // What follows the number may be a neighbourhood, which helps, or "boven", which doesn't.
+    const narrowed =
+      laterWords.length > 0 ? streetsFor([...streetWords, ...laterWords], partOf) : [];
+    const streets = narrowed.length > 0 ? narrowed : streetsFor(streetWords, partOf);
+    const offers = [
+      ...placesFor(words, partOf).map((offer) => ({
+        ...offer,
+        score: offer.score + NUMBER_IN_NAME_WORTH,
+      })),
+      ...streets.flatMap((match) => addressOffers(match, partOf(match.place), number)),
+    ];
+    return offers.length > 0 ? offers : placesFor(streetWords, partOf);
+  }
+
+  function cornerOffers(sides, partOf) {
+    const [streets, sideStreets] = sides.map((words) => streetsFor(words, partOf));
+    return streets.flatMap(({ place, score }) =>
+      sideStreets.flatMap((side) => {
+        const spot = cornerOf(place.name, side.place.name);
+        const label = `${place.name} / ${side.place.name}`.slice(0, MAX_LENGTH.placeLabel);
+        return spot
+          ? {
+              spot,
+              label,
+              detail: null,
+              kind: 'address',
+              needsPin: false,
+              score: score + side.score,
+            }
+          : [];
+      }),
+    );
+  }
 
   return function search(text, { areas, near = CITY_CENTRE }) {
     const words = plainWords(text);
     const partOf = servedParts(areas);
-    const offers = matchNames(index, words, partOf).map((match) =>
-      placeOffer(match, partOf(match.place)),
-    );
+    const sides = splitCorner(words);
+    const corners = sides
+      ? cornerOffers(sides, partOf).filter(({ spot }) => isInsideAreas(spot, areas))
+      : [];
+    if (corners.length > 0) return bestOffers(corners, near).slice(0, 1);
 
-    // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
     const address = splitAddress(words);
-    if (address) {
-      for (const offer of offers) offer.score += NUMBER_IN_NAME_WORTH;
-      const isServedStreet = (place) => place.category === 'street' && partOf(place);
-      const streets = matchNames(index, address.streetWords, isServedStreet);
-      offers.push(
-        ...streets.flatMap((match) => addressOffers(match, partOf(match.place), address.number)),
-      );
-    }
-    return bestOffers(offers, near);
+    return bestOffers(
+      address ? offersWithNumber(words, address, partOf) : placesFor(words, partOf),
+      near,
+    );
   };
 }

@@ -21,6 +21,9 @@ export function runsOf(words) {
   return runs;
 }
 
+/** With fewer, "b" would list every bank. */
+const lettersThatTellKind = ({ length }) => Math.min(length, Math.max(4, Math.ceil(length * 0.6)));
+
 function entriesOf(place) {
   const shownNames = [place.name, ...(place.otherSpellings ?? [])];
   return [...shownNames, ...(place.aliases ?? [])].map((name, rank) => {
@@ -36,22 +39,26 @@ function entriesOf(place) {
 }
 
 /**
- * Maps each term to `{ text, uses }`. A use is `{ entry, mask }`: one name of one place, and the
- * words of that name which the term spells. A word for the place's kind has an empty mask.
+ * Maps each term to `{ text, uses }`. A use is `{ entry, mask, lettersNeeded }`: one name of one
+ * place, the words of that name which the term spells, and how much of the term must be typed.
+ * A word for the place's kind has an empty mask.
  */
 export function indexTerms(places) {
   const terms = new SearchableMap();
-  const add = (text, entry, mask) =>
-    terms.fetch(text, () => ({ text, uses: [] })).uses.push({ entry, mask });
+  const add = (text, entry, mask, lettersNeeded = 1) =>
+    terms.fetch(text, () => ({ text, uses: [] })).uses.push({ entry, mask, lettersNeeded });
 
   for (const entry of places.flatMap(entriesOf)) {
     const { words, place } = entry;
     for (const { text, mask, first, last } of runsOf(words)) {
-      if (first < last || first === 0 || !isMinorWord(text)) add(text, entry, mask);
+      const intoLastWord = text.length - words[last].length + 1;
+      if (first < last || first === 0 || !isMinorWord(text)) add(text, entry, mask, intoLastWord);
     }
     // So that "dokt" is already on its way to "Dr. Loestraat".
     for (const spelling of spellingsOf(words[0])) add(spelling, entry, 1);
-    for (const word of PLACE_CATEGORIES[place.category].words) add(nameKey(word), entry, 0);
+    for (const word of PLACE_CATEGORIES[place.category].words) {
+      add(nameKey(word), entry, 0, lettersThatTellKind(word));
+    }
   }
 
   return { terms, termsBySound: groupBy(terms.values(), ({ text }) => soundOf(text)) };

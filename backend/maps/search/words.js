@@ -35,6 +35,7 @@ const STANDARD_SPELLING = new Map(
 const ENDINGS = 'straat laan weg steeg plein gracht kade dam pad brug';
 const TITLES = 'dr mr ir prof mgr mevr zr st sir';
 const FILLERS = 'de den der het van en the of aan bij in at on naar nv paramaribo parbo suriname';
+const TITLE_WORDS = setOf(TITLES);
 const MINOR_WORDS = setOf(`${ENDINGS} ${TITLES} ${FILLERS}`);
 
 const STREET_COMPOUND = new RegExp(`^(.{2,})(${ENDINGS.replaceAll(' ', '|')})$`);
@@ -91,3 +92,11 @@ export const withoutStreetEnding = (word) => STREET_COMPOUND.exec(word)?.[1];
 
 export const soundOf = (word) =>
   SOUNDS.reduce((sound, [spelling, standard]) => sound.replace(spelling, standard), word);
+
+/** Equal for names that sound alike, titles aside. */
+export const soundKey = (name) =>
+  soundOf(
+    nameWords(name)
+      .filter((word) => !TITLE_WORDS.has(word))
+      .join(''),
+  );

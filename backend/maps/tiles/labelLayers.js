@@ -9,6 +9,8 @@ const KINDS_BY_COLOUR = {
   green: ['park', 'sport'],
 };
 
+const BEST_KNOWN_KINDS = ['airport', 'hospital', 'mall', 'market', 'park', 'sight'];
+
 const ALONG_LINE = { 'symbol-placement': 'line', 'symbol-spacing': 320, 'text-max-angle': 30 };
 
 // The dot is a character of the label, so that the two are shown or hidden together.
@@ -65,7 +67,8 @@ export function labelLayers({ text, halo, places }) {
       layout: {
         ...UNDER_A_DOT,
         'text-size': byZoom(13, 11, 18, 13),
-        'text-padding': byZoom(13, 22, 16, 6),
+        'text-padding': byZoom(13, 14, 15, 4),
+        'symbol-sort-key': ['case', hasClass(...BEST_KNOWN_KINDS), 0, 1],
       },
     }),
     label('neighbourhood', 'neighbourhood', text.neighbourhood, {

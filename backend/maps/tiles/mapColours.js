@@ -1,11 +1,11 @@
 /** The base map is quiet, so that the route, the pin and the car stand out in the app's colours. */
 export const MAP_COLOURS = {
   light: {
-    ground: '#eef1ea',
+    ground: '#ecede8',
     land: {
-      built: '#f0f0ee',
-      works: '#e9e8ea',
-      campus: '#f2ece0',
+      built: '#e9e9e6',
+      works: '#e4e3e6',
+      campus: '#f0e8d8',
       park: '#cde8c8',
       wood: '#dbe9d3',
     },
@@ -13,9 +13,9 @@ export const MAP_COLOURS = {
     building: '#e0dfdc',
     runway: '#d3d6dd',
     path: '#c5c1b6',
-    street: { fill: '#ffffff', edge: '#d2d5d9' },
-    secondary: { fill: '#fff7dc', edge: '#dfd2a6' },
-    major: { fill: '#ffe7a3', edge: '#e0bd62' },
+    street: { fill: '#ffffff', edge: '#c8ccd1' },
+    secondary: { fill: '#fff7dc', edge: '#d6c48c' },
+    major: { fill: '#ffe7a3', edge: '#dab04a' },
     halo: '#ffffff',
     text: { town: '#2b3440', neighbourhood: '#5d6875', road: '#454c55', water: '#235d8c' },
     places: {

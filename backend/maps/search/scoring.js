@@ -1,0 +1,95 @@
+import { FIT } from './lookups.js';
+import { runsOf } from './termIndex.js';
+import { nameWords } from './words.js';
+
+/** What counts toward a score, beside the fit of the typed words, which counts for 1. */
+const WORTH = {
+  wholeKind: 0.42,
+  wholeName: 0.3,
+  landmark: 0.09,
+  startOfName: 0.04,
+  inOrder: 0.03,
+  mainName: 0.03,
+  street: 0.02,
+};
+/** Of these, people want the nearest one and not the best known. */
+const EVERYDAY_CATEGORIES = ['bank', 'clinic', 'restaurant', 'school', 'supermarket'];
+const NEARLY_ALL = 0.8;
+const OPTIONAL_WORD_WEIGHT = 0.25;
+/** "Han Supermarket" answers "han supermarket" better than a supermarket called "Han" does. */
+const KIND_WORD_SHARE = 0.9;
+
+const surroundings = new WeakMap();
+
+/** Whether a word starts part of the place's street or neighbourhood, as in "kfc lalla rookh". */
+function isNearby(place, word) {
+  if (!surroundings.has(place)) {
+    const runs = place.category === 'neighbourhood' ? [] : runsOf(nameWords(place.detail ?? ''));
+    // Without its numbers, or "Kwattaweg 5" would fit every name on a Kwattaweg 50-something.
+    surroundings.set(place, runs.map(({ text }) => ` ${text}`.replace(/ \d+/, '')).join(''));
+  }
+  return surroundings.get(place).includes(` ${word}`);
+}
+
+function shareTyped({ weights }, nameMask) {
+  let [typed, whole] = [0, 0];
+  for (let at = 0; at < weights.length; at++) {
+    whole += weights[at];
+    if (nameMask & (1 << at)) typed += weights[at];
+  }
+  return typed / whole;
+}
+
+const nameWorth = (entry, nameMask, isInOrder) =>
+  WORTH.wholeName * shareTyped(entry, nameMask) +
+  (nameMask & 1 ? WORTH.startOfName : 0) +
+  (isInOrder ? WORTH.inOrder : 0) +
+  (entry.isMainName ? WORTH.mainName : 0) +
+  (entry.place.isLandmark ? WORTH.landmark : 0) +
+  (entry.place.category === 'street' ? WORTH.street : 0);
+
+/** All pharmacies answer "apotheek" equally well, whatever their names, so the nearest leads. */
+const kindWorth = ({ isLandmark, category }) =>
+  WORTH.wholeKind + (isLandmark && !EVERYDAY_CATEGORIES.includes(category) ? WORTH.landmark : 0);
+
+/** Finds an initial, a title or an ending among a name's unused words. The index leaves them out. */
+const findWord = (nameParts, usedMask, word, typed) =>
+  nameParts.findIndex(
+    (part, at) => !(usedMask & (1 << at)) && (part === word || part.startsWith(typed)),
+  );
+
+/** How well all typed words fit one name, or null when a word that matters fits nothing. */
+export function judge({ typed, words, optional }, { entry, fits, kindFits, nameMask, isInOrder }) {
+  const { place, label } = entry;
+  let [fitSum, kindFitSum, weightSum] = [0, 0, 0];
+  let [isComplete, asksForKind] = [true, true];
+
+  for (let at = 0; at < words.length; at++) {
+    const kindFit = kindFits[at] ?? 0;
+    let fit = Math.max(fits[at] ?? 0, kindFit * KIND_WORD_SHARE);
+    if (fit === 0) {
+      const spelled = findWord(entry.words, nameMask, words[at], typed[at]);
+      if (spelled >= 0) {
+        nameMask |= 1 << spelled;
+        fit = entry.words[spelled] === words[at] ? FIT.exact : FIT.unfinished;
+      } else if (optional[at]) isComplete = false;
+      else if (isNearby(place, words[at])) fit = FIT.nearby;
+      else return null;
+    }
+    const weight = optional[at] ? OPTIONAL_WORD_WEIGHT : 1;
+    fitSum += fit * weight;
+    kindFitSum += kindFit * weight;
+    weightSum += weight;
+    asksForKind &&= kindFit > 0 || (optional[at] && fit === 0);
+  }
+
+  const fit = (asksForKind ? kindFitSum : fitSum) / weightSum;
+  return {
+    place,
+    label,
+    fit,
+    score: fit + (asksForKind ? kindWorth(place) : nameWorth(entry, nameMask, isInOrder)),
+    isConvincing: isComplete && fit >= FIT.unfinished,
+    isWholeName: shareTyped(entry, nameMask) >= NEARLY_ALL,
+  };
+}
