@@ -18,9 +18,7 @@ function sessionToken(req) {
 function addressOf({ ip }) {
   if (!ipaddr.isValid(ip)) return 'unknown';
   const address = ipaddr.process(ip);
-  return address.kind() === 'ipv6'
-    ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString()
-    : address.toString();
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 function perMinute(points) {

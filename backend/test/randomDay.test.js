@@ -1,0 +1,122 @@
+import { SECOND } from '@tyari/common/limits.js';
+import { nextTripStatus, RIDE_STATUSES, TRIP_STEPS } from '@tyari/common/rideStates.js';
+import fc from 'fast-check';
+import { auditRides } from '../../test/support/audit.js';
+import { TORARICA } from '../../test/support/places.js';
+import { startWorld } from '../../test/support/world.js';
+
+const PEOPLE_PER_ROLE = 3;
+
+/** Acts on the user's newest ride, open or not, as a phone that is behind would. */
+async function onLatestRide(user, action, bodyFor = () => ({}), actor = user) {
+  const [ride] = (await user.get('/rides')).body.rides;
+  return ride && actor.post(`/rides/${ride.id}/${action}`, bodyFor(ride));
+}
+
+const pay = (driver, actor) =>
+  onLatestRide(driver, 'payment', ({ fare }) => ({ amount: fare }), actor);
+const cancel = (user, actor) => onLatestRide(user, 'cancel', () => ({ reason: 'Rain' }), actor);
+const step = (driver, status) => onLatestRide(driver, 'status', () => ({ status }));
+const choose = (options, dice) => options[dice % options.length];
+
+// Each is [weight, action]. The weights let a good share of rides get all the way.
+const ACTIONS = {
+  book: [8, async ({ rider }) => rider.post('/rides', { quoteId: (await rider.quote()).id })],
+  riderCancels: [1, ({ rider }) => cancel(rider)],
+  driveOn: [
+    24,
+    async ({ driver }) => {
+      const status = nextTripStatus((await driver.ride())?.status);
+      return status ? step(driver, status) : pay(driver);
+    },
+  ],
+  anyStep: [2, ({ driver, dice }) => step(driver, choose(Object.keys(TRIP_STEPS), dice))],
+  pay: [2, ({ driver }) => pay(driver)],
+  decline: [3, ({ driver }) => onLatestRide(driver, 'decline')],
+  driverCancels: [1, ({ driver }) => cancel(driver)],
+  report: [3, ({ driver }) => driver.post('/driver/location', TORARICA)],
+  startShift: [4, ({ driver }) => driver.put('/driver/shift', { onShift: true, ...TORARICA })],
+  endShift: [2, ({ driver }) => driver.put('/driver/shift', { onShift: false })],
+  pause: [
+    3,
+    ({ driver, dice }) =>
+      driver.patch('/driver/shift', { pause: choose([null, null, 'break'], dice) }),
+  ],
+  opsCancel: [1, ({ rider, ops }) => cancel(rider, ops)],
+  opsRecordSlip: [1, ({ driver, ops }) => pay(driver, ops)],
+  timePasses: [3, ({ world, dice }) => world.advance(choose([20, 61, 95, 181], dice) * SECOND)],
+};
+
+const anyAction = fc.record({
+  name: fc.oneof(
+    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
+      weight,
+      arbitrary: fc.constant(name),
+    })),
+  ),
+  who: fc.nat(PEOPLE_PER_ROLE - 1),
+  dice: fc.nat(11),
+});
+const simultaneousActions = fc.array(anyAction, { minLength: 1, maxLength: 5 });
+const anyDay = fc.array(simultaneousActions, { minLength: 30, maxLength: 40 });
+
+async function expectNothingOverdue(world) {
+  await world.advance(0);
+  const overdue = await world.sql('SELECT id FROM rides WHERE deadline_at <= $1', [
+    world.clock.now(),
+  ]);
+  const offShiftOnRide = await world.sql(
+    'SELECT r.id FROM rides r JOIN drivers d ON d.user_id = r.driver_id WHERE r.is_open AND NOT d.on_shift',
+  );
+  const freeCars = await world.services.roads.freeCars();
+  const leftWaiting = (await world.db.Ride.findAll({ where: { status: 'requested' } })).filter(
+    (ride) => freeCars.some(({ driverId }) => driverId !== ride.lostDriverId),
+  );
+  expect({ overdue, offShiftOnRide, leftWaiting }).toEqual({
+    overdue: [],
+    offShiftOnRide: [],
+    leftWaiting: [],
+  });
+}
+
+async function playDay(world, day) {
+  const crowd = (add) => Promise.all(Array.from({ length: PEOPLE_PER_ROLE }, () => add()));
+  const [riders, drivers, ops] = await Promise.all([
+    crowd(world.addRider),
+    crowd(world.addDriver),
+    world.addOps(),
+  ]);
+
+  for (const actions of day) {
+    await Promise.all(
+      actions.map(({ name, who, dice }) =>
+        ACTIONS[name][1]({ world, ops, rider: riders[who], driver: drivers[who], dice }),
+      ),
+    );
+    if (actions.some(({ name }) => name === 'timePasses')) await expectNothingOverdue(world);
+  }
+
+  await expectNothingOverdue(world);
+  expect(await auditRides(world.sql)).toEqual([]);
+  expect(world.logs.filter(({ level }) => level === 'error')).toEqual([]);
+}
+
+test('no run of steps by riders, drivers, ops and the clock breaks a ride or its money', async () => {
+  const statusesReached = new Set();
+  const holds = fc.asyncProperty(anyDay, async (day) => {
+    const world = await startWorld();
+    try {
+      await playDay(world, day);
+      for (const { status } of await world.db.RideEvent.findAll()) statusesReached.add(status);
+    } finally {
+      await world.stop();
+    }
+  });
+
+  await fc.assert(holds, {
+    seed: 597,
+    numRuns: Number(process.env.RANDOM_DAYS ?? 6),
+    endOnFailure: true,
+  });
+  expect([...statusesReached].sort()).toEqual([...RIDE_STATUSES].sort());
+}, 600_000);

@@ -1,0 +1,40 @@
+/** What must hold whatever happened, each as a query for the rows that break it. */
+const BREACHES = {
+  'a rider holds two rides': `
+    SELECT rider_id FROM rides WHERE status NOT IN ('completed', 'cancelled', 'no_driver')
+    GROUP BY rider_id HAVING count(*) > 1`,
+  'a driver holds two rides': `
+    SELECT driver_id FROM rides WHERE status NOT IN ('completed', 'cancelled', 'no_driver')
+    GROUP BY driver_id HAVING count(driver_id) > 1`,
+  'a completed ride lacks one payment and one receipt equal to its quote': `
+    SELECT r.id FROM rides r JOIN quotes q ON q.id = r.quote_id
+    WHERE r.status = 'completed' AND (
+      SELECT count(*) FROM payments p JOIN receipts c USING (ride_id)
+      WHERE p.ride_id = r.id AND p.amount = q.total AND c.total = q.total
+        AND q.total = (SELECT sum((line ->> 'amount')::numeric) FROM jsonb_array_elements(c.lines) line)
+    ) <> 1`,
+  "a payment does not fit its ride's state": `
+    SELECT r.id FROM payments p JOIN rides r ON r.id = p.ride_id
+    WHERE r.status <> CASE p.state WHEN 'taken' THEN 'completed' ELSE 'cancelled' END`,
+  'the receipt numbers have a gap or a repeat': `
+    SELECT number FROM (SELECT number, row_number() OVER (ORDER BY number) AS place FROM receipts) c
+    WHERE substring(number FROM '[0-9]+')::int <> place`,
+  "a ride's log does not lead to its state": `
+    SELECT r.id FROM rides r LEFT JOIN ride_events e ON e.ride_id = r.id GROUP BY r.id
+    HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
+  'a step was taken twice': `
+    SELECT ride_id, step FROM ride_events GROUP BY ride_id, step
+    HAVING count(*) > CASE step WHEN 'assign' THEN 2 ELSE 1 END`,
+  'a ride left a final state': `
+    SELECT e.ride_id FROM ride_events e JOIN rides r ON r.id = e.ride_id
+    WHERE e.status IN ('completed', 'cancelled', 'no_driver') AND r.status <> e.status`,
+};
+
+/** Gives a line for each breach. `sql(text)` resolves with rows. */
+export async function auditRides(sql) {
+  const findings = [];
+  for (const [breach, query] of Object.entries(BREACHES)) {
+    findings.push(...(await sql(query)).map((row) => `${breach}: ${JSON.stringify(row)}`));
+  }
+  return findings;
+}
