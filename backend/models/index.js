@@ -1,6 +1,7 @@
 import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
+import { opsQueries } from './ops/index.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
@@ -51,6 +52,7 @@ export function defineModels(connection) {
   return {
     ...models,
     ...connection,
+    ops: opsQueries(connection),
     transaction: (work) => connection.sequelize.transaction(work),
   };
 }

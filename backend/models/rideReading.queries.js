@@ -41,7 +41,6 @@ export function rideReadingQueries(prepare) {
   });
 
   const selectById = prepare(wholeRides('r.id = $1'));
-  const selectAllOpen = prepare(wholeRides('r.is_open'));
   const selectShared = prepare(
     wholeRides('r.is_open AND r.id = (SELECT ride_id FROM trip_shares WHERE token_hash = $1)'),
   );
@@ -66,7 +65,6 @@ export function rideReadingQueries(prepare) {
 
   return {
     read: async (id) => (await selectById([id]))[0],
-    readAllOpen: () => selectAllOpen([]),
     readShared: async (tokenHash) => (await selectShared([tokenHash]))[0],
     readOpenOf: async (user) => (await selectOpen[user.role]([user.id]))[0],
     /** One row more than a page, which tells whether another page follows. */

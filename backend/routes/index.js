@@ -10,6 +10,7 @@ import { addAuthRoutes } from './auth.routes.js';
 import { addBookingRoutes } from './booking.routes.js';
 import { addDriverRoutes } from './driver.routes.js';
 import { mapRoutes } from './map.routes.js';
+import { OPS_ROUTES } from './ops/index.js';
 import { addPageRoutes } from './page.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
 import { addRideRoutes } from './ride.routes.js';
@@ -27,6 +28,7 @@ const ROUTES = [
   addShareRoutes,
   addAuthRoutes,
   addStatusRoutes,
+  ...OPS_ROUTES,
   addPageRoutes,
 ];
 

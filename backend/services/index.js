@@ -7,6 +7,7 @@ import { createErasureService } from './erasure.service.js';
 import { createHealthService } from './health.service.js';
 import { createRideMover } from './moveRide.js';
 import { createOperationService } from './operation.service.js';
+import { createOpsServices } from './ops/index.js';
 import { createOpsLogService } from './opsLog.service.js';
 import { createPaymentService } from './payment.service.js';
 import { createPlaceService } from './place.service.js';
@@ -45,6 +46,7 @@ const SERVICES = {
   pushes: createPushService,
   accounts: createAccountService,
   erasure: createErasureService,
+  ops: createOpsServices,
 };
 
 export function createServices(parts) {

@@ -23,7 +23,7 @@ export const MOBILE_NUMBER_FIELD = {
   label: 'Mobile number',
   type: 'tel',
   rule: requiredText(MAX_LENGTH.phone, 'Enter a mobile number.'),
-  refusals: ['invalid_phone', 'not_a_mobile', 'phone_taken', 'rider_on_ride'],
+  refusals: ['invalid_phone', 'not_a_mobile', 'phone_taken', 'phone_deactivated', 'rider_on_ride'],
 };
 
 /** The question that a form asks when its number already belongs to a rider. */

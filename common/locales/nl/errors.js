@@ -49,7 +49,7 @@ export default {
   phone_deactivated:
     'Dit nummer is van {{name}}, die is gedeactiveerd. Activeer dat account opnieuw.',
   rider_on_ride: 'De passagier met dit nummer maakt nu een rit. Probeer het daarna opnieuw.',
-  own_account: 'U kunt uw eigen account niet deactiveren.',
+  own_account: 'Je kunt je eigen account niet deactiveren.',
   driver_on_ride: '{{driverName}} heeft nog een open rit.',
   shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
   plate_taken: 'Een auto in dienst heeft dit kenteken al.',

@@ -40,15 +40,7 @@ export const COMPANY_FIELDS = [
   {
     name: 'companyTaxNumber',
     label: 'Tax number',
-    half: true,
     rule: optionalText(OPS_MAX_LENGTH.companyTaxNumber),
-  },
-  {
-    name: 'companyEmail',
-    label: 'Email',
-    type: 'email',
-    half: true,
-    rule: optionalText(OPS_MAX_LENGTH.companyEmail).email('That is not an email address.'),
   },
 ];
 

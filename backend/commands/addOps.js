@@ -1,0 +1,60 @@
+import { readDatabaseUrl } from '../config/config.js';
+import { connectDatabase } from '../config/database.js';
+import { assertMigrated } from '../config/migrator.js';
+import { defineModels } from '../models/index.js';
+import { createEventBus } from '../realtime/eventBus.js';
+import { newAccount } from '../routes/ops/office.routes.js';
+import { createStaffService } from '../services/ops/staff.service.js';
+import { createOpsLogService } from '../services/opsLog.service.js';
+import { createSessionService } from '../services/session.service.js';
+import { systemClock } from '../utils/clock.js';
+import { createLogger } from '../utils/logger.js';
+import { Refusal } from '../utils/refusal.js';
+import { runCommand, SetupError } from '../utils/setupError.js';
+import { translatorFor } from '../utils/translate.js';
+
+const CONVERT_FLAG = '--convert-rider';
+const USAGE = `Usage: npm run ops:add -- PHONE NAME [${CONVERT_FLAG}]`;
+const THE_COMMAND_LINE = { id: null };
+
+/** Neither the number nor the name needs quotes: the name starts at the first letter. */
+function readPerson(args) {
+  const typed = args.filter((arg) => arg !== CONVERT_FLAG).join(' ');
+  const [, phone, firstName] = typed.match(/^(\P{L}*)(.*)$/su);
+  const { value, error } = newAccount.validate({
+    phone,
+    firstName,
+    convertRider: args.includes(CONVERT_FLAG),
+  });
+  if (error) throw new SetupError(`${error.message}.\n${USAGE}`);
+  return value;
+}
+
+function explain({ code, details }) {
+  const message = translatorFor('en')(`errors.${code}`, { replace: details });
+  const cure = code === 'phone_is_rider' ? ` To make that an ops account, add ${CONVERT_FLAG}` : '';
+  return new SetupError(message + cure);
+}
+
+runCommand(async () => {
+  const person = readPerson(process.argv.slice(2));
+  const databaseUrl = readDatabaseUrl();
+  await assertMigrated(databaseUrl);
+
+  const db = defineModels(connectDatabase(databaseUrl, createLogger('warn')));
+  const parts = { db, clock: systemClock, bus: createEventBus({ db }) };
+  const staff = createStaffService({
+    ...parts,
+    sessions: createSessionService(parts),
+    opsLog: createOpsLogService(parts),
+  });
+
+  try {
+    const { firstName, phone } = await staff.addOps(THE_COMMAND_LINE, person);
+    console.log(`${firstName} can now sign in at /admin/ with ${phone}.`);
+  } catch (error) {
+    throw error instanceof Refusal ? explain(error) : error;
+  } finally {
+    await db.close();
+  }
+});

@@ -1,0 +1,64 @@
+import { PAGE_SIZE } from '@tyari/common/limits.js';
+import { QueryTypes } from 'sequelize';
+import { Refusal } from '../../utils/refusal.js';
+
+// The class of PostgreSQL's error codes for a value that cannot be read as its type.
+const DATA_EXCEPTION = '22';
+
+/** Text with no case, accents, spaces or punctuation. */
+const folded = (sql) =>
+  `regexp_replace(lower(normalize(${sql}, NFD)), '[\\u0300-\\u036f\\u2010-\\u201f[:punct:][:space:]]', '', 'g')`;
+
+/** A condition: each word of `$q` stands somewhere in the columns, however either was typed. */
+export const matchesSearch = (...columns) => `
+  ${folded(`concat(${columns})`)} LIKE ALL (ARRAY(
+    SELECT '%' || ${folded('word')} || '%' FROM unnest(string_to_array($q, ' ')) word
+  ))`;
+
+/** Conditions that are false are left out, so an optional filter reads `value && 'column = $value'`. */
+const allOf = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
+
+/** A cursor is the sort key of a page's last row, as a JSON array. */
+function afterCursor(order, newestFirst) {
+  const values = Object.values(order).map(
+    (type, index) => `($cursor::jsonb ->> ${index})::${type}`,
+  );
+  return `(${Object.keys(order)}) ${newestFirst ? '<' : '>'} (${values})`;
+}
+
+// These statements are not prepared: the best index depends on the values of the filters.
+export function createReader(sequelize) {
+  const select = (sql, bind = {}) => sequelize.query(sql, { bind, type: QueryTypes.SELECT });
+
+  /**
+   * One page, found by its key and not by an offset, with no count. `order` gives the SQL type of
+   * each expression to sort by, and together they must tell all rows apart.
+   */
+  async function selectPage(
+    { columns, from, where = [], order, newestFirst },
+    { cursor, ...bind },
+  ) {
+    const keys = Object.keys(order);
+    const found = await select(
+      `SELECT ${columns}, jsonb_build_array(${keys})::text AS "sortKey"
+       FROM ${from}
+       WHERE ${allOf([...where, cursor && afterCursor(order, newestFirst)])}
+       ORDER BY ${keys.map((key) => (newestFirst ? `${key} DESC` : key))}
+       LIMIT ${PAGE_SIZE + 1}`,
+      { ...bind, cursor: cursor && Buffer.from(cursor, 'base64url').toString() },
+    ).catch((error) => {
+      if (!cursor || !error.parent?.code?.startsWith(DATA_EXCEPTION)) throw error;
+      const problem = 'cursor must be the nextCursor of an earlier page';
+      throw new Refusal('invalid_input', { field: 'cursor', problem });
+    });
+
+    const page = found.slice(0, PAGE_SIZE);
+    return {
+      rows: page.map(({ sortKey, ...row }) => row),
+      nextCursor:
+        found.length > PAGE_SIZE ? Buffer.from(page.at(-1).sortKey).toString('base64url') : null,
+    };
+  }
+
+  return { select, selectPage, selectOne: async (sql, bind) => (await select(sql, bind))[0] };
+}

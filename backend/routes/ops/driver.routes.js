@@ -1,0 +1,61 @@
+import { MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { createDriverController } from '../../controllers/ops/fleet.controller.js';
+import { validate } from '../../middlewares/validate.middleware.js';
+import { id, line, phone } from '../fields.js';
+import { callableNumber, clearable, cursor, day, one, oneOf, search, upload } from './fields.js';
+
+const filters = {
+  q: search,
+  status: oneOf('active', 'on_shift', 'unchecked', 'deactivated').default('active'),
+  cursor,
+};
+
+const clockTime = Joi.string()
+  .trim()
+  .replace(/^(\d)(?=[:.])/, '0$1')
+  .replace('.', ':')
+  .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
+  .message('{#label} must be a time such as 07:30')
+  .required();
+
+const hours = Joi.object({
+  start: clockTime,
+  end: clockTime
+    .invalid(Joi.ref('start'))
+    .messages({ 'any.invalid': 'a shift cannot end when it starts' }),
+  days: Joi.array().items(Joi.number().integer().min(1).max(7)).min(1).unique().sort().required(),
+});
+
+const details = Joi.object({
+  phone,
+  fullName: line(MAX_LENGTH.fullName),
+  vehicleId: clearable(id),
+  workPhone: clearable(callableNumber),
+  vettedOn: clearable(day),
+  trainedOn: clearable(day),
+  hours: clearable(hours),
+  convertRider: Joi.boolean(),
+});
+
+const newDriver = details.fork(['phone', 'fullName'], (field) => field.required());
+
+export function addDriverRoutes(router, { allow, services }) {
+  const drivers = createDriverController(services.ops);
+  const ops = allow.roles('ops');
+
+  router.get('/ops/drivers', ops, validate({ query: filters }), drivers.list);
+  router.post('/ops/drivers', ops, validate({ body: newDriver }), drivers.create);
+  router.get('/ops/drivers/:id', ops, one(), drivers.show);
+  router.patch('/ops/drivers/:id', ops, one(details), drivers.update);
+  router.post('/ops/drivers/:id/photo', ops, one(), upload, drivers.setPhoto);
+  router.delete('/ops/drivers/:id/photo', ops, one(), drivers.setPhoto);
+  router.post('/ops/drivers/:id/end-shift', ops, one(), drivers.endShift);
+  router.post(
+    '/ops/drivers/:id/deactivate',
+    ops,
+    one({ despiteRide: Joi.boolean() }),
+    drivers.deactivate,
+  );
+  router.post('/ops/drivers/:id/reactivate', ops, one(), drivers.reactivate);
+}
