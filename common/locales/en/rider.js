@@ -78,7 +78,7 @@ export default {
       assigned: 'Your driver is about to set off.',
       en_route: 'Please be ready at the pickup.',
       arrived: 'Check the plate before you get in.',
-      in_progress: 'Your fare stays the same, whatever the traffic.',
+      in_progress: 'To {{destination}}',
       awaiting_payment: 'Pay by card on the terminal in the car.',
     },
     eta: 'Arrives in {{wait}}, at {{arrival}}',
@@ -89,7 +89,8 @@ export default {
   },
   cancel: {
     title: 'Cancel this ride?',
-    message: 'A driver is already coming for you. Cancelling costs nothing.',
+    searching: 'We will stop looking for a driver.',
+    driven: 'A driver is already coming for you. Cancelling costs nothing.',
     confirm: 'Cancel ride',
     keep: 'Keep ride',
   },

@@ -78,7 +78,7 @@ export default {
       assigned: 'Je chauffeur vertrekt zo.',
       en_route: 'Sta klaar bij het ophaalpunt.',
       arrived: 'Controleer het kenteken voor je instapt.',
-      in_progress: 'Je ritprijs blijft gelijk, ook in de file.',
+      in_progress: 'Naar {{destination}}',
       awaiting_payment: 'Betaal met je kaart in de auto.',
     },
     eta: 'Aankomst over {{wait}}, om {{arrival}}',
@@ -89,7 +89,8 @@ export default {
   },
   cancel: {
     title: 'Deze rit annuleren?',
-    message: 'Er komt al een chauffeur naar je toe. Annuleren kost niets.',
+    searching: 'We stoppen dan met zoeken naar een chauffeur.',
+    driven: 'Er komt al een chauffeur naar je toe. Annuleren kost niets.',
     confirm: 'Rit annuleren',
     keep: 'Rit houden',
   },

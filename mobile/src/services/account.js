@@ -8,8 +8,18 @@ const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
 const tryAgainLater = () => {};
 
 /** What a user does with their account, on the server and on this phone. */
-export function createAccount({ api, session, store, clock, i18n, secureStorage, notifications }) {
+export function createAccount({
+  api,
+  session,
+  store,
+  clock,
+  i18n,
+  secureStorage,
+  notifications,
+  crashReporter,
+}) {
   let pushesRegisteredFor = null;
+  let unsentSignOut = null;
 
   async function update(changes) {
     const { user } = await api.patch('/me', changes);
@@ -28,11 +38,12 @@ export function createAccount({ api, session, store, clock, i18n, secureStorage,
   }
 
   async function sendSignOut() {
-    const token = await secureStorage.get(UNSENT_SIGN_OUT_KEY);
+    const token = unsentSignOut ?? (await secureStorage.get(UNSENT_SIGN_OUT_KEY));
     if (!token) return;
     await api.post('/auth/sign-out', undefined, { token }).catch((error) => {
       if (error.code !== 'signed_out') throw error;
     });
+    unsentSignOut = null;
     await secureStorage.remove(UNSENT_SIGN_OUT_KEY);
   }
 
@@ -71,7 +82,8 @@ export function createAccount({ api, session, store, clock, i18n, secureStorage,
 
     /** Works with no signal too: the server is told as soon as it can be reached. */
     async signOut() {
-      await secureStorage.set(UNSENT_SIGN_OUT_KEY, session.token());
+      unsentSignOut = session.token();
+      await secureStorage.set(UNSENT_SIGN_OUT_KEY, unsentSignOut).catch(crashReporter.report);
       await session.end('signOut');
       await finishSignOut();
     },

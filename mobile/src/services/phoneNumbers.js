@@ -29,7 +29,7 @@ export const toE164 = (typed, country) =>
 
 export const describeCountry = (code, language) => ({
   code,
-  name: getName(code, language),
+  name: getName(code, language, { select: 'alias' }),
   callingCode: getCountryCallingCode(code),
 });
 

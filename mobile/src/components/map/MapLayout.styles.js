@@ -17,7 +17,7 @@ export const useStyles = makeStyles(({ colors, column, radius, shadows, spacing 
   control: { alignSelf: 'flex-end', marginRight: spacing.md, marginBottom: spacing.xxl },
   card: {
     ...column,
-    maxHeight: '72%',
+    maxHeight: '76%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import { DraggablePin } from './DraggablePin.js';
 import { MapLayout } from './MapLayout.js';
 
 const CITY_VIEW = { centre: CITY_CENTRE, zoom: 10.5 };
-const STREET_ZOOM = 15.5;
+const STREET_ZOOM = 15.2;
 
 /**
  * A MapLayout for choosing a spot. The pin stands in the middle, on `point`. The user moves the map

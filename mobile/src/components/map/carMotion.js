@@ -11,6 +11,8 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 const TURN_MS = 600;
+// After a gap in the signal the car catches up at once, or the camera would get there before it.
+const LONGEST_GLIDE_METRES = 300;
 // A parked car's position wanders by a few metres, which must not spin it round.
 const MOVED_METRES = 8;
 // About a metre. A smaller step is not worth a render.
@@ -27,7 +29,9 @@ export function useGlide({ lat, lng }) {
   const lastMoveAt = useRef(0);
 
   useEffect(() => {
-    const duration = Math.min(Date.now() - lastMoveAt.current, FIX_EVERY_MS.onRide);
+    const sinceLast = Math.min(Date.now() - lastMoveAt.current, FIX_EVERY_MS.onRide);
+    const leap = metresBetween(position.get(), { lat, lng }) > LONGEST_GLIDE_METRES;
+    const duration = leap ? TURN_MS : sinceLast;
     lastMoveAt.current = Date.now();
     position.set(withTiming({ lat, lng }, { duration, easing: Easing.linear }));
   }, [position, lat, lng]);

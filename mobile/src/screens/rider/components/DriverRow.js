@@ -2,20 +2,34 @@ import { Avatar } from '../../../components/Avatar.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Plate } from '../../../components/Plate.js';
 import { Text } from '../../../components/Text.js';
+import { useShortPhone } from '../../../hooks/useShortPhone.js';
 
+/** `driver` is null on an old ride whose driver has since been erased. */
 export function DriverRow({ driver, vehicle }) {
+  // On a small phone the name needs the whole width, so the plate moves down a line.
+  const tight = useShortPhone();
+  const plate = <Plate plate={vehicle.plate} />;
   return (
     <Row accessible>
-      {driver?.fullName && <Avatar name={driver.fullName} photoUrl={driver.photoUrl} />}
+      {driver && (
+        <Avatar name={driver.fullName} photoUrl={driver.photoUrl} size={tight ? 40 : 48} />
+      )}
       <Stack grow>
-        <Text variant="bodyStrong">{driver?.fullName}</Text>
-        <Row spread gap="sm">
-          <Text variant="small" color="textMuted" shrinks>
-            {vehicle.model} · {vehicle.colour}
+        {driver && (
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {driver.fullName}
           </Text>
-          <Plate plate={vehicle.plate} />
+        )}
+        <Row gap="sm">
+          <Stack grow>
+            <Text variant="small" color="textMuted">
+              {vehicle.model} · {vehicle.colour}
+            </Text>
+          </Stack>
+          {tight && plate}
         </Row>
       </Stack>
+      {!tight && plate}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { mayTakeStep, newerRide } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Screen } from '../../../components/Screen.js';
@@ -14,7 +15,8 @@ export function PastRideScreen({ navigation, route }) {
   const { rider } = useServices();
   const { rideId } = route.params;
   const query = useQuery(rider.rides.rideQuery(rideId));
-  const ride = query.data ?? rider.history.find(rideId);
+  const summary = rider.history.find(rideId);
+  const ride = query.data ? newerRide(summary, query.data) : summary;
 
   return (
     <Screen
@@ -26,7 +28,7 @@ export function PastRideScreen({ navigation, route }) {
             <Stack grow>
               <RebookButton ride={ride} />
             </Stack>
-            {ride.receipt && !ride.rating && (
+            {mayTakeStep('rider', 'rate', ride.status) && !ride.rating && (
               <Stack grow>
                 <RateButton ride={ride} />
               </Stack>

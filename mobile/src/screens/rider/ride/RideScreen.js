@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { InlineError } from '../../../components/Notice.js';
 import { useFollowedRide } from '../hooks/useFollowedRide.js';
+import { CancelDialog } from './components/CancelDialog.js';
 import { Outcome, OutcomeActions } from './components/Outcome.js';
 import { RideMap } from './components/RideMap.js';
 import { Searching } from './components/Searching.js';
@@ -19,7 +20,7 @@ export function RideScreen() {
 
 function FollowedRide({ ride }) {
   const { t } = useTranslation();
-  const { cancel, cancelling, refusal } = useCancel(ride);
+  const cancel = useCancel(ride);
   useRideAlerts(ride.status);
 
   if (!isOpen(ride.status)) {
@@ -36,16 +37,12 @@ function FollowedRide({ ride }) {
       ride={ride}
       footer={
         <>
-          <InlineError error={refusal} />
+          {cancel.asking && <CancelDialog driven={driven} cancel={cancel} />}
+          <InlineError error={cancel.refusal} />
           {driven ? (
-            <TrackingActions ride={ride} cancelling={cancelling} onCancel={cancel} />
+            <TrackingActions ride={ride} cancelButton={cancel.button} />
           ) : (
-            <Button
-              label={t('app.cancel')}
-              variant="dangerSoft"
-              loading={cancelling}
-              onPress={cancel}
-            />
+            <Button label={t('app.cancel')} variant="dangerSoft" {...cancel.button} />
           )}
         </>
       }

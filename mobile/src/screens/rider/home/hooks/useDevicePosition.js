@@ -12,7 +12,7 @@ const PICKUP_KEPT_MS = 10 * MINUTE;
 export function useDevicePosition() {
   const { location } = useServices();
   const dispatch = useDispatch();
-  // A new object for every check, so that each one also looks for the position again.
+  // A new object here starts a new search for the position.
   const [access, setAccess] = useState(null);
 
   useEffect(() => {
@@ -25,12 +25,15 @@ export function useDevicePosition() {
       .then(settle, settle);
 
     let leftAt = Infinity;
-    const subscription = AppState.addEventListener('change', (state) => {
+    const subscription = AppState.addEventListener('change', async (state) => {
       if (state === 'background') leftAt = Date.now();
       if (state !== 'active') return;
-      if (Date.now() - leftAt > PICKUP_KEPT_MS) dispatch(pickupForgotten());
+      const longAway = Date.now() - leftAt > PICKUP_KEPT_MS;
       leftAt = Infinity;
-      location.permission().then(settle, settle);
+      if (longAway) dispatch(pickupForgotten());
+      const granted = (await location.permission()) === 'granted';
+      // Closing Android's "turn on location" prompt also counts as a return, and must not reopen it.
+      setAccess((known) => (known?.granted === granted && !longAway ? known : { granted }));
     });
     return () => subscription.remove();
   }, [location, dispatch]);

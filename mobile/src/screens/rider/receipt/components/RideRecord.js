@@ -13,9 +13,8 @@ export function RideRecord({ ride }) {
   const { t } = useTranslation();
   return (
     <>
-      {ride.receipt ? (
-        <ReceiptCard receipt={ride.receipt} />
-      ) : (
+      {ride.receipt && <ReceiptCard receipt={ride.receipt} />}
+      {ride.status !== 'completed' && (
         <Card tone={statusTone(ride.status)}>
           <Text variant="h3">{t(`ride.status.${ride.status}`)}</Text>
           <Text color="textMuted">{describeEnding(ride, t)}</Text>

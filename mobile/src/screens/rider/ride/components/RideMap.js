@@ -7,12 +7,14 @@ import { useRideFocus } from '../hooks/useRideFocus.js';
 const CAR_IS_COMING = ['assigned', 'en_route'];
 
 export function RideMap({ ride, ...card }) {
+  const coming = CAR_IS_COMING.includes(ride.status);
   return (
     <MapScreen
       // The route would look like the way that the car is coming.
-      trip={CAR_IS_COMING.includes(ride.status) ? { pickup: ride.pickup } : ride}
+      trip={coming ? { pickup: ride.pickup } : ride}
       focus={useRideFocus(ride)}
-      markers={<LiveCar key={ride.driverId} />}
+      // The newest marker lies on top, so the car is made anew after a pin has been added.
+      markers={<LiveCar key={`${ride.driverId}:${coming}`} />}
       top={<MenuButtons />}
       {...card}
     />

@@ -9,10 +9,9 @@ import { useServiceInfo } from '../../../../hooks/useServiceInfo.js';
 import { useDialler } from '../../../../hooks/useDialler.js';
 import { useTripSharing } from '../hooks/useTripSharing.js';
 import { useStyles } from '../RideScreen.styles.js';
-import { CancelAction } from './CancelAction.js';
 import { RoundAction } from './RoundAction.js';
 
-export function TrackingActions({ ride, cancelling, onCancel }) {
+export function TrackingActions({ ride, cancelButton }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dispatchPhone } = useServiceInfo();
@@ -63,7 +62,7 @@ export function TrackingActions({ ride, cancelling, onCancel }) {
           onPress={() => dial(EMERGENCY_NUMBER)}
         />
         {!ride.startedAt && (
-          <CancelAction status={ride.status} loading={cancelling} onCancel={onCancel} />
+          <RoundAction icon="close" tone="neutral" label={t('app.cancel')} {...cancelButton} />
         )}
       </Row>
     </>

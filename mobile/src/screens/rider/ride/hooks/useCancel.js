@@ -1,14 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
+import { mayTakeStep } from '@tyari/common/rideStates.js';
+import { useState } from 'react';
 import { useServices } from '../../../../hooks/useServices.js';
 
+/** It always asks first: Cancel appears where a second tap on "Confirm ride" would land. */
 export function useCancel(ride) {
   const { rider } = useServices();
+  const [asking, setAsking] = useState(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => rider.rides.cancel(ride.id),
   });
   return {
-    cancel: () => mutate(),
-    cancelling: isPending,
+    button: {
+      disabled: !mayTakeStep('rider', 'cancel', ride.status),
+      loading: isPending,
+      onPress: () => setAsking(true),
+    },
+    asking,
+    keep: () => setAsking(false),
+    confirm() {
+      setAsking(false);
+      mutate();
+    },
     // Once the rider is in the car, a cancel that failed is old news.
     refusal: ride.startedAt ? null : error,
   };
