@@ -3,7 +3,6 @@ export default {
   dispatch: {
     call: 'Call dispatch',
     noNumber: 'Operations have not set a number for dispatch yet.',
-    dialYourself: 'This device cannot make the call. Dial {{phone}} on a phone.',
   },
   shift: {
     start: 'Start shift',
@@ -22,14 +21,14 @@ export default {
   },
   state: {
     off: { title: 'Off shift', message: 'Your location is shared only while you are on shift.' },
-    ready: { title: 'Ready for rides', message: 'Your phone rings when a ride comes in.' },
+    ready: { title: 'Ready for rides', message: 'Your phone rings for a new ride.' },
     unreachable: {
       title: 'Out of reach',
       message: 'No new rides until dispatch hears from your phone.',
     },
     break: { title: 'On a break', message: 'No new rides until you are back.' },
     charging: { title: 'Charging the car', message: 'No new rides until you are done.' },
-    unanswered: { title: 'Rides paused', message: 'Say when you are back to get rides again.' },
+    unanswered: { title: 'Rides paused', message: 'No new rides until you are back.' },
   },
   car: {
     none: 'No car assigned',
@@ -51,8 +50,8 @@ export default {
     lastShift: 'Last shift',
     ended: 'Shift ended',
     check: "Hold the card total against the terminal's slip. If they differ, tell dispatch.",
-    rides: 'Rides',
-    distance: 'Distance',
+    rides_one: '{{count}} ride',
+    rides_other: '{{count}} rides',
     cardTotal: 'Card total',
   },
   location: {
@@ -102,7 +101,7 @@ export default {
     farConfirm: "Yes, I'm there",
     farDismiss: 'Not yet',
     options: 'Ride options',
-    pauseAfter: { break: 'Break after this ride', charging: 'Charge after this ride' },
+    pauseAfter: { break: 'Break after this ride', charging: 'Charge the car after this ride' },
   },
   cancel: {
     action: 'Cancel ride',
@@ -132,10 +131,13 @@ export default {
       'Do not charge the card now. If you already did, say so, and dispatch will settle it.',
     wasCharged: 'Card was already charged',
     notCharged: 'Card was not charged',
+    notChargedTitle: 'Nothing charged?',
+    notChargedMessage: 'Check that the terminal shows no approved payment for this ride.',
+    notChargedConfirm: 'Close the ride',
   },
   ended: {
     paid: 'Payment of {{amount}} recorded',
-    paidMessage: '{{name}} has the receipt. Nothing more to charge.',
+    paidMessage: 'The rider has the receipt.',
     saved: 'Payment of {{amount}} saved',
     savedMessage: 'It is sent by itself. Do not charge the card again.',
     kept: 'Charge of {{amount}} passed to dispatch',
@@ -145,7 +147,7 @@ export default {
       ops: 'Dispatch cancelled the ride',
       driver: 'You cancelled the ride',
     },
-    cancelledMessage: 'The ride from {{pickup}} is off.',
+    cancelledMessage: 'There is nothing to charge.',
   },
   lost: {
     title: 'You lost a ride at {{time}}',

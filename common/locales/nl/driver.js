@@ -3,7 +3,6 @@ export default {
   dispatch: {
     call: 'Bel centrale',
     noNumber: 'De centrale heeft nog geen telefoonnummer ingesteld.',
-    dialYourself: 'Dit toestel kan niet bellen. Bel {{phone}} met een telefoon.',
   },
   shift: {
     start: 'Dienst starten',
@@ -29,7 +28,7 @@ export default {
     },
     break: { title: 'Met pauze', message: 'Geen nieuwe ritten tot je terug bent.' },
     charging: { title: 'Auto laadt op', message: 'Geen nieuwe ritten tot je klaar bent.' },
-    unanswered: { title: 'Ritten gepauzeerd', message: 'Meld je terug om weer ritten te krijgen.' },
+    unanswered: { title: 'Ritten gepauzeerd', message: 'Geen nieuwe ritten tot je terug bent.' },
   },
   car: {
     none: 'Geen auto toegewezen',
@@ -52,8 +51,8 @@ export default {
     ended: 'Dienst gestopt',
     check:
       'Vergelijk het kaarttotaal met de bon van de terminal. Meld een verschil bij de centrale.',
-    rides: 'Ritten',
-    distance: 'Afstand',
+    rides_one: '{{count}} rit',
+    rides_other: '{{count}} ritten',
     cardTotal: 'Kaarttotaal',
   },
   location: {
@@ -136,10 +135,13 @@ export default {
       'Reken nu niet meer af. Heb je dat al gedaan, meld het dan; de centrale handelt het af.',
     wasCharged: 'Er is al afgerekend',
     notCharged: 'Er is niet afgerekend',
+    notChargedTitle: 'Niets afgerekend?',
+    notChargedMessage: 'Controleer of de terminal geen betaling voor deze rit toont.',
+    notChargedConfirm: 'Rit afsluiten',
   },
   ended: {
     paid: 'Betaling van {{amount}} verwerkt',
-    paidMessage: '{{name}} heeft de bon. Er hoeft niets meer te worden afgerekend.',
+    paidMessage: 'De passagier heeft de bon.',
     saved: 'Betaling van {{amount}} bewaard',
     savedMessage: 'Die wordt vanzelf verstuurd. Reken niet opnieuw af.',
     kept: 'Betaling van {{amount}} ligt bij de centrale',
@@ -149,7 +151,7 @@ export default {
       ops: 'De centrale heeft de rit geannuleerd',
       driver: 'Je hebt de rit geannuleerd',
     },
-    cancelledMessage: 'De rit vanaf {{pickup}} gaat niet door.',
+    cancelledMessage: 'Er valt niets af te rekenen.',
   },
   lost: {
     title: 'Je hebt om {{time}} een rit gemist',
@@ -176,7 +178,7 @@ export default {
     reference: 'Code {{reference}}',
     notCharged: 'Niet afgerekend',
     charge: {
-      unresolved: 'Afgerekend, ligt bij de centrale',
+      unresolved: 'Ligt bij de centrale',
       settled: 'Betaling behouden',
       refunded: 'Terugbetaald',
     },

@@ -2,7 +2,7 @@ import { SECOND } from '@tyari/common/limits.js';
 import { showNotice } from './notices.js';
 import { devSettings } from './settings.js';
 
-const TORARICA = { lat: 5.8271, lng: -55.1454 };
+const TORARICA = { lat: 5.82811, lng: -55.14656 };
 
 const permission = () => devSettings.locationPermission ?? 'granted';
 const position = () => devSettings.position ?? TORARICA;

@@ -71,3 +71,9 @@ body > #root {
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   background: rgb(255 255 255 / 80%);
 }
+
+@media (prefers-color-scheme: dark) {
+  .maplibregl-ctrl-attrib {
+    filter: invert(1);
+  }
+}

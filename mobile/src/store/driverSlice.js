@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isOpen, newerRide } from '@tyari/common/rideStates.js';
+import { newerRide } from '@tyari/common/rideStates.js';
 
 const FINISHED_IDS_KEPT = 10;
 
@@ -33,8 +33,7 @@ export const driverSlice = createSlice({
     rideHeard({ logbook }, { payload: ride }) {
       const index = logbook.rides.findIndex(({ id }) => id === ride.id);
       if (index >= 0) logbook.rides[index] = newerRide(logbook.rides[index], ride);
-      else if (isOpen(ride.status) && !logbook.finishedIds.includes(ride.id))
-        logbook.rides.push(ride);
+      else if (!logbook.finishedIds.includes(ride.id)) logbook.rides.push(ride);
     },
 
     rideFinished({ logbook }, { payload: rideId }) {

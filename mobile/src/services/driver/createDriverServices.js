@@ -19,13 +19,16 @@ export function createDriverServices(appServices) {
   services.tracking = createTracking(services);
   services.shift = createShift(services);
   services.trip = createTrip(services);
-  const { logbook, rideFeed, outbox, tracking, shift, trip } = services;
+  const { logbook, rideFeed, outbox, tracking, shift, trip, ring } = services;
+
+  const readPermissions = () => queryClient.invalidateQueries(permissionsQuery(services));
 
   function catchUp() {
     if (!logbook.isOpen()) return;
     outbox.send();
     rideFeed.catchUp();
     queryClient.invalidateQueries(DRIVER_QUERIES);
+    readPermissions();
   }
 
   logbook.whileOpen(catchUp);
@@ -38,8 +41,8 @@ export function createDriverServices(appServices) {
   realtime.on('ready', async () => {
     if (appServices.session.user()?.role !== 'driver') return;
     await account.registerForPushes();
-    queryClient.invalidateQueries(permissionsQuery(services));
+    readPermissions();
   });
 
-  return { shift, trip, outbox, tracking };
+  return { shift, trip, outbox, tracking, ring };
 }

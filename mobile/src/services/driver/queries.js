@@ -12,7 +12,7 @@ export const todayQuery = ({ api, clock }) => ({
   queryFn: async () => ({ ...(await api.get('/driver/today')), asOf: clock.now() }),
 });
 
-/** What the phone's settings forbid. It is read again whenever the driver returns to the app. */
+/** What the phone's settings forbid. */
 export const permissionsQuery = ({ location, notifications }) => ({
   queryKey: ['driverPermissions'],
   queryFn: async () => ({
@@ -20,6 +20,5 @@ export const permissionsQuery = ({ location, notifications }) => ({
       (await location.permission()) !== 'undetermined' && !(await location.shift.isAllowed()),
     notificationsRefused: !(await notifications.isAllowed()),
   }),
-  staleTime: 0,
   networkMode: 'always',
 });

@@ -20,10 +20,10 @@ export function createRideFeed({ api, store, session, queryClient, crashReporter
     if (!logbook.isOpen()) return;
     if (!isOpen(ride.status)) queryClient.invalidateQueries(DRIVER_QUERIES);
 
-    const isMine = ride.driverId === session.user().id && ride.status !== 'no_driver';
-    if (!isMine) return void finish(ride.id);
-
     const before = known(ride.id);
+    const isMine = ride.driverId === session.user().id && ride.status !== 'no_driver';
+    if (!isMine || !(before || isOpen(ride.status))) return void finish(ride.id);
+
     store.dispatch(rideHeard(ride));
     const after = known(ride.id);
     if (after?.status === before?.status) return;

@@ -4,7 +4,7 @@ import { positionHeard } from '../../store/driverSlice.js';
 import { selectSession } from '../../store/sessionSlice.js';
 import { createFixFilter } from './fixFilter.js';
 import { createPositionSender } from './positionSender.js';
-import { shiftQuery } from './queries.js';
+import { DRIVER_QUERIES } from './queries.js';
 import { createSilenceWatch } from './silenceWatch.js';
 
 /** Shares the car's position for as long as the shift lasts, with or without a screen. */
@@ -17,6 +17,7 @@ export function createTracking(services) {
 
   // Null until this run of the app has seen a shift. Updates may be running from an earlier one.
   let onShift = null;
+  let switches = 0;
   let switching = Promise.resolve();
 
   const inTurn = (change) => (switching = switching.then(change).catch(crashReporter.report));
@@ -41,11 +42,8 @@ export function createTracking(services) {
   // A locked phone has no socket and no timers, so each reply stands in for both.
   async function actOn(reply) {
     if (!reply.onShift) {
-      // Asked again, since a new shift may have begun while the reply was on its way.
-      const shift = await queryClient
-        .fetchQuery({ ...shiftQuery(services), staleTime: 0, retry: false })
-        .catch(() => null);
-      if (shift?.onShift === false) await stop();
+      await stop();
+      queryClient.invalidateQueries(DRIVER_QUERIES);
     }
     await outbox.send();
     if (reply.onRide !== selectHasOpenRide(store.getState())) await rideFeed.catchUp();
@@ -61,8 +59,10 @@ export function createTracking(services) {
     if (!fix) return;
     store.dispatch(positionHeard(fix));
     silence.restart();
+    const switchesBefore = switches;
     const reply = await sendIfDue(fix);
-    if (reply) await actOn(reply);
+    // A slow reply about the last shift must not stop the next one.
+    if (reply && switches === switchesBefore) await actOn(reply);
   });
 
   AppState.addEventListener('change', resume);
@@ -74,6 +74,7 @@ export function createTracking(services) {
     follow(isOnShift) {
       if (isOnShift === Boolean(onShift)) return;
       onShift = isOnShift;
+      switches++;
       if (onShift) resume();
       else stop();
     },

@@ -1,27 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useDialler } from '../../../hooks/useDialler.js';
 import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
-import { formatPhone } from '../../../services/phoneNumbers.js';
 import { LinkButton } from './LinkButton.js';
 
 export function CallDispatchButton({ style }) {
   const { t } = useTranslation();
   const { dispatchPhone } = useServiceInfo();
-
-  async function call() {
-    if (!dispatchPhone) throw new Error('No number for dispatch');
-    await Linking.openURL(`tel:${dispatchPhone}`);
-  }
-
-  const failure = dispatchPhone
-    ? t('driver.dispatch.dialYourself', { phone: formatPhone(dispatchPhone) })
-    : t('driver.dispatch.noNumber');
+  const { dial, problem } = useDialler();
   return (
     <LinkButton
       label={t('driver.dispatch.call')}
       icon="call"
-      open={call}
-      failure={failure}
+      open={() => dispatchPhone && dial(dispatchPhone)}
+      problem={dispatchPhone ? problem : t('driver.dispatch.noNumber')}
       style={style}
     />
   );

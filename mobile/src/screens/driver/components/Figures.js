@@ -1,34 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 
-/** The rides, distance and card total of a shift or a day. */
+/** The card total, rides and distance of a shift or a day. */
 export function Figures({ summary }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row spread>
-      <Figure label={t('driver.summary.rides')} value={summary.rides} />
-      <Figure label={t('driver.summary.distance')} value={format.km(summary.distanceKm)} />
-      <Figure
-        label={t('driver.summary.cardTotal')}
-        value={format.money(summary.cardTotal)}
-        color="primary"
-      />
+    <Row spread gap="sm">
+      <Stack accessible>
+        <Text variant="caption" color="textMuted">
+          {t('driver.summary.cardTotal')}
+        </Text>
+        <Text variant="h2" color="primary">
+          {format.money(summary.cardTotal)}
+        </Text>
+      </Stack>
+      <Stack gap="xs">
+        <Figure icon="local-taxi" value={t('driver.summary.rides', { count: summary.rides })} />
+        <Figure icon="route" value={format.km(summary.distanceKm)} />
+      </Stack>
     </Row>
   );
 }
 
-function Figure({ label, value, color }) {
+function Figure({ icon, value }) {
   return (
-    <Stack accessible>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="h3" color={color}>
-        {value}
-      </Text>
-    </Stack>
+    <Row gap="xs">
+      <Icon name={icon} size={16} />
+      <Text variant="smallStrong">{value}</Text>
+    </Row>
   );
 }

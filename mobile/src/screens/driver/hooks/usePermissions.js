@@ -11,7 +11,7 @@ export function usePermissions() {
     /** Resolves with whether a shift can use the phone's location. */
     async askForLocation() {
       await services.location.requestPermission();
-      refetch();
+      await refetch();
       return services.location.shift.isAllowed();
     },
   };

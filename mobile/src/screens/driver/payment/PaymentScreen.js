@@ -9,6 +9,7 @@ import { OutboxNotice } from '../components/OutboxNotice.js';
 import { AmountCard } from './components/AmountCard.js';
 import { CardDeclined } from './components/CardDeclined.js';
 import { ApproveButtons, ChargedQuestion } from './components/PaymentButtons.js';
+import { useStyles } from './PaymentScreen.styles.js';
 
 // Room for a whole approval code, so that one is refused rather than cut. Not for a card number.
 const MOST_DIGITS_TYPED = 6;
@@ -16,6 +17,7 @@ const MOST_DIGITS_TYPED = 6;
 /** Takes the card payment. If the trip is cancelled meanwhile, it asks whether that happened. */
 export function PaymentScreen({ job }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { trip } = useServices().driver;
   const field = useRef(null);
   const [reference, setReference] = useState('');
@@ -62,6 +64,7 @@ export function PaymentScreen({ job }) {
         inputMode="numeric"
         enterKeyHint="done"
         autoComplete="off"
+        style={styles.reference}
         value={reference}
         onChangeText={type}
       />

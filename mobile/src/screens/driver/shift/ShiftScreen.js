@@ -17,8 +17,9 @@ export function ShiftScreen() {
       {shift ? (
         <>
           <StatusCard shift={shift} />
+          {shift.onShift && <SummaryCard shift={shift} />}
           <CarCard shift={shift} />
-          {shift.startedAt && <SummaryCard shift={shift} />}
+          {shift.endedAt && <SummaryCard shift={shift} />}
         </>
       ) : (
         <QueryState query={query} />

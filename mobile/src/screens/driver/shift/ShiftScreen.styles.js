@@ -5,6 +5,9 @@ export const useStyles = makeStyles(({ radius, size, spacing }) => ({
   corner: { margin: -spacing.md, marginLeft: -spacing.sm },
   half: { flexGrow: 1, minWidth: '45%' },
 
+  scene: { margin: -spacing.lg, marginBottom: spacing.xs, aspectRatio: 360 / 112 },
+  picture: { width: '100%', height: '100%' },
+
   toggle: {
     minHeight: size.control,
     justifyContent: 'center',
@@ -22,5 +25,4 @@ export const useStyles = makeStyles(({ radius, size, spacing }) => ({
   fullLevel: { width: '100%' },
 
   car: { padding: spacing.lg },
-  carName: { flexShrink: 1 },
 }));

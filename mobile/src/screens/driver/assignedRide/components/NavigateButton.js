@@ -1,16 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../hooks/useServices.js';
 import { LinkButton } from '../../components/LinkButton.js';
 
 export function NavigateButton({ to, style }) {
   const { t } = useTranslation();
-  const { location } = useServices();
+  const { mutate, isError } = useMutation({ mutationFn: useServices().location.openDirections });
   return (
     <LinkButton
       label={t('driver.ride.navigate')}
       icon="navigation"
-      open={() => location.openDirections(to)}
-      failure={t('driver.ride.noNavigationApp')}
+      open={() => mutate(to)}
+      problem={isError && t('driver.ride.noNavigationApp')}
       style={style}
     />
   );

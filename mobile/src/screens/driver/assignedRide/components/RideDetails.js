@@ -3,23 +3,26 @@ import { Notice } from '../../../../components/Notice.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
-export function RideDetails({ job: { ride, status } }) {
+/** While the driver is `fetching` the rider, the note comes first, since a small phone scrolls. */
+export function RideDetails({ job: { ride, status }, fetching }) {
   const format = useFormat();
+  const nameLines = useShortPhone() ? 1 : 2;
+  const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
   return (
     <Stack gap="sm">
       <Row>
         <Stack grow>
-          <Text role="heading" variant="h3" numberOfLines={2}>
+          <Text role="heading" variant="h3" numberOfLines={nameLines}>
             {ride.rider.firstName}
           </Text>
         </Stack>
         <Text variant="h3">{format.money(ride.fare)}</Text>
       </Row>
-      {status !== 'in_progress' && Boolean(ride.pickupNote) && (
-        <Notice icon="chat" message={ride.pickupNote} />
-      )}
+      {fetching && note}
       <RouteEnds pickup={ride.pickup} dropoff={ride.dropoff} />
+      {status === 'assigned' && note}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, Stack } from '../../../../components/Layout.js';
@@ -6,8 +7,11 @@ import { Pill, statusTone } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { useServices } from '../../../../hooks/useServices.js';
 import { useStyles } from '../AssignedRideScreen.styles.js';
 import { useEtaSeconds } from '../hooks/useEtaSeconds.js';
+
+const RING_AGAIN_AFTER_MS = 12 * SECOND;
 
 /** Where the ride stands, with the time that matters there. */
 export function RideStage({ job: { ride, status } }) {
@@ -31,7 +35,16 @@ function Answering({ ride }) {
   const format = useFormat();
   const styles = useStyles();
   const seconds = useSecondsUntil(ride.deadlineAt);
-  const time = t(seconds > 0 ? 'driver.ride.answerWithin' : 'driver.ride.timeUp', {
+  const inTime = seconds > 0;
+  const { ring } = useServices().driver;
+
+  useEffect(() => {
+    if (!inTime) return;
+    const timer = setInterval(ring, RING_AGAIN_AFTER_MS);
+    return () => clearInterval(timer);
+  }, [inTime, ring]);
+
+  const time = t(inTime ? 'driver.ride.answerWithin' : 'driver.ride.timeUp', {
     time: format.countdown(seconds),
   });
   return (

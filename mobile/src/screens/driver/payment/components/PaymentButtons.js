@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '../../../../components/ActionDialog.js';
 import { Button } from '../../../../components/Button.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { StepButton } from '../../components/StepButton.js';
@@ -18,6 +20,7 @@ export function ApproveButtons({ onApproved }) {
 
 export function ChargedQuestion({ onCharged, onNotCharged }) {
   const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
   return (
     <>
       <StepButton
@@ -25,7 +28,7 @@ export function ChargedQuestion({ onCharged, onNotCharged }) {
         variant="secondary"
         icon="credit-card-off"
         label={t('driver.payment.notCharged')}
-        onPress={onNotCharged}
+        onPress={() => setAsking(true)}
       />
       <StepButton
         size="regular"
@@ -34,6 +37,16 @@ export function ChargedQuestion({ onCharged, onNotCharged }) {
         label={t('driver.payment.wasCharged')}
         onPress={onCharged}
       />
+      {asking && (
+        <ActionDialog
+          title={t('driver.payment.notChargedTitle')}
+          message={t('driver.payment.notChargedMessage')}
+          confirmLabel={t('driver.payment.notChargedConfirm')}
+          dismissLabel={t('app.back')}
+          action={onNotCharged}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -21,8 +21,8 @@ export function CarCard({ shift }) {
   return (
     <Card flush>
       {vehicle ? (
-        <Row spread style={styles.car}>
-          <Stack style={styles.carName}>
+        <Row style={styles.car}>
+          <Stack grow>
             <Text variant="bodyStrong">{vehicle.model}</Text>
             <Text variant="small" color="textMuted">
               {vehicle.colour}

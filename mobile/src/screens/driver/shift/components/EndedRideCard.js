@@ -31,20 +31,17 @@ export function EndedRideCard({ job }) {
   const outcome = outcomeOf(job);
   const { icon, tone } = LOOKS[outcome];
   const title = outcome === 'cancelled' ? `cancelledBy.${ride.cancelledBy}` : outcome;
-  const values = {
-    amount: format.money(ride.fare),
-    name: ride.rider.firstName,
-    pickup: ride.pickup.label,
-  };
 
   return (
     <Card tone={tone} role="status" aria-live="polite">
       <Row gap="sm" style={styles.topAligned}>
         <Icon name={icon} tone={tone} />
         <Stack grow gap="xs">
-          <Text variant="bodyStrong">{t(`driver.ended.${title}`, values)}</Text>
+          <Text variant="bodyStrong">
+            {t(`driver.ended.${title}`, { amount: format.money(ride.fare) })}
+          </Text>
           <Text variant="small" color="textMuted">
-            {t(`driver.ended.${outcome}Message`, values)}
+            {t(`driver.ended.${outcome}Message`)}
           </Text>
         </Stack>
         {outcome !== 'saved' && (

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
 import { useSelector } from 'react-redux';
+import street from '../../../../../assets/street.png';
 import { Card } from '../../../../components/Card.js';
 import { IconDisc } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
@@ -7,8 +9,11 @@ import { Notice } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
+import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { selectLocationSilent } from '../../../../store/driverSlice.js';
+import { useTheme } from '../../../../styles/theme/index.js';
 import { PAUSE_ICONS } from '../../pauses.js';
+import { useStyles } from '../ShiftScreen.styles.js';
 import { PauseButtons } from './PauseButtons.js';
 import { ShiftToggle } from './ShiftToggle.js';
 
@@ -30,6 +35,9 @@ function stateOf({ onShift, pause }, reachable) {
 export function StatusCard({ shift }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const roomy = !useShortPhone();
   const online = useOnline();
   const silent = useSelector(selectLocationSilent);
   const state = stateOf(shift, online && !silent);
@@ -37,7 +45,12 @@ export function StatusCard({ shift }) {
   const endedByOthers = !shift.onShift && shift.endedBy && shift.endedBy !== 'driver';
 
   return (
-    <Card tone={tone}>
+    <Card tone={roomy ? undefined : tone}>
+      {roomy && (
+        <Stack aria-hidden style={[styles.scene, { backgroundColor: tones[tone].tint }]}>
+          <Image source={street} style={styles.picture} />
+        </Stack>
+      )}
       <Row aria-live="polite">
         <IconDisc name={icon} tone={tone} size={52} />
         <Stack grow>
