@@ -118,7 +118,7 @@ const ROWS = {
   bus: [[5.825, -55.1568, 'Busstation Heiligenweg', 'NVB', 'Central Bus Station']],
   ferry: [
     [5.8698, -55.0985, 'Veersteiger Leonsberg', 'Leonsberg Ferry'],
-    [5.8243, -55.1562, 'Platte Brug', 'Boot naar Meerzorg', 'Boat to Meerzorg', 'Plata Broki'],
+    [5.8243, -55.1562, 'Platte Brug', 'Plata Broki'],
   ],
 };
 

@@ -10,6 +10,9 @@ export const featureOf = (type, coordinates, properties) => ({
 
 export const isArea = ({ geometry }) => geometry.type.endsWith('Polygon');
 
+export const polygonsOf = ({ geometry: { type, coordinates } }) =>
+  type === 'Polygon' ? [coordinates] : coordinates;
+
 /** `[west, south, east, north]` */
 export const boundsOf = (features) => bbox({ type: 'FeatureCollection', features });
 

@@ -42,6 +42,7 @@ function addRoads({ node, way, relation }) {
   way('-2000,1000 -2000,1200', street('Mangostraat'));
   way('1200,1200 1200,1400', street('Mangostraat'));
   way('400,1200 400,1400', street('Tangostraat'));
+  way('-2000,1000 -2000,600', street('Leiding 7'));
 }
 
 function addTraps({ node, way }) {
@@ -54,6 +55,7 @@ function addTraps({ node, way }) {
   node('800,1260', { barrier: 'bollard' });
   way('-3000,-2000 -2800,-2000', street('Verloren Weg'));
   node('-2900,-1990', { shop: 'yes', name: 'Verloren Winkel' });
+  way('400,-150 400,-300', street('Smalle Steeg', { maxwidth: '1.8' }));
   way('1200,0 1620,0', { route: 'ferry', motorcar: 'yes' });
 }
 
@@ -82,6 +84,7 @@ function addPlaces({ node, way }) {
   node('600,1180', { shop: 'mall', name: 'Plaza 2' });
   node('1640,400', { tourism: 'hotel', name: 'Hotel "Zon & Zee" <1>' });
   way('450,450 750,450 750,750 450,750 450,450', { leisure: 'park', name: 'Stadstuin' });
+  node('-1980,700', { 'addr:housenumber': '4' });
   node('500,20', { 'addr:housenumber': '12' });
   node('1000,20', { 'addr:housenumber': '40a' });
   node('790,60', { 'addr:housenumber': '30', 'addr:street': 'Keizerstr.' });

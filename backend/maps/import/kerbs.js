@@ -2,6 +2,7 @@ import { fromLngLat } from '@tyari/common/geo.js';
 import { FARTHEST_FROM_ROAD_METRES } from '@tyari/common/limits.js';
 import { flatMetres, indexLines } from '../nearbyIndex.js';
 import { packLine } from '../packedLines.js';
+import { polygonsOf } from '../shapes.js';
 import { isWaterArea } from '../tiles/drawnFeatures.js';
 import { stretchesOf } from './chains.js';
 
@@ -15,10 +16,9 @@ const hasKerb = ({ bridge, tunnel, highway }) =>
 function waterLinesOf(feature) {
   const { type, coordinates } = feature.geometry;
   if (isWaterArea(feature)) {
-    return (type === 'Polygon' ? coordinates : coordinates.flat()).map((line) => ({
-      line,
-      banks: 1,
-    }));
+    return polygonsOf(feature)
+      .flat()
+      .map((line) => ({ line, banks: 1 }));
   }
   const { waterway, tunnel } = feature.properties;
   const isTooWideToStep = type === 'LineString' && ['river', 'canal'].includes(waterway);

@@ -5,6 +5,7 @@ import { strongComponents } from './strongComponents.js';
 /** An island's roads are a network of their own. Anything smaller than this is a cut-off piece. */
 const SMALLEST_NETWORK = { nodes: 10, shareOfLargest: 0.05 };
 
+const CAR_CLEARANCE_METRES = 2;
 const NO_CARS = ['no', 'agricultural', 'forestry', 'emergency', 'psv', 'military', 'discouraged'];
 const FIXED_BARRIERS = [
   'bollard',
@@ -20,7 +21,10 @@ const carAccess = (tags) => tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle 
 
 function isDrivable({ tags }) {
   const roadClass = classOfHighway(tags.highway);
-  const isPassable = tags.area !== 'yes' && tags.smoothness !== 'impassable';
+  const isTooTight = [tags.maxwidth, tags.maxheight].some(
+    (metres) => parseFloat(metres) < CAR_CLEARANCE_METRES,
+  );
+  const isPassable = tags.area !== 'yes' && tags.smoothness !== 'impassable' && !isTooTight;
   return roadClass && roadClass !== 'path' && isPassable && !NO_CARS.includes(carAccess(tags));
 }
 

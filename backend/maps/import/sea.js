@@ -74,7 +74,7 @@ export function seaFeatures({ ways, positionOf }, frame, dryPoints) {
   const step = Math.ceil(dryPoints.length / LAND_SAMPLES);
   const samples = dryPoints.filter((_point, at) => at % step === 0);
   return withHoles(outlines, chains.filter(isClosed).map(lineOf))
-    .map((rings) => featureOf('Polygon', rings, { natural: 'water' }))
+    .map((rings) => featureOf('Polygon', rings, { natural: 'sea' }))
     .filter(
       (sea) =>
         samples.filter((point) => booleanPointInPolygon(point, sea)).length < samples.length / 2,

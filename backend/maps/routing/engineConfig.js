@@ -9,7 +9,6 @@ export const COSTING = {
       use_living_streets: 0.5,
       // In seconds, which that same weighting shrinks. They keep routes off yards and car parks.
       service_penalty: 1500,
-      alley_penalty: 1500,
       destination_only_penalty: 7200,
     },
   },
@@ -53,7 +52,8 @@ const UNUSED_LIMITS = {
 
 export const serviceConfig = (graphFile) => ({
   logging: { type: '' },
-  mjolnir: { tile_extract: graphFile },
+  // The graph is mapped into memory, so the cache holds only a handle for each tile.
+  mjolnir: { tile_extract: graphFile, use_simple_mem_cache: true, max_cache_size: 10_000_000 },
   loki: {
     actions: ['route', 'sources_to_targets'],
     use_connectivity: false,
@@ -72,7 +72,9 @@ export const serviceConfig = (graphFile) => ({
   thor: {
     max_reserved_labels_count_astar: RESERVED_STEPS,
     max_reserved_labels_count_bidir_astar: RESERVED_STEPS,
-    max_reserved_labels_count_bidir_dijkstras: RESERVED_STEPS,
+    max_reserved_labels_count_dijkstras: RESERVED_STEPS,
+    // One search outward from the pickup finds all nearby cars.
+    source_to_target_algorithm: 'timedistancematrix',
   },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {

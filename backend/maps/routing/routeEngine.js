@@ -14,7 +14,7 @@ export const routeRequest = (from, to) => ({
   directions_type: 'none',
 });
 
-export const matrixRequest = (origins, target) => ({
+const matrixRequest = (origins, target) => ({
   ...COSTING,
   sources: origins.map(locationOf),
   targets: [locationOf(target)],

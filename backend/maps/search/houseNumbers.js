@@ -1,25 +1,33 @@
 const NUMBER = String.raw`(?:(?:no|nr|nummer|number|huisnummer) ?)?(?<digits>\d{1,5})`;
-const NUMBER_AFTER = new RegExp(
-  String.raw`^(?<street>.*?\p{L}{2})(?: |(?=\d))${NUMBER}(?: ?(?<letter>[a-z]))?(?: (?<rest>.+))?$`,
-  'u',
-);
-// "2e" is no house number but the Dutch for "2nd".
-const NUMBER_BEFORE = new RegExp(String.raw`^${NUMBER}(?<letter>[a-df-z])? (?<street>\D+)$`, 'u');
+const numberAfter = (street) =>
+  new RegExp(
+    `^(?<street>${street})(?: |(?<=\\D)(?=\\d))${NUMBER}(?: ?(?<letter>[a-z]))?(?: (?<rest>.+))?$`,
+    'u',
+  );
 
-/** Reads "keizerstraat 12 a", "keizerstraat no 12 centrum" or "12 keizerstraat", else null. */
-export function splitAddress(plainWords) {
-  const text = plainWords.join(' ');
-  const parts = /\d/.test(text) && (NUMBER_AFTER.exec(text) ?? NUMBER_BEFORE.exec(text))?.groups;
-  if (!parts) return null;
-  const { street, rest, digits, letter } = parts;
-  return {
-    streetWords: street.split(' '),
-    number: spellNumber(digits, letter),
-    laterWords: rest?.split(' ') ?? [],
-  };
-}
+const ADDRESS_SHAPES = [
+  // "leiding 22 no 4"
+  numberAfter(String.raw`.*?\p{L}{2} \d+[a-z]?`),
+  // "keizerstraat 12 a", "keizerstraat no 12 centrum"
+  numberAfter(String.raw`.*?\p{L}{2}`),
+  // "12 keizerstraat", but not "2e rijweg", which is the Dutch for "2nd"
+  new RegExp(String.raw`^${NUMBER}(?<letter>[a-df-z])? (?<street>\D+)$`, 'u'),
+];
 
 const spellNumber = (digits, letter = '') => `${Number(digits)}${letter.toUpperCase()}`;
+
+/** The ways to read the words as `{ streetWords, number, laterWords }`, the likeliest first. */
+export function readAsAddresses(plainWords) {
+  const text = plainWords.join(' ');
+  if (!/\d/.test(text)) return [];
+  return ADDRESS_SHAPES.flatMap((shape) => shape.exec(text)?.groups ?? []).map(
+    ({ street, rest, digits, letter }) => ({
+      streetWords: street.split(' '),
+      number: spellNumber(digits, letter),
+      laterWords: rest?.split(' ') ?? [],
+    }),
+  );
+}
 
 /** The numbers in an `addr:housenumber` such as "12a", "11-13" or "62A / 62". "Unit 7" has none. */
 export const numbersIn = (tag = '') =>

@@ -47,7 +47,7 @@ function startsWithOneSlip(term, text) {
 
 export function withOneSlip({ terms, termsBySound }, { text, first, last, isLast }, found) {
   const isWorthTrying = first === last || isLast;
-  if (!isWorthTrying || text.length < FEWEST_LETTERS.oneSlip || /\d/.test(text)) return;
+  if (!isWorthTrying || text.length < FEWEST_LETTERS.oneSlip) return;
   for (const term of termsBySound.get(soundOf(text)) ?? []) found(term, FIT.sameSound);
   for (let at = 0; at < text.length - 1; at++) {
     found(terms.get(swapAt(text, at)), FIT.letterDroppedOrSwapped);
@@ -59,14 +59,14 @@ export function withOneSlip({ terms, termsBySound }, { text, first, last, isLast
   if (stem) found(terms.get(stem), FIT.otherEnding);
 }
 
-export function withMoreSlips({ terms }, { text, isLast, first, last }, found) {
-  if (first < last || terms.has(text) || /\d/.test(text)) return;
-  if (isLast && text.length >= FEWEST_LETTERS.slipInUnfinished) {
-    for (const term of terms.atPrefix(text.slice(0, 2)).values()) {
-      if (startsWithOneSlip(term.text, text)) found(term, FIT.slipInUnfinished);
-    }
+export function withSlipInUnfinished({ terms }, { text, isLast, first, last }, found) {
+  if (first < last || !isLast || text.length < FEWEST_LETTERS.slipInUnfinished) return;
+  for (const term of terms.atPrefix(text.slice(0, 2)).values()) {
+    if (startsWithOneSlip(term.text, text)) found(term, FIT.slipInUnfinished);
   }
-  if (text.length >= FEWEST_LETTERS.twoSlips) {
-    for (const [term] of terms.fuzzyGet(text, 2).values()) found(term, FIT.twoSlips);
-  }
+}
+
+export function withTwoSlips({ terms }, { text, first, last }, found) {
+  if (first < last || text.length < FEWEST_LETTERS.twoSlips) return;
+  for (const [term] of terms.fuzzyGet(text, 2).values()) found(term, FIT.twoSlips);
 }

@@ -1,4 +1,4 @@
-import { asTyped, withMoreSlips, withOneSlip } from './lookups.js';
+import { asTyped, withOneSlip, withSlipInUnfinished, withTwoSlips } from './lookups.js';
 import { judge } from './scoring.js';
 import { MOST_WORDS, runsOf } from './termIndex.js';
 import { isMinorWord, standardWord, withoutStreetEnding } from './words.js';
@@ -16,6 +16,7 @@ function parseQuery(plainWords) {
       last,
       typedText: typed.slice(first, last + 1).join(''),
       isLast: last === words.length - 1,
+      fitByTerm: new Map(),
     }));
   return { typed, words, optional, runs };
 }
@@ -62,25 +63,37 @@ function bestPerPlace(query, hits, isWanted) {
 export function matchNames(index, plainWords, isWanted) {
   const query = parseQuery(plainWords);
   const hits = new Map();
-  const isKnown = query.words.map((word) => /\d/.test(word));
+  const isKnown = query.words.map(() => false);
 
-  function widen(lookup) {
-    for (const run of query.runs) {
+  let matches = [];
+
+  function widen(lookup, runs) {
+    let hasNews = false;
+    for (const run of runs) {
       lookup(index, run, (term, fit) => {
-        if (!term) return;
+        if (!term || run.fitByTerm.get(term) >= fit) return;
+        run.fitByTerm.set(term, fit);
         isKnown.fill(true, run.first, run.last + 1);
         recordHits(hits, run, term, fit);
+        hasNews = true;
       });
     }
-    return bestPerPlace(query, hits, isWanted);
+    if (hasNews) matches = bestPerPlace(query, hits, isWanted);
   }
+
+  widen(asTyped, query.runs);
+
+  // Nothing is forgiven in a number.
+  if (query.words.some((word, at) => !isKnown[at] && /\d/.test(word))) return matches;
+  const spelt = query.runs.filter(({ text }) => !/\d/.test(text));
 
   // A slip in one street's name can spell another's: Parijsstraat for Patrijsstraat.
   const isLoneStreet = query.words.length === 1 && withoutStreetEnding(query.typed[0]);
-  let matches = widen(asTyped);
-  if (isLoneStreet || !matches.some((match) => match.isConvincing)) matches = widen(withOneSlip);
-  if (matches.length === 0) matches = widen(withMoreSlips);
-  if (matches.length > 0) return matches;
+  if (isLoneStreet || !matches.some((match) => match.isConvincing)) widen(withOneSlip, spelt);
+  if (matches.length === 0) widen(withSlipInUnfinished, spelt);
+  const unknown = spelt.filter(({ first }) => !isKnown[first]);
+  if (matches.length === 0) widen(withTwoSlips, unknown);
+  if (matches.length > 0 || unknown.length === 0) return matches;
 
   // Last, allow a whole name and then a word that is nowhere on the map: "Torarica ingang".
   const optional = query.optional.map((isOptional, at) => isOptional || (at > 0 && !isKnown[at]));

@@ -4,7 +4,7 @@ import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { flatMetres } from '../nearbyIndex.js';
 import { cornerFinder, splitCorner } from './corners.js';
-import { closestByNumber, splitAddress } from './houseNumbers.js';
+import { closestByNumber, readAsAddresses } from './houseNumbers.js';
 import { matchNames } from './matchNames.js';
 import { servedParts } from './servedPlaces.js';
 import { indexTerms } from './termIndex.js';
@@ -79,20 +79,27 @@ export function createPlaceSearch({ places, namedRoads }) {
       .sort((a, b) => b.score - a.score)
       .slice(0, MOST_RESULTS);
 
-  // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
-  function offersWithNumber(words, { streetWords, number, laterWords }, partOf) {
+  function housesFor({ streetWords, number, laterWords }, partOf) {
     // What follows the number may be a neighbourhood, which helps, or "boven", which doesn't.
     const narrowed =
       laterWords.length > 0 ? streetsFor([...streetWords, ...laterWords], partOf) : [];
-    const streets = narrowed.length > 0 ? narrowed : streetsFor(streetWords, partOf);
-    const offers = [
-      ...placesFor(words, partOf).map((offer) => ({
-        ...offer,
-        score: offer.score + NUMBER_IN_NAME_WORTH,
-      })),
-      ...streets.flatMap((match) => addressOffers(match, partOf(match.place), number)),
-    ];
-    return offers.length > 0 ? offers : placesFor(streetWords, partOf);
+    const isOwnNumber = ({ name }) => name.endsWith(` ${number}`) && !streetWords.includes(number);
+    return (narrowed.length > 0 ? narrowed : streetsFor(streetWords, partOf))
+      .filter(({ place }) => !isOwnNumber(place))
+      .flatMap((match) => addressOffers(match, partOf(match.place), number));
+  }
+
+  // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
+  function offersWithNumber(words, readings, partOf) {
+    const named = placesFor(words, partOf).map((offer) => ({
+      ...offer,
+      score: offer.score + NUMBER_IN_NAME_WORTH,
+    }));
+    const houses = readings
+      .map((reading) => housesFor(reading, partOf))
+      .find(({ length }) => length > 0);
+    const offers = [...named, ...(houses ?? [])];
+    return offers.length > 0 ? offers : placesFor(readings.at(-1).streetWords, partOf);
   }
 
   function cornerOffers(sides, partOf) {
@@ -124,10 +131,9 @@ export function createPlaceSearch({ places, namedRoads }) {
       : [];
     if (corners.length > 0) return bestOffers(corners, near).slice(0, 1);
 
-    const address = splitAddress(words);
-    return bestOffers(
-      address ? offersWithNumber(words, address, partOf) : placesFor(words, partOf),
-      near,
-    );
+    const readings = readAsAddresses(words);
+    const offers =
+      readings.length > 0 ? offersWithNumber(words, readings, partOf) : placesFor(words, partOf);
+    return bestOffers(offers, near);
   };
 }

@@ -45,8 +45,13 @@ function entriesOf(place) {
  */
 export function indexTerms(places) {
   const terms = new SearchableMap();
-  const add = (text, entry, mask, lettersNeeded = 1) =>
-    terms.fetch(text, () => ({ text, uses: [] })).uses.push({ entry, mask, lettersNeeded });
+
+  function add(text, entry, mask, lettersNeeded = 1) {
+    const use = { entry, mask, lettersNeeded };
+    const term = terms.get(text);
+    if (term) term.uses.push(use);
+    else terms.set(text, { text, uses: [use] });
+  }
 
   for (const entry of places.flatMap(entriesOf)) {
     const { words, place } = entry;

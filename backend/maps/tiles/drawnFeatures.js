@@ -1,7 +1,7 @@
 import { toLngLat } from '@tyari/common/geo.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { roadClassOf } from '../roadClasses.js';
-import { featureOf, isArea, spanOf } from '../shapes.js';
+import { featureOf, isArea, polygonsOf, spanOf } from '../shapes.js';
 
 /** Closer views enlarge the tiles of this zoom. */
 export const DEEPEST_ZOOM = 14;
@@ -39,6 +39,7 @@ function zoomThatShows(area) {
 
 function drawArea(area) {
   const tags = area.properties;
+  if (tags.natural === 'sea') return { layer: 'sea', fromZoom: 0 };
   if (isWaterArea(area)) return { layer: 'water', fromZoom: zoomThatShows(area) };
   if (tags.building) return { layer: 'building', fromZoom: DEEPEST_ZOOM };
   const cover = COVER_TAGS.map((tag) => COVER_BY_VALUE.get(tags[tag])).find(Boolean);
@@ -68,13 +69,23 @@ function drawPlace({ name, category, isLandmark }) {
     : { layer: 'place', fromZoom: DEEPEST_ZOOM, class: kind, name };
 }
 
+/** A hole that crosses a tile's edge can make a renderer fill the whole tile, and flood the land. */
+const withIslandsOnTop = (water, properties) =>
+  polygonsOf(water).flatMap(([outline, ...holes]) => [
+    featureOf('Polygon', [outline], properties),
+    ...holes.map((hole) => featureOf('Polygon', [hole], { ...properties, class: 'island' })),
+  ]);
+
 const DRAW = { Point: drawPoint, LineString: drawLine, Polygon: drawArea, MultiPolygon: drawArea };
 
 /** What the base map shows, as features with `{ layer, fromZoom, class, name }`. */
 export function drawnFeatures(features, places) {
   const shapes = features.flatMap((feature) => {
     const properties = DRAW[feature.geometry.type](feature);
-    return properties ? { ...feature, properties } : [];
+    if (!properties) return [];
+    return ['sea', 'water'].includes(properties.layer)
+      ? withIslandsOnTop(feature, properties)
+      : { ...feature, properties };
   });
   const labels = places
     .filter(({ category }) => category !== 'street')

@@ -17,7 +17,7 @@ const ROUNDED = { 'line-cap': 'round', 'line-join': 'round' };
 const ROAD_ZOOMS = [8, 12, 14, 18];
 const ROADS = [
   { roadClass: 'service', look: 'street', widths: [0, 0, 1, 9] },
-  { roadClass: 'street', look: 'street', widths: [0, 0.6, 2.6, 20] },
+  { roadClass: 'street', look: 'street', widths: [0, 0.9, 2.8, 20] },
   { roadClass: 'tertiary', look: 'street', widths: [0.2, 2, 4.6, 26] },
   { roadClass: 'secondary', look: 'secondary', widths: [0.5, 2.4, 5.4, 28] },
   { roadClass: 'major', look: 'major', widths: [1, 3, 6.2, 30] },
@@ -38,8 +38,20 @@ function roadLayers(colours, part) {
   });
 }
 
+const waterLayers = (name, { water, ground }) => [
+  layerOf(name, 'fill', name, {
+    filter: ['!', hasClass('island')],
+    paint: { 'fill-color': water },
+  }),
+  layerOf(name, 'fill', `${name}-island`, {
+    filter: hasClass('island'),
+    paint: { 'fill-color': ground },
+  }),
+];
+
 export const groundLayers = (colours) => [
   { id: 'base-ground', type: 'background', paint: { 'background-color': colours.ground } },
+  ...waterLayers('sea', colours),
   ...Object.entries(colours.land).map(([cover, colour]) =>
     layerOf('land', 'fill', cover, { filter: hasClass(cover), paint: { 'fill-color': colour } }),
   ),
@@ -50,7 +62,7 @@ export const groundLayers = (colours) => [
       'line-width': byZoom(11, 0.4, 18, ['case', hasClass('river', 'canal'), 8, 2.5]),
     },
   }),
-  layerOf('water', 'fill', 'water', { paint: { 'fill-color': colours.water } }),
+  ...waterLayers('water', colours),
   layerOf('building', 'fill', 'building', {
     minzoom: 15,
     paint: { 'fill-color': colours.building },

@@ -1,9 +1,9 @@
 /** The base map is quiet, so that the route, the pin and the car stand out in the app's colours. */
 export const MAP_COLOURS = {
   light: {
-    ground: '#ecede8',
+    ground: '#f0f0eb',
     land: {
-      built: '#e9e9e6',
+      built: '#ededea',
       works: '#e4e3e6',
       campus: '#f0e8d8',
       park: '#cde8c8',

@@ -38,10 +38,12 @@ describeWithEngine("the test town's base map", () => {
     );
   }
 
-  const isCovered = async (point, layerName) =>
-    (await featuresAt(point, layerName)).some((area) =>
+  async function isCovered(point, layerName) {
+    const areas = (await featuresAt(point, layerName)).filter((area) =>
       booleanPointInPolygon(toLngLat(point), area),
     );
+    return areas.length > 0 && areas.every(({ properties }) => properties.class !== 'island');
+  }
 
   test('both styles are valid, differ, point at this server and give credit', async () => {
     const styleOf = async (scheme) =>
@@ -71,7 +73,7 @@ describeWithEngine("the test town's base map", () => {
     ['the island in the river', at(1540, 1600), false],
     ['the town', at(600, 600), false],
   ])('%s at %j is water: %s', async (_name, point, isWater) => {
-    expect(await isCovered(point, 'water')).toBe(isWater);
+    expect((await isCovered(point, 'sea')) || (await isCovered(point, 'water'))).toBe(isWater);
   });
 
   test('the park is drawn', async () => {

@@ -80,6 +80,7 @@ describeWithEngine('routes through the test town', () => {
     ['beside a one-way with no way out', at(-4105, 1080), '-4000,1000'],
     ['beside a one-way with no way in', at(0, 1380), '0,1200'],
     ['behind a bollard', at(800, 1390), '800,1250'],
+    ['on a lane too narrow for a car', at(400, -280), '400,-150'],
     ['in a car park', at(805, 1000), '800,1000'],
   ])('a pin %s is served from the right road', async (_name, pin, stop) => {
     expect(await stopFor(pin)).toBe(stop);

@@ -85,6 +85,7 @@ describeWithEngine('search in the test town', () => {
     ['Keizerstraat #12-14, Paramaribo', 'Keizerstraat 12', '500,20'],
     ['Keizerstraat 40 a', 'Keizerstraat 40A', '1000,20'],
     ['Keizerstraat 30', 'Keizerstraat 30', '790,60'],
+    ['Leiding 7 no. 4', 'Leiding 7 4', '-1980,700'],
     ['Keizerstraat hoek Lawtonlaan', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
     ['hoek Gravenstraat en Waterkant', 'Henck Arronstraat / Waterkant', '1200,800'],
   ])('"%s" is an address', (query, label, spot) => {
@@ -97,6 +98,10 @@ describeWithEngine('search in the test town', () => {
     const [place] = search('Keizerstraat 44');
     expect(place).toMatchObject({ label: 'Keizerstraat 44', needsPin: true });
     expect(gridOf(place)).toBe('1000,20');
+  });
+
+  test("a number in a street's name is no house number", () => {
+    expect(labels('leiding 7')).toEqual(['Leiding 7']);
   });
 
   test('only what lies inside the areas is found', () => {
