@@ -16,7 +16,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['<rootDir>/jest.setup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   // Babel is most of a cold run, so it gets only the packages that Node can't load as they are.
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULES.join('|')})`,

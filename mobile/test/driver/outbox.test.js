@@ -1,0 +1,193 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { HOUR, MINUTE } from '@tyari/common/limits.js';
+import { selectActiveJob, selectEndedJob } from '../../src/store/driverJobs.js';
+import {
+  selectLogbookOpen,
+  selectOutbox,
+  selectStorageFailed,
+} from '../../src/store/driverSlice.js';
+import { pass, RIDE, startRig } from './driverRig.js';
+
+async function payOffline() {
+  const rig = await startRig({ rideStatus: 'awaiting_payment' });
+  rig.server.reachable = false;
+  rig.app.driver.trip.confirmPayment(RIDE.id, '4821');
+  await pass();
+  return rig;
+}
+
+async function driveOffline() {
+  const rig = await startRig({ rideStatus: 'en_route' });
+  rig.server.reachable = false;
+  for (const status of ['arrived', 'in_progress', 'awaiting_payment']) {
+    await rig.app.driver.trip.advance(RIDE.id, status);
+  }
+  return rig;
+}
+
+async function reconnect({ server }) {
+  server.reachable = true;
+  await pass(MINUTE);
+}
+
+test('a button tapped twice takes one step, or makes one payment', async () => {
+  const { app, server } = await startRig({ rideStatus: 'in_progress' });
+  const { advance, confirmPayment } = app.driver.trip;
+
+  advance(RIDE.id, 'awaiting_payment');
+  advance(RIDE.id, 'awaiting_payment');
+  confirmPayment(RIDE.id, '');
+  confirmPayment(RIDE.id, '');
+  await pass(MINUTE);
+
+  expect(server.sent('status')).toHaveLength(1);
+  expect(server.sent('payment').map(({ body }) => body)).toEqual([{ amount: '12.06', ageMs: 0 }]);
+});
+
+test('a payment is not sent before it is saved', async () => {
+  const { app, server } = await startRig({ rideStatus: 'awaiting_payment' });
+  let finishWrite;
+  AsyncStorage.setItem.mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+
+  app.driver.trip.confirmPayment(RIDE.id);
+  await pass(MINUTE);
+  expect(server.sent('payment')).toHaveLength(0);
+
+  finishWrite();
+  await pass();
+  expect(server.sent('payment')).toHaveLength(1);
+});
+
+test('a restart with no signal does not ask again for a payment just sent', async () => {
+  const rig = await startRig({ rideStatus: 'awaiting_payment' });
+  rig.app.driver.trip.confirmPayment(RIDE.id);
+  await pass();
+
+  rig.server.reachable = false;
+  await rig.restart();
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+  expect(rig.read(selectEndedJob).status).toBe('completed');
+});
+
+test.each([
+  [503, 'unavailable'],
+  [429, 'too_many_requests'],
+])('after a %i the payment is sent again under the same key', async (...refusal) => {
+  const rig = await payOffline();
+  rig.server.refusals.payment = refusal;
+  await reconnect(rig);
+  expect(rig.read(selectOutbox)[0].refusal).toBeUndefined();
+
+  rig.server.refusals = {};
+  await rig.restart();
+  const keys = rig.server.sent('payment').map(({ key }) => key);
+  expect(keys.length).toBeGreaterThan(1);
+  expect([...new Set(keys)]).toEqual([expect.stringMatching(/^[\da-f-]{36}$/)]);
+  expect(rig.read(selectOutbox)).toEqual([]);
+});
+
+test("a tap keeps its time though the phone's clock is reset while it waits", async () => {
+  const rig = await payOffline();
+  const tappedAt = rig.server.now();
+
+  await pass(20 * MINUTE);
+  jest.setSystemTime(Date.now() - 3 * HOUR);
+  await rig.restart();
+  await reconnect(rig);
+
+  const [{ at, body }] = rig.server.sent('payment');
+  expect(at - body.ageMs).toBeCloseTo(tappedAt, -1);
+});
+
+test('a payment outlives an expired session and another driver on the same phone', async () => {
+  const rig = await payOffline();
+  rig.server.refusals.payment = [401, 'signed_out'];
+  await reconnect(rig);
+  expect(rig.app.session.user()).toBeNull();
+  Object.assign(rig.server, { refusals: {}, calls: [] });
+
+  await rig.signIn('sita');
+  await pass(MINUTE);
+  expect(rig.read(selectOutbox)).toEqual([]);
+  expect(rig.read(selectEndedJob)).toBeUndefined();
+  await rig.app.account.signOut();
+
+  await rig.restart();
+  await rig.signIn('ravi');
+  expect(rig.server.sent('payment')).toMatchObject([
+    { driverId: 'ravi', body: { approvalRef: '4821' } },
+  ]);
+
+  await rig.app.account.signOut();
+  await pass(MINUTE);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/ravi|sita/);
+});
+
+describe('a ride cancelled while it was driven with no signal', () => {
+  function cancel({ server }) {
+    server.moveRide({ status: 'cancelled', cancelledBy: 'rider' });
+    server.refusals.status = [409, 'ride_closed'];
+  }
+
+  test('still gets its payment, past the refused steps', async () => {
+    const rig = await driveOffline();
+    rig.app.driver.trip.confirmPayment(RIDE.id);
+    cancel(rig);
+    await reconnect(rig);
+
+    expect(rig.server.ride).toMatchObject({ status: 'cancelled', payment: { amount: '12.06' } });
+    expect(rig.read(selectOutbox)).toEqual([]);
+  });
+
+  test('asks whether the card was charged, through a restart and ahead of a new ride', async () => {
+    const rig = await driveOffline();
+    cancel(rig);
+    await reconnect(rig);
+
+    rig.server.moveRide({ id: 'ride-2', status: 'assigned' });
+    await rig.restart();
+    expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled', ride: RIDE });
+
+    rig.app.driver.trip.dismiss(RIDE.id);
+    expect(rig.read(selectActiveJob).ride.id).toBe('ride-2');
+  });
+});
+
+test('a refused payment is kept, and does not hold up the next ride', async () => {
+  const rig = await payOffline();
+  rig.server.refusals = { payment: [404, 'not_found'], [RIDE.id]: [404, 'not_found'] };
+  rig.server.moveRide({ id: 'ride-2', status: 'en_route' });
+  await reconnect(rig);
+
+  rig.app.driver.trip.advance('ride-2', 'arrived');
+  await pass();
+  expect(rig.server.ride.status).toBe('arrived');
+  expect(rig.read(selectOutbox)).toMatchObject([{ rideId: RIDE.id, refusal: 'not_found' }]);
+});
+
+test('storage that fails to read is tried again, and never overwritten', async () => {
+  const rig = await payOffline();
+  const read = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key.includes('logbook') ? Promise.reject(new Error('Database is locked')) : read(key),
+  );
+  await rig.restart();
+  await reconnect(rig);
+  expect([rig.read(selectLogbookOpen), rig.read(selectStorageFailed)]).toEqual([false, true]);
+
+  AsyncStorage.getItem.mockImplementation(read);
+  await pass(MINUTE);
+  expect(rig.server.sent('payment')).toHaveLength(1);
+});
+
+test('a full disk is reported to the driver, and the payment still goes', async () => {
+  const rig = await driveOffline();
+  await pass();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
+  rig.app.driver.trip.confirmPayment(RIDE.id);
+  await pass();
+  expect(rig.read(selectStorageFailed)).toBe(true);
+
+  await reconnect(rig);
+  expect(rig.server.ride.status).toBe('completed');
+});

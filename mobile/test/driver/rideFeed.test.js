@@ -1,0 +1,58 @@
+import { selectActiveJob, selectEndedJob } from '../../src/store/driverJobs.js';
+import { pass, RIDE, startRig } from './driverRig.js';
+
+test('the phone rings once for a new ride, and once when it is cancelled', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  await rig.moveApp('active');
+  expect(rig.notifications.ring).toHaveBeenCalledTimes(1);
+
+  rig.server.moveRide({ status: 'cancelled', cancelledBy: 'rider' });
+  await rig.moveApp('active');
+  await rig.moveApp('active');
+  expect(rig.notifications.ring).toHaveBeenCalledTimes(2);
+});
+
+test.each(['assigned', 'en_route', 'arrived', 'in_progress', 'awaiting_payment'])(
+  'a restart with no signal opens on %s',
+  async (rideStatus) => {
+    const rig = await startRig({ rideStatus });
+    rig.server.reachable = false;
+    await rig.restart();
+    expect(rig.read(selectActiveJob).status).toBe(rideStatus);
+  },
+);
+
+test('a ride that ended while the app was closed opens on its outcome', async () => {
+  const rig = await startRig({ rideStatus: 'in_progress' });
+  rig.server.moveRide({ status: 'completed' });
+  await rig.restart();
+  expect(rig.read(selectEndedJob)).toMatchObject({ status: 'completed', paid: true });
+});
+
+test('a late reply does not take a ride back a step', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  const stale = rig.server.ride;
+  await rig.app.driver.trip.advance(RIDE.id, 'en_route');
+
+  rig.server.ride = stale;
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob).status).toBe('en_route');
+});
+
+test('a late reply does not bring back a declined ride', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  await rig.app.driver.trip.decline(RIDE.id);
+  await rig.moveApp('active');
+  expect(rig.server.ride.status).toBe('assigned');
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+});
+
+test('accepting a ride that was lost meanwhile clears it', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  rig.server.moveRide({ driverId: 'sita' });
+  rig.server.refusals = { status: [404, 'not_found'], [RIDE.id]: [404, 'not_found'] };
+
+  await expect(rig.app.driver.trip.advance(RIDE.id, 'en_route')).rejects.toThrow('not_found');
+  await pass();
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+});
