@@ -1,10 +1,6 @@
-import { metresBetween } from '@tyari/common/geo.js';
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { earlier } from '../utils/clock.js';
-
-const CARS_PER_ROUTING_CALL = 5;
-const MOST_CARS_ROUTED = 40;
-const FARTHEST_PICKUP_METRES = 50_000;
+import { nearestByRoad } from './nearestByRoad.js';
 
 /** Trips and pickups by road, with their times scaled as ops have set. */
 export function createRoadService({ db, clock, routeEngine, operation }) {
@@ -25,35 +21,10 @@ export function createRoadService({ db, clock, routeEngine, operation }) {
     }
   }
 
-  /**
-   * The car with the shortest drive to a point. No road is shorter than the straight line, so cars
-   * are routed in that order until the next one could not win.
-   */
   async function nearestOf(cars, point) {
-    const untried = cars
-      .map((car) => ({ car, straightMetres: metresBetween(car, point) }))
-      .sort((a, b) => a.straightMetres - b.straightMetres)
-      .slice(0, MOST_CARS_ROUTED);
-    const tried = [];
-    let best = null;
-
-    const couldWin = ({ straightMetres }) =>
-      straightMetres < (best?.metres ?? FARTHEST_PICKUP_METRES);
-    while (untried.length > 0 && couldWin(untried[0])) {
-      const batch = untried.splice(0, CARS_PER_ROUTING_CALL).filter(couldWin);
-      const drives = await routeEngine.drivesTo(
-        batch.map(({ car }) => car),
-        point,
-      );
-      for (const [index, drive] of drives.entries()) {
-        const { car } = batch[index];
-        tried.push({ car, drive });
-        if (drive && drive.metres < (best?.metres ?? Infinity)) best = { ...drive, car };
-      }
-    }
-
-    if (best) await flagOffRoad(tried);
-    return scaled(best);
+    const { nearest, tried } = await nearestByRoad(routeEngine, cars, point);
+    if (nearest) await flagOffRoad(tried);
+    return scaled(nearest);
   }
 
   const freeCars = () => db.Driver.findFree(heardSince());
