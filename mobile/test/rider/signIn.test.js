@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { readCode } from '../../src/screens/auth/code/hooks/useCodeForm.js';
+import { findCountries, toE164 } from '../../src/services/phoneNumbers.js';
+import { createRig, pass, tap } from './riderRig.js';
+
+test.each([
+  ['741-2345', 'SR', '+5977412345'],
+  [' +597 741 2345 ', 'NL', '+5977412345'],
+  ['00597 7412345', 'US', '+5977412345'],
+  ['5977412345', 'SR', '+5977412345'],
+  ['06 1234 5678', 'NL', '+31612345678'],
+  ['none', 'SR', undefined],
+])('"%s" under %s is %s', (typed, country, phone) => {
+  expect(toE164(typed, country)).toBe(phone);
+});
+
+test.each(['482913', '482 913', '12482913', 'Tyari: 482913 is your code for 5 minutes.'])(
+  'the code in "%s" is found',
+  (text) => {
+    expect(readCode(text)).toBe('482913');
+  },
+);
+
+test.each([
+  ['', 'Suriname'],
+  ['+597', 'Suriname'],
+  ['0031', 'Nederland'],
+  ['BELGIE ', 'België'],
+  ['germany', 'Duitsland'],
+])('the country search "%s" gives %s first', (text, name) => {
+  expect(findCountries(text, 'nl')[0].name).toBe(name);
+});
+
+async function askForCode(answer) {
+  const rig = await createRig();
+  await rig.secureStorage.remove('session');
+  rig.backend.answers['POST /auth/code'] = () => answer(rig.backend.now());
+  rig.setPhoneClockAhead(10 * MINUTE);
+  await rig.launch();
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '7412345');
+  await tap('Send code');
+}
+
+test.each([
+  ['a new code', (now) => ({ phone: '+5977412345', resendAt: new Date(now + 40 * SECOND) })],
+  [
+    'a code sent a moment ago',
+    () => ({ status: 429, error: { code: 'resend_too_soon', details: { retryAfterSeconds: 40 } } }),
+  ],
+])("the resend timer for %s runs on the server's clock", async (_, answer) => {
+  await askForCode(answer);
+  expect(screen.getByRole('button', { name: 'Resend code in 40 s' })).toBeDisabled();
+  await pass(41 * SECOND);
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});
+
+test('after a failed SMS, a code that arrives late can still be entered', async () => {
+  await askForCode(() => ({ status: 503, error: { code: 'sms_failed' } }));
+  expect(screen.getByText(/We could not send the SMS/)).toBeOnTheScreen();
+  await tap('I have a code');
+  expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+});

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { Linking } from 'react-native';
+import { nearestTurn } from '../../src/components/map/carMotion.js';
+import { Text } from '../../src/components/Text.js';
+import { needsReframing } from '../../src/screens/rider/ride/framing.js';
+import { createRig, pass, tap } from './riderRig.js';
+
+jest.mock('../../src/components/Text.js', () => ({
+  Text: jest.fn(jest.requireActual('../../src/components/Text.js').Text),
+}));
+
+const RECEIPT = { number: 'TY-1', lines: [], total: '12.06', paidAt: '2027-01-15T02:30:00.000Z' };
+
+let rig;
+beforeEach(async () => {
+  rig = await createRig();
+  rig.moveRide('en_route');
+});
+
+const hearCar = (changes) =>
+  rig.hear({ type: 'driver.location', rideId: 'ride-1', ...rig.car(changes) });
+
+test('a new car position renders only the marker and the ETA', async () => {
+  await rig.launch();
+  await pass(5 * SECOND);
+  jest.clearAllMocks();
+
+  await hearCar({ lat: 5.8295, etaSeconds: 240 });
+  await pass(2.5 * SECOND);
+  const halfway = rig.MapMarker.mock.lastCall[0].point;
+  await pass(3 * SECOND);
+
+  expect(Text.mock.calls.map(([props]) => props.children)).toEqual(['4\u00a0min', '05:04']);
+  expect(rig.Map).not.toHaveBeenCalled();
+  expect(halfway.lat).toBeCloseTo(5.82975, 4);
+  expect(rig.MapMarker.mock.lastCall[0].point.lat).toBeCloseTo(5.8295, 4);
+});
+
+test('the camera waits until the car has come much nearer, or leaves the view', () => {
+  const reframesAt = (lat) => needsReframing(rig.backend.ride, rig.car(), rig.car({ lat }));
+  expect([5.8305, 5.828, 5.825, 5.832].map(reframesAt)).toEqual([false, false, true, true]);
+});
+
+test('the car turns the short way round', () => {
+  expect([nearestTurn(350, 10), nearestTurn(10, 350), nearestTurn(370, 90)]).toEqual([
+    370, -10, 450,
+  ]);
+});
+
+test.each([-10, 10])(
+  '"Updating…" shows after 60 s on a phone that is %i minutes off',
+  async (minutes) => {
+    rig.setPhoneClockAhead(minutes * MINUTE);
+    await rig.launch();
+    await pass(58 * SECOND);
+    expect(screen.queryByText('Updating…')).toBeNull();
+    await pass(3 * SECOND);
+    expect(screen.getAllByText('Updating…')).toHaveLength(2);
+    await hearCar();
+    expect(screen.queryByText('Updating…')).toBeNull();
+  },
+);
+
+test('an older state or position that arrives late changes nothing', async () => {
+  const [oldRide, oldCar] = [rig.backend.ride, rig.car()];
+  await rig.launch();
+  await rig.hear({
+    type: 'ride.state',
+    ride: rig.moveRide('in_progress', { car: rig.car({ etaSeconds: 600 }) }),
+  });
+  await rig.hear({ type: 'ride.state', ride: oldRide });
+  await hearCar(oldCar);
+  expect(screen.getByText('On the trip')).toBeOnTheScreen();
+  expect(screen.getByText('10 min')).toBeOnTheScreen();
+});
+
+test.each(
+  [
+    ['requested', 'Finding a driver'],
+    ['arrived', 'Driver has arrived'],
+    ['awaiting_payment', 'Awaiting payment'],
+    ['no_driver', 'No drivers available'],
+    [
+      'cancelled',
+      'Dispatch cancelled this ride. Reason: Flooded',
+      { cancelledBy: 'ops', cancelReason: 'Flooded' },
+    ],
+    ['completed', '14 Jan 2027, 23:30', { receipt: RECEIPT }],
+  ].map(([status, words, changes]) => ({ status, words, changes })),
+)(
+  'a ride that became $status while the app was closed opens on "$words"',
+  async ({ status, words, changes }) => {
+    await rig.launch();
+    await pass(2 * SECOND);
+    rig.moveRide(status, changes);
+    await rig.launch();
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  },
+);
+
+test('a change of driver is said in words', async () => {
+  await rig.launch();
+  await rig.hear({
+    type: 'ride.state',
+    ride: rig.moveRide('requested', { reassigned: true, car: null }),
+  });
+  expect(screen.getByText(/We are finding you another/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('The car')).toBeNull();
+  await rig.hear({ type: 'ride.state', ride: rig.moveRide('assigned', { reassigned: true }) });
+  expect(screen.getByText(/You have a new driver/)).toBeOnTheScreen();
+});
+
+test('a tapped push brings up the ride from another screen', async () => {
+  await rig.launch();
+  await tap('History');
+  rig.moveRide('arrived');
+  await rig.tapPush({ event: 'driver_arrived', rideId: 'ride-1' });
+  expect(screen.getByText('Driver has arrived')).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'History' })).toBeNull();
+});
+
+test('Call dials the work number, or else dispatch, and Emergency dials 115', async () => {
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await rig.launch();
+  await tap('Call dispatch');
+  await rig.hear({
+    type: 'ride.state',
+    ride: rig.moveRide('arrived', { workPhone: '+5978000001' }),
+  });
+  await tap('Call driver');
+  dial.mockRejectedValueOnce(new Error('No phone app'));
+  await tap(/Emergency/);
+  expect(dial.mock.calls.flat()).toEqual(['tel:+597471234', 'tel:+5978000001', 'tel:115']);
+  expect(screen.getByText(/Dial 115 on a phone/)).toBeOnTheScreen();
+});
