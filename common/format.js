@@ -1,8 +1,8 @@
-import { tz } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
-import { TIME_ZONE } from './city.js';
+import { UTC_OFFSET_MS } from './city.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 const DATE_LOCALES = { en: enGB, nl };
@@ -24,8 +24,11 @@ export const formatKm = (distanceKm, language) =>
 /** A wait in whole minutes. It never reads 0 while the car is still under way. */
 export const wholeMinutes = (seconds) => Math.max(1, Math.round(seconds / 60));
 
-const inParamaribo = (pattern) => (moment, language) =>
-  format(moment, pattern, { in: tz(TIME_ZONE), locale: DATE_LOCALES[language] ?? enGB });
+// By offset and not by zone, which would need more of Intl than phones have.
+const inParamaribo = (pattern) => (moment, language) => {
+  const wallClock = new UTCDateMini(new Date(moment).getTime() + UTC_OFFSET_MS);
+  return format(wallClock, pattern, { locale: DATE_LOCALES[language] ?? enGB });
+};
 
 export const formatTime = inParamaribo('HH:mm');
 export const formatDate = inParamaribo('d MMM yyyy');

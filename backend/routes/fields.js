@@ -52,6 +52,7 @@ export const money = Joi.alternatives(
   oneLine
     .replace(',', '.')
     .pattern(/^\d{1,6}(\.\d{1,2})?$/)
-    .message('{#label} must be an amount such as 12.06'),
+    .message('{#label} must be an amount such as 12.06')
+    .required(),
   Joi.number().strict().min(0),
 );

@@ -1,0 +1,112 @@
+import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
+import { FIRST_SERVICE_AREA } from '../data/firstServiceArea.js';
+
+const SIGNED_IN = 'rider driver ops';
+const ANYONE = `stranger ${SIGNED_IN}`;
+
+const point = { lat: TORARICA.lat, lng: TORARICA.lng };
+const login = { phone: '7412345', code: '123456', language: 'nl' };
+const days = { from: '2027-01-01', to: '2027-01-02' };
+const list = { q: 'a', status: '', cursor: '' };
+const car = { model: 'Leaf', plate: 'PX 1', colour: 'Red' };
+const area = { name: 'North', polygon: FIRST_SERVICE_AREA, active: true };
+const driver = {
+  phone: '7410001',
+  fullName: 'New Driver',
+  vehicleId: null,
+  workPhone: '7410002',
+  vettedOn: '2026-01-01',
+  hours: { start: '07:00', end: '15:00', days: [1] },
+  convertRider: false,
+};
+
+/** Each route as [who may call it, a sound body or query]. The guard tests fail if one is missing. */
+const ROUTES = {
+  'GET /health': [ANYONE],
+  'GET /service': [ANYONE],
+  'GET /admin': [ANYONE],
+  'GET /admin/{*page}': [ANYONE],
+  'GET /photos/:id': [ANYONE],
+  'GET /share/:token': [ANYONE],
+  'GET /share/:token/trip': [ANYONE],
+  'POST /auth/code': [ANYONE, { phone: login.phone, language: 'nl' }],
+  'POST /auth/verify': [ANYONE, login],
+  'POST /auth/ops-verify': [ANYONE, login],
+
+  'POST /auth/sign-out': [SIGNED_IN],
+  'GET /me': [SIGNED_IN],
+  'PATCH /me': [SIGNED_IN, { firstName: 'Mo', language: 'nl' }],
+  'DELETE /me': ['rider driver'],
+  'PUT /me/device-token': [SIGNED_IN, { token: 'device', platform: 'ios' }],
+  'GET /places': [SIGNED_IN, { q: 'mall', ...point }],
+  'GET /places/reverse': [SIGNED_IN, point],
+  'GET /rides': ['rider driver', { cursor: '1' }],
+  'GET /rides/current': ['rider driver'],
+  'GET /rides/:id': [SIGNED_IN],
+  'GET /rides/:id/receipt.pdf': ['rider ops'],
+  'POST /rides/:id/cancel': [SIGNED_IN, { reason: 'Rain' }],
+
+  'GET /places/recent': ['rider'],
+  'GET /me/places': ['rider'],
+  'POST /me/places': ['rider', { kind: 'other', name: 'Gym', place: TORARICA }],
+  'DELETE /me/places/:id': ['rider'],
+  'GET /cars/nearest': ['rider', point],
+  'POST /quotes': ['rider', { pickup: TORARICA, dropoff: HERMITAGE_MALL }],
+  'POST /rides': ['rider', { quoteId: '00000000-0000-4000-8000-000000000000', pickupNote: 'Gate' }],
+  'POST /rides/:id/rating': ['rider', { stars: 4, feedback: 'Fine' }],
+  'POST /rides/:id/share': ['rider'],
+  'DELETE /rides/:id/share': ['rider'],
+
+  'GET /driver/shift': ['driver'],
+  'PUT /driver/shift': ['driver', { onShift: true, ...point, batteryPercent: 50 }],
+  'PATCH /driver/shift': ['driver', { pause: 'break', batteryPercent: 50 }],
+  'POST /driver/location': ['driver', { ...point, ageMs: 0 }],
+  'GET /driver/today': ['driver'],
+  'POST /rides/:id/decline': ['driver'],
+  'POST /rides/:id/status': ['driver', { status: 'arrived', ageMs: 0 }],
+  'POST /rides/:id/card-declined': ['driver'],
+  'POST /rides/:id/payment': ['driver ops', { amount: '5.00', approvalRef: '1234', ageMs: 0 }],
+
+  'GET /ops/figures': ['ops', { day: days.from }],
+  'GET /ops/day-close': ['ops', { ...days, cursor: '' }],
+  'GET /ops/day-close/entries': ['ops', { ...days, driverId: '', kind: '', cursor: '' }],
+  'GET /ops/day-close.csv': ['ops', days],
+  'GET /ops/rides': ['ops', { ...list, ...days, driverId: '' }],
+  'GET /ops/feedback': ['ops', { ...days, stars: 1, handled: false, driverId: '', cursor: '' }],
+  'PATCH /ops/feedback/:id': ['ops', { handled: true }],
+  'GET /ops/drivers': ['ops', list],
+  'POST /ops/drivers': ['ops', driver],
+  'PATCH /ops/drivers/:id': ['ops', driver],
+  'POST /ops/drivers/:id/deactivate': ['ops', { despiteRide: false }],
+  'GET /ops/vehicles': ['ops', list],
+  'POST /ops/vehicles': ['ops', car],
+  'PATCH /ops/vehicles/:id': ['ops', car],
+  'POST /ops/areas': ['ops', area],
+  'PATCH /ops/areas/:id': ['ops', area],
+  'PATCH /ops/settings': ['ops', { dispatchPhone: '471234', companyName: 'Tyari', etaScale: 1 }],
+  'GET /ops/accounts': ['ops', { cursor: '' }],
+  'POST /ops/accounts': ['ops', { phone: '7410003', firstName: 'Mo', convertRider: false }],
+  'GET /ops/deletions': ['ops', { cursor: '' }],
+  'GET /ops/log': ['ops', { actorId: '', subjectType: '', cursor: '' }],
+};
+
+/** The app's own routes, each with its entry. One under /ops that takes no fields needs none. */
+export const routesOf = (app) =>
+  app.router.stack.flatMap(({ route }) => {
+    if (!route) return [];
+    const [method] = Object.keys(route.methods);
+    const name = `${method.toUpperCase()} ${route.path}`;
+    const [roles, fields] = ROUTES[name] ?? (route.path.startsWith('/ops/') ? ['ops'] : []);
+    if (!roles) throw new Error(`${name} is missing from the route table`);
+    return { name, method, path: route.path, roles: roles.split(' '), fields };
+  });
+
+/** Calls a route, with the fields as its query or its body. */
+export function callRoute(user, { method, path }, { id, fields }) {
+  const text = (value) =>
+    encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
+  const url = path.replace(/:\w+|\{.*\}/, () => text(id));
+  if (method !== 'get') return user[method](url, fields);
+  const query = Object.entries(fields ?? {}).map(([key, value]) => `${key}=${text(value)}`);
+  return user.get(`${url}?${query.join('&')}`);
+}

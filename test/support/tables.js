@@ -1,0 +1,16 @@
+/** Every row of every table as text, by table. */
+export async function dumpTables({ db }) {
+  const select = (sql) => db.sequelize.query(sql, { type: 'SELECT' });
+  const tables = await select(
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  const dumps = await select(
+    tables
+      .map(
+        ({ name }) =>
+          `SELECT '${name}' AS name, string_agg(t::text, ' ' ORDER BY t::text) AS text FROM ${name} t`,
+      )
+      .join(' UNION ALL '),
+  );
+  return Object.fromEntries(dumps.map(({ name, text }) => [name, text ?? '']));
+}
