@@ -31,7 +31,7 @@ export function createRideController({ assignments, payments, rides, trips }) {
     },
 
     async list(req, res) {
-      res.json(await rides.history(req.user, req.input.cursor));
+      res.type('json').send(await rides.historyJson(req.user, req.input.cursor));
     },
 
     async showCurrent(req, res) {

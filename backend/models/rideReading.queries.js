@@ -1,24 +1,8 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
-
-const SUMMARY_COLUMNS = `
-  r.id, r.serial, r.quote_id, r.rider_id, r.driver_id, r.status, r.version, r.fare, r.vehicle,
-  r.created_at, r.assigned_at, r.arrived_at, r.started_at, r.ended_at,
-  r.cancelled_by, r.cancel_reason,
-  q.currency, q.distance_km, q.pickup, q.dropoff,
-  d.full_name, d.photo_url,
-  p.method, p.approval_ref, p.confirmed_at, p.state AS payment_state,
-  c.number, c.lines, c.issued_at,
-  g.stars, g.feedback`;
-
-const SUMMARY_JOINS = `
-  JOIN quotes q ON q.id = r.quote_id
-  LEFT JOIN drivers d ON d.user_id = r.driver_id
-  LEFT JOIN payments p ON p.ride_id = r.id
-  LEFT JOIN receipts c ON c.ride_id = r.id
-  LEFT JOIN ratings g ON g.ride_id = r.id`;
+import { PAYMENT, RATING, SUMMARY, SUMMARY_JOINS } from './rideSummary.sql.js';
 
 const wholeRides = (condition) => `
-  SELECT ${SUMMARY_COLUMNS},
+  SELECT ${SUMMARY.everyone} AS summary, ${RATING} AS rating, ${PAYMENT} AS payment,
          r.pickup_note, r.status_at, r.deadline_at, r.card_declined_at, r.lost_driver_id,
          r.eta_seconds, q.route_geometry, u.first_name, u.phone,
          d.work_phone, d.last_lat, d.last_lng, d.last_heading, d.last_seen_at, d.off_road,
@@ -36,23 +20,23 @@ const RIDES_SEARCHED_FOR_RECENTS = 50;
 /** Rides with everything joined on, as the rows that views/ride.view.js takes. */
 export function rideReadingQueries(prepare) {
   const perRole = (sqlFor) => ({
-    rider: prepare(sqlFor('rider_id')),
-    driver: prepare(sqlFor('driver_id')),
+    rider: prepare(sqlFor('rider')),
+    driver: prepare(sqlFor('driver')),
   });
 
   const selectById = prepare(wholeRides('r.id = $1'));
   const selectShared = prepare(
     wholeRides('r.is_open AND r.id = (SELECT ride_id FROM trip_shares WHERE token_hash = $1)'),
   );
-  const selectOpen = perRole((owner) => wholeRides(`r.${owner} = $1 AND r.is_open`));
+  const selectOpen = perRole((role) => wholeRides(`r.${role}_id = $1 AND r.is_open`));
   const selectPage = perRole(
-    (owner) => `
-      SELECT ${SUMMARY_COLUMNS}
-      FROM ${newest(`${owner} = $1 AND serial < $2`, PAGE_SIZE + 1)} ${SUMMARY_JOINS}
+    (role) => `
+      SELECT r.serial, ${SUMMARY[role]}::text AS json
+      FROM ${newest(`${role}_id = $1 AND serial < $2`, PAGE_SIZE + 1)} ${SUMMARY_JOINS}
       ORDER BY r.serial DESC`,
   );
   const selectDriven = prepare(`
-    SELECT ${SUMMARY_COLUMNS}
+    SELECT ${SUMMARY.driver} AS summary
     FROM ${newest('driver_id = $1', MOST_RIDES_IN_A_DAY)} ${SUMMARY_JOINS}
     WHERE coalesce(p.confirmed_at, r.status_at) >= $2
     ORDER BY r.serial DESC`);
@@ -69,7 +53,8 @@ export function rideReadingQueries(prepare) {
     readOpenOf: async (user) => (await selectOpen[user.role]([user.id]))[0],
     /** One row more than a page, which tells whether another page follows. */
     readPageOf: (user, cursor = PAST_EVERY_SERIAL) => selectPage[user.role]([user.id, cursor]),
-    readDrivenSince: (driverId, since) => selectDriven([driverId, since]),
+    readDrivenSince: async (driverId, since) =>
+      (await selectDriven([driverId, since])).map((row) => row.summary),
     readDestinations: async (riderId, count) =>
       (await selectDestinations([riderId, count])).map((row) => row.place),
   };

@@ -11,8 +11,8 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
   async function sendRide(id) {
     const ride = await db.Ride.read(id);
     const stateFor = (role) => ({ type: 'ride.state', ride: rideView(ride, role) });
-    hub.sendToUser(ride.rider_id, stateFor('rider'));
-    hub.sendToUser(ride.driver_id, stateFor('driver'));
+    hub.sendToUser(ride.summary.riderId, stateFor('rider'));
+    hub.sendToUser(ride.summary.driverId, stateFor('driver'));
     hub.sendToOps(stateFor('ops'));
   }
 

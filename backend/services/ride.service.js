@@ -1,17 +1,16 @@
 import { tz } from '@date-fns/tz';
 import { TIME_ZONE } from '@tyari/common/city.js';
-import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { startOfDay } from 'date-fns/startOfDay';
 import { Refusal } from '../utils/refusal.js';
 import { receiptPdf } from '../views/receiptPdf.view.js';
-import { rideSummaryView, rideView } from '../views/ride.view.js';
+import { ridePageJson, rideView } from '../views/ride.view.js';
 import { maySeeRide } from './moveRide.js';
 
 /** Rides as each user may see them. */
 export function createRideService({ db, clock, operation }) {
   async function readRow(user, rideId) {
     const row = await db.Ride.read(rideId);
-    if (row && maySeeRide(user, { riderId: row.rider_id, driverId: row.driver_id })) return row;
+    if (row && maySeeRide(user, row.summary)) return row;
     throw new Refusal('not_found');
   }
 
@@ -22,22 +21,15 @@ export function createRideService({ db, clock, operation }) {
     return row ? rideView(row, user.role) : null;
   }
 
-  async function history(user, cursor) {
-    const rows = await db.Ride.readPageOf(user, cursor);
-    const page = rows.slice(0, PAGE_SIZE);
-    return {
-      rides: page.map((row) => rideSummaryView(row, user.role)),
-      nextCursor: rows.length > PAGE_SIZE ? page.at(-1).serial : null,
-    };
-  }
+  const historyJson = async (user, cursor) => ridePageJson(await db.Ride.readPageOf(user, cursor));
 
   async function drivenToday(driverId) {
     const midnight = new Date(startOfDay(clock.now(), { in: tz(TIME_ZONE) }).getTime());
-    const [rows, summary] = await Promise.all([
+    const [rides, summary] = await Promise.all([
       db.Ride.readDrivenSince(driverId, midnight),
       db.Payment.totalsSince(driverId, midnight),
     ]);
-    return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
+    return { rides, summary };
   }
 
   async function printReceipt(user, rideId) {
@@ -47,5 +39,5 @@ export function createRideService({ db, clock, operation }) {
     return { number: ride.receipt.number, pdf };
   }
 
-  return { read, current, history, drivenToday, printReceipt };
+  return { read, current, historyJson, drivenToday, printReceipt };
 }
