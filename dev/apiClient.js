@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@tyari/common/limits.js';
+import { nextTripStatus } from '@tyari/common/rideStates.js';
 
 /** The public API as one user. Each call resolves `{ status, body, headers }`, refusals included. */
 export function createApiClient(serverUrl, token) {
@@ -33,4 +34,12 @@ export async function ok(request) {
   const { status, body } = await request;
   if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
   return body;
+}
+
+/** Taps a driver's main button: the trip's next step or, after the last, the payment. */
+export function takeNextStep(driver, { id, status, fare }) {
+  const next = nextTripStatus(status);
+  return next
+    ? driver.post(`/rides/${id}/status`, { status: next })
+    : driver.post(`/rides/${id}/payment`, { amount: fare });
 }

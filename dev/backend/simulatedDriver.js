@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { decodeRoute, headingBetween, metresBetween } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
-import { nextTripStatus } from '@tyari/common/rideStates.js';
-import { ok } from '../apiClient.js';
+import { ok, takeNextStep } from '../apiClient.js';
 
 const TICK_MS = 2 * SECOND;
 
@@ -38,11 +37,7 @@ export async function simulateDriver({ api, satnav, start, batteryPercent, stand
     if (leg?.key !== key) leg = { key, ticks: 0, way: await wayFor(ride) };
     const progress = ++leg.ticks / TICKS_IN[ride.status];
     position = { heading: position.heading, ...pointAlong(leg.way, progress) };
-    if (progress <= 1) return;
-
-    const status = nextTripStatus(ride.status);
-    if (status) await api.post(`/rides/${ride.id}/status`, { status });
-    else await api.post(`/rides/${ride.id}/payment`, { amount: ride.fare });
+    if (progress > 1) await takeNextStep(api, ride);
   }
 
   async function keepShift() {

@@ -1,5 +1,4 @@
-import { nextTripStatus } from '@tyari/common/rideStates.js';
-import { createApiClient, ok } from '../../dev/apiClient.js';
+import { createApiClient, ok, takeNextStep } from '../../dev/apiClient.js';
 import { HERMITAGE_MALL, northOf, TORARICA } from './places.js';
 import { openTestSocket } from './socket.js';
 
@@ -76,11 +75,7 @@ export function createPeople({ url, db, services, clock, settle }) {
     async function driveTo(status) {
       let ride = await driver.ride();
       while (ride.status !== status) {
-        const next = nextTripStatus(ride.status);
-        const step = next
-          ? driver.post(`/rides/${ride.id}/status`, { status: next })
-          : driver.post(`/rides/${ride.id}/payment`, { amount: ride.fare });
-        ({ ride } = await ok(step));
+        ({ ride } = await ok(takeNextStep(driver, ride)));
         await settle();
       }
       return ride;
