@@ -51,6 +51,7 @@ export const ERROR_STATUS = {
   not_a_photo: 422,
   not_geojson: 422,
   outline_missing: 422,
+  outline_bad_corner: 422,
   outline_not_in_degrees: 422,
   outline_swapped: 422,
   outline_crosses_itself: 422,

@@ -14,10 +14,11 @@ CREATE INDEX ratings_by_time ON ratings (created_at, ride_id);
 CREATE INDEX ratings_by_stars ON ratings (stars, created_at, ride_id);
 CREATE INDEX ratings_by_driver ON ratings (driver_id, created_at, ride_id);
 CREATE INDEX ratings_by_driver_and_stars ON ratings (driver_id, stars, created_at, ride_id);
-CREATE INDEX ratings_handled ON ratings (created_at, ride_id) WHERE handled_at IS NOT NULL;
-CREATE INDEX ratings_to_handle ON ratings (created_at, ride_id) WHERE handled_at IS NULL;
-CREATE INDEX ratings_to_handle_by_stars ON ratings (stars, created_at, ride_id)
-  WHERE handled_at IS NULL;
+CREATE INDEX ratings_by_handled ON ratings (num_nonnulls(handled_at), created_at, ride_id);
+CREATE INDEX ratings_by_handled_and_stars
+  ON ratings (num_nonnulls(handled_at), stars, created_at, ride_id);
+CREATE INDEX ratings_by_handled_and_driver
+  ON ratings (num_nonnulls(handled_at), driver_id, created_at, ride_id);
 
 CREATE INDEX payments_by_time ON payments (confirmed_at);
 CREATE INDEX payments_to_resolve ON payments (confirmed_at) WHERE state = 'unresolved';

@@ -4,7 +4,7 @@ import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { PAGE_DATA, queryClient } from '../services/queryClient.js';
 import { forgetSession } from '../services/session.js';
 
-const REFRESH_EVERY_MS = SECOND;
+const REFRESH_EVERY_MS = 2 * SECOND;
 const CHANGES = ['ride.state', 'shift.state', 'service.changed'];
 
 const SocketContext = createContext(null);
@@ -52,7 +52,8 @@ export function SocketProvider({ children }) {
       },
       onMessage(message) {
         listeners.forEach((listener) => listener(message));
-        if (CHANGES.includes(message.type)) refresh();
+        // A tab in the background catches up when it is looked at again.
+        if (CHANGES.includes(message.type) && !document.hidden) refresh();
       },
       onDown: () => setIsDown(true),
       onSignedOut: forgetSession,

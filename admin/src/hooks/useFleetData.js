@@ -16,6 +16,7 @@ const FLEET_QUERY = {
   queryFn: async ({ signal }) => fleetOf(await http.get('/ops/live', { signal })),
   select: (fleet) => describeFleet(fleet, serverNow()),
   refetchInterval: MINUTE,
+  refetchIntervalInBackground: true,
   // It changes every second, and is out of date as soon as the page stops listening.
   structuralSharing: false,
   gcTime: 0,

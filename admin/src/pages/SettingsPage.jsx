@@ -19,7 +19,7 @@ export default function SettingsPage() {
       <Loaded query={settingsQuery}>{({ settings }) => <DetailCards settings={settings} />}</Loaded>
       <Card
         title="Pickup times"
-        subtitle="The median wait that quotes promised, against the wait that riders had, over the last week."
+        subtitle="The median wait that the app promised, against the wait that riders had, over the last week."
       >
         <Loaded query={pickupTimesQuery}>{(report) => <PickupTimes report={report} />}</Loaded>
       </Card>

@@ -38,7 +38,7 @@ const UNRESOLVED_CHARGES = `
 const UNHANDLED_RATINGS = `
   SELECT ${DRIVER}, g.ride_id AS "rideId", g.stars, g.created_at AS since
   FROM generate_series(1, $mostStars::int) low (stars), LATERAL (
-    SELECT * FROM ratings WHERE handled_at IS NULL AND stars = low.stars
+    SELECT * FROM ratings WHERE num_nonnulls(handled_at) = 0 AND stars = low.stars
     ORDER BY created_at DESC LIMIT ${MOST_ALERTS_OF_A_KIND}
   ) g JOIN drivers d ON d.user_id = g.driver_id
   ORDER BY since DESC LIMIT ${MOST_ALERTS_OF_A_KIND}`;

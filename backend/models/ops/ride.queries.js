@@ -7,14 +7,17 @@ const RIDES = {
     q.pickup ->> 'label' AS "pickupLabel", q.dropoff ->> 'label' AS "dropoffLabel",
     u.first_name AS "riderName", u.phone AS "riderPhone",
     d.full_name AS "driverName", r.vehicle ->> 'plate' AS plate`,
-  from: `
-    rides r
-    JOIN quotes q ON q.id = r.quote_id
-    JOIN users u ON u.id = r.rider_id
-    LEFT JOIN drivers d ON d.user_id = r.driver_id`,
   order: { 'r.created_at': 'timestamptz', 'r.serial': 'bigint' },
   newestFirst: true,
 };
+
+// LIMIT and OFFSET fence a subquery off from the planner, which would otherwise read every user for
+// a search, or all of a driver's past to find their one open ride.
+const OPEN_RIDES = '(SELECT * FROM rides WHERE is_open OFFSET 0)';
+const RIDE_JOINS = `
+  CROSS JOIN LATERAL (SELECT * FROM quotes WHERE id = r.quote_id LIMIT 1) q
+  CROSS JOIN LATERAL (SELECT * FROM users WHERE id = r.rider_id LIMIT 1) u
+  LEFT JOIN LATERAL (SELECT * FROM drivers WHERE user_id = r.driver_id LIMIT 1) d ON true`;
 
 const RIDE_HAS_WORDS = matchesSearch(
   'u.first_name',
@@ -60,7 +63,6 @@ export const rideQueries = ({ select, selectOne, selectPage }) => ({
   pageOfRides(filters) {
     const { q, status, rideId, riderId, driverId, vehicleId, since, until } = filters;
     const where = [
-      (status === 'open' || isOpen(status)) && 'r.is_open',
       status && status !== 'open' && 'r.status = $status',
       rideId && 'r.id = $rideId',
       riderId && 'r.rider_id = $riderId',
@@ -72,7 +74,8 @@ export const rideQueries = ({ select, selectOne, selectPage }) => ({
       until && 'r.created_at < $until',
       q && RIDE_HAS_WORDS,
     ];
-    return selectPage({ ...RIDES, where }, filters);
+    const from = `${status === 'open' || isOpen(status) ? OPEN_RIDES : 'rides'} r ${RIDE_JOINS}`;
+    return selectPage({ ...RIDES, from, where }, filters);
   },
 
   pageOfFeedback(filters) {
@@ -80,8 +83,7 @@ export const rideQueries = ({ select, selectOne, selectPage }) => ({
     const where = [
       stars && 'g.stars = $stars',
       driverId && 'g.driver_id = $driverId',
-      handled === true && 'g.handled_at IS NOT NULL',
-      handled === false && 'g.handled_at IS NULL',
+      handled !== undefined && 'num_nonnulls(g.handled_at) = $handled::boolean::int',
       since && 'g.created_at >= $since',
       until && 'g.created_at < $until',
     ];

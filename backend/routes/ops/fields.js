@@ -17,7 +17,8 @@ export const oneOf = (...values) =>
     .empty('')
     .valid(...values);
 export const optionalId = id.empty('');
-export const search = line(MAX_LENGTH.search);
+// Numbers are stored as +597…, which people also dial as 00597….
+export const search = line(MAX_LENGTH.search).replace(/^00 ?597/, '+597');
 export const cursor = Joi.string().empty('').max(LONGEST_CURSOR);
 
 export const day = Joi.string()

@@ -6,8 +6,8 @@ import { changesBetween, lockRecord } from './records.js';
 function parseJson(file) {
   try {
     return JSON.parse(new TextDecoder().decode(file));
-  } catch {
-    throw new Refusal('not_geojson');
+  } catch (error) {
+    throw new Refusal('not_geojson', { problem: error.message });
   }
 }
 

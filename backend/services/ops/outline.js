@@ -76,11 +76,12 @@ function tidyPolygon(rings) {
 
 /** Every polygon in any GeoJSON, as one Polygon or MultiPolygon that is fit to be a service area. */
 export function outlineOf(geoJson) {
-  if (typeof geoJson?.type !== 'string' || geoJson.type === 'Topology')
-    throw new Refusal('not_geojson');
+  if (typeof geoJson?.type !== 'string' || geoJson.type === 'Topology') {
+    throw new Refusal('not_geojson', { problem: 'it is another kind of JSON' });
+  }
   const found = polygonsIn(geoJson);
   if (found.length === 0) throw new Refusal('outline_missing');
-  if (!found.every(isPolygon)) throw new Refusal('not_geojson');
+  if (!found.every(isPolygon)) throw new Refusal('outline_bad_corner');
 
   const rings = found.flat();
   const positions = rings.flat();

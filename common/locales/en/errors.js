@@ -54,7 +54,8 @@ export default {
   vehicle_unavailable: 'That car is not in service. Choose another.',
   not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
   not_geojson:
-    'That is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
+    'That is not GeoJSON ({{problem}}). In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
+  outline_bad_corner: 'A corner is not a pair of numbers, as in [-55.16, 5.83].',
   outline_missing: 'There is no polygon in it. Points and lines enclose no area.',
   outline_not_in_degrees:
     'The coordinates are not WGS 84 degrees. Save the file again with the CRS EPSG:4326.',

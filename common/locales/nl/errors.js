@@ -55,7 +55,9 @@ export default {
   plate_taken: 'Een auto in dienst heeft dit kenteken al.',
   vehicle_unavailable: 'Die auto is niet in dienst. Kies een andere.',
   not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
-  not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
+  not_geojson:
+    'Dat is geen GeoJSON ({{problem}}). Kies in QGIS bij het exporteren de indeling GeoJSON.',
+  outline_bad_corner: 'Een hoek is geen paar getallen, zoals [-55.16, 5.83].',
   outline_missing: 'Er staat geen polygoon in. Punten en lijnen omsluiten geen gebied.',
   outline_not_in_degrees:
     'De coördinaten zijn geen WGS 84-graden. Sla het bestand opnieuw op met CRS EPSG:4326.',

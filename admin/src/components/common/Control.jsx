@@ -1,5 +1,6 @@
 import { Description, Field, Input, Label, Select, Textarea } from '@headlessui/react';
 import classNames from 'classnames';
+import { ChevronDown } from 'lucide-react';
 
 const BOX =
   'w-full min-w-0 rounded-lg border border-outline bg-surface px-3 text-sm -outline-offset-1 placeholder:text-text-muted data-invalid:border-danger data-invalid:outline-danger';
@@ -7,13 +8,16 @@ const BOX =
 function Box({ type = 'text', options, ...props }) {
   if (options) {
     return (
-      <Select className={classNames(BOX, 'h-11 truncate')} {...props}>
-        {options.map(({ value, label }) => (
-          <option key={value} value={value}>
-            {label}
-          </option>
-        ))}
-      </Select>
+      <div className="relative">
+        <Select className={classNames(BOX, 'h-11 appearance-none truncate pr-9')} {...props}>
+          {options.map(({ value, label }) => (
+            <option key={value} value={value}>
+              {label}
+            </option>
+          ))}
+        </Select>
+        <ChevronDown size={16} className="pointer-events-none absolute top-3.5 right-3" />
+      </div>
     );
   }
   if (type === 'textarea') {

@@ -63,7 +63,6 @@ export function Form({
 
   return (
     <form
-      noValidate
       className="flex flex-col gap-4"
       onChange={() => setRefusal(null)}
       onSubmit={isSubmitting ? (event) => event.preventDefault() : send()}
@@ -91,11 +90,12 @@ export function Form({
       )}
       {choice ? (
         <div key="choice" className="flex flex-wrap justify-end gap-2">
-          <Button autoFocus onClick={decline}>
-            {choice.decline}
-          </Button>
           <Button variant="danger" onClick={send(choice.adds)}>
             {choice.accept}
+          </Button>
+          {/* Where the submit button was, so that a double click lands on the safe answer. */}
+          <Button autoFocus onClick={decline}>
+            {choice.decline}
           </Button>
         </div>
       ) : (

@@ -18,11 +18,16 @@ const cellClass = ({ alignEnd, wideOnly, isActions }) =>
     'w-0': isActions,
   });
 
+// Not on a control of the row's own, and not the end of selecting its text.
+const isPlainClick = ({ target }) =>
+  !target.closest('a, button, [role=menu]') && window.getSelection().isCollapsed;
+
 /**
  * The admin's one table. `list` comes from `usePagedList`. A column is `{ header, cell }`, and may
- * be `alignEnd`, `wideOnly` (left out on a narrow screen) or `isActions`.
+ * be `alignEnd`, `wideOnly` (left out on a narrow screen) or `isActions`. `onOpen` makes a whole row a
+ * shortcut for the mouse; the keyboard has the row's own link or menu.
  */
-export function Table({ label, list, columns, rowKey = (row) => row.id, blank, filters }) {
+export function Table({ label, list, columns, rowKey = (row) => row.id, blank, filters, onOpen }) {
   const { query, rows, toPrevious, toNext } = list;
   const top = useRef(null);
   const isFiltered = Object.keys(filters?.values ?? {}).length > 0;
@@ -48,7 +53,11 @@ export function Table({ label, list, columns, rowKey = (row) => row.id, blank, f
         </thead>
         <tbody className={classNames('divide-y', { 'animate-pulse': query.isPlaceholderData })}>
           {rows.map((row) => (
-            <tr key={rowKey(row)} className="hover:bg-background">
+            <tr
+              key={rowKey(row)}
+              className={classNames({ 'cursor-pointer hover:bg-background': onOpen })}
+              onClick={(event) => isPlainClick(event) && onOpen?.(row)}
+            >
               {columns.map((column) => (
                 <td key={column.header} className={cellClass(column)}>
                   {column.cell(row) ?? <span className="text-text-muted">–</span>}

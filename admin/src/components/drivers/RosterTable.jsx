@@ -1,4 +1,5 @@
 import { ShieldCheck, TriangleAlert, UsersRound } from 'lucide-react';
+import { useFormModal } from '../../context/FormModalContext.jsx';
 import { formatWeekdays } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { PhoneLink, TwoLines } from '../common/cells.jsx';
@@ -6,6 +7,7 @@ import { Pill } from '../common/Pill.jsx';
 import { Plate } from '../common/Plate.jsx';
 import { Table } from '../common/Table.jsx';
 import { CarState } from './CarState.jsx';
+import { editDriverForm } from './driverForms.js';
 import { DriverMenu } from './DriverMenu.jsx';
 
 const Missing = ({ children }) => (
@@ -67,11 +69,14 @@ const BLANK = {
 };
 
 export function RosterTable({ cars, ...props }) {
+  const openForm = useFormModal();
+
   return (
     <Table
       label="Drivers"
       rowKey={(driver) => driver.userId}
       blank={BLANK}
+      onOpen={(driver) => openForm(editDriverForm(driver, cars))}
       columns={[
         { header: 'Driver', cell: driverCell },
         { header: 'Car', cell: carCell },

@@ -21,6 +21,15 @@ export const editDriverForm = (driver, cars) => ({
   description: 'A new mobile number signs the driver out.',
   fields: driverFields(cars, driver.vehicle),
   values: toFormValues(driver),
+  choices: {
+    phone_is_rider: {
+      field: 'phone',
+      consequence: `That also happens when a driver tries a new number in the app. Giving it to ${driver.fullName} deletes the rider's account.`,
+      accept: "Delete the rider's account",
+      decline: 'Use another number',
+      adds: { convertRider: true },
+    },
+  },
   submitLabel: 'Save',
   onSubmit: (values) => save(http.patch(pathOf(driver), toRequestBody(values)), 'Driver saved.'),
 });

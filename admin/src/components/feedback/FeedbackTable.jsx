@@ -1,4 +1,5 @@
 import { Check, MessageSquareText, Undo2 } from 'lucide-react';
+import { useNavigate } from 'react-router-dom';
 import { saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { orErased } from '../../utils/format.js';
@@ -55,12 +56,14 @@ const BLANK = {
 };
 
 export function FeedbackTable(props) {
+  const navigate = useNavigate();
   return (
     <Table
       label="Feedback"
       columns={COLUMNS}
       rowKey={(rating) => rating.rideId}
       blank={BLANK}
+      onOpen={({ rideId }) => navigate(`/rides/${rideId}`)}
       {...props}
     />
   );

@@ -44,7 +44,7 @@ export function CarList({ cars, onChoose }) {
             <button
               type="button"
               className="relative flex w-full items-center justify-between gap-3 px-4 py-3 text-left -outline-offset-2 hover:bg-background"
-              onClick={() => onChoose(car)}
+              onClick={() => onChoose(car.driverId)}
             >
               <span className="min-w-0">
                 <span className="block truncate font-semibold">{car.fullName}</span>

@@ -1,25 +1,32 @@
 import { boundsAround, boundsOfAreas } from '@tyari/common/mapLayers.js';
-import { Maximize } from 'lucide-react';
 import { useMemo, useState } from 'react';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
-import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { CarCard } from './CarCard.jsx';
 import { FleetCounts } from './FleetCounts.jsx';
 import { FleetMap } from './FleetMap.jsx';
 import { SidePanel } from './SidePanel.jsx';
 
+// The neighbourhood, with the car moved clear of its card.
+const CLOSE_UP = { maxZoom: 14, offset: [160, 0] };
+
+/** The whole city, or the chosen car. The view is set once per choice, and is then the user's. */
+function useFleetCamera(areas, chosen) {
+  const [asChosen, setAsChosen] = useState(chosen);
+  if (asChosen?.driverId !== chosen?.driverId) setAsChosen(chosen);
+
+  return useMemo(() => {
+    if (asChosen?.position) return { bounds: boundsAround([asChosen.position]), ...CLOSE_UP };
+    return areas?.length > 0 && { bounds: boundsOfAreas(areas) };
+  }, [areas, asChosen]);
+}
+
 export function FleetBoard({ cars, waiting, areas }) {
   const { values, set } = useUrlFilters(['state', 'car']);
-  const [closeUp, setCloseUp] = useState(null);
-  const wholeCity = useMemo(() => areas?.length > 0 && { bounds: boundsOfAreas(areas) }, [areas]);
   const shownCars = values.state ? cars.filter((car) => car.state === values.state) : cars;
   const chosen = cars.find((car) => car.driverId === values.car);
-
-  function zoomTo({ driverId, position }) {
-    set({ car: driverId });
-    if (position) setCloseUp({ bounds: boundsAround([position]) });
-  }
+  const choose = (driverId) => set({ car: driverId });
+  const camera = useFleetCamera(areas, chosen);
 
   return (
     <>
@@ -36,25 +43,13 @@ export function FleetBoard({ cars, waiting, areas }) {
             cars={shownCars}
             waiting={waiting}
             areas={areas}
-            camera={closeUp ?? wholeCity}
+            camera={camera}
             chosenId={values.car}
-            onChoose={(car) => set({ car })}
+            onChoose={choose}
           />
-          {chosen && (
-            <CarCard key={chosen.driverId} car={chosen} onClose={() => set({ car: '' })} />
-          )}
-          {closeUp && (
-            <Button
-              small
-              icon={Maximize}
-              className="absolute top-2.5 right-12 shadow-card"
-              onClick={() => setCloseUp(null)}
-            >
-              Whole city
-            </Button>
-          )}
+          {chosen && <CarCard key={chosen.driverId} car={chosen} onClose={() => choose('')} />}
         </Card>
-        <SidePanel cars={shownCars} onChoose={zoomTo} />
+        <SidePanel cars={shownCars} onChoose={choose} />
       </div>
     </>
   );

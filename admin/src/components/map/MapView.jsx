@@ -60,11 +60,13 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
 
   useEffect(() => {
     if (!map || !camera) return;
-    map.fitBounds(camera.bounds, {
+    const { bounds, ...fit } = camera;
+    map.fitBounds(bounds, {
       padding: PADDING,
       maxZoom: CLOSEST_FIT_ZOOM,
       linear: true,
       duration: isPlaced.current ? CAMERA_MOVE_MS : 0,
+      ...fit,
     });
     isPlaced.current = true;
   }, [map, camera]);
@@ -78,8 +80,8 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
 }
 
 /**
- * Our base map, which moves whenever `camera` (`{ bounds }`) is a new object. In a browser with no
- * WebGL it shows `unavailable`, and the rest of the page goes on working.
+ * Our base map, which moves whenever `camera` (`bounds`, and any options of `fitBounds`) is a new
+ * object. In a browser with no WebGL it shows `unavailable`, and the page goes on working.
  */
 export class MapView extends Component {
   state = { hasFailed: false };

@@ -1,5 +1,6 @@
 import { formatKm, formatMoney } from '@tyari/common/format.js';
 import { Route } from 'lucide-react';
+import { useNavigate } from 'react-router-dom';
 import { formatPhone, orErased } from '../../utils/format.js';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
@@ -47,5 +48,14 @@ const BLANK = {
 };
 
 export function RideTable(props) {
-  return <Table label="Rides" columns={COLUMNS} blank={BLANK} {...props} />;
+  const navigate = useNavigate();
+  return (
+    <Table
+      onOpen={(ride) => navigate(`/rides/${ride.id}`)}
+      label="Rides"
+      columns={COLUMNS}
+      blank={BLANK}
+      {...props}
+    />
+  );
 }

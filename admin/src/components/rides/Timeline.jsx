@@ -47,7 +47,7 @@ export function Timeline({ events }) {
             </time>
             <span className="flex flex-col items-center pt-1.5">
               <span className={classNames('size-2.5 rounded-full', TONES[tone].dot)} />
-              <span className="mt-1.5 w-px flex-1 bg-border group-last:hidden" />
+              <span className="-mb-1.5 w-0.5 flex-1 bg-border group-last:hidden" />
             </span>
             <div className="min-w-0 pb-4 wrap-anywhere group-last:pb-0">
               <p className="font-medium">{label}</p>

@@ -58,5 +58,14 @@ const BLANK = {
 };
 
 export function VehicleTable(props) {
-  return <Table label="Vehicles" columns={COLUMNS} blank={BLANK} {...props} />;
+  const openForm = useFormModal();
+  return (
+    <Table
+      label="Vehicles"
+      columns={COLUMNS}
+      blank={BLANK}
+      onOpen={(vehicle) => openForm(editVehicleForm(vehicle))}
+      {...props}
+    />
+  );
 }
