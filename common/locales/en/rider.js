@@ -19,7 +19,7 @@ export default {
   area: {
     title: 'Service area',
     show: 'Show service area',
-    message: 'Both your pickup and your destination must lie inside the blue area.',
+    message: 'Both your pickup and your destination must lie inside the dashed line.',
     none: 'We are not taking bookings at the moment. Please check again later.',
   },
   search: {
@@ -43,7 +43,7 @@ export default {
         'Our map does not have this house number. Put the pin on the house, so that your fare is right.',
     },
     pinAt: 'Pin: {{spot}}',
-    outside: 'Move the pin inside the blue area.',
+    outside: 'Move the pin inside the dashed line.',
     confirm: {
       dropoff: 'Confirm destination',
       pickup: 'Confirm pickup',
@@ -60,8 +60,8 @@ export default {
     confirm: 'Confirm ride',
     change: { pickup: 'Change pickup: {{label}}', dropoff: 'Change destination: {{label}}' },
     outside: {
-      pickup: 'Choose a pickup inside the blue area.',
-      dropoff: 'Choose a destination inside the blue area.',
+      pickup: 'Choose a pickup inside the dashed line.',
+      dropoff: 'Choose a destination inside the dashed line.',
     },
   },
   note: {

@@ -19,7 +19,7 @@ export default {
   area: {
     title: 'Servicegebied',
     show: 'Servicegebied bekijken',
-    message: 'Je ophaalpunt en je bestemming moeten allebei in het blauwe gebied liggen.',
+    message: 'Je ophaalpunt en je bestemming moeten allebei binnen de stippellijn liggen.',
     none: 'We nemen op dit moment geen ritten aan. Kijk later nog eens.',
   },
   search: {
@@ -43,7 +43,7 @@ export default {
         'Dit huisnummer staat niet op onze kaart. Zet de pin op het huis, dan klopt je ritprijs.',
     },
     pinAt: 'Pin: {{spot}}',
-    outside: 'Zet de pin in het blauwe gebied.',
+    outside: 'Zet de pin binnen de stippellijn.',
     confirm: {
       dropoff: 'Bestemming bevestigen',
       pickup: 'Ophaalpunt bevestigen',
@@ -60,8 +60,8 @@ export default {
     confirm: 'Rit bevestigen',
     change: { pickup: 'Ophaalpunt wijzigen: {{label}}', dropoff: 'Bestemming wijzigen: {{label}}' },
     outside: {
-      pickup: 'Kies een ophaalpunt in het blauwe gebied.',
-      dropoff: 'Kies een bestemming in het blauwe gebied.',
+      pickup: 'Kies een ophaalpunt binnen de stippellijn.',
+      dropoff: 'Kies een bestemming binnen de stippellijn.',
     },
   },
   note: {

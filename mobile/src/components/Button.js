@@ -11,7 +11,6 @@ const VARIANTS = {
   danger: { fill: 'dangerText', ink: 'surface' },
   dangerSoft: { fill: 'dangerTint', ink: 'dangerText' },
   text: { ink: 'primary' },
-  dangerText: { ink: 'dangerText' },
 };
 
 const LABEL_VARIANTS = { small: 'smallStrong', regular: 'bodyStrong', huge: 'h3' };

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../styles/theme/index.js';
+import { FormScroll } from './FormScroll.js';
 import { Stack } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -18,8 +19,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           style={{ marginTop: top, marginBottom: bottom }}
           contentContainerStyle={styles.centre}
         >
@@ -33,7 +33,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
             {children}
             <Stack gap="sm">{actions}</Stack>
           </Stack>
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </Modal>
   );

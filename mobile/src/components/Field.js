@@ -1,17 +1,26 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
+import { useKeepInView } from './FormScroll.js';
 import { Row, Stack } from './Layout.js';
 import { InlineError } from './Notice.js';
 import { Text } from './Text.js';
 
 /** A labelled TextInput. `left` and `right` sit inside its box. */
-export function Field({ label, labelHidden, hint, error, left, right, style, onFocus, ...input }) {
+export function Field({ label, labelHidden, hint, error, left, right, style, ...input }) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const view = useRef(null);
+  const keepInView = useKeepInView();
+
+  function changeFocus(hasFocus) {
+    setFocused(hasFocus);
+    keepInView(hasFocus ? view : null);
+  }
+
   return (
-    <Stack gap="sm">
+    <Stack ref={view} collapsable={false} gap="sm">
       {!labelHidden && (
         <Text aria-hidden variant="smallStrong">
           {label}
@@ -25,11 +34,8 @@ export function Field({ label, labelHidden, hint, error, left, right, style, onF
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={() => setFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, input.multiline && styles.multiline, style]}
           {...input}
         />

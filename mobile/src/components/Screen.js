@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../hooks/useOnline.js';
 import { makeStyles } from '../styles/theme/index.js';
+import { FormScroll } from './FormScroll.js';
 import { IconButton } from './IconButton.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
@@ -58,13 +59,9 @@ export function Screen({
         </Row>
       </View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          contentContainerStyle={[styles.scroller, !footer && clearOfEdge]}
-        >
+        <FormScroll tabIndex={0} contentContainerStyle={[styles.scroller, !footer && clearOfEdge]}>
           <View style={styles.content}>{children}</View>
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[styles.fixed, !footer && clearOfEdge]}>{children}</View>
       )}

@@ -78,7 +78,7 @@ test('check 10: with no driver on shift, 3 minutes end in "No drivers available"
   rider,
   riderPhone,
 }) => {
-  const first = await rider.book();
+  const first = await rider.book({ pickupNote: 'By the lobby' });
   const { page } = await riderPhone({ showing: 'Finding a driver' });
   await world.advance(3 * MINUTE);
   await expectScreen(page, 'No drivers available');
@@ -88,7 +88,7 @@ test('check 10: with no driver on shift, 3 minutes end in "No drivers available"
   await expectScreen(page, 'Finding a driver');
   const second = await rider.ride();
   expect(second.id).not.toBe(first.id);
-  expect(second.dropoff).toEqual(first.dropoff);
+  expect(second).toMatchObject({ dropoff: first.dropoff, pickupNote: 'By the lobby' });
 
   await tap(page, 'Cancel');
   await tap(page, 'Cancel ride');

@@ -1,9 +1,18 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CityMap } from './CityMap.js';
 import { useStyles } from './MapLayout.styles.js';
 import { useFreeSpace } from './useFreeSpace.js';
+
+/** A view that the user has `reached` by hand is not applied again, which would end their gesture. */
+function useCamera(view, padding) {
+  const [applied, setApplied] = useState({});
+  if (padding !== applied.padding || (view !== applied.view && !view?.reached)) {
+    setApplied({ view, padding, camera: view && { ...view, padding } });
+  }
+  return applied.camera;
+}
 
 /**
  * A full-bleed map under one card. `view` is a camera without padding: it is framed, and `overlay`
@@ -14,10 +23,7 @@ export function MapLayout({ view, markers, overlay, top, control, footer, childr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { padding, cardHeight, measureCard } = useFreeSpace();
-  const camera = useMemo(
-    () => (view && cardHeight ? { ...view, padding } : undefined),
-    [view, cardHeight, padding],
-  );
+  const camera = useCamera(cardHeight ? view : undefined, padding);
 
   return (
     <View style={styles.screen}>

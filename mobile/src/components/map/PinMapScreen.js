@@ -1,11 +1,12 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useServiceInfo } from '../../hooks/useServiceInfo.js';
 import { DraggablePin } from './DraggablePin.js';
 import { MapLayout } from './MapLayout.js';
 
-const CITY_VIEW = { centre: CITY_CENTRE, zoom: 10.5 };
+const CITY_VIEW = { centre: CITY_CENTRE, zoom: 10.3 };
 const STREET_ZOOM = 15.2;
+const AT_REST_AFTER_MS = 200;
 
 /**
  * A MapLayout for choosing a spot. The pin stands in the middle, on `point`. The user moves the map
@@ -14,32 +15,25 @@ const STREET_ZOOM = 15.2;
 export function PinMapScreen({ point, end, onMove, movesOnTap, ...layout }) {
   const { areas } = useServiceInfo();
   const map = useRef(null);
-  const panned = useRef(false);
-  const [dropped, setDropped] = useState(null);
+  const [moved, setMoved] = useState(null);
 
   const { lat, lng } = point ?? {};
-  const keepsZoom = dropped?.lat === lat && dropped?.lng === lng;
-  const view = useMemo(
-    () =>
-      lat === undefined
-        ? CITY_VIEW
-        : { centre: { lat, lng }, zoom: keepsZoom ? undefined : STREET_ZOOM },
-    [lat, lng, keepsZoom],
-  );
+  const movedBy = moved && moved.lat === lat && moved.lng === lng ? moved.by : null;
+  const view = useMemo(() => {
+    if (lat === undefined) return CITY_VIEW;
+    return {
+      centre: { lat, lng },
+      zoom: movedBy ? undefined : STREET_ZOOM,
+      reached: movedBy === 'map',
+    };
+  }, [lat, lng, movedBy]);
 
-  function moveTo(spot) {
-    setDropped(spot);
+  const move = (by) => (spot) => {
+    setMoved({ ...spot, by });
     onMove(spot);
-  }
-
-  function followPan({ centre, byUser, settled }) {
-    panned.current ||= byUser;
-    if (!settled || !panned.current) return;
-    panned.current = false;
-    if (point) moveTo(centre);
-  }
-
-  const dropAt = async (pixel) => moveTo(await map.current.toPoint(pixel));
+  };
+  const followPan = usePanEnd(view, move('map'));
+  const dropAt = (pixel) => map.current.toPoint(pixel).then(move('pin'));
 
   return (
     <MapLayout
@@ -47,9 +41,31 @@ export function PinMapScreen({ point, end, onMove, movesOnTap, ...layout }) {
       areas={areas}
       view={view}
       overlay={(frame) => point && <DraggablePin end={end} frame={frame} onDrop={dropAt} />}
-      onViewChange={followPan}
-      onPress={movesOnTap ? moveTo : undefined}
+      onViewChange={point ? followPan : undefined}
+      onPress={movesOnTap ? move('pin') : undefined}
       {...layout}
     />
   );
+}
+
+/**
+ * Calls `onEnd` with the map's centre once the user's move has come to rest. A phone's map says so
+ * only after its tiles have loaded, and on a weak signal the rider would have booked by then.
+ */
+function usePanEnd(view, onEnd) {
+  const panning = useRef(false);
+  const timer = useRef(null);
+
+  useEffect(() => {
+    if (view.reached) return;
+    panning.current = false;
+    clearTimeout(timer.current);
+  }, [view]);
+
+  return ({ centre, byUser, settled }) => {
+    if (!byUser && !panning.current) return;
+    panning.current = !settled;
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => onEnd(centre), settled ? 0 : AT_REST_AFTER_MS);
+  };
 }

@@ -39,7 +39,7 @@ function createTheme(scheme, paper, navigation) {
     },
     shadows: {
       card: { boxShadow: `0 1px 4px ${colors.shadow}` },
-      floating: { boxShadow: `0 0 2px ${colors.shadow}, 0 2px 12px ${colors.shadow}` },
+      floating: { boxShadow: `0 0 0 1px ${colors.border}, 0 2px 12px ${colors.shadow}` },
     },
     column: { width: '100%', maxWidth: size.widestContent, alignSelf: 'center' },
     spacing,

@@ -1,7 +1,8 @@
-import { Image, ScrollView } from 'react-native';
+import { Image } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../../assets/logo.png';
 import { Card } from '../../../components/Card.js';
+import { FormScroll } from '../../../components/FormScroll.js';
 import { Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { useShortPhone } from '../../../hooks/useShortPhone.js';
@@ -13,15 +14,14 @@ export function AuthCard({ title, message, below, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const short = useShortPhone();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScroll
       style={{ marginTop: top, marginBottom: bottom }}
       contentContainerStyle={styles.page}
     >
       <Image source={logo} aria-label="Tyari" style={short ? styles.smallLogo : styles.logo} />
       <Card style={[styles.card, !short && styles.roomyCard]}>
         <Stack gap="sm">
-          <Text role="heading" variant="h2" centred>
+          <Text role="heading" variant={short ? 'h2' : 'h1'} centred>
             {title}
           </Text>
           <Text color="textMuted" centred>
@@ -31,6 +31,6 @@ export function AuthCard({ title, message, below, children }) {
         {children}
       </Card>
       {below}
-    </ScrollView>
+    </FormScroll>
   );
 }

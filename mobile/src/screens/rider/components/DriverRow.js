@@ -16,7 +16,7 @@ export function DriverRow({ driver, vehicle }) {
       )}
       <Stack grow>
         {driver && (
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {driver.fullName}
           </Text>
         )}

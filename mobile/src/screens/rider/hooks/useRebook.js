@@ -4,12 +4,12 @@ import { useOnline } from '../../../hooks/useOnline.js';
 import { useFollowedRide } from './useFollowedRide.js';
 
 /** Props for a button that opens a fresh quote between the same two places. */
-export function useRebook({ pickup, dropoff }) {
+export function useRebook({ pickup, dropoff }, note) {
   const navigation = useNavigation();
   const online = useOnline();
   const riding = isOpen(useFollowedRide()?.status);
   return {
     disabled: !online || riding,
-    onPress: () => navigation.navigate('Quote', { pickup, dropoff }),
+    onPress: () => navigation.navigate('Quote', { pickup, dropoff, note }),
   };
 }

@@ -18,10 +18,10 @@ import { useStyles } from './QuoteScreen.styles.js';
 export function QuoteScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ends = route.params;
+  const { note: earlierNote, ...ends } = route.params;
   const online = useOnline();
   const { areas } = useServiceInfo();
-  const [note, setNote] = useState('');
+  const [note, setNote] = useState(earlierNote ?? '');
   const { quote, quoting, confirm, confirming, renewed, refusal } = useBooking(ends);
 
   return (

@@ -1,6 +1,8 @@
 import { SIGN_IN_CODE } from '@tyari/common/limits.js';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useKeepInView } from '../../../../components/FormScroll.js';
 import { Row } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
 import { useStyles } from '../CodeScreen.styles.js';
@@ -9,8 +11,10 @@ import { useStyles } from '../CodeScreen.styles.js';
 export function CodeInput({ code, refused, onChangeText }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const view = useRef(null);
+  const keepInView = useKeepInView();
   return (
-    <View>
+    <View ref={view} collapsable={false}>
       <Row aria-hidden gap="sm">
         {Array.from({ length: SIGN_IN_CODE.digits }, (_, place) => (
           <View
@@ -28,6 +32,7 @@ export function CodeInput({ code, refused, onChangeText }) {
         autoComplete="one-time-code"
         inputMode="numeric"
         value={code}
+        onFocus={() => keepInView(view)}
         onChangeText={onChangeText}
         style={styles.input}
       />
