@@ -1,4 +1,4 @@
-const { slug, version, primaryColor, extra } = require('@tyari/mobile/app.config.js');
+const { slug, version, primaryColor } = require('@tyari/mobile/app.config.js');
 
 module.exports = {
   name: 'Tyari',
@@ -6,5 +6,4 @@ module.exports = {
   version,
   platforms: ['web'],
   web: { favicon: '../../mobile/assets/logo.png', themeColor: primaryColor },
-  extra: { serverUrl: extra.serverUrl ?? 'http://localhost:4000' },
 };

@@ -116,7 +116,7 @@ export default {
     instruction: 'Charge exactly this on the terminal.',
     fare: 'Fare',
     reference: 'Approval reference (not the card number)',
-    referenceHint: "Optional: its last {{digits}} digits, from the terminal's slip.",
+    referenceHint: 'Optional: its last {{digits}} digits, from the slip.',
     referenceInvalid: 'Enter exactly {{digits}} digits, or leave this empty.',
     approved: 'Card payment approved',
     approvedOffline: 'Approved, send when online',

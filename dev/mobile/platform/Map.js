@@ -80,10 +80,6 @@ export function Map({
     ref,
     () =>
       map && {
-        async toScreen(point) {
-          const { x, y } = map.project(toLngLat(point));
-          return { x, y };
-        },
         toPoint: async ({ x, y }) => plainPoint(map.unproject([x, y])),
       },
     [map],

@@ -17,9 +17,9 @@ const element = (tag, textContent) => Object.assign(document.createElement(tag),
 export function showNotice({ title, body, until, onOpen }) {
   const endsAt = performance.now() + SHOWN_FOR_MS;
   const isOver = until ?? (() => performance.now() > endsAt);
-  const notice = element(onOpen ? 'button' : 'p');
+  const notice = element('p');
+  if (onOpen) notice.append(Object.assign(element('button', 'Open'), { onclick: onOpen }));
   notice.append(element('strong', title), ' ', element('span', body));
-  notice.onclick = onOpen;
   strip.replaceChildren(notice);
 
   clearInterval(timer);

@@ -10,20 +10,27 @@ body > #root {
   min-height: 0;
 }
 
-#notice > * {
-  display: block;
-  box-sizing: border-box;
-  width: 100%;
+#notice p {
   margin: 0;
   padding: 8px 16px;
-  border: 0;
   background: #04203d;
   color: #fff;
   font:
     13px/18px system-ui,
     sans-serif;
-  text-align: left;
   overflow-wrap: anywhere;
+}
+
+#notice button {
+  float: right;
+  margin-left: 8px;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 8px;
+  background: #fff;
+  color: #04203d;
+  font: inherit;
+  cursor: pointer;
 }
 
 #notice strong {
@@ -52,7 +59,7 @@ body > #root {
     width: 260px;
   }
 
-  #notice > * {
+  #notice p {
     padding: 12px 16px;
     border-radius: 12px;
     background: #0b3f75;

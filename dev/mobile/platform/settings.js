@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-
 /**
  * `{ serverUrl, position, locationPermission, notificationPermission, token }`, all optional.
  * Tests set it before the app loads. Setting `tyariDev.position` later, in the browser's console
@@ -7,4 +5,4 @@ import Constants from 'expo-constants';
  */
 export const devSettings = (globalThis.tyariDev ??= {});
 
-export const serverUrl = devSettings.serverUrl ?? Constants.expoConfig.extra.serverUrl;
+export const serverUrl = devSettings.serverUrl ?? process.env.EXPO_PUBLIC_SERVER_URL;

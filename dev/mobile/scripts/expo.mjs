@@ -14,6 +14,8 @@ Object.assign(process.env, {
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  // Not in the app's config, which Metro caches for the web: a new PORT would go unnoticed.
+  EXPO_PUBLIC_SERVER_URL: process.env.SERVER_URL ?? 'http://localhost:4000',
   EXPO_UNSTABLE_HEADLESS: '1',
 });
 require('expo/bin/cli');

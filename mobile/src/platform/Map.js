@@ -35,7 +35,7 @@ export async function setUpMapbox(accessToken) {
  *   `centre` is the middle of what the padding leaves.
  * - `onPress(point)`.
  * - `bottomInset`: how much of the map a card covers. The map's credits stay above it.
- * - `ref`: async `toScreen(point)` and `toPoint({ x, y })`, measured from the map's top left.
+ * - `ref`: async `toPoint({ x, y })`, measured from the map's top left.
  * - `children`: `MapMarker`s.
  */
 export function Map({
@@ -56,10 +56,6 @@ export function Map({
   useImperativeHandle(
     ref,
     () => ({
-      async toScreen(point) {
-        const [x, y] = await view.current.getPointInView(toLngLat(point));
-        return { x, y };
-      },
       toPoint: async ({ x, y }) => fromLngLat(await view.current.getCoordinateFromView([x, y])),
     }),
     [],

@@ -9,6 +9,13 @@ jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomB
 export const RIDE = { id: 'ride-1', driverId: 'ravi', fare: '12.06' };
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
+export function stopTimers() {
+  // Clearing them also winds Jest's clock back.
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+}
+
 /** The app's real services on a pretend phone, with Ravi signed in and on shift. */
 export async function startRig({ rideStatus } = {}) {
   jest.useFakeTimers();
@@ -33,7 +40,7 @@ export async function startRig({ rideStatus } = {}) {
       current: async () => ({ lat: 5.8, lng: -55.1 }),
       shift: { start: call(), stop: call(), onFixes: (handler) => (rig.deliver = handler) },
     },
-    notifications: { ring: call(), setAlarm: call(), clearAlarm: call() },
+    notifications: { register: call(), ring: call(), setAlarm: call(), clearAlarm: call() },
     crashReporter: { report: jest.fn() },
   };
 
@@ -45,7 +52,7 @@ export async function startRig({ rideStatus } = {}) {
     /** Kills the app and starts it again. Only the keychain and the storage survive. */
     async restart(appState = 'active') {
       await pass();
-      jest.clearAllTimers();
+      stopTimers();
       appStateListeners = [];
       AppState.currentState = appState;
       rig.app = createServices(platform);
@@ -56,6 +63,11 @@ export async function startRig({ rideStatus } = {}) {
       AppState.currentState = appState;
       for (const listener of appStateListeners) listener(appState);
       await pass();
+    },
+
+    movePhoneClock(ms) {
+      jest.setSystemTime(Date.now() + ms);
+      server.phoneAheadMs += ms;
     },
 
     async signIn(id) {

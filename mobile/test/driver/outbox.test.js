@@ -91,8 +91,7 @@ test("a tap keeps its time though the phone's clock is reset while it waits", as
   const tappedAt = rig.server.now();
 
   await pass(20 * MINUTE);
-  jest.setSystemTime(Date.now() - 3 * HOUR);
-  await rig.restart();
+  rig.movePhoneClock(-3 * HOUR);
   await reconnect(rig);
 
   const [{ at, body }] = rig.server.sent('payment');

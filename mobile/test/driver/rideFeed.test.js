@@ -56,3 +56,13 @@ test('accepting a ride that was lost meanwhile clears it', async () => {
   await pass();
   expect(rig.read(selectActiveJob)).toBeUndefined();
 });
+
+test("notifications allowed later, in the phone's settings, bring pushes on return", async () => {
+  const rig = await startRig();
+  expect(rig.server.sent('device-token')).toEqual([]);
+
+  const device = { token: 'ExponentPushToken[a]', platform: 'android' };
+  rig.notifications.register.mockResolvedValue(device);
+  await rig.moveApp('active');
+  expect(rig.server.sent('device-token')).toMatchObject([{ body: device }]);
+});

@@ -12,7 +12,8 @@ export function createScriptedServer() {
     calls: [],
     /** Answers by the last part of a path, such as `{ payment: [503, 'unavailable'] }`. */
     refusals: {},
-    now: () => 1.8e12 + performance.now(),
+    phoneAheadMs: 0,
+    now: () => Date.now() - server.phoneAheadMs,
     sent: (name) => server.calls.filter((call) => call.name === name),
 
     moveRide(changes) {

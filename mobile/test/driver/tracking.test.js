@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { selectActiveJob } from '../../src/store/driverJobs.js';
 import { selectLocationSilent, selectPosition } from '../../src/store/driverSlice.js';
-import { pass, RIDE, startRig } from './driverRig.js';
+import { pass, RIDE, startRig, stopTimers } from './driverRig.js';
 
 const fixAt = (takenAt, lat = 5.8) => ({ lat, lng: -55.1, heading: null, takenAt });
 
@@ -51,7 +51,7 @@ test('fixes that arrive out of order never move the car back', async () => {
 test.each([-HOUR, HOUR])('a clock that jumps by %i ms does not freeze the car', async (jumpMs) => {
   const rig = await startRig({ rideStatus: 'en_route' });
   await drive(rig, 5 * SECOND);
-  jest.setSystemTime(Date.now() + jumpMs);
+  rig.movePhoneClock(jumpMs);
   expect((await drive(rig, 25 * SECOND)).slice(0, 2)).toEqual([5, 5]);
 });
 
@@ -150,7 +150,7 @@ test('with its timers stopped, a locked phone sends the outbox behind the next f
   rig.server.refusals.payment = [503, 'unavailable'];
   rig.app.driver.trip.confirmPayment(RIDE.id);
   await rig.moveApp('background');
-  jest.clearAllTimers();
+  stopTimers();
 
   rig.server.refusals = {};
   await rig.deliver([fixAt(Date.now())]);

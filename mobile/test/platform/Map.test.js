@@ -1,4 +1,4 @@
-import '@rnmapbox/maps/setup-jest';
+import './mapboxNative.js';
 import { Camera, MapView, MarkerView } from '@rnmapbox/maps';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { encodeRoute } from '@tyari/common/geo.js';
@@ -6,9 +6,6 @@ import { routeOverlay, serviceAreaOverlay, walksOverlay } from '@tyari/common/ma
 import { PALETTE } from '@tyari/common/palette.js';
 import { NativeModules } from 'react-native';
 import { Map, MapMarker, setUpMapbox } from '../../src/platform/Map.js';
-
-// Both native modules have this event, but the library's mock lacks it.
-NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
 
 const pickup = { lat: 5.82, lng: -55.14 };
 const dropoff = { lat: 5.81, lng: -55.2 };

@@ -21,14 +21,20 @@ export function createDriverServices(appServices) {
   services.trip = createTrip(services);
   const { logbook, rideFeed, outbox, tracking, shift, trip, ring } = services;
 
-  const readPermissions = () => queryClient.invalidateQueries(permissionsQuery(services));
-
   function catchUp() {
     if (!logbook.isOpen()) return;
     outbox.send();
     rideFeed.catchUp();
     queryClient.invalidateQueries(DRIVER_QUERIES);
-    readPermissions();
+    if (AppState.currentState === 'active') followPermissions();
+  }
+
+  // The driver may have just come back from the phone's settings.
+  async function followPermissions() {
+    const read = () => queryClient.invalidateQueries(permissionsQuery(services));
+    read();
+    await account.registerForPushes();
+    read();
   }
 
   logbook.whileOpen(catchUp);
@@ -37,12 +43,6 @@ export function createDriverServices(appServices) {
   realtime.on('ready', catchUp);
   realtime.on('ride.state', ({ ride }) => rideFeed.hear(ride));
   realtime.on('shift.state', (message) => logbook.isOpen() && shift.hear(message));
-
-  realtime.on('ready', async () => {
-    if (appServices.session.user()?.role !== 'driver') return;
-    await account.registerForPushes();
-    readPermissions();
-  });
 
   return { shift, trip, outbox, tracking, ring };
 }
