@@ -35,7 +35,7 @@ group = sms-service
 keyword = default
 catch-all = true
 max-messages = 0
-get-url = "http://127.0.0.1:${ports.inbox}/?to=%p&text=%a"
+get-url = "http://127.0.0.1:${ports.inbox}/?to=%P&text=%a"
 `;
 
 async function startBox(program, configFile, port) {
