@@ -166,7 +166,7 @@ export default {
     unsaved: 'This phone cannot save. Keep Tyari open, and free up some space.',
     unreadableTitle: 'This phone cannot read its storage',
     unreadableMessage: 'Tyari keeps trying. If this lasts, restart the phone.',
-    sendFirst: 'Some of your work is still waiting to be sent. Find signal first.',
+    sendFirst: 'Some of your work is still waiting to be sent. The Shift tab shows what.',
   },
   today: {
     emptyTitle: 'No rides yet today',

@@ -170,7 +170,7 @@ export default {
     unsaved: 'Deze telefoon kan niets opslaan. Houd Tyari open en maak ruimte vrij.',
     unreadableTitle: 'Deze telefoon kan de opslag niet lezen',
     unreadableMessage: 'Tyari blijft het proberen. Duurt het lang, start de telefoon dan opnieuw.',
-    sendFirst: 'Een deel van je werk is nog niet verstuurd. Zoek eerst bereik.',
+    sendFirst: 'Een deel van je werk is nog niet verstuurd. Onder Dienst zie je wat.',
   },
   today: {
     emptyTitle: 'Nog geen ritten vandaag',

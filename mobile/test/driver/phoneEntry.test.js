@@ -34,54 +34,49 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-audio', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 
-const COLD_START_MS = 240 * SECOND;
 const pickup = { lat: 5.82, lng: -55.15, label: 'Waterkant' };
 const dropoff = { lat: 5.81, lng: -55.2, label: 'Hermitage Mall' };
 
 const wait = () => act(() => pass(SECOND));
 
-test(
-  'the production entry takes a driver through a ride on native components',
-  async () => {
-    jest.useFakeTimers();
-    const server = createScriptedServer();
-    server.shift.startedAt = new Date().toISOString();
-    server.shift.summary = { rides: 0, distanceKm: '0.00', cardTotal: '0.00' };
-    server.moveRide({
-      ...RIDE,
-      status: 'en_route',
-      statusAt: server.shift.startedAt,
-      rider: { firstName: 'Anjali' },
-      pickup,
-      dropoff,
-      routeGeometry: encodeRoute([pickup, dropoff]),
-    });
-    axios.defaults.adapter = server.adapter;
-    globalThis.WebSocket = class {
-      close() {}
-    };
-    AppState.currentState = 'active';
-    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
-    Location.startLocationUpdatesAsync.mockResolvedValue();
+test('the production entry takes a driver through a ride on native components', async () => {
+  jest.useFakeTimers();
+  const server = createScriptedServer();
+  server.shift.startedAt = new Date().toISOString();
+  server.shift.summary = { rides: 0, distanceKm: '0.00', cardTotal: '0.00' };
+  server.moveRide({
+    ...RIDE,
+    status: 'en_route',
+    statusAt: server.shift.startedAt,
+    rider: { firstName: 'Anjali' },
+    pickup,
+    dropoff,
+    routeGeometry: encodeRoute([pickup, dropoff]),
+  });
+  axios.defaults.adapter = server.adapter;
+  globalThis.WebSocket = class {
+    close() {}
+  };
+  AppState.currentState = 'active';
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  Location.startLocationUpdatesAsync.mockResolvedValue();
 
-    require('../../index.js');
-    const [App] = registerRootComponent.mock.lastCall;
-    render(<App />);
+  require('../../index.js');
+  const [App] = registerRootComponent.mock.lastCall;
+  render(<App />);
+  await wait();
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+
+  const [, runTask] = defineTask.mock.lastCall;
+  const coords = { latitude: pickup.lat, longitude: pickup.lng };
+  await act(() => runTask({ data: { locations: [{ timestamp: Date.now(), coords }] } }));
+  expect(server.sent('location')).toMatchObject([{ body: { lat: pickup.lat, lng: pickup.lng } }]);
+
+  for (const name of ['Arrived', 'Start trip', 'End trip', 'Card payment approved']) {
     await wait();
-    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
-
-    const [, runTask] = defineTask.mock.lastCall;
-    const coords = { latitude: pickup.lat, longitude: pickup.lng };
-    await act(() => runTask({ data: { locations: [{ timestamp: Date.now(), coords }] } }));
-    expect(server.sent('location')).toMatchObject([{ body: { lat: pickup.lat, lng: pickup.lng } }]);
-
-    for (const name of ['Arrived', 'Start trip', 'End trip', 'Card payment approved']) {
-      await wait();
-      await wait();
-      fireEvent.press(screen.getByRole('button', { name }));
-    }
     await wait();
-    expect(screen.getByText('Payment of $12.06 recorded')).toBeOnTheScreen();
-  },
-  COLD_START_MS,
-);
+    fireEvent.press(screen.getByRole('button', { name }));
+  }
+  await wait();
+  expect(screen.getByText('Payment of $12.06 recorded')).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function CarCard({ shift }) {
           <Plate plate={vehicle.plate} />
         </Row>
       ) : (
-        <ListRow icon="no-crash" tone="neutral" title={t('driver.car.none')} />
+        <ListRow icon="directions-car" tone="neutral" title={t('driver.car.none')} />
       )}
       <Divider />
       {shift.onShift && <BatteryRow shift={shift} />}
