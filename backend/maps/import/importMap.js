@@ -69,8 +69,8 @@ async function buildInto(workDir, extract, network, report) {
     bounds,
     network.map(({ refs }) => extract.positionOf(refs[0])),
   );
-  const cut = createTileCutter(drawnFeatures([...features, ...sea], gazetteer.places));
-  const tiles = await writeTileArchive(files, cut);
+  const cutter = createTileCutter(drawnFeatures([...features, ...sea], gazetteer.places));
+  const tiles = await writeTileArchive(files, cutter);
 
   return { bounds, counts: { roads: network.length, ...countPlaces(gazetteer), tiles } };
 }

@@ -6,7 +6,7 @@ import { versionOf } from './tileCutter.js';
 // All tiles lie end to end in one file, and an index gives the bytes of each address.
 
 /** Cuts and compresses every tile now, so that a server only has to send them. Gives their count. */
-export async function writeTileArchive(files, cut) {
+export async function writeTileArchive(files, { cut, forget }) {
   const chunks = [];
   const rangeByAddress = {};
   const rangeByContent = new Map();
@@ -23,8 +23,9 @@ export async function writeTileArchive(files, cut) {
       size += tile.length;
     }
     rangeByAddress[`${z}/${x}/${y}`] = rangeByContent.get(content);
-    if (z === DEEPEST_ZOOM) return;
-    for (const quarter of [0, 1, 2, 3]) add(z + 1, 2 * x + (quarter & 1), 2 * y + (quarter >> 1));
+    const quarters = z < DEEPEST_ZOOM ? [0, 1, 2, 3] : [];
+    for (const quarter of quarters) add(z + 1, 2 * x + (quarter & 1), 2 * y + (quarter >> 1));
+    forget(z, x, y);
   }
 
   add(0, 0, 0);

@@ -24,14 +24,14 @@ function withShownTags({ tags: { layer, fromZoom, ...tags }, ...feature }) {
   };
 }
 
-/** Gives `cut(z, x, y)`: a gzipped vector tile, or null where no zoom has anything to show. */
 export function createTileCutter(features) {
   const index = new GeoJSONVT(
     { type: 'FeatureCollection', features },
     { maxZoom: DEEPEST_ZOOM, extent: EXTENT, buffer: 128, tolerance: 6 },
   );
 
-  return function cut(z, x, y) {
+  /** A gzipped vector tile, or null where no zoom has anything to show. */
+  function cut(z, x, y) {
     const inTile = index.getTile(z, x, y)?.features;
     if (!inTile) return null;
     const shown = inTile.filter(({ tags }) => tags.fromZoom <= z);
@@ -42,5 +42,14 @@ export function createTileCutter(features) {
     return gzipSync(
       vtPbf.fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT }),
     );
-  };
+  }
+
+  /** Frees a tile that won't be needed again. Kept, a country's tiles take a gigabyte. */
+  function forget(z, x, y) {
+    for (const [id, tile] of Object.entries(index.tiles)) {
+      if (tile.z === z && tile.x === x && tile.y === y) delete index.tiles[id];
+    }
+  }
+
+  return { cut, forget };
 }
