@@ -23,7 +23,8 @@ export function useRideStage() {
     refetchOnMount: 'always',
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
-    // Some networks pass requests but no WebSocket.
-    refetchInterval: ({ state }) => !socketUp && isOpen(state.data?.status) && POLL_EVERY_MS,
+    // Some networks pass requests but no WebSocket, and catching up after a gap can itself fail.
+    refetchInterval: ({ state }) =>
+      (Boolean(state.error) || (!socketUp && isOpen(state.data?.status))) && POLL_EVERY_MS,
   }).data;
 }

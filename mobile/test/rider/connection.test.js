@@ -48,6 +48,16 @@ test('a socket that died silently is replaced, and the ride catches up', async (
   expect(screen.getByText('Driver has arrived')).toBeOnTheScreen();
 });
 
+test('catching up is tried again when the server fails it', async () => {
+  const { answers } = rig.backend;
+  const working = answers['GET /rides/current'];
+  answers['GET /rides/current'] = () => ({ status: 503, error: { code: 'unavailable' } });
+  await rig.launch();
+  answers['GET /rides/current'] = working;
+  await pass(11 * SECOND);
+  expect(screen.getByText('Driver on the way')).toBeOnTheScreen();
+});
+
 test('a ride makes no request while the socket is up', async () => {
   await rig.launch();
   rig.backend.calls.length = 0;

@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { Linking } from 'react-native';
 import { nearestTurn } from '../../src/components/map/carMotion.js';
 import { Text } from '../../src/components/Text.js';
-import { needsReframing } from '../../src/screens/rider/ride/framing.js';
+import { carToFrame } from '../../src/screens/rider/ride/framing.js';
 import { createRig, pass, tap } from './riderRig.js';
 
 jest.mock('../../src/components/Text.js', () => ({
@@ -38,8 +38,13 @@ test('a new car position renders only the marker and the ETA', async () => {
 });
 
 test('the camera waits until the car has come much nearer, or leaves the view', () => {
-  const reframesAt = (lat) => needsReframing(rig.backend.ride, rig.car(), rig.car({ lat }));
-  expect([5.8305, 5.828, 5.825, 5.832].map(reframesAt)).toEqual([false, false, true, true]);
+  const at = (lat) => rig.car({ lat });
+  const framedAfter = (from, to) =>
+    carToFrame(rig.backend.ride, at(5.83), { from: at(from), to: at(to) }).lat;
+  expect(framedAfter(5.83, 5.8305)).toBe(5.83);
+  expect(framedAfter(5.828, 5.825)).toBe(5.83);
+  expect(framedAfter(5.825, 5.824)).toBe(5.825);
+  expect(framedAfter(5.8305, 5.832)).toBe(5.832);
 });
 
 test('the car turns the short way round', () => {

@@ -1,8 +1,10 @@
+import { skipToken } from '@tanstack/react-query';
 import { isDriven, isOpen, newerRide } from '@tyari/common/rideStates.js';
 import { keptKey } from '../queryCache.js';
 
 export const FOLLOWED_RIDE_KEY = keptKey('followedRide');
-export const CAR_KEY = keptKey('car');
+const CAR_KEY = keptKey('car');
+export const CAR_QUERY = { queryKey: CAR_KEY, queryFn: skipToken };
 
 /**
  * The ride that holds the screen: from booking until the rider has seen how it ended. Its car is

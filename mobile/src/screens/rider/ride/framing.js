@@ -18,15 +18,23 @@ export function pointsToFrame(ride, car) {
   return [car, ...route.slice(distances.indexOf(Math.min(...distances))), ride.dropoff];
 }
 
-/** A camera that moved with every position would never rest, so it waits until it has to. */
-export function needsReframing(ride, framedCar, car) {
-  if (!framedCar || !car) return framedCar !== car;
-
-  const framedGap = metresBetween(framedCar, targetOf(ride));
-  const gap = metresBetween(car, targetOf(ride));
-  if (framedGap > CLOSE_ENOUGH_METRES && gap < framedGap * ZOOM_IN_AT_SHARE_LEFT) return true;
-
+function leavesView(ride, framedCar, car) {
   const [west, south, east, north] = boundsAround(pointsToFrame(ride, framedCar));
   const margin = Math.max(east - west, north - south) * MARGIN_SHARE;
   return Math.max(west - car.lng, car.lng - east, south - car.lat, car.lat - north) > margin;
+}
+
+function isMuchNearer(ride, framedCar, car) {
+  const framedGap = metresBetween(framedCar, targetOf(ride));
+  const gap = metresBetween(car, targetOf(ride));
+  return framedGap > CLOSE_ENOUGH_METRES && gap < framedGap * ZOOM_IN_AT_SHARE_LEFT;
+}
+
+/**
+ * The position to frame when the car moves. A camera that followed every move would never rest, so
+ * it waits until it has to. It zooms in on `from`, since the marker has yet to glide to `to`.
+ */
+export function carToFrame(ride, framedCar, { from, to }) {
+  if (!framedCar || !from || !to || leavesView(ride, framedCar, to)) return to;
+  return isMuchNearer(ride, framedCar, from) ? from : framedCar;
 }

@@ -12,9 +12,10 @@ export function useRideAlerts(status) {
   const online = useOnline();
 
   // The phone asks about notifications at the first booking, when the reason for them is plain.
+  // If that call is lost, each later step tries it again.
   useEffect(() => {
     if (online) account.registerForPushes();
-  }, [account, online]);
+  }, [account, online, status]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(t(`ride.status.${status}`));

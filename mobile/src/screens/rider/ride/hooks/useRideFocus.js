@@ -1,26 +1,28 @@
-import { QueryObserver, skipToken } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useServices } from '../../../../hooks/useServices.js';
-import { CAR_KEY } from '../../../../services/rider/followedRide.js';
-import { needsReframing, pointsToFrame } from '../framing.js';
+import { CAR_QUERY } from '../../../../services/rider/followedRide.js';
+import { carToFrame, pointsToFrame } from '../framing.js';
 
 /** The points for the camera. It watches the car from outside React, and renders only to reframe. */
 export function useRideFocus(ride) {
   const { queryClient, rider } = useServices();
-  const [framed, setFramed] = useState({ status: ride.status, car: rider.followed.car() });
-  const reframe = () => setFramed({ status: ride.status, car: rider.followed.car() });
-  if (framed.status !== ride.status) reframe();
+  const { status } = ride;
+  const [framed, setFramed] = useState({ status, car: rider.followed.car() });
+  if (framed.status !== status) setFramed({ status, car: rider.followed.car() });
 
-  const onCarMoved = useEffectEvent(() => {
-    if (needsReframing(ride, framed.car, rider.followed.car())) reframe();
+  const onCarMoved = useEffectEvent((move) => {
+    const car = carToFrame(ride, framed.car, move);
+    if (car !== framed.car) setFramed({ status, car });
   });
-  useEffect(
-    () =>
-      new QueryObserver(queryClient, { queryKey: CAR_KEY, queryFn: skipToken }).subscribe(() =>
-        onCarMoved(),
-      ),
-    [queryClient],
-  );
+
+  useEffect(() => {
+    let from = rider.followed.car();
+    return new QueryObserver(queryClient, CAR_QUERY).subscribe(({ data: to }) => {
+      onCarMoved({ from, to });
+      from = to;
+    });
+  }, [queryClient, rider]);
 
   return useMemo(() => pointsToFrame(ride, framed.car), [ride, framed.car]);
 }
