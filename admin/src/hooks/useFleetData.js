@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { useEffect } from 'react';
 import { useSocket } from '../context/SocketContext.jsx';
-import { describeFleet, fleetOf, withMessages } from '../services/fleet.js';
+import { describeFleet, fleetOf, lacksAPosition, withMessages } from '../services/fleet.js';
 import { http } from '../services/http.js';
 import { pageDataKey, queryClient } from '../services/queryClient.js';
 import { serverNow } from '../services/serverClock.js';
@@ -33,7 +33,9 @@ export function useFleetData() {
       // Messages wait for a snapshot that is under way, since they may be newer than it.
       if (queryClient.isFetching({ queryKey })) return;
       const messages = heard.splice(0);
-      queryClient.setQueryData(queryKey, (fleet) => fleet && withMessages(fleet, messages));
+      const fleet = queryClient.setQueryData(queryKey, (old) => old && withMessages(old, messages));
+      if (fleet && messages.length > 0 && lacksAPosition(fleet))
+        queryClient.invalidateQueries({ queryKey });
     }, REDRAW_EVERY_MS);
 
     return () => {

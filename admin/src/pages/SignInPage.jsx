@@ -1,10 +1,15 @@
+import { SECOND } from '@tyari/common/limits.js';
 import { useState } from 'react';
 import { Card } from '../components/common/Card.jsx';
 import { Form } from '../components/common/Form.jsx';
 import { Logo } from '../components/layout/Logo.jsx';
 import { CodeStep } from '../components/signIn/CodeStep.jsx';
+import { toastFailure } from '../services/changes.js';
+import { serverNow } from '../services/serverClock.js';
 import { requestCode } from '../services/session.js';
 import { MOBILE_NUMBER_FIELD } from '../utils/rules.js';
+
+const CODE_MAY_STILL_COME = ['resend_too_soon', 'sms_failed'];
 
 const PHONE_FIELD = {
   ...MOBILE_NUMBER_FIELD,
@@ -15,7 +20,16 @@ const PHONE_FIELD = {
 
 export default function SignInPage() {
   const [sent, setSent] = useState(null);
-  const sendCode = async ({ phone }) => setSent(await requestCode(phone));
+
+  async function sendCode({ phone }) {
+    try {
+      setSent(await requestCode(phone));
+    } catch (error) {
+      if (!CODE_MAY_STILL_COME.includes(error.code)) throw error;
+      toastFailure(error);
+      setSent({ phone, resendAt: serverNow() + (error.details.retryAfterSeconds ?? 0) * SECOND });
+    }
+  }
 
   return (
     <main className="flex min-h-dvh flex-col items-center justify-center p-4">

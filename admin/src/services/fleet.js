@@ -18,9 +18,9 @@ const PLAY = {
     const known = positions.get(fix.driverId);
     if (!known || known.recordedAt <= fix.recordedAt) positions.set(fix.driverId, fix);
   },
-  'shift.state'({ shifts }, { driverId, shift }) {
+  'shift.state'({ shifts, positions }, { driverId, shift }) {
     if (shift.onShift) shifts.set(driverId, { driverId, ...shift });
-    else shifts.delete(driverId);
+    else [shifts, positions].forEach((known) => known.delete(driverId));
   },
   // A closed ride stays until the next snapshot, so that a late message cannot reopen it.
   'ride.state'({ rides }, { ride }) {
@@ -33,6 +33,10 @@ export function withMessages({ shifts, positions, rides }, messages) {
   messages.forEach((message) => PLAY[message.type]?.(fleet, message));
   return fleet;
 }
+
+/** The news of a new shift does not say where its car is. */
+export const lacksAPosition = ({ shifts, positions }) =>
+  [...shifts.keys()].some((driverId) => !positions.has(driverId));
 
 /** Each car on shift with its state at this moment, and the rides whose rider is still waiting. */
 export function describeFleet({ shifts, positions, rides }, now) {

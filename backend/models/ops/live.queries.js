@@ -1,5 +1,16 @@
 const MOST_ALERTS_OF_A_KIND = 25;
 
+const SHIFTS = `
+  SELECT d.user_id AS "driverId", d.full_name AS "fullName", d.photo_url AS "photoUrl",
+         json_build_object('model', v.model, 'plate', v.plate, 'colour', v.colour) AS vehicle,
+         d.shift_started_at AS "startedAt", d.pause,
+         d.battery_percent AS "batteryPercent", d.battery_at AS "batteryAt"
+  FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id WHERE d.on_shift`;
+
+const POSITIONS = `
+  SELECT user_id AS "driverId", last_lat AS lat, last_lng AS lng, last_seen_at AS "recordedAt"
+  FROM drivers WHERE on_shift`;
+
 const OPEN_RIDES = `
   SELECT r.id, r.version, r.status, r.driver_id AS "driverId", r.arrived_at AS "arrivedAt",
          (SELECT pickup FROM quotes WHERE id = r.quote_id),
@@ -44,6 +55,8 @@ const UNHANDLED_RATINGS = `
   ORDER BY since DESC LIMIT ${MOST_ALERTS_OF_A_KIND}`;
 
 export const liveQueries = ({ select }) => ({
+  readShifts: () => select(SHIFTS),
+  readPositions: () => select(POSITIONS),
   readOpenRides: () => select(OPEN_RIDES),
   readDrivenRides: () => select(DRIVEN_RIDES),
   readActiveDrivers: () => select(ACTIVE_DRIVERS),

@@ -13,17 +13,21 @@ const withDueDate = (request) => ({
   ),
 });
 
-export function createDeletionService({ db, erasure, opsLog }) {
+export function createDeletionService({ db, clock, erasure, opsLog }) {
   async function list(page) {
     const { rows, nextCursor } = await db.ops.pageOfDeletions(page);
     return { rows: rows.map(withDueDate), nextCursor };
   }
 
+  /** A deactivated driver cannot sign in to ask, so ops may do it for them. */
   const releaseDriver = (actor, { id }) =>
     db.transaction(async (transaction) => {
       const user = await lockRecord(db.User, id, transaction);
-      if (user.role !== 'driver' || !user.deletionRequestedAt) throw new Refusal('not_found');
+      const hasLeft = user.deletionRequestedAt || user.deactivatedAt;
+      if (user.role !== 'driver' || !hasLeft) throw new Refusal('not_found');
       if (user.erasedAt) return;
+      user.deletionRequestedAt ??= clock.now();
+      await user.save({ transaction });
       await erasure.eraseWithin(transaction, id);
       await opsLog.record(actor, 'driver.released', { id }, transaction);
     });

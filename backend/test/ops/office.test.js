@@ -78,7 +78,7 @@ describe('ops accounts', () => {
 describe('deletion requests', () => {
   const release = ({ id }) => ops.post(`/ops/deletions/${id}/release`);
 
-  test('are listed with their due dates, and only a driver who asked can be released', async () => {
+  test('are listed with their due dates, and no rider or working driver can be released', async () => {
     const [rider, driver] = await Promise.all([world.addRider(), world.addDriver()]);
     expect(await release(driver)).toMatchObject(refusal(404, 'not_found'));
     await ok(driver.delete('/me'));
@@ -93,6 +93,16 @@ describe('deletion requests', () => {
     expect(await ops.patch(`/ops/drivers/${driver.id}`, { fullName: 'Roy' })).toMatchObject(
       refusal(404, 'not_found'),
     );
+  });
+
+  test('ops can erase a deactivated driver, which frees the number', async () => {
+    const driver = await world.addDriver();
+    await ok(ops.post(`/ops/drivers/${driver.id}/deactivate`));
+
+    await ok(release(driver));
+
+    expect((await ops.read('drivers', { status: 'deactivated' })).drivers).toEqual([]);
+    expect(await world.db.User.count({ where: { phone: driver.phone } })).toBe(0);
   });
 
   test('a released driver is gone from every page, and the takings stay', async () => {

@@ -1,7 +1,10 @@
+import { useReturnFocus } from '../../hooks/useReturnFocus.js';
 import { Button } from './Button.jsx';
 import { Notice } from './Notice.jsx';
 
 export function DiscardQuestion({ onKeep, onDiscard }) {
+  useReturnFocus();
+
   return (
     <Notice
       tone="warning"

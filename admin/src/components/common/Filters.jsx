@@ -7,20 +7,20 @@ import { Control } from './Control.jsx';
 
 const TYPING_PAUSE_MS = 300;
 
-// While its year is being typed, a date field passes through 0002, 0020 and 0202.
-const isUnfinishedDate = (type, text) => type === 'date' && text.startsWith('0');
+// A half-typed date reads as blank, and its year passes through 0002, 0020 and 0202.
+const isHalfTyped = ({ type, value, validity }) =>
+  validity.badInput || (type === 'date' && value.startsWith('0'));
 
 /** Passes on what is typed only after a pause, and follows a value that changes from outside. */
 export function TypedFilter({ value, onChange, ...control }) {
   const [draft, setDraft] = useState(null);
   const passOn = useEffectEvent(() => {
-    if (isUnfinishedDate(control.type, draft)) return;
-    onChange(draft);
+    onChange(draft.text);
     setDraft(null);
   });
 
   useEffect(() => {
-    if (draft === null) return undefined;
+    if (!draft || draft.isHalfTyped) return undefined;
     const timer = setTimeout(passOn, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [draft]);
@@ -29,8 +29,9 @@ export function TypedFilter({ value, onChange, ...control }) {
     <Control
       {...control}
       maxLength={MAX_LENGTH.search}
-      value={draft ?? value}
-      onChange={(event) => setDraft(event.target.value)}
+      value={draft?.text ?? value}
+      onChange={({ target }) => setDraft({ text: target.value, isHalfTyped: isHalfTyped(target) })}
+      onBlur={() => draft?.isHalfTyped && setDraft(null)}
     />
   );
 }
@@ -53,7 +54,7 @@ export function Filters({ filters, className }) {
           <TypedFilter
             key={name}
             {...control}
-            className={control.type === 'search' ? 'max-w-md flex-1 basis-60' : 'w-38'}
+            className={control.type === 'search' ? 'max-w-md flex-1 basis-72' : 'w-38'}
             value={filters.values[name] ?? ''}
             onChange={(value) => filters.set({ [name]: value })}
           />

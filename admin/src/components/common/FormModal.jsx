@@ -1,6 +1,6 @@
 import { Description, Dialog, DialogBackdrop, DialogPanel, DialogTitle } from '@headlessui/react';
 import { X } from 'lucide-react';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from './Button.jsx';
 import { DiscardQuestion } from './DiscardQuestion.jsx';
 import { Form } from './Form.jsx';
@@ -9,12 +9,25 @@ import { Form } from './Form.jsx';
 export function FormModal({ title, description, fields = [], onSubmit, onClose, ...form }) {
   const [isDirty, setIsDirty] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
+  const panel = useRef(null);
   const leave = () => (isDirty ? setIsAsking(true) : onClose());
 
+  function keepEditing() {
+    setIsAsking(false);
+    panel.current.querySelector('[name]').focus();
+  }
+
   return (
-    <Dialog open onClose={leave} className="fixed inset-0 z-30 flex overflow-y-auto p-4">
+    <Dialog
+      open
+      onClose={isAsking ? keepEditing : leave}
+      className="fixed inset-0 z-30 flex overflow-y-auto p-4"
+    >
       <DialogBackdrop className="fixed inset-0 bg-scrim" />
-      <DialogPanel className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-6 shadow-raised">
+      <DialogPanel
+        ref={panel}
+        className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-6 shadow-raised"
+      >
         <div className="flex items-start justify-between gap-4">
           <div className="min-w-0 wrap-anywhere">
             <DialogTitle className="text-xl font-bold">{title}</DialogTitle>
@@ -24,7 +37,7 @@ export function FormModal({ title, description, fields = [], onSubmit, onClose, 
           </div>
           <Button small variant="quiet" icon={X} label="Close" onClick={leave} />
         </div>
-        {isAsking && <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />}
+        {isAsking && <DiscardQuestion onKeep={keepEditing} onDiscard={onClose} />}
         <Form
           {...form}
           fields={fields.map((field, index) => ({ ...field, autoFocus: index === 0 }))}

@@ -1,27 +1,17 @@
 import { ShieldCheck } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
-import { save } from '../../services/changes.js';
-import { http } from '../../services/http.js';
 import { Button } from '../common/Button.jsx';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
+import { releaseRecordForm } from '../drivers/driverForms.js';
 
-const releaseForm = ({ userId, name }) => ({
-  title: `Release the record of ${name}?`,
-  description:
-    'Their name, numbers and photo are erased now, also from past rides and the change log. This cannot be undone, so finish payroll and the day close first.',
-  submitLabel: 'Release and erase',
-  isDanger: true,
-  onSubmit: () => save(http.post(`/ops/deletions/${userId}/release`), 'Record erased.'),
-});
-
-function Release({ request }) {
+function Release({ request: { userId, name, role } }) {
   const openForm = useFormModal();
-  if (request.role !== 'driver')
+  if (role !== 'driver')
     return <span className="whitespace-nowrap text-text-muted">Automatic</span>;
 
   return (
-    <Button small onClick={() => openForm(releaseForm(request))}>
+    <Button small onClick={() => openForm(releaseRecordForm({ userId, fullName: name }))}>
       Release record
     </Button>
   );

@@ -4,6 +4,7 @@ import {
   Pencil,
   PowerOff,
   Route,
+  Trash2,
   UserRoundCheck,
   UserRoundX,
 } from 'lucide-react';
@@ -16,6 +17,7 @@ import {
   editDriverForm,
   endShiftForm,
   reactivateDriver,
+  releaseRecordForm,
   removePhotoForm,
 } from './driverForms.js';
 
@@ -46,6 +48,12 @@ export function DriverMenu({ driver, cars }) {
               isDanger: true,
               onClick: opens(deactivateDriverForm),
             },
+        deactivatedAt && {
+          label: 'Erase record',
+          icon: Trash2,
+          isDanger: true,
+          onClick: opens(releaseRecordForm),
+        },
       ]}
     />
   );

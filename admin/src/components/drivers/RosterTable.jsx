@@ -58,7 +58,7 @@ function statusCell(driver) {
   return driver.onShift ? (
     <CarState car={driver} />
   ) : (
-    <span className="text-text-muted">Off shift</span>
+    <span className="whitespace-nowrap text-text-muted">Off shift</span>
   );
 }
 

@@ -7,7 +7,7 @@ const pathOf = (driver) => `/ops/drivers/${driver.userId}`;
 
 export const newDriverForm = (cars) => ({
   title: 'Add a driver',
-  description: 'A name and a mobile number are enough to start. A shift also needs a car.',
+  description: 'A name and a mobile number will do. A shift also needs a car.',
   fields: driverFields(cars),
   values: toFormValues(),
   choices: riderNumberChoice('a driver account'),
@@ -87,3 +87,12 @@ export const deactivateDriverForm = (driver) => ({
 
 export const reactivateDriver = (driver) =>
   saveAtOnce(http.post(`${pathOf(driver)}/reactivate`), 'Driver reactivated.');
+
+export const releaseRecordForm = ({ userId, fullName }) => ({
+  title: `Release the record of ${fullName}?`,
+  description:
+    'Their name, numbers and photo are erased now, also from past rides and the change log. This cannot be undone, so finish payroll and the day close first.',
+  submitLabel: 'Release and erase',
+  isDanger: true,
+  onSubmit: () => save(http.post(`/ops/deletions/${userId}/release`), 'Record erased.'),
+});

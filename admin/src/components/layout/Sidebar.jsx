@@ -46,7 +46,7 @@ function AlertCount() {
   if (!count) return null;
 
   return (
-    <span className="rounded-full bg-danger-text px-1.5 py-0.5 text-xs font-semibold text-on-primary max-lg:absolute max-lg:top-0.5 max-lg:right-2 lg:ml-auto lg:px-2">
+    <span className="rounded-full bg-danger-text px-1.5 py-0.5 text-xs font-semibold text-on-primary max-lg:absolute max-lg:top-0.5 max-lg:left-12 lg:ml-auto lg:px-2">
       {count}
       <span className="sr-only"> to attend to</span>
     </span>

@@ -2,6 +2,7 @@ import { formatTime } from '@tyari/common/format.js';
 import { X } from 'lucide-react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { useReturnFocus } from '../../hooks/useReturnFocus.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { Age } from '../common/Age.jsx';
 import { Avatar } from '../common/Avatar.jsx';
@@ -16,6 +17,7 @@ export function CarCard({ car, onClose }) {
   const { driverId, fullName, vehicle, position, batteryPercent, batteryAt, rideId } = car;
   const driver = useServerData(`/ops/drivers/${driverId}`).data?.driver;
   const openForm = useFormModal();
+  useReturnFocus();
 
   return (
     <section

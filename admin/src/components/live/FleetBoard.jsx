@@ -8,7 +8,7 @@ import { FleetMap } from './FleetMap.jsx';
 import { SidePanel } from './SidePanel.jsx';
 
 // The neighbourhood, with the car moved clear of its card.
-const CLOSE_UP = { maxZoom: 14, offset: [160, 0] };
+const CLOSE_UP = { maxZoom: 14, padding: { left: 320, top: 0, right: 0, bottom: 0 } };
 
 /** The whole city, or the chosen car. The view is set once per choice, and is then the user's. */
 function useFleetCamera(areas, chosen) {

@@ -46,6 +46,8 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
       center: toLngLat(CITY_CENTRE),
       zoom: CITY_ZOOM,
       dragRotate: false,
+      // With cars always on the move, fading labels would keep the map drawing without a pause.
+      fadeDuration: 0,
       scrollZoom: !sharesScrolling,
       attributionControl: { compact: false },
       locale: { 'Map.Title': label },

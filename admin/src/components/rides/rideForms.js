@@ -17,7 +17,7 @@ export const cancelRideForm = (ride) => ({
       name: 'reason',
       label: 'Reason',
       type: 'textarea',
-      hint: 'The rider and the driver can read this.',
+      hint: 'The rider reads this.',
       rule: requiredText(MAX_LENGTH.cancelReason, 'Give a reason for cancelling.'),
     },
   ],

@@ -1,0 +1,78 @@
+import { readFile } from 'node:fs/promises';
+import { ok } from '../../../dev/apiClient.js';
+import { expect, expectAccessible } from '../../support/fixtures.js';
+import { openNetwork } from '../../support/network.js';
+import {
+  button,
+  expectText,
+  NARROW_DESK,
+  openPageNamed,
+  submit,
+  submitAndClose,
+  tableRow,
+  tap,
+  test,
+} from './desk.js';
+
+test('Live follows the fleet, catches up after a lost connection, and ends with the session', async ({
+  world,
+  ops,
+  desk,
+}) => {
+  const network = await openNetwork(world.url);
+  const page = await desk('log', NARROW_DESK);
+  await page.goto(`${network.url}/admin/`);
+  await expectText(page, 'All is well');
+
+  const driver = await world.addDriver();
+  await ok(driver.patch('/driver/shift', { batteryPercent: 15 }));
+  await expect(button(page, 'Free 1')).toBeVisible();
+  await page.getByRole('link', { name: 'Battery at 15%' }).click();
+  await expect(page.getByRole('region', { name: driver.fullName })).toContainText(
+    /15%.*Last heard/,
+  );
+  await expect(page).toHaveTitle('(1) Live · Tyari Operations');
+  await expectAccessible(page);
+
+  network.cut();
+  await expectText(page, 'No connection');
+  await (await world.addRider()).book();
+  network.restore();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(button(page, 'To pickup 1')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Riders waiting 1' })).toBeVisible();
+
+  await ok((await world.addOps()).post(`/ops/accounts/${ops.id}/deactivate`));
+  await expect(button(page, 'Send code')).toBeVisible();
+  network.close();
+});
+
+test('a slip is recorded on a cancelled ride and refunded, and the day closes with both', async ({
+  ops,
+  desk,
+  rideIn,
+}) => {
+  const { ride } = await rideIn('awaiting_payment');
+  await ok(ops.post(`/rides/${ride.id}/cancel`, { reason: 'No word from the car' }));
+  // It is already tomorrow there, which must not move the slip or the day.
+  const page = await desk(`rides/${ride.id}`, { ...NARROW_DESK, timezoneId: 'Pacific/Auckland' });
+
+  await tap(page, 'Record payment');
+  await submit(page, 'Record payment', { 'Approval reference': '42' });
+  await expectText(page, 'Enter 4 digits, or nothing.');
+  await expect(page.getByLabel('Time on the slip')).toHaveValue('2027-03-10T12:00');
+  await submitAndClose(page, 'Record payment', { 'Approval reference': '00 42' });
+  await tap(page, 'Mark refunded');
+  await submitAndClose(page, 'Mark refunded');
+
+  await openPageNamed(page, 'Day close');
+  await expect(page.getByRole('group', { name: 'Charged' })).toContainText(`$${ride.fare}`);
+  await expect(page.getByRole('group', { name: 'Net takings' })).toContainText('$0.00');
+  await expect(tableRow(page, '0042')).toHaveCount(2);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: 'Download CSV' }).click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(`Refund,,#0042,,${ride.fare}`);
+});

@@ -1,0 +1,55 @@
+import { ok } from '../../../dev/apiClient.js';
+import { expect, expectAccessible } from '../../support/fixtures.js';
+import { expectText, NARROW_DESK, openPageNamed, test } from './desk.js';
+
+/** Each page, with something that it shows only once its data has loaded. */
+const PAGES = {
+  Live: 'Rated 2 stars',
+  Today: 'of 1 booked',
+  Feedback: 'Too cold',
+  'Day close': 'TY-0000001',
+  Drivers: 'Not trained',
+  Vehicles: 'On the road',
+  'Service areas': 'Riders can book',
+  Settings: 'too few pickups',
+  Deletions: 'Release record',
+  'Change log': 'Dispatch phone: none → +597 471 234',
+  Rides: 'from Torarica',
+};
+
+const sidewaysScrollers = (page) =>
+  page
+    .locator('main, main div')
+    .evaluateAll((boxes) =>
+      boxes
+        .filter(
+          (box) => box.scrollWidth > box.clientWidth && getComputedStyle(box).overflowX === 'auto',
+        )
+        .map((box) => box.className),
+    );
+
+test('every page shows its data, fits 768 px, and has nothing serious for axe', async ({
+  world,
+  ops,
+  desk,
+  rideIn,
+}) => {
+  const { rider, ride } = await rideIn('completed');
+  await ok(rider.post(`/rides/${ride.id}/rating`, { stars: 2, feedback: 'Too cold' }));
+  await ok(ops.patch('/ops/settings', { dispatchPhone: '471234' }));
+  await ok((await world.addDriver()).delete('/me'));
+  const page = await desk('', NARROW_DESK);
+
+  async function expectFinished(text) {
+    await expectText(page, text);
+    expect(await sidewaysScrollers(page), text).toEqual([]);
+    await expectAccessible(page);
+  }
+
+  for (const [name, text] of Object.entries(PAGES)) {
+    await openPageNamed(page, name);
+    await expectFinished(text);
+  }
+  await page.getByText('from Torarica').click();
+  await expectFinished('Download receipt');
+});
