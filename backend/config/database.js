@@ -39,6 +39,9 @@ export function connectDatabase(databaseUrl, logger) {
     logging: false,
   });
 
+  // Over a long history PostgreSQL would compile the reports, which takes longer than running them.
+  sequelize.afterConnect((connection) => connection.query('SET jit = off'));
+
   let statements = 0;
 
   /** Turns SQL into `(values, transaction?) => rows`. Outside a transaction it runs prepared. */

@@ -31,7 +31,10 @@ export function createRideController({ assignments, payments, rides, trips }) {
     },
 
     async list(req, res) {
-      res.type('json').send(await rides.historyJson(req.user, req.input.cursor));
+      const json = await rides.historyJson(req.user, req.input.cursor);
+      // Gzip gives the reply in three pieces. Corked, they leave in one write.
+      res.cork();
+      res.type('json').send(json);
     },
 
     async showCurrent(req, res) {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import morgan from 'morgan';
 
 /** Gives every reply an id and the server's time. Nothing is cached unless its route says so. */
 export const stampReply = (clock) => (req, res, next) => {
@@ -11,13 +10,16 @@ export const stampReply = (clock) => (req, res, next) => {
 };
 
 /** Logs the route's pattern and never the URL, which can hold search text, a position or a link's token. */
-export const logRequests = (logger) =>
-  morgan((tokens, req, res) => {
+export const logRequests = (logger) => (req, res, next) => {
+  const startedAt = performance.now();
+  res.on('close', () =>
     logger.log({
       level: 'http',
       message: `${req.method} ${req.route?.path ?? '(no route)'}`,
-      status: res.statusCode,
-      ms: Number(tokens['response-time'](req, res, 1)),
+      status: res.headersSent ? res.statusCode : null,
+      ms: Math.round(performance.now() - startedAt),
       requestId: req.id,
-    });
-  });
+    }),
+  );
+  next();
+};

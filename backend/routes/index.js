@@ -18,6 +18,8 @@ import { addShareRoutes } from './share.routes.js';
 import { addStatusRoutes } from './status.routes.js';
 
 const LARGEST_JSON_BODY = '100kb';
+// Half the work of the default level, for a tenth more bytes.
+const GZIP_LEVEL = 2;
 
 const ROUTES = [
   addDriverRoutes,
@@ -45,6 +47,12 @@ const securityHeaders = helmet({
       objectSrc: ["'none'"],
     },
   },
+  // These do nothing for us in today's browsers, and would ride along on every reply to a phone.
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 });
 
 export function createHttpApp({
@@ -62,7 +70,12 @@ export function createHttpApp({
   app.disable('x-powered-by');
   app.disable('etag');
 
-  app.use(stampReply(clock), logRequests(logger), securityHeaders, compression());
+  app.use(
+    stampReply(clock),
+    logRequests(logger),
+    securityHeaders,
+    compression({ level: GZIP_LEVEL }),
+  );
   if (settings.corsOrigins.length > 0) {
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'X-Server-Time', maxAge: 3600 }));
   }

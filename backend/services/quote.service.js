@@ -20,7 +20,7 @@ export function createQuoteService({ db, clock, operation, roads }) {
     ]);
     if (!trip) throw new Refusal('no_route');
 
-    const quote = await db.Quote.create({
+    const quote = await db.Quote.insert({
       riderId,
       pickup,
       dropoff,
@@ -29,7 +29,7 @@ export function createQuoteService({ db, clock, operation, roads }) {
       tripSeconds: trip.seconds,
       expiresAt: later(clock.now(), QUOTE_LIFE_MS),
     });
-    return { ...quote.get(), pickupSeconds };
+    return { ...quote, pickupSeconds };
   }
 
   return { create };

@@ -23,6 +23,17 @@ export const SIMULATED_DRIVERS = [
   driver('+5978990014', 'Kevin Tjon', ['Hyundai Kona Electric', 'PE 52-90', 'Grey'], EVENINGS),
 ];
 
+export const TRAINEE = driver('+5978990003', 'Jill Amatsoero', [
+  'BYD Seagull',
+  'PE 60-44',
+  'Green',
+]);
+export const LEAVER = driver('+5978990004', 'Glenn Wijnerman', [
+  'Nissan Leaf',
+  'PE 18-73',
+  'Black',
+]);
+
 export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Naomi'].map(
   (firstName, index) => ({ phone: `+597899002${index}`, firstName }),
 );

@@ -5,6 +5,7 @@ import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { LANDMARKS } from '../../backend/data/landmarks.js';
 
 export const SAMPLE_DAYS = 3;
+const FEEDBACK_READ_AFTER_MS = 12 * HOUR;
 
 const RATINGS = [
   { stars: 5, feedback: 'Quiet, clean and on time.' },
@@ -76,7 +77,11 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
       approvalRef: String(1000 + number * 37),
     });
     const rating = !isEvery(22) && pick(RATINGS, number);
-    if (rating) await trips.rate(by(rider), rating);
+    if (!rating) return;
+    await trips.rate(by(rider), rating);
+    if (Date.now() - clock.now() > FEEDBACK_READ_AFTER_MS) {
+      await services.ops.feedback.mark(ops, { id: rideId, handled: true });
+    }
   }
 
   for (let number = 0; Date.now() - clock.now() > HOUR; wait(20 * MINUTE)) {

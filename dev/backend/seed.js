@@ -2,7 +2,14 @@ import { localDay } from '@tyari/common/format.js';
 import { DAY } from '@tyari/common/limits.js';
 import { createBackend } from '../../backend/app.js';
 import { earlier } from '../../backend/utils/clock.js';
-import { DRIVER_LOGIN, OPS_LOGIN, SAMPLE_RIDERS, SIMULATED_DRIVERS } from './accounts.js';
+import {
+  DRIVER_LOGIN,
+  LEAVER,
+  OPS_LOGIN,
+  SAMPLE_RIDERS,
+  SIMULATED_DRIVERS,
+  TRAINEE,
+} from './accounts.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
 
 async function addPeople(db, createdAt) {
@@ -24,6 +31,8 @@ async function addPeople(db, createdAt) {
   }
 
   await addDriver(DRIVER_LOGIN);
+  await (await addDriver(LEAVER)).update({ deletionRequestedAt: createdAt });
+  await db.Driver.update({ trainedOn: null }, { where: { userId: (await addDriver(TRAINEE)).id } });
   return {
     ops: await addUser('ops', OPS_LOGIN),
     drivers: await Promise.all(SIMULATED_DRIVERS.map(addDriver)),

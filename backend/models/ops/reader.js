@@ -28,9 +28,6 @@ function afterCursor(order, newestFirst) {
 
 // These statements are not prepared: the best index depends on the values of the filters.
 export function createReader(sequelize) {
-  // Over a long history PostgreSQL would compile these queries, which takes longer than running them.
-  sequelize.afterConnect((connection) => connection.query('SET jit = off'));
-
   const select = (sql, bind = {}) => sequelize.query(sql, { bind, type: QueryTypes.SELECT });
 
   /**
