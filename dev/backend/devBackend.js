@@ -9,12 +9,12 @@ import { createFakeGateways } from './fakeGateways.js';
 import { seedIfEmpty } from './seed.js';
 import { readFleetSize, startSimulatedFleet } from './simulatedFleet.js';
 
-const PAGES_ON_THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+const pagesServedFrom = (host) => new RegExp(`^http://${host.replaceAll('.', '\\.')}:\\d+$`);
 
 /** The real backend, handed stand-ins for SMS and push, on a database that is ready to ride on. */
 export async function startDevBackend() {
   const settings = readServerSettings({ LOG_LEVEL: 'info', ...process.env });
-  settings.corsOrigins.push(PAGES_ON_THIS_MACHINE);
+  settings.corsOrigins.push(...['localhost', '127.0.0.1', settings.host].map(pagesServedFrom));
   const fleetSize = readFleetSize();
   const databaseUrl = devDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);

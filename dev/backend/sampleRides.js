@@ -80,7 +80,7 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
     if (!rating) return;
     await trips.rate(by(rider), rating);
     if (Date.now() - clock.now() > FEEDBACK_READ_AFTER_MS) {
-      await services.ops.feedback.mark(ops, { id: rideId, handled: true });
+      await services.ops.feedback.setHandled(ops, { id: rideId, handled: true });
     }
   }
 
