@@ -5,5 +5,4 @@ export const UTC_OFFSET_MS = -3 * HOUR;
 export const HOME_COUNTRY = 'SR';
 export const CITY_CENTRE = { lat: 5.8262, lng: -55.1567 };
 export const EMERGENCY_NUMBER = '115';
-export const CURRENCY = 'USD';
 export const SEATS = 4;

@@ -6,7 +6,7 @@ export const DRIVEN_STATUSES = [
   'in_progress',
   'awaiting_payment',
 ];
-export const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
+const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
 export const RIDE_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'no_driver'];
 
 const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
