@@ -2,6 +2,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
 import Joi from 'joi';
+import { parse as parseDatabaseUrl } from 'pg-connection-string';
 import { SetupError } from '../utils/setupError.js';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -36,8 +37,11 @@ const listOf = (item, example) =>
 export function readDatabaseUrl(env = process.env) {
   const DATABASE_URL = Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
+    .custom((url) => parseDatabaseUrl(url) && url)
     .required()
-    .messages({ '*': '{#label} must look like postgresql://user:password@host:5432/tyari' });
+    .messages({
+      '*': '{#label} must look like postgresql://user:password@host:5432/tyari, with any #, / or ? in the password written as %23, %2F or %3F',
+    });
   return readSettings({ DATABASE_URL }, env).DATABASE_URL;
 }
 
@@ -89,8 +93,11 @@ export function readGatewaySettings(env = process.env) {
     {
       SMS_GATEWAY_URL: Joi.string()
         .uri({ scheme: ['http', 'https'] })
+        .pattern(/^\w+:\/\/[^/?]*@/, { invert: true })
         .required()
-        .messages({ '*': '{#label} must look like http://gateway:13013/cgi-bin/sendsms' }),
+        .messages({
+          '*': '{#label} must look like http://gateway:13013/cgi-bin/sendsms, with no user or password before the host',
+        }),
       SMS_GATEWAY_USERNAME: Joi.string().required(),
       SMS_GATEWAY_PASSWORD: Joi.string().required(),
       SMS_FROM: Joi.string().default('Tyari'),

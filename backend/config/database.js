@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
@@ -7,12 +8,22 @@ import { describeError } from '../utils/logger.js';
 
 const POOL_SIZE = 10;
 const CONNECT_WITHIN_MS = 10 * SECOND;
+// A connection that the network dropped in silence would hold dispatch up until TCP gave up on it.
+const ANSWER_WITHIN_MS = 30 * SECOND;
+const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
-export function connectionOptions(databaseUrl) {
+/** As in psql, what the URL leaves out comes from the PG* variables, and then the local socket. */
+export function connectionOptions(databaseUrl, env = process.env) {
   const options = parseIntoClientConfig(databaseUrl);
+  const port = Number(options.port || env.PGPORT || 5432);
+  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`));
+  const user = options.user || env.PGUSER || userInfo().username;
   return {
     ...options,
-    user: options.user || process.env.PGUSER || userInfo().username,
+    host: options.host || env.PGHOST || socket || 'localhost',
+    port,
+    user,
+    database: options.database || env.PGDATABASE || user,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_WITHIN_MS,
   };
@@ -20,7 +31,7 @@ export function connectionOptions(databaseUrl) {
 
 /** Sequelize for models and transactions, and a plain pool beside it for prepared statements. */
 export function connectDatabase(databaseUrl, logger) {
-  const options = connectionOptions(databaseUrl);
+  const options = { ...connectionOptions(databaseUrl), query_timeout: ANSWER_WITHIN_MS };
   const pool = new pg.Pool({ ...options, max: POOL_SIZE });
   pool.on('error', (error) =>
     logger.warn('lost an idle database connection', describeError(error)),

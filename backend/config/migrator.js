@@ -6,6 +6,8 @@ import { SetupError } from '../utils/setupError.js';
 import { PROJECT_ROOT } from './config.js';
 import { connectionOptions } from './database.js';
 
+export const NOT_ALLOWED = '42501';
+
 function createMigrator(query) {
   const apply = async (path) =>
     path.endsWith('.sql')
@@ -43,6 +45,13 @@ async function withMigrator(databaseUrl, work) {
     const migrations = await work(createMigrator((text, values) => client.query(text, values)));
     await client.query('COMMIT');
     return migrations.map(({ name }) => name);
+  } catch (error) {
+    if (error.code !== NOT_ALLOWED) throw error;
+    const { user, database } = client;
+    throw new SetupError(
+      `The role "${user}" must own the database and its tables (${error.message}). For a new database:\n` +
+        `  sudo -u postgres psql -c 'ALTER DATABASE "${database}" OWNER TO "${user}"'`,
+    );
   } finally {
     await client.end();
   }

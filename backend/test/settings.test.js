@@ -27,6 +27,22 @@ test('every wrong setting is named', () => {
   );
   expect(() => readDatabaseUrl({})).toThrow(/DATABASE_URL must look like/);
   expect(() => readGatewaySettings({})).toThrow(/SMS_GATEWAY_URL.*USERNAME.*PASSWORD/s);
+  expect(() => readDatabaseUrl({ DATABASE_URL: 'postgresql://me:p#ss@localhost/tyari' })).toThrow(
+    '%23',
+  );
+  expect(() => readGatewaySettings({ SMS_GATEWAY_URL: 'http://me:pw@localhost/' })).toThrow(
+    'no user or password',
+  );
+});
+
+test('what DATABASE_URL leaves out comes from the PG* variables', () => {
+  const env = { PGHOST: '/elsewhere', PGPORT: '5433', PGUSER: 'me', PGDATABASE: 'other' };
+  expect(connectionOptions('postgresql:///tyari', env)).toMatchObject({
+    host: '/elsewhere',
+    port: 5433,
+    user: 'me',
+    database: 'tyari',
+  });
 });
 
 test('a database that is behind stops the start, and two servers can migrate it at once', async () => {
