@@ -5,9 +5,11 @@ export const createKannelSmsSender = ({ url, username, password, from }) => ({
     const fields = { username, password, from, to, text, charset: 'UTF-8' };
     for (const [name, value] of Object.entries(fields)) request.searchParams.set(name, value);
 
-    const response = await fetch(request, { signal, redirect: 'error' });
+    // Only a code or a status is told: fetch may quote the URL, and a gateway the number or text.
+    const response = await fetch(request, { signal, redirect: 'manual' }).catch((error) => {
+      throw new Error(`The SMS gateway did not answer (${error.cause?.code ?? error.name})`);
+    });
     await response.body?.cancel();
-    // Only the status is told: a gateway's own words may repeat the number or the code.
     if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
   },
 });

@@ -47,7 +47,19 @@ describe('the Kannel sender', () => {
   test('hangs up when told to', async () => {
     const timeout = new AbortController();
     answer = () => timeout.abort();
-    await expect(send(timeout.signal)).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(send(timeout.signal)).rejects.toThrow('did not answer (AbortError)');
+  });
+
+  test('names why it got no answer, and never the address, which holds the code', async () => {
+    answer = (req) => req.socket.destroy();
+    await expect(send()).rejects.toThrow(
+      new Error('The SMS gateway did not answer (UND_ERR_SOCKET)'),
+    );
+
+    const misaddressed = createKannelSmsSender({ ...account, url: url.replace('//', '//me:pw@') });
+    await expect(misaddressed.send(sms, {})).rejects.toThrow(
+      new Error('The SMS gateway did not answer (TypeError)'),
+    );
   });
 });
 
