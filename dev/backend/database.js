@@ -1,28 +1,23 @@
-import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { readDatabaseUrl } from '../../backend/config/config.js';
 import { connectionOptions } from '../../backend/config/database.js';
+import { NOT_ALLOWED } from '../../backend/config/migrator.js';
 import { SetupError } from '../../backend/utils/setupError.js';
 
-const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
-const NOT_ALLOWED = '42501';
+const CREATED_MEANWHILE = ['42P04', '23505'];
 
-/** DATABASE_URL if it is set, else the usual PG* variables, else the local socket. */
-export function devDatabaseUrl(env = process.env) {
-  if (env.DATABASE_URL) return readDatabaseUrl(env);
-  const port = env.PGPORT || '5432';
-  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`));
-  const address = new URLSearchParams({ host: env.PGHOST || socket || 'localhost', port });
-  return `postgresql:///${env.PGDATABASE || 'tyari_dev'}?${address}`;
-}
+export const devDatabaseUrl = (env = process.env) =>
+  env.DATABASE_URL?.trim()
+    ? readDatabaseUrl(env)
+    : `postgresql:///${env.PGDATABASE || 'tyari_dev'}`;
 
 /** Another database on the dev database's server. */
 export function siblingDatabaseUrl(name, databaseUrl = devDatabaseUrl()) {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-function explain(error, { host, port = 5432, user }) {
+function explain(error, { host, port, user }) {
   const asAdmin = 'sudo -u postgres';
   const other = 'Or set DATABASE_URL, such as postgresql://user:password@localhost:5432/tyari_dev';
   if (/role .* does not exist/.test(error.message)) {
@@ -34,6 +29,7 @@ function explain(error, { host, port = 5432, user }) {
   if (/password|authentication/i.test(error.message)) {
     return `PostgreSQL did not let "${user}" in (${error.message}). Set PGUSER and PGPASSWORD.\n${other}`;
   }
+  if (error instanceof pg.DatabaseError) return `PostgreSQL refused: ${error.message}`;
   return `PostgreSQL does not answer at ${host}, port ${port} (${error.code ?? error.message}). Start it:\n  sudo service postgresql start    (Linux)\n  brew services start postgresql   (macOS)\n${other}`;
 }
 
@@ -64,7 +60,20 @@ export async function createDatabaseIfMissing(databaseUrl) {
     await runOn(
       siblingDatabaseUrl('postgres', databaseUrl),
       `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`,
-    );
+    ).catch((refusal) => {
+      if (!CREATED_MEANWHILE.includes(refusal.cause.code)) throw refusal;
+    });
+  }
+}
+
+/** Servers that start together on one database do this work one after the other. */
+export async function inTurn(databaseUrl, work) {
+  const client = await connect(databaseUrl);
+  try {
+    await client.query(`SELECT pg_advisory_lock(hashtext('dev start'))`);
+    return await work();
+  } finally {
+    await client.end();
   }
 }
 

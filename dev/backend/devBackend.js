@@ -3,7 +3,7 @@ import { readServerSettings } from '../../backend/config/config.js';
 import { migrate } from '../../backend/config/migrator.js';
 import { systemClock } from '../../backend/utils/clock.js';
 import { createLogger } from '../../backend/utils/logger.js';
-import { createDatabaseIfMissing, devDatabaseUrl } from './database.js';
+import { createDatabaseIfMissing, devDatabaseUrl, inTurn } from './database.js';
 import { openRealMapOrStandIn } from './devMap.js';
 import { createFakeGateways } from './fakeGateways.js';
 import { seedIfEmpty } from './seed.js';
@@ -21,10 +21,10 @@ export async function startDevBackend() {
   await migrate(databaseUrl);
 
   const { smsSender, pushSender, addDevRoutes, close: closeGateways } = createFakeGateways();
-  const map = await openRealMapOrStandIn();
+  const map = await inTurn(databaseUrl, openRealMapOrStandIn);
   const logger = createLogger(settings.logLevel);
   const parts = { settings, databaseUrl, logger, smsSender, pushSender, ...map };
-  await seedIfEmpty(parts);
+  await inTurn(databaseUrl, () => seedIfEmpty(parts));
 
   const backend = createBackend({ ...parts, clock: systemClock, extraRoutes: [addDevRoutes] });
   const port = await backend.listen();

@@ -1,5 +1,6 @@
 import { localDay } from '@tyari/common/format.js';
 import { DAY } from '@tyari/common/limits.js';
+import { Op } from 'sequelize';
 import { createBackend } from '../../backend/app.js';
 import { earlier } from '../../backend/utils/clock.js';
 import {
@@ -11,6 +12,17 @@ import {
   TRAINEE,
 } from './accounts.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
+
+const EVERYONE = [OPS_LOGIN, DRIVER_LOGIN, LEAVER, TRAINEE, ...SIMULATED_DRIVERS, ...SAMPLE_RIDERS];
+// An empty table that exists from the start of a seed to its end.
+const UNFINISHED = 'unfinished_seed';
+
+/** Users that a seed left behind when it was cut short do not count. */
+async function hasUsers(db) {
+  const wasCutShort = await db.sequelize.getQueryInterface().tableExists(UNFINISHED);
+  const where = wasCutShort ? { phone: { [Op.notIn]: EVERYONE.map(({ phone }) => phone) } } : {};
+  return (await db.User.count({ where })) > 0;
+}
 
 async function addPeople(db, createdAt) {
   const addUser = (role, { phone, firstName }) =>
@@ -49,13 +61,18 @@ export async function seedIfEmpty(parts) {
   const clock = { now: () => moment, set: (ms) => (moment = new Date(ms)) };
   const { db, services, stop } = createBackend({ ...parts, clock });
   try {
-    if ((await db.User.count()) > 0) return;
+    if (await hasUsers(db)) return;
     console.log('Adding test logins and a few days of rides…');
+    await db.sequelize.query(`
+      CREATE TABLE IF NOT EXISTS ${UNFINISHED} ();
+      TRUNCATE users, vehicles CASCADE;
+      UPDATE receipt_counter SET last_number = 0`);
     await db.Settings.update(
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
       { where: {} },
     );
     await driveSampleRides({ services, clock, ...(await addPeople(db, moment)) });
+    await db.sequelize.query(`DROP TABLE ${UNFINISHED}`);
   } finally {
     await stop();
   }
