@@ -11,10 +11,11 @@ export function createAccountService({ db, clock, sessions, shifts }) {
   const requestDeletion = ({ id, role }) =>
     db.transaction(async (transaction) => {
       const user = await db.User.findByPk(id, locked(transaction));
-      if (await db.Ride.findOne({ where: { riderId: id, isOpen: true }, transaction })) {
+      // First, because it locks the driver, so that dispatch cannot slip a ride in after the check.
+      if (role === 'driver') await shifts.endWithin(transaction, id, { by: 'driver' });
+      if (await db.Ride.count({ where: { [`${role}Id`]: id, isOpen: true }, transaction })) {
         throw new Refusal('ride_in_progress');
       }
-      if (role === 'driver') await shifts.endWithin(transaction, id, { by: 'driver' });
       await user.update({ deletionRequestedAt: clock.now() }, { transaction });
       await sessions.revokeAll(id, transaction);
     });

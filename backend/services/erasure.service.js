@@ -1,5 +1,5 @@
 import { DAY, ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
-import { DRIVER_CANCEL_REASONS } from '@tyari/common/rideStates.js';
+import rideWords from '@tyari/common/locales/en/ride.js';
 import { Op } from 'sequelize';
 import { locked } from '../models/columns.js';
 import { earlier, later } from '../utils/clock.js';
@@ -35,7 +35,7 @@ export function createErasureService({ db, clock }) {
       transaction,
     });
     const rideId = rides.map(({ id }) => id);
-    const typed = { [Op.notIn]: DRIVER_CANCEL_REASONS };
+    const typed = { [Op.notIn]: Object.keys(rideWords.cancelReason) };
     const clear = (model, column, where) =>
       model.update(
         { [column]: null },

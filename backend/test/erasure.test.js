@@ -127,9 +127,11 @@ test('deletion waits for the ride, signs out everywhere, and frees the number fo
   const otherPhone = createApiClient(world.url, (await signIn()).token);
   const socket = await rider.openSocket();
   await rider.book();
-  await driver.driveTo('en_route');
-  for (const user of [rider, driver])
-    expect(await user.delete('/me')).toMatchObject(refusal(409, 'ride_in_progress'));
+  for (const status of ['assigned', 'en_route']) {
+    await driver.driveTo(status);
+    for (const user of [rider, driver])
+      expect(await user.delete('/me')).toMatchObject(refusal(409, 'ride_in_progress'));
+  }
 
   await driver.driveTo('completed');
   await ok(rider.delete('/me'));
