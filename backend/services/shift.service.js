@@ -9,6 +9,8 @@ import { isNullIsland } from './tracking.service.js';
 const OVERTIME_MS = HOUR;
 const UNPLANNED_SHIFT_MS = 8 * HOUR;
 const IDLE_BEFORE_ENDING_MS = 30 * MINUTE;
+// A reassigned ride can reach a driver after a few that were booked later.
+const RIDES_THAT_MAY_BE_LAST = 10;
 
 // Off shift, no position is kept.
 const NO_POSITION = {
@@ -109,10 +111,15 @@ export function createShiftService({ db, bus, clock, assignments }) {
   const endIfIdle = (driverId) =>
     db.transaction(async (transaction) => {
       await db.Driver.findByPk(driverId, locked(transaction));
-      const order = [['serial', 'DESC']];
-      const ride = await db.Ride.findOne({ where: { driverId }, order, transaction });
-      if (ride && (ride.isOpen || clock.now() - ride.statusAt < IDLE_BEFORE_ENDING_MS)) return;
-      await endWithin(transaction, driverId, { by: 'system' });
+      const rides = await db.Ride.findAll({
+        where: { driverId },
+        order: [['serial', 'DESC']],
+        limit: RIDES_THAT_MAY_BE_LAST,
+        transaction,
+      });
+      const isLongOver = ({ isOpen, statusAt }) =>
+        !isOpen && clock.now() - statusAt >= IDLE_BEFORE_ENDING_MS;
+      if (rides.every(isLongOver)) await endWithin(transaction, driverId, { by: 'system' });
     });
 
   /** Ends shifts that were left on, so that no one is tracked all night. */

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@tyari/common/limits.js';
 import { ok } from '../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
-import { TORARICA } from '../../test/support/places.js';
+import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
 
 const MONDAY = 1;
 const world = worldPerTest({ now: '2027-03-01T21:50:00-03:00' });
@@ -80,6 +80,22 @@ describe('a shift that is left on', () => {
     expect((await shiftOf(driver)).onShift).toBe(true);
     await world.advance(MINUTE);
     expect((await shiftOf(driver)).onShift).toBe(false);
+  });
+
+  test('counts a ride that was booked earlier but reached the driver last', async () => {
+    const first = await world.addDriver({ at: TORARICA });
+    const driver = await world.addDriver({ hours, at: HERMITAGE_MALL });
+    const [early, late] = [await world.addRider(), await world.addRider()];
+    const { id } = await early.book();
+    await ok(late.post(`/rides/${(await late.book()).id}/cancel`));
+    await ok(first.post(`/rides/${id}/decline`));
+    await world.settle();
+    await driver.driveTo('in_progress');
+    world.clock.advance(8 * HOUR);
+    await driver.driveTo('completed');
+
+    await world.advance(MINUTE);
+    expect((await shiftOf(driver)).onShift).toBe(true);
   });
 
   test('with no fixed hours ends after nine', async () => {
