@@ -29,7 +29,8 @@ export function createTripService({ db, moveRide }) {
   function advance(command, status) {
     const step = TRIP_STEPS[status];
     return moveRide(command, (ride, transaction) => {
-      if (ride[RIDE_STEPS[step].stamp]) return null;
+      // A ride that ops completed from the slip has passed steps that were never stamped.
+      if (ride[RIDE_STEPS[step].stamp] || ride.status === 'completed') return null;
       return { step, write: () => WRITE_BY_STEP[step](ride, transaction) };
     });
   }

@@ -100,7 +100,8 @@ test('mid-trip the driver cannot confirm payment, but ops can record the slip of
   expect(await pay()).toMatchObject(refusal(409, 'step_not_allowed'));
   expect((await ok(pay({}, ops))).ride.status).toBe('completed');
 
-  expect((await pay()).status).toBe(200);
+  await ok(driver.post(`/rides/${ride.id}/status`, { status: 'awaiting_payment' }));
+  await ok(pay());
   expect(await world.db.Payment.findAll({ raw: true })).toMatchObject([
     { confirmedByDriverId: driver.id, recordedByOpsId: ops.id },
   ]);
