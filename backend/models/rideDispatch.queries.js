@@ -38,12 +38,14 @@ export function rideDispatchQueries(prepare) {
 
   const claimEta = prepare(`
     UPDATE rides r SET eta_routed_at = $2 FROM quotes q
-    WHERE r.id = $1 AND q.id = r.quote_id AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $3
-    RETURNING r.status, CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`);
+    WHERE r.id = $1 AND r.driver_id = $4 AND q.id = r.quote_id
+      AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $3
+    RETURNING r.version, CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`);
 
   const updateEta = prepare(`
     UPDATE rides r SET eta_seconds = $3 FROM drivers d
-    WHERE r.id = $1 AND r.status = $2 AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
+    WHERE r.id = $1 AND r.version = $2 AND r.is_open
+      AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
     RETURNING r.id AS "rideId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
               d.last_seen_at AS "recordedAt", r.eta_seconds AS "etaSeconds"`);
 
@@ -55,8 +57,9 @@ export function rideDispatchQueries(prepare) {
     findUnserved: (now) => selectUnserved([now]),
     findAbandoned: (now, heardSince) => selectAbandoned([now, heardSince]),
     /** Of all servers that ask, one gets the ride's target and with it the turn to route. */
-    claimEta: async (rideId, now, routedBefore) => (await claimEta([rideId, now, routedBefore]))[0],
+    claimEta: async ({ rideId, driverId }, now, routedBefore) =>
+      (await claimEta([rideId, now, routedBefore, driverId]))[0],
     /** Gives the car's position by now, or nothing if the ride moved on while the engine worked. */
-    saveEta: async (rideId, status, seconds) => (await updateEta([rideId, status, seconds]))[0],
+    saveEta: async (rideId, version, seconds) => (await updateEta([rideId, version, seconds]))[0],
   };
 }

@@ -17,10 +17,14 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
 
   async function refreshEta(news) {
     const { rideId } = news.position;
-    const leg = await db.Ride.claimEta(rideId, clock.now(), etaDueBefore());
+    const leg = await db.Ride.claimEta(
+      { rideId, driverId: news.driverId },
+      clock.now(),
+      etaDueBefore(),
+    );
     const drive = leg && (await inTurn(() => roads.drive(news.position, leg.target)));
     if (!drive) return;
-    const position = await db.Ride.saveEta(rideId, leg.status, drive.seconds);
+    const position = await db.Ride.saveEta(rideId, leg.version, drive.seconds);
     if (position) await bus.publish('location', { ...news, position });
   }
 

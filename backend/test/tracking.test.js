@@ -105,3 +105,22 @@ test('after the shift, fixes are dropped and no position is kept', async () => {
   expect(await report(500)).toEqual({ onShift: false, onRide: false });
   expect(await world.sql('SELECT last_lat FROM drivers')).toEqual([{ last_lat: null }]);
 });
+
+test("an ETA that was routed while a ride changed hands never shows the new driver's car to the old", async () => {
+  const [old, next] = [await world.addDriver({ at: TORARICA }), await world.addDriver()];
+  const { id } = await (await world.addRider()).book();
+  const [oldSocket, nextSocket] = await Promise.all([old.openSocket(), next.openSocket()]);
+  const { drivesTo } = world.routeEngine;
+  jest.spyOn(world.routeEngine, 'drivesTo').mockImplementationOnce(async (...request) => {
+    await ok(old.post(`/rides/${id}/decline`));
+    await nextSocket.next('ride.state');
+    return drivesTo(...request);
+  });
+
+  world.clock.advance(30 * SECOND);
+  await ok(old.post('/driver/location', TORARICA));
+  await world.settle();
+
+  const heard = (await oldSocket.drain()).filter(({ type }) => type === 'driver.location');
+  expect(heard.map(({ lat }) => lat)).toEqual([TORARICA.lat]);
+});
