@@ -7,7 +7,7 @@ const EVERY_NIGHT = '47 6 * * *';
 
 /** Sweeps over what the database says is due. Any number of servers may run them side by side. */
 export function createJobs({ services, background, logger }) {
-  const { assignments, dispatch, erasure, pushes, shifts } = services;
+  const { assignments, dispatch, erasure, pushes, roads, shifts } = services;
   const jobs = [
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
     [EVERY_SECOND, 'giving up on unserved rides', assignments.giveUpOnUnserved],
@@ -15,6 +15,7 @@ export function createJobs({ services, background, logger }) {
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
     [EVERY_SECOND, 'sending pushes', pushes.sendDue],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],
+    [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
     [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],
     [EVERY_HOUR, 'erasing accounts', erasure.eraseDueAccounts],
     [EVERY_NIGHT, 'sweeping leftovers', erasure.sweepLeftovers],

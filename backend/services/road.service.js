@@ -12,7 +12,6 @@ export function createRoadService({ db, clock, routeEngine, operation }) {
     return { ...drive, seconds: Math.round(drive.seconds * etaScale) };
   }
 
-  /** Tells ops which cars could not be routed to a pickup that another car could reach. */
   async function flagOffRoad(tried) {
     for (const { car, drive } of tried) {
       if (car.offRoad === !drive) continue;
@@ -23,14 +22,23 @@ export function createRoadService({ db, clock, routeEngine, operation }) {
 
   async function nearestOf(cars, point) {
     const { nearest, tried } = await nearestByRoad(routeEngine, cars, point);
+    // If no car could get there, the fault may be the pickup's.
     if (nearest) await flagOffRoad(tried);
     return scaled(nearest);
   }
 
   const freeCars = () => db.Driver.findFree(heardSince());
 
+  /** Dispatch routes only the nearest cars, so it would never come across one that is far out. */
+  async function findStrayCars() {
+    for (const car of await freeCars()) {
+      if (!(await routeEngine.route(car, car))) await flagOffRoad([{ car, drive: null }]);
+    }
+  }
+
   return {
     heardSince,
+    findStrayCars,
     freeCars,
     nearestOf,
     trip: async (from, to) => scaled(await routeEngine.route(from, to)),

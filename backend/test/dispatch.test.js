@@ -51,6 +51,16 @@ describe('the car that is sent', () => {
   });
 });
 
+test('a car far from any road is marked for ops though no one books, until it is back', async () => {
+  const [stray] = await Promise.all([driverAt(60_000), driverAt(100)]);
+  const marked = () => world.sql('SELECT user_id FROM drivers WHERE off_road');
+
+  await world.advance(MINUTE);
+  expect(await marked()).toEqual([{ user_id: stray.id }]);
+  await ok(stray.post('/driver/location', TORARICA));
+  expect(await marked()).toEqual([]);
+});
+
 describe('waiting rides', () => {
   test.each([1, 6])('of 20 booked at once on two servers, %i get the free cars', async (cars) => {
     const urls = [world.url, (await world.addServer()).url];
