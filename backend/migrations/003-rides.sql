@@ -16,6 +16,7 @@ CREATE TABLE quotes (
   CONSTRAINT quotes_add_up CHECK (total = hailing_fee + distance_charge + minimum_adjustment),
   UNIQUE (rider_id, id, total)
 );
+CREATE INDEX quotes_by_expiry ON quotes (expires_at);
 
 CREATE TABLE rides (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

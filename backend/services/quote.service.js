@@ -1,15 +1,14 @@
-import { encodeRoute, isInsideAreas, metresBetween } from '@tyari/common/geo.js';
+import { encodeRoute, metresBetween } from '@tyari/common/geo.js';
 import { QUOTE_LIFE_MS, SHORTEST_TRIP_METRES } from '@tyari/common/limits.js';
 import { later } from '../utils/clock.js';
 import { Refusal } from '../utils/refusal.js';
 import { fareFor } from './fare.js';
+import { isServed } from './operation.service.js';
 
 export function createQuoteService({ db, clock, operation, roads }) {
   async function create(riderId, { pickup, dropoff }) {
     const { areas } = await operation.current();
-    if (!isInsideAreas(pickup, areas) || !isInsideAreas(dropoff, areas)) {
-      throw new Refusal('outside_service_area');
-    }
+    if (!isServed({ pickup, dropoff }, areas)) throw new Refusal('outside_service_area');
     if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_METRES) {
       throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
     }

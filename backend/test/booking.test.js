@@ -100,6 +100,17 @@ describe('confirming', () => {
     expect((await confirm(reply.body.quote)).status).toBe(200);
   });
 
+  test('is refused once ops switch the area off, but not after another change', async () => {
+    const [ops, other] = await Promise.all([world.addOps(), world.addRider()]);
+    const [quote, otherQuote] = await Promise.all([rider.quote(), other.quote()]);
+    const area = `/ops/areas/${(await ok(rider.get('/service'))).areas[0].id}`;
+
+    await ok(ops.patch(area, { name: 'Town' }));
+    await ok(other.post('/rides', { quoteId: otherQuote.id }));
+    await ok(ops.patch(area, { active: false }));
+    expect(await confirm(quote)).toMatchObject(refusal(422, 'outside_service_area'));
+  });
+
   test("another rider's quote is not found", async () => {
     const other = await world.addRider();
     const { quoteId: id } = await other.book();
