@@ -26,12 +26,18 @@ const successes = (replies) => replies.filter(({ status }) => status === 200).le
 describe('a number', () => {
   test('is one account however it is typed', async () => {
     const users = [];
-    for (const typed of ['741-2345', '+597 741 2345', '00597 7412345', ' (597) 741.23.45 ']) {
+    for (const typed of [
+      '741-2345',
+      '+597 741 2345',
+      '00597 7412345',
+      ' (597) 741.23.45 ',
+      '0741 2345',
+    ]) {
       await ok(ask(typed));
       users.push((await ok(verify(world.sms.lastCode(PHONE).replace(/.../, '$& '), typed))).user);
       world.clock.advance(MINUTE);
     }
-    expect(users).toEqual(Array(4).fill(users[0]));
+    expect(users).toEqual(Array(5).fill(users[0]));
     expect(users[0]).toMatchObject({ phone: PHONE, role: 'rider', firstName: null });
   });
 
@@ -39,7 +45,9 @@ describe('a number', () => {
     for (const phone of ['471234', '+1 800 234 5678', '+1 900 234 5678', '+881 6 1234 5678']) {
       expect(await ask(phone)).toMatchObject(refusal(400, 'not_a_mobile'));
     }
-    expect(await ask('12')).toMatchObject(refusal(400, 'invalid_phone'));
+    for (const phone of ['12', '741 2345, 741 2346']) {
+      expect(await ask(phone)).toMatchObject(refusal(400, 'invalid_phone'));
+    }
   });
 
   test('gets its SMS in the language asked for', async () => {

@@ -4,10 +4,17 @@ import { Refusal } from './refusal.js';
 
 const RECEIVES_SMS = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
+// No Surinamese number starts with a 0, but people write one before it, as in +597 (0)741 2345.
+const withoutLeadingZero = (phone) =>
+  phone?.country === HOME_COUNTRY && phone.nationalNumber.startsWith('0') && !phone.ext
+    ? parsePhoneNumberFromString(phone.nationalNumber.slice(1), HOME_COUNTRY)
+    : phone;
+
 /** Reads a number however it was typed. `number` is its E.164 form. */
 export function parsePhone(text) {
-  const phone = parsePhoneNumberFromString(text, HOME_COUNTRY);
-  if (!phone?.isValid()) throw new Refusal('invalid_phone');
+  const phone = withoutLeadingZero(parsePhoneNumberFromString(text, HOME_COUNTRY));
+  // A second number after a comma reads as an extension, which E.164 would drop unseen.
+  if (!phone?.isValid() || phone.ext) throw new Refusal('invalid_phone');
   return phone;
 }
 
