@@ -8,7 +8,7 @@ import { createApiClient } from '../../dev/apiClient.js';
 
 const SHARE_OF_REPLIES_DROPPED = 0.05;
 
-export const anyOf = (options) => options[randomInt(options.length)];
+const anyOf = (options) => options[randomInt(options.length)];
 
 /**
  * A client that knows only what a real phone would: replies, socket messages and a snapshot after
