@@ -4,7 +4,8 @@ import { Refusal } from '../../utils/refusal.js';
 import { portraitOf } from './portrait.js';
 import { changesBetween, lockRecord } from './records.js';
 
-const DRIVER_GONE_REASON = 'The driver is no longer available.';
+// A key of `ride.cancelReason`, so that riders read it in their own language.
+const DRIVER_GONE_REASON = 'driver_unavailable';
 
 const firstNameOf = (fullName) => fullName.split(' ')[0];
 

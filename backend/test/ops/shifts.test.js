@@ -75,7 +75,11 @@ describe('deactivating a driver', () => {
     expect((await driver.ride()).status).toBe('arrived');
 
     await ok(act('deactivate', { despiteRide: true }));
-    expect(await ops.ride(ride.id)).toMatchObject({ status: 'cancelled', cancelledBy: 'ops' });
+    expect(await ops.ride(ride.id)).toMatchObject({
+      status: 'cancelled',
+      cancelledBy: 'ops',
+      cancelReason: 'driver_unavailable',
+    });
   });
 
   test('hands a ride that was only assigned to another driver', async () => {

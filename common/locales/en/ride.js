@@ -17,6 +17,7 @@ export default {
     too_many_passengers: 'Too many passengers',
     car_problem: 'Problem with the car',
     felt_unsafe: 'Safety concern',
+    driver_unavailable: 'The driver is no longer available',
   },
   fare: {
     hailingFee: 'Hailing fee',

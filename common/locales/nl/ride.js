@@ -17,6 +17,7 @@ export default {
     too_many_passengers: 'Te veel passagiers',
     car_problem: 'Probleem met de auto',
     felt_unsafe: 'Onveilige situatie',
+    driver_unavailable: 'De chauffeur is niet meer beschikbaar',
   },
   fare: {
     hailingFee: 'Starttarief',

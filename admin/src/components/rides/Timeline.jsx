@@ -30,7 +30,7 @@ const LOSS_REASONS = {
 
 function detailsOf({ step, actorRole, actorName, driverName, reason }) {
   if (['assign', 'release', 'give_up'].includes(step)) return [driverName, LOSS_REASONS[reason]];
-  if (actorRole === 'ops') return [`By ${actorName} (ops)`, reason];
+  if (actorRole === 'ops') return [`By ${actorName} (ops)`, formatCancelReason(reason)];
   return step === 'cancel' ? [`By the ${actorRole}`, formatCancelReason(reason)] : [];
 }
 
