@@ -1,4 +1,4 @@
-import { matchesSearch } from './reader.js';
+import { matchesSearch } from './wordSearch.js';
 
 const DRIVERS = {
   columns: `

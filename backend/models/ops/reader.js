@@ -1,19 +1,10 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { QueryTypes } from 'sequelize';
 import { Refusal } from '../../utils/refusal.js';
+import { wordPatterns } from './wordSearch.js';
 
 // The class of PostgreSQL's error codes for a value that cannot be read as its type.
 const DATA_EXCEPTION = '22';
-
-/** Text with no case, accents, spaces or punctuation. */
-const folded = (sql) =>
-  `regexp_replace(lower(normalize(${sql}, NFD)), '[\\u0300-\\u036f\\u2010-\\u201f[:punct:][:space:]]', '', 'g')`;
-
-/** A condition: each word of `$q` stands somewhere in the columns, however either was typed. */
-export const matchesSearch = (...columns) => `
-  ${folded(`concat(${columns})`)} LIKE ALL (ARRAY(
-    SELECT '%' || ${folded('word')} || '%' FROM unnest(string_to_array($q, ' ')) word
-  ))`;
 
 /** Conditions that are false are left out, so an optional filter reads `value && 'column = $value'`. */
 const allOf = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
@@ -36,7 +27,7 @@ export function createReader(sequelize) {
    */
   async function selectPage(
     { columns, from, where = [], order, newestFirst },
-    { cursor, ...bind },
+    { cursor, q, ...bind },
   ) {
     const keys = Object.keys(order);
     const found = await select(
@@ -45,7 +36,11 @@ export function createReader(sequelize) {
        WHERE ${allOf([...where, cursor && afterCursor(order, newestFirst)])}
        ORDER BY ${keys.map((key) => (newestFirst ? `${key} DESC` : key))}
        LIMIT ${PAGE_SIZE + 1}`,
-      { ...bind, cursor: cursor && Buffer.from(cursor, 'base64url').toString() },
+      {
+        ...bind,
+        wordPatterns: q && wordPatterns(q),
+        cursor: cursor && Buffer.from(cursor, 'base64url').toString(),
+      },
     ).catch((error) => {
       if (!cursor || !error.parent?.code?.startsWith(DATA_EXCEPTION)) throw error;
       const problem = 'cursor must be the nextCursor of an earlier page';

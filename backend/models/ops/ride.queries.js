@@ -1,5 +1,5 @@
 import { isOpen } from '@tyari/common/rideStates.js';
-import { matchesSearch } from './reader.js';
+import { matchesSearch } from './wordSearch.js';
 
 const RIDES = {
   columns: `
@@ -42,7 +42,7 @@ const FEEDBACK = {
 };
 
 const EXACT_MATCHES = `
-  SELECT (SELECT ride_id FROM receipts WHERE number = $receiptNumber) AS "rideId",
+  SELECT coalesce($rideId, (SELECT ride_id FROM receipts WHERE number = $receiptNumber)) AS "rideId",
          (SELECT id FROM users WHERE phone = $phone AND deletion_requested_at IS NULL) AS "riderId",
          (SELECT id FROM vehicles WHERE plate_key = $plateKey ORDER BY retired_at DESC LIMIT 1)
            AS "vehicleId"`;

@@ -6,8 +6,9 @@ import { receiptNumber } from '../../models/receipt.model.js';
 import { shiftDay, spanOf } from './days.js';
 
 const TYPED_RECEIPT = /^(?:TY(\d{1,9})|(\d{7}))$/;
+const RIDE_ID = /^[\dA-F]{32}$/;
 
-/** What a search would be as a phone number, as a receipt number and as a plate. */
+/** What a search would be as a plate, a ride's id, a phone number and a receipt number. */
 function exactKeysOf(q) {
   const plateKey = q.toUpperCase().replace(/[^\p{L}\d]/gu, '');
   const [, afterPrefix, inFull] = plateKey.match(TYPED_RECEIPT) ?? [];
@@ -15,6 +16,7 @@ function exactKeysOf(q) {
   const phone = parsePhoneNumberFromString(q, { defaultCountry: HOME_COUNTRY, extract: false });
   return {
     plateKey,
+    rideId: RIDE_ID.test(plateKey) ? plateKey : null,
     phone: phone?.number ?? null,
     receiptNumber: count ? receiptNumber(Number(count)) : null,
   };

@@ -21,7 +21,7 @@ beforeEach(async () => {
 const found = async (query) => idsOf(await ops.readAll('rides', 'rides', query));
 
 describe('the list of rides', () => {
-  test('is searched by phone, receipt, plate, name and place, however they are typed', async () => {
+  test('is searched by phone, receipt, id, plate, name and place, however they are typed', async () => {
     await rideTo('completed', { driver: await world.addDriver() });
 
     for (const q of [
@@ -31,8 +31,10 @@ describe('the list of rides', () => {
       'TY-0000001',
       'ty 1',
       '0000001',
+      completed.id,
       'px9009',
       'ZOE',
+      'prÍya',
       'ramdin zoë',
       "'t vat",
       'keizer straat',
