@@ -1,5 +1,5 @@
 /**
- * What else people call a street or a chain, keyed by words that its name on the map ends with.
+ * What else people call a street, a chain or an office, keyed by words that its name on the map ends with.
  * Many streets were renamed, and the old names are still in daily use.
  */
 export const OTHER_NAMES = {
@@ -33,4 +33,12 @@ export const OTHER_NAMES = {
   SZF: ['Staatsziekenfonds'],
   Staatsziekenfonds: ['SZF'],
   'Surinam Airways': ['SLM'],
+  'Burger King': ['BK'],
+
+  'Binnenlandse Zaken': ['BiZa'],
+  'Buitenlandse Zaken': ['BuZa', 'BIBIS'],
+  'Wetenschap en Cultuur': ['MinOWC', 'MINOV'],
+  'Commerce and Industry': ['Kamer van Koophandel en Fabrieken', 'KKF'],
+  'Tax Office': ['Belastingdienst', 'Belastingkantoor'],
+  Hoofdpostkantoor: ['Main Post Office'],
 };

@@ -81,6 +81,7 @@ function addPlaces({ node, way }) {
   node('20,300', { amenity: 'pharmacy', name: 'Apotheek Sibilo' });
   node('1180,600', { amenity: 'pharmacy', name: "Ali's" });
   node('600,820', { amenity: 'school', name: 'Boekoeschool', 'name:en': 'Book Academy' });
+  node('20,1000', { name: 'Bureau voor Openbare Gezondheidszorg' });
   node('600,1180', { shop: 'mall', name: 'Plaza 2' });
   node('1640,400', { tourism: 'hotel', name: 'Hotel "Zon & Zee" <1>' });
   way('450,450 750,450 750,750 450,750 450,450', { leisure: 'park', name: 'Stadstuin' });

@@ -19,12 +19,14 @@ const TOLD_BY_NAME = {
   place: [...FAITHS, 'pharmacy', 'embassy', 'supermarket'],
 };
 
+const hasOnlyAName = (tags) => Object.keys(tags).every((key) => /^(name|addr)\b/.test(key));
+
 function categoryOf(tags, name) {
   const hasTag = ({ key, values }) => key in tags && (values?.includes(tags[key]) ?? true);
   const tagged = CATEGORIES.find((category) => PLACE_CATEGORIES[category].tagRules.some(hasTag));
   const isInName = (category) =>
     nameWords(name).some((word) => PLACE_CATEGORIES[category].words.includes(word));
-  return TOLD_BY_NAME[tagged]?.find(isInName) ?? tagged;
+  return TOLD_BY_NAME[tagged]?.find(isInName) ?? tagged ?? (hasOnlyAName(tags) && 'place');
 }
 
 function placeOf(feature) {

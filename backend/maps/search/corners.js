@@ -2,8 +2,17 @@ import { fromLngLat } from '@tyari/common/geo.js';
 import { groupBy } from '../groupBy.js';
 import { unpackLine } from '../packedLines.js';
 
-const CORNER =
-  /^(?:hoek|hk|corner(?: of)?) (.+?(?:straat|str|laan|weg)) (?:en |and )?(.+)$|^(.+) (?:hoek|hk|corner|x) (.+)$/;
+const CORNER_OF = '(?:op de |on the )?(?:hoek|hk|h v|kruising|corner)(?: van| of)?';
+const ENDING = '(?:straat|str|street|laan|ln|weg|road|gracht)';
+const CORNER = new RegExp(
+  [
+    `^${CORNER_OF} (.+?${ENDING}) (?:en |and )?(.+)$`,
+    `^${CORNER_OF} (.+?) (?:en|and) (.+)$`,
+    `^(.+?) (?:${CORNER_OF}|x) (.+)$`,
+    // Just two streets, as in a corner's own label.
+    `^(.{3,}?${ENDING}) (?:en |and )?(.+${ENDING})$`,
+  ].join('|'),
+);
 
 /** The two streets' words in "keizerstraat hoek domineestraat" or "hoek keizerstr en …", else null. */
 export function splitCorner(plainWords) {

@@ -1,4 +1,5 @@
-const NUMBER = String.raw`(?:(?:no|nr|nummer|number|huisnummer) ?)?(?<digits>\d{1,5})`;
+// Outside the centre, houses go by their plot (perceel) or their BR number.
+const NUMBER = String.raw`(?:(?:perceel|pc|b ?r) ?)?(?:(?:n|no|nr|nummer|number|huisnummer) ?)?(?<digits>\d{1,5})`;
 const numberAfter = (street) =>
   new RegExp(
     `^(?<street>${street})(?: |(?<=\\D)(?=\\d))${NUMBER}(?: ?(?<letter>[a-z]))?(?: (?<rest>.+))?$`,

@@ -1,15 +1,19 @@
+import { SAME_MEANINGS } from '../../data/sameMeanings.js';
 import { soundOf, withoutStreetEnding } from './words.js';
 
 /** How well a typed word stands for a term, from 0 to 1. */
 export const FIT = {
   exact: 1,
   unfinished: 0.9,
+  initials: 0.88,
+  sameMeaning: 0.85,
   shortened: 0.8,
   nearby: 0.75,
   sameSound: 0.74,
   letterDroppedOrSwapped: 0.72,
   oneSlip: 0.68,
   otherEnding: 0.6,
+  nameForInitial: 0.6,
   slipInUnfinished: 0.55,
   twoSlips: 0.5,
 };
@@ -18,8 +22,9 @@ const FEWEST_LETTERS = { oneSlip: 3, slipInUnfinished: 5, twoSlips: 7 };
 
 // Each lookup calls `found(term, fit)` for the terms that a run of typed words may stand for.
 
-export function asTyped({ terms }, { text, typedText, isLast }, found) {
+export function asTyped({ terms, termsByInitials }, { text, typedText, first, isLast }, found) {
   found(terms.get(text), FIT.exact);
+  if (first === 0 && isLast) found(termsByInitials.get(text), FIT.initials);
   if (!isLast && text.length < 3) return;
   for (const start of new Set([text, typedText])) {
     // A title's short form is no start of a word: "dokter" must not find all that starts with "dr".
@@ -28,6 +33,10 @@ export function asTyped({ terms }, { text, typedText, isLast }, found) {
       if (term.text !== text) found(term, isLast ? FIT.unfinished : FIT.shortened);
     }
   }
+}
+
+export function inOtherWords({ terms }, { text }, found) {
+  for (const word of SAME_MEANINGS.get(text) ?? []) found(terms.get(word), FIT.sameMeaning);
 }
 
 const swapAt = (text, at) =>

@@ -1,4 +1,11 @@
-import { asTyped, withOneSlip, withSlipInUnfinished, withTwoSlips } from './lookups.js';
+import {
+  asTyped,
+  FIT,
+  inOtherWords,
+  withOneSlip,
+  withSlipInUnfinished,
+  withTwoSlips,
+} from './lookups.js';
 import { judge } from './scoring.js';
 import { MOST_WORDS, runsOf } from './termIndex.js';
 import { isMinorWord, standardWord, withoutStreetEnding } from './words.js';
@@ -60,7 +67,7 @@ function bestPerPlace(query, hits, isWanted) {
  * The wanted places that the words may mean, as `{ place, label, score }`. Each step forgives
  * more and costs more than the one before, so it runs only when that one falls short.
  */
-export function matchNames(index, plainWords, isWanted) {
+export function matchNames(index, plainWords, isWanted, { forgives = true } = {}) {
   const query = parseQuery(plainWords);
   const hits = new Map();
   const isKnown = query.words.map(() => false);
@@ -82,6 +89,8 @@ export function matchNames(index, plainWords, isWanted) {
   }
 
   widen(asTyped, query.runs);
+  if (!forgives) return matches;
+  if (!matches.some((match) => match.fit === FIT.exact)) widen(inOtherWords, query.runs);
 
   // Nothing is forgiven in a number.
   if (query.words.some((word, at) => !isKnown[at] && /\d/.test(word))) return matches;

@@ -6,6 +6,7 @@ import { flatMetres } from '../nearbyIndex.js';
 import { cornerFinder, splitCorner } from './corners.js';
 import { closestByNumber, readAsAddresses } from './houseNumbers.js';
 import { matchNames } from './matchNames.js';
+import { matchWhatAndWhere, withoutDirections } from './phrases.js';
 import { servedParts } from './servedPlaces.js';
 import { indexTerms } from './termIndex.js';
 import { plainWords } from './words.js';
@@ -122,6 +123,22 @@ export function createPlaceSearch({ places, namedRoads }) {
     );
   }
 
+  function offersFor(words, partOf) {
+    const readings = readAsAddresses(words);
+    return readings.length > 0
+      ? offersWithNumber(words, readings, partOf)
+      : placesFor(words, partOf);
+  }
+
+  function offersForPhrase(typed, partOf) {
+    const words = withoutDirections(typed);
+    const offers = words.length < typed.length ? offersFor(words, partOf) : [];
+    if (offers.length > 0) return offers;
+    return matchWhatAndWhere(words, (part) =>
+      matchNames(index, part, partOf, { forgives: false }),
+    ).map((match) => placeOffer(match, partOf(match.place)));
+  }
+
   return function search(text, { areas, near = CITY_CENTRE }) {
     const words = plainWords(text);
     const partOf = servedParts(areas);
@@ -131,9 +148,7 @@ export function createPlaceSearch({ places, namedRoads }) {
       : [];
     if (corners.length > 0) return bestOffers(corners, near).slice(0, 1);
 
-    const readings = readAsAddresses(words);
-    const offers =
-      readings.length > 0 ? offersWithNumber(words, readings, partOf) : placesFor(words, partOf);
-    return bestOffers(offers, near);
+    const offers = offersFor(words, partOf);
+    return bestOffers(offers.length > 0 ? offers : offersForPhrase(words, partOf), near);
   };
 }

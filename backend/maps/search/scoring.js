@@ -1,6 +1,7 @@
+import { SAME_MEANINGS } from '../../data/sameMeanings.js';
 import { FIT } from './lookups.js';
 import { runsOf } from './termIndex.js';
-import { nameWords } from './words.js';
+import { isMinorWord, nameWords } from './words.js';
 
 /** What counts toward a score, beside the fit of the typed words, which counts for 1. */
 const WORTH = {
@@ -52,11 +53,19 @@ const nameWorth = (entry, nameMask, isInOrder) =>
 const kindWorth = ({ isLandmark, category }) =>
   WORTH.wholeKind + (isLandmark && !EVERYDAY_CATEGORIES.includes(category) ? WORTH.landmark : 0);
 
-/** Finds an initial, a title or an ending among a name's unused words. The index leaves them out. */
-const findWord = (nameParts, usedMask, word, typed) =>
-  nameParts.findIndex(
-    (part, at) => !(usedMask & (1 << at)) && (part === word || part.startsWith(typed)),
-  );
+/** How well a typed word stands for an initial, a title or an ending. The index leaves those out. */
+function fitOfPart(part, word, typed) {
+  if (part === word) return FIT.exact;
+  if (part.startsWith(typed)) return FIT.unfinished;
+  return SAME_MEANINGS.get(word)?.includes(part) ? FIT.sameMeaning : 0;
+}
+
+const findUnusedPart = ({ words }, usedMask, word, typed) =>
+  words.findIndex((part, at) => !(usedMask & (1 << at)) && fitOfPart(part, word, typed) > 0);
+
+/** "Louis Braillestraat" for the L. Braillestraat. */
+const spellsOutAnInitial = ({ words, place }, word) =>
+  place.category === 'street' && isMinorWord(word[0]) && words.includes(word[0]);
 
 /** How well all typed words fit one name, or null when a word that matters fits nothing. */
 export function judge({ typed, words, optional }, { entry, fits, kindFits, nameMask, isInOrder }) {
@@ -68,12 +77,14 @@ export function judge({ typed, words, optional }, { entry, fits, kindFits, nameM
     const kindFit = kindFits[at] ?? 0;
     let fit = Math.max(fits[at] ?? 0, kindFit * KIND_WORD_SHARE);
     if (fit === 0) {
-      const spelled = findWord(entry.words, nameMask, words[at], typed[at]);
+      const spelled = findUnusedPart(entry, nameMask, words[at], typed[at]);
       if (spelled >= 0) {
         nameMask |= 1 << spelled;
-        fit = entry.words[spelled] === words[at] ? FIT.exact : FIT.unfinished;
+        fit = fitOfPart(entry.words[spelled], words[at], typed[at]);
       } else if (optional[at]) isComplete = false;
       else if (isNearby(place, words[at])) fit = FIT.nearby;
+      else if (at < words.length - 1 && spellsOutAnInitial(entry, words[at]))
+        fit = FIT.nameForInitial;
       else return null;
     }
     const weight = optional[at] ? OPTIONAL_WORD_WEIGHT : 1;
@@ -90,6 +101,7 @@ export function judge({ typed, words, optional }, { entry, fits, kindFits, nameM
     fit,
     score: fit + (asksForKind ? kindWorth(place) : nameWorth(entry, nameMask, isInOrder)),
     isConvincing: isComplete && fit >= FIT.unfinished,
+    isKind: asksForKind,
     isWholeName: shareTyped(entry, nameMask) >= NEARLY_ALL,
   };
 }

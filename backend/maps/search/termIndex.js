@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { groupBy } from '../groupBy.js';
-import { isMinorWord, nameKey, nameWords, soundOf, spellingsOf } from './words.js';
+import { initialsOf, isMinorWord, nameKey, nameWords, soundOf, spellingsOf } from './words.js';
 
 /** Sets of words are bit masks, so only this many words of a name or a query count. */
 export const MOST_WORDS = 12;
@@ -32,11 +32,21 @@ function entriesOf(place) {
       place,
       label: shownNames[rank] ?? place.name,
       isMainName: rank === 0,
+      initials: place.category === 'street' ? null : initialsOf(name),
       words,
       weights: words.map((word) => (isMinorWord(word) ? 0.1 : 1)),
     };
   });
 }
+
+const adderTo =
+  (terms) =>
+  (text, entry, mask, lettersNeeded = 1) => {
+    const use = { entry, mask, lettersNeeded };
+    const term = terms.get(text);
+    if (term) term.uses.push(use);
+    else terms.set(text, { text, uses: [use] });
+  };
 
 /**
  * Maps each term to `{ text, uses }`. A use is `{ entry, mask, lettersNeeded }`: one name of one
@@ -45,16 +55,12 @@ function entriesOf(place) {
  */
 export function indexTerms(places) {
   const terms = new SearchableMap();
-
-  function add(text, entry, mask, lettersNeeded = 1) {
-    const use = { entry, mask, lettersNeeded };
-    const term = terms.get(text);
-    if (term) term.uses.push(use);
-    else terms.set(text, { text, uses: [use] });
-  }
+  const termsByInitials = new Map();
+  const [add, addInitials] = [terms, termsByInitials].map(adderTo);
 
   for (const entry of places.flatMap(entriesOf)) {
-    const { words, place } = entry;
+    const { words, place, initials } = entry;
+    if (initials) addInitials(initials, entry, 2 ** words.length - 1);
     for (const { text, mask, first, last } of runsOf(words)) {
       const intoLastWord = text.length - words[last].length + 1;
       if (first < last || first === 0 || !isMinorWord(text)) add(text, entry, mask, intoLastWord);
@@ -66,5 +72,9 @@ export function indexTerms(places) {
     }
   }
 
-  return { terms, termsBySound: groupBy(terms.values(), ({ text }) => soundOf(text)) };
+  return {
+    terms,
+    termsByInitials,
+    termsBySound: groupBy(terms.values(), ({ text }) => soundOf(text)),
+  };
 }

@@ -33,8 +33,9 @@ const STANDARD_SPELLING = new Map(
 );
 
 const ENDINGS = 'straat laan weg steeg plein gracht kade dam pad brug';
-const TITLES = 'dr mr ir prof mgr mevr zr st sir';
+const TITLES = 'dr drs ds ing mr ir prof mgr mevr zr st sir';
 const FILLERS = 'de den der het van en the of aan bij in at on naar nv paramaribo parbo suriname';
+const LINKS = setOf('de der het van voor en the of for and');
 const TITLE_WORDS = setOf(TITLES);
 const MINOR_WORDS = setOf(`${ENDINGS} ${TITLES} ${FILLERS}`);
 
@@ -81,6 +82,12 @@ export const nameWords = (name) =>
 
 /** Equal for names that differ only in case, accents, spacing or abbreviations. */
 export const nameKey = (name) => nameWords(name).join('');
+
+/** Offices and schools go by their initials: BOG for the Bureau voor Openbare Gezondheidszorg. */
+export function initialsOf(name) {
+  const words = plainWords(name).filter((word) => !LINKS.has(word));
+  return words.length >= 3 ? words.map(([first]) => first).join('') : null;
+}
 
 export const spellingsOf = (word) =>
   Object.hasOwn(SPELLINGS, word) ? SPELLINGS[word].split(' ') : [];

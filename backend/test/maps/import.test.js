@@ -56,7 +56,7 @@ describeWithEngine('importing a map', () => {
   test('the command follows a URL, shows progress and ends with counts', async () => {
     const { stdout } = await runCommand(urlOf('latest'));
     expect(stdout).toMatch(
-      /^Downloading .*routing graph.* \d+ named streets, 11 places, 4 house numbers/s,
+      /^Downloading .*routing graph.* \d+ named streets, 12 places, 4 house numbers/s,
     );
     expect(await hectometresIn(await openMap(pathOf('by command')), at(0, 0), at(400, 0))).toBe(4);
   });

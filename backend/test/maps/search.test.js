@@ -30,13 +30,17 @@ describeWithEngine('search in the test town', () => {
       'Dr. Sophie Redmondstraat',
       ['dokter sophie redmondstraat', 'S. Redmondstraat', 'redmond', 'dokt'],
     ],
-    ['J.S. Lawtonlaan', ['Lawtonlaan', 'lawtonln', 'JS Lawton ln']],
+    ['J.S. Lawtonlaan', ['Lawtonlaan', 'lawtonln', 'JS Lawton ln', 'drs. John Lawtonlaan']],
     ['Verlengde Mahonylaan', ['verl. mahonylaan']],
     ['Mahonylaan', ['mahonylaan']],
     ['Henck Arronstraat', ['Gravenstraat', 'graven str']],
     ['Boekoeschool', ['book academy', 'Buku school', 'school boekoe', 'Boekoeschool ingang']],
     ['Plaza 2', ['plaza 2', 'winkelcentrum']],
     ['Bovenstad', ['bovenstad']],
+    ['Bureau voor Openbare Gezondheidszorg', ['BOG', 'b.o.g.', 'public health']],
+    ['Hoge Brug', ['hoge bridge']],
+    ['Apotheek Sibilo', ['nearest pharmacy', 'pharmacy near me', 'tegenover sibilo', 'to sibilo']],
+    ["Ali's", ['apotheek bij de hoge brug', 'pharmacy near Hoge Brug']],
   ])('%s comes first for %j', (label, queries) => {
     expect(queries.map((query) => labels(query)[0])).toEqual(queries.map(() => label));
   });
@@ -58,6 +62,7 @@ describeWithEngine('search in the test town', () => {
     expect(details('kfc')).toEqual(['Keizerstraat, Benedenstad', 'Waterkant, Bovenstad']);
     expect(details('kfc', { near: at(1200, 1200) })[0]).toBe('Waterkant, Bovenstad');
     expect(details('kfc waterkant')).toEqual(['Waterkant, Bovenstad']);
+    expect(details('kfc gravenstraat')[0]).toBe('Waterkant, Bovenstad');
   });
 
   test.each(['apotheek', 'pharmacy'])('"%s" lists that kind, nearest first', (word) => {
@@ -83,10 +88,12 @@ describeWithEngine('search in the test town', () => {
     ['12 Keizerstraat', 'Keizerstraat 12', '500,20'],
     ['Keizerstraat no. 12 boven', 'Keizerstraat 12', '500,20'],
     ['Keizerstraat #12-14, Paramaribo', 'Keizerstraat 12', '500,20'],
+    ['Keizerstraat B.R. no. 12', 'Keizerstraat 12', '500,20'],
     ['Keizerstraat 40 a', 'Keizerstraat 40A', '1000,20'],
     ['Keizerstraat 30', 'Keizerstraat 30', '790,60'],
     ['Leiding 7 no. 4', 'Leiding 7 4', '-1980,700'],
     ['Keizerstraat hoek Lawtonlaan', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
+    ['Keizerstraat / J.S. Lawtonlaan', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
     ['hoek Gravenstraat en Waterkant', 'Henck Arronstraat / Waterkant', '1200,800'],
   ])('"%s" is an address', (query, label, spot) => {
     const [place] = search(query);
@@ -118,7 +125,7 @@ describeWithEngine('search in the test town', () => {
     expect(place.needsPin).toBe(false);
   });
 
-  test.each(['verloren', '', ' ?! ', 'xyzzy', 'constructor', 'apotheek xyzzy'])(
+  test.each(['verloren', '', ' ?! ', 'xyzzy', 'constructor', 'apotheek xyzzy', 'sibilo kwatta'])(
     '"%s" finds nothing',
     (query) => {
       expect(search(query)).toEqual([]);
