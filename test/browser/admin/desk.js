@@ -1,6 +1,6 @@
 import { test as base, expect } from '../../support/fixtures.js';
 
-export { button, expectText, tap } from '../driver/driverPhone.js';
+export { button, expectText, tap } from '../../support/phone.js';
 
 export const NARROW_DESK = { viewport: { width: 768, height: 900 } };
 
