@@ -2,14 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { PROJECT_ROOT } from '../backend/config/config.js';
+import Joi from 'joi';
+import { PROJECT_ROOT, readServerSettings, readSettings } from '../backend/config/config.js';
 import { runCommand, SetupError } from '../backend/utils/setupError.js';
 import { stopSignal } from '../backend/utils/stopSignal.js';
 import { DRIVER_LOGIN, OPS_LOGIN } from './backend/accounts.js';
 import { startDevBackend } from './backend/devBackend.js';
-
-const APP_PORT = process.env.APP_PORT ?? '8081';
-const APP_URL = `http://localhost:${APP_PORT}`;
 
 /** Runs a workspace's script for as long as this process lives. */
 function runBeside(workspace, script, args, env) {
@@ -28,38 +26,44 @@ function runBeside(workspace, script, args, env) {
   });
 }
 
-async function assertAppPortIsFree() {
+async function readFreeAppPort() {
+  const { APP_PORT } = readSettings({ APP_PORT: Joi.number().port().min(1).default(8081) });
+  if (APP_PORT === readServerSettings().port) {
+    throw new SetupError(`PORT and APP_PORT are both ${APP_PORT}. Set one of them to another.`);
+  }
   const probe = createServer().listen(APP_PORT, 'localhost');
   await once(probe, 'listening').catch(() => {
     throw new SetupError(`Port ${APP_PORT} is in use. Free it, or set APP_PORT to another.`);
   });
   await once(probe.close(), 'close');
+  return APP_PORT;
 }
 
 /** Has Metro bundle the app now, so that the printed address opens at once. */
-async function bundleApp() {
+async function bundleApp(appUrl) {
   let page;
-  while (!(page = await fetch(APP_URL).catch(() => null))) await sleep(500);
+  while (!(page = await fetch(appUrl).catch(() => null))) await sleep(500);
   const [, bundle] = (await page.text()).match(/<script src="([^"]+)"/);
-  await (await fetch(new URL(bundle, APP_URL))).arrayBuffer();
+  await (await fetch(new URL(bundle, appUrl))).arrayBuffer();
 }
 
 runCommand(async () => {
-  await assertAppPortIsFree();
+  const appPort = await readFreeAppPort();
+  const appUrl = `http://localhost:${appPort}`;
   const { serverUrl, host, stop } = await startDevBackend();
   stopSignal().then(stop).then(process.exit);
   process.on('SIGHUP', () => process.exit());
 
   console.log('Bundling the app and the admin. The first time takes a minute…');
   runBeside('@tyari/admin', 'build', ['--watch']);
-  const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
-  runBeside('@tyari/dev-mobile', 'start', ['--port', APP_PORT, reach], { SERVER_URL: serverUrl });
-  await bundleApp();
+  const reach = ['127.0.0.1', 'localhost'].includes(host) ? '--localhost' : '--lan';
+  runBeside('@tyari/dev-mobile', 'start', ['--port', appPort, reach], { SERVER_URL: serverUrl });
+  await bundleApp(appUrl);
 
   console.log(`
 Tyari is running. Codes show in the app and here. Ctrl-C stops everything.
 
-  App     ${APP_URL}          rider: any mobile number, such as 741 2345
+  App     ${appUrl}          rider: any mobile number, such as 741 2345
                                          driver: ${DRIVER_LOGIN.phone}
   Admin   ${serverUrl}/admin/   ops: ${OPS_LOGIN.phone}
   API     ${serverUrl}

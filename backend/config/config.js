@@ -12,7 +12,7 @@ dotenv.config({ path: path.join(PROJECT_ROOT, '.env'), quiet: true });
 const count = Joi.number().integer().min(1);
 
 /** Reads the named settings, and reports every wrong one at once. A blank setting is an unset one. */
-function readSettings(schema, env) {
+export function readSettings(schema, env = process.env) {
   const given = Object.keys(schema).map((name) => [name, env[name]?.trim() || undefined]);
   const { value, error } = Joi.object(schema).validate(Object.fromEntries(given), {
     abortEarly: false,

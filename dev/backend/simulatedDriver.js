@@ -23,9 +23,19 @@ function pointAlong(points, share) {
 }
 
 /** Works a shift through the public API until `signal` aborts. `satnav` finds the way to a pickup. */
-export async function simulateDriver({ api, satnav, start, batteryPercent, standsAside, signal }) {
+export async function simulateDriver({
+  name,
+  api,
+  satnav,
+  start,
+  batteryPercent,
+  standsAside,
+  signal,
+}) {
   let position = start;
   let leg = null;
+  let hasStarted = false;
+  let trouble = null;
 
   async function wayFor({ status, pickup, routeGeometry }) {
     if (status === 'en_route') return (await satnav.route(position, pickup))?.points ?? [pickup];
@@ -44,17 +54,25 @@ export async function simulateDriver({ api, satnav, start, batteryPercent, stand
     const { shift } = await ok(api.get('/driver/shift'));
     const pause = (await standsAside()) ? 'break' : null;
     if (shift.onShift && shift.pause !== pause) await api.patch('/driver/shift', { pause });
-    if (shift.endedBy === 'system') await startShift();
+    if (hasStarted && shift.endedBy !== 'system') return;
+    await ok(api.put('/driver/shift', { onShift: true, ...position, batteryPercent }));
+    hasStarted = true;
   }
 
-  const startShift = () => api.put('/driver/shift', { onShift: true, ...position, batteryPercent });
-
-  await startShift();
-  while (!signal.aborted) {
+  async function tick() {
     await keepShift();
     const { ride } = await ok(api.get('/rides/current'));
     if (ride) await workOn(ride);
     await api.post('/driver/location', position);
+    trouble = null;
+  }
+
+  // They carry on after a database restart or a laptop's sleep, and tell each trouble once.
+  while (!signal.aborted) {
+    await tick().catch((error) => {
+      if (!trouble) console.log(`Simulated driver ${name} is held up. ${error.message}`);
+      trouble = error;
+    });
     await sleep(TICK_MS, null, { signal }).catch(() => {});
   }
 }

@@ -1,5 +1,6 @@
+import Joi from 'joi';
 import { Op } from 'sequelize';
-import { SetupError } from '../../backend/utils/setupError.js';
+import { readSettings } from '../../backend/config/config.js';
 import { createApiClient } from '../apiClient.js';
 import { SIMULATED_DRIVERS } from './accounts.js';
 import { simulateDriver } from './simulatedDriver.js';
@@ -11,10 +12,9 @@ const STANDS = [
   { start: { lat: 5.8194, lng: -55.203 }, batteryPercent: 15 },
 ];
 
-export function readFleetSize(env = process.env) {
-  const size = Number(env.SIMULATED_DRIVERS?.trim() || STANDS.length);
-  if (Number.isInteger(size) && size >= 0) return size;
-  throw new SetupError(`SIMULATED_DRIVERS must be a number from 0 to ${STANDS.length}.`);
+export function readFleetSize() {
+  const SIMULATED_DRIVERS = Joi.number().integer().min(0).default(STANDS.length);
+  return readSettings({ SIMULATED_DRIVERS }).SIMULATED_DRIVERS;
 }
 
 /** Puts `size` of the seeded drivers on the road, and gives a function that stops them. */
@@ -36,9 +36,14 @@ export async function startSimulatedFleet({ backend: { db, services }, serverUrl
   const working = users.slice(0, size).map(async (user, index) => {
     const api = createApiClient(serverUrl, await services.sessions.open(user));
     const { signal } = stopping;
-    await simulateDriver({ api, satnav, standsAside, signal, ...STANDS[index] }).catch((error) =>
-      console.log(`Simulated driver ${user.firstName} went home. ${error.message}`),
-    );
+    await simulateDriver({
+      api,
+      satnav,
+      standsAside,
+      signal,
+      ...STANDS[index],
+      name: user.firstName,
+    });
   });
 
   return () => {
