@@ -1,6 +1,7 @@
 import { MINUTE } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
-import { button, expectText, loseSignal, openTab, regainSignal, tap, test } from './driverPhone.js';
+import { button, expectText, loseSignal, regainSignal, tap } from '../../support/phone.js';
+import { openTab, test } from './driverPhone.js';
 
 const reference = (page) => page.getByLabel('Approval reference (not the card number)');
 const payments = (world) => world.db.Payment.findAll({ raw: true });

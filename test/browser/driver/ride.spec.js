@@ -1,7 +1,8 @@
 import { DRIVER_ANSWER_MS, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { button, expectText, loseSignal, regainSignal, tap } from '../../support/phone.js';
 import { northOf, TORARICA } from '../../support/places.js';
-import { button, expectText, loseSignal, regainSignal, tap, test } from './driverPhone.js';
+import { test } from './driverPhone.js';
 
 test('a declined ride goes back, and an unanswered one pauses the driver', async ({
   world,

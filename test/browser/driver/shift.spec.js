@@ -1,6 +1,7 @@
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { button, expectText, tap } from '../../support/phone.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
-import { button, expectText, openTab, tap, test } from './driverPhone.js';
+import { openTab, test } from './driverPhone.js';
 
 test('a shift, from the toggle through a ride and a charge to its summary', async ({
   world,

@@ -1,17 +1,15 @@
 import { MINUTE } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { button, expectText, tap } from '../../support/phone.js';
 import { ACROSS_THE_RIVER, TORARICA } from '../../support/places.js';
 import {
   askFareToMall,
-  button,
   expectFareLine,
   expectScreen,
-  expectText,
   routesMeasure,
   row,
   searchFor,
   SMALL_PHONE,
-  tap,
   test,
 } from './riderPhone.js';
 

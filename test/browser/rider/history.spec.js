@@ -1,17 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { DAY } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { button, expectText, tap } from '../../support/phone.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
-import {
-  button,
-  expectFareLine,
-  expectScreen,
-  expectText,
-  routesMeasure,
-  row,
-  tap,
-  test,
-} from './riderPhone.js';
+import { expectFareLine, expectScreen, routesMeasure, row, test } from './riderPhone.js';
 
 test.beforeEach(async ({ world, rider, driver }) => {
   routesMeasure(world, 2000);

@@ -1,15 +1,13 @@
 import { FIX_EVERY_MS, MINUTE } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { button, expectText, tap } from '../../support/phone.js';
 import { northOf, TORARICA } from '../../support/places.js';
 import {
   askFareToMall,
-  button,
   expectFareLine,
   expectScreen,
-  expectText,
   routesMeasure,
   SMALL_PHONE,
-  tap,
   test,
 } from './riderPhone.js';
 

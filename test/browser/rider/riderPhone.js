@@ -1,8 +1,6 @@
 import { test as base, expect } from '../../support/fixtures.js';
 import { TORARICA } from '../../support/places.js';
 
-export { button, expectText, loseSignal, regainSignal, tap } from '../driver/driverPhone.js';
-
 // The tightest layout, and the quickest for a browser that draws the map in software.
 export const SMALL_PHONE = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' };
 

@@ -1,14 +1,6 @@
 import { expect, expectAccessible } from '../../support/fixtures.js';
-import {
-  button,
-  expectScreen,
-  expectText,
-  loseSignal,
-  row,
-  signIn,
-  tap,
-  test,
-} from './riderPhone.js';
+import { button, expectText, loseSignal, tap } from '../../support/phone.js';
+import { expectScreen, row, signIn, test } from './riderPhone.js';
 
 const cachedOnPhone = (page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -1,14 +1,6 @@
 import { expect } from '../../support/fixtures.js';
-import {
-  askFareToMall,
-  button,
-  expectScreen,
-  expectText,
-  loseSignal,
-  regainSignal,
-  tap,
-  test,
-} from './riderPhone.js';
+import { button, expectText, loseSignal, regainSignal, tap } from '../../support/phone.js';
+import { askFareToMall, expectScreen, test } from './riderPhone.js';
 
 test('offline a ride cannot be confirmed, and a lost reply makes no second ride', async ({
   rider,
