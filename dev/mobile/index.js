@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import { createApp } from '@tyari/mobile/src/createApp.js';
 import { createServices } from '@tyari/mobile/src/services/createServices.js';
 import { registerRootComponent } from 'expo';
-import { location } from './platform/location.js';
+import { location, placePhoneOf } from './platform/location.js';
 import { Map, MapMarker } from './platform/Map.js';
 import { onDevMessage } from './platform/messageFeed.js';
 import { showNotice } from './platform/notices.js';
@@ -21,6 +21,8 @@ const services = createServices({
   sharing,
   crashReporter: { report: console.error },
 });
+
+services.session.whileSignedIn(placePhoneOf);
 
 const hasSession = () => Boolean(services.session.token());
 

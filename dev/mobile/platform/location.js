@@ -3,9 +3,17 @@ import { showNotice } from './notices.js';
 import { devSettings } from './settings.js';
 
 const TORARICA = { lat: 5.82811, lng: -55.14656 };
+// A few streets from the rider, so that a driver in a second tab has somewhere to come from.
+const DRIVERS_STAND = { lat: 5.8347, lng: -55.1545 };
+
+let startingPoint = TORARICA;
+
+export function placePhoneOf({ role }) {
+  startingPoint = role === 'driver' ? DRIVERS_STAND : TORARICA;
+}
 
 const permission = () => devSettings.locationPermission ?? 'granted';
-const position = () => devSettings.position ?? TORARICA;
+const position = () => devSettings.position ?? startingPoint;
 
 let onShiftFixes;
 let shiftTimer = null;
@@ -48,7 +56,6 @@ export const location = {
     onFixes(handler) {
       onShiftFixes = handler;
     },
-    isAllowed: async () => permission() === 'granted',
     async start() {
       shiftTimer ??= setInterval(() => {
         if (permission() !== 'granted') return;

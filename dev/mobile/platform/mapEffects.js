@@ -42,22 +42,31 @@ function draw(map, drawn, overlays) {
 }
 
 export function useCamera(map, camera) {
-  const placed = useRef(false);
+  const applied = useRef(null);
 
   useEffect(() => {
     if (!map || !camera) return;
-    const duration = placed.current ? CAMERA_MOVE_MS : 0;
-    const padding = sidesOf(camera.padding);
-    placed.current = true;
+    // A screen under another has no size, so its camera waits until the screen is back.
+    const resizing = map.on('resize', () => {
+      if (applied.current === camera || !map.getContainer().clientHeight) return;
+      const duration = applied.current ? CAMERA_MOVE_MS : 0;
+      applied.current = camera;
+      moveCamera(map, camera, duration);
+    });
     map.resize();
-    if (camera.bounds) {
-      // fitBounds adds its padding to the map's own.
-      const held = map.getPadding();
-      const extra = Object.keys(held).map((side) => [side, padding[side] - held[side]]);
-      map.fitBounds(camera.bounds, { padding: Object.fromEntries(extra), duration, linear: true });
-    } else {
-      const zoom = camera.zoom ?? map.getZoom();
-      map.easeTo({ center: toLngLat(camera.centre), zoom, padding, duration });
-    }
+    return resizing.unsubscribe;
   }, [map, camera]);
+}
+
+function moveCamera(map, camera, duration) {
+  const padding = sidesOf(camera.padding);
+  if (camera.bounds) {
+    // fitBounds adds its padding to the map's own.
+    const held = map.getPadding();
+    const extra = Object.keys(held).map((side) => [side, padding[side] - held[side]]);
+    map.fitBounds(camera.bounds, { padding: Object.fromEntries(extra), duration, linear: true });
+  } else {
+    const zoom = camera.zoom ?? map.getZoom();
+    map.easeTo({ center: toLngLat(camera.centre), zoom, padding, duration });
+  }
 }

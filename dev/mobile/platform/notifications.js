@@ -35,6 +35,8 @@ export const notifications = {
     await new Audio(require('@tyari/mobile/assets/ride_alert.wav')).play();
   },
 
+  alert: async (words) => showNotice(words),
+
   async setAlarm({ title, body, seconds }) {
     clearTimeout(alarm);
     alarm = setTimeout(() => showNotice({ title, body }), seconds * SECOND);

@@ -5,6 +5,9 @@ export const sharing = {
     showNotice({ title: message, body: url, onOpen: () => window.open(url) });
   },
 
+  // A download is the user's own file.
+  async removeFiles() {},
+
   async sharePdf({ fileName, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();

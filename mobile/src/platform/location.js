@@ -36,9 +36,15 @@ function freshReading() {
   });
 }
 
+/** `granted`, `denied`, `undetermined` or `approximate`, which is a kilometre or more off. */
+function toPermission({ status, android, ios }) {
+  const approximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return status === 'granted' && approximate ? 'approximate' : status;
+}
+
 export const location = {
-  permission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
 
   async current() {
@@ -68,12 +74,6 @@ export const location = {
   shift: {
     onFixes(handler) {
       onShiftFixes = handler;
-    },
-
-    /** An approximate position is a kilometre off, which is no use to dispatch. */
-    async isAllowed() {
-      const { granted, android, ios } = await Location.getForegroundPermissionsAsync();
-      return granted && android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
     },
 
     /** Android refuses this in the background, so one rate serves the whole shift. */

@@ -49,14 +49,14 @@ test('only running updates are stopped, since the library throws otherwise', asy
 });
 
 test.each([
-  [{ granted: true, android: { accuracy: 'fine' } }, true],
-  [{ granted: true, ios: { accuracy: 'full' } }, true],
-  [{ granted: true, android: { accuracy: 'coarse' } }, false],
-  [{ granted: true, ios: { accuracy: 'reduced' } }, false],
-  [{ granted: false }, false],
-])('with %j, a shift is allowed: %s', async (permission, allowed) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
-  expect(await location.shift.isAllowed()).toBe(allowed);
+  [{ status: 'granted', android: { accuracy: 'fine' } }, 'granted'],
+  [{ status: 'granted', android: { accuracy: 'coarse' } }, 'approximate'],
+  [{ status: 'granted', ios: { accuracy: 'reduced' } }, 'approximate'],
+  [{ status: 'undetermined', ios: { accuracy: 'reduced' } }, 'undetermined'],
+  [{ status: 'denied' }, 'denied'],
+])('the permission %j counts as %s', async (answer, permission) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
+  expect(await location.permission()).toBe(permission);
 });
 
 test('a position that never comes is an error, not an endless wait', async () => {

@@ -16,8 +16,7 @@ export const todayQuery = ({ api, clock }) => ({
 export const permissionsQuery = ({ location, notifications }) => ({
   queryKey: ['driverPermissions'],
   queryFn: async () => ({
-    locationRefused:
-      (await location.permission()) !== 'undetermined' && !(await location.shift.isAllowed()),
+    locationRefused: ['denied', 'approximate'].includes(await location.permission()),
     notificationsRefused: !(await notifications.isAllowed()),
   }),
   networkMode: 'always',

@@ -10,9 +10,9 @@ export function usePermissions() {
 
     /** Resolves with whether a shift can use the phone's location. */
     async askForLocation() {
-      await services.location.requestPermission();
+      const permission = await services.location.requestPermission();
       await refetch();
-      return services.location.shift.isAllowed();
+      return permission === 'granted';
     },
   };
 }
