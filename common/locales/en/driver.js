@@ -1,9 +1,6 @@
 export default {
   tabs: { shift: 'Shift', today: 'Today' },
-  dispatch: {
-    call: 'Call dispatch',
-    noNumber: 'Operations have not set a number for dispatch yet.',
-  },
+  noDispatchNumber: 'Operations have not set a number for dispatch yet.',
   shift: {
     start: 'Start shift',
     end: 'End shift',
@@ -16,7 +13,7 @@ export default {
     keepWorking: 'Keep working',
     endedBy: {
       ops: 'Dispatch ended your shift at {{time}}.',
-      system: 'Your shift was left on past your hours, so it ended by itself at {{time}}.',
+      system: 'Your shift was left on past your hours, so it ended automatically at {{time}}.',
     },
   },
   state: {
@@ -49,7 +46,7 @@ export default {
     thisShift: 'This shift',
     lastShift: 'Last shift',
     ended: 'Shift ended',
-    check: "Hold the card total against the terminal's slip. If they differ, tell dispatch.",
+    check: "Compare the card total with the terminal's slip. If they differ, tell dispatch.",
     rides_one: '{{count}} ride',
     rides_other: '{{count}} rides',
     cardTotal: 'Card total',
@@ -63,6 +60,10 @@ export default {
     silentAlarm: 'Open Tyari to share your location again.',
     sharingTitle: 'On shift',
     sharingBody: 'Tyari shares your location until you end your shift.',
+  },
+  signedOut: {
+    title: 'You have been signed out',
+    message: 'Dispatch cannot see your car. Open Tyari and sign in again.',
   },
   notifications: {
     refusedTitle: 'Notifications are off',
@@ -139,7 +140,7 @@ export default {
     paid: 'Payment of {{amount}} recorded',
     paidMessage: 'The rider has the receipt.',
     saved: 'Payment of {{amount}} saved',
-    savedMessage: 'It is sent by itself. Do not charge the card again.',
+    savedMessage: 'It will be sent automatically. Do not charge the card again.',
     kept: 'Charge of {{amount}} passed to dispatch',
     keptMessage: 'The ride had been cancelled. Dispatch will settle or refund the charge.',
     cancelledBy: {

@@ -3,7 +3,6 @@ export default {
   namingSpot: 'Finding the address…',
   noCarFree: 'No car free right now',
   offlineBooking: 'Booking needs a connection',
-  callDispatch: 'Call dispatch',
   home: {
     greeting: 'Hello, {{name}}',
     tagline: 'Electric rides at a fixed fare',
@@ -12,6 +11,7 @@ export default {
     enterPickup: 'Enter pickup address',
     useMyLocation: 'Use my location',
     denied: 'Location is off for Tyari',
+    approximate: 'Precise location is off for Tyari',
     unavailable: 'We cannot find your location',
     typeInstead: 'Type your pickup address instead.',
     outside: 'We do not pick up here. Move the pin, or type another pickup address.',

@@ -1,9 +1,6 @@
 export default {
   tabs: { shift: 'Dienst', today: 'Vandaag' },
-  dispatch: {
-    call: 'Bel centrale',
-    noNumber: 'De centrale heeft nog geen telefoonnummer ingesteld.',
-  },
+  noDispatchNumber: 'De centrale heeft nog geen telefoonnummer ingesteld.',
   shift: {
     start: 'Dienst starten',
     end: 'Dienst stoppen',
@@ -64,6 +61,10 @@ export default {
     silentAlarm: 'Open Tyari om je locatie weer te delen.',
     sharingTitle: 'In dienst',
     sharingBody: 'Tyari deelt je locatie tot je je dienst stopt.',
+  },
+  signedOut: {
+    title: 'Je bent uitgelogd',
+    message: 'De centrale ziet je auto niet. Open Tyari en log opnieuw in.',
   },
   notifications: {
     refusedTitle: 'Meldingen staan uit',

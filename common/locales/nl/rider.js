@@ -3,7 +3,6 @@ export default {
   namingSpot: 'Adres zoeken…',
   noCarFree: 'Nu geen auto vrij',
   offlineBooking: 'Boeken kan alleen met verbinding',
-  callDispatch: 'Centrale bellen',
   home: {
     greeting: 'Hallo, {{name}}',
     tagline: 'Elektrische ritten voor een vaste prijs',
@@ -12,6 +11,7 @@ export default {
     enterPickup: 'Vul je ophaaladres in',
     useMyLocation: 'Mijn locatie gebruiken',
     denied: 'Locatie staat uit voor Tyari',
+    approximate: 'Exacte locatie staat uit voor Tyari',
     unavailable: 'We kunnen je locatie niet vinden',
     typeInstead: 'Typ zelf je ophaaladres.',
     outside: 'Hier halen we niet op. Verplaats de pin of typ een ander ophaaladres.',
@@ -146,7 +146,7 @@ export default {
   },
   history: {
     title: 'Mijn ritten',
-    rebook: 'Herboek',
+    rebook: 'Boek weer',
     older: 'Oudere ritten tonen',
     noneTitle: 'Nog geen ritten',
     noneMessage: 'Hier vind je straks je ritten en de bonnen.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../hooks/useOnline.js';
 import { makeStyles } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
@@ -25,9 +25,8 @@ export function AppFrame({ children }) {
           </Row>
         </Stack>
       )}
-      <SafeAreaInsetsContext value={online ? insets : { ...insets, top: 0 }}>
-        {children}
-      </SafeAreaInsetsContext>
+      {/* Measured again, since the banner covers the status bar and the keyboard the home bar. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </KeyboardAvoidingView>
   );
 }

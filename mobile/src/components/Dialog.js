@@ -1,14 +1,16 @@
 import { KeyboardAvoidingView, Modal } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../styles/theme/index.js';
 import { FormScroll } from './FormScroll.js';
 import { Stack } from './Layout.js';
 import { Text } from './Text.js';
 
-/** Shows for as long as it is rendered. Android's back button calls `onDismiss`. */
+/**
+ * Shows for as long as it is rendered. Android's back button calls `onDismiss`. iOS can't open one
+ * dialog while another is closing, so a next page goes in the same Dialog.
+ */
 export function Dialog({ title, message, actions, onDismiss, children }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -19,21 +21,22 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FormScroll
-          style={{ marginTop: top, marginBottom: bottom }}
-          contentContainerStyle={styles.centre}
-        >
-          <Stack gap="lg" style={styles.dialog}>
-            <Stack gap="sm">
-              <Text role="heading" variant="h3">
-                {title}
-              </Text>
-              {message && <Text color="textMuted">{message}</Text>}
-            </Stack>
-            {children}
-            <Stack gap="sm">{actions}</Stack>
-          </Stack>
-        </FormScroll>
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.clearOfEdges}>
+            <FormScroll contentContainerStyle={styles.centre}>
+              <Stack gap="lg" style={styles.dialog}>
+                <Stack gap="sm">
+                  <Text role="heading" variant="h3">
+                    {title}
+                  </Text>
+                  {message && <Text color="textMuted">{message}</Text>}
+                </Stack>
+                {children}
+                {actions && <Stack gap="sm">{actions}</Stack>}
+              </Stack>
+            </FormScroll>
+          </SafeAreaView>
+        </SafeAreaProvider>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -41,6 +44,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  clearOfEdges: { flex: 1 },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: {
     width: '100%',

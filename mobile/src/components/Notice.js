@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { describeError } from '../services/api.js';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
@@ -43,10 +45,14 @@ export function Notice({ tone = 'primary', icon, title, message, children }) {
 /** Shows a failed call, or a sentence, beside what caused it. Nothing without an `error`. */
 export function InlineError({ error }) {
   const { t } = useTranslation();
-  if (!error) return null;
-  return (
-    <Notice tone="danger" message={typeof error === 'string' ? error : describeError(error, t)} />
-  );
+  const message = error && (typeof error === 'string' ? error : describeError(error, t));
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return message ? <Notice tone="danger" message={message} /> : null;
 }
 
 const useStyles = makeStyles(({ radius, size, spacing }) => ({

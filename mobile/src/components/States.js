@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { describeError } from '../services/api.js';
-import { makeStyles } from '../styles/theme/index.js';
+import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Button } from './Button.js';
 import { IconDisc } from './Icon.js';
 import { Stack } from './Layout.js';
@@ -9,14 +9,15 @@ import { Text } from './Text.js';
 
 export function Spinner({ size = 'small' }) {
   const { t } = useTranslation();
-  return <ActivityIndicator size={size} aria-label={t('app.loading')} />;
+  const { colors } = useTheme();
+  return <ActivityIndicator size={size} color={colors.primary} aria-label={t('app.loading')} />;
 }
 
 export function LoadingState({ message }) {
   const styles = useStyles();
   return (
     <Stack gap="lg" style={styles.centre}>
-      <Spinner size={36} />
+      <Spinner size="large" />
       {message && (
         <Text color="textMuted" centred>
           {message}

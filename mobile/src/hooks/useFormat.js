@@ -7,6 +7,7 @@ import {
   wholeMinutes,
 } from '@tyari/common/format.js';
 import { useTranslation } from 'react-i18next';
+import { describeColour } from '../services/i18n.js';
 
 /** The shared formats, in the user's language. */
 export function useFormat() {
@@ -18,6 +19,7 @@ export function useFormat() {
     time: localised(formatTime),
     date: localised(formatDate),
     dateTime: localised(formatDateTime),
+    colour: (typed) => describeColour(typed, t),
     minutes: (seconds) => t('app.minutes', { minutes: wholeMinutes(seconds) }),
     countdown: (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
   };

@@ -74,6 +74,8 @@ export function Map({
       ref={view}
       style={style}
       styleURL={styleUrl}
+      // A still map scrolls inside a card, and Android can't clip a surface to its corners.
+      surfaceView={interactive}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       pitchEnabled={false}

@@ -49,6 +49,13 @@ async function askOnce() {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
+const urgently = ({ title, body }) => ({
+  title,
+  body,
+  sound: ALERT_SOUND,
+  interruptionLevel: 'timeSensitive',
+});
+
 export const notifications = {
   async register() {
     // Android shows no permission prompt until the app has a channel.
@@ -84,11 +91,18 @@ export const notifications = {
     chime.play();
   },
 
+  /** Tells the driver at once, on a locked phone too. */
+  alert: (words) =>
+    Notifications.scheduleNotificationAsync({
+      content: urgently(words),
+      trigger: { channelId: 'driver-alerts' },
+    }),
+
   /** The system shows it, even if the app has been killed. Setting it again puts it off. */
-  setAlarm: ({ title, body, seconds }) =>
+  setAlarm: ({ seconds, ...words }) =>
     Notifications.scheduleNotificationAsync({
       identifier: ALARM_ID,
-      content: { title, body, sound: ALERT_SOUND, interruptionLevel: 'timeSensitive' },
+      content: urgently(words),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         channelId: 'driver-alerts',

@@ -2,7 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+async function removeFiles() {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
+}
+
 export const sharing = {
+  removeFiles,
+
   async shareLink({ message, url }) {
     // Android ignores `url`, so the link goes in the text.
     await Share.share({ message: `${message} ${url}` });
@@ -10,8 +19,8 @@ export const sharing = {
 
   async sharePdf({ fileName, bytes }) {
     // The receiving app may read the file after the sheet has closed, so it stays until next time.
-    const folder = new Directory(Paths.cache, 'shared');
-    if (folder.exists) folder.delete();
+    await removeFiles();
+    const folder = sharedFolder();
     folder.create();
 
     const file = new File(folder, fileName);

@@ -22,7 +22,7 @@ export const pickupSlice = createSlice({
         pickup.nearPosition = position;
       }
     },
-    /** The payload is `denied` or `unavailable`. */
+    /** The payload is `denied`, `approximate` or `unavailable`. */
     positionLost: ({ chosen }, { payload }) => ({
       ...initialState,
       chosen,

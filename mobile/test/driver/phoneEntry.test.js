@@ -2,11 +2,10 @@ import '../platform/mapboxNative.js';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { encodeRoute } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
-import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, Modal } from 'react-native';
 import { pass, RIDE } from './driverRig.js';
 import { createScriptedServer } from './scriptedServer.js';
 
@@ -37,6 +36,7 @@ jest.mock('@sentry/react-native', () => ({}));
 const pickup = { lat: 5.82, lng: -55.15, label: 'Waterkant' };
 const dropoff = { lat: 5.81, lng: -55.2, label: 'Hermitage Mall' };
 
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const wait = () => act(() => pass(SECOND));
 
 test('the production entry takes a driver through a ride on native components', async () => {
@@ -53,12 +53,9 @@ test('the production entry takes a driver through a ride on native components', 
     dropoff,
     routeGeometry: encodeRoute([pickup, dropoff]),
   });
-  axios.defaults.adapter = server.adapter;
-  globalThis.WebSocket = class {
-    close() {}
-  };
+  server.socketsBlocked = true;
   AppState.currentState = 'active';
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.startLocationUpdatesAsync.mockResolvedValue();
 
   require('../../index.js');
@@ -72,10 +69,18 @@ test('the production entry takes a driver through a ride on native components', 
   await act(() => runTask({ data: { locations: [{ timestamp: Date.now(), coords }] } }));
   expect(server.sent('location')).toMatchObject([{ body: { lat: pickup.lat, lng: pickup.lng } }]);
 
+  // iOS would refuse a second modal while the first one closes.
+  press('More');
+  const modal = screen.UNSAFE_getByType(Modal).instance;
+  press('Cancel ride');
+  expect(screen.getByText('Why cancel this ride?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
+  press('Keep ride');
+
   for (const name of ['Arrived', 'Start trip', 'End trip', 'Card payment approved']) {
     await wait();
     await wait();
-    fireEvent.press(screen.getByRole('button', { name }));
+    press(name);
   }
   await wait();
   expect(screen.getByText('Payment of $12.06 recorded')).toBeOnTheScreen();

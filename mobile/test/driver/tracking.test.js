@@ -1,7 +1,8 @@
 import { HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { selectActiveJob } from '../../src/store/driverJobs.js';
 import { selectLocationSilent, selectPosition } from '../../src/store/driverSlice.js';
-import { pass, RIDE, startRig, stopTimers } from './driverRig.js';
+import { stopTimers } from '../pretendPhone.js';
+import { pass, RIDE, startRig } from './driverRig.js';
 
 const fixAt = (takenAt, lat = 5.8) => ({ lat, lng: -55.1, heading: null, takenAt });
 
@@ -107,11 +108,26 @@ test('a locked phone stops as soon as it learns that its shift was ended', async
   expect(rig.location.shift.stop).toHaveBeenCalled();
 });
 
-test('the end of the session stops the updates', async () => {
+test('a locked phone whose session is revoked stops the updates and alerts once', async () => {
   const rig = await startRig();
+  await rig.restart('background');
   rig.server.refusals.location = [401, 'signed_out'];
-  await drive(rig, SECOND);
+  await drive(rig, 3 * SECOND);
   expect(rig.location.shift.stop).toHaveBeenCalled();
+  expect(rig.notifications.alert.mock.calls).toMatchObject([
+    [{ title: 'You have been signed out' }],
+  ]);
+});
+
+test.each([
+  [0, 1],
+  [MINUTE, 0],
+])('a session revoked %i ms after the shift has ended gives %i alerts', async (ms, alerts) => {
+  const rig = await startRig();
+  rig.app.driver.shift.hear({ shift: { onShift: false } });
+  await pass(ms);
+  await rig.app.session.end('expiry');
+  expect(rig.notifications.alert).toHaveBeenCalledTimes(alerts);
 });
 
 test('woken with no screen, the app reports; it restarts updates only once opened', async () => {

@@ -53,6 +53,16 @@ test('with location switched off the rider types the pickup, and is not asked ag
   expect(rig.location.current).toHaveBeenCalledTimes(1);
 });
 
+test('an approximate position never becomes the pickup', async () => {
+  rig.location.permission.mockResolvedValueOnce('approximate');
+  await rig.launch();
+  expect(screen.getByText('Precise location is off for Tyari')).toBeOnTheScreen();
+  expect(screen.getByText('Enter pickup address')).toBeOnTheScreen();
+
+  await leaveFor(0);
+  expect(screen.getByText('Waterkant')).toBeOnTheScreen();
+});
+
 test('History is kept for offline before it is ever opened, and older pages follow', async () => {
   const ride = rig.moveRide('no_driver');
   rig.backend.answers['GET /rides'] = ({ params: { cursor } }) => {

@@ -1,10 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { encodeRoute } from '@tyari/common/geo.js';
-import axios from 'axios';
-import { AppState } from 'react-native';
 import { createApp } from '../../src/createApp.js';
 import { createServices } from '../../src/services/createServices.js';
+import { createPretendPhone } from '../pretendPhone.js';
 import { createScriptedBackend, riderNamed } from './scriptedBackend.js';
 
 export const PICKUP = { lat: 5.82, lng: -55.15, label: 'Waterkant' };
@@ -19,37 +17,21 @@ export async function tap(name) {
 
 /** The whole app on a pretend phone, whose keychain holds Anjali's session. `launch` opens it. */
 export async function createRig() {
-  jest.useFakeTimers({ now: 1.8e12 });
-  await AsyncStorage.clear();
   const backend = createScriptedBackend();
-  axios.defaults.adapter = backend.adapter;
-  globalThis.WebSocket = backend.WebSocket;
-
-  const keychain = new Map([
-    ['session', JSON.stringify({ token: 'Anjali', user: riderNamed('Anjali') })],
-  ]);
-  const appStateListeners = new Set();
-  AppState.addEventListener = (_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
+  const phone = await createPretendPhone(backend);
+  const session = { token: 'Anjali', user: riderNamed('Anjali') };
+  await phone.platform.secureStorage.set('session', JSON.stringify(session));
 
   const platform = {
-    serverUrl: 'http://127.0.0.1',
+    ...phone.platform,
     Map: jest.fn(({ children }) => children),
     MapMarker: jest.fn(({ children }) => children),
-    secureStorage: {
-      get: jest.fn(async (key) => keychain.get(key) ?? null),
-      set: async (key, value) => keychain.set(key, value),
-      remove: async (key) => keychain.delete(key),
-    },
     location: {
-      permission: async () => 'granted',
+      permission: jest.fn(async () => 'granted'),
       current: jest.fn(async () => ({ lat: PICKUP.lat, lng: PICKUP.lng })),
       watch: () => () => {},
     },
     notifications: { register: async () => null, onOpened: jest.fn() },
-    crashReporter: { report: jest.fn() },
   };
 
   let running;
@@ -57,14 +39,10 @@ export async function createRig() {
     ...platform,
     backend,
 
-    /** Starts the app, killing it first if it runs. Only the keychain and the storage survive. */
+    /** Starts the app, killing it first if it runs. */
     async launch() {
       running?.unmount();
-      // Clearing the timers also winds the clock back.
-      const now = Date.now();
-      jest.clearAllTimers();
-      jest.setSystemTime(now);
-      appStateListeners.clear();
+      phone.killApp();
       rig.app = createServices(platform);
       const App = createApp(rig.app);
       running = render(<App />);
@@ -72,13 +50,10 @@ export async function createRig() {
       await pass();
     },
 
-    setPhoneClockAhead(ms) {
-      backend.phoneAheadMs = ms;
-      jest.setSystemTime(Date.now() + ms);
-    },
+    movePhoneClock: phone.moveClock,
 
     async moveApp(appState) {
-      await act(async () => appStateListeners.forEach((listener) => listener(appState)));
+      await act(async () => phone.moveApp(appState));
       await pass();
     },
 

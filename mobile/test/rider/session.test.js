@@ -52,6 +52,14 @@ test('a sign-out with no signal reaches the server later, which ends its pushes'
   expect(rig.backend.sent('POST /auth/sign-out')).toMatchObject([{ token: 'Anjali' }]);
 });
 
+test('deleting the account leaves nothing on the phone', async () => {
+  await rig.launch();
+  await pass(3 * SECOND);
+  await act(rig.app.account.requestDeletion);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(rig.sharing.removeFiles).toHaveBeenCalled();
+});
+
 test('a session that the server has ended returns to sign-in, and says so', async () => {
   rig.backend.answers['GET /me'] = () => SIGNED_OUT;
   await rig.launch();

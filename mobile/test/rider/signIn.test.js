@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { AccessibilityInfo } from 'react-native';
 import { readCode } from '../../src/screens/auth/code/hooks/useCodeForm.js';
 import { findCountries, toE164 } from '../../src/services/phoneNumbers.js';
 import { createRig, pass, tap } from './riderRig.js';
@@ -36,7 +37,7 @@ async function askForCode(answer) {
   const rig = await createRig();
   await rig.secureStorage.remove('session');
   rig.backend.answers['POST /auth/code'] = () => answer(rig.backend.now());
-  rig.setPhoneClockAhead(10 * MINUTE);
+  rig.movePhoneClock(10 * MINUTE);
   await rig.launch();
   fireEvent.changeText(screen.getByLabelText('Phone number'), '7412345');
   await tap('Send code');
@@ -58,6 +59,7 @@ test.each([
 test('after a failed SMS, a code that arrives late can still be entered', async () => {
   await askForCode(() => ({ status: 503, error: { code: 'sms_failed' } }));
   expect(screen.getByText(/We could not send the SMS/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toMatch(/could not send/);
   await tap('I have a code');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
 });

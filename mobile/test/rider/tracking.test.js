@@ -56,7 +56,7 @@ test('the car turns the short way round', () => {
 test.each([-10, 10])(
   '"Updating…" shows after 60 s on a phone that is %i minutes off',
   async (minutes) => {
-    rig.setPhoneClockAhead(minutes * MINUTE);
+    rig.movePhoneClock(minutes * MINUTE);
     await rig.launch();
     await pass(58 * SECOND);
     expect(screen.queryByText('Updating…')).toBeNull();
@@ -103,6 +103,15 @@ test.each(
     expect(screen.getByText(words)).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['wit', 'White'],
+  ['Pearl white', 'Pearl white'],
+])('a car whose colour was typed as "%s" is %s to an English reader', async (colour, shown) => {
+  rig.moveRide('en_route', { vehicle: { model: 'Leaf', plate: 'PE 1001', colour } });
+  await rig.launch();
+  expect(screen.getByText(`Leaf · ${shown}`)).toBeOnTheScreen();
+});
 
 test('a change of driver is said in words', async () => {
   await rig.launch();

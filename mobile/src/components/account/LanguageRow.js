@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
 import { selectChosenLanguage } from '../../store/deviceSlice.js';
-import { spacing } from '../../styles/theme/spacing.js';
 import { Button } from '../Button.js';
+import { Choice } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
-import { Icon } from '../Icon.js';
-import { ListRow } from '../ListRow.js';
 import { DialogRow } from './DialogRow.js';
 
 export function LanguageRow() {
@@ -34,20 +32,13 @@ function LanguageDialog({ onClose }) {
       onDismiss={onClose}
       actions={<Button label={t('app.done')} onPress={onClose} />}
     >
-      <View role="radiogroup" style={{ marginHorizontal: -spacing.lg }}>
+      <View role="radiogroup">
         {[null, ...LANGUAGES].map((language) => (
-          <ListRow
+          <Choice
             key={language}
             role="radio"
-            aria-checked={language === chosen}
-            title={t(`account.language.${language ?? 'phone'}`)}
-            right={
-              language === chosen ? (
-                <Icon name="radio-button-checked" color="primary" />
-              ) : (
-                <Icon name="radio-button-unchecked" />
-              )
-            }
+            checked={language === chosen}
+            label={t(`account.language.${language ?? 'phone'}`)}
             onPress={() => account.chooseLanguage(language)}
           />
         ))}

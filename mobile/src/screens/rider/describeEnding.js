@@ -1,11 +1,11 @@
-import { DRIVER_CANCEL_REASONS } from '@tyari/common/rideStates.js';
+import rideWords from '@tyari/common/locales/en/ride.js';
 
 /** Why a ride came to nothing, in a sentence or two. */
 export function describeEnding({ status, cancelledBy, cancelReason }, t) {
   if (status === 'no_driver') return t('rider.ending.no_driver');
   const who = t(`rider.ending.${cancelledBy}`);
   if (!cancelReason) return who;
-  const reason = DRIVER_CANCEL_REASONS.includes(cancelReason)
+  const reason = Object.hasOwn(rideWords.cancelReason, cancelReason)
     ? t(`ride.cancelReason.${cancelReason}`)
     : cancelReason;
   return `${who} ${t('rider.ending.reason', { reason })}`;

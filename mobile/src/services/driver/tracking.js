@@ -1,3 +1,4 @@
+import { SECOND } from '@tyari/common/limits.js';
 import { AppState } from 'react-native';
 import { selectHasOpenRide } from '../../store/driverJobs.js';
 import { positionHeard } from '../../store/driverSlice.js';
@@ -7,9 +8,12 @@ import { createPositionSender } from './positionSender.js';
 import { DRIVER_QUERIES } from './queries.js';
 import { createSilenceWatch } from './silenceWatch.js';
 
+// Deactivating a driver ends the shift first, and the session a moment later.
+const SAME_MOMENT_MS = 5 * SECOND;
+
 /** Shares the car's position for as long as the shift lasts, with or without a screen. */
 export function createTracking(services) {
-  const { location, session, store, queryClient, i18n, crashReporter } = services;
+  const { location, notifications, session, store, queryClient, i18n, crashReporter } = services;
   const { logbook, rideFeed, outbox } = services;
   const pickFix = createFixFilter();
   const sendIfDue = createPositionSender(services);
@@ -17,15 +21,21 @@ export function createTracking(services) {
 
   // Null until this run of the app has seen a shift. Updates may be running from an earlier one.
   let onShift = null;
+  let sharedUntil = -Infinity;
   let switches = 0;
   let switching = Promise.resolve();
 
   const inTurn = (change) => (switching = switching.then(change).catch(crashReporter.report));
 
+  function markSharing() {
+    sharedUntil = Infinity;
+    silence.restart();
+  }
+
   /** Android starts updates only from the foreground. Starting them again does no harm. */
   function resume() {
     if (!onShift || AppState.currentState !== 'active') return;
-    silence.restart();
+    markSharing();
     const notice = {
       title: i18n.t('driver.location.sharingTitle'),
       body: i18n.t('driver.location.sharingBody'),
@@ -35,8 +45,23 @@ export function createTracking(services) {
 
   function stop() {
     onShift = false;
+    sharedUntil = Math.min(sharedUntil, Date.now());
     silence.stop();
     return inTurn(() => location.shift.stop());
+  }
+
+  // No push can say this: an ended session gets none.
+  function stopWithSession() {
+    const cutOff = selectSession(store.getState()).endedBy === 'expiry';
+    if (cutOff && Date.now() < sharedUntil + SAME_MOMENT_MS) {
+      notifications
+        .alert({
+          title: i18n.t('driver.signedOut.title'),
+          body: i18n.t('driver.signedOut.message'),
+        })
+        .catch(crashReporter.report);
+    }
+    stop();
   }
 
   // A locked phone has no socket and no timers, so each reply stands in for both.
@@ -58,7 +83,7 @@ export function createTracking(services) {
     const fix = pickFix(fixes);
     if (!fix) return;
     store.dispatch(positionHeard(fix));
-    silence.restart();
+    markSharing();
     const switchesBefore = switches;
     const reply = await sendIfDue(fix);
     // A slow reply about the last shift must not stop the next one.
@@ -66,7 +91,7 @@ export function createTracking(services) {
   });
 
   AppState.addEventListener('change', resume);
-  logbook.whileOpen(() => stop);
+  logbook.whileOpen(() => stopWithSession);
 
   return {
     resume,

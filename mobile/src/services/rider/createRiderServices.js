@@ -4,7 +4,7 @@ import { createPlaces } from './places.js';
 import { createRides } from './rides.js';
 
 export function createRiderServices(services) {
-  const { realtime, session } = services;
+  const { realtime, session, sharing } = services;
   const places = createPlaces(services);
   const history = createHistory(services);
   const followed = createFollowedRide(services);
@@ -16,6 +16,8 @@ export function createRiderServices(services) {
   listen('ready', history.keepForOffline);
   listen('ride.state', ({ ride }) => rides.remember(ride));
   listen('driver.location', followed.moveCar);
+  // A receipt's PDF holds the rider's name and places.
+  session.whileSignedIn(() => sharing.removeFiles);
 
   return { places, history, followed, rides };
 }

@@ -1,5 +1,6 @@
 import { ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
 import { LanguageRow } from '../../../components/account/LanguageRow.js';
@@ -24,7 +25,9 @@ export function DriverAccountScreen() {
       {shift && <ProfileCard name={shift.fullName} photoUrl={shift.photoUrl} />}
       <Card flush>
         <LanguageRow />
+        <Divider />
         <SignOutRow blockedBy={blockedBy} />
+        <Divider />
         <DeleteAccountRow
           blockedBy={blockedBy}
           message={t('driver.account.deletion', { days: ERASED_WITHIN_DAYS })}

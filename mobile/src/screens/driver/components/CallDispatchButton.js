@@ -9,10 +9,10 @@ export function CallDispatchButton({ style }) {
   const { dial, problem } = useDialler();
   return (
     <LinkButton
-      label={t('driver.dispatch.call')}
+      label={t('app.callDispatch')}
       icon="call"
       open={() => dispatchPhone && dial(dispatchPhone)}
-      problem={dispatchPhone ? problem : t('driver.dispatch.noNumber')}
+      problem={dispatchPhone ? problem : t('driver.noDispatchNumber')}
       style={style}
     />
   );

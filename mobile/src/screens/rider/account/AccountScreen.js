@@ -36,7 +36,7 @@ export function AccountScreen({ navigation }) {
         <Card flush>
           <ListRow
             icon="support-agent"
-            title={t('rider.callDispatch')}
+            title={t('app.callDispatch')}
             detail={formatPhone(dispatchPhone)}
             chevron
             onPress={() => dial(dispatchPhone)}

@@ -1,9 +1,9 @@
 import { isDriven, isOpen } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
+import { ActionDialog } from '../../../components/ActionDialog.js';
 import { Button } from '../../../components/Button.js';
 import { InlineError } from '../../../components/Notice.js';
 import { useFollowedRide } from '../hooks/useFollowedRide.js';
-import { CancelDialog } from './components/CancelDialog.js';
 import { Outcome, OutcomeActions } from './components/Outcome.js';
 import { RideMap } from './components/RideMap.js';
 import { Searching } from './components/Searching.js';
@@ -37,7 +37,17 @@ function FollowedRide({ ride }) {
       ride={ride}
       footer={
         <>
-          {cancel.asking && <CancelDialog driven={driven} cancel={cancel} />}
+          {cancel.asking && (
+            <ActionDialog
+              destructive
+              title={t('rider.cancel.title')}
+              message={t(driven ? 'rider.cancel.driven' : 'rider.cancel.searching')}
+              confirmLabel={t('rider.cancel.confirm')}
+              dismissLabel={t('rider.cancel.keep')}
+              action={cancel.confirm}
+              onClose={cancel.stopAsking}
+            />
+          )}
           <InlineError error={cancel.refusal} />
           {driven ? (
             <TrackingActions ride={ride} cancelButton={cancel.button} />

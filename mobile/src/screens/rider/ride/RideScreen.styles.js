@@ -7,8 +7,6 @@ export const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.background,
   },
-  track: { height: 4, borderRadius: radius.round, backgroundColor: colors.primaryTint },
-  progress: { height: 4, borderRadius: radius.round, backgroundColor: colors.primary },
   eta: {
     minWidth: 72,
     minHeight: 52,

@@ -3,14 +3,14 @@ import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
+import { Choice } from '../../../../components/Choice.js';
 import { Dialog } from '../../../../components/Dialog.js';
 import { Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { useShift } from '../../hooks/useShift.js';
 import { PAUSE_ICONS } from '../../pauses.js';
-import { CancelDialog } from './CancelDialog.js';
-import { Choice } from './Choice.js';
+import { CancelReasons } from './CancelReasons.js';
 
 export function RideOptionsDialog({ job, onClose }) {
   const { t } = useTranslation();
@@ -18,7 +18,13 @@ export function RideOptionsDialog({ job, onClose }) {
   const { mutate, error } = useMutation({ mutationFn: useServices().driver.shift.update });
   const [cancelling, setCancelling] = useState(false);
 
-  if (cancelling) return <CancelDialog ride={job.ride} onClose={onClose} />;
+  if (cancelling) {
+    return (
+      <Dialog title={t('driver.cancel.title')} onDismiss={onClose}>
+        <CancelReasons ride={job.ride} onClose={onClose} />
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       title={t('driver.ride.options')}

@@ -1,14 +1,13 @@
 import { DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Pill, statusTone } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
+import { TimeBar } from '../../../../components/TimeBar.js';
 import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { useStyles } from '../AssignedRideScreen.styles.js';
 import { useEtaSeconds } from '../hooks/useEtaSeconds.js';
 
 const RING_AGAIN_AFTER_MS = 12 * SECOND;
@@ -33,7 +32,6 @@ function StageRow({ status, time }) {
 function Answering({ ride }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const seconds = useSecondsUntil(ride.deadlineAt);
   const inTime = seconds > 0;
   const { ring } = useServices().driver;
@@ -50,11 +48,7 @@ function Answering({ ride }) {
   return (
     <Stack gap="sm">
       <StageRow status="assigned" time={time} />
-      <View style={styles.timeTrack}>
-        <View
-          style={[styles.timeLeft, { width: `${(100 * seconds * SECOND) / DRIVER_ANSWER_MS}%` }]}
-        />
-      </View>
+      <TimeBar share={(seconds * SECOND) / DRIVER_ANSWER_MS} />
     </Stack>
   );
 }

@@ -16,6 +16,7 @@ const DAYS_IN_WEEK = 7;
 
 export function CarCard({ shift }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const styles = useStyles();
   const { vehicle } = shift;
   return (
@@ -25,7 +26,7 @@ export function CarCard({ shift }) {
           <Stack grow>
             <Text variant="bodyStrong">{vehicle.model}</Text>
             <Text variant="small" color="textMuted">
-              {vehicle.colour}
+              {format.colour(vehicle.colour)}
             </Text>
           </Stack>
           <Plate plate={vehicle.plate} />

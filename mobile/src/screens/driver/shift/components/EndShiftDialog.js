@@ -1,15 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Confirmation } from '../../../../components/ActionDialog.js';
 import { Button } from '../../../../components/Button.js';
 import { Dialog } from '../../../../components/Dialog.js';
-import { InlineError } from '../../../../components/Notice.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { Figures } from '../../components/Figures.js';
 
 /** Asks first, and then turns into the shift's summary. */
 export function EndShiftDialog({ shift, onClose }) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({ mutationFn: useServices().driver.shift.end });
+  const { driver } = useServices();
 
   if (!shift.onShift) {
     return (
@@ -28,14 +27,14 @@ export function EndShiftDialog({ shift, onClose }) {
       title={t('driver.shift.endTitle')}
       message={t('driver.shift.endMessage')}
       onDismiss={onClose}
-      actions={
-        <>
-          <Button label={t('driver.shift.end')} loading={isPending} onPress={() => mutate()} />
-          <Button label={t('driver.shift.keepWorking')} variant="text" onPress={onClose} />
-        </>
-      }
     >
-      <InlineError error={error} />
+      <Confirmation
+        confirmLabel={t('driver.shift.end')}
+        dismissLabel={t('driver.shift.keepWorking')}
+        action={driver.shift.end}
+        onDone={null}
+        onClose={onClose}
+      />
     </Dialog>
   );
 }

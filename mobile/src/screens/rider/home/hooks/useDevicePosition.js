@@ -16,13 +16,13 @@ export function useDevicePosition() {
   const [access, setAccess] = useState(null);
 
   useEffect(() => {
-    const settle = (permission) => setAccess({ granted: permission === 'granted' });
     location
       .permission()
       .then((permission) =>
         permission === 'undetermined' ? location.requestPermission() : permission,
       )
-      .then(settle, settle);
+      .catch(() => 'denied')
+      .then((permission) => setAccess({ permission }));
 
     let leftAt = Infinity;
     const subscription = AppState.addEventListener('change', async (state) => {
@@ -31,16 +31,19 @@ export function useDevicePosition() {
       const longAway = Date.now() - leftAt > PICKUP_KEPT_MS;
       leftAt = Infinity;
       if (longAway) dispatch(pickupForgotten());
-      const granted = (await location.permission()) === 'granted';
+      const permission = await location.permission();
       // Closing Android's "turn on location" prompt also counts as a return, and must not reopen it.
-      setAccess((known) => (known?.granted === granted && !longAway ? known : { granted }));
+      setAccess((known) =>
+        known?.permission === permission && !longAway ? known : { permission },
+      );
     });
     return () => subscription.remove();
   }, [location, dispatch]);
 
   useEffect(() => {
     if (!access) return;
-    if (!access.granted) return void dispatch(positionLost('denied'));
+    if (access.permission === 'approximate') return void dispatch(positionLost('approximate'));
+    if (access.permission !== 'granted') return void dispatch(positionLost('denied'));
 
     let waiting = true;
     function report(position) {
@@ -59,8 +62,8 @@ export function useDevicePosition() {
   }, [access, location, dispatch]);
 
   return async function locate() {
-    const granted = (await location.requestPermission()) === 'granted';
-    setAccess({ granted });
-    if (!granted) await location.openSettings();
+    const permission = await location.requestPermission();
+    setAccess({ permission });
+    if (permission !== 'granted') await location.openSettings();
   };
 }

@@ -1,9 +1,8 @@
 import { DRIVER_SEARCH_MS, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Spinner } from '../../../../components/States.js';
+import { TimeBar } from '../../../../components/TimeBar.js';
 import { useSecondsUntil } from '../../../../hooks/useClock.js';
-import { useStyles } from '../RideScreen.styles.js';
 import { Headline } from './Headline.js';
 import { TripSummary } from './TripSummary.js';
 
@@ -16,7 +15,7 @@ export function Searching({ ride }) {
         message={t(ride.reassigned ? 'rider.ride.searchingAgain' : 'rider.ride.searching', {
           minutes: DRIVER_SEARCH_MS / MINUTE,
         })}
-        right={<Spinner size={32} />}
+        right={<Spinner size="large" />}
       />
       <TimeSpent deadlineAt={ride.deadlineAt} />
       <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />
@@ -25,11 +24,5 @@ export function Searching({ ride }) {
 }
 
 function TimeSpent({ deadlineAt }) {
-  const styles = useStyles();
-  const share = 1 - (useSecondsUntil(deadlineAt) * SECOND) / DRIVER_SEARCH_MS;
-  return (
-    <View style={styles.track}>
-      <View style={[styles.progress, { width: `${Math.max(2, share * 100)}%` }]} />
-    </View>
-  );
+  return <TimeBar share={1 - (useSecondsUntil(deadlineAt) * SECOND) / DRIVER_SEARCH_MS} />;
 }

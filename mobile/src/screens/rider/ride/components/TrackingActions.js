@@ -44,7 +44,7 @@ export function TrackingActions({ ride, cancelButton }) {
           <RoundAction
             icon="call"
             label={t('rider.ride.call')}
-            aria-label={t(ride.workPhone ? 'rider.ride.callDriver' : 'rider.callDispatch')}
+            aria-label={t(ride.workPhone ? 'rider.ride.callDriver' : 'app.callDispatch')}
             onPress={() => dial(phone)}
           />
         )}

@@ -17,11 +17,8 @@ export function useCancel(ride) {
       onPress: () => setAsking(true),
     },
     asking,
-    keep: () => setAsking(false),
-    confirm() {
-      setAsking(false);
-      mutate();
-    },
+    stopAsking: () => setAsking(false),
+    confirm: mutate,
     // Once the rider is in the car, a cancel that failed is old news.
     refusal: ride.startedAt ? null : error,
   };

@@ -2,16 +2,16 @@ import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
 import { DRIVER_CANCEL_REASONS, NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionDialog } from '../../../../components/ActionDialog.js';
+import { Confirmation } from '../../../../components/ActionDialog.js';
+import { Choice } from '../../../../components/Choice.js';
 import { Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { Choice } from './Choice.js';
 
-export function CancelDialog({ ride, onClose }) {
+export function CancelReasons({ ride, onClose }) {
   const { t } = useTranslation();
   const online = useOnline();
   const { trip } = useServices().driver;
@@ -19,15 +19,7 @@ export function CancelDialog({ ride, onClose }) {
   const [chosen, setChosen] = useState(null);
 
   return (
-    <ActionDialog
-      destructive
-      title={t('driver.cancel.title')}
-      confirmLabel={t('driver.cancel.action')}
-      dismissLabel={t('driver.ride.keep')}
-      disabled={!chosen || !online}
-      action={() => trip.cancel(ride.id, chosen)}
-      onClose={onClose}
-    >
+    <>
       <InlineError error={!online && t('driver.cancel.needsSignal')} />
       <Stack role="radiogroup">
         {DRIVER_CANCEL_REASONS.map((reason) => {
@@ -45,7 +37,15 @@ export function CancelDialog({ ride, onClose }) {
           );
         })}
       </Stack>
-    </ActionDialog>
+      <Confirmation
+        destructive
+        confirmLabel={t('driver.cancel.action')}
+        dismissLabel={t('driver.ride.keep')}
+        disabled={!chosen || !online}
+        action={() => trip.cancel(ride.id, chosen)}
+        onClose={onClose}
+      />
+    </>
   );
 }
 

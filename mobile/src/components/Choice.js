@@ -1,8 +1,8 @@
 import { TouchableRipple } from 'react-native-paper';
-import { Icon } from '../../../../components/Icon.js';
-import { Row, Stack } from '../../../../components/Layout.js';
-import { Text } from '../../../../components/Text.js';
-import { useStyles } from '../AssignedRideScreen.styles.js';
+import { makeStyles } from '../styles/theme/index.js';
+import { Icon } from './Icon.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
 
 const MARKS = {
   radio: { on: 'radio-button-checked', off: 'radio-button-unchecked' },
@@ -31,3 +31,7 @@ export function Choice({ role, label, detail, checked, disabled, onPress }) {
     </TouchableRipple>
   );
 }
+
+const useStyles = makeStyles(({ size, spacing }) => ({
+  choice: { minHeight: size.touch, paddingVertical: spacing.xs },
+}));
