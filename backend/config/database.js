@@ -29,6 +29,17 @@ export function connectionOptions(databaseUrl, env = process.env) {
   };
 }
 
+/**
+ * Sequelize starts to listen for a connection's errors a moment after it opens, and one that was cut
+ * in between would end the process. With this listener, only its first query fails.
+ */
+class GuardedClient extends pg.Client {
+  constructor(options) {
+    super(options);
+    this.on('error', () => {});
+  }
+}
+
 /** Sequelize for models and transactions, and a plain pool beside it for prepared statements. */
 export function connectDatabase(databaseUrl, logger) {
   const options = { ...connectionOptions(databaseUrl), query_timeout: ANSWER_WITHIN_MS };
@@ -39,7 +50,7 @@ export function connectDatabase(databaseUrl, logger) {
 
   const sequelize = new Sequelize(options.database, options.user, options.password, {
     dialect: 'postgres',
-    dialectModule: pg,
+    dialectModule: { ...pg, Client: GuardedClient },
     host: options.host,
     port: options.port,
     // A server that freezes inside a transaction must not keep its locks from the others.
