@@ -38,4 +38,6 @@ runCommand(async () => {
   logger.info('draining');
   await backend.stop();
   logger.info('stopped');
+  // A connection that the network dropped may never finish closing.
+  logger.on('finish', () => process.exit()).end();
 });
