@@ -13,6 +13,8 @@ Object.assign(process.env, {
   BROWSER: 'none',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_NO_TELEMETRY: '1',
+  // Headless mode would skip the web checks, and warn that it did.
+  EXPO_NO_WEB_SETUP: '0',
   EXPO_OFFLINE: '1',
   // Not in the app's config, which Metro caches for the web: a new PORT would go unnoticed.
   EXPO_PUBLIC_SERVER_URL: process.env.SERVER_URL ?? 'http://localhost:4000',
