@@ -51,7 +51,7 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
   const dropTokens = (tokens) => db.DeviceToken.destroy({ where: { token: tokens } });
 
   async function deliver(rideEvent) {
-    if (clock.now() - rideEvent.recordedAt > PUSH_LIFE_MS) return;
+    if (rideEvent.isOvertaken || clock.now() - rideEvent.recordedAt > PUSH_LIFE_MS) return;
     const messages = await messagesFor(rideEvent);
     if (messages.length === 0) return;
     const { tickets, deadTokens } = await pushSender.send(messages);
@@ -62,7 +62,7 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
   }
 
   const sendDue = background.oneAtATime('claiming pushes', async () => {
-    for (const rideEvent of await db.RideEvent.claimPushes()) {
+    for (const rideEvent of await db.RideEvent.claimPushes(clock.now())) {
       background.run('push', () => deliver(rideEvent));
     }
   });
