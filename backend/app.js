@@ -64,5 +64,5 @@ export function createBackend({ adminDir = ADMIN_DIR, extraRoutes = [], ...hande
     await db.close();
   }
 
-  return { app, server, db, bus, background, services, jobs, listen, stop };
+  return { app, db, bus, background, services, jobs, listen, stop };
 }

@@ -10,12 +10,13 @@ const RENEW_EVERY_MS = HOUR;
 export function createSessionService({ db, bus, clock }) {
   const expiryFor = (role) => later(clock.now(), IDLE_LIFE_MS[role]);
 
-  async function open(user, transaction) {
+  async function open(user) {
     const token = newToken();
-    await db.Session.create(
-      { tokenHash: hashSecret(token), userId: user.id, expiresAt: expiryFor(user.role) },
-      { transaction },
-    );
+    await db.Session.create({
+      tokenHash: hashSecret(token),
+      userId: user.id,
+      expiresAt: expiryFor(user.role),
+    });
     return token;
   }
 
