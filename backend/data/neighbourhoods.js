@@ -1,6 +1,7 @@
 // Rows are [lat, lng, name, ...other names].
+// prettier-ignore
 const ROWS = [
-  [5.827, -55.158, 'Centrum', 'Binnenstad', 'De Stad', 'Downtown', 'City Centre', 'Foto'],
+  [5.827, -55.158, 'Centrum', 'Binnenstad', 'De Stad', 'Downtown', 'City Centre', 'Inner City', 'Old Town', 'Historic Centre', 'Paramaribo Centrum', 'Foto'],
   [5.8325, -55.1465, 'Combé'],
   [5.835, -55.138, 'Rainville'],
   [5.846, -55.127, 'Blauwgrond'],

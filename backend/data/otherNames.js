@@ -36,7 +36,7 @@ export const OTHER_NAMES = {
   'Burger King': ['BK'],
 
   'Binnenlandse Zaken': ['BiZa'],
-  'Buitenlandse Zaken': ['BuZa', 'BIBIS'],
+  'Buitenlandse Zaken': ['BuZa'],
   'Wetenschap en Cultuur': ['MinOWC', 'MINOV'],
   'Commerce and Industry': ['Kamer van Koophandel en Fabrieken', 'KKF'],
   'Tax Office': ['Belastingdienst', 'Belastingkantoor'],

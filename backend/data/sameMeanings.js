@@ -3,7 +3,7 @@ const ROWS = [
   'noord north', 'oost east', 'zuid south',
   'eerste first', 'tweede second', 'derde third', 'vierde fourth',
   'nieuwe nieuw new nyun', 'oude old owru', 'grote big great bigi', 'kleine small little pikin',
-  'verlengde extension',
+  'verlengde extension', 'centrale centraal central main', 'rode red', 'kruis cross',
 
   'plein square pren', 'brug bridge broki', 'tuin garden dyari', 'haven harbour harbor port',
   'huis house oso', 'centrum center', 'kantoor office', 'kerk church', 'fabriek factory',
@@ -18,7 +18,7 @@ const ROWS = [
   'cultureel cultuur cultural culture', 'medisch medische medical',
 
   'katholieke catholic', 'lutherse lutheran', 'evangelische evangelical',
-  'islamitische islamic muslim', 'synagoge joodse jewish',
+  'kathedraal cathedral basiliek basilica', 'islamitische islamic muslim', 'synagoge joodse jewish',
 
   'nederlandse holland hollandse nl', 'duitsland duitse germany german',
   'india indiase indian', 'guyana guyanese', 'venezuela venezolaanse venezuelan',

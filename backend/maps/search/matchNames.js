@@ -1,6 +1,5 @@
 import {
   asTyped,
-  FIT,
   inOtherWords,
   withOneSlip,
   withSlipInUnfinished,
@@ -90,7 +89,7 @@ export function matchNames(index, plainWords, isWanted, { forgives = true } = {}
 
   widen(asTyped, query.runs);
   if (!forgives) return matches;
-  if (!matches.some((match) => match.fit === FIT.exact)) widen(inOtherWords, query.runs);
+  if (!matches.some((match) => match.isConvincing)) widen(inOtherWords, query.runs);
 
   // Nothing is forgiven in a number.
   if (query.words.some((word, at) => !isKnown[at] && /\d/.test(word))) return matches;

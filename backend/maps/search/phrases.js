@@ -1,11 +1,12 @@
 import { flatMetres } from '../nearbyIndex.js';
+import { FIT } from './lookups.js';
 
 const NEAR_METRES = 1000;
 const MOST_WORDS_IN_A_NAME = 4;
 
 const NEAREST = 'near me|nearby|nearest|closest|in de buurt(?: van)?|dichts?t?bij(?:zijnde)?';
 const BESIDE = 'near|next to|close to|opposite|behind|in front of|vlakbij|naast|tegenover|achter';
-const TOWARD = '(?:take me |go )?to|entrance|ingang';
+const TOWARD = '^(?:take me |go )?to|entrance|ingang';
 const DIRECTIONS = new RegExp(`\\b(?:${NEAREST}|${BESIDE}|${TOWARD})\\b`, 'g');
 
 /** What is left of "nearest pharmacy" or "tegenover Torarica" to look for. */
@@ -23,21 +24,17 @@ function closeTo(anchors, matches) {
   });
 }
 
-/**
- * Reads the words as what is wanted and then where it is: "atm torarica", "dsb gravenstraat". A
- * landmark needs no where, so after its whole name anything may follow: "torarica pier".
- */
+/** Reads the words as what is wanted and then where it is: "atm torarica", "dsb gravenstraat". */
 export function matchWhatAndWhere(plainWords, matchExactly) {
-  let landmarks = [];
   for (let cut = 1; cut < plainWords.length && cut <= MOST_WORDS_IN_A_NAME; cut++) {
     const wanted = matchExactly(plainWords.slice(0, cut)).filter(
-      ({ place, isWholeName, isKind }) => !place.stops && (isWholeName || isKind),
+      ({ place, fit, isWholeName, isKind }) =>
+        !place.stops && fit > FIT.unfinished && (isWholeName || isKind),
     );
     if (wanted.length === 0) continue;
     const anchors = matchExactly(plainWords.slice(cut)).filter(({ isKind }) => !isKind);
     const found = closeTo(anchors, wanted);
     if (found.length > 0) return found;
-    landmarks = wanted.filter(({ place, isWholeName }) => place.isLandmark && isWholeName);
   }
-  return landmarks;
+  return [];
 }

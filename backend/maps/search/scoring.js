@@ -1,7 +1,8 @@
+import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { SAME_MEANINGS } from '../../data/sameMeanings.js';
 import { FIT } from './lookups.js';
 import { runsOf } from './termIndex.js';
-import { isMinorWord, nameWords } from './words.js';
+import { isMinorWord, nameWords, withoutStreetEnding } from './words.js';
 
 /** What counts toward a score, beside the fit of the typed words, which counts for 1. */
 const WORTH = {
@@ -31,6 +32,10 @@ function isNearby(place, word) {
   }
   return surroundings.get(place).includes(` ${word}`);
 }
+
+/** Beside a name, a few letters are enough to tell its kind: "dsb ba". */
+const startsKindWord = ({ category }, typed) =>
+  PLACE_CATEGORIES[category].words.some((word) => word.startsWith(typed));
 
 function shareTyped({ weights }, nameMask) {
   let [typed, whole] = [0, 0];
@@ -64,8 +69,11 @@ const findUnusedPart = ({ words }, usedMask, word, typed) =>
   words.findIndex((part, at) => !(usedMask & (1 << at)) && fitOfPart(part, word, typed) > 0);
 
 /** "Louis Braillestraat" for the L. Braillestraat. */
-const spellsOutAnInitial = ({ words, place }, word) =>
-  place.category === 'street' && isMinorWord(word[0]) && words.includes(word[0]);
+const spellsOutAnInitial = (entry, [word, ...laterWords]) =>
+  entry.place.category === 'street' &&
+  isMinorWord(word[0]) &&
+  entry.words.includes(word[0]) &&
+  laterWords.some(withoutStreetEnding);
 
 /** How well all typed words fit one name, or null when a word that matters fits nothing. */
 export function judge({ typed, words, optional }, { entry, fits, kindFits, nameMask, isInOrder }) {
@@ -83,8 +91,8 @@ export function judge({ typed, words, optional }, { entry, fits, kindFits, nameM
         fit = fitOfPart(entry.words[spelled], words[at], typed[at]);
       } else if (optional[at]) isComplete = false;
       else if (isNearby(place, words[at])) fit = FIT.nearby;
-      else if (at < words.length - 1 && spellsOutAnInitial(entry, words[at]))
-        fit = FIT.nameForInitial;
+      else if (startsKindWord(place, typed[at])) fit = FIT.startOfKind;
+      else if (spellsOutAnInitial(entry, words.slice(at))) fit = FIT.nameForInitial;
       else return null;
     }
     const weight = optional[at] ? OPTIONAL_WORD_WEIGHT : 1;

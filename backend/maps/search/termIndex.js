@@ -6,6 +6,7 @@ import { initialsOf, isMinorWord, nameKey, nameWords, soundOf, spellingsOf } fro
 /** Sets of words are bit masks, so only this many words of a name or a query count. */
 export const MOST_WORDS = 12;
 const LONGEST_RUN = 5;
+const KINDS_WITH_INITIALS = ['bank', 'government', 'hospital', 'place', 'school', 'sport'];
 
 /** Every run of neighbouring words, joined, so that it never matters where the spaces fall. */
 export function runsOf(words) {
@@ -32,7 +33,8 @@ function entriesOf(place) {
       place,
       label: shownNames[rank] ?? place.name,
       isMainName: rank === 0,
-      initials: place.category === 'street' ? null : initialsOf(name),
+      initials:
+        KINDS_WITH_INITIALS.includes(PLACE_CATEGORIES[place.category].kind) && initialsOf(name),
       words,
       weights: words.map((word) => (isMinorWord(word) ? 0.1 : 1)),
     };
