@@ -34,6 +34,22 @@ export function Overlay({ overlay }) {
   return null;
 }
 
+const fit = (map, { bounds, ...options }, duration) =>
+  map.fitBounds(bounds, {
+    padding: PADDING,
+    maxZoom: CLOSEST_FIT_ZOOM,
+    linear: true,
+    duration,
+    ...options,
+  });
+
+/** Follows a turned phone or a resized window, until the user moves the map. Returns its stop. */
+function keepFitted(map, camera) {
+  const resizes = map.on('resize', () => fit(map, camera, 0));
+  const moves = map.on('movestart', ({ originalEvent }) => originalEvent && resizes.unsubscribe());
+  return () => [resizes, moves].forEach((listener) => listener.unsubscribe());
+}
+
 function Canvas({ label, camera, sharesScrolling = false, children }) {
   const container = useRef(null);
   const isPlaced = useRef(false);
@@ -61,16 +77,10 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
   }, [label, sharesScrolling]);
 
   useEffect(() => {
-    if (!map || !camera) return;
-    const { bounds, ...fit } = camera;
-    map.fitBounds(bounds, {
-      padding: PADDING,
-      maxZoom: CLOSEST_FIT_ZOOM,
-      linear: true,
-      duration: isPlaced.current ? CAMERA_MOVE_MS : 0,
-      ...fit,
-    });
+    if (!map || !camera) return undefined;
+    fit(map, camera, isPlaced.current ? CAMERA_MOVE_MS : 0);
     isPlaced.current = true;
+    return keepFitted(map, camera);
   }, [map, camera]);
 
   return (

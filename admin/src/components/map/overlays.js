@@ -2,6 +2,7 @@ import { toLngLat } from '@tyari/common/geo.js';
 import { PALETTE } from '@tyari/common/palette.js';
 
 const { surface, text } = PALETTE.light;
+const TEXT = { 'text-font': ['Noto Sans Regular'], 'text-size': 12 };
 
 /**
  * A labelled dot for each `{ point, label, colour }`, which may also have an `id`, a `radius` and
@@ -19,6 +20,17 @@ export const dotsOverlay = (id, dots) => ({
   },
   layers: [
     {
+      id: `${id}-labels`,
+      type: 'symbol',
+      layout: {
+        ...TEXT,
+        'text-field': ['get', 'label'],
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1,
+      },
+      paint: { 'text-color': text, 'text-halo-color': surface, 'text-halo-width': 2 },
+    },
+    {
       id,
       type: 'circle',
       layout: { 'circle-sort-key': ['get', 'radius'] },
@@ -29,17 +41,12 @@ export const dotsOverlay = (id, dots) => ({
         'circle-stroke-width': 2.5,
       },
     },
+    // Labels make way only for other symbols, so an unseen one keeps them off each dot.
     {
-      id: `${id}-labels`,
+      id: `${id}-room`,
       type: 'symbol',
-      layout: {
-        'text-field': ['get', 'label'],
-        'text-font': ['Noto Sans Regular'],
-        'text-size': 12,
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 1,
-      },
-      paint: { 'text-color': text, 'text-halo-color': surface, 'text-halo-width': 2 },
+      layout: { ...TEXT, 'text-field': 'W', 'text-padding': 0, 'text-allow-overlap': true },
+      paint: { 'text-opacity': 0 },
     },
   ],
 });
