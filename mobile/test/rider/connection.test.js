@@ -76,6 +76,7 @@ test('on a network that blocks sockets the ride is asked for instead', async () 
 test('a slow server shows a spinner, and after 15 s the reason', async () => {
   rig.backend.answers['POST /rides/ride-1/cancel'] = () => new Promise(() => {});
   await rig.launch();
+  await pass(SECOND);
   await tap('Cancel');
   await tap('Cancel ride');
   await pass(14.5 * SECOND);

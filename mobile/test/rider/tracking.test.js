@@ -134,9 +134,12 @@ test('a tapped push brings up the ride from another screen', async () => {
   expect(screen.queryByRole('heading', { name: 'History' })).toBeNull();
 });
 
-test('Call dials the work number, or else dispatch, and Emergency dials 115', async () => {
+test('Call dials the work number, or else dispatch, and Emergency 115, but no stray tap does', async () => {
   const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await rig.launch();
+  await tap(/Emergency/);
+  expect(dial).not.toHaveBeenCalled();
+  await pass(SECOND);
   await tap('Call dispatch');
   await rig.hear({
     type: 'ride.state',

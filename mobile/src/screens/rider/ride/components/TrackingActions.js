@@ -5,6 +5,7 @@ import { Icon } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
+import { useArmed } from '../../../../hooks/useArmed.js';
 import { useServiceInfo } from '../../../../hooks/useServiceInfo.js';
 import { useDialler } from '../../../../hooks/useDialler.js';
 import { useTripSharing } from '../hooks/useTripSharing.js';
@@ -18,6 +19,8 @@ export function TrackingActions({ ride, cancelButton }) {
   const { dial, problem } = useDialler();
   const { share, stop } = useTripSharing(ride);
   const phone = ride.workPhone ?? dispatchPhone;
+  // With a car free, these appear at once where "Confirm ride" was.
+  const pointerEvents = useArmed(ride.id) ? 'auto' : 'none';
 
   return (
     <>
@@ -39,7 +42,7 @@ export function TrackingActions({ ride, cancelButton }) {
           />
         </Row>
       )}
-      <Row gap="none" style={styles.actions}>
+      <Row gap="none" style={[styles.actions, { pointerEvents }]}>
         {phone && (
           <RoundAction
             icon="call"

@@ -3,7 +3,6 @@ import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useServices } from '../../../../hooks/useServices.js';
 
-/** It always asks first: Cancel appears where a second tap on "Confirm ride" would land. */
 export function useCancel(ride) {
   const { rider } = useServices();
   const [asking, setAsking] = useState(false);
