@@ -47,7 +47,7 @@ export const TRIP_STEPS = Object.fromEntries(
 
 export const NO_SHOW_REASON = 'rider_no_show';
 
-/** Reasons that apps translate. Any other reason is shown as it was typed. */
+/** The reasons that a driver chooses from. */
 export const DRIVER_CANCEL_REASONS = [
   NO_SHOW_REASON,
   'rider_asked',

@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import Joi from 'joi';
 import { PROJECT_ROOT, readServerSettings, readSettings } from '../backend/config/config.js';
 import { runCommand, SetupError } from '../backend/utils/setupError.js';
@@ -9,19 +10,27 @@ import { stopSignal } from '../backend/utils/stopSignal.js';
 import { DRIVER_LOGIN, OPS_LOGIN } from './backend/accounts.js';
 import { startDevBackend } from './backend/devBackend.js';
 
-/** Runs a workspace's script for as long as this process lives. */
-function runBeside(workspace, script, args, env) {
-  const child = spawn('npm', ['run', '--silent', script, '-w', workspace, '--', ...args], {
-    cwd: PROJECT_ROOT,
-    env: { ...process.env, ...env },
-    stdio: ['ignore', 'ignore', 'inherit'],
-    // A process group of its own, so that its workers end with it.
-    detached: true,
-  });
+const buildAdmin = () =>
+  promisify(execFile)('npm', ['run', 'build', '-w', '@tyari/admin'], { cwd: PROJECT_ROOT });
+
+/** Runs Expo's dev server for as long as this process lives. */
+function serveApp({ appPort, host, serverUrl }) {
+  const reach = ['127.0.0.1', 'localhost'].includes(host) ? '--localhost' : '--lan';
+  const child = spawn(
+    'npm',
+    ['start', '--silent', '-w', '@tyari/dev-mobile', '--', '--port', appPort, reach],
+    {
+      cwd: PROJECT_ROOT,
+      env: { ...process.env, SERVER_URL: serverUrl },
+      stdio: ['ignore', 'ignore', 'inherit'],
+      // A process group of its own, so that its workers end with it.
+      detached: true,
+    },
+  );
   const endChild = () => process.kill(-child.pid);
   process.on('exit', endChild);
   child.on('exit', () => {
-    console.error(`"npm run ${script} -w ${workspace}" stopped.`);
+    console.error("The app's dev server stopped.");
     process.off('exit', endChild).exit(1);
   });
 }
@@ -55,10 +64,8 @@ runCommand(async () => {
   process.on('SIGHUP', () => process.exit());
 
   console.log('Bundling the app and the admin. The first time takes a minute…');
-  runBeside('@tyari/admin', 'build', ['--watch']);
-  const reach = ['127.0.0.1', 'localhost'].includes(host) ? '--localhost' : '--lan';
-  runBeside('@tyari/dev-mobile', 'start', ['--port', appPort, reach], { SERVER_URL: serverUrl });
-  await bundleApp(appUrl);
+  serveApp({ appPort, host, serverUrl });
+  await Promise.all([buildAdmin(), bundleApp(appUrl)]);
 
   console.log(`
 Tyari is running. Codes show in the app and here. Ctrl-C stops everything.
