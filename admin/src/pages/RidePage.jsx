@@ -11,6 +11,7 @@ import { RideStatus } from '../components/rides/RideStatus.jsx';
 import { RouteCard } from '../components/rides/RouteCard.jsx';
 import { Timeline } from '../components/rides/Timeline.jsx';
 import { useRideData } from '../hooks/useRideData.js';
+import NotFoundPage from './NotFoundPage.jsx';
 
 /** Returns to the list that led here, with its filters, or to all rides after a pasted link. */
 function Back() {
@@ -31,6 +32,7 @@ function Back() {
 export default function RidePage() {
   const query = useRideData();
   const ride = query.data?.ride;
+  if (['invalid_input', 'not_found'].includes(query.error?.code)) return <NotFoundPage />;
 
   return (
     <Page

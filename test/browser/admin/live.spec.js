@@ -61,7 +61,12 @@ test('a slip is recorded on a cancelled ride and refunded, and the day closes wi
   await submit(page, 'Record payment', { 'Approval reference': '42' });
   await expectText(page, 'Enter 4 digits, or nothing.');
   await expect(page.getByLabel('Time on the slip')).toHaveValue('2027-03-10T12:00');
-  await submitAndClose(page, 'Record payment', { 'Approval reference': '00 42' });
+  await submit(page, 'Record payment', {
+    'Approval reference': '00 42',
+    'Time on the slip': '2027-03-09T12:00',
+  });
+  await expectText(page, 'The ride was only booked on 10 Mar 2027, 12:00.');
+  await submitAndClose(page, 'Record payment', { 'Time on the slip': '2027-03-10T12:00' });
   await tap(page, 'Mark refunded');
   await submitAndClose(page, 'Mark refunded');
 

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Link } from 'react-router-dom';
 import { object } from 'yup';
 import { Button } from './Button.jsx';
 import { CheckboxGroup } from './CheckboxGroup.jsx';
@@ -84,7 +85,16 @@ export function Form({
         </div>
       )}
       {refusal && (
-        <Notice tone={choice ? 'warning' : 'danger'}>
+        <Notice
+          tone={choice ? 'warning' : 'danger'}
+          actions={
+            refusal.details?.rideId && (
+              <Button small as={Link} to={`/rides/${refusal.details.rideId}`} onClick={onCancel}>
+                Open the ride
+              </Button>
+            )
+          }
+        >
           {refusal.message} {choice?.consequence}
         </Notice>
       )}

@@ -10,9 +10,11 @@ export function Loaded({ query, children }) {
         <Notice
           className="m-4"
           actions={
-            <Button small busy={query.isFetching} onClick={() => query.refetch()}>
-              Try again
-            </Button>
+            query.error.code !== 'invalid_input' && (
+              <Button small busy={query.isFetching} onClick={() => query.refetch()}>
+                Try again
+              </Button>
+            )
           }
         >
           {query.error.message}

@@ -16,9 +16,11 @@ const squeeze = (text) =>
 
 export function CarList({ cars, onChoose }) {
   const [search, setSearch] = useState('');
-  const wanted = squeeze(search);
+  const words = search.split(' ').map(squeeze).filter(Boolean);
   const matches = cars
-    .filter((car) => !wanted || squeeze(car.fullName + car.vehicle.plate).includes(wanted))
+    .filter((car) =>
+      words.every((word) => squeeze(car.fullName + car.vehicle.plate).includes(word)),
+    )
     .sort((one, other) => compare(one.fullName, other.fullName));
 
   return (

@@ -1,4 +1,4 @@
-import { formatMoney } from '@tyari/common/format.js';
+import { formatDateTime, formatMoney } from '@tyari/common/format.js';
 import { APPROVAL_REF_DIGITS, MAX_LENGTH } from '@tyari/common/limits.js';
 import { string } from 'yup';
 import { save } from '../../services/changes.js';
@@ -27,14 +27,14 @@ export const cancelRideForm = (ride) => ({
   onSubmit: (values) => save(http.post(`/rides/${ride.id}/cancel`, values), 'Ride cancelled.'),
 });
 
-const SLIP_FIELDS = [
+const slipFields = (ride) => [
   {
     name: 'approvalRef',
     label: 'Approval reference',
     inputMode: 'numeric',
     half: true,
     hint: `Optional. Its last ${APPROVAL_REF_DIGITS} digits, not those of the card number.`,
-    rule: blankAsNull(string().transform((typed) => typed.replace(/\s/g, ''))).matches(
+    rule: blankAsNull(string().transform((typed) => typed.replace(/[\s#-]/g, ''))).matches(
       new RegExp(`^\\d{${APPROVAL_REF_DIGITS}}$`),
       `Enter ${APPROVAL_REF_DIGITS} digits, or nothing.`,
     ),
@@ -51,6 +51,11 @@ const SLIP_FIELDS = [
         'past',
         'That time has not come yet.',
         (typed) => !typed || fromWallClock(typed) <= serverNow(),
+      )
+      .test(
+        'booked',
+        `The ride was only booked on ${formatDateTime(ride.createdAt)}.`,
+        (typed) => !typed || typed >= toWallClock(ride.createdAt),
       ),
   },
 ];
@@ -62,7 +67,7 @@ export const recordPaymentForm = (ride) => ({
       ? 'The ride stays cancelled, and you then settle or refund the charge.'
       : 'It completes the ride and gives the rider a receipt.'
   }`,
-  fields: SLIP_FIELDS,
+  fields: slipFields(ride),
   values: { chargedAt: toWallClock(ride.endedAt ?? serverNow()) },
   submitLabel: 'Record payment',
   onSubmit: ({ approvalRef, chargedAt }) =>

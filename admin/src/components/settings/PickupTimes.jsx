@@ -7,9 +7,9 @@ import { etaScaleForm } from './settingsForms.js';
 
 function verdict({ pickups, etaScale, suggestedScale }) {
   if (suggestedScale === null) return 'There are too few pickups yet to suggest a scale.';
-  const over = `Over ${counted(pickups, 'pickup')}, cars came`;
-  if (suggestedScale === etaScale) return `${over} when promised.`;
-  return `${over} ${suggestedScale > etaScale ? 'later' : 'sooner'} than promised. A scale of ${suggestedScale} would fit best.`;
+  const carsCame = `In the last ${counted(pickups, 'pickup')}, cars came`;
+  if (suggestedScale === etaScale) return `${carsCame} when promised.`;
+  return `${carsCame} ${suggestedScale > etaScale ? 'later' : 'sooner'} than promised. A scale of ${suggestedScale} would fit best.`;
 }
 
 export function PickupTimes({ report }) {
