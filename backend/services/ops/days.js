@@ -1,15 +1,12 @@
 import { tz } from '@date-fns/tz';
 import { TIME_ZONE } from '@tyari/common/city.js';
-import { localDay } from '@tyari/common/format.js';
-import { addDays } from 'date-fns/addDays';
+import { shiftDay } from '@tyari/common/days.js';
 import { parseISO } from 'date-fns/parseISO';
 import { Refusal } from '../../utils/refusal.js';
 
 // A day is a Paramaribo date, such as `2027-01-31`. A range of days includes both of its ends.
 
 const midnightOf = (day) => parseISO(day, { in: tz(TIME_ZONE) });
-
-export const shiftDay = (day, days) => localDay(addDays(midnightOf(day), days));
 
 export function* eachDay({ from, to }) {
   for (let day = from; day <= to; day = shiftDay(day, 1)) yield day;

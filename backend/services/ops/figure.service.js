@@ -1,6 +1,7 @@
+import { shiftDay } from '@tyari/common/days.js';
 import { localDay } from '@tyari/common/format.js';
 import { ETA_SCALE } from '@tyari/common/limits.js';
-import { eachDay, shiftDay, spanOf } from './days.js';
+import { eachDay, spanOf } from './days.js';
 
 const DAYS_OF_PICKUPS = 7;
 const FEWEST_PICKUPS_TO_JUDGE = 20;

@@ -1,9 +1,10 @@
+import { shiftDay } from '@tyari/common/days.js';
 import { HOME_COUNTRY } from '@tyari/common/city.js';
 import { localDay } from '@tyari/common/format.js';
 import { LONGEST_REPORT_DAYS, RIDE_WORDS_SEARCHED_DAYS } from '@tyari/common/limits.js';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { receiptNumber } from '../../models/receipt.model.js';
-import { shiftDay, spanOf } from './days.js';
+import { spanOf } from './days.js';
 
 const TYPED_RECEIPT = /^(?:TY(\d{1,9})|(\d{7}))$/;
 const RIDE_ID = /^[\dA-F]{32}$/;

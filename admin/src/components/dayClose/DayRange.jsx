@@ -1,5 +1,5 @@
+import { shiftDay } from '@tyari/common/days.js';
 import { today } from '../../services/serverClock.js';
-import { shiftDay } from '../../utils/days.js';
 import { Button } from '../common/Button.jsx';
 import { TypedFilter } from '../common/Filters.jsx';
 
