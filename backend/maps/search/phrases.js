@@ -24,15 +24,25 @@ function closeTo(anchors, matches) {
   });
 }
 
-/** Reads the words as what is wanted and then where it is: "atm torarica", "dsb gravenstraat". */
+/** Each way to cut the words into `[what, where]`, those that start with the what coming first. */
+function readingsOf(words) {
+  const length = Math.min(words.length - 1, MOST_WORDS_IN_A_NAME);
+  const sizes = Array.from({ length }, (_, index) => index + 1);
+  return [
+    ...sizes.map((size) => [words.slice(0, size), words.slice(size)]),
+    ...sizes.map((size) => [words.slice(-size), words.slice(0, -size)]),
+  ];
+}
+
+/** Reads the words as what is wanted and where it is: "atm torarica", "gravenstraat dsb". */
 export function matchWhatAndWhere(plainWords, matchExactly) {
-  for (let cut = 1; cut < plainWords.length && cut <= MOST_WORDS_IN_A_NAME; cut++) {
-    const wanted = matchExactly(plainWords.slice(0, cut)).filter(
+  for (const [what, where] of readingsOf(plainWords)) {
+    const wanted = matchExactly(what).filter(
       ({ place, fit, isWholeName, isKind }) =>
         !place.stops && fit > FIT.unfinished && (isWholeName || isKind),
     );
     if (wanted.length === 0) continue;
-    const anchors = matchExactly(plainWords.slice(cut)).filter(({ isKind }) => !isKind);
+    const anchors = matchExactly(where).filter(({ isKind }) => !isKind);
     const found = closeTo(anchors, wanted);
     if (found.length > 0) return found;
   }

@@ -40,7 +40,10 @@ describeWithEngine('search in the test town', () => {
     ['Bureau voor Openbare Gezondheidszorg', ['BOG', 'b.o.g.', 'public health']],
     ['Hoge Brug', ['hoge bridge']],
     ['Apotheek Sibilo', ['nearest pharmacy', 'pharmacy near me', 'tegenover sibilo', 'to sibilo']],
-    ["Ali's", ['apotheek bij de hoge brug', 'pharmacy near Hoge Brug', 'alis ph']],
+    [
+      "Ali's",
+      ['apotheek bij de hoge brug', 'pharmacy near Hoge Brug', 'hoge brug apotheek', 'alis ph'],
+    ],
   ])('%s comes first for %j', (label, queries) => {
     expect(queries.map((query) => labels(query)[0])).toEqual(queries.map(() => label));
   });
