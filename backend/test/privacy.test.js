@@ -86,7 +86,7 @@ test('logs carry a request id, and no code, token, number, search text or positi
   expect(world.logs).toContainEqual(
     expect.objectContaining({ level: 'error', requestId: failed.headers.get('x-request-id') }),
   );
-  const logged = JSON.stringify(world.logs.map(({ requestId, ...line }) => line));
+  const logged = JSON.stringify(world.logs.map(({ requestId, timestamp, ...line }) => line));
   for (const secret of [
     '7412345',
     code,
