@@ -32,8 +32,6 @@ export function createRideController({ assignments, payments, rides, trips }) {
 
     async list(req, res) {
       const json = await rides.historyJson(req.user, req.input.cursor);
-      // Gzip gives the reply in three pieces. Corked, they leave in one write.
-      res.cork();
       res.type('json').send(json);
     },
 
