@@ -1,7 +1,3 @@
-import { HOUR } from './limits.js';
-
-export const TIME_ZONE = 'America/Paramaribo';
-export const UTC_OFFSET_MS = -3 * HOUR;
 export const HOME_COUNTRY = 'SR';
 export const CITY_CENTRE = { lat: 5.8262, lng: -55.1567 };
 export const EMERGENCY_NUMBER = '115';

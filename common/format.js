@@ -1,8 +1,7 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
-import { UTC_OFFSET_MS } from './city.js';
+import { wallClockAt } from './cityTime.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 const DATE_LOCALES = { en: enGB, nl };
@@ -24,15 +23,9 @@ export const formatKm = (distanceKm, language) =>
 /** A wait in whole minutes. It never reads 0 while the car is still under way. */
 export const wholeMinutes = (seconds) => Math.max(1, Math.round(seconds / 60));
 
-// By offset and not by zone, which would need more of Intl than phones have.
-const inParamaribo = (pattern) => (moment, language) => {
-  const wallClock = new UTCDateMini(new Date(moment).getTime() + UTC_OFFSET_MS);
-  return format(wallClock, pattern, { locale: DATE_LOCALES[language] ?? enGB });
-};
+const inParamaribo = (pattern) => (moment, language) =>
+  format(wallClockAt(moment), pattern, { locale: DATE_LOCALES[language] ?? enGB });
 
 export const formatTime = inParamaribo('HH:mm');
 export const formatDate = inParamaribo('d MMM yyyy');
 export const formatDateTime = inParamaribo('d MMM yyyy, HH:mm');
-
-/** The Paramaribo day that holds a moment, as `2027-01-31`. */
-export const localDay = inParamaribo('yyyy-MM-dd');

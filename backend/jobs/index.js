@@ -19,7 +19,7 @@ export function createJobs({ services, background, logger }) {
     [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],
     [EVERY_HOUR, 'erasing accounts', erasure.eraseDueAccounts],
     [EVERY_NIGHT, 'sweeping leftovers', erasure.sweepLeftovers],
-  ].map(([schedule, name, task]) => ({ schedule, run: background.oneAtATime(name, task) }));
+  ].map(([schedule, name, task]) => ({ schedule, run: background.coalesced(name, task) }));
   let scheduled = [];
 
   return {

@@ -13,7 +13,7 @@ export function createDispatchService({ db, bus, clock, background, roads, assig
     } while (outcome === 'car_taken');
   }
 
-  const serveWaitingRides = background.oneAtATime('dispatch', async () => {
+  const serveWaitingRides = background.coalesced('dispatch', async () => {
     const freeCars = new Set(await roads.freeCars());
     if (freeCars.size === 0) return;
     for (const ride of await db.Ride.findWaiting(clock.now())) {

@@ -61,7 +61,7 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
     );
   }
 
-  const sendDue = background.oneAtATime('claiming pushes', async () => {
+  const sendDue = background.coalesced('claiming pushes', async () => {
     for (const rideEvent of await db.RideEvent.claimPushes(clock.now())) {
       background.run('push', () => deliver(rideEvent));
     }

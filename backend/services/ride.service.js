@@ -1,6 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { TIME_ZONE } from '@tyari/common/city.js';
-import { startOfDay } from 'date-fns/startOfDay';
+import { localDay, momentAt } from '@tyari/common/cityTime.js';
 import { Refusal } from '../utils/refusal.js';
 import { receiptPdf } from '../views/receiptPdf.view.js';
 import { ridePageJson, rideView } from '../views/ride.view.js';
@@ -24,7 +22,7 @@ export function createRideService({ db, clock, operation }) {
   const historyJson = async (user, cursor) => ridePageJson(await db.Ride.readPageOf(user, cursor));
 
   async function drivenToday(driverId) {
-    const midnight = new Date(startOfDay(clock.now(), { in: tz(TIME_ZONE) }).getTime());
+    const midnight = momentAt(localDay(clock.now()));
     const [rides, summary] = await Promise.all([
       db.Ride.readDrivenSince(driverId, midnight),
       db.Payment.totalsSince(driverId, midnight),

@@ -1,3 +1,4 @@
+import { coalesce } from '@tyari/common/coalesce.js';
 import { describeError } from './logger.js';
 
 /** Work that no request waits for. Its failures are logged, and a shutdown waits for it. */
@@ -12,23 +13,15 @@ export function createBackground(logger) {
     return work;
   }
 
-  /** Wraps a task so that one run goes at a time, and calls made meanwhile share the next run. */
-  function oneAtATime(name, task) {
-    let current = Promise.resolve();
-    let next = null;
-    return () => {
-      next ??= run(name, async () => {
-        await current;
-        [current, next] = [next, null];
-        await task();
-      });
-      return next;
-    };
+  /** A task whose runs never overlap, and which a shutdown waits for from the moment it is asked. */
+  function coalesced(name, task) {
+    const runOnce = coalesce(() => run(name, task));
+    return () => run(name, runOnce);
   }
 
   async function idle() {
     while (running.size > 0) await Promise.all(running);
   }
 
-  return { run, oneAtATime, idle };
+  return { run, coalesced, idle };
 }

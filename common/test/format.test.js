@@ -1,4 +1,5 @@
-import { formatDateTime, formatKm, formatMoney, localDay, wholeMinutes } from '../format.js';
+import { localDay } from '../cityTime.js';
+import { formatDateTime, formatKm, formatMoney, wholeMinutes } from '../format.js';
 
 test('in Dutch a fare says US$, since a bare $ means Surinamese dollars', () => {
   expect(formatMoney('1234.50', 'en')).toBe('$1,234.50');

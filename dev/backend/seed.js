@@ -1,4 +1,4 @@
-import { localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
 import { DAY } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { createBackend } from '../../backend/app.js';

@@ -1,3 +1,4 @@
+import { coalesce } from '@tyari/common/coalesce.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { openSocket } from '@tyari/common/socketClient.js';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
@@ -12,8 +13,11 @@ const SocketContext = createContext(null);
 /** Gives `{ isDown, listen }`. `listen` takes a listener for every message and returns its stop. */
 export const useSocket = () => use(SocketContext);
 
-const refreshKeptFresh = () =>
-  queryClient.invalidateQueries({ predicate: (query) => query.meta?.keptFresh });
+// The pause is part of the run, so a burst of changes costs one refresh now and one after it.
+const refreshKeptFresh = coalesce(async () => {
+  await queryClient.invalidateQueries({ predicate: (query) => query.meta?.keptFresh });
+  await new Promise((resolve) => setTimeout(resolve, REFRESH_EVERY_MS));
+});
 
 // A reply that is already under way may predate the connection, so it is not waited for.
 async function catchUp() {
@@ -21,29 +25,11 @@ async function catchUp() {
   await queryClient.invalidateQueries(PAGE_DATA);
 }
 
-/** Runs `refresh` at once, then no more often than it can finish, however many changes come. */
-function paced(refresh) {
-  let wanted = false;
-  let running = false;
-  return async () => {
-    wanted = true;
-    if (running) return;
-    running = true;
-    while (wanted) {
-      wanted = false;
-      await refresh();
-      await new Promise((resolve) => setTimeout(resolve, REFRESH_EVERY_MS));
-    }
-    running = false;
-  };
-}
-
 export function SocketProvider({ children }) {
   const [listeners] = useState(() => new Set());
   const [isDown, setIsDown] = useState(false);
 
   useEffect(() => {
-    const refresh = paced(refreshKeptFresh);
     const socket = openSocket({
       serverUrl: window.location.origin,
       onReady() {
@@ -53,7 +39,7 @@ export function SocketProvider({ children }) {
       onMessage(message) {
         listeners.forEach((listener) => listener(message));
         // A tab in the background catches up when it is looked at again.
-        if (CHANGES.includes(message.type) && !document.hidden) refresh();
+        if (CHANGES.includes(message.type) && !document.hidden) refreshKeptFresh();
       },
       onDown: () => setIsDown(true),
       onSignedOut: forgetSession,

@@ -1,4 +1,4 @@
-import { localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
 
 let aheadMs = 0;
 

@@ -4,8 +4,6 @@ import ride from '@tyari/common/locales/en/ride.js';
 
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-export const formatPhone = (phone) => phone?.replace(/^\+597(\d{3})(\d{3,4})$/, '+597 $1 $2');
-
 export const counted = (count, noun) =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 

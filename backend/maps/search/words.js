@@ -1,3 +1,5 @@
+import { foldAccents } from '@tyari/common/text.js';
+
 const setOf = (text) => new Set(text.split(' '));
 
 /** Each spelling on the right reads as the word on the left, in names and in queries alike. */
@@ -61,12 +63,7 @@ const SOUNDS = [
 
 /** Lower-case words without accents or punctuation, otherwise as typed. */
 export const plainWords = (text) =>
-  text
-    .replace(/['‘’ʼ`´]/g, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replaceAll('ħ', 'h')
+  foldAccents(text.replace(/['‘’ʼ`´]/g, ''))
     .replaceAll('&', ' en ')
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 

@@ -1,7 +1,7 @@
-import { TIME_ZONE } from '@tyari/common/city.js';
+import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
 import { countOf, MONEY_ENTRIES, NET_TAKINGS } from './dayClose.queries.js';
 
-const local = (moment) => `${moment} AT TIME ZONE '${TIME_ZONE}'`;
+const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
 const secondsBetween = (from, to) => `date_part('epoch', ${to} - ${from})`;
 const median = (sql) => `percentile_cont(0.5) WITHIN GROUP (ORDER BY ${sql})`;
 

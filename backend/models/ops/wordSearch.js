@@ -1,18 +1,19 @@
+import { foldAccents } from '@tyari/common/text.js';
+
 const LAST_LATIN_LETTER = 0x1eff;
 const SPACING = '[^[:alnum:]]*';
-
-const plain = (letter) => letter.normalize('NFD')[0].toLowerCase();
 
 /** Each of a to z with all its capitals and accents. */
 const FORMS = {};
 for (let code = 0; code <= LAST_LATIN_LETTER; code++) {
   const letter = String.fromCharCode(code);
-  if (/[a-z]/.test(plain(letter))) FORMS[plain(letter)] = (FORMS[plain(letter)] ?? '') + letter;
+  const plain = foldAccents(letter);
+  if (/^[a-z]$/.test(plain)) FORMS[plain] = (FORMS[plain] ?? '') + letter;
 }
 
 const patternOf = (word) =>
   (word.match(/[\p{L}\p{N}]/gu) ?? [])
-    .map((letter) => `[${FORMS[plain(letter)] ?? letter}]`)
+    .map((letter) => `[${FORMS[foldAccents(letter)] ?? letter}]`)
     .join(SPACING);
 
 /**

@@ -67,12 +67,6 @@ const runChecks = (checks, rows, now) =>
       .sort((one, other) => one.since - other.since || one.driverId.localeCompare(other.driverId)),
   );
 
-/** Many drivers share the same hours, and time zone arithmetic is slow. */
-function periodFinder(now) {
-  const known = {};
-  return (hours) => hours && (known[JSON.stringify(hours)] ??= latestWorkPeriod(hours, now));
-}
-
 /** Alerts are worked out from the present state, so each one goes away when its cause does. */
 export function createAlertService({ db, clock }) {
   /** The most urgent kind comes first. */
@@ -85,10 +79,9 @@ export function createAlertService({ db, clock }) {
       db.ops.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING),
     ]);
     const busy = new Set(rides.map((ride) => ride.driverId));
-    const periodOf = periodFinder(now);
     const drivers = staff.map((driver) => ({
       hasRide: busy.has(driver.driverId),
-      period: periodOf(driver.hours),
+      period: driver.hours && latestWorkPeriod(driver.hours, now),
       ...driver,
     }));
 

@@ -1,4 +1,4 @@
-import { localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
 import { LONGEST_REPORT_DAYS } from '@tyari/common/limits.js';
 import { eachDay, spanOf } from './days.js';
 

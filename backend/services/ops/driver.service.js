@@ -1,4 +1,4 @@
-import { localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
 import { locked } from '../../models/columns.js';
 import { Refusal } from '../../utils/refusal.js';
 import { portraitOf } from './portrait.js';

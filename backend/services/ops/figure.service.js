@@ -1,5 +1,4 @@
-import { shiftDay } from '@tyari/common/days.js';
-import { localDay } from '@tyari/common/format.js';
+import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { ETA_SCALE } from '@tyari/common/limits.js';
 import { eachDay, spanOf } from './days.js';
 
@@ -46,7 +45,7 @@ export function createFigureService({ db, clock, operation }) {
 
   async function pickupTimes() {
     const to = localDay(clock.now());
-    const week = { from: shiftDay(to, 1 - DAYS_OF_PICKUPS), to };
+    const week = { from: plusDays(to, 1 - DAYS_OF_PICKUPS), to };
     const span = spanOf(week);
     const [waits, lateness, { etaScale }] = await Promise.all([
       db.ops.readWaitsByDay(span),

@@ -1,6 +1,5 @@
-import { shiftDay } from '@tyari/common/days.js';
 import { HOME_COUNTRY } from '@tyari/common/city.js';
-import { localDay } from '@tyari/common/format.js';
+import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { LONGEST_REPORT_DAYS, RIDE_WORDS_SEARCHED_DAYS } from '@tyari/common/limits.js';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { receiptNumber } from '../../models/receipt.model.js';
@@ -27,9 +26,9 @@ export function createRideSearchService({ db, clock, rides }) {
   /** A week, unless both ends are given. That keeps a search for words as quick in year ten as now. */
   function daysToSearch({ from, to }) {
     const week = RIDE_WORDS_SEARCHED_DAYS - 1;
-    if (from) return { from, to: to ?? shiftDay(from, week) };
+    if (from) return { from, to: to ?? plusDays(from, week) };
     const last = to ?? localDay(clock.now());
-    return { from: shiftDay(last, -week), to: last };
+    return { from: plusDays(last, -week), to: last };
   }
 
   async function list({ q, ...filters }) {

@@ -1,4 +1,5 @@
-import { formatTime, localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
+import { formatTime } from '@tyari/common/format.js';
 import { stringify } from 'csv-stringify';
 
 const CHARGES = {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { formatPhone } from '@tyari/common/phone.js';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { formatPhone } from '../services/phoneNumbers.js';
 
 /** On a device that cannot call, `problem` gives the number to dial elsewhere. */
 export function useDialler() {

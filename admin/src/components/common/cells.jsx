@@ -1,8 +1,8 @@
 import { formatDate, formatTime } from '@tyari/common/format.js';
 import { MOST_STARS } from '@tyari/common/limits.js';
+import { formatPhone } from '@tyari/common/phone.js';
 import { Star } from 'lucide-react';
 import { Link } from 'react-router-dom';
-import { formatPhone } from '../../utils/format.js';
 
 export function TwoLines({ second, children }) {
   return (

@@ -1,12 +1,12 @@
-import { shiftDay } from '@tyari/common/days.js';
+import { plusDays } from '@tyari/common/cityTime.js';
 import { today } from '../../services/serverClock.js';
 import { Button } from '../common/Button.jsx';
 import { TypedFilter } from '../common/Filters.jsx';
 
 const presets = (day) => ({
   Today: { from: day, to: day },
-  Yesterday: { from: shiftDay(day, -1), to: shiftDay(day, -1) },
-  'Last 7 days': { from: shiftDay(day, -6), to: day },
+  Yesterday: { from: plusDays(day, -1), to: plusDays(day, -1) },
+  'Last 7 days': { from: plusDays(day, -6), to: day },
 });
 
 /** Moving one end past the other takes the other along. */

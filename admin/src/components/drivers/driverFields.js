@@ -1,7 +1,8 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
+import { formatPhone } from '@tyari/common/phone.js';
 import { array, number, string } from 'yup';
 import { today } from '../../services/serverClock.js';
-import { formatPhone, WEEKDAYS } from '../../utils/format.js';
+import { WEEKDAYS } from '../../utils/format.js';
 import { blankAsNull, MOBILE_NUMBER_FIELD, optionalText, requiredText } from '../../utils/rules.js';
 
 /** The three parts of the hours are given together or not at all. */

@@ -1,3 +1,4 @@
+import { formatPhone } from '@tyari/common/phone.js';
 import classNames from 'classnames';
 import {
   CarFront,
@@ -17,7 +18,6 @@ import { NavLink } from 'react-router-dom';
 import { useAlerts } from '../../hooks/useAlerts.js';
 import { toastFailure } from '../../services/changes.js';
 import { signOut } from '../../services/session.js';
-import { formatPhone } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Logo } from './Logo.jsx';
 

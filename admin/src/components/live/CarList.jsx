@@ -1,3 +1,4 @@
+import { lettersAndDigits } from '@tyari/common/text.js';
 import { CarFront } from 'lucide-react';
 import { useState } from 'react';
 import { Blank } from '../common/Blank.jsx';
@@ -8,18 +9,13 @@ import { Battery } from './Battery.jsx';
 const MOST_LISTED = 50;
 
 const { compare } = new Intl.Collator('en');
-const squeeze = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[^\p{L}\d]/gu, '')
-    .toLowerCase();
 
 export function CarList({ cars, onChoose }) {
   const [search, setSearch] = useState('');
-  const words = search.split(' ').map(squeeze).filter(Boolean);
+  const words = search.split(' ').map(lettersAndDigits).filter(Boolean);
   const matches = cars
     .filter((car) =>
-      words.every((word) => squeeze(car.fullName + car.vehicle.plate).includes(word)),
+      words.every((word) => lettersAndDigits(car.fullName + car.vehicle.plate).includes(word)),
     )
     .sort((one, other) => compare(one.fullName, other.fullName));
 

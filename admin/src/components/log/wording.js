@@ -1,4 +1,5 @@
-import { formatPhone, formatWeekdays } from '../../utils/format.js';
+import { formatPhone } from '@tyari/common/phone.js';
+import { formatWeekdays } from '../../utils/format.js';
 
 export const ACTIONS = {
   'ride.cancel': 'Cancelled a ride',

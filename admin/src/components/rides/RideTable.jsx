@@ -1,7 +1,8 @@
 import { formatKm, formatMoney } from '@tyari/common/format.js';
+import { formatPhone } from '@tyari/common/phone.js';
 import { Route } from 'lucide-react';
 import { useNavigate } from 'react-router-dom';
-import { formatPhone, orErased } from '../../utils/format.js';
+import { orErased } from '../../utils/format.js';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
 import { RideStatus } from './RideStatus.jsx';

@@ -1,4 +1,5 @@
-import { formatDate, formatTime, localDay } from '@tyari/common/format.js';
+import { localDay } from '@tyari/common/cityTime.js';
+import { formatDate, formatTime } from '@tyari/common/format.js';
 import classNames from 'classnames';
 import { formatCancelReason } from '../../utils/format.js';
 import { TONES } from '../common/tones.js';

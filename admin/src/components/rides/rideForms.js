@@ -1,11 +1,15 @@
-import { formatDateTime, formatMoney } from '@tyari/common/format.js';
+import { localDay, momentAt } from '@tyari/common/cityTime.js';
+import { formatDateTime, formatMoney, formatTime } from '@tyari/common/format.js';
 import { APPROVAL_REF_DIGITS, MAX_LENGTH } from '@tyari/common/limits.js';
 import { string } from 'yup';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { serverNow } from '../../services/serverClock.js';
-import { fromWallClock, toWallClock } from '../../utils/wallClock.js';
 import { blankAsNull, requiredText } from '../../utils/rules.js';
+
+// A date-and-time input has no time zone. Ours hold Paramaribo's, wherever the desk is.
+const toWallClock = (moment) => `${localDay(moment)}T${formatTime(moment)}`;
+const fromWallClock = (text) => momentAt(...text.split('T')).getTime();
 
 export const cancelRideForm = (ride) => ({
   title: 'Cancel this ride?',

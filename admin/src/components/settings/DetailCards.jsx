@@ -1,6 +1,6 @@
+import { formatPhone } from '@tyari/common/phone.js';
 import { Pencil } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
-import { formatPhone } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { Facts } from '../common/Facts.jsx';

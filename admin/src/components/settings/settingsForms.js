@@ -1,8 +1,8 @@
 import { ETA_SCALE, MAX_LENGTH, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import { formatPhone } from '@tyari/common/phone.js';
 import { number } from 'yup';
 import { save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
-import { formatPhone } from '../../utils/format.js';
 import {
   MOBILE_NUMBER_FIELD,
   optionalText,

@@ -1,9 +1,9 @@
 import { SECOND, SIGN_IN_CODE } from '@tyari/common/limits.js';
+import { formatPhone } from '@tyari/common/phone.js';
 import { string } from 'yup';
 import { useNow } from '../../hooks/useNow.js';
 import { toastFailure } from '../../services/changes.js';
 import { signIn } from '../../services/session.js';
-import { formatPhone } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Form } from '../common/Form.jsx';
 

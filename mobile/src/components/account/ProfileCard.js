@@ -1,5 +1,5 @@
+import { formatPhone } from '@tyari/common/phone.js';
 import { useUser } from '../../hooks/useUser.js';
-import { formatPhone } from '../../services/phoneNumbers.js';
 import { Avatar } from '../Avatar.js';
 import { Card } from '../Card.js';
 import { Row, Stack } from '../Layout.js';

@@ -1,4 +1,5 @@
 import { backoffMs } from '@tyari/common/backoff.js';
+import { coalesce } from '@tyari/common/coalesce.js';
 import { ApiError } from '../api.js';
 
 /**
@@ -6,30 +7,19 @@ import { ApiError } from '../api.js';
  * never overlap: a call during one leads to one more.
  */
 export function keepTrying(attempt, crashReporter) {
-  let running = null;
-  let wanted = false;
   let failures = 0;
   let timer;
 
-  async function work() {
-    while (wanted) {
-      wanted = false;
-      clearTimeout(timer);
-      try {
-        await attempt();
-        failures = 0;
-      } catch (error) {
-        if (failures === 0 && !(error instanceof ApiError)) crashReporter.report(error);
-        timer = setTimeout(run, backoffMs(failures++));
-      }
+  const run = coalesce(async () => {
+    clearTimeout(timer);
+    try {
+      await attempt();
+      failures = 0;
+    } catch (error) {
+      if (failures === 0 && !(error instanceof ApiError)) crashReporter.report(error);
+      timer = setTimeout(run, backoffMs(failures++));
     }
-    running = null;
-  }
-
-  function run() {
-    wanted = true;
-    return (running ??= Promise.resolve().then(work));
-  }
+  });
 
   return run;
 }

@@ -1,8 +1,8 @@
+import { formatPhone } from '@tyari/common/phone.js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { InlineError, Notice } from '../../../components/Notice.js';
 import { Spinner } from '../../../components/States.js';
-import { formatPhone } from '../../../services/phoneNumbers.js';
 import { AuthCard } from '../components/AuthCard.js';
 import { CodeInput } from './components/CodeInput.js';
 import { ResendButton } from './components/ResendButton.js';

@@ -1,3 +1,4 @@
+import { formatPhone } from '@tyari/common/phone.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
@@ -10,7 +11,6 @@ import { ListRow } from '../../../components/ListRow.js';
 import { InlineError } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
-import { formatPhone } from '../../../services/phoneNumbers.js';
 import { useDialler } from '../../../hooks/useDialler.js';
 
 export function AccountScreen({ navigation }) {

@@ -1,0 +1,22 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { getISODay } from 'date-fns/getISODay';
+import { DAY, HOUR } from './limits.js';
+
+// A "day" is a date in Paramaribo, such as `2027-01-31`, and a "time" is `07:30` on its clocks.
+
+/** Suriname has no summer time. A zone's name would need more of Intl than phones have. */
+export const UTC_OFFSET_HOURS = -3;
+
+/** A date whose hours, day and month are those that Paramaribo's clocks show at the moment. */
+export const wallClockAt = (moment) =>
+  new UTCDateMini(new Date(moment).getTime() + UTC_OFFSET_HOURS * HOUR);
+
+export const momentAt = (day, time = '00:00') =>
+  new Date(Date.parse(`${day}T${time}Z`) - UTC_OFFSET_HOURS * HOUR);
+
+export const localDay = (moment) => wallClockAt(moment).toISOString().split('T')[0];
+
+export const plusDays = (day, count) => localDay(momentAt(day).getTime() + count * DAY);
+
+/** From 1, Monday, to 7. */
+export const weekdayOf = (day) => getISODay(wallClockAt(momentAt(day)));
