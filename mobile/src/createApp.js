@@ -21,12 +21,13 @@ import { FONT_FILES } from './styles/theme/typography.js';
 
 /** The root component, for the result of `createServices`. */
 export function createApp(services) {
+  const { api, session, realtime, connectivity, account, queryClient, store, i18n } = services;
   SplashScreen.preventAutoHideAsync();
 
   // Android can close the screen and open a new one while the services live on.
   let connected = false;
   function connectOnce() {
-    if (!connected) stayConnected(services);
+    if (!connected) stayConnected({ api, session, realtime, connectivity, account, queryClient });
     connected = true;
   }
 
@@ -36,9 +37,9 @@ export function createApp(services) {
     return (
       <GestureHandlerRootView>
         <ServicesContext value={services}>
-          <StoreProvider store={services.store}>
-            <QueryClientProvider client={services.queryClient}>
-              <I18nextProvider i18n={services.i18n}>
+          <StoreProvider store={store}>
+            <QueryClientProvider client={queryClient}>
+              <I18nextProvider i18n={i18n}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                   <PaperProvider theme={theme}>
                     <Launch />

@@ -26,7 +26,7 @@ export function createAccount({
     await session.updateUser(user);
   }
 
-  // SMS, pushes and PDFs are written by the server, in the language that it last heard.
+  // SMS, pushes and PDFs are written by the server, in the language that it was last sent.
   async function sendLanguage() {
     if (session.user().language !== i18n.language) await update({ language: i18n.language });
   }

@@ -42,7 +42,7 @@ export function createApi({ serverUrl, session, clock, connectivity, i18n }) {
     });
     if (!serverTimeOf(reply)) throw unanswered('offline');
     clock.sync(serverTimeOf(reply));
-    connectivity.heardFromServer();
+    connectivity.markOnline();
     return reply;
   }
 

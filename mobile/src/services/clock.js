@@ -4,7 +4,7 @@ import { selectSettings, settingsChanged } from '../store/deviceSlice.js';
 // Smaller differences are the network's delay, and following them would make timers stutter.
 const TOLERANCE_MS = 2 * SECOND;
 
-/** The server's time. A phone's clock can be minutes off, so no deadline is held against it. */
+/** The server's time. A phone's clock can be minutes off, so no deadline is compared with it. */
 export function createClock({ store }) {
   const now = () => Date.now() + selectSettings(store.getState()).clockOffsetMs;
   return {

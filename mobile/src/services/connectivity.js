@@ -15,7 +15,7 @@ export function createConnectivity({ store, serverUrl }) {
   let retryTimer;
   let failures = 0;
 
-  function heardFromServer() {
+  function markOnline() {
     probe = null;
     failures = 0;
     clearTimeout(retryTimer);
@@ -31,14 +31,14 @@ export function createConnectivity({ store, serverUrl }) {
     probe = thisProbe;
     const reply = await thisProbe;
     if (probe !== thisProbe) return;
-    if (serverTimeOf(reply)) return heardFromServer();
+    if (serverTimeOf(reply)) return markOnline();
     probe = null;
     retryTimer = setTimeout(check, backoffMs(Math.min(failures++, MOST_BACKOFF_STEPS)));
     store.dispatch(onlineChanged(false));
   }
 
   return {
-    heardFromServer,
+    markOnline,
     check,
     isOnline: () => selectOnline(store.getState()),
     onChange: (listener) => watchStore(store, selectOnline, listener),

@@ -5,7 +5,7 @@ import { watchStore } from '../store/watchStore.js';
 const STORAGE_KEY = 'tyari.settings';
 
 /** Loads the phone's own settings into the store, and saves every later change. */
-export async function keepDeviceSettings({ store, crashReporter }) {
+export async function persistDeviceSettings({ store, crashReporter }) {
   try {
     store.dispatch(settingsChanged(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY))));
   } catch (error) {

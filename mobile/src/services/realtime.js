@@ -28,7 +28,7 @@ export function createRealtime({ serverUrl, session, store, clock, connectivity 
         token: session.token(),
         onMessage: deliver,
         onReady() {
-          connectivity.heardFromServer();
+          connectivity.markOnline();
           store.dispatch(socketChanged(true));
           deliver({ type: 'ready' });
         },

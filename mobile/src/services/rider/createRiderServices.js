@@ -3,12 +3,11 @@ import { createHistory } from './history.js';
 import { createPlaces } from './places.js';
 import { createRides } from './rides.js';
 
-export function createRiderServices(services) {
-  const { realtime, session, sharing } = services;
-  const places = createPlaces(services);
-  const history = createHistory(services);
-  const followed = createFollowedRide(services);
-  const rides = createRides({ ...services, places, history, followed });
+export function createRiderServices({ api, session, store, i18n, queryClient, realtime, sharing }) {
+  const places = createPlaces({ api, queryClient, i18n });
+  const history = createHistory({ api, queryClient });
+  const followed = createFollowedRide({ queryClient });
+  const rides = createRides({ api, queryClient, store, places, history, followed });
 
   const listen = (type, listener) =>
     realtime.on(type, (message) => session.user()?.role === 'rider' && listener(message));

@@ -13,7 +13,8 @@ export const CAR_QUERY = { queryKey: CAR_KEY, queryFn: skipToken };
 export function createFollowedRide({ queryClient }) {
   const get = () => queryClient.getQueryData(FOLLOWED_RIDE_KEY) ?? null;
   const car = () => queryClient.getQueryData(CAR_KEY) ?? null;
-  const laterCar = (heard) => (heard && car()?.recordedAt > heard.recordedAt ? car() : heard);
+  const laterCar = (received) =>
+    received && car()?.recordedAt > received.recordedAt ? car() : received;
 
   function follow(ride) {
     const known = get();
@@ -36,9 +37,9 @@ export function createFollowedRide({ queryClient }) {
     markShared: (shared) =>
       queryClient.setQueryData(FOLLOWED_RIDE_KEY, (ride) => ride && { ...ride, shared }),
 
-    moveCar({ rideId, type, ...heard }) {
+    moveCar({ rideId, type, ...received }) {
       if (get()?.id === rideId && isDriven(get().status))
-        queryClient.setQueryData(CAR_KEY, laterCar(heard));
+        queryClient.setQueryData(CAR_KEY, laterCar(received));
     },
 
     dismiss() {

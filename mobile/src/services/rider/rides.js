@@ -6,8 +6,8 @@ const rideKey = (id) => ['ride', id];
 
 /** What a rider does with a ride. Every copy that the server sends goes through `remember`. */
 export function createRides({ api, queryClient, store, places, history, followed }) {
-  function remember(heard) {
-    const ride = newerRide(queryClient.getQueryData(rideKey(heard.id)), heard);
+  function remember(received) {
+    const ride = newerRide(queryClient.getQueryData(rideKey(received.id)), received);
     queryClient.setQueryData(rideKey(ride.id), ride);
     history.update(ride);
     followed.update(ride);
