@@ -39,6 +39,8 @@ function checkIos(config) {
   assert.ok(infoPlist.UIBackgroundModes.includes('location'), 'iOS lacks background location');
   assert.ok(!infoPlist.UIBackgroundModes.includes('audio'), 'iOS claims background audio');
   assert.equal(entitlements['aps-environment'], 'production');
+  assert.ok(infoPlist.UIApplicationSceneManifest, 'iOS lacks the scene life cycle');
+  assert.ok(infoPlist.LSApplicationQueriesSchemes.includes('tel'), 'iOS may not query the dialler');
 
   // The development client's own text is stripped from release builds by a step in Xcode.
   const prompts = Object.keys(infoPlist).filter(

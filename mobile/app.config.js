@@ -52,7 +52,11 @@ module.exports = {
     bundleIdentifier: identifier,
     buildNumber: env.BUILD_NUMBER || '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Lets the app ask whether this device can call.
+      LSApplicationQueriesSchemes: ['tel'],
+    },
     // Lets a new ride through the Driving focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
@@ -80,6 +84,8 @@ module.exports = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: !forStore }],
     ['expo-localization', { supportedLocales: ['en', 'nl'] }],
     [
