@@ -12,7 +12,7 @@ import { PaymentScreen } from '../screens/driver/payment/PaymentScreen.js';
 import { ShiftScreen } from '../screens/driver/shift/ShiftScreen.js';
 import { TodayScreen } from '../screens/driver/today/TodayScreen.js';
 import { selectActiveJob } from '../store/driverJobs.js';
-import { selectLogbookOpen } from '../store/driverSlice.js';
+import { selectStorageLoaded } from '../store/driverSlice.js';
 import { useTheme } from '../styles/theme/index.js';
 
 const TAB_BAR_HEIGHT = 60;
@@ -23,7 +23,7 @@ const Tabs = createBottomTabNavigator();
 /** A ride takes the whole screen, and its state picks which. Between rides there are tabs. */
 export function DriverNavigator() {
   const job = useSelector(selectActiveJob);
-  if (!useSelector(selectLogbookOpen)) return <OpeningState />;
+  if (!useSelector(selectStorageLoaded)) return <OpeningState />;
 
   const JobScreen = nextTripStatus(job?.status) ? AssignedRideScreen : PaymentScreen;
   return (

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DRIVEN_STATUSES, isOpen } from '@tyari/common/rideStates.js';
-import { selectLogbook } from './driverSlice.js';
+import { selectStored } from './driverSlice.js';
 
 /** A job is a ride as its driver sees it: the server's copy, plus the taps still in the outbox. */
 function toJob(ride, { outbox, startedRideId }) {
@@ -24,14 +24,14 @@ function toJob(ride, { outbox, startedRideId }) {
 }
 
 export const selectJobs = createSelector(
-  selectLogbook,
-  (logbook) => logbook?.rides.map((ride) => toJob(ride, logbook)) ?? [],
+  selectStored,
+  (stored) => stored?.rides.map((ride) => toJob(ride, stored)) ?? [],
 );
 
 /** The job that fills the screen. */
 export const selectActiveJob = (state) => selectJobs(state).find((job) => job.needsDriver);
 
-/** The latest job that is over for the driver, until they put it away or the next one comes. */
+/** The latest job that is over for the driver, until they dismiss it or the next one comes. */
 export const selectEndedJob = (state) => selectJobs(state).findLast((job) => !job.needsDriver);
 
 export const selectHasOpenRide = (state) => selectJobs(state).some((job) => isOpen(job.status));

@@ -3,7 +3,7 @@ import { newerRide } from '@tyari/common/rideStates.js';
 
 const FINISHED_IDS_KEPT = 10;
 
-const EMPTY_LOGBOOK = {
+const NOTHING_STORED = {
   // The server's copy of each ride that the driver is not done with, oldest first.
   rides: [],
   // Taps that the server has yet to accept: `{ id, rideId, call, body, tappedAt, refusal? }`.
@@ -14,7 +14,7 @@ const EMPTY_LOGBOOK = {
   finishedIds: [],
 };
 
-const initialState = { logbook: null, storageFailed: false, position: null, locationSilent: false };
+const initialState = { stored: null, storageFailed: false, position: null, locationSilent: false };
 
 /**
  * The driver's rides live here and not in the query cache, because they must be saved in the same
@@ -24,43 +24,43 @@ export const driverSlice = createSlice({
   name: 'driver',
   initialState,
   reducers: {
-    driverLeft: () => initialState,
+    driverSignedOut: () => initialState,
 
-    logbookOpened(driver, { payload: saved }) {
-      driver.logbook = { ...EMPTY_LOGBOOK, ...saved };
+    storageLoaded(driver, { payload: saved }) {
+      driver.stored = { ...NOTHING_STORED, ...saved };
     },
 
-    rideHeard({ logbook }, { payload: ride }) {
-      const index = logbook.rides.findIndex(({ id }) => id === ride.id);
-      if (index >= 0) logbook.rides[index] = newerRide(logbook.rides[index], ride);
-      else if (!logbook.finishedIds.includes(ride.id)) logbook.rides.push(ride);
+    rideReceived({ stored }, { payload: ride }) {
+      const index = stored.rides.findIndex(({ id }) => id === ride.id);
+      if (index >= 0) stored.rides[index] = newerRide(stored.rides[index], ride);
+      else if (!stored.finishedIds.includes(ride.id)) stored.rides.push(ride);
     },
 
-    rideFinished({ logbook }, { payload: rideId }) {
-      if (logbook.finishedIds.includes(rideId)) return;
-      logbook.rides = logbook.rides.filter(({ id }) => id !== rideId);
-      logbook.finishedIds = [rideId, ...logbook.finishedIds].slice(0, FINISHED_IDS_KEPT);
+    rideFinished({ stored }, { payload: rideId }) {
+      if (stored.finishedIds.includes(rideId)) return;
+      stored.rides = stored.rides.filter(({ id }) => id !== rideId);
+      stored.finishedIds = [rideId, ...stored.finishedIds].slice(0, FINISHED_IDS_KEPT);
     },
 
-    entryAdded({ logbook }, { payload: entry }) {
-      if (entry.body.status === 'in_progress') logbook.startedRideId = entry.rideId;
-      logbook.outbox.push(entry);
+    entryAdded({ stored }, { payload: entry }) {
+      if (entry.body.status === 'in_progress') stored.startedRideId = entry.rideId;
+      stored.outbox.push(entry);
     },
 
-    entryRemoved({ logbook }, { payload: entryId }) {
-      logbook.outbox = logbook.outbox.filter(({ id }) => id !== entryId);
+    entryRemoved({ stored }, { payload: entryId }) {
+      stored.outbox = stored.outbox.filter(({ id }) => id !== entryId);
     },
 
-    entryRefused({ logbook }, { payload: { entryId, code } }) {
-      const entry = logbook.outbox.find(({ id }) => id === entryId);
+    entryRefused({ stored }, { payload: { entryId, code } }) {
+      const entry = stored.outbox.find(({ id }) => id === entryId);
       if (entry) entry.refusal = code;
     },
 
-    storageTried(driver, { payload: { failed } }) {
+    storageAccessed(driver, { payload: { failed } }) {
       driver.storageFailed = failed;
     },
 
-    positionHeard(driver, { payload: { lat, lng, heading } }) {
+    positionReceived(driver, { payload: { lat, lng, heading } }) {
       // Assigned by field, so that a parked car changes nothing and renders nothing.
       driver.position = Object.assign(driver.position ?? {}, { lat, lng, heading });
       driver.locationSilent = false;
@@ -72,10 +72,10 @@ export const driverSlice = createSlice({
     },
   },
   selectors: {
-    selectLogbook: (driver) => driver.logbook,
-    selectLogbookOpen: (driver) => driver.logbook !== null,
-    selectRides: (driver) => (driver.logbook ?? EMPTY_LOGBOOK).rides,
-    selectOutbox: (driver) => (driver.logbook ?? EMPTY_LOGBOOK).outbox,
+    selectStored: (driver) => driver.stored,
+    selectStorageLoaded: (driver) => driver.stored !== null,
+    selectRides: (driver) => (driver.stored ?? NOTHING_STORED).rides,
+    selectOutbox: (driver) => (driver.stored ?? NOTHING_STORED).outbox,
     selectStorageFailed: (driver) => driver.storageFailed,
     selectPosition: (driver) => driver.position,
     selectLocationSilent: (driver) => driver.locationSilent,
@@ -83,21 +83,21 @@ export const driverSlice = createSlice({
 });
 
 export const {
-  driverLeft,
-  logbookOpened,
-  rideHeard,
+  driverSignedOut,
+  storageLoaded,
+  rideReceived,
   rideFinished,
   entryAdded,
   entryRemoved,
   entryRefused,
-  storageTried,
-  positionHeard,
+  storageAccessed,
+  positionReceived,
   positionLost,
 } = driverSlice.actions;
 
 export const {
-  selectLogbook,
-  selectLogbookOpen,
+  selectStored,
+  selectStorageLoaded,
   selectRides,
   selectOutbox,
   selectStorageFailed,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HOUR, MINUTE } from '@tyari/common/limits.js';
 import { selectActiveJob, selectEndedJob } from '../../src/store/driverJobs.js';
 import {
-  selectLogbookOpen,
+  selectStorageLoaded,
   selectOutbox,
   selectStorageFailed,
 } from '../../src/store/driverSlice.js';
@@ -172,7 +172,7 @@ test('storage that fails to read is tried again, and never overwritten', async (
   );
   await rig.restart();
   await reconnect(rig);
-  expect([rig.read(selectLogbookOpen), rig.read(selectStorageFailed)]).toEqual([false, true]);
+  expect([rig.read(selectStorageLoaded), rig.read(selectStorageFailed)]).toEqual([false, true]);
 
   AsyncStorage.getItem.mockImplementation(read);
   await pass(MINUTE);

@@ -124,7 +124,7 @@ test.each([
   [MINUTE, 0],
 ])('a session revoked %i ms after the shift has ended gives %i alerts', async (ms, alerts) => {
   const rig = await startRig();
-  rig.app.driver.shift.hear({ shift: { onShift: false } });
+  rig.app.driver.shift.receive({ shift: { onShift: false } });
   await pass(ms);
   await rig.app.session.end('expiry');
   expect(rig.notifications.alert).toHaveBeenCalledTimes(alerts);

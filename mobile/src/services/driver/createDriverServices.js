@@ -1,48 +1,82 @@
 import { AppState } from 'react-native';
-import { createLogbook } from './logbook.js';
+import { createLocationWatchdog } from './locationWatchdog.js';
 import { createOutbox } from './outbox.js';
+import { createPositionSender } from './positionSender.js';
 import { DRIVER_QUERIES, permissionsQuery } from './queries.js';
-import { createRideFeed } from './rideFeed.js';
+import { createRideSync } from './rideSync.js';
 import { createShift } from './shift.js';
+import { createDriverStorage } from './storage.js';
 import { createTracking } from './tracking.js';
 import { createTrip } from './trip.js';
 
-/** Driver mode's work outside React. It rests until a driver signs in. */
-export function createDriverServices(appServices) {
-  const { realtime, connectivity, queryClient, account, notifications, crashReporter } =
-    appServices;
+/** Driver mode's work outside React. It does nothing until a driver signs in. */
+export function createDriverServices({
+  location,
+  notifications,
+  crashReporter,
+  store,
+  i18n,
+  clock,
+  session,
+  connectivity,
+  api,
+  queryClient,
+  realtime,
+  account,
+}) {
+  const ring = () => notifications.ring().catch(crashReporter.report);
+  const storage = createDriverStorage({ store, crashReporter });
+  const rideSync = createRideSync({
+    api,
+    store,
+    session,
+    queryClient,
+    crashReporter,
+    storage,
+    ring,
+  });
+  const outbox = createOutbox({ api, store, clock, crashReporter, storage, rideSync });
+  const trip = createTrip({ api, store, outbox, rideSync });
+  const sendIfDue = createPositionSender({ api, store });
+  const watchdog = createLocationWatchdog({ store, notifications, i18n, crashReporter });
+  const tracking = createTracking({
+    location,
+    notifications,
+    session,
+    store,
+    queryClient,
+    i18n,
+    crashReporter,
+    storage,
+    rideSync,
+    outbox,
+    sendIfDue,
+    watchdog,
+  });
+  const shift = createShift({ api, queryClient, location, storage, rideSync, tracking, ring });
 
-  const services = { ...appServices, ring: () => notifications.ring().catch(crashReporter.report) };
-  services.logbook = createLogbook(services);
-  services.rideFeed = createRideFeed(services);
-  services.outbox = createOutbox(services);
-  services.tracking = createTracking(services);
-  services.shift = createShift(services);
-  services.trip = createTrip(services);
-  const { logbook, rideFeed, outbox, tracking, shift, trip, ring } = services;
-
-  function catchUp() {
-    if (!logbook.isOpen()) return;
+  function refresh() {
+    if (!storage.isLoaded()) return;
     outbox.send();
-    rideFeed.catchUp();
+    rideSync.refresh();
     queryClient.invalidateQueries(DRIVER_QUERIES);
-    if (AppState.currentState === 'active') followPermissions();
+    if (AppState.currentState === 'active') refreshPermissions();
   }
 
   // The driver may have just come back from the phone's settings.
-  async function followPermissions() {
-    const read = () => queryClient.invalidateQueries(permissionsQuery(services));
+  async function refreshPermissions() {
+    const read = () => queryClient.invalidateQueries(permissionsQuery({ location, notifications }));
     read();
     await account.registerForPushes();
     read();
   }
 
-  logbook.whileOpen(catchUp);
-  connectivity.onChange((online) => online && catchUp());
-  AppState.addEventListener('change', (state) => state === 'active' && catchUp());
-  realtime.on('ready', catchUp);
-  realtime.on('ride.state', ({ ride }) => rideFeed.hear(ride));
-  realtime.on('shift.state', (message) => logbook.isOpen() && shift.hear(message));
+  storage.whileLoaded(refresh);
+  connectivity.onChange((online) => online && refresh());
+  AppState.addEventListener('change', (state) => state === 'active' && refresh());
+  realtime.on('ready', refresh);
+  realtime.on('ride.state', ({ ride }) => rideSync.receive(ride));
+  realtime.on('shift.state', (message) => storage.isLoaded() && shift.receive(message));
 
   return { shift, trip, outbox, tracking, ring };
 }

@@ -2,7 +2,7 @@ import { SECOND } from '@tyari/common/limits.js';
 
 const CLOCK_SET_BACK_AFTER_MS = 10 * SECOND;
 
-/** Gives a function that picks the newest fix of each delivery, or null if it is old news. */
+/** Gives a function that picks the newest fix of each delivery, or null if it is outdated. */
 export function createFixFilter() {
   let newestAt = -Infinity;
   let behindSince = null;
@@ -10,7 +10,7 @@ export function createFixFilter() {
   return (fixes) => {
     const fix = fixes.reduce((newest, next) => (next.takenAt > newest.takenAt ? next : newest));
     if (fix.takenAt <= newestAt) {
-      // One old fix is a straggler. A steady run of them means that the clock was set back.
+      // One old fix was delivered late. Many in a row mean that the clock was set back.
       behindSince = Math.min(behindSince ?? Infinity, fix.takenAt);
       if (fix.takenAt - behindSince < CLOCK_SET_BACK_AFTER_MS) return null;
     }

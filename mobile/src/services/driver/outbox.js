@@ -4,28 +4,28 @@ import { entryAdded, entryRefused, entryRemoved, selectOutbox } from '../../stor
 import { keepTrying } from './keepTrying.js';
 
 const UUID_BYTES = 16;
-const PASSING_TROUBLE = ['signed_out', 'too_many_requests'];
+const TEMPORARY_ERRORS = ['signed_out', 'too_many_requests'];
 
-const isRefusal = (error) => error.status < 500 && !PASSING_TROUBLE.includes(error.code);
+const isRefusal = (error) => error.status < 500 && !TEMPORARY_ERRORS.includes(error.code);
 
 /**
  * Taps that must reach the server whatever the signal does. Each is saved, then sent in order, one
  * at a time, and leaves only when the server has answered it.
  */
-export function createOutbox({ api, store, clock, crashReporter, logbook, rideFeed }) {
+export function createOutbox({ api, store, clock, crashReporter, storage, rideSync }) {
   const entries = () => selectOutbox(store.getState());
   let justTappedId = null;
 
   async function deliver({ id, rideId, call, body, tappedAt }) {
     const hasWaited = id !== justTappedId;
     justTappedId = null;
-    // The phone's clock may have been reset during the wait, and any reply puts ours right.
+    // The phone's clock may have been reset during the wait, and any reply corrects the offset.
     if (hasWaited) await api.get('/me');
 
     const ageMs = Math.max(0, Math.round(clock.now() - tappedAt));
     const headers = { 'Idempotency-Key': id };
     const { ride } = await api.post(`/rides/${rideId}/${call}`, { ...body, ageMs }, { headers });
-    rideFeed.hear(ride);
+    rideSync.receive(ride);
     store.dispatch(entryRemoved(id));
   }
 
@@ -33,14 +33,14 @@ export function createOutbox({ api, store, clock, crashReporter, logbook, rideFe
     let refusedPayment = null;
 
     for (const entry of entries()) {
-      await logbook.written();
+      await storage.written();
       // Gone if its driver has signed out since.
       if (!entries().some(({ id }) => id === entry.id)) continue;
       try {
         await deliver(entry);
       } catch (error) {
         if (!isRefusal(error)) throw error;
-        rideFeed.catchUp();
+        rideSync.refresh();
         if (entry.call === 'payment') {
           store.dispatch(entryRefused({ entryId: entry.id, code: error.code }));
           refusedPayment = error;
@@ -50,7 +50,7 @@ export function createOutbox({ api, store, clock, crashReporter, logbook, rideFe
       }
     }
 
-    // The card was charged whatever the server says, so it is offered again, but holds nothing up.
+    // The card was charged whatever the server says, so it is retried, but blocks nothing.
     if (refusedPayment) throw refusedPayment;
   }, crashReporter);
 

@@ -15,9 +15,13 @@ export const todayQuery = ({ api, clock }) => ({
 /** What the phone's settings forbid. */
 export const permissionsQuery = ({ location, notifications }) => ({
   queryKey: ['driverPermissions'],
-  queryFn: async () => ({
-    locationRefused: ['denied', 'approximate'].includes(await location.permission()),
-    notificationsRefused: !(await notifications.isAllowed()),
-  }),
+  async queryFn() {
+    const permission = await location.permission();
+    return {
+      locationMissing: permission !== 'granted',
+      locationRefused: ['denied', 'approximate'].includes(permission),
+      notificationsRefused: !(await notifications.isAllowed()),
+    };
+  },
   networkMode: 'always',
 });

@@ -1,13 +1,12 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { shiftQuery } from './queries.js';
 
-/** Starts, pauses and ends the shift, and keeps the phone in step with the server's word on it. */
-export function createShift(services) {
-  const { api, queryClient, location, logbook, rideFeed, tracking, ring } = services;
-  const query = shiftQuery(services);
+/** Starts, pauses and ends the shift, and switches tracking on and off to match the server. */
+export function createShift({ api, queryClient, location, storage, rideSync, tracking, ring }) {
+  const query = shiftQuery({ api });
 
-  function hear({ shift }) {
-    // A fetch under way was answered before this.
+  function receive({ shift }) {
+    // A fetch that is under way would overwrite this with an older shift.
     queryClient.cancelQueries(query);
     queryClient.setQueryData(query.queryKey, shift);
   }
@@ -17,11 +16,11 @@ export function createShift(services) {
 
     const lost = shift.lostRide;
     if (!lost || lost.rideId === before?.lostRide?.rideId) return;
-    rideFeed.finish(lost.rideId);
+    rideSync.finish(lost.rideId);
     if (before && lost.reason !== 'declined') ring();
   }
 
-  logbook.whileOpen(() => {
+  storage.whileLoaded(() => {
     let last;
     function notice({ data: shift }) {
       if (!shift || shift === last) return;
@@ -35,18 +34,18 @@ export function createShift(services) {
   });
 
   return {
-    hear,
+    receive,
 
     async start(batteryPercent) {
       const { lat, lng } = await location.current().catch((cause) => {
         throw Object.assign(new Error('No position', { cause }), { code: 'no_position' });
       });
-      hear(await api.put('/driver/shift', { onShift: true, lat, lng, batteryPercent }));
+      receive(await api.put('/driver/shift', { onShift: true, lat, lng, batteryPercent }));
     },
 
-    end: async () => hear(await api.put('/driver/shift', { onShift: false })),
+    end: async () => receive(await api.put('/driver/shift', { onShift: false })),
 
     /** `changes` holds `pause`, `batteryPercent` or both. */
-    update: async (changes) => hear(await api.patch('/driver/shift', changes)),
+    update: async (changes) => receive(await api.patch('/driver/shift', changes)),
   };
 }

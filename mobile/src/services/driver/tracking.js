@@ -1,23 +1,30 @@
 import { SECOND } from '@tyari/common/limits.js';
 import { AppState } from 'react-native';
 import { selectHasOpenRide } from '../../store/driverJobs.js';
-import { positionHeard } from '../../store/driverSlice.js';
+import { positionReceived } from '../../store/driverSlice.js';
 import { selectSession } from '../../store/sessionSlice.js';
 import { createFixFilter } from './fixFilter.js';
-import { createPositionSender } from './positionSender.js';
 import { DRIVER_QUERIES } from './queries.js';
-import { createSilenceWatch } from './silenceWatch.js';
 
 // Deactivating a driver ends the shift first, and the session a moment later.
 const SAME_MOMENT_MS = 5 * SECOND;
 
 /** Shares the car's position for as long as the shift lasts, with or without a screen. */
-export function createTracking(services) {
-  const { location, notifications, session, store, queryClient, i18n, crashReporter } = services;
-  const { logbook, rideFeed, outbox } = services;
+export function createTracking({
+  location,
+  notifications,
+  session,
+  store,
+  queryClient,
+  i18n,
+  crashReporter,
+  storage,
+  rideSync,
+  outbox,
+  sendIfDue,
+  watchdog,
+}) {
   const pickFix = createFixFilter();
-  const sendIfDue = createPositionSender(services);
-  const silence = createSilenceWatch(services);
 
   // Null until this run of the app has seen a shift. Updates may be running from an earlier one.
   let onShift = null;
@@ -29,7 +36,7 @@ export function createTracking(services) {
 
   function markSharing() {
     sharedUntil = Infinity;
-    silence.restart();
+    watchdog.restart();
   }
 
   /** Android starts updates only from the foreground. Starting them again does no harm. */
@@ -40,17 +47,17 @@ export function createTracking(services) {
       title: i18n.t('driver.location.sharingTitle'),
       body: i18n.t('driver.location.sharingBody'),
     };
-    inTurn(() => location.shift.start(notice).catch(silence.warn));
+    inTurn(() => location.shift.start(notice).catch(watchdog.warn));
   }
 
   function stop() {
     onShift = false;
     sharedUntil = Math.min(sharedUntil, Date.now());
-    silence.stop();
+    watchdog.stop();
     return inTurn(() => location.shift.stop());
   }
 
-  // No push can say this: an ended session gets none.
+  // The alert is local, because the server sends no push to an ended session.
   function stopWithSession() {
     const cutOff = selectSession(store.getState()).endedBy === 'expiry';
     if (cutOff && Date.now() < sharedUntil + SAME_MOMENT_MS) {
@@ -64,14 +71,14 @@ export function createTracking(services) {
     stop();
   }
 
-  // A locked phone has no socket and no timers, so each reply stands in for both.
+  // A locked phone has no socket and no timers, so the reply to a fix triggers the sync.
   async function actOn(reply) {
     if (!reply.onShift) {
       await stop();
       queryClient.invalidateQueries(DRIVER_QUERIES);
     }
     await outbox.send();
-    if (reply.onRide !== selectHasOpenRide(store.getState())) await rideFeed.catchUp();
+    if (reply.onRide !== selectHasOpenRide(store.getState())) await rideSync.refresh();
   }
 
   location.shift.onFixes(async (fixes) => {
@@ -82,7 +89,7 @@ export function createTracking(services) {
 
     const fix = pickFix(fixes);
     if (!fix) return;
-    store.dispatch(positionHeard(fix));
+    store.dispatch(positionReceived(fix));
     markSharing();
     const switchesBefore = switches;
     const reply = await sendIfDue(fix);
@@ -91,7 +98,7 @@ export function createTracking(services) {
   });
 
   AppState.addEventListener('change', resume);
-  logbook.whileOpen(() => stopWithSession);
+  storage.whileLoaded(() => stopWithSession);
 
   return {
     resume,

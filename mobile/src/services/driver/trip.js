@@ -2,16 +2,16 @@ import { nextTripStatus } from '@tyari/common/rideStates.js';
 import { selectJobs } from '../../store/driverJobs.js';
 
 /** What a driver does with a ride. */
-export function createTrip({ api, store, outbox, rideFeed }) {
+export function createTrip({ api, store, outbox, rideSync }) {
   const jobFor = (rideId) => selectJobs(store.getState()).find(({ ride }) => ride.id === rideId);
 
   // These decide whose ride it is, so they can't wait in the outbox.
-  async function ask(rideId, call, body) {
+  async function sendNow(rideId, call, body) {
     try {
       return await api.post(`/rides/${rideId}/${call}`, body);
     } catch (error) {
       // The ride may have moved on, or only the reply may have been lost.
-      rideFeed.catchUp();
+      rideSync.refresh();
       throw error;
     }
   }
@@ -20,17 +20,18 @@ export function createTrip({ api, store, outbox, rideFeed }) {
     /** Takes the step that leads to `status`, unless it has been taken. */
     async advance(rideId, status) {
       if (nextTripStatus(jobFor(rideId)?.status) !== status) return;
-      if (status === 'en_route') rideFeed.hear((await ask(rideId, 'status', { status })).ride);
+      if (status === 'en_route')
+        rideSync.receive((await sendNow(rideId, 'status', { status })).ride);
       else outbox.add(rideId, 'status', { status });
     },
 
     async decline(rideId) {
-      await ask(rideId, 'decline');
-      rideFeed.finish(rideId);
+      await sendNow(rideId, 'decline');
+      rideSync.finish(rideId);
     },
 
     async cancel(rideId, reason) {
-      rideFeed.hear((await ask(rideId, 'cancel', { reason })).ride);
+      rideSync.receive((await sendNow(rideId, 'cancel', { reason })).ride);
     },
 
     reportDeclinedCard(rideId) {
@@ -43,7 +44,7 @@ export function createTrip({ api, store, outbox, rideFeed }) {
       outbox.add(rideId, 'payment', { amount: job.ride.fare, ...(approvalRef && { approvalRef }) });
     },
 
-    /** Puts away a ride that has ended. */
-    dismiss: rideFeed.finish,
+    /** Removes an ended ride from the screen. */
+    dismiss: rideSync.finish,
   };
 }

@@ -23,8 +23,8 @@ export function AssignedRideScreen({ job }) {
   // The route ends on the road, which can be some way from the rider's pins.
   const route = decodeRoute(ride.routeGeometry);
   const stop = route.at(status === 'en_route' ? 0 : -1);
-  const fetching = status === 'en_route' || status === 'arrived';
-  const ahead = fetching ? [route[0], ride.pickup] : pointsOfTrip(ride);
+  const beforePickup = status === 'en_route' || status === 'arrived';
+  const ahead = beforePickup ? [route[0], ride.pickup] : pointsOfTrip(ride);
 
   return (
     <MapScreen
@@ -41,7 +41,7 @@ export function AssignedRideScreen({ job }) {
     >
       <RideStage job={job} />
       <LocationNotice />
-      <RideDetails job={job} fetching={fetching} />
+      <RideDetails job={job} beforePickup={beforePickup} />
       <OutboxNotice />
     </MapScreen>
   );

@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button.js';
 import { Notice } from '../../../components/Notice.js';
 import { makeStyles } from '../../../styles/theme/index.js';
 
-/** A notice with the button that mends it. */
+/** A notice with the button that fixes the problem. */
 export function ActionNotice({ actionLabel, onAction, ...notice }) {
   const styles = useStyles();
   return (

@@ -3,20 +3,23 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../../hooks/useServices.js';
 import { selectLocationSilent } from '../../../store/driverSlice.js';
 import { usePermissions } from '../hooks/usePermissions.js';
+import { useShift } from '../hooks/useShift.js';
 import { ActionNotice } from './ActionNotice.js';
 
 /** Says why dispatch can't see the car, if it can't. */
 export function LocationNotice() {
   const { t } = useTranslation();
   const { location, driver } = useServices();
-  const { locationRefused, askForLocation } = usePermissions();
+  const { locationMissing, locationRefused, askForLocation } = usePermissions();
+  const onShift = useShift().data?.onShift;
   const silent = useSelector(selectLocationSilent);
 
   // After a refusal the system may not ask again, which leaves its settings.
   const allow = async () =>
     (await askForLocation()) ? driver.tracking.resume() : location.openSettings();
 
-  if (locationRefused) {
+  // A phone that joins a running shift has never been asked.
+  if (onShift ? locationMissing : locationRefused) {
     return (
       <ActionNotice
         tone="danger"

@@ -5,8 +5,8 @@ import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
-/** While the driver is `fetching` the rider, the note comes first, since a small phone scrolls. */
-export function RideDetails({ job: { ride, status }, fetching }) {
+/** Until the rider is on board the note comes first, since a small phone scrolls. */
+export function RideDetails({ job: { ride, status }, beforePickup }) {
   const format = useFormat();
   const nameLines = useShortPhone() ? 1 : 2;
   const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
@@ -20,7 +20,7 @@ export function RideDetails({ job: { ride, status }, fetching }) {
         </Stack>
         <Text variant="h3">{format.money(ride.fare)}</Text>
       </Row>
-      {fetching && note}
+      {beforePickup && note}
       <RouteEnds pickup={ride.pickup} dropoff={ride.dropoff} />
       {status === 'assigned' && note}
     </Stack>

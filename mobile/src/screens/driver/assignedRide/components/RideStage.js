@@ -1,5 +1,5 @@
-import { DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
-import { useEffect } from 'react';
+import { CAR_STALE_AFTER_MS, DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Pill, statusTone } from '../../../../components/Pill.js';
@@ -8,11 +8,10 @@ import { TimeBar } from '../../../../components/TimeBar.js';
 import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { useEtaSeconds } from '../hooks/useEtaSeconds.js';
 
 const RING_AGAIN_AFTER_MS = 12 * SECOND;
 
-/** Where the ride stands, with the time that matters there. */
+/** The ride's status, with its countdown, waiting time or ETA. */
 export function RideStage({ job: { ride, status } }) {
   if (status === 'assigned') return <Answering ride={ride} />;
   if (status === 'arrived') return <Waiting ride={ride} />;
@@ -75,5 +74,15 @@ function Driving({ status }) {
       status={status}
       time={seconds !== null && t('driver.ride.toGo', { time: format.minutes(seconds) })}
     />
+  );
+}
+
+/** The time to go that the rider is being shown, while it is fresh. */
+export function useEtaSeconds() {
+  const { realtime } = useServices();
+  const [report, setReport] = useState(null);
+  useEffect(() => realtime.on('driver.location', setReport), [realtime]);
+  return useClock((now) =>
+    report && now - new Date(report.recordedAt) < CAR_STALE_AFTER_MS ? report.etaSeconds : null,
   );
 }

@@ -16,7 +16,7 @@ import { RefusedPayment } from './RefusedPayment.js';
 
 const LOST_RIDE_SHOWN_MS = 15 * MINUTE;
 
-/** Whatever needs the driver's eye, the most pressing first. */
+/** What needs the driver's attention, the most urgent first. */
 export function ShiftNotices({ shift }) {
   const ended = useSelector(selectEndedJob);
   const refused = useSelector(selectOutbox).filter((entry) => entry.refusal);

@@ -1,13 +1,13 @@
 import { CAR_STALE_AFTER_MS, DRIVER_SILENT_AFTER_MS, SECOND } from '@tyari/common/limits.js';
 import { positionLost } from '../../store/driverSlice.js';
 
-const PUT_OFF_EVERY_MS = DRIVER_SILENT_AFTER_MS - CAR_STALE_AFTER_MS;
+const POSTPONE_EVERY_MS = DRIVER_SILENT_AFTER_MS - CAR_STALE_AFTER_MS;
 
 /**
- * Warns the driver when fixes stop: on the screen, and by an alarm that is put off for as long as
+ * Warns the driver when fixes stop: on the screen, and by an alarm that is postponed for as long as
  * they come, so that it also goes off if the system has killed the app.
  */
-export function createSilenceWatch({ store, notifications, i18n, crashReporter }) {
+export function createLocationWatchdog({ store, notifications, i18n, crashReporter }) {
   let timer;
   let alarmSetAt = -Infinity;
 
@@ -20,7 +20,7 @@ export function createSilenceWatch({ store, notifications, i18n, crashReporter }
       clearTimeout(timer);
       timer = setTimeout(warn, CAR_STALE_AFTER_MS);
 
-      if (Math.abs(Date.now() - alarmSetAt) < PUT_OFF_EVERY_MS) return;
+      if (Math.abs(Date.now() - alarmSetAt) < POSTPONE_EVERY_MS) return;
       alarmSetAt = Date.now();
       notifications
         .setAlarm({

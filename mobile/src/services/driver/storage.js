@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { selectActiveJob } from '../../store/driverJobs.js';
 import {
-  driverLeft,
-  logbookOpened,
-  selectLogbook,
-  selectLogbookOpen,
+  driverSignedOut,
+  storageLoaded,
+  selectStored,
+  selectStorageLoaded,
   selectOutbox,
-  storageTried,
+  storageAccessed,
 } from '../../store/driverSlice.js';
 import { selectUser } from '../../store/sessionSlice.js';
 import { watchStore } from '../../store/watchStore.js';
@@ -21,64 +21,64 @@ function selectStorageKey(state) {
  * Keeps a driver's rides and outbox on the phone. Each driver has their own record, and one with
  * work left in it outlives the session, to be picked up when that driver signs in again.
  */
-export function createLogbook({ store, crashReporter }) {
+export function createDriverStorage({ store, crashReporter }) {
   let key = null;
   let writes = Promise.resolve();
 
   function write(change) {
     writes = writes.then(change).then(
-      () => store.dispatch(storageTried({ failed: false })),
+      () => store.dispatch(storageAccessed({ failed: false })),
       (error) => {
         crashReporter.report(error);
-        store.dispatch(storageTried({ failed: true }));
+        store.dispatch(storageAccessed({ failed: true }));
       },
     );
   }
 
   // Nothing is written until the read succeeds, or an unsent payment could be overwritten.
-  const open = keepTrying(async () => {
+  const load = keepTrying(async () => {
     const wanted = key;
-    if (!wanted || selectLogbookOpen(store.getState())) return;
+    if (!wanted || selectStorageLoaded(store.getState())) return;
     try {
       await writes;
       const saved = JSON.parse(await AsyncStorage.getItem(wanted));
-      if (wanted === key) store.dispatch(logbookOpened(saved));
+      if (wanted === key) store.dispatch(storageLoaded(saved));
     } catch (error) {
-      store.dispatch(storageTried({ failed: true }));
+      store.dispatch(storageAccessed({ failed: true }));
       throw error;
     }
   }, crashReporter);
 
-  function close(closedKey) {
+  function unload(oldKey) {
     const state = store.getState();
     const done =
-      selectLogbookOpen(state) && selectOutbox(state).length === 0 && !selectActiveJob(state);
-    if (done) write(() => AsyncStorage.removeItem(closedKey));
-    store.dispatch(driverLeft());
+      selectStorageLoaded(state) && selectOutbox(state).length === 0 && !selectActiveJob(state);
+    if (done) write(() => AsyncStorage.removeItem(oldKey));
+    store.dispatch(driverSignedOut());
   }
 
   watchStore(store, selectStorageKey, (nextKey) => {
-    if (key) close(key);
+    if (key) unload(key);
     key = nextKey;
-    open();
+    load();
   });
 
-  watchStore(store, selectLogbook, (logbook) => {
+  watchStore(store, selectStored, (stored) => {
     const owner = key;
-    if (logbook) write(() => AsyncStorage.setItem(owner, JSON.stringify(logbook)));
+    if (stored) write(() => AsyncStorage.setItem(owner, JSON.stringify(stored)));
   });
 
   return {
-    isOpen: () => selectLogbookOpen(store.getState()),
+    isLoaded: () => selectStorageLoaded(store.getState()),
 
     /** Settles once every change so far has been written, or has failed to be. */
     written: () => writes,
 
-    /** Runs `start` whenever a driver's logbook opens, and what it returns when that closes. */
-    whileOpen(start) {
+    /** Runs `start` once a driver's record is loaded, and what it returns at sign-out. */
+    whileLoaded(start) {
       let stop;
-      watchStore(store, selectLogbookOpen, (isOpen) => {
-        if (isOpen) stop = start();
+      watchStore(store, selectStorageLoaded, (isLoaded) => {
+        if (isLoaded) stop = start();
         else stop?.();
       });
     },
