@@ -39,7 +39,7 @@ export function standInMap() {
       version: versionOf(JSON.stringify(drawn)),
       bounds: boundsOf(drawn),
       attribution: `Sketch map. Places ${OSM_CREDIT}`,
-      tile: createTileCutter(drawn).cut,
+      tile: createTileCutter(drawn),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import Pbf from 'pbf';
+import { PbfWriter } from 'pbf';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 
@@ -7,7 +7,7 @@ const MEMBER_TYPES = ['node', 'way', 'relation'];
 const ELEMENTS_PER_BLOCK = 8000;
 
 function message(write) {
-  const pbf = new Pbf();
+  const pbf = new PbfWriter();
   write(pbf);
   return pbf.finish();
 }

@@ -6,26 +6,26 @@ import { versionOf } from './tileCutter.js';
 // All tiles lie end to end in one file, and an index gives the bytes of each address.
 
 /** Cuts and compresses every tile now, so that a server only has to send them. Gives their count. */
-export async function writeTileArchive(files, { cut, forget }) {
+export async function writeTileArchive(files, cutTile) {
   const chunks = [];
   const rangeByAddress = {};
   const rangeByContent = new Map();
   let size = 0;
 
   function add(z, x, y) {
-    const tile = cut(z, x, y);
+    const tile = cutTile(z, x, y);
     if (!tile) return;
     // Open sea and forest repeat thousands of times.
     const content = versionOf(tile);
     if (!rangeByContent.has(content)) {
       rangeByContent.set(content, [size, size + tile.length]);
+      // A copy, since a small Buffer can be a view that keeps a much larger one alive.
       chunks.push(Buffer.from(tile));
       size += tile.length;
     }
     rangeByAddress[`${z}/${x}/${y}`] = rangeByContent.get(content);
     const quarters = z < DEEPEST_ZOOM ? [0, 1, 2, 3] : [];
     for (const quarter of quarters) add(z + 1, 2 * x + (quarter & 1), 2 * y + (quarter >> 1));
-    forget(z, x, y);
   }
 
   add(0, 0, 0);

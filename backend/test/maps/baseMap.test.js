@@ -1,22 +1,31 @@
+import { gunzipSync } from 'node:zlib';
+import { pointToTile } from '@mapbox/tilebelt';
 import { VectorTile } from '@mapbox/vector-tile';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { toLngLat } from '@tyari/common/geo.js';
 import express from 'express';
-import Pbf from 'pbf';
+import { PbfReader } from 'pbf';
 import request from 'supertest';
 import { at } from '../../../test/town/townPlan.js';
+import { featureOf } from '../../maps/shapes.js';
+import { createTileCutter } from '../../maps/tiles/tileCutter.js';
 import { mapRoutes } from '../../routes/map.routes.js';
 import { describeWithEngine, townMap } from './townMap.js';
 
 function tileAddressOf({ lat, lng }, z) {
-  const north = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;
-  return {
-    z,
-    x: Math.floor(((lng + 180) / 360) * 2 ** z),
-    y: Math.floor(((1 - north) / 2) * 2 ** z),
-  };
+  const [x, y] = pointToTile(lng, lat, z);
+  return { z, x, y };
 }
+
+const layersOf = (bytes) => new VectorTile(new PbfReader(bytes)).layers;
+
+test('a label where four regions meet is in the tiles of all four', () => {
+  const label = featureOf('Point', [0.0001, 0.0001], { layer: 'town', fromZoom: 0, name: 'Null' });
+  const cutTile = createTileCutter([label]);
+  const labelsIn = (x, y) => layersOf(gunzipSync(cutTile(14, x, y))).town.length;
+  expect([8191, 8192].flatMap((x) => [labelsIn(x, 8191), labelsIn(x, 8192)])).toEqual([1, 1, 1, 1]);
+});
 
 describeWithEngine("the test town's base map", () => {
   const town = townMap();
@@ -32,7 +41,7 @@ describeWithEngine("the test town's base map", () => {
 
   async function featuresAt(point, layerName, zoom = 14) {
     const { z, x, y } = tileAddressOf(point, zoom);
-    const layer = new VectorTile(new Pbf((await getTile({ z, x, y })).body)).layers[layerName];
+    const layer = layersOf((await getTile({ z, x, y })).body)[layerName];
     return Array.from({ length: layer?.length ?? 0 }, (_, index) =>
       layer.feature(index).toGeoJSON(x, y, z),
     );
@@ -54,7 +63,7 @@ describeWithEngine("the test town's base map", () => {
     expect(light.glyphs).toBe('http://tyari.test:81/map/glyphs/{fontstack}/{range}.pbf');
     expect(light.sources.base).toMatchObject({
       tiles: [`http://tyari.test:81/map/tiles/${town.baseMap.version}/{z}/{x}/{y}.pbf`],
-      attribution: expect.stringContaining('© OpenStreetMap contributors'),
+      attribution: expect.stringMatching(/^<a [^>]+>© OpenStreetMap contributors<\/a>$/),
     });
   });
 
