@@ -1,26 +1,16 @@
+import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
 import Flatbush from 'flatbush';
+import { rulerAt } from './shapes.js';
 
-const METRES_PER_DEGREE = 111_195;
-
-const metresPerDegreeEast = (lat) => METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-
-/** Treats the earth as flat, which is exact enough across a town and cheap enough for inner loops. */
-export function flatMetres(from, to) {
-  const east = (to.lng - from.lng) * metresPerDegreeEast(from.lat);
-  const north = (to.lat - from.lat) * METRES_PER_DEGREE;
-  return Math.sqrt(east * east + north * north);
-}
-
-function closestOnSegment(point, [lng1, lat1, lng2, lat2]) {
-  const squeeze = (metresPerDegreeEast(point.lat) / METRES_PER_DEGREE) ** 2;
-  const [east, north] = [lng2 - lng1, lat2 - lat1];
-  const reach = (point.lng - lng1) * east * squeeze + (point.lat - lat1) * north;
-  const share = reach > 0 ? Math.min(1, reach / (east * east * squeeze + north * north)) : 0;
-  return { lat: lat1 + share * north, lng: lng1 + share * east };
-}
-
-const isLeftOf = ([x1, y1, x2, y2], x, y) => (x2 - x1) * (y - y1) > (y2 - y1) * (x - x1);
-const straddles = (line, [x1, y1, x2, y2]) => isLeftOf(line, x1, y1) !== isLeftOf(line, x2, y2);
+// A point on the line counts as to its right, so that a walk through a vertex crosses just once.
+const isLeftOf = ([[x1, y1], [x2, y2]], [x, y]) => (x2 - x1) * (y - y1) > (y2 - y1) * (x - x1);
+const straddles = (line, [from, to]) => isLeftOf(line, from) !== isLeftOf(line, to);
+const boxOf = ([[x1, y1], [x2, y2]]) => [
+  Math.min(x1, x2),
+  Math.min(y1, y2),
+  Math.max(x1, x2),
+  Math.max(y1, y2),
+];
 const segmentCount = (line) => Math.max(1, line.length - 1);
 
 /**
@@ -37,42 +27,41 @@ export function indexLines(items, lineOf) {
   items.forEach((item, owner) => {
     const line = lineOf(item);
     for (let at = 0; at < segmentCount(line); at++) {
-      const [x1, y1] = line[at];
-      const [x2, y2] = line[at + 1] ?? line[at];
-      const id = boxes.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
-      ends.set([x1, y1, x2, y2], id * 4);
+      const [from, to] = [line[at], line[at + 1] ?? line[at]];
+      const id = boxes.add(...boxOf([from, to]));
+      ends.set([...from, ...to], id * 4);
       owners[id] = owner;
     }
   });
   boxes.finish();
 
-  const segment = (id) => [ends[id * 4], ends[id * 4 + 1], ends[id * 4 + 2], ends[id * 4 + 3]];
+  const pointAt = (offset) => [ends[offset], ends[offset + 1]];
+  const segment = (id) => [pointAt(id * 4), pointAt(id * 4 + 2)];
 
-  function idsAround({ lat, lng }, metres) {
-    const [wide, high] = [metres / metresPerDegreeEast(lat), metres / METRES_PER_DEGREE];
-    return boxes.search(lng - wide, lat - high, lng + wide, lat + high);
-  }
+  const idsAround = (point, metres) =>
+    boxes.search(...rulerAt(point).bufferPoint(toLngLat(point), metres));
 
   return {
-    /** A quick test by bounding boxes, which errs toward yes. */
+    /** A quick test by bounding boxes, which can give false positives. */
     mayHoldWithin: (point, reachMetres) => idsAround(point, reachMetres).length > 0,
 
     /** One `{ item, spot, metres }` for each segment in reach, nearest first. */
     within(point, reachMetres) {
+      const [ruler, position] = [rulerAt(point), toLngLat(point)];
       return idsAround(point, reachMetres)
         .map((id) => {
-          const spot = closestOnSegment(point, segment(id));
-          return { item: items[owners[id]], spot, metres: flatMetres(point, spot) };
+          const nearest = ruler.pointOnLine(segment(id), position);
+          return { item: items[owners[id]], spot: fromLngLat(nearest.point), metres: nearest.dist };
         })
         .filter(({ metres }) => metres <= reachMetres)
         .sort((a, b) => a.metres - b.metres);
     },
 
     /** The item of each segment that a straight walk between two points would cross. */
-    crossedBy({ lng: x1, lat: y1 }, { lng: x2, lat: y2 }) {
-      const walk = [x1, y1, x2, y2];
+    crossedBy(from, to) {
+      const walk = [from, to].map(toLngLat);
       return boxes
-        .search(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2))
+        .search(...boxOf(walk))
         .filter((id) => straddles(walk, segment(id)) && straddles(segment(id), walk))
         .map((id) => items[owners[id]]);
     },

@@ -1,6 +1,11 @@
 import { bbox } from '@turf/bbox';
-import { fromLngLat } from '@tyari/common/geo.js';
-import { flatMetres } from './nearbyIndex.js';
+import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
+import CheapRuler from 'cheap-ruler';
+
+/** Measures as if the earth were flat around a point: accurate across a town, and fast in inner loops. */
+export const rulerAt = ({ lat }) => new CheapRuler(lat, 'meters');
+
+export const flatMetres = (from, to) => rulerAt(from).distance(toLngLat(from), toLngLat(to));
 
 export const featureOf = (type, coordinates, properties) => ({
   type: 'Feature',

@@ -1,8 +1,8 @@
 import { FARTHEST_FROM_ROAD_METRES } from '@tyari/common/limits.js';
-import { flatMetres, indexLines } from '../nearbyIndex.js';
+import { indexLines } from '../nearbyIndex.js';
 import { numbersIn } from '../search/houseNumbers.js';
 import { nameKey, nameWords, soundKey, soundOf, withoutStreetEnding } from '../search/words.js';
-import { centreOf } from '../shapes.js';
+import { centreOf, flatMetres } from '../shapes.js';
 import { streetNamed } from './streets.js';
 
 /** The same number twice within this distance is one house. */

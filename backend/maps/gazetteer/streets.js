@@ -1,8 +1,8 @@
 import { fromLngLat } from '@tyari/common/geo.js';
 import { groupBy } from '../groupBy.js';
-import { flatMetres, indexLines } from '../nearbyIndex.js';
+import { indexLines } from '../nearbyIndex.js';
 import { nameKey, nameWords, soundKey } from '../search/words.js';
-import { roundPoint } from '../shapes.js';
+import { roundPoint, rulerAt } from '../shapes.js';
 import { aliasesOf, namesIn, otherThan } from './names.js';
 
 /** Ways that lie further apart than this are two streets. */
@@ -33,21 +33,13 @@ function splitIntoStreets(ways) {
 
 /** Evenly spaced points along a way, clear of its ends, which other streets share. */
 function stopsAlong(way) {
-  const points = lineOf(way).map(fromLngLat);
-  const lengths = points.slice(1).map((point, at) => flatMetres(points[at], point));
-  const total = lengths.reduce((sum, length) => sum + length, 0);
-  const spacing = total / Math.ceil(total / STOP_EVERY_METRES);
-  const stops = [];
-  let ahead = spacing / 2;
-  lengths.forEach((length, at) => {
-    const [from, to] = [points[at], points[at + 1]];
-    for (; ahead < length; ahead += spacing) {
-      const along = (axis) => from[axis] + ((to[axis] - from[axis]) * ahead) / length;
-      stops.push(roundPoint({ lat: along('lat'), lng: along('lng') }));
-    }
-    ahead -= length;
-  });
-  return stops;
+  const line = lineOf(way);
+  const ruler = rulerAt(fromLngLat(line[0]));
+  const metres = ruler.lineDistance(line);
+  const count = Math.ceil(metres / STOP_EVERY_METRES);
+  return Array.from({ length: count }, (_, at) =>
+    roundPoint(fromLngLat(ruler.along(line, ((at + 0.5) * metres) / count))),
+  );
 }
 
 /** The spelling with its titles, then the commonest, then the one with capitals. */

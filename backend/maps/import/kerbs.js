@@ -1,8 +1,8 @@
 import { fromLngLat } from '@tyari/common/geo.js';
 import { FARTHEST_FROM_ROAD_METRES } from '@tyari/common/limits.js';
-import { flatMetres, indexLines } from '../nearbyIndex.js';
+import { indexLines } from '../nearbyIndex.js';
 import { packLine } from '../packedLines.js';
-import { polygonsOf } from '../shapes.js';
+import { flatMetres, polygonsOf } from '../shapes.js';
 import { isWaterArea } from '../tiles/drawnFeatures.js';
 import { stretchesOf } from './chains.js';
 

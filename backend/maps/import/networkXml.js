@@ -1,7 +1,8 @@
+import escapeHtml from 'escape-html';
 import { groupBy } from '../groupBy.js';
 
-const escaped = (text) =>
-  text.replace(/\p{Cc}/gu, ' ').replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+// XML has no way to write most control characters.
+const escaped = (text) => escapeHtml(text.replace(/\p{Cc}/gu, ' '));
 
 const tagsXml = (tags = {}) =>
   Object.entries(tags)

@@ -1,6 +1,6 @@
+import { createGraph, getStronglyConnectedComponents } from '@statelyai/graph';
 import { classOfHighway } from '../roadClasses.js';
 import { stretchesOf } from './chains.js';
-import { strongComponents } from './strongComponents.js';
 
 /** An island's roads are a network of their own. Anything smaller than this is a cut-off piece. */
 const SMALLEST_NETWORK = { nodes: 10, shareOfLargest: 0.05 };
@@ -41,6 +41,19 @@ function* edgesOf(roads) {
   }
 }
 
+/** The strongly connected components: lists of ids of nodes that can all reach each other. */
+function componentsOf(roads) {
+  const graph = createGraph({
+    nodes: Array.from(new Set(roads.flatMap(({ refs }) => refs)), (id) => ({ id: String(id) })),
+    edges: Array.from(edgesOf(roads), ([from, to], at) => ({
+      id: String(at),
+      sourceId: String(from),
+      targetId: String(to),
+    })),
+  });
+  return getStronglyConnectedComponents(graph).map((nodes) => nodes.map(({ id }) => Number(id)));
+}
+
 const keepSteps = (ways, isKept) =>
   ways.flatMap((way) => stretchesOf(way.refs, isKept).map((refs) => ({ ...way, refs })));
 
@@ -53,7 +66,7 @@ export function roadNetwork({ taggedNodes, ways, positionOf }) {
   const isOpen = (id) => !barriers.has(id) && positionOf(id);
   const roads = keepSteps(ways.filter(isDrivable), (from, to) => isOpen(from) && isOpen(to));
 
-  const components = strongComponents(edgesOf(roads));
+  const components = componentsOf(roads);
   const largest = components.reduce((most, { length }) => Math.max(most, length), 0);
   const fewestNodes = Math.max(SMALLEST_NETWORK.nodes, largest * SMALLEST_NETWORK.shareOfLargest);
   const networkOf = new Map();

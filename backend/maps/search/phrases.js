@@ -1,4 +1,4 @@
-import { flatMetres } from '../nearbyIndex.js';
+import { flatMetres } from '../shapes.js';
 import { FIT } from './lookups.js';
 
 const NEAR_METRES = 1000;

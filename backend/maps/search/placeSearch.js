@@ -2,7 +2,7 @@ import { CITY_CENTRE } from '@tyari/common/city.js';
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
-import { flatMetres } from '../nearbyIndex.js';
+import { flatMetres } from '../shapes.js';
 import { cornerFinder, splitCorner } from './corners.js';
 import { closestByNumber, readAsAddresses } from './houseNumbers.js';
 import { matchNames } from './matchNames.js';

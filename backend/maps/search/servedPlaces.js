@@ -1,5 +1,5 @@
 import { isInsideAreas } from '@tyari/common/geo.js';
-import { flatMetres } from '../nearbyIndex.js';
+import { flatMetres } from '../shapes.js';
 
 function middleOf(stops) {
   const mean = (axis) => stops.reduce((sum, stop) => sum + stop[axis], 0) / stops.length;
