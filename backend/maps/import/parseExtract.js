@@ -1,5 +1,6 @@
 import { inflateSync } from 'node:zlib';
-import { OSMTransform, parse } from 'osm-pbf-parser-node';
+import { parse } from 'osm-pbf-parser-node';
+import { PbfReader } from 'pbf';
 import { SetupError } from '../../utils/setupError.js';
 
 /** The positions of millions of nodes, in far less memory than a Map would take. */
@@ -25,31 +26,58 @@ function createNodeStore() {
   };
 }
 
-async function readElements(bytes) {
+// Field numbers are those of OpenStreetMap's fileformat.proto.
+function readHeaderField(field, header, pbf) {
+  if (field === 1) header.type = pbf.readString();
+  if (field === 3) header.size = pbf.readVarint();
+}
+
+function readBlobField(field, blob, pbf) {
+  if (field === 3) blob.deflated = pbf.readBytes();
+}
+
+/** Splits the file into blocks. The parser's own stream would, but it crashes on a damaged file. */
+function* dataBlocksOf(bytes) {
+  let offset = 0;
+  function take(size) {
+    offset += size;
+    if (offset > bytes.length) throw new RangeError('A block runs past the end of the file');
+    return bytes.subarray(offset - size, offset);
+  }
+  const readMessage = (size, readField) => new PbfReader(take(size)).readFields(readField, {});
+
+  while (offset < bytes.length) {
+    const { type, size } = readMessage(take(4).readUInt32BE(), readHeaderField);
+    const content = inflateSync(readMessage(size, readBlobField).deflated);
+    if (type === 'OSMData') yield content;
+    else if (type !== 'OSMHeader') throw new TypeError('A block is of no known type');
+  }
+}
+
+function readElements(bytes, source) {
   const store = createNodeStore();
   const lists = { node: [], way: [], relation: [] };
-  // The parser throws from inside its stream, which can be caught only if it gets one single write.
-  const blocks = new OSMTransform({ writeRaw: true }).end(bytes);
-  for await (const block of blocks) {
-    const isHeader = Array.isArray(block);
-    for (const element of isHeader ? [] : parse(inflateSync(block), blocks)) {
-      if (element.type === 'node') store.add(element);
-      if (element.tags || element.type === 'way')
-        lists[element.type].push({ tags: {}, ...element });
+  try {
+    for (const block of dataBlocksOf(bytes)) {
+      for (const element of parse(block, { withTags: true })) {
+        if (element.type === 'node') store.add(element);
+        if (element.tags || element.type === 'way')
+          lists[element.type].push({ tags: {}, ...element });
+      }
     }
+  } catch (cause) {
+    throw new SetupError(`${source} is cut off or damaged. Download it again.`, { cause });
   }
   return { store, lists };
 }
 
 /** Reads an `.osm.pbf` into `{ taggedNodes, ways, relations, positionOf }`. */
-export async function parseExtract(bytes, source) {
+export function parseExtract(bytes, source) {
   if (bytes.length === 0) throw new SetupError(`${source} is empty.`);
   if (!bytes.subarray(0, 32).includes('OSMHeader')) {
     throw new SetupError(`${source} is not an OpenStreetMap extract in .osm.pbf format.`);
   }
-  const { store, lists } = await readElements(bytes).catch((cause) => {
-    throw new SetupError(`${source} is cut off or damaged. Download it again.`, { cause });
-  });
+  const { store, lists } = readElements(bytes, source);
   if (!store.isSorted()) {
     throw new SetupError(`${source} is not sorted by id. Run it through \`osmium sort\` first.`);
   }
