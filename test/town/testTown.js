@@ -43,6 +43,7 @@ function addRoads({ node, way, relation }) {
   way('1200,1200 1200,1400', street('Mangostraat'));
   way('400,1200 400,1400', street('Tangostraat'));
   way('-2000,1000 -2000,600', street('Leiding 7'));
+  way('1620,0 1620,-500 1632,-500 1632,-20 1620,0', street('Gescheiden Weg', { oneway: 'yes' }));
 }
 
 function addTraps({ node, way }) {

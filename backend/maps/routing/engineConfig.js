@@ -14,6 +14,9 @@ export const COSTING = {
   },
 };
 
+/** How far from a fix the carriageway may lie that runs the way the car is heading. */
+export const OTHER_CARRIAGEWAY_METRES = 20;
+
 // Valhalla reserves room for millions of search steps in each thread unless told otherwise.
 const RESERVED_STEPS = 50_000;
 
@@ -47,7 +50,6 @@ const UNUSED_LIMITS = {
   max_exclude_polygons_length: 0,
   max_timedep_distance: 0,
   max_alternates: 0,
-  max_radius: 0,
 };
 
 export const serviceConfig = (graphFile) => ({
@@ -55,7 +57,7 @@ export const serviceConfig = (graphFile) => ({
   // The graph is mapped into memory, so the cache holds only a handle for each tile.
   mjolnir: { tile_extract: graphFile, use_simple_mem_cache: true, max_cache_size: 10_000_000 },
   loki: {
-    actions: ['route', 'sources_to_targets'],
+    actions: ['locate', 'route', 'sources_to_targets'],
     use_connectivity: false,
     service_defaults: {
       radius: 0,
@@ -73,7 +75,7 @@ export const serviceConfig = (graphFile) => ({
     max_reserved_labels_count_astar: RESERVED_STEPS,
     max_reserved_labels_count_bidir_astar: RESERVED_STEPS,
     max_reserved_labels_count_dijkstras: RESERVED_STEPS,
-    // One search outward from the pickup finds all nearby cars.
+    // One search outward from each pickup or from each car, whichever are fewer.
     source_to_target_algorithm: 'timedistancematrix',
   },
   meili: { default: { breakage_distance: 2000 } },
@@ -82,9 +84,10 @@ export const serviceConfig = (graphFile) => ({
       max_distance: 1_000_000,
       max_locations: 2,
       max_matrix_distance: 1_000_000,
-      max_matrix_location_pairs: 2500,
+      max_matrix_location_pairs: 1_000_000,
     },
     max_reachability: 50,
+    max_radius: OTHER_CARRIAGEWAY_METRES,
     ...UNUSED_LIMITS,
   },
 });

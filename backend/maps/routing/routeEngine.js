@@ -1,6 +1,7 @@
 import { fromLngLat } from '@tyari/common/geo.js';
+import { flatMetres } from '../nearbyIndex.js';
 import { unpackLine } from '../packedLines.js';
-import { COSTING } from './engineConfig.js';
+import { COSTING, OTHER_CARRIAGEWAY_METRES } from './engineConfig.js';
 import { createKerbFinder } from './kerbFinder.js';
 
 /** Valhalla's codes for: too far, unconnected regions, no road near, and no path. */
@@ -14,10 +15,18 @@ export const routeRequest = (from, to) => ({
   directions_type: 'none',
 });
 
-const matrixRequest = (origins, target) => ({
+const matrixRequest = (starts, ends) => ({
   ...COSTING,
-  sources: origins.map(locationOf),
-  targets: [locationOf(target)],
+  sources: starts.map(locationOf),
+  targets: ends.map(locationOf),
+  verbose: false,
+});
+
+const carriagewaysRequest = (fix) => ({
+  ...COSTING,
+  locations: [
+    { ...locationOf(fix), heading: Math.round(fix.heading), radius: OTHER_CARRIAGEWAY_METRES },
+  ],
 });
 
 const driveOf = (km, seconds) => ({ metres: Math.round(km * 1000), seconds: Math.round(seconds) });
@@ -30,6 +39,16 @@ function nullIfNoRoute(error) {
 export function createRouteEngine(actor, kerbs) {
   const { forPin, underCar } = createKerbFinder(kerbs);
 
+  /** The heading only picks the carriageway: on a two-way street, a car can still turn round. */
+  async function placeCar(fix) {
+    if (!Number.isFinite(fix.heading)) return underCar(fix);
+    const [{ edges }] = await actor.locate(carriagewaysRequest(fix));
+    const [onItsSide = fix] = edges
+      .map((edge) => ({ lat: edge.correlated_lat, lng: edge.correlated_lon }))
+      .sort((a, b) => flatMetres(fix, a) - flatMetres(fix, b));
+    return underCar(onItsSide);
+  }
+
   async function legBetween(from, to) {
     const reply = from && to && (await actor.route(routeRequest(from, to)).catch(nullIfNoRoute));
     return reply && reply.trip.legs[0];
@@ -40,21 +59,39 @@ export function createRouteEngine(actor, kerbs) {
     return leg && driveOf(leg.summary.length, leg.summary.time);
   }
 
-  /** The drives that one matrix finds, by their start. It is quicker than a route for each. */
-  async function drivesInOneGo(starts, end) {
+  /** Looks up the drives that one matrix finds, which is quicker than a route for each. */
+  async function matrixOf(starts, ends) {
     const reply =
-      end &&
-      starts.length > 1 &&
-      (await actor.matrix(matrixRequest(starts, end)).catch(nullIfNoRoute));
-    const cells = reply ? reply.sources_to_targets.flat().filter(({ time }) => time !== null) : [];
-    return new Map(
-      cells.map((cell) => [starts[cell.from_index], driveOf(cell.distance, cell.time)]),
-    );
+      starts.length * ends.length > 1 &&
+      (await actor.matrix(matrixRequest(starts, ends)).catch(nullIfNoRoute));
+    if (!reply) return () => null;
+
+    const { distances, durations } = reply.sources_to_targets;
+    return (start, end) => {
+      const [row, column] = [starts.indexOf(start), ends.indexOf(end)];
+      const seconds = durations[row]?.[column] ?? null;
+      return seconds === null ? null : driveOf(distances[row][column], seconds);
+    };
+  }
+
+  /** For each pin, the drive of each car to it, or null where there is none. */
+  async function drivesToEach(cars, pins) {
+    const [starts, ends] = [await Promise.all(cars.map(placeCar)), pins.map((pin) => forPin(pin))];
+    const inMatrix = await matrixOf(starts.filter(Boolean), ends.filter(Boolean));
+    const drives = ends.map(() => []);
+    for (const [index, end] of ends.entries()) {
+      for (const start of starts) {
+        drives[index].push(inMatrix(start, end) ?? (await driveBetween(start, end)));
+      }
+    }
+    return drives;
   }
 
   return {
+    /** `from` is a pin or, if it has a `heading` (null included), a car. */
     async route(from, to) {
-      const leg = await legBetween(forPin(from), forPin(to));
+      const start = 'heading' in from ? await placeCar(from) : forPin(from);
+      const leg = await legBetween(start, forPin(to));
       if (!leg) return null;
       return {
         ...driveOf(leg.summary.length, leg.summary.time),
@@ -62,10 +99,7 @@ export function createRouteEngine(actor, kerbs) {
       };
     },
 
-    async drivesTo(origins, target) {
-      const [starts, end] = [origins.map(underCar), forPin(target)];
-      const drives = await drivesInOneGo(starts.filter(Boolean), end);
-      return Promise.all(starts.map((start) => drives.get(start) ?? driveBetween(start, end)));
-    },
+    drivesToEach,
+    drivesTo: async (cars, pin) => (await drivesToEach(cars, [pin]))[0],
   };
 }

@@ -98,6 +98,28 @@ describeWithEngine('routes through the test town', () => {
     expect(drives.map(hectometres)).toEqual([20, null, 8, null, 0]);
   });
 
+  test('several pickups each get the drive of every car', async () => {
+    const cars = [at(0, 0), { lat: 0, lng: 0 }, at(400, 0)];
+    const pins = [at(1200, 0), at(-3000, 2500), at(100, 0)];
+    const drives = await town.routeEngine.drivesToEach(cars, pins);
+    expect(drives.map((row) => row.map(hectometres))).toEqual([
+      [12, null, 8],
+      [null, null, null],
+      [1, null, 3],
+    ]);
+  });
+
+  test.each([
+    ['puts a car on its own carriageway', at(1624, -100), 5, at(1620, 100), 2],
+    ['leaves it on the nearer one if that runs its way', at(1624, -100), 180, at(1620, 100), 10],
+    ['that fits no road is ignored', at(1624, -100), 90, at(1620, 100), 10],
+    ['lets a car turn round on a two-way street', at(600, 0), 90, at(500, 0), 1],
+  ])('a heading %s', async (_name, spot, heading, pickup, length) => {
+    const car = { ...spot, heading };
+    const [drives] = await town.routeEngine.drivesToEach([car, at(0, 0)], [pickup]);
+    expect([drives[0], await route(car, pickup)].map(hectometres)).toEqual([length, length]);
+  });
+
   test('one car, no cars and a pickup off the map are all answered', async () => {
     const { drivesTo } = town.routeEngine;
     expect((await drivesTo([at(1400, 820)], at(1200, 0))).map(hectometres)).toEqual([10]);
