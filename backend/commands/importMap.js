@@ -18,6 +18,6 @@ await runCommand(async () => {
         '  npm run map:import -- https://download.geofabrik.de/south-america/suriname-latest.osm.pbf',
     );
   }
-  await importMap({ source, dir: settings.dir, report: console.log });
+  await importMap({ source, dir: settings.dir, credit: settings.credit, report: console.log });
   console.log('A running server shows the new map after a restart.');
 });

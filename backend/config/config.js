@@ -46,11 +46,15 @@ export function readDatabaseUrl(env = process.env) {
 }
 
 export function readMapSettings(env = process.env) {
-  const { MAP_SOURCE, MAP_DIR } = readSettings(
-    { MAP_SOURCE: Joi.string(), MAP_DIR: Joi.string().default('var/map') },
+  const { MAP_SOURCE, MAP_CREDIT, MAP_DIR } = readSettings(
+    {
+      MAP_SOURCE: Joi.string(),
+      MAP_CREDIT: Joi.string(),
+      MAP_DIR: Joi.string().default('var/map'),
+    },
     env,
   );
-  return { source: MAP_SOURCE, dir: path.resolve(PROJECT_ROOT, MAP_DIR) };
+  return { source: MAP_SOURCE, credit: MAP_CREDIT, dir: path.resolve(PROJECT_ROOT, MAP_DIR) };
 }
 
 export function readServerSettings(env = process.env) {

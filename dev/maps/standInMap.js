@@ -4,7 +4,7 @@ import { buildGazetteer } from '../../backend/maps/gazetteer/buildGazetteer.js';
 import { createGeocoder } from '../../backend/maps/search/geocoder.js';
 import { boundsOf } from '../../backend/maps/shapes.js';
 import { drawnFeatures } from '../../backend/maps/tiles/drawnFeatures.js';
-import { OSM_CREDIT } from '../../backend/maps/tiles/mapStyle.js';
+import { attributionWith } from '../../backend/maps/tiles/mapStyle.js';
 import { createTileCutter, versionOf } from '../../backend/maps/tiles/tileCutter.js';
 import { SKETCH } from './sketch.js';
 
@@ -38,7 +38,7 @@ export function standInMap() {
     baseMap: {
       version: versionOf(JSON.stringify(drawn)),
       bounds: boundsOf(drawn),
-      attribution: `Sketch map. Places ${OSM_CREDIT}`,
+      attribution: attributionWith('Sketch map. Places'),
       tile: createTileCutter(drawn),
     },
   };

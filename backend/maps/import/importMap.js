@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,7 +8,7 @@ import { loadEngine } from '../routing/engine.js';
 import { createKerbFinder } from '../routing/kerbFinder.js';
 import { boundsOf } from '../shapes.js';
 import { drawnFeatures } from '../tiles/drawnFeatures.js';
-import { OSM_CREDIT } from '../tiles/mapStyle.js';
+import { attributionWith } from '../tiles/mapStyle.js';
 import { writeTileArchive } from '../tiles/tileArchive.js';
 import { createTileCutter } from '../tiles/tileCutter.js';
 import { buildGraph } from './buildGraph.js';
@@ -22,17 +21,6 @@ import { roadNetwork } from './roadNetwork.js';
 import { seaFeatures } from './sea.js';
 
 const SEA_MARGIN_DEGREES = 0.3;
-
-/** By the extract's SHA-256. The team's Paramaribo file was rebuilt from OpenMapTiles' tiles. */
-const FURTHER_CREDITS = {
-  d2b44261c048090c166afd310d3715b8780f885e53f2bb86682cd23548d74b58:
-    '<a href="https://openmaptiles.org/">© OpenMapTiles</a>',
-};
-
-function creditFor(bytes) {
-  const further = FURTHER_CREDITS[createHash('sha256').update(bytes).digest('hex')];
-  return further ? `${further} ${OSM_CREDIT}` : OSM_CREDIT;
-}
 
 function frameAround(features) {
   const [west, south, east, north] = boundsOf(features);
@@ -78,12 +66,12 @@ async function buildInto(workDir, extract, network, report) {
 /**
  * Builds routing, search and the base map from an OpenStreetMap extract, and gives its counts.
  * `dir` is not touched until everything is built, so a failed import leaves the old map in place.
+ * `credit` is plain text for an extract that owes credit to someone besides OpenStreetMap.
  */
-export async function importMap({ source, dir, report = () => {} }) {
+export async function importMap({ source, dir, credit, report = () => {} }) {
   await checkFolderIsOurs(dir);
   await loadEngine();
-  const bytes = await loadExtract(source, report);
-  const extract = await parseExtract(bytes, source);
+  const extract = parseExtract(await loadExtract(source, report), source);
 
   report('Finding the connected roads');
   const network = roadNetwork(extract);
@@ -94,7 +82,7 @@ export async function importMap({ source, dir, report = () => {} }) {
   const workDir = await mkdtemp(path.join(tmpdir(), 'tyari-map-'));
   try {
     const { bounds, counts } = await buildInto(workDir, extract, network, report);
-    await publishBuild(dir, workDir, { bounds, counts, attribution: creditFor(bytes) });
+    await publishBuild(dir, workDir, { bounds, counts, attribution: attributionWith(credit) });
     const { roads, streets, places, houseNumbers, tiles } = counts;
     report(
       `The map is in ${dir}: ${roads} roads, ${streets} named streets, ${places} places, ` +

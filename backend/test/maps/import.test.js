@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { osmPbf } from '../../../test/town/osmPbf.js';
 import { testTown } from '../../../test/town/testTown.js';
-import { at, gridOf } from '../../../test/town/townPlan.js';
+import { at, createPlan, gridOf } from '../../../test/town/townPlan.js';
 import { importMap } from '../../maps/import/importMap.js';
 import { MANIFEST, readManifest, writeJson } from '../../maps/mapFolder.js';
 import { locateMap, openMap } from '../../maps/openMap.js';
@@ -50,15 +50,22 @@ describeWithEngine('importing a map', () => {
 
   const runCommand = (...args) =>
     promisify(execFile)(process.execPath, [COMMAND, ...args], {
-      env: { ...process.env, MAP_DIR: pathOf('by command'), MAP_SOURCE: '' },
+      env: {
+        ...process.env,
+        MAP_DIR: pathOf('by command'),
+        MAP_SOURCE: '',
+        MAP_CREDIT: '© Kaart & <Co>',
+      },
     });
 
-  test('the command follows a URL, shows progress and ends with counts', async () => {
+  test('the command follows a URL, shows progress, ends with counts and adds the credit as text', async () => {
     const { stdout } = await runCommand(urlOf('latest'));
     expect(stdout).toMatch(
       /^Downloading .*routing graph.* \d+ named streets, 12 places, 4 house numbers/s,
     );
-    expect(await hectometresIn(await openMap(pathOf('by command')), at(0, 0), at(400, 0))).toBe(4);
+    const map = await openMap(pathOf('by command'));
+    expect(await hectometresIn(map, at(0, 0), at(400, 0))).toBe(4);
+    expect(map.baseMap.attribution).toMatch(/^© Kaart &amp; &lt;Co&gt; <a .*OpenStreetMap/);
   });
 
   test('the command says what it needs when it has no source', async () => {
@@ -101,6 +108,15 @@ describeWithEngine('importing a map', () => {
     expect(await hectometresIn(await openMap(pathOf('clipped')), at(0, 0), at(800, 0))).toBe(16);
   });
 
+  test('a road of very many nodes is imported whole', async () => {
+    const plan = createPlan();
+    const points = Array.from({ length: 15_001 }, (_, metres) => `${metres},0`);
+    for (let first = 0; first < points.length - 1; first += 500) {
+      plan.way(points.slice(first, first + 501).join(' '), { highway: 'primary' });
+    }
+    expect(await importTown(pathOf('long'), plan.elements())).toMatchObject({ roads: 30 });
+  });
+
   test('a new import disturbs no running server, changes tile URLs and clears older builds', async () => {
     const dir = pathOf('refreshed');
     await importTown(dir);
@@ -128,7 +144,7 @@ describeWithEngine('importing a map', () => {
     expect(await hectometresIn(await openMap(pathOf('there')), at(0, 0), at(400, 0))).toBe(4);
   });
 
-  test('a missing, damaged or outdated map is not opened, and the cure is named', async () => {
+  test('a missing, damaged or outdated map is not opened, and the error says how to fix it', async () => {
     const dir = pathOf('faulty');
     await expect(openMap(dir)).rejects.toThrow(/There is no map.*npm run map:import/);
 
