@@ -1,5 +1,5 @@
 import { fromLngLat } from '@tyari/common/geo.js';
-import { flatMetres } from '../nearbyIndex.js';
+import { flatMetres } from '../shapes.js';
 import { unpackLine } from '../packedLines.js';
 import { COSTING, OTHER_CARRIAGEWAY_METRES } from './engineConfig.js';
 import { createKerbFinder } from './kerbFinder.js';
