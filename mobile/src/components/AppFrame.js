@@ -5,6 +5,7 @@ import { useOnline } from '../hooks/useOnline.js';
 import { makeStyles } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
+import { TapGuard } from './TapGuard.js';
 import { Text } from './Text.js';
 
 /** Holds every screen: under the offline banner, and clear of the keyboard. */
@@ -25,8 +26,10 @@ export function AppFrame({ children }) {
           </Row>
         </Stack>
       )}
-      {/* Measured again, since the banner covers the status bar and the keyboard the home bar. */}
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <TapGuard>
+        {/* Measured again, since the banner covers the status bar and the keyboard the home bar. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </TapGuard>
     </KeyboardAvoidingView>
   );
 }

@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 const VARIANTS = {
   primary: { fill: 'primary', ink: 'onPrimary' },
@@ -32,8 +32,8 @@ export function Button({
   const fill = disabled && look.fill ? 'surfaceMuted' : look.fill;
   const ink = disabled ? 'textMuted' : look.ink;
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
+      meaning={label}
       borderless
       disabled={disabled || loading}
       aria-busy={loading}
@@ -47,7 +47,7 @@ export function Button({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

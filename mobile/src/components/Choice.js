@@ -1,8 +1,8 @@
-import { TouchableRipple } from 'react-native-paper';
 import { makeStyles } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 const MARKS = {
   radio: { on: 'radio-button-checked', off: 'radio-button-unchecked' },
@@ -13,7 +13,7 @@ const MARKS = {
 export function Choice({ role, label, detail, checked, disabled, onPress }) {
   const styles = useStyles();
   return (
-    <TouchableRipple role={role} aria-checked={checked} disabled={disabled} onPress={onPress}>
+    <Touchable role={role} aria-checked={checked} disabled={disabled} onPress={onPress}>
       <Row style={styles.choice}>
         <Icon
           name={disabled ? 'lock-clock' : MARKS[role][checked ? 'on' : 'off']}
@@ -28,7 +28,7 @@ export function Choice({ role, label, detail, checked, disabled, onPress }) {
           )}
         </Stack>
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -3,6 +3,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../styles/theme/index.js';
 import { FormScroll } from './FormScroll.js';
 import { Stack } from './Layout.js';
+import { FingerShield } from './TapGuard.js';
 import { Text } from './Text.js';
 
 /**
@@ -38,6 +39,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
           </SafeAreaView>
         </SafeAreaProvider>
       </KeyboardAvoidingView>
+      <FingerShield />
     </Modal>
   );
 }

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { makeStyles } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
 
 /** `label` is what a screen reader says. `floating` is for a button that lies on the map. */
 export function IconButton({ icon, label, color = 'text', floating, style, ...props }) {
   const styles = useStyles();
   return (
     <View style={[floating && styles.floating, style]}>
-      <TouchableRipple role="button" aria-label={label} borderless style={styles.button} {...props}>
+      <Touchable aria-label={label} meaning={label} borderless style={styles.button} {...props}>
         <Icon name={icon} color={color} />
-      </TouchableRipple>
+      </Touchable>
     </View>
   );
 }

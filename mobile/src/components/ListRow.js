@@ -1,8 +1,8 @@
-import { TouchableRipple } from 'react-native-paper';
 import { makeStyles } from '../styles/theme/index.js';
 import { Icon, IconDisc } from './Icon.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 /** A row of a list or a menu. `right` is part of the row; `action` is a button of its own. */
 export function ListRow({ icon, tone, title, detail, chevron, right, action, onPress, ...props }) {
@@ -32,9 +32,9 @@ export function ListRow({ icon, tone, title, detail, chevron, right, action, onP
     <Row gap="none" style={action && styles.beforeAction}>
       <Stack grow>
         {onPress ? (
-          <TouchableRipple role="button" onPress={onPress} {...props}>
+          <Touchable onPress={onPress} {...props}>
             {content}
-          </TouchableRipple>
+          </Touchable>
         ) : (
           content
         )}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../../../components/Icon.js';
 import { Row } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { describeCountry } from '../../../../services/phoneNumbers.js';
 import { useStyles } from '../PhoneScreen.styles.js';
 
@@ -11,8 +11,7 @@ export function CountryButton({ country, onPress }) {
   const styles = useStyles();
   const { name, callingCode } = describeCountry(country, i18n.language);
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={t('auth.country.change', { name, callingCode })}
       borderless
       style={styles.country}
@@ -24,6 +23,6 @@ export function CountryButton({ country, onPress }) {
         </Text>
         <Icon name="arrow-drop-down" />
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }

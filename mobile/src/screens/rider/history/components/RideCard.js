@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '@tyari/common/rideStates.js';
 import { memo } from 'react';
-import { TouchableRipple } from 'react-native-paper';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { StatusPill, statusTone } from '../../../../components/Pill.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { RebookButton } from '../../components/RebookButton.js';
 import { useStyles } from '../HistoryScreen.styles.js';
@@ -20,8 +20,7 @@ export const RideCard = memo(function RideCard({ ride }) {
 
   return (
     <Card flush tone={statusTone(ride.status)}>
-      <TouchableRipple
-        role="button"
+      <Touchable
         onPress={() =>
           open ? navigation.popToTop() : navigation.navigate('PastRide', { rideId: ride.id })
         }
@@ -45,7 +44,7 @@ export const RideCard = memo(function RideCard({ ride }) {
             </Text>
           </Row>
         </Stack>
-      </TouchableRipple>
+      </Touchable>
       {!open && <RebookButton ride={ride} size="small" style={styles.rebook} />}
     </Card>
   );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../../../components/Icon.js';
 import { Row } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { useChoosePlace } from '../../hooks/useChoosePlace.js';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces.js';
@@ -51,13 +51,13 @@ export function Shortcuts() {
 function Chip({ icon, label, onPress }) {
   const styles = useStyles();
   return (
-    <TouchableRipple role="button" borderless style={styles.chip} onPress={onPress}>
+    <Touchable borderless style={styles.chip} onPress={onPress}>
       <Row gap="sm">
         <Icon name={icon} color="primary" size={20} />
         <Text variant="smallStrong" numberOfLines={1} shrinks>
           {label}
         </Text>
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { EndDot } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { selectLocationProblem } from '../../../../store/pickupSlice.js';
 import { useStyles } from '../HomeScreen.styles.js';
 
@@ -18,7 +18,7 @@ export function TripFields({ pickupLabel }) {
 
   return (
     <Stack gap="sm">
-      <TouchableRipple role="button" borderless style={styles.pickup} onPress={search('pickup')}>
+      <Touchable borderless style={styles.pickup} onPress={search('pickup')}>
         <Row>
           <Stack style={styles.lead}>
             <EndDot end="pickup" />
@@ -33,8 +33,8 @@ export function TripFields({ pickupLabel }) {
           </Stack>
           <Icon name="edit" size={20} />
         </Row>
-      </TouchableRipple>
-      <TouchableRipple role="button" borderless style={styles.whereTo} onPress={search('dropoff')}>
+      </Touchable>
+      <Touchable borderless style={styles.whereTo} onPress={search('dropoff')}>
         <Row>
           <Icon name="search" color="onPrimary" />
           <Stack grow>
@@ -44,7 +44,7 @@ export function TripFields({ pickupLabel }) {
           </Stack>
           <Icon name="arrow-forward" color="onPrimary" size={20} />
         </Row>
-      </TouchableRipple>
+      </Touchable>
     </Stack>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { TouchableRipple } from 'react-native-paper';
 import { Row } from '../../../../components/Layout.js';
 import { EndDot } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useSpot } from '../../hooks/useSpot.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
@@ -24,8 +24,7 @@ function End({ end, ends }) {
   const navigation = useNavigation();
   const { label } = useSpot(ends[end]);
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={t(`rider.quote.change.${end}`, { label })}
       borderless
       style={styles.end}
@@ -37,6 +36,6 @@ function End({ end, ends }) {
           {label}
         </Text>
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import { MOST_STARS } from '@tyari/common/limits.js';
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../../../components/Avatar.js';
 import { Card } from '../../../../components/Card.js';
 import { Row } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { Star, STAR_COUNTS } from '../../components/Stars.js';
 import { useStyles } from '../RateScreen.styles.js';
@@ -34,7 +34,7 @@ export function StarCard({ driver, stars, onChange }) {
       )}
       <Row role="radiogroup" aria-label={t('rider.rate.question')} gap="none">
         {STAR_COUNTS.map((count) => (
-          <TouchableRipple
+          <Touchable
             key={count}
             role="radio"
             aria-checked={count === stars}
@@ -44,7 +44,7 @@ export function StarCard({ driver, stars, onChange }) {
             onPress={() => choose(count)}
           >
             <Star lit={count <= stars} size={42} />
-          </TouchableRipple>
+          </Touchable>
         ))}
       </Row>
       <Text variant="smallStrong" color={stars ? 'text' : 'textMuted'}>

@@ -1,15 +1,14 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { IconDisc } from '../../../../components/Icon.js';
 import { Spinner } from '../../../../components/States.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useStyles } from '../RideScreen.styles.js';
 
 export function RoundAction({ icon, tone, label, loading, disabled, ...props }) {
   const styles = useStyles();
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       borderless
       disabled={disabled || loading}
       style={[styles.action, disabled && styles.unavailable]}
@@ -21,6 +20,6 @@ export function RoundAction({ icon, tone, label, loading, disabled, ...props }) 
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }

@@ -4,8 +4,8 @@ import { Button } from '../../../../components/Button.js';
 import { Icon } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
+import { TapShield } from '../../../../components/TapGuard.js';
 import { Text } from '../../../../components/Text.js';
-import { useArmed } from '../../../../hooks/useArmed.js';
 import { useServiceInfo } from '../../../../hooks/useServiceInfo.js';
 import { useDialler } from '../../../../hooks/useDialler.js';
 import { useTripSharing } from '../hooks/useTripSharing.js';
@@ -19,8 +19,6 @@ export function TrackingActions({ ride, cancelButton }) {
   const { dial, problem } = useDialler();
   const { share, stop } = useTripSharing(ride);
   const phone = ride.workPhone ?? dispatchPhone;
-  // With a car free, these appear at once where "Confirm ride" was.
-  const pointerEvents = useArmed(ride.id) ? 'auto' : 'none';
 
   return (
     <>
@@ -42,32 +40,34 @@ export function TrackingActions({ ride, cancelButton }) {
           />
         </Row>
       )}
-      <Row gap="none" style={[styles.actions, { pointerEvents }]}>
-        {phone && (
+      <TapShield>
+        <Row gap="none" style={styles.actions}>
+          {phone && (
+            <RoundAction
+              icon="call"
+              label={t('rider.ride.call')}
+              aria-label={t(ride.workPhone ? 'rider.ride.callDriver' : 'app.callDispatch')}
+              onPress={() => dial(phone)}
+            />
+          )}
           <RoundAction
-            icon="call"
-            label={t('rider.ride.call')}
-            aria-label={t(ride.workPhone ? 'rider.ride.callDriver' : 'app.callDispatch')}
-            onPress={() => dial(phone)}
+            icon="share"
+            label={t('rider.share.action')}
+            loading={share.isPending}
+            onPress={() => share.mutate()}
           />
-        )}
-        <RoundAction
-          icon="share"
-          label={t('rider.share.action')}
-          loading={share.isPending}
-          onPress={() => share.mutate()}
-        />
-        <RoundAction
-          icon="sos"
-          tone="danger"
-          label={t('rider.ride.emergency')}
-          aria-label={t('rider.ride.callEmergency', { number: EMERGENCY_NUMBER })}
-          onPress={() => dial(EMERGENCY_NUMBER)}
-        />
-        {!ride.startedAt && (
-          <RoundAction icon="close" tone="neutral" label={t('app.cancel')} {...cancelButton} />
-        )}
-      </Row>
+          <RoundAction
+            icon="sos"
+            tone="danger"
+            label={t('rider.ride.emergency')}
+            aria-label={t('rider.ride.callEmergency', { number: EMERGENCY_NUMBER })}
+            onPress={() => dial(EMERGENCY_NUMBER)}
+          />
+          {!ride.startedAt && (
+            <RoundAction icon="close" tone="neutral" label={t('app.cancel')} {...cancelButton} />
+          )}
+        </Row>
+      </TapShield>
     </>
   );
 }
