@@ -1,4 +1,4 @@
-// In the forest south of Paramaribo, out of reach of the bundled landmarks.
+// In the forest south of Paramaribo, out of reach of the landmarks in backend/data.
 const ORIGIN = { lat: 5.1, lng: -55.4 };
 const METRES_PER_DEGREE = { north: 111_195, east: 110_755 };
 

@@ -35,7 +35,7 @@ export function streetFinder(ways) {
   return { streetsAround, streetAt };
 }
 
-/** Adds each house to its street. Gives the streets that only addresses name. */
+/** Adds each house to its street. Returns the streets that only addresses name. */
 export function addHouses(features, { streetAt, neighbourhoodAt, canReach }) {
   const unmapped = new Map();
 

@@ -30,7 +30,7 @@ function neighbourhoodsAlong({ stops }, neighbourhoodAt) {
   return secondLine(...[...new Set(outward.map(neighbourhoodAt))].slice(0, 2));
 }
 
-/** Where namesakes would read the same, each gets the nearest street that is still unused. */
+/** Places with the same name and second line each get a different nearby street added to it. */
 function tellApart(namesakes, streetsAround) {
   for (const alike of groupBy(namesakes, ({ detail }) => detail).values()) {
     if (alike.length === 1) continue;

@@ -5,18 +5,18 @@ import { centreOf } from '../shapes.js';
 import { aliasesOf, namesIn, otherThan } from './names.js';
 
 /** How far apart the map may hold one place twice: say, once as a node and once as its grounds. */
-const TWIN_METRES = { similarName: 50, sameName: 150, wideGrounds: 400, neighbourhood: 2500 };
+const DUPLICATE_METRES = { similarName: 50, sameName: 150, wideGrounds: 400, neighbourhood: 2500 };
 const WIDE_KINDS = ['airport', 'hospital', 'mall', 'park', 'school', 'sport'];
-const FAITHS = ['church', 'mosque', 'temple', 'synagogue'];
+const PLACES_OF_WORSHIP = ['church', 'mosque', 'temple', 'synagogue'];
 
 const CATEGORIES = Object.keys(PLACE_CATEGORIES);
 const KIND_WORDS = new Set(Object.values(PLACE_CATEGORIES).flatMap(({ words }) => words));
 
-/** Where tags say no more than "a shop", a name such as "Apotheek Sibilo" may. */
-const TOLD_BY_NAME = {
-  worship: FAITHS,
+/** Where the tags say only "a shop", a name such as "Apotheek Sibilo" can give the category. */
+const REFINED_BY_NAME = {
+  worship: PLACES_OF_WORSHIP,
   shop: ['supermarket', 'pharmacy', 'bakery', 'butcher', 'hairdresser', 'hardware', 'cambio'],
-  place: [...FAITHS, 'pharmacy', 'embassy', 'supermarket'],
+  place: [...PLACES_OF_WORSHIP, 'pharmacy', 'embassy', 'supermarket'],
 };
 
 const hasOnlyAName = (tags) => Object.keys(tags).every((key) => /^(name|addr)\b/.test(key));
@@ -26,7 +26,7 @@ function categoryOf(tags, name) {
   const tagged = CATEGORIES.find((category) => PLACE_CATEGORIES[category].tagRules.some(hasTag));
   const isInName = (category) =>
     nameWords(name).some((word) => PLACE_CATEGORIES[category].words.includes(word));
-  return TOLD_BY_NAME[tagged]?.find(isInName) ?? tagged ?? (hasOnlyAName(tags) && 'place');
+  return REFINED_BY_NAME[tagged]?.find(isInName) ?? tagged ?? (hasOnlyAName(tags) && 'place');
 }
 
 function placeOf(feature) {
@@ -42,16 +42,18 @@ const ownSounds = (name) =>
     .map(soundOf);
 const kindOf = ({ category }) => PLACE_CATEGORIES[category].kind;
 
-function twinMetres(place) {
-  if (place.category === 'neighbourhood') return TWIN_METRES.neighbourhood;
-  return WIDE_KINDS.includes(kindOf(place)) ? TWIN_METRES.wideGrounds : TWIN_METRES.sameName;
+function duplicateMetres(place) {
+  if (place.category === 'neighbourhood') return DUPLICATE_METRES.neighbourhood;
+  return WIDE_KINDS.includes(kindOf(place))
+    ? DUPLICATE_METRES.wideGrounds
+    : DUPLICATE_METRES.sameName;
 }
 
 function isSamePlace(place, other, metres) {
   if ((place.category === 'neighbourhood') !== (other.category === 'neighbourhood')) return false;
   const sound = soundKey(other.name);
   if ([place.name, ...place.aliases].some((name) => soundKey(name) === sound)) return true;
-  if (metres > TWIN_METRES.similarName) return false;
+  if (metres > DUPLICATE_METRES.similarName) return false;
 
   const [fewer, more] = [ownSounds(place.name), ownSounds(other.name)].sort(
     (a, b) => a.length - b.length,
@@ -60,7 +62,7 @@ function isSamePlace(place, other, metres) {
   if (place.category === other.category) {
     return fewer.join('') === more.join('') || fewer.every((word) => more.includes(word));
   }
-  const isVague = [place, other].some(({ category }) => category in TOLD_BY_NAME);
+  const isVague = [place, other].some(({ category }) => category in REFINED_BY_NAME);
   return (
     (isVague || kindOf(place) === kindOf(other)) &&
     fewer.length > 0 &&
@@ -68,35 +70,35 @@ function isSamePlace(place, other, metres) {
   );
 }
 
-/** The named places of a map, each once. One of `ownPlaces` takes in the map's copies of it. */
+/** The named places of a map, each once. The map's copies of one of `ownPlaces` are merged into it. */
 export function collectNamedPlaces(features, ownPlaces) {
-  const fullestFirst = (a, b) => b.name.length - a.name.length;
-  const candidates = [...ownPlaces, ...features.flatMap(placeOf).sort(fullestFirst)];
+  const longestNameFirst = (a, b) => b.name.length - a.name.length;
+  const candidates = [...ownPlaces, ...features.flatMap(placeOf).sort(longestNameFirst)];
   const index = indexPoints(candidates);
   const taken = new Set();
 
   return candidates.flatMap((place) => {
     if (taken.has(place)) return [];
     taken.add(place);
-    const twins = index
-      .within(place, twinMetres(place))
+    const duplicates = index
+      .within(place, duplicateMetres(place))
       .filter(
         ({ item, metres }) => item.tags && !taken.has(item) && isSamePlace(place, item, metres),
       )
       .map(({ item }) => item);
-    for (const twin of twins) taken.add(twin);
-    return mergeTwins(place, twins);
+    for (const duplicate of duplicates) taken.add(duplicate);
+    return mergeDuplicates(place, duplicates);
   });
 }
 
-function mergeTwins(place, twins) {
-  const all = [place, ...twins];
+function mergeDuplicates(place, duplicates) {
+  const all = [place, ...duplicates];
   return {
     ...place,
-    category: (all.find(({ category }) => !(category in TOLD_BY_NAME)) ?? place).category,
+    category: (all.find(({ category }) => !(category in REFINED_BY_NAME)) ?? place).category,
     otherSpellings: otherThan(
       place.name,
-      twins.map(({ name }) => name),
+      duplicates.map(({ name }) => name),
     ),
     aliases: aliasesOf(
       place.name,

@@ -61,7 +61,7 @@ export const streetNamed = (name, otherNames, stops) => ({
   houses: [],
 });
 
-/** Joins named ways into streets. Gives each way as `{ street, line }`. */
+/** Joins named ways into streets. Returns each way as `{ street, line }`. */
 export function joinStreets(namedWays) {
   const namesakes = groupBy(namedWays, (way) => soundKey(nameOf(way)));
   return [...namesakes.values()].flatMap(splitIntoStreets).flatMap((ways) => {

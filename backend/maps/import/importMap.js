@@ -64,7 +64,7 @@ async function buildInto(workDir, extract, network, report) {
 }
 
 /**
- * Builds routing, search and the base map from an OpenStreetMap extract, and gives its counts.
+ * Builds routing, search and the base map from an OpenStreetMap extract, and returns its counts.
  * `dir` is not touched until everything is built, so a failed import leaves the old map in place.
  * `credit` is plain text for an extract that owes credit to someone besides OpenStreetMap.
  */

@@ -4,7 +4,7 @@ import { SetupError } from '../../utils/setupError.js';
 const MEGABYTE = 1e6;
 const REPORT_EVERY_BYTES = 5 * MEGABYTE;
 
-const FILE_FAULTS = {
+const FILE_ERRORS = {
   ENOENT: 'there is no such file',
   EISDIR: 'it is a folder',
   EACCES: 'permission is denied',
@@ -42,6 +42,6 @@ export function loadExtract(source, report) {
   if (isUrl(source)) return download(source, report);
   report(`Reading ${source}`);
   return readFile(source).catch((error) => {
-    throw new SetupError(`${source} can't be read: ${FILE_FAULTS[error.code] ?? error.message}.`);
+    throw new SetupError(`${source} can't be read: ${FILE_ERRORS[error.code] ?? error.message}.`);
   });
 }

@@ -4,9 +4,9 @@ import { isClosed, joinChains } from './chains.js';
 import { withHoles } from './osmFeatures.js';
 
 // OpenStreetMap has no sea, only a coastline that keeps the water on its right. An extract cuts
-// that line, so its ends are led out to the map's frame, and joined along the frame.
+// that line, so its ends are extended to the map's frame, and joined along the frame.
 
-/** A much shorter line than the main coast is a scrap of some island on the extract's border. */
+/** A much shorter line than the main coast is part of an island on the extract's border. */
 const SHORTEST_SHARE_OF_COAST = 0.2;
 const LAND_SAMPLES = 50;
 
@@ -53,7 +53,10 @@ function closeAlongFrame(lines, frame) {
   return rings;
 }
 
-/** The sea inside `frame`, as features. `dryPoints` keep a broken coastline from flooding the town. */
+/**
+ * The sea inside `frame`, as features. A shape that covers most `dryPoints` comes from a broken
+ * coastline, and is left out.
+ */
 export function seaFeatures({ ways, positionOf }, frame, dryPoints) {
   const chains = joinChains(
     ways.filter(({ tags }) => tags.natural === 'coastline').map(({ refs }) => refs),

@@ -20,7 +20,7 @@ export function splitCorner(plainWords) {
   return sides?.map((side) => side.split(' ')) ?? null;
 }
 
-/** Gives a function from two streets' names to the point where they meet, if they do. */
+/** Returns a function from two streets' names to the point where they meet, if they do. */
 export function cornerFinder(namedRoads) {
   const roadsByName = groupBy(namedRoads, ({ name }) => name);
   const pointsOf = (name) => (roadsByName.get(name) ?? []).flatMap(({ line }) => unpackLine(line));

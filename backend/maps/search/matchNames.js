@@ -1,11 +1,11 @@
 import {
   asTyped,
-  inOtherWords,
-  withOneSlip,
-  withSlipInUnfinished,
-  withTwoSlips,
+  withSynonyms,
+  withOneTypo,
+  withTypoInUnfinished,
+  withTwoTypos,
 } from './lookups.js';
-import { judge } from './scoring.js';
+import { scoreName } from './scoring.js';
 import { MOST_WORDS, runsOf } from './termIndex.js';
 import { isMinorWord, standardWord, withoutStreetEnding } from './words.js';
 
@@ -55,7 +55,7 @@ function bestPerPlace(query, hits, isWanted) {
   const matches = new Map();
   for (const hit of hits.values()) {
     const { place } = hit.entry;
-    const match = isWanted(place) && judge(query, hit);
+    const match = isWanted(place) && scoreName(query, hit);
     if (match)
       matches.set(place, matches.has(place) ? mergeMatches(matches.get(place), match) : match);
   }
@@ -63,10 +63,10 @@ function bestPerPlace(query, hits, isWanted) {
 }
 
 /**
- * The wanted places that the words may mean, as `{ place, label, score }`. Each step forgives
- * more and costs more than the one before, so it runs only when that one falls short.
+ * The wanted places that the words may mean, as `{ place, label, score }`. Each step is looser
+ * and slower than the one before, so it runs only when that one finds nothing good.
  */
-export function matchNames(index, plainWords, isWanted, { forgives = true } = {}) {
+export function matchNames(index, plainWords, isWanted, { fuzzy = true } = {}) {
   const query = parseQuery(plainWords);
   const hits = new Map();
   const isKnown = query.words.map(() => false);
@@ -74,33 +74,33 @@ export function matchNames(index, plainWords, isWanted, { forgives = true } = {}
   let matches = [];
 
   function widen(lookup, runs) {
-    let hasNews = false;
+    let hasNewHits = false;
     for (const run of runs) {
       lookup(index, run, (term, fit) => {
         if (!term || run.fitByTerm.get(term) >= fit) return;
         run.fitByTerm.set(term, fit);
         isKnown.fill(true, run.first, run.last + 1);
         recordHits(hits, run, term, fit);
-        hasNews = true;
+        hasNewHits = true;
       });
     }
-    if (hasNews) matches = bestPerPlace(query, hits, isWanted);
+    if (hasNewHits) matches = bestPerPlace(query, hits, isWanted);
   }
 
   widen(asTyped, query.runs);
-  if (!forgives) return matches;
-  if (!matches.some((match) => match.isConvincing)) widen(inOtherWords, query.runs);
+  if (!fuzzy) return matches;
+  if (!matches.some((match) => match.isStrong)) widen(withSynonyms, query.runs);
 
-  // Nothing is forgiven in a number.
+  // Numbers must match exactly.
   if (query.words.some((word, at) => !isKnown[at] && /\d/.test(word))) return matches;
-  const spelt = query.runs.filter(({ text }) => !/\d/.test(text));
+  const withoutDigits = query.runs.filter(({ text }) => !/\d/.test(text));
 
-  // A slip in one street's name can spell another's: Parijsstraat for Patrijsstraat.
+  // A typo in one street's name can spell another's: Parijsstraat for Patrijsstraat.
   const isLoneStreet = query.words.length === 1 && withoutStreetEnding(query.typed[0]);
-  if (isLoneStreet || !matches.some((match) => match.isConvincing)) widen(withOneSlip, spelt);
-  if (matches.length === 0) widen(withSlipInUnfinished, spelt);
-  const unknown = spelt.filter(({ first }) => !isKnown[first]);
-  if (matches.length === 0) widen(withTwoSlips, unknown);
+  if (isLoneStreet || !matches.some((match) => match.isStrong)) widen(withOneTypo, withoutDigits);
+  if (matches.length === 0) widen(withTypoInUnfinished, withoutDigits);
+  const unknown = withoutDigits.filter(({ first }) => !isKnown[first]);
+  if (matches.length === 0) widen(withTwoTypos, unknown);
   if (matches.length > 0 || unknown.length === 0) return matches;
 
   // Last, allow a whole name and then a word that is nowhere on the map: "Torarica ingang".

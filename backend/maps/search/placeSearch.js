@@ -12,12 +12,12 @@ import { indexTerms } from './termIndex.js';
 import { plainWords } from './words.js';
 
 const MOST_RESULTS = 8;
-const KNOWN_HOUSE_WORTH = 0.03;
-const NUMBER_IN_NAME_WORTH = 0.1;
-/** The middle of a longer street is too wild a guess to fix a fare on. */
+const KNOWN_HOUSE_BONUS = 0.03;
+const NUMBER_IN_NAME_BONUS = 0.1;
+/** The middle of a longer street may be too far from the rider's spot to base a fare on. */
 const LONGEST_GUESS_METRES = 1000;
 
-function placeOffer({ place, label, score }, { spot, radiusMetres }) {
+function placeCandidate({ place, label, score }, { spot, radiusMetres }) {
   const { kind } = PLACE_CATEGORIES[place.category];
   return {
     spot,
@@ -29,7 +29,7 @@ function placeOffer({ place, label, score }, { spot, radiusMetres }) {
   };
 }
 
-function addressOffers({ place, score }, { spot, houses }, number) {
+function addressCandidates({ place, score }, { spot, houses }, number) {
   const address = { label: `${place.name} ${number}`, kind: 'address' };
   const known = houses.filter((house) => house.number === number);
   if (known.length === 0) {
@@ -46,19 +46,19 @@ function addressOffers({ place, score }, { spot, houses }, number) {
     spot: house,
     detail: house.detail,
     needsPin: false,
-    score: score + KNOWN_HOUSE_WORTH,
+    score: score + KNOWN_HOUSE_BONUS,
   }));
 }
 
-function bestOffers(offers, near) {
-  const scores = Float64Array.from(offers, ({ score }) => score).sort();
+function bestCandidates(candidates, near) {
+  const scores = Float64Array.from(candidates, ({ score }) => score).sort();
   const lowestScore = scores.at(-MOST_RESULTS) ?? 0;
-  return offers
+  return candidates
     .filter(({ score }) => score >= lowestScore)
-    .map((offer) => ({ offer, metres: flatMetres(near, offer.spot) }))
-    .sort((a, b) => b.offer.score - a.offer.score || a.metres - b.metres)
+    .map((candidate) => ({ candidate, metres: flatMetres(near, candidate.spot) }))
+    .sort((a, b) => b.candidate.score - a.candidate.score || a.metres - b.metres)
     .slice(0, MOST_RESULTS)
-    .map(({ offer: { spot, label, detail, kind, needsPin } }) => ({
+    .map(({ candidate: { spot, label, detail, kind, needsPin } }) => ({
       lat: spot.lat,
       lng: spot.lng,
       label,
@@ -73,7 +73,7 @@ export function createPlaceSearch({ places, namedRoads }) {
   const cornerOf = cornerFinder(namedRoads);
 
   const placesFor = (words, partOf) =>
-    matchNames(index, words, partOf).map((match) => placeOffer(match, partOf(match.place)));
+    matchNames(index, words, partOf).map((match) => placeCandidate(match, partOf(match.place)));
 
   const streetsFor = (words, partOf) =>
     matchNames(index, words, (place) => place.category === 'street' && partOf(place))
@@ -87,23 +87,23 @@ export function createPlaceSearch({ places, namedRoads }) {
     const isOwnNumber = ({ name }) => name.endsWith(` ${number}`) && !streetWords.includes(number);
     return (narrowed.length > 0 ? narrowed : streetsFor(streetWords, partOf))
       .filter(({ place }) => !isOwnNumber(place))
-      .flatMap((match) => addressOffers(match, partOf(match.place), number));
+      .flatMap((match) => addressCandidates(match, partOf(match.place), number));
   }
 
   // "Maretraite 5" is a neighbourhood and "Kwattaweg 5" a house, so a number is read both ways.
-  function offersWithNumber(words, readings, partOf) {
-    const named = placesFor(words, partOf).map((offer) => ({
-      ...offer,
-      score: offer.score + NUMBER_IN_NAME_WORTH,
+  function candidatesWithNumber(words, readings, partOf) {
+    const named = placesFor(words, partOf).map((candidate) => ({
+      ...candidate,
+      score: candidate.score + NUMBER_IN_NAME_BONUS,
     }));
     const houses = readings
       .map((reading) => housesFor(reading, partOf))
       .find(({ length }) => length > 0);
-    const offers = [...named, ...(houses ?? [])];
-    return offers.length > 0 ? offers : placesFor(readings.at(-1).streetWords, partOf);
+    const candidates = [...named, ...(houses ?? [])];
+    return candidates.length > 0 ? candidates : placesFor(readings.at(-1).streetWords, partOf);
   }
 
-  function cornerOffers(sides, partOf) {
+  function cornerCandidates(sides, partOf) {
     const [streets, sideStreets] = sides.map((words) => streetsFor(words, partOf));
     return streets.flatMap(({ place, score }) =>
       sideStreets.flatMap((side) => {
@@ -123,20 +123,20 @@ export function createPlaceSearch({ places, namedRoads }) {
     );
   }
 
-  function offersFor(words, partOf) {
+  function candidatesFor(words, partOf) {
     const readings = readAsAddresses(words);
     return readings.length > 0
-      ? offersWithNumber(words, readings, partOf)
+      ? candidatesWithNumber(words, readings, partOf)
       : placesFor(words, partOf);
   }
 
-  function offersForPhrase(typed, partOf) {
+  function candidatesForPhrase(typed, partOf) {
     const words = withoutDirections(typed);
-    const offers = words.length < typed.length ? offersFor(words, partOf) : [];
-    if (offers.length > 0) return offers;
+    const candidates = words.length < typed.length ? candidatesFor(words, partOf) : [];
+    if (candidates.length > 0) return candidates;
     return matchWhatAndWhere(words, (part) =>
-      matchNames(index, part, partOf, { forgives: false }),
-    ).map((match) => placeOffer(match, partOf(match.place)));
+      matchNames(index, part, partOf, { fuzzy: false }),
+    ).map((match) => placeCandidate(match, partOf(match.place)));
   }
 
   return function search(text, { areas, near = CITY_CENTRE }) {
@@ -144,11 +144,14 @@ export function createPlaceSearch({ places, namedRoads }) {
     const partOf = servedParts(areas);
     const sides = splitCorner(words);
     const corners = sides
-      ? cornerOffers(sides, partOf).filter(({ spot }) => isInsideAreas(spot, areas))
+      ? cornerCandidates(sides, partOf).filter(({ spot }) => isInsideAreas(spot, areas))
       : [];
-    if (corners.length > 0) return bestOffers(corners, near).slice(0, 1);
+    if (corners.length > 0) return bestCandidates(corners, near).slice(0, 1);
 
-    const offers = offersFor(words, partOf);
-    return bestOffers(offers.length > 0 ? offers : offersForPhrase(words, partOf), near);
+    const candidates = candidatesFor(words, partOf);
+    return bestCandidates(
+      candidates.length > 0 ? candidates : candidatesForPhrase(words, partOf),
+      near,
+    );
   };
 }

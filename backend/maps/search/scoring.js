@@ -1,11 +1,11 @@
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
-import { SAME_MEANINGS } from '../../data/sameMeanings.js';
+import { SYNONYMS } from '../../data/synonyms.js';
 import { FIT } from './lookups.js';
 import { runsOf } from './termIndex.js';
 import { isMinorWord, nameWords, withoutStreetEnding } from './words.js';
 
-/** What counts toward a score, beside the fit of the typed words, which counts for 1. */
-const WORTH = {
+/** A score is the fit of the typed words, from 0 to 1, plus the bonuses that apply. */
+const BONUS = {
   wholeKind: 0.42,
   wholeName: 0.3,
   landmark: 0.09,
@@ -46,23 +46,23 @@ function shareTyped({ weights }, nameMask) {
   return typed / whole;
 }
 
-const nameWorth = (entry, nameMask, isInOrder) =>
-  WORTH.wholeName * shareTyped(entry, nameMask) +
-  (nameMask & 1 ? WORTH.startOfName : 0) +
-  (isInOrder ? WORTH.inOrder : 0) +
-  (entry.isMainName ? WORTH.mainName : 0) +
-  (entry.place.isLandmark ? WORTH.landmark : 0) +
-  (entry.place.category === 'street' ? WORTH.street : 0);
+const nameBonus = (entry, nameMask, isInOrder) =>
+  BONUS.wholeName * shareTyped(entry, nameMask) +
+  (nameMask & 1 ? BONUS.startOfName : 0) +
+  (isInOrder ? BONUS.inOrder : 0) +
+  (entry.isMainName ? BONUS.mainName : 0) +
+  (entry.place.isLandmark ? BONUS.landmark : 0) +
+  (entry.place.category === 'street' ? BONUS.street : 0);
 
 /** All pharmacies answer "apotheek" equally well, whatever their names, so the nearest leads. */
-const kindWorth = ({ isLandmark, category }) =>
-  WORTH.wholeKind + (isLandmark && !EVERYDAY_CATEGORIES.includes(category) ? WORTH.landmark : 0);
+const kindBonus = ({ isLandmark, category }) =>
+  BONUS.wholeKind + (isLandmark && !EVERYDAY_CATEGORIES.includes(category) ? BONUS.landmark : 0);
 
 /** How well a typed word stands for an initial, a title or an ending. The index leaves those out. */
 function fitOfPart(part, word, typed) {
   if (part === word) return FIT.exact;
   if (part.startsWith(typed)) return FIT.unfinished;
-  return SAME_MEANINGS.get(word)?.includes(part) ? FIT.sameMeaning : 0;
+  return SYNONYMS.get(word)?.includes(part) ? FIT.synonym : 0;
 }
 
 const findUnusedPart = ({ words }, usedMask, word, typed) =>
@@ -76,7 +76,10 @@ const spellsOutAnInitial = (entry, [word, ...laterWords]) =>
   laterWords.some(withoutStreetEnding);
 
 /** How well all typed words fit one name, or null when a word that matters fits nothing. */
-export function judge({ typed, words, optional }, { entry, fits, kindFits, nameMask, isInOrder }) {
+export function scoreName(
+  { typed, words, optional },
+  { entry, fits, kindFits, nameMask, isInOrder },
+) {
   const { place, label } = entry;
   let [fitSum, kindFitSum, weightSum] = [0, 0, 0];
   let [isComplete, asksForKind] = [true, true];
@@ -107,8 +110,8 @@ export function judge({ typed, words, optional }, { entry, fits, kindFits, nameM
     place,
     label,
     fit,
-    score: fit + (asksForKind ? kindWorth(place) : nameWorth(entry, nameMask, isInOrder)),
-    isConvincing: isComplete && fit >= FIT.unfinished,
+    score: fit + (asksForKind ? kindBonus(place) : nameBonus(entry, nameMask, isInOrder)),
+    isStrong: isComplete && fit >= FIT.unfinished,
     isKind: asksForKind,
     isWholeName: shareTyped(entry, nameMask) >= NEARLY_ALL,
   };

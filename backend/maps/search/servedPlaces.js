@@ -24,7 +24,7 @@ function servedPartOf(place, areas) {
 const partsByAreas = new WeakMap();
 
 /**
- * Gives a function from a place to its part inside the areas, `{ spot, radiusMetres, houses }`, or
+ * Returns a function from a place to its part inside the areas, `{ spot, radiusMetres, houses }`, or
  * null. A street that leaves the area is offered at the middle of what lies inside.
  */
 export function servedParts(areas) {

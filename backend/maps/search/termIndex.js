@@ -23,7 +23,7 @@ export function runsOf(words) {
 }
 
 /** With fewer, "b" would list every bank. */
-const lettersThatTellKind = ({ length }) => Math.min(length, Math.max(4, Math.ceil(length * 0.6)));
+const lettersNeededForKind = ({ length }) => Math.min(length, Math.max(4, Math.ceil(length * 0.6)));
 
 function entriesOf(place) {
   const shownNames = [place.name, ...(place.otherSpellings ?? [])];
@@ -70,7 +70,7 @@ export function indexTerms(places) {
     // So that "dokt" is already on its way to "Dr. Loestraat".
     for (const spelling of spellingsOf(words[0])) add(spelling, entry, 1);
     for (const word of PLACE_CATEGORIES[place.category].words) {
-      add(nameKey(word), entry, 0, lettersThatTellKind(word));
+      add(nameKey(word), entry, 0, lettersNeededForKind(word));
     }
   }
 

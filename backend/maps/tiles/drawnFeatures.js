@@ -69,7 +69,7 @@ function drawPlace({ name, category, isLandmark }) {
     : { layer: 'place', fromZoom: DEEPEST_ZOOM, class: kind, name };
 }
 
-/** A hole that crosses a tile's edge can make a renderer fill the whole tile, and flood the land. */
+/** A hole that crosses a tile's edge can make a renderer paint the whole tile as water. */
 const withIslandsOnTop = (water, properties) =>
   polygonsOf(water).flatMap(([outline, ...holes]) => [
     featureOf('Polygon', [outline], properties),

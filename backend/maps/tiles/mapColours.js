@@ -1,4 +1,4 @@
-/** The base map is quiet, so that the route, the pin and the car stand out in the app's colours. */
+/** The base map is muted, so that the route, the pin and the car stand out in the app's colours. */
 export const MAP_COLOURS = {
   light: {
     ground: '#f0f0eb',

@@ -5,7 +5,7 @@ import { versionOf } from './tileCutter.js';
 
 // All tiles lie end to end in one file, and an index gives the bytes of each address.
 
-/** Cuts and compresses every tile now, so that a server only has to send them. Gives their count. */
+/** Cuts and compresses every tile now, so that a server only has to send them. Returns their count. */
 export async function writeTileArchive(files, cutTile) {
   const chunks = [];
   const rangeByAddress = {};

@@ -89,7 +89,7 @@ describeWithEngine("the test town's base map", () => {
     expect(await isCovered(at(600, 600), 'land')).toBe(true);
   });
 
-  test("a tile may be kept for good, unless it was asked for by another map's URL", async () => {
+  test("a tile may be cached forever, unless it was asked for by another map's URL", async () => {
     const address = tileAddressOf(at(0, 0), 14);
     const [current, stale] = [await getTile(address), await getTile(address, 'older')];
     expect(current.headers).toMatchObject({

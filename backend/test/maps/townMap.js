@@ -18,7 +18,7 @@ export const describeWithEngine = await loadEngine().then(
   },
 );
 
-/** Gives a function for paths in a folder that lasts as long as the surrounding tests. */
+/** Returns a function for paths in a folder that lasts as long as the surrounding tests. */
 export function scratchPaths() {
   let folder;
   beforeAll(() => {

@@ -26,6 +26,6 @@ const ROWS = [
 ];
 
 /** The map mixes Dutch and English names, so each word of a row may stand for the others. */
-export const SAME_MEANINGS = new Map(
+export const SYNONYMS = new Map(
   ROWS.map((row) => row.split(' ')).flatMap((words) => words.map((word) => [word, words])),
 );
