@@ -20,6 +20,7 @@ export const DRIVER_ANSWER_MS = MINUTE;
 export const DRIVER_SILENT_AFTER_MS = 90 * SECOND;
 export const NO_SHOW_AFTER_MS = 5 * MINUTE;
 export const AT_PICKUP_WITHIN_METRES = 150;
+export const AT_DESTINATION_WITHIN_METRES = 500;
 
 export const FIX_EVERY_MS = { onRide: 5 * SECOND, idle: 30 * SECOND };
 export const ETA_ROUTED_EVERY_MS = 30 * SECOND;

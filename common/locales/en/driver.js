@@ -4,6 +4,9 @@ export default {
   shift: {
     start: 'Start shift',
     end: 'End shift',
+    on: 'On shift',
+    onHint: 'Switch off to end shift',
+    useThisPhone: 'Use this phone',
     since: 'Since {{time}}',
     pause: { break: 'Break', charging: 'Charging' },
     back: "I'm back",
@@ -18,10 +21,22 @@ export default {
   },
   state: {
     off: { title: 'Off shift', message: 'Your location is shared only while you are on shift.' },
+    ending: {
+      title: 'Location no longer shared',
+      message: 'Your shift ends as soon as Tyari has a connection.',
+    },
+    otherPhone: {
+      title: 'Your shift is on another phone',
+      message: 'This phone gets no rides and does not share its location.',
+    },
+    closingRide: {
+      title: 'Last ride still open',
+      message: 'No new rides until dispatch has it on record.',
+    },
     ready: { title: 'Ready for rides', message: 'Your phone rings for a new ride.' },
     unreachable: {
       title: 'Out of reach',
-      message: 'No new rides until dispatch hears from your phone.',
+      message: 'No new rides until your location reaches dispatch.',
     },
     break: { title: 'On a break', message: 'No new rides until you are back.' },
     charging: { title: 'Charging the car', message: 'No new rides until you are done.' },
@@ -97,10 +112,21 @@ export default {
     declineMessage: 'It goes to another driver, if one is free.',
     declineConfirm: 'Decline ride',
     keep: 'Keep ride',
-    farTitle: 'Are you at the pickup?',
-    farMessage: 'You seem to be {{distance}} away. The rider will be told that you are there.',
-    farConfirm: "Yes, I'm there",
-    farDismiss: 'Not yet',
+    expired: 'The time to answer ran out while you had no connection.',
+    differentRide: 'Below is a different ride.',
+    far: {
+      pickup: {
+        title: 'Are you at the pickup?',
+        message: 'You seem to be {{distance}} away. The rider will be told that you are there.',
+        confirm: "Yes, I'm there",
+      },
+      dropoff: {
+        title: 'End the trip here?',
+        message: 'The destination is still {{distance}} away. The fare stays the same.',
+        confirm: 'Yes, end it here',
+      },
+      dismiss: 'Not yet',
+    },
     options: 'Ride options',
     pauseAfter: { break: 'Break after this ride', charging: 'Charge the car after this ride' },
   },
@@ -130,17 +156,26 @@ export default {
     alertWaiting: 'Dispatch will be alerted once you have signal. Call them if you can.',
     cancelledMessage:
       'Do not charge the card now. If you already did, say so, and dispatch will settle it.',
-    wasCharged: 'Card was already charged',
-    notCharged: 'Card was not charged',
-    notChargedTitle: 'Nothing charged?',
-    notChargedMessage: 'Check that the terminal shows no approved payment for this ride.',
-    notChargedConfirm: 'Close the ride',
+    charged: {
+      label: 'Card was already charged',
+      title: 'Was {{amount}} charged?',
+      message: 'Check that the terminal shows an approved payment for this ride.',
+      confirm: 'Record the charge',
+    },
+    notCharged: {
+      label: 'Card was not charged',
+      title: 'Nothing charged?',
+      message: 'Check that the terminal shows no approved payment for this ride.',
+      confirm: 'Close the ride',
+    },
   },
   ended: {
     paid: 'Payment of {{amount}} recorded',
     paidMessage: 'The rider has the receipt.',
     saved: 'Payment of {{amount}} saved',
     savedMessage: 'It will be sent automatically. Do not charge the card again.',
+    handedOver: 'Payment of {{amount}} is with dispatch',
+    handedOverMessage: 'It is not on record yet. Do not charge the card again.',
     kept: 'Charge of {{amount}} passed to dispatch',
     keptMessage: 'The ride had been cancelled. Dispatch will settle or refund the charge.',
     cancelledBy: {

@@ -4,6 +4,9 @@ export default {
   shift: {
     start: 'Dienst starten',
     end: 'Dienst stoppen',
+    on: 'In dienst',
+    onHint: 'Zet uit om je dienst te stoppen',
+    useThisPhone: 'Deze telefoon gebruiken',
     since: 'Sinds {{time}}',
     pause: { break: 'Pauze', charging: 'Opladen' },
     back: 'Ik ben terug',
@@ -18,10 +21,22 @@ export default {
   },
   state: {
     off: { title: 'Buiten dienst', message: 'Je locatie wordt alleen tijdens je dienst gedeeld.' },
+    ending: {
+      title: 'Locatie niet meer gedeeld',
+      message: 'Je dienst stopt zodra Tyari verbinding heeft.',
+    },
+    otherPhone: {
+      title: 'Je dienst loopt op een andere telefoon',
+      message: 'Deze telefoon krijgt geen ritten en deelt geen locatie.',
+    },
+    closingRide: {
+      title: 'Vorige rit staat nog open',
+      message: 'Geen nieuwe ritten tot die bij de centrale is verwerkt.',
+    },
     ready: { title: 'Klaar voor ritten', message: 'Je telefoon gaat over als er een rit is.' },
     unreachable: {
       title: 'Niet bereikbaar',
-      message: 'Geen nieuwe ritten tot de centrale je telefoon weer hoort.',
+      message: 'Geen nieuwe ritten tot de centrale je locatie weer ontvangt.',
     },
     break: { title: 'Met pauze', message: 'Geen nieuwe ritten tot je terug bent.' },
     charging: { title: 'Auto laadt op', message: 'Geen nieuwe ritten tot je klaar bent.' },
@@ -99,11 +114,22 @@ export default {
     declineMessage: 'De rit gaat naar een andere chauffeur, als er een vrij is.',
     declineConfirm: 'Rit weigeren',
     keep: 'Rit houden',
-    farTitle: 'Ben je bij het ophaalpunt?',
-    farMessage:
-      'Je lijkt er {{distance}} vandaan te zijn. De passagier krijgt bericht dat je er bent.',
-    farConfirm: 'Ja, ik ben er',
-    farDismiss: 'Nog niet',
+    expired: 'De tijd om te reageren verstreek terwijl je geen verbinding had.',
+    differentRide: 'Hieronder staat een andere rit.',
+    far: {
+      pickup: {
+        title: 'Ben je bij het ophaalpunt?',
+        message:
+          'Je lijkt er {{distance}} vandaan te zijn. De passagier krijgt bericht dat je er bent.',
+        confirm: 'Ja, ik ben er',
+      },
+      dropoff: {
+        title: 'De rit hier beëindigen?',
+        message: 'De bestemming is nog {{distance}} verderop. De ritprijs blijft gelijk.',
+        confirm: 'Ja, hier beëindigen',
+      },
+      dismiss: 'Nog niet',
+    },
     options: 'Opties voor deze rit',
     pauseAfter: { break: 'Pauze na deze rit', charging: 'Opladen na deze rit' },
   },
@@ -134,17 +160,26 @@ export default {
     alertWaiting: 'De centrale wordt ingelicht zodra je bereik hebt. Bel als dat kan.',
     cancelledMessage:
       'Reken nu niet meer af. Heb je dat al gedaan, meld het dan; de centrale handelt het af.',
-    wasCharged: 'Er is al afgerekend',
-    notCharged: 'Er is niet afgerekend',
-    notChargedTitle: 'Niets afgerekend?',
-    notChargedMessage: 'Controleer of de terminal geen betaling voor deze rit toont.',
-    notChargedConfirm: 'Rit afsluiten',
+    charged: {
+      label: 'Er is al afgerekend',
+      title: 'Is er {{amount}} afgerekend?',
+      message: 'Controleer of de terminal een geslaagde betaling voor deze rit toont.',
+      confirm: 'Betaling vastleggen',
+    },
+    notCharged: {
+      label: 'Er is niet afgerekend',
+      title: 'Niets afgerekend?',
+      message: 'Controleer of de terminal geen betaling voor deze rit toont.',
+      confirm: 'Rit afsluiten',
+    },
   },
   ended: {
     paid: 'Betaling van {{amount}} verwerkt',
     paidMessage: 'De passagier heeft de bon.',
     saved: 'Betaling van {{amount}} bewaard',
     savedMessage: 'Die wordt vanzelf verstuurd. Reken niet opnieuw af.',
+    handedOver: 'Betaling van {{amount}} is doorgegeven',
+    handedOverMessage: 'De centrale moet die nog invoeren. Reken niet opnieuw af.',
     kept: 'Betaling van {{amount}} ligt bij de centrale',
     keptMessage: 'De rit was geannuleerd. De centrale verrekent het bedrag of betaalt het terug.',
     cancelledBy: {

@@ -8,6 +8,7 @@ import { Icon } from '../components/Icon.js';
 import { DriverAccountScreen } from '../screens/driver/account/DriverAccountScreen.js';
 import { AssignedRideScreen } from '../screens/driver/assignedRide/AssignedRideScreen.js';
 import { OpeningState } from '../screens/driver/components/OpeningState.js';
+import { useShift } from '../screens/driver/hooks/useShift.js';
 import { PaymentScreen } from '../screens/driver/payment/PaymentScreen.js';
 import { ShiftScreen } from '../screens/driver/shift/ShiftScreen.js';
 import { TodayScreen } from '../screens/driver/today/TodayScreen.js';
@@ -23,12 +24,13 @@ const Tabs = createBottomTabNavigator();
 /** A ride takes the whole screen, and its state picks which. Between rides there are tabs. */
 export function DriverNavigator() {
   const job = useSelector(selectActiveJob);
+  const onOtherPhone = useShift().data?.onOtherPhone;
   if (!useSelector(selectStorageLoaded)) return <OpeningState />;
 
   const JobScreen = nextTripStatus(job?.status) ? AssignedRideScreen : PaymentScreen;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-      {job ? (
+      {job && !onOtherPhone ? (
         <Stack.Screen name="Job">{() => <JobScreen key={job.ride.id} job={job} />}</Stack.Screen>
       ) : (
         <Stack.Screen name="Tabs" component={DriverTabs} />

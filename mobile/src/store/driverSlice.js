@@ -12,6 +12,10 @@ const NOTHING_STORED = {
   startedRideId: null,
   // So that a late reply can't bring a ride back.
   finishedIds: [],
+  // Rides whose payment the server refused, and that the driver passed on to dispatch by phone.
+  handedOverIds: [],
+  // `{ startedAt }` of a shift that was ended with no connection, until the server has been told.
+  endingShift: null,
 };
 
 const initialState = { stored: null, storageFailed: false, position: null, locationSilent: false };
@@ -39,7 +43,13 @@ export const driverSlice = createSlice({
     rideFinished({ stored }, { payload: rideId }) {
       if (stored.finishedIds.includes(rideId)) return;
       stored.rides = stored.rides.filter(({ id }) => id !== rideId);
+      stored.handedOverIds = stored.handedOverIds.filter((id) => id !== rideId);
       stored.finishedIds = [rideId, ...stored.finishedIds].slice(0, FINISHED_IDS_KEPT);
+    },
+
+    // Not finished: an acceptance whose reply was lost has to be able to bring the ride back.
+    offerClosed({ stored }, { payload: rideId }) {
+      stored.rides = stored.rides.filter(({ id }) => id !== rideId);
     },
 
     entryAdded({ stored }, { payload: entry }) {
@@ -54,6 +64,19 @@ export const driverSlice = createSlice({
     entryRefused({ stored }, { payload: { entryId, code } }) {
       const entry = stored.outbox.find(({ id }) => id === entryId);
       if (entry) entry.refusal = code;
+    },
+
+    paymentHandedOver({ stored }, { payload: entry }) {
+      stored.outbox = stored.outbox.filter(({ id }) => id !== entry.id);
+      stored.handedOverIds.push(entry.rideId);
+    },
+
+    shiftEndQueued({ stored }, { payload: { startedAt } }) {
+      stored.endingShift = { startedAt };
+    },
+
+    shiftEndCleared({ stored }) {
+      stored.endingShift = null;
     },
 
     storageAccessed(driver, { payload: { failed } }) {
@@ -76,6 +99,7 @@ export const driverSlice = createSlice({
     selectStorageLoaded: (driver) => driver.stored !== null,
     selectRides: (driver) => (driver.stored ?? NOTHING_STORED).rides,
     selectOutbox: (driver) => (driver.stored ?? NOTHING_STORED).outbox,
+    selectEndingShift: (driver) => (driver.stored ?? NOTHING_STORED).endingShift,
     selectStorageFailed: (driver) => driver.storageFailed,
     selectPosition: (driver) => driver.position,
     selectLocationSilent: (driver) => driver.locationSilent,
@@ -87,9 +111,13 @@ export const {
   storageLoaded,
   rideReceived,
   rideFinished,
+  offerClosed,
   entryAdded,
   entryRemoved,
   entryRefused,
+  paymentHandedOver,
+  shiftEndQueued,
+  shiftEndCleared,
   storageAccessed,
   positionReceived,
   positionLost,
@@ -100,6 +128,7 @@ export const {
   selectStorageLoaded,
   selectRides,
   selectOutbox,
+  selectEndingShift,
   selectStorageFailed,
   selectPosition,
   selectLocationSilent,

@@ -138,18 +138,87 @@ describe('a ride cancelled while it was driven with no signal', () => {
     expect(rig.read(selectOutbox)).toEqual([]);
   });
 
-  test('asks whether the card was charged, through a restart and ahead of a new ride', async () => {
+  test('asks whether the card was charged, through a restart, and queues the answer', async () => {
+    const rig = await driveOffline();
+    cancel(rig);
+    await reconnect(rig);
+
+    rig.server.reachable = false;
+    await rig.restart();
+    expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled', ride: RIDE });
+
+    rig.app.driver.trip.reportNotCharged(RIDE.id);
+    rig.app.driver.trip.reportNotCharged(RIDE.id);
+    await reconnect(rig);
+    expect(rig.read(selectActiveJob)).toBeUndefined();
+    expect(rig.server.sent('not-charged')).toHaveLength(1);
+  });
+
+  test('shows an offer that was made before the server knew of the trip, and then asks', async () => {
     const rig = await driveOffline();
     cancel(rig);
     await reconnect(rig);
 
     rig.server.moveRide({ id: 'ride-2', status: 'assigned' });
     await rig.restart();
-    expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled', ride: RIDE });
-
-    rig.app.driver.trip.dismiss(RIDE.id);
     expect(rig.read(selectActiveJob).ride.id).toBe('ride-2');
+
+    await rig.app.driver.trip.decline('ride-2');
+    expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled', ride: RIDE });
   });
+});
+
+test('an outbox stored by version 1.0.0 is read and sent', async () => {
+  const rig = await startRig();
+  const { ride } = rig.server.moveRide({ ...RIDE, status: 'in_progress' });
+  const tap = { rideId: RIDE.id, tappedAt: rig.server.now() - HOUR };
+  await AsyncStorage.setItem(
+    'tyari.logbook.ravi',
+    JSON.stringify({
+      rides: [ride],
+      outbox: [
+        { ...tap, id: 'key-1', call: 'status', body: { status: 'awaiting_payment' } },
+        { ...tap, id: 'key-2', call: 'card-declined', body: {} },
+        { ...tap, id: 'key-3', call: 'payment', body: { amount: '12.06', approvalRef: '4821' } },
+      ],
+      startedRideId: RIDE.id,
+      finishedIds: ['ride-0'],
+    }),
+  );
+
+  rig.server.reachable = false;
+  await rig.restart();
+  expect(rig.read(selectEndedJob)).toMatchObject({ paymentUnsent: true, ride: RIDE });
+
+  rig.server.reachable = true;
+  await rig.moveApp('active');
+  expect(rig.server.calls.filter(({ key }) => key)).toMatchObject([
+    { key: 'key-1', name: 'POST /rides/ride-1/status', body: { status: 'awaiting_payment' } },
+    { key: 'key-2', name: 'POST /rides/ride-1/card-declined' },
+    {
+      key: 'key-3',
+      name: 'POST /rides/ride-1/payment',
+      body: { approvalRef: '4821', ageMs: HOUR },
+    },
+  ]);
+  expect(rig.read(selectEndedJob).status).toBe('completed');
+});
+
+test('a payment handed to dispatch is never asked for again', async () => {
+  const rig = await payOffline();
+  rig.server.refusals.payment = [409, 'step_not_allowed'];
+  await reconnect(rig);
+
+  rig.app.driver.trip.handOverPayment(rig.read(selectOutbox)[0]);
+  await rig.app.session.end('expiry');
+  await rig.restart();
+  await rig.signIn('ravi');
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+  expect(rig.read(selectEndedJob)).toMatchObject({ status: 'awaiting_payment', handedOver: true });
+
+  rig.server.moveRide({ status: 'completed' });
+  await rig.moveApp('active');
+  expect(rig.read(selectEndedJob)).toMatchObject({ status: 'completed', handedOver: false });
 });
 
 test('a refused payment is kept, and does not hold up the next ride', async () => {

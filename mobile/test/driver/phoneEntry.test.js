@@ -77,7 +77,13 @@ test('the production entry takes a driver through a ride on native components', 
   expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
   press('Keep ride');
 
-  for (const name of ['Arrived', 'Start trip', 'End trip', 'Card payment approved']) {
+  for (const name of [
+    'Arrived',
+    'Start trip',
+    'End trip',
+    'Yes, end it here',
+    'Card payment approved',
+  ]) {
     await wait();
     await wait();
     press(name);

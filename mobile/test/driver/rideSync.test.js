@@ -57,6 +57,48 @@ test('accepting a ride that was lost meanwhile clears it', async () => {
   expect(rig.read(selectActiveJob)).toBeUndefined();
 });
 
+test('a cancellation stays beside the next offer, until that is accepted', async () => {
+  const rig = await startRig({ rideStatus: 'en_route' });
+  rig.server.moveRide({ status: 'cancelled', cancelledBy: 'rider' });
+  await rig.moveApp('active');
+  rig.server.moveRide({ id: 'ride-2', status: 'assigned', cancelledBy: null });
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob).ride.id).toBe('ride-2');
+  expect(rig.read(selectEndedJob)).toMatchObject({ cancelledByOthers: true, ride: RIDE });
+
+  await rig.app.driver.trip.advance('ride-2', 'en_route');
+  expect(rig.read(selectEndedJob)).toBeUndefined();
+});
+
+test('a phone that never saw the trip asks the open charge question, until it is answered', async () => {
+  const rig = await startRig();
+  rig.server.moveRide({
+    ...RIDE,
+    status: 'cancelled',
+    startedAt: 'earlier',
+    chargeQuestion: 'open',
+  });
+  await rig.restart();
+  expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled', ride: RIDE });
+
+  rig.server.moveRide({ chargeQuestion: 'closed' });
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+});
+
+test('an offer closed offline comes back if its acceptance did arrive', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  rig.server.moveRide({ status: 'en_route' });
+  rig.server.reachable = false;
+  rig.app.driver.trip.closeExpiredOffer(RIDE.id);
+  await rig.restart();
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+
+  rig.server.reachable = true;
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob).status).toBe('en_route');
+});
+
 test("notifications allowed later, in the phone's settings, bring pushes on return", async () => {
   const rig = await startRig();
   expect(rig.server.sent('device-token')).toEqual([]);

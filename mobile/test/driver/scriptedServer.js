@@ -4,7 +4,7 @@ import { installScriptedTransport } from '../scriptedTransport.js';
 /** Just enough of a driver's API. */
 export function createScriptedServer() {
   const server = Object.assign(installScriptedTransport(answer), {
-    shift: { onShift: true, lostRide: null },
+    shift: { onShift: true, startedAt: '2027-01-15T07:00:00Z', lostRide: null },
     ride: null,
     /** Answers by the last part of a path, such as `{ payment: [503, 'unavailable'] }`. */
     refusals: {},
@@ -24,7 +24,7 @@ export function createScriptedServer() {
     const current = ride && ride.driverId === token && isOpen(ride.status) ? ride : null;
     switch (lastPart) {
       case 'current':
-        return { ride: current };
+        return { ride: current, chargeQuestionRide: ride?.chargeQuestion === 'open' ? ride : null };
       case 'shift':
         return { shift: Object.assign(shift, body) };
       case 'location':

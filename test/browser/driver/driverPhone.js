@@ -1,8 +1,15 @@
 import { test as base } from '../../support/fixtures.js';
-import { expectText } from '../../support/phone.js';
+import { expectText, tap } from '../../support/phone.js';
 import { TORARICA } from '../../support/places.js';
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** In the dev app, "Navigate" moves the phone. Resolves once it has reported from there. */
+export async function driveToNextStop(page) {
+  await tap(page, 'Navigate');
+  const { lat } = await page.evaluate(() => globalThis.tyariDev.position);
+  await page.waitForRequest((request) => request.postDataJSON()?.lat === lat);
+}
 
 export const test = base.extend({
   /** A driver's phone at the pickup, showing a ride that has reached `status`. */

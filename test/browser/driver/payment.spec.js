@@ -73,7 +73,10 @@ test.describe('late in the evening', () => {
     await tap(page, 'Start trip');
     await expectText(page, 'Arrived · Start trip');
     await page.reload();
+    await expect(page.getByRole('img', { name: 'The car' })).toBeVisible();
     await tap(page, 'End trip');
+    await expectText(page, /The destination is still \d\.\d km away/);
+    await tap(page, 'Yes, end it here');
     await tap(page, 'Approved, send when online');
     await expectText(page, `Arrived · Start trip · End trip · Payment of $${ride.fare}`);
 
@@ -110,6 +113,9 @@ test('a declined card alerts ops, and a charge that crosses their cancel is kept
   await ops.post(`/rides/${ride.id}/cancel`, { reason: 'Unpaid' });
   await expectText(page, 'Dispatch cancelled the ride');
   await tap(page, 'Card was already charged');
+  await expectText(page, `Was $${ride.fare} charged?`);
+  expect(await payments(world)).toEqual([]);
+  await tap(page, 'Record the charge');
   await expectText(page, 'passed to dispatch');
   expect(await payments(world)).toMatchObject([{ state: 'unresolved', approvalRef: '0072' }]);
 });

@@ -1,7 +1,7 @@
 import { expect, expectAccessible } from '../../support/fixtures.js';
 import { button, expectText, tap } from '../../support/phone.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
-import { openTab, test } from './driverPhone.js';
+import { driveToNextStop, openTab, test } from './driverPhone.js';
 
 test('a shift, from the toggle through a ride and a charge to its summary', async ({
   world,
@@ -37,6 +37,7 @@ test('a shift, from the toggle through a ride and a charge to its summary', asyn
   await expect(button(page, 'Start trip')).toBeEnabled();
   await expect.poll(async () => (await rider.ride()).status).toBe('arrived');
   await tap(page, 'Start trip');
+  await driveToNextStop(page);
   await tap(page, 'End trip');
   await tap(page, 'Card payment approved');
   await expectText(page, `Payment of $${ride.fare} recorded`);
@@ -49,7 +50,7 @@ test('a shift, from the toggle through a ride and a charge to its summary', asyn
   await expectText(page, 'Ready for rides');
   expect(await shift()).toMatchObject({ pause: null, batteryPercent: 100 });
 
-  await page.getByRole('switch', { name: 'End shift' }).click();
+  await page.getByRole('switch', { name: 'On shift', checked: true }).click();
   await tap(page, 'End shift');
   for (const text of ['Shift ended', '1 ride', `${ride.distanceKm} km`, `$${ride.fare}`]) {
     await expectText(page.getByRole('dialog'), text);

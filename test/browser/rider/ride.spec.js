@@ -2,6 +2,7 @@ import { FIX_EVERY_MS, MINUTE } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
 import { button, expectText, tap } from '../../support/phone.js';
 import { northOf, TORARICA } from '../../support/places.js';
+import { driveToNextStop } from '../driver/driverPhone.js';
 import {
   askFareToMall,
   expectFareLine,
@@ -49,6 +50,7 @@ test('checks 6, 7 and 8: a ride from booking to receipt, on two phones', async (
 
   await test.step('8: after "End trip" and the payment, the receipt equals the quote', async () => {
     await tap(inCar, 'Start trip');
+    await driveToNextStop(inCar);
     await tap(inCar, 'End trip');
     await expectScreen(page, 'Awaiting payment');
     await tap(inCar, 'Card payment approved');

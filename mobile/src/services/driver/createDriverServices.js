@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { createLocationWatchdog } from './locationWatchdog.js';
 import { createOutbox } from './outbox.js';
 import { createPositionSender } from './positionSender.js';
-import { DRIVER_QUERIES, permissionsQuery } from './queries.js';
+import { DRIVER_QUERIES, permissionsQuery, shiftQuery } from './queries.js';
 import { createRideSync } from './rideSync.js';
 import { createShift } from './shift.js';
 import { createDriverStorage } from './storage.js';
@@ -24,7 +24,11 @@ export function createDriverServices({
   realtime,
   account,
 }) {
-  const ring = () => notifications.ring().catch(crashReporter.report);
+  function ring() {
+    if (queryClient.getQueryData(shiftQuery({ api }).queryKey)?.onOtherPhone) return;
+    notifications.ring().catch(crashReporter.report);
+  }
+
   const storage = createDriverStorage({ store, crashReporter });
   const rideSync = createRideSync({
     api,
@@ -53,11 +57,24 @@ export function createDriverServices({
     sendIfDue,
     watchdog,
   });
-  const shift = createShift({ api, queryClient, location, storage, rideSync, tracking, ring });
+  const shift = createShift({
+    api,
+    store,
+    queryClient,
+    connectivity,
+    location,
+    crashReporter,
+    storage,
+    rideSync,
+    outbox,
+    tracking,
+    ring,
+  });
 
   function refresh() {
     if (!storage.isLoaded()) return;
     outbox.send();
+    shift.sendQueuedEnd();
     rideSync.refresh();
     queryClient.invalidateQueries(DRIVER_QUERIES);
     if (AppState.currentState === 'active') refreshPermissions();

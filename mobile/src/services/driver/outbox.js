@@ -63,10 +63,5 @@ export function createOutbox({ api, store, clock, crashReporter, storage, rideSy
       store.dispatch(entryAdded({ id: justTappedId, rideId, call, body, tappedAt: clock.now() }));
       send();
     },
-
-    /** For a refused payment that the driver has handed to dispatch. */
-    discard({ id }) {
-      store.dispatch(entryRemoved(id));
-    },
   };
 }

@@ -9,11 +9,17 @@ export function createRideSync({ api, store, session, queryClient, crashReporter
   const known = (rideId) => selectRides(store.getState()).find(({ id }) => id === rideId);
   const finish = (rideId) => store.dispatch(rideFinished(rideId));
 
-  function onNewRide(ride) {
+  function onStatusChange({ status, cancelledBy }) {
+    const offered = status === 'assigned';
+    if (offered || (status === 'cancelled' && cancelledBy !== 'driver')) ring();
+    if (!isOpen(status)) return;
+
     for (const job of selectJobs(store.getState())) {
-      if (!job.needsDriver && !job.paymentUnsent) finish(job.ride.id);
+      // The next offer can come within a second of a cancellation, which must still be seen.
+      const unread = offered && job.cancelledByOthers;
+      const over = !isOpen(job.status) && !job.needsDriver && !job.paymentUnsent;
+      if (over && !unread) finish(job.ride.id);
     }
-    if (ride.status === 'assigned') ring();
   }
 
   function receive(ride) {
@@ -22,13 +28,12 @@ export function createRideSync({ api, store, session, queryClient, crashReporter
 
     const before = known(ride.id);
     const isMine = ride.driverId === session.user().id && ride.status !== 'no_driver';
-    if (!isMine || !(before || isOpen(ride.status))) return void finish(ride.id);
+    const matters = before || isOpen(ride.status) || ride.chargeQuestion === 'open';
+    if (!isMine || !matters) return void finish(ride.id);
 
     store.dispatch(rideReceived(ride));
     const after = known(ride.id);
-    if (after?.status === before?.status) return;
-    if (!before) onNewRide(after);
-    else if (after.status === 'cancelled' && after.cancelledBy !== 'driver') ring();
+    if (after?.status !== before?.status) onStatusChange(after);
   }
 
   async function load(rideId) {
@@ -42,10 +47,11 @@ export function createRideSync({ api, store, session, queryClient, crashReporter
 
   const refresh = keepTrying(async () => {
     if (!storage.isLoaded()) return;
-    const { ride: current } = await api.get('/rides/current');
-    for (const { id, status } of selectRides(store.getState())) {
-      if (isOpen(status) && id !== current?.id) await load(id);
+    const { ride: current, chargeQuestionRide } = await api.get('/rides/current');
+    for (const { ride, needsDriver } of selectJobs(store.getState())) {
+      if ((needsDriver || isOpen(ride.status)) && ride.id !== current?.id) await load(ride.id);
     }
+    if (chargeQuestionRide) receive(chargeQuestionRide);
     if (current) receive(current);
   }, crashReporter);
 

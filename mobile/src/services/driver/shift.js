@@ -1,9 +1,31 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { selectEndingShift, shiftEndCleared, shiftEndQueued } from '../../store/driverSlice.js';
+import { watchStore } from '../../store/watchStore.js';
+import { keepTrying } from './keepTrying.js';
 import { shiftQuery } from './queries.js';
 
-/** Starts, pauses and ends the shift, and switches tracking on and off to match the server. */
-export function createShift({ api, queryClient, location, storage, rideSync, tracking, ring }) {
+const NO_REPLY = ['offline', 'timeout'];
+
+export const isOnShiftHere = (shift) => Boolean(shift?.onShift && !shift.onOtherPhone);
+
+/** Starts, pauses and ends the shift, and switches tracking on and off to match it. */
+export function createShift({
+  api,
+  store,
+  queryClient,
+  connectivity,
+  location,
+  crashReporter,
+  storage,
+  rideSync,
+  outbox,
+  tracking,
+  ring,
+}) {
   const query = shiftQuery({ api });
+  const known = () => queryClient.getQueryData(query.queryKey);
+  const ending = () => selectEndingShift(store.getState());
+  const switchTracking = () => tracking.follow(isOnShiftHere(known()) && !ending());
 
   function receive({ shift }) {
     // A fetch that is under way would overwrite this with an older shift.
@@ -11,8 +33,8 @@ export function createShift({ api, queryClient, location, storage, rideSync, tra
     queryClient.setQueryData(query.queryKey, shift);
   }
 
-  function follow(shift, before) {
-    tracking.follow(shift.onShift);
+  function onChange(shift, before) {
+    switchTracking();
 
     const lost = shift.lostRide;
     if (!lost || lost.rideId === before?.lostRide?.rideId) return;
@@ -20,22 +42,39 @@ export function createShift({ api, queryClient, location, storage, rideSync, tra
     if (before && lost.reason !== 'declined') ring();
   }
 
+  const sendEnd = async () => receive(await api.put('/driver/shift', { onShift: false }));
+
+  const sendQueuedEnd = keepTrying(async () => {
+    if (!ending()) return;
+    // The server keeps the shift on until the last ride's payment has arrived.
+    await outbox.send();
+    const { shift } = await api.get('/driver/shift');
+    // By now the driver may be on another phone, or on their next shift.
+    if (isOnShiftHere(shift) && shift.startedAt === ending()?.startedAt) await sendEnd();
+    else receive({ shift });
+    store.dispatch(shiftEndCleared());
+  }, crashReporter);
+
+  watchStore(store, selectEndingShift, () => storage.isLoaded() && switchTracking());
+
   storage.whileLoaded(() => {
     let last;
-    function notice({ data: shift }) {
+    function observe({ data: shift }) {
       if (!shift || shift === last) return;
       const before = last;
       last = shift;
-      follow(shift, before);
+      onChange(shift, before);
     }
     const observer = new QueryObserver(queryClient, query);
-    notice(observer.getCurrentResult());
-    return observer.subscribe(notice);
+    observe(observer.getCurrentResult());
+    return observer.subscribe(observe);
   });
 
   return {
     receive,
+    sendQueuedEnd,
 
+    /** Starts a shift, or moves the running one to this phone. */
     async start(batteryPercent) {
       const { lat, lng } = await location.current().catch((cause) => {
         throw Object.assign(new Error('No position', { cause }), { code: 'no_position' });
@@ -43,7 +82,18 @@ export function createShift({ api, queryClient, location, storage, rideSync, tra
       receive(await api.put('/driver/shift', { onShift: true, lat, lng, batteryPercent }));
     },
 
-    end: async () => receive(await api.put('/driver/shift', { onShift: false })),
+    /** With no connection, tracking stops now and the server is told later. */
+    async end() {
+      try {
+        if (connectivity.isOnline()) return await sendEnd();
+      } catch (error) {
+        if (!NO_REPLY.includes(error.code)) throw error;
+      }
+      store.dispatch(shiftEndQueued({ startedAt: known().startedAt }));
+      sendQueuedEnd();
+    },
+
+    cancelQueuedEnd: () => store.dispatch(shiftEndCleared()),
 
     /** `changes` holds `pause`, `batteryPercent` or both. */
     update: async (changes) => receive(await api.patch('/driver/shift', changes)),

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { selectActiveJob } from '../../store/driverJobs.js';
+import { selectActiveJob, selectHasOpenRide } from '../../store/driverJobs.js';
 import {
   driverSignedOut,
   storageLoaded,
@@ -16,6 +16,9 @@ function selectStorageKey(state) {
   const user = selectUser(state);
   return user?.role === 'driver' ? `tyari.logbook.${user.id}` : null;
 }
+
+const hasWorkLeft = (state) =>
+  selectOutbox(state).length > 0 || selectActiveJob(state) || selectHasOpenRide(state);
 
 /**
  * Keeps a driver's rides and outbox on the phone. Each driver has their own record, and one with
@@ -51,9 +54,9 @@ export function createDriverStorage({ store, crashReporter }) {
 
   function unload(oldKey) {
     const state = store.getState();
-    const done =
-      selectStorageLoaded(state) && selectOutbox(state).length === 0 && !selectActiveJob(state);
-    if (done) write(() => AsyncStorage.removeItem(oldKey));
+    if (selectStorageLoaded(state) && !hasWorkLeft(state)) {
+      write(() => AsyncStorage.removeItem(oldKey));
+    }
     store.dispatch(driverSignedOut());
   }
 

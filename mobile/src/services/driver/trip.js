@@ -1,5 +1,6 @@
 import { nextTripStatus } from '@tyari/common/rideStates.js';
 import { selectJobs } from '../../store/driverJobs.js';
+import { offerClosed, paymentHandedOver } from '../../store/driverSlice.js';
 
 /** What a driver does with a ride. */
 export function createTrip({ api, store, outbox, rideSync }) {
@@ -43,6 +44,17 @@ export function createTrip({ api, store, outbox, rideSync }) {
       if (!job || job.paid) return;
       outbox.add(rideId, 'payment', { amount: job.ride.fare, ...(approvalRef && { approvalRef }) });
     },
+
+    reportNotCharged(rideId) {
+      if (!jobFor(rideId)) return;
+      outbox.add(rideId, 'not-charged');
+      rideSync.finish(rideId);
+    },
+
+    /** Stops sending a refused payment. Its ride still counts as paid on this phone. */
+    handOverPayment: (entry) => store.dispatch(paymentHandedOver(entry)),
+
+    closeExpiredOffer: (rideId) => store.dispatch(offerClosed(rideId)),
 
     /** Removes an ended ride from the screen. */
     dismiss: rideSync.finish,

@@ -25,7 +25,10 @@ export function OutboxNotice() {
   function nameOf({ call, body }) {
     if (call === 'payment')
       return t('driver.outbox.payment', { amount: format.money(body.amount) });
-    return t(call === 'status' ? `driver.ride.step.${body.status}` : 'driver.payment.declined');
+    if (call === 'status') return t(`driver.ride.step.${body.status}`);
+    return t(
+      call === 'not-charged' ? 'driver.payment.notCharged.label' : 'driver.payment.declined',
+    );
   }
 
   return (

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/Field.js';
 import { Notice } from '../../../components/Notice.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { makeStyles } from '../../../styles/theme/index.js';
 import { DriverScreen } from '../components/DriverScreen.js';
 import { OutboxNotice } from '../components/OutboxNotice.js';
 import { AmountCard } from './components/AmountCard.js';
 import { CardDeclined } from './components/CardDeclined.js';
 import { ApproveButtons, ChargedQuestion } from './components/PaymentButtons.js';
-import { useStyles } from './PaymentScreen.styles.js';
 
 // Room for a whole approval code, so that one is refused rather than cut. Not for a card number.
 const MOST_DIGITS_TYPED = 6;
@@ -26,10 +26,13 @@ export function PaymentScreen({ job }) {
   const cancelled = job.status === 'cancelled';
   const digits = APPROVAL_REF_DIGITS;
 
-  function confirm() {
-    if ([0, digits].includes(reference.length)) return trip.confirmPayment(ride.id, reference);
-    setRefused(true);
-    field.current.focus();
+  const confirm = () => trip.confirmPayment(ride.id, reference);
+
+  function checkReference() {
+    const valid = [0, digits].includes(reference.length);
+    setRefused(!valid);
+    if (!valid) field.current.focus();
+    return valid;
   }
 
   function type(text) {
@@ -42,9 +45,14 @@ export function PaymentScreen({ job }) {
       title={t('driver.payment.title')}
       footer={
         cancelled ? (
-          <ChargedQuestion onCharged={confirm} onNotCharged={() => trip.dismiss(ride.id)} />
+          <ChargedQuestion
+            fare={ride.fare}
+            checkReference={checkReference}
+            onCharged={confirm}
+            onNotCharged={() => trip.reportNotCharged(ride.id)}
+          />
         ) : (
-          <ApproveButtons onApproved={confirm} />
+          <ApproveButtons onApproved={() => checkReference() && confirm()} />
         )
       }
     >
@@ -73,3 +81,11 @@ export function PaymentScreen({ job }) {
     </DriverScreen>
   );
 }
+
+const useStyles = makeStyles(({ spacing, typography }) => ({
+  reference: {
+    fontFamily: typography.h3.fontFamily,
+    fontSize: typography.h3.fontSize,
+    letterSpacing: spacing.sm,
+  },
+}));

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { metresBetween } from '@tyari/common/geo.js';
-import { AT_PICKUP_WITHIN_METRES } from '@tyari/common/limits.js';
+import { AT_DESTINATION_WITHIN_METRES, AT_PICKUP_WITHIN_METRES } from '@tyari/common/limits.js';
 import { nextTripStatus } from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ActionDialog } from '../../../../components/ActionDialog.js';
 import { Button } from '../../../../components/Button.js';
 import { Row } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
+import { useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
@@ -15,7 +16,13 @@ import { StepButton } from '../../components/StepButton.js';
 import { useStyles } from '../AssignedRideScreen.styles.js';
 import { RideOptionsDialog } from './RideOptionsDialog.js';
 
-/** The button for the ride's next step, beside the way out of it. */
+// The steps that ask first when the car is far from where they belong.
+const STEP_PLACES = {
+  arrived: { end: 'pickup', withinMetres: AT_PICKUP_WITHIN_METRES },
+  awaiting_payment: { end: 'dropoff', withinMetres: AT_DESTINATION_WITHIN_METRES },
+};
+
+/** The button for the ride's next step, beside Decline or More. */
 export function RideActions({ job, car, stop }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,8 +39,24 @@ export function RideActions({ job, car, stop }) {
 
   const offered = status === 'assigned';
   const needsSignal = offered && !online;
+  const expired = useSecondsUntil(ride.deadlineAt) === 0;
+  const place = STEP_PLACES[next];
   const metresAway = car ? metresBetween(car, stop) : 0;
-  const tooFar = next === 'arrived' && metresAway > AT_PICKUP_WITHIN_METRES;
+  const tooFar = place && metresAway > place.withinMetres;
+
+  // With a connection, the server takes an expired offer away by itself.
+  if (needsSignal && expired) {
+    return (
+      <>
+        <InlineError error={t('driver.ride.expired')} />
+        <Button
+          size="huge"
+          label={t('app.close')}
+          onPress={() => trip.closeExpiredOffer(ride.id)}
+        />
+      </>
+    );
+  }
 
   return (
     <>
@@ -71,12 +94,12 @@ export function RideActions({ job, car, stop }) {
       )}
       {dialog === 'far' && (
         <ActionDialog
-          title={t('driver.ride.farTitle')}
-          message={t('driver.ride.farMessage', {
+          title={t(`driver.ride.far.${place.end}.title`)}
+          message={t(`driver.ride.far.${place.end}.message`, {
             distance: format.km((metresAway / 1000).toFixed(1)),
           })}
-          confirmLabel={t('driver.ride.farConfirm')}
-          dismissLabel={t('driver.ride.farDismiss')}
+          confirmLabel={t(`driver.ride.far.${place.end}.confirm`)}
+          dismissLabel={t('driver.ride.far.dismiss')}
           action={advance}
           onClose={close}
         />

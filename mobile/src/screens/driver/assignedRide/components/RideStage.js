@@ -1,13 +1,16 @@
 import { CAR_STALE_AFTER_MS, DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Row, Stack } from '../../../../components/Layout.js';
+import { Notice } from '../../../../components/Notice.js';
 import { Pill, statusTone } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { TimeBar } from '../../../../components/TimeBar.js';
 import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
+import { selectEndedJob } from '../../../../store/driverJobs.js';
 
 const RING_AGAIN_AFTER_MS = 12 * SECOND;
 
@@ -34,6 +37,7 @@ function Answering({ ride }) {
   const seconds = useSecondsUntil(ride.deadlineAt);
   const inTime = seconds > 0;
   const { ring } = useServices().driver;
+  const previous = useSelector(selectEndedJob);
 
   useEffect(() => {
     if (!inTime) return;
@@ -46,6 +50,14 @@ function Answering({ ride }) {
   });
   return (
     <Stack gap="sm">
+      {previous?.cancelledByOthers && (
+        <Notice
+          tone="danger"
+          icon="cancel"
+          title={t(`driver.ended.cancelledBy.${previous.ride.cancelledBy}`)}
+          message={t('driver.ride.differentRide')}
+        />
+      )}
       <StageRow status="assigned" time={time} />
       <TimeBar share={(seconds * SECOND) / DRIVER_ANSWER_MS} />
     </Stack>

@@ -6,12 +6,13 @@ import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
-import { useStyles } from '../PaymentScreen.styles.js';
+
+// Large enough for the rider to read from the back seat. Any larger, and it would not fit a line.
+const LARGE_AMOUNT = { style: { fontSize: 56, lineHeight: 64 }, allowFontScaling: false };
 
 export function AmountCard({ ride, due }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const roomy = !useShortPhone();
   return (
     <Card tone={due ? 'primary' : 'neutral'}>
@@ -19,13 +20,7 @@ export function AmountCard({ ride, due }) {
         <Text variant="smallStrong" color="textMuted" centred>
           {t(due ? 'driver.payment.due' : 'driver.payment.fare')}
         </Text>
-        <Text
-          variant={due ? 'display' : 'h2'}
-          centred
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={due && roomy && styles.amount}
-        >
+        <Text variant={due ? 'display' : 'h2'} centred {...(due && LARGE_AMOUNT)}>
           {format.money(ride.fare)}
         </Text>
         {due && (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../../../components/ActionDialog.js';
 import { Button } from '../../../../components/Button.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { StepButton } from '../../components/StepButton.js';
 
@@ -18,33 +19,35 @@ export function ApproveButtons({ onApproved }) {
   );
 }
 
-export function ChargedQuestion({ onCharged, onNotCharged }) {
+/** The answers can appear where "End trip" was a moment ago, so each is confirmed in a dialog. */
+export function ChargedQuestion({ fare, onCharged, onNotCharged, checkReference }) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const format = useFormat();
+  const [answer, setAnswer] = useState(null);
   return (
     <>
       <StepButton
         size="regular"
         variant="secondary"
-        icon="credit-card-off"
-        label={t('driver.payment.notCharged')}
-        onPress={() => setAsking(true)}
+        icon="credit-score"
+        label={t('driver.payment.charged.label')}
+        onPress={() => checkReference() && setAnswer('charged')}
       />
       <StepButton
         size="regular"
         variant="secondary"
-        icon="credit-score"
-        label={t('driver.payment.wasCharged')}
-        onPress={onCharged}
+        icon="credit-card-off"
+        label={t('driver.payment.notCharged.label')}
+        onPress={() => setAnswer('notCharged')}
       />
-      {asking && (
+      {answer && (
         <ActionDialog
-          title={t('driver.payment.notChargedTitle')}
-          message={t('driver.payment.notChargedMessage')}
-          confirmLabel={t('driver.payment.notChargedConfirm')}
+          title={t(`driver.payment.${answer}.title`, { amount: format.money(fare) })}
+          message={t(`driver.payment.${answer}.message`)}
+          confirmLabel={t(`driver.payment.${answer}.confirm`)}
           dismissLabel={t('app.back')}
-          action={onNotCharged}
-          onClose={() => setAsking(false)}
+          action={answer === 'charged' ? onCharged : onNotCharged}
+          onClose={() => setAnswer(null)}
         />
       )}
     </>

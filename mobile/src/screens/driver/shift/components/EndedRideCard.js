@@ -1,3 +1,4 @@
+import { isOpen } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/Card.js';
 import { Icon } from '../../../../components/Icon.js';
@@ -10,13 +11,15 @@ import { useStyles } from '../ShiftScreen.styles.js';
 
 const LOOKS = {
   saved: { icon: 'save', tone: 'warning' },
+  handedOver: { icon: 'support-agent', tone: 'warning' },
   paid: { icon: 'check-circle', tone: 'success' },
   kept: { icon: 'credit-card', tone: 'warning' },
   cancelled: { icon: 'cancel', tone: 'danger' },
 };
 
-function outcomeOf({ ride, paid, paymentUnsent }) {
+function outcomeOf({ ride, paid, paymentUnsent, handedOver }) {
   if (paymentUnsent) return 'saved';
+  if (handedOver) return 'handedOver';
   if (ride.status === 'completed') return 'paid';
   return paid ? 'kept' : 'cancelled';
 }
@@ -44,7 +47,7 @@ export function EndedRideCard({ job }) {
             {t(`driver.ended.${outcome}Message`)}
           </Text>
         </Stack>
-        {outcome !== 'saved' && (
+        {!job.paymentUnsent && !isOpen(ride.status) && (
           <IconButton
             icon="close"
             label={t('app.close')}

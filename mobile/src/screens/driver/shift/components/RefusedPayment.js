@@ -30,7 +30,7 @@ export function RefusedPayment({ entry }) {
           title={t('driver.outbox.handOverTitle')}
           message={t('driver.outbox.handOverMessage')}
           confirmLabel={t('driver.outbox.handOver')}
-          action={() => driver.outbox.discard(entry)}
+          action={() => driver.trip.handOverPayment(entry)}
           onClose={() => setAsking(false)}
         />
       )}

@@ -30,7 +30,7 @@ export function ShiftToggle({ shift }) {
   const close = () => setDialog(null);
 
   const { onShift, vehicle } = shift;
-  const disabled = !online || (!onShift && (!vehicle || locationRefused));
+  const disabled = !onShift && (!online || !vehicle || locationRefused);
   const look = disabled ? LOOKS.disabled : LOOKS[onShift ? 'on' : 'off'];
   const paint = (part) => ({ backgroundColor: colors[look[part]] });
 
@@ -52,8 +52,13 @@ export function ShiftToggle({ shift }) {
         <Row>
           <Stack grow>
             <Text variant={onShift ? 'bodyStrong' : 'h3'} color={look.ink}>
-              {t(onShift ? 'driver.shift.end' : 'driver.shift.start')}
+              {t(onShift ? 'driver.shift.on' : 'driver.shift.start')}
             </Text>
+            {onShift && (
+              <Text variant="small" color={look.ink}>
+                {t('driver.shift.onHint')}
+              </Text>
+            )}
           </Stack>
           <View style={[styles.track, onShift && styles.trackOn, paint('track')]}>
             <View style={[styles.knob, paint('knob')]} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { useSelector } from 'react-redux';
 import street from '../../../../../assets/street.png';
 import { Card } from '../../../../components/Card.js';
 import { IconDisc } from '../../../../components/Icon.js';
@@ -8,28 +7,24 @@ import { Row, Stack } from '../../../../components/Layout.js';
 import { Notice } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
-import { useOnline } from '../../../../hooks/useOnline.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
-import { selectLocationSilent } from '../../../../store/driverSlice.js';
 import { useTheme } from '../../../../styles/theme/index.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
-import { PauseButtons } from './PauseButtons.js';
-import { ShiftToggle } from './ShiftToggle.js';
+import { useAvailability } from '../useAvailability.js';
+import { ShiftControls } from './ShiftControls.js';
 
 const LOOKS = {
   off: { icon: 'power-settings-new', tone: 'neutral' },
+  ending: { icon: 'location-off', tone: 'neutral' },
+  otherPhone: { icon: 'phonelink-ring', tone: 'warning' },
+  closingRide: { icon: 'hourglass-top', tone: 'warning' },
   ready: { icon: 'sensors', tone: 'success' },
   unreachable: { icon: 'sensors-off', tone: 'warning' },
   break: { icon: PAUSE_ICONS.break, tone: 'warning' },
   charging: { icon: PAUSE_ICONS.charging, tone: 'primary' },
   unanswered: { icon: 'pause', tone: 'danger' },
 };
-
-function stateOf({ onShift, pause }, reachable) {
-  if (!onShift) return 'off';
-  return pause ?? (reachable ? 'ready' : 'unreachable');
-}
 
 /** Whether rides can come in, and the controls that change that. */
 export function StatusCard({ shift }) {
@@ -38,10 +33,8 @@ export function StatusCard({ shift }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const roomy = !useShortPhone();
-  const online = useOnline();
-  const silent = useSelector(selectLocationSilent);
-  const state = stateOf(shift, online && !silent);
-  const { icon, tone } = LOOKS[state];
+  const availability = useAvailability(shift);
+  const { icon, tone } = LOOKS[availability];
   const endedByOthers = !shift.onShift && shift.endedBy && shift.endedBy !== 'driver';
 
   return (
@@ -55,10 +48,10 @@ export function StatusCard({ shift }) {
         <IconDisc name={icon} tone={tone} size={52} />
         <Stack grow>
           <Text role="heading" aria-level={2} variant="h3">
-            {t(`driver.state.${state}.title`)}
+            {t(`driver.state.${availability}.title`)}
           </Text>
           <Text variant="small" color="textMuted">
-            {t(`driver.state.${state}.message`)}
+            {t(`driver.state.${availability}.message`)}
           </Text>
         </Stack>
       </Row>
@@ -68,8 +61,7 @@ export function StatusCard({ shift }) {
         />
       )}
       {!shift.vehicle && <Notice tone="warning" message={t('errors.no_vehicle')} />}
-      {shift.onShift && <PauseButtons pause={shift.pause} />}
-      <ShiftToggle shift={shift} />
+      <ShiftControls shift={shift} availability={availability} />
     </Card>
   );
 }
