@@ -36,6 +36,19 @@ function nullIfNoRoute(error) {
   throw error;
 }
 
+/**
+ * The route engine measures trips by road. A pin is `{ lat, lng }`, and is moved to where a car can
+ * stop for it. A car is `{ lat, lng, heading }`, and is moved to the road under it. A drive is
+ * `{ metres, seconds }`, in whole numbers.
+ *
+ * - `route(from, to)` resolves to a drive with `points`, its path as a list of `{ lat, lng }`. `to`
+ *   is a pin. `from` is a car if it has a `heading`, even a null one, and otherwise a pin.
+ * - `drivesTo(cars, pin)` resolves to one drive for each car, in the same order.
+ * - `drivesToEach(cars, pins)` resolves to one such list for each pin.
+ *
+ * A drive is null when an end is too far from a road or no road joins the two. A call rejects only
+ * when the engine itself fails. On one map, the same input always gives the same result.
+ */
 export function createRouteEngine(actor, kerbs) {
   const { forPin, underCar } = createKerbFinder(kerbs);
 
@@ -74,7 +87,6 @@ export function createRouteEngine(actor, kerbs) {
     };
   }
 
-  /** For each pin, the drive of each car to it, or null where there is none. */
   async function drivesToEach(cars, pins) {
     const [starts, ends] = [await Promise.all(cars.map(placeCar)), pins.map((pin) => forPin(pin))];
     const inMatrix = await matrixOf(starts.filter(Boolean), ends.filter(Boolean));
@@ -88,7 +100,6 @@ export function createRouteEngine(actor, kerbs) {
   }
 
   return {
-    /** `from` is a pin or, if it has a `heading` (null included), a car. */
     async route(from, to) {
       const start = 'heading' in from ? await placeCar(from) : forPin(from);
       const leg = await legBetween(start, forPin(to));
