@@ -1,8 +1,21 @@
 import { bbox } from '@turf/bbox';
+import polygonClipping from 'polygon-clipping';
 import { decodeRoute, toLngLat } from './geo.js';
 
-// Each overlay is a GeoJSON source with its style-spec layers, which Mapbox and MapLibre both draw.
+// An overlay is `{ id, data, layers, below }`: a GeoJSON source with its style-spec layers, which
+// Mapbox and MapLibre both draw. They go under the base map's layer named `below`, or else on top.
 
+/** The base map draws every name above all its ground, starting with this layer. */
+export const LOWEST_LABEL_LAYER = 'base-water-name';
+
+const WORLD = [
+  [
+    [-180, -85],
+    [180, -85],
+    [180, 85],
+    [-180, 85],
+  ],
+];
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 // About 300 m, so that two points side by side are still shown with the streets around them.
 const SMALLEST_VIEW_DEGREES = 0.003;
@@ -19,36 +32,52 @@ const line = (id, color, width, paint) => ({
   paint: { 'line-color': color, 'line-width': width, ...paint },
 });
 
-export const serviceAreaOverlay = (areas, colors) => ({
-  id: 'service-area',
-  data: collect(areas.map((area) => area.polygon)),
-  layers: [
-    {
-      id: 'service-area-fill',
-      type: 'fill',
-      paint: {
-        'fill-color': colors.primary,
-        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 11, 0.12, 15, 0.03],
-      },
-    },
-    line('service-area-edge', colors.primary, 2, { 'line-dasharray': [2, 2] }),
-  ],
+const underLabels = (id, geometries, layers) => ({
+  id,
+  data: collect(geometries),
+  layers,
+  below: LOWEST_LABEL_LAYER,
 });
+const multiPolygon = (coordinates) => ({ type: 'MultiPolygon', coordinates });
+const areaEdge = (id, color) => line(`${id}-edge`, color, 2, { 'line-dasharray': [2, 2] });
 
-export const routeOverlay = (routeGeometry, colors) => ({
-  id: 'route',
-  data: collect([lineThrough(decodeRoute(routeGeometry))]),
-  layers: [line('route-casing', colors.surface, 9), line('route-line', colors.primary, 5)],
-});
+/** Dims everything outside the areas. Areas that touch or overlap are outlined as one. */
+export function serviceAreaOverlay(areas, colors) {
+  const served = areas.map((area) => area.polygon.coordinates);
+  const dimmed = {
+    id: 'service-area-outside',
+    type: 'fill',
+    paint: { 'fill-color': colors.scrim, 'fill-opacity': 0.45 },
+  };
+  return underLabels(
+    'service-area',
+    [multiPolygon(polygonClipping.difference(WORLD, ...served))],
+    [dimmed, areaEdge('service-area', colors.primary)],
+  );
+}
+
+export const switchedOffAreasOverlay = (areas, colors) =>
+  underLabels(
+    'areas-off',
+    areas.map((area) => area.polygon),
+    [areaEdge('areas-off', colors.textMuted)],
+  );
+
+export const routeOverlay = (routeGeometry, colors) =>
+  underLabels(
+    'route',
+    [lineThrough(decodeRoute(routeGeometry))],
+    [line('route-casing', colors.surface, 9), line('route-line', colors.primary, 5)],
+  );
 
 /** Dots from each pin to the spot on the road where the car stops. */
 export function walksOverlay({ pickup, dropoff, routeGeometry }, colors) {
   const route = decodeRoute(routeGeometry);
-  return {
-    id: 'walks',
-    data: collect([lineThrough([pickup, route[0]]), lineThrough([route.at(-1), dropoff])]),
-    layers: [line('walk-line', colors.textMuted, 4, { 'line-dasharray': [0, 2] })],
-  };
+  return underLabels(
+    'walks',
+    [lineThrough([pickup, route[0]]), lineThrough([route.at(-1), dropoff])],
+    [line('walk-line', colors.textMuted, 4, { 'line-dasharray': [0, 2] })],
+  );
 }
 
 /** `[west, south, east, north]` around the points. */

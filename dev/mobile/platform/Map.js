@@ -25,7 +25,7 @@ const plainPoint = ({ lat, lng }) => ({ lat, lng });
 
 /** MapLibre, with the props that mobile/src/platform/Map.js describes. */
 export function Map({
-  styleUrl,
+  mapStyle,
   layers,
   camera,
   onViewChange,
@@ -73,7 +73,7 @@ export function Map({
     for (const gesture of GESTURES) map?.[gesture][interactive ? 'enable' : 'disable']();
   }, [map, interactive]);
 
-  useOverlays(map, styleUrl, layers);
+  useOverlays(map, mapStyle, layers);
   useCamera(map, camera);
 
   useImperativeHandle(

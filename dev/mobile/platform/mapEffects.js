@@ -2,21 +2,21 @@ import { toLngLat } from '@tyari/common/geo.js';
 import { CAMERA_MOVE_MS, sidesOf } from '@tyari/mobile/src/platform/camera.js';
 import { useEffect, useRef, useState } from 'react';
 
-/** Loads the base style, and keeps the app's own sources and layers on top of it. */
-export function useOverlays(map, styleUrl, overlays) {
+/** Loads the base style, and keeps the app's own sources and layers in it. */
+export function useOverlays(map, mapStyle, overlays) {
   // A new style drops every source, so each load starts a fresh record of what is drawn.
   const [loaded, setLoaded] = useState(null);
 
   useEffect(() => {
     if (!map) return;
-    const load = map.on('style.load', () => setLoaded({ styleUrl, drawn: new Map() }));
-    map.setStyle(styleUrl, { diff: false });
+    const load = map.on('style.load', () => setLoaded({ mapStyle, drawn: new Map() }));
+    map.setStyle(mapStyle, { diff: false });
     return load.unsubscribe;
-  }, [map, styleUrl]);
+  }, [map, mapStyle]);
 
   useEffect(() => {
-    if (loaded?.styleUrl === styleUrl) draw(map, loaded.drawn, overlays ?? []);
-  }, [map, loaded, styleUrl, overlays]);
+    if (loaded?.mapStyle === mapStyle) draw(map, loaded.drawn, overlays ?? []);
+  }, [map, loaded, mapStyle, overlays]);
 }
 
 const looksOf = (overlays) => JSON.stringify(overlays.map(({ id, layers }) => [id, layers]));
@@ -30,10 +30,10 @@ function draw(map, drawn, overlays) {
     drawn.clear();
   }
   for (const overlay of overlays) {
-    const { id, data, layers } = overlay;
+    const { id, data, layers, below } = overlay;
     if (!drawn.has(id)) {
       map.addSource(id, { type: 'geojson', data });
-      layers.forEach((layer) => map.addLayer({ ...layer, source: id }));
+      layers.forEach((layer) => map.addLayer({ ...layer, source: id }, below));
     } else if (drawn.get(id).data !== data) {
       map.getSource(id).setData(data);
     }

@@ -11,8 +11,8 @@ import {
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
 import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CAMERA_MOVE_MS, CITY_CAMERA, ZOOM_RANGE, sidesOf } from './camera.js';
 
 const LAYER_TYPES = { circle: CircleLayer, fill: FillLayer, line: LineLayer, symbol: SymbolLayer };
@@ -28,7 +28,8 @@ export async function setUpMapbox(accessToken) {
 /**
  * The phone's map. It draws what it is given and decides nothing.
  *
- * - `layers`: `[{ id, data, layers }]`, each a GeoJSON source with its style-spec layers.
+ * - `mapStyle`: the base map's style, as an object.
+ * - `layers`: overlays, as common/mapLayers.js describes them.
  * - `camera`: `{ centre, zoom }` or `{ bounds: [west, south, east, north] }`, with `padding` as a
  *   number or by side. It is applied whenever the object changes, the first time with no animation.
  * - `onViewChange({ centre, zoom, byUser, settled })`: every frame of a move, and once at rest.
@@ -39,7 +40,7 @@ export async function setUpMapbox(accessToken) {
  * - `children`: `MapMarker`s.
  */
 export function Map({
-  styleUrl,
+  mapStyle,
   layers = [],
   camera,
   onViewChange,
@@ -52,6 +53,14 @@ export function Map({
 }) {
   const view = useRef(null);
   const bottom = bottomInset + CREDIT_MARGIN;
+  const styleJSON = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+
+  // Android reports no gesture for a double-tap or two-finger zoom. So after a touch, every move
+  // is the user's until the app next moves the camera.
+  const touched = useRef(false);
+  useEffect(() => {
+    touched.current = false;
+  }, [camera]);
 
   useImperativeHandle(
     ref,
@@ -65,32 +74,34 @@ export function Map({
     onViewChange?.({
       centre: fromLngLat(properties.center),
       zoom: properties.zoom,
-      byUser: gestures.isGestureActive,
+      byUser: gestures.isGestureActive || (touched.current && !settled),
       settled,
     });
 
   return (
-    <MapView
-      ref={view}
-      style={style}
-      styleURL={styleUrl}
-      // A still map scrolls inside a card, and Android can't clip a surface to its corners.
-      surfaceView={interactive}
-      scrollEnabled={interactive}
-      zoomEnabled={interactive}
-      pitchEnabled={false}
-      rotateEnabled={false}
-      scaleBarEnabled={false}
-      logoPosition={{ bottom, left: CREDIT_MARGIN }}
-      attributionPosition={{ bottom, right: CREDIT_MARGIN }}
-      onCameraChanged={(state) => reportView(state, false)}
-      onMapIdle={(state) => reportView(state, true)}
-      onPress={({ geometry }) => onPress?.(fromLngLat(geometry.coordinates))}
-    >
-      <MapCamera camera={camera} />
-      {layers.map(drawSource)}
-      {children}
-    </MapView>
+    <View style={style} onTouchStart={() => (touched.current = true)}>
+      <MapView
+        ref={view}
+        style={StyleSheet.absoluteFill}
+        styleJSON={styleJSON}
+        // A still map scrolls inside a card, and Android can't clip a surface to its corners.
+        surfaceView={interactive}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={{ bottom, left: CREDIT_MARGIN }}
+        attributionPosition={{ bottom, right: CREDIT_MARGIN }}
+        onCameraChanged={(state) => reportView(state, false)}
+        onMapIdle={(state) => reportView(state, true)}
+        onPress={({ geometry }) => onPress?.(fromLngLat(geometry.coordinates))}
+      >
+        <MapCamera camera={camera} />
+        {layers.map(drawSource)}
+        {children}
+      </MapView>
+    </View>
   );
 }
 
@@ -143,13 +154,13 @@ function toStop({ centre, zoom, bounds, padding }, animationDuration) {
   };
 }
 
-const drawSource = ({ id, data, layers }) => (
+const drawSource = ({ id, data, layers, below }) => (
   <ShapeSource key={id} id={id} shape={data}>
-    {layers.map(drawLayer)}
+    {layers.map((layer) => drawLayer(layer, below))}
   </ShapeSource>
 );
 
-function drawLayer({ id, type, filter, minzoom, maxzoom, layout, paint }) {
+function drawLayer({ id, type, filter, minzoom, maxzoom, layout, paint }, below) {
   const Layer = LAYER_TYPES[type];
   const properties = Object.entries({ ...layout, ...paint }).map(([name, value]) => [
     name.replace(/-(\w)/g, (_, letter) => letter.toUpperCase()),
@@ -159,6 +170,7 @@ function drawLayer({ id, type, filter, minzoom, maxzoom, layout, paint }) {
     <Layer
       key={id}
       id={id}
+      belowLayerID={below}
       filter={filter}
       minZoomLevel={minzoom}
       maxZoomLevel={maxzoom}

@@ -9,12 +9,16 @@ import { Map, MapMarker, setUpMapbox } from '../../src/platform/Map.js';
 
 const pickup = { lat: 5.82, lng: -55.14 };
 const dropoff = { lat: 5.81, lng: -55.2 };
+const MAP_STYLE = { version: 8, sources: {}, layers: [] };
 const propsOf = (type) => screen.UNSAFE_getByType(type.type ?? type).props;
 
 /** The library's own JavaScript runs, down to the props that it hands to native code. */
 function show(props) {
-  render(<Map styleUrl="http://127.0.0.1/map/style.json" {...props} />);
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  render(<Map mapStyle={MAP_STYLE} {...props} />);
+  const [frame] = screen.root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onLayout,
+  );
+  fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
 }
 
 test('telemetry is switched off', async () => {
@@ -45,6 +49,9 @@ test("Mapbox takes every one of the app's layers, with all its properties", () =
         Object.keys({ ...layout, ...paint }).length,
       ]),
     ),
+  );
+  expect(new Set(drawn.map(({ props }) => props.belowLayerID))).toEqual(
+    new Set(['base-water-name']),
   );
 });
 
@@ -78,4 +85,34 @@ test('a marker is never hidden by another', () => {
     allowOverlap: true,
     allowOverlapWithPuck: true,
   });
+});
+
+test('the native map gets the style itself, so no marker waits for the network', () => {
+  show();
+  const [native] = screen.root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.styleURL,
+  );
+  expect(JSON.parse(native.props.styleURL)).toEqual(MAP_STYLE);
+});
+
+test("Android's double-tap zoom, which reports no gesture, is the user's; the app's move is not", () => {
+  const onViewChange = jest.fn();
+  const isByUser = (event) => {
+    propsOf(MapView)[event]({
+      properties: { center: [-55.14, 5.82], zoom: 16 },
+      gestures: { isGestureActive: false },
+    });
+    return onViewChange.mock.lastCall[0].byUser;
+  };
+  show({ onViewChange });
+  expect(isByUser('onCameraChanged')).toBe(false);
+
+  fireEvent(screen.root, 'touchStart');
+  expect(isByUser('onMapIdle')).toBe(false);
+  expect(isByUser('onCameraChanged')).toBe(true);
+
+  screen.rerender(
+    <Map mapStyle={MAP_STYLE} camera={{ centre: pickup }} onViewChange={onViewChange} />,
+  );
+  expect(isByUser('onCameraChanged')).toBe(false);
 });

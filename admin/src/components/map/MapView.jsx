@@ -18,12 +18,12 @@ const MapContext = createContext(null);
 /** The loaded map, for a child of `MapView`. */
 export const useMap = () => use(MapContext);
 
-function draw(map, { id, data, layers }) {
+function draw(map, { id, data, layers, below }) {
   if (map.getSource(id)) {
     map.getSource(id).setData(data);
   } else {
     map.addSource(id, { type: 'geojson', data });
-    layers.forEach((layer) => map.addLayer({ ...layer, source: id }));
+    layers.forEach((layer) => map.addLayer({ ...layer, source: id }, below));
   }
 }
 

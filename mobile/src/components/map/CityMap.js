@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../styles/theme/index.js';
 import { PlaceMarker } from './markers.js';
+import { useMapStyle } from './useMapStyle.js';
 
 /** The platform's map in the theme's colours. `trip` is a ride or a quote: its route and its ends. */
 export function CityMap({ areas, trip, children, ...props }) {
-  const { Map, serverUrl } = useServices();
-  const { colors, scheme } = useTheme();
+  const { Map } = useServices();
+  const { colors } = useTheme();
+  const mapStyle = useMapStyle();
   const { pickup, dropoff, routeGeometry } = trip ?? {};
 
   const layers = useMemo(
@@ -22,12 +24,7 @@ export function CityMap({ areas, trip, children, ...props }) {
   );
 
   return (
-    <Map
-      styleUrl={`${serverUrl}/map/style.json?scheme=${scheme}`}
-      layers={layers}
-      style={StyleSheet.absoluteFill}
-      {...props}
-    >
+    <Map mapStyle={mapStyle} layers={layers} style={StyleSheet.absoluteFill} {...props}>
       {pickup && <PlaceMarker end="pickup" point={pickup} />}
       {dropoff && <PlaceMarker end="dropoff" point={dropoff} />}
       {children}
