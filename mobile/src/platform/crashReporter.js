@@ -20,7 +20,10 @@ function withoutPersonalData({ user, request, extra, breadcrumbs, ...event }) {
   return { ...event, message: redact(event.message) };
 }
 
-/** Sentry, sending stack traces and the kind of phone only. With no `dsn` it never starts. */
+/**
+ * Sentry, sending stack traces and the kind of phone only. With no `dsn` it never starts. Returns
+ * `{ report(error) }`, for errors that the app has caught. That never throws.
+ */
 export function startCrashReporter(dsn) {
   if (!dsn) return { report() {} };
 

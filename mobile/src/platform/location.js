@@ -3,10 +3,14 @@ import { PALETTE } from '@tyari/common/palette.js';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
+import { withTimeout } from './withTimeout.js';
 
 const SHIFT_TASK = 'shift-location';
 const GOOD_ENOUGH = { maxAge: 15 * SECOND, requiredAccuracy: 50 };
 const FIRST_FIX_WITHIN_MS = 20 * SECOND;
+// Android 16 allows an app's jobs about 20 minutes an hour, and each of the hour's 720 fixes is a
+// job. A request that takes longer goes on without it, under the shift's foreground service.
+const LONGEST_JOB_MS = SECOND;
 const WATCH_EVERY_METRES = 10;
 const MOVING_METRES_PER_SECOND = 1;
 
@@ -20,48 +24,68 @@ function toFix(reading) {
 }
 
 let onShiftFixes;
+let refusedSinceLaunch = false;
 
 // The system may start the app for this task alone, so it has to exist once the bundle has loaded.
 defineTask(SHIFT_TASK, async ({ data }) => {
-  if (data?.locations?.length) await onShiftFixes(data.locations.map(toFix));
+  if (!data?.locations?.length) return;
+  await withTimeout(onShiftFixes(data.locations.map(toFix)), LONGEST_JOB_MS);
 });
 
 /** Indoors, the system's own call may never answer. */
-function freshReading() {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('No position in time')), FIRST_FIX_WITHIN_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+const freshReading = () =>
+  withTimeout(
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    FIRST_FIX_WITHIN_MS,
+    () => Promise.reject(new Error('No position in time')),
+  );
+
+function toPermission({ status, canAskAgain, android, ios }) {
+  if (status === 'granted') {
+    return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : status;
+  }
+  // Android also says "denied" once "Only this time" has run out.
+  return canAskAgain && !refusedSinceLaunch ? 'undetermined' : 'denied';
 }
 
-/** `granted`, `denied`, `undetermined` or `approximate`, which is a kilometre or more off. */
-function toPermission({ status, android, ios }) {
-  const approximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
-  return status === 'granted' && approximate ? 'approximate' : status;
-}
-
+/** Where the phone is. A point is `{ lat, lng }`. */
 export const location = {
+  /**
+   * Resolves with `granted`, `approximate` (a kilometre or more off), `denied`, or `undetermined`
+   * when the user should be asked. It never prompts.
+   */
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
-  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+
+  /** Shows the system's prompt, if the system still will, and resolves as `permission` does. */
+  async requestPermission() {
+    const answer = await Location.requestForegroundPermissionsAsync();
+    refusedSinceLaunch = answer.status !== 'granted';
+    return toPermission(answer);
+  },
+
+  /** Opens this app's page in the phone's settings. */
   openSettings: () => Linking.openSettings(),
 
+  /** Resolves with a recent point. Rejects with location off or refused, or after 20 seconds. */
   async current() {
     const known = await Location.getLastKnownPositionAsync(GOOD_ENOUGH);
     return toPoint(known ?? (await freshReading()));
   },
 
+  /** Calls `listener(point)` as the phone moves, with the app open. Returns a function to stop. */
   watch(listener) {
     const watching = Location.watchPositionAsync(
       { accuracy: Location.Accuracy.High, distanceInterval: WATCH_EVERY_METRES },
       (reading) => listener(toPoint(reading)),
-      // With location switched off there is nothing to hear, and `current` reports that.
+      // With location switched off there are no updates, and `current` reports that.
     ).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
   },
 
-  /** Android offers the driver's own choice of app. iOS has no such link, so two are tried. */
+  /**
+   * Opens a navigation app, and rejects if there is none. Android offers the driver's own choice.
+   * iOS has no such link, so two are tried.
+   */
   openDirections({ lat, lng }) {
     const spot = `${lat},${lng}`;
     if (Platform.OS === 'android') return Linking.openURL(`geo:${spot}?q=${spot}`);
@@ -72,11 +96,15 @@ export const location = {
 
   /** Updates that go on with the phone locked. A fix is `{ lat, lng, heading, takenAt }`. */
   shift: {
+    /** Sets the one async `handler(fixes)`. Call it while the bundle loads. Calls can overlap. */
     onFixes(handler) {
       onShiftFixes = handler;
     },
 
-    /** Android refuses this in the background, so one rate serves the whole shift. */
+    /**
+     * `title` and `body` are for Android's ongoing notification. Android refuses this call in the
+     * background, so one rate serves the whole shift.
+     */
     start: ({ title, body }) =>
       Location.startLocationUpdatesAsync(SHIFT_TASK, {
         accuracy: Location.Accuracy.High,
@@ -93,6 +121,7 @@ export const location = {
         },
       }),
 
+    /** Also stops updates that an earlier run of the app started. Safe to repeat. */
     async stop() {
       if (await Location.hasStartedLocationUpdatesAsync(SHIFT_TASK)) {
         await Location.stopLocationUpdatesAsync(SHIFT_TASK);

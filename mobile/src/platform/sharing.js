@@ -9,7 +9,9 @@ async function removeFiles() {
   if (folder.exists) folder.delete();
 }
 
+/** The system's share sheet. Closing it without sharing is not an error. */
 export const sharing = {
+  /** Deletes the copy that `sharePdf` left on the phone. */
   removeFiles,
 
   async shareLink({ message, url }) {

@@ -52,11 +52,33 @@ test.each([
   [{ status: 'granted', android: { accuracy: 'fine' } }, 'granted'],
   [{ status: 'granted', android: { accuracy: 'coarse' } }, 'approximate'],
   [{ status: 'granted', ios: { accuracy: 'reduced' } }, 'approximate'],
-  [{ status: 'undetermined', ios: { accuracy: 'reduced' } }, 'undetermined'],
-  [{ status: 'denied' }, 'denied'],
+  [{ status: 'undetermined', canAskAgain: true, ios: { accuracy: 'reduced' } }, 'undetermined'],
+  [{ status: 'denied', canAskAgain: false }, 'denied'],
 ])('the permission %j counts as %s', async (answer, permission) => {
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
   expect(await location.permission()).toBe(permission);
+});
+
+test('an expired "Only this time" is asked for again, but a refusal of that prompt stands', async () => {
+  const lapsed = { status: 'denied', canAskAgain: true };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(lapsed);
+  expect(await location.permission()).toBe('undetermined');
+
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(lapsed);
+  expect(await location.requestPermission()).toBe('denied');
+  expect(await location.permission()).toBe('denied');
+});
+
+test("a request that hangs holds the system's job for one second", async () => {
+  jest.useFakeTimers();
+  location.shift.onFixes(() => new Promise(() => {}));
+  const finished = jest.fn();
+  runTask({ data: { locations: [reading()] } }).then(finished);
+
+  await jest.advanceTimersByTimeAsync(999);
+  expect(finished).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(finished).toHaveBeenCalled();
 });
 
 test('a position that never comes is an error, not an endless wait', async () => {
