@@ -31,7 +31,8 @@ export function installScriptedTransport(answer) {
     server.calls.push(call);
     const { status = 200, ...body } = await Promise.race([
       answer(call) ?? {},
-      new Promise((_, reject) => setTimeout(reject, timeout, { code: 'ETIMEDOUT' })),
+      // As on Android, where a timeout has no code of its own.
+      new Promise((_, reject) => setTimeout(reject, timeout, new Error('Network Error'))),
     ]);
     return { status, data: JSON.stringify(body), headers: { 'x-server-time': server.now() } };
   };

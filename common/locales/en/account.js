@@ -10,6 +10,7 @@ export default {
     en: 'English',
     nl: 'Nederlands',
   },
+  privacy: 'Privacy notice',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -10,6 +10,7 @@ export default {
     en: 'English',
     nl: 'Nederlands',
   },
+  privacy: 'Privacyverklaring',
   signOut: {
     action: 'Uitloggen',
     title: 'Uitloggen?',

@@ -36,9 +36,12 @@ export function createApi({ serverUrl, session, clock, connectivity, i18n }) {
   }
 
   async function reachServer(request) {
+    const sentAt = Date.now();
     const reply = await http.request(request).catch((error) => {
       if (axios.isCancel(error)) throw error;
-      throw unanswered(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+      // Android reports its timeout as a plain network error.
+      const timedOut = error.code === 'ETIMEDOUT' || Date.now() - sentAt >= REQUEST_TIMEOUT_MS;
+      throw unanswered(timedOut ? 'timeout' : 'offline');
     });
     if (!serverTimeOf(reply)) throw unanswered('offline');
     clock.sync(serverTimeOf(reply));

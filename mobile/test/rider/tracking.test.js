@@ -137,6 +137,7 @@ test('a tapped push brings up the ride from another screen', async () => {
 test('Call dials the work number, or else dispatch, and Emergency 115, but no stray tap does', async () => {
   const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await rig.launch();
+  Linking.canOpenURL.mockResolvedValueOnce(false);
   await tap(/Emergency/);
   expect(dial).not.toHaveBeenCalled();
   await pass(SECOND);
@@ -147,6 +148,7 @@ test('Call dials the work number, or else dispatch, and Emergency 115, but no st
   });
   await tap('Call driver');
   dial.mockRejectedValueOnce(new Error('No phone app'));
+  Linking.canOpenURL.mockResolvedValueOnce(false);
   await tap(/Emergency/);
   expect(dial.mock.calls.flat()).toEqual(['tel:+597471234', 'tel:+5978000001', 'tel:115']);
   expect(screen.getByText(/Dial 115 on a phone/)).toBeOnTheScreen();

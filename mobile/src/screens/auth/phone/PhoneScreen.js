@@ -1,8 +1,10 @@
 import { ERASED_WITHIN_DAYS, MAX_LENGTH } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { PrivacyButton } from '../../../components/account/PrivacyLink.js';
 import { Button } from '../../../components/Button.js';
 import { Field } from '../../../components/Field.js';
+import { Stack } from '../../../components/Layout.js';
 import { Notice } from '../../../components/Notice.js';
 import { selectSession } from '../../../store/sessionSlice.js';
 import { AuthCard } from '../components/AuthCard.js';
@@ -20,7 +22,12 @@ export function PhoneScreen({ navigation, route }) {
     <AuthCard
       title={t('auth.phone.title')}
       message={t('auth.phone.message')}
-      below={<OtherLanguageButton />}
+      below={
+        <Stack>
+          <OtherLanguageButton />
+          <PrivacyButton />
+        </Stack>
+      }
     >
       {endedBy === 'expiry' && <Notice message={t('errors.signed_out')} />}
       {endedBy === 'deletion' && (

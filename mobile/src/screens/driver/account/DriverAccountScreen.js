@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
 import { LanguageRow } from '../../../components/account/LanguageRow.js';
+import { PrivacyRow } from '../../../components/account/PrivacyLink.js';
 import { ProfileCard } from '../../../components/account/ProfileCard.js';
 import { SignOutRow } from '../../../components/account/SignOutRow.js';
 import { Card } from '../../../components/Card.js';
@@ -25,6 +26,8 @@ export function DriverAccountScreen() {
       {shift && <ProfileCard name={shift.fullName} photoUrl={shift.photoUrl} />}
       <Card flush>
         <LanguageRow />
+        <Divider />
+        <PrivacyRow />
         <Divider />
         <SignOutRow blockedBy={blockedBy} />
         <Divider />

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
 import { EditNameRow } from '../../../components/account/EditNameRow.js';
 import { LanguageRow } from '../../../components/account/LanguageRow.js';
+import { PrivacyRow } from '../../../components/account/PrivacyLink.js';
 import { ProfileCard } from '../../../components/account/ProfileCard.js';
 import { SignOutRow } from '../../../components/account/SignOutRow.js';
 import { Card } from '../../../components/Card.js';
@@ -31,6 +32,8 @@ export function AccountScreen({ navigation }) {
         />
         <Divider />
         <LanguageRow />
+        <Divider />
+        <PrivacyRow />
       </Card>
       {dispatchPhone && (
         <Card flush>

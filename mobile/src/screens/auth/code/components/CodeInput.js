@@ -28,7 +28,8 @@ export function CodeInput({ code, refused, onChangeText }) {
       <TextInput
         aria-label={t('auth.code.label', { digits: SIGN_IN_CODE.digits })}
         autoFocus
-        caretHidden
+        // On Android `caretHidden` would also remove Paste.
+        cursorColor="transparent"
         autoComplete="one-time-code"
         inputMode="numeric"
         value={code}
