@@ -4,12 +4,12 @@ import path from 'node:path';
 import { SECOND } from '@tyari/common/limits.js';
 import { PROJECT_ROOT } from './config/config.js';
 import { connectDatabase } from './config/database.js';
+import { createHttpApp } from './httpApp.js';
 import { createJobs } from './jobs/index.js';
 import { defineModels } from './models/index.js';
 import { createEventBus } from './realtime/eventBus.js';
 import { relayToSockets } from './realtime/relay.js';
 import { createSocketHub } from './realtime/socketHub.js';
-import { createHttpApp } from './routes/index.js';
 import { createServices } from './services/index.js';
 import { createBackground } from './utils/background.js';
 import { SetupError } from './utils/setupError.js';
@@ -20,22 +20,55 @@ const DRAIN_WITHIN_MS = 15 * SECOND;
 const KEEP_ALIVE_MS = 75 * SECOND;
 
 /**
- * Builds the backend from what it is handed:
- * `{ settings, databaseUrl, clock, logger, smsSender, pushSender, routeEngine, geocoder, baseMap }`.
+ * Builds the backend from what it is handed. Each part's contract stands where the real one is
+ * defined: `clock` in utils/clock.js, `smsSender` and `pushSender` in gateways/, and `routeEngine`,
+ * `geocoder` and `baseMap` in maps/. Each of `extraRoutes` is a function that adds to the Express app.
  */
-export function createBackend({ adminDir = ADMIN_DIR, extraRoutes = [], ...handedIn }) {
-  const { settings, databaseUrl, logger } = handedIn;
-  const db = defineModels(connectDatabase(databaseUrl, logger));
+export function createBackend({
+  settings,
+  databaseUrl,
+  clock,
+  logger,
+  smsSender,
+  pushSender,
+  routeEngine,
+  geocoder,
+  baseMap,
+  adminDir = ADMIN_DIR,
+  extraRoutes = [],
+}) {
+  const db = defineModels(connectDatabase(databaseUrl));
   const background = createBackground(logger);
-  const bus = createEventBus({ ...handedIn, db });
-  const parts = { ...handedIn, db, bus, background };
+  const bus = createEventBus({ databaseUrl, db, clock, logger });
 
-  const services = createServices(parts);
-  const jobs = createJobs({ ...parts, services });
-  const app = createHttpApp({ ...parts, services, adminDir, extraRoutes });
+  const services = createServices({
+    db,
+    bus,
+    clock,
+    logger,
+    background,
+    smsLimits: settings.sms,
+    smsSender,
+    pushSender,
+    routeEngine,
+    geocoder,
+  });
+  const { assignments, dispatch, erasure, pushes, roads, sessions, shifts } = services;
+  const jobs = createJobs({
+    background,
+    logger,
+    assignments,
+    dispatch,
+    erasure,
+    pushes,
+    roads,
+    shifts,
+  });
+
+  const app = createHttpApp({ services, settings, clock, logger, baseMap, adminDir, extraRoutes });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
-  const hub = createSocketHub({ ...parts, ...services, server });
-  relayToSockets({ ...parts, ...services, hub });
+  const hub = createSocketHub({ server, sessions, clock, background });
+  relayToSockets({ bus, hub, db, shifts, background });
 
   /** Starts to serve, and gives the port. The jobs start apart, so a test can run them by hand. */
   async function listen() {

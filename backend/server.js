@@ -20,6 +20,7 @@ runCommand(async () => {
   const gateways = readGatewaySettings();
   const logger = createLogger(settings.logLevel);
   await assertMigrated(databaseUrl);
+  const { routeEngine, geocoder, baseMap } = await openMap(readMapSettings().dir);
 
   const backend = createBackend({
     settings,
@@ -28,7 +29,9 @@ runCommand(async () => {
     clock: systemClock,
     smsSender: createKannelSmsSender(gateways.sms),
     pushSender: createExpoPushSender({ ...gateways.push, logger }),
-    ...(await openMap(readMapSettings().dir)),
+    routeEngine,
+    geocoder,
+    baseMap,
   });
   const port = await backend.listen();
   backend.jobs.start();

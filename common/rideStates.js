@@ -46,6 +46,7 @@ export const TRIP_STEPS = Object.fromEntries(
 );
 
 export const NO_SHOW_REASON = 'rider_no_show';
+export const DRIVER_GONE_REASON = 'driver_unavailable';
 
 /** The reasons that a driver chooses from. */
 export const DRIVER_CANCEL_REASONS = [
@@ -56,6 +57,10 @@ export const DRIVER_CANCEL_REASONS = [
   'car_problem',
   'felt_unsafe',
 ];
+
+/** A `cancelReason` is either a code, which has words in every language, or text that someone typed. */
+export const isCancelCode = (reason) =>
+  reason === DRIVER_GONE_REASON || DRIVER_CANCEL_REASONS.includes(reason);
 
 export const isOpen = (status) => OPEN_STATUSES.includes(status);
 export const isDriven = (status) => DRIVEN_STATUSES.includes(status);

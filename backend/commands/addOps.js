@@ -3,10 +3,10 @@ import { connectDatabase } from '../config/database.js';
 import { assertMigrated } from '../config/migrator.js';
 import { defineModels } from '../models/index.js';
 import { createEventBus } from '../realtime/eventBus.js';
-import { newAccount } from '../routes/ops/office.routes.js';
-import { createStaffService } from '../services/ops/staff.service.js';
-import { createOpsLogService } from '../services/opsLog.service.js';
-import { createSessionService } from '../services/session.service.js';
+import { newAccount } from '../routes/staff.routes.js';
+import { createSessionService } from '../services/accounts/session.service.js';
+import { createStaffService } from '../services/accounts/staff.service.js';
+import { createOpsLogService } from '../services/company/opsLog.service.js';
 import { systemClock } from '../utils/clock.js';
 import { createLogger } from '../utils/logger.js';
 import { Refusal } from '../utils/refusal.js';
@@ -32,8 +32,8 @@ function readPerson(args) {
 
 function explain({ code, details }) {
   const message = translatorFor('en')(`errors.${code}`, { replace: details });
-  const cure = code === 'phone_is_rider' ? ` To make that an ops account, add ${CONVERT_FLAG}` : '';
-  return new SetupError(message + cure);
+  const hint = code === 'phone_is_rider' ? ` To make that an ops account, add ${CONVERT_FLAG}` : '';
+  return new SetupError(message + hint);
 }
 
 runCommand(async () => {
@@ -41,13 +41,12 @@ runCommand(async () => {
   const databaseUrl = readDatabaseUrl();
   await assertMigrated(databaseUrl);
 
-  const db = defineModels(connectDatabase(databaseUrl, createLogger('warn')));
-  const parts = { db, clock: systemClock, bus: createEventBus({ db }) };
-  const staff = createStaffService({
-    ...parts,
-    sessions: createSessionService(parts),
-    opsLog: createOpsLogService(parts),
-  });
+  const clock = systemClock;
+  const db = defineModels(connectDatabase(databaseUrl));
+  const bus = createEventBus({ databaseUrl, db, clock, logger: createLogger('warn') });
+  const opsLog = createOpsLogService({ db, clock });
+  const sessions = createSessionService({ db, bus, clock });
+  const staff = createStaffService({ db, clock, opsLog, sessions });
 
   try {
     const { firstName, phone } = await staff.addOps(THE_COMMAND_LINE, person);

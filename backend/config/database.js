@@ -4,9 +4,8 @@ import { SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { QueryTypes, Sequelize } from 'sequelize';
-import { describeError } from '../utils/logger.js';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 20;
 const CONNECT_WITHIN_MS = 10 * SECOND;
 // A connection that the network dropped in silence would hold dispatch up until TCP gave up on it.
 const ANSWER_WITHIN_MS = 30 * SECOND;
@@ -40,14 +39,9 @@ class GuardedClient extends pg.Client {
   }
 }
 
-/** Sequelize for models and transactions, and a plain pool beside it for prepared statements. */
-export function connectDatabase(databaseUrl, logger) {
+/** One pool of connections, which the models and `sql` share. */
+export function connectDatabase(databaseUrl) {
   const options = { ...connectionOptions(databaseUrl), query_timeout: ANSWER_WITHIN_MS };
-  const pool = new pg.Pool({ ...options, max: POOL_SIZE });
-  pool.on('error', (error) =>
-    logger.warn('lost an idle database connection', describeError(error)),
-  );
-
   const sequelize = new Sequelize(options.database, options.user, options.password, {
     dialect: 'postgres',
     dialectModule: { ...pg, Client: GuardedClient },
@@ -64,16 +58,12 @@ export function connectDatabase(databaseUrl, logger) {
   // Over a long history PostgreSQL would compile the reports, which takes longer than running them.
   sequelize.afterConnect((connection) => connection.query('SET jit = off'));
 
-  let statements = 0;
-
-  /** Turns SQL into `(values, transaction?) => rows`. Outside a transaction it runs prepared. */
-  function prepare(text) {
-    const name = `tyari_${statements++}`;
-    return async (values, transaction) =>
-      transaction
-        ? sequelize.query(text, { bind: values, transaction, type: QueryTypes.SELECT })
-        : (await pool.query({ name, text, values })).rows;
-  }
-
-  return { sequelize, prepare, close: () => Promise.all([pool.end(), sequelize.close()]) };
+  return {
+    sequelize,
+    /** Runs SQL that a model cannot express, and gives its rows. `values` fills each `$name`. */
+    sql: (text, values, transaction) =>
+      sequelize.query(text, { bind: values, transaction, type: QueryTypes.SELECT }),
+    transaction: (work) => sequelize.transaction(work),
+    close: () => sequelize.close(),
+  };
 }

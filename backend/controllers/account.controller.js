@@ -1,30 +1,17 @@
 import { userView } from '../views/user.view.js';
+import { changeOnly, pageOf } from './replies.js';
 
-export const createAccountController = ({ accounts, pushes }) => ({
+export const createAccountController = ({ accounts, deletions, pushes }) => ({
+  listDeletions: pageOf('deletions', deletions.list),
+  releaseDriver: changeOnly(deletions.releaseDriver),
+  requestDeletion: changeOnly(accounts.requestDeletion),
+  registerDevice: changeOnly(pushes.registerDevice),
+
   show(req, res) {
     res.json({ user: userView(req.user) });
   },
 
   async update(req, res) {
     res.json({ user: userView(await accounts.update(req.user, req.input)) });
-  },
-
-  async requestDeletion(req, res) {
-    await accounts.requestDeletion(req.user);
-    res.sendStatus(204);
-  },
-
-  async registerDevice(req, res) {
-    await pushes.registerDevice(req.user, req.input);
-    res.sendStatus(204);
-  },
-
-  async showPhoto(req, res) {
-    const jpeg = await accounts.readPhoto(req.input.id);
-    res.set({
-      'Cache-Control': 'private, max-age=86400, immutable',
-      'Cross-Origin-Resource-Policy': 'cross-origin',
-    });
-    res.type('jpeg').send(jpeg);
   },
 });

@@ -1,4 +1,4 @@
-export const createBookingController = ({ bookings, quotes, rides, roads }) => ({
+export const createBookingController = ({ bookings, quotes, rideReader, roads }) => ({
   async showNearestCar(req, res) {
     res.json({ pickupSeconds: await roads.pickupSeconds(req.input) });
   },
@@ -9,6 +9,6 @@ export const createBookingController = ({ bookings, quotes, rides, roads }) => (
 
   async book(req, res) {
     const rideId = await bookings.book(req.user, req.input);
-    res.json({ ride: await rides.read(req.user, rideId) });
+    res.json({ ride: await rideReader.read(req.user, rideId) });
   },
 });

@@ -1,28 +1,25 @@
-export function createDriverController({ rides, shifts, tracking }) {
-  async function showShift(req, res) {
-    res.json({ shift: await shifts.read(req.user.id) });
-  }
+import { pageOf, recordReplies } from './replies.js';
+
+export function createDriverController({ drivers }) {
+  const { show, createAndShow, changeAndShow } = recordReplies('driver', drivers.read);
 
   return {
-    showShift,
+    show,
+    list: pageOf('drivers', drivers.list),
+    create: createAndShow(drivers.create),
+    update: changeAndShow(drivers.update),
+    setPhoto: changeAndShow(drivers.setPhoto),
+    endShift: changeAndShow(drivers.endShift),
+    deactivate: changeAndShow(drivers.deactivate),
+    reactivate: changeAndShow(drivers.reactivate),
 
-    async switchShift(req, res) {
-      if (req.input.onShift) await shifts.start(req.user.id, req.input);
-      else await shifts.end(req.user.id, { by: 'driver' });
-      await showShift(req, res);
-    },
-
-    async updateShift(req, res) {
-      await shifts.update(req.user.id, req.input);
-      await showShift(req, res);
-    },
-
-    async recordFix(req, res) {
-      res.json(await tracking.recordFix(req.user.id, req.input));
-    },
-
-    async showToday(req, res) {
-      res.json(await rides.drivenToday(req.user.id));
+    async showPhoto(req, res) {
+      const jpeg = await drivers.readPhoto(req.input.id);
+      res.set({
+        'Cache-Control': 'private, max-age=86400, immutable',
+        'Cross-Origin-Resource-Policy': 'cross-origin',
+      });
+      res.type('jpeg').send(jpeg);
     },
   };
 }

@@ -16,9 +16,9 @@ function sendGzipped(req, res, gzipped) {
   else res.end(gunzipSync(gzipped));
 }
 
-export const mapController = ({ baseMap }) => ({
+export const createMapController = ({ baseMap }) => ({
   style(req, res) {
-    const mapUrl = `${req.protocol}://${req.host}${req.baseUrl}`;
+    const mapUrl = `${req.protocol}://${req.host}/map`;
     const scheme = req.query.scheme === 'dark' ? 'dark' : 'light';
     res.set('Cache-Control', KEEP.untilChanged).json(mapStyle(baseMap, { mapUrl, scheme }));
   },

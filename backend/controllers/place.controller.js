@@ -20,8 +20,8 @@ export const createPlaceController = ({ places }) => ({
     res.json({ savedPlace: await places.save(req.user.id, req.input) });
   },
 
-  async forget(req, res) {
-    await places.forget(req.user.id, req.input.id);
+  async remove(req, res) {
+    await places.remove(req.user.id, req.input.id);
     res.sendStatus(204);
   },
 });

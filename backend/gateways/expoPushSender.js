@@ -27,7 +27,14 @@ const toExpoMessage = ({ token, role, title, body, data, lifeMs }) => ({
 const UNKNOWN_DEVICE = 'DeviceNotRegistered';
 const failure = (error) => ({ status: 'error', details: { error } });
 
-/** A PushSender on Expo's push service. */
+/**
+ * A PushSender has two methods. `send(messages)` takes `{ token, role, title, body, data, lifeMs }`
+ * for each device, and gives `tickets`, an `{ id, token }` for each message that was accepted, and
+ * `deadTokens`, which will never work again. One bad token does not fail the others. Some time
+ * later, `findDeadTokens(tickets)` gives the tokens that delivery has shown to be dead.
+ *
+ * This one uses Expo's push service.
+ */
 export function createExpoPushSender({ accessToken, logger }) {
   const httpAgent = new Agent({ headersTimeout: ANSWER_WITHIN_MS, bodyTimeout: ANSWER_WITHIN_MS });
   const expo = new Expo({ accessToken, httpAgent });

@@ -1,4 +1,10 @@
-/** An SmsSender for any gateway that speaks Kannel's sendsms HTTP interface. */
+/**
+ * An SmsSender has one method. `send({ to, text }, { signal })` takes an E.164 number, and resolves
+ * once the gateway has accepted the text, which does not mean that it has arrived. It rejects if the
+ * gateway refuses or `signal` aborts. Its errors are logged, so they hold no number, text or password.
+ *
+ * This one is for any gateway that speaks Kannel's sendsms HTTP interface.
+ */
 export const createKannelSmsSender = ({ url, username, password, from }) => ({
   async send({ to, text }, { signal }) {
     const request = new URL(url);

@@ -6,12 +6,20 @@ const EVERY_HOUR = '17 * * * *';
 const EVERY_NIGHT = '47 6 * * *';
 
 /** Sweeps over what the database says is due. Any number of servers may run them side by side. */
-export function createJobs({ services, background, logger }) {
-  const { assignments, dispatch, erasure, pushes, roads, shifts } = services;
+export function createJobs({
+  background,
+  logger,
+  assignments,
+  dispatch,
+  erasure,
+  pushes,
+  roads,
+  shifts,
+}) {
   const jobs = [
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
     [EVERY_SECOND, 'giving up on unserved rides', assignments.giveUpOnUnserved],
-    // These two also run on every relevant piece of news; the schedule catches what a crash dropped.
+    // These two also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
     [EVERY_SECOND, 'sending pushes', pushes.sendDue],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],

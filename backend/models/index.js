@@ -1,10 +1,12 @@
 import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
-import { opsQueries } from './ops/index.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
+import { dayCloseQueries } from './queries/dayClose.queries.js';
+import { figureQueries } from './queries/figure.queries.js';
+import { liveQueries } from './queries/live.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -52,7 +54,9 @@ export function defineModels(connection) {
   return {
     ...models,
     ...connection,
-    ops: opsQueries(connection),
-    transaction: (work) => connection.sequelize.transaction(work),
+    // Reports read across many tables, so their queries belong to no one model.
+    dayClose: dayCloseQueries(connection.sql),
+    figures: figureQueries(connection.sql),
+    live: liveQueries(connection.sql),
   };
 }

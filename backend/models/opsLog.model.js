@@ -1,8 +1,19 @@
 import { DataTypes } from 'sequelize';
 import { serialKey } from './columns.js';
+import { selectPage } from './queries/selectPage.js';
 
-export const defineOpsLog = ({ sequelize }) =>
-  sequelize.define(
+const ENTRIES = {
+  columns: `
+    l.id, l.created_at AS "createdAt", l.action, l.subject_type AS "subjectType",
+    l.subject_id AS "subjectId", l.details ->> 'label' AS label, l.details -> 'changes' AS changes,
+    (SELECT first_name FROM users WHERE id = l.actor_id) AS "actorName"`,
+  from: 'ops_log l',
+  order: { 'l.id': 'bigint' },
+  newestFirst: true,
+};
+
+export function defineOpsLog({ sequelize, sql }) {
+  const OpsLog = sequelize.define(
     'OpsLog',
     {
       id: serialKey(),
@@ -15,3 +26,14 @@ export const defineOpsLog = ({ sequelize }) =>
     },
     { tableName: 'ops_log' },
   );
+
+  return Object.assign(OpsLog, {
+    readPage(filters) {
+      const where = [
+        filters.actorId && 'l.actor_id = $actorId',
+        filters.subjectType && 'l.subject_type = $subjectType',
+      ];
+      return selectPage(sql, { ...ENTRIES, where }, filters);
+    },
+  });
+}

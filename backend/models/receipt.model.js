@@ -3,7 +3,10 @@ import { primaryKey } from './columns.js';
 
 export const receiptNumber = (count) => `TY-${String(count).padStart(7, '0')}`;
 
-export function defineReceipt({ sequelize, prepare }) {
+const RAISE_COUNTER = `
+  UPDATE receipt_counter SET last_number = last_number + 1 RETURNING last_number AS count`;
+
+export function defineReceipt({ sequelize, sql }) {
   const Receipt = sequelize.define('Receipt', {
     rideId: primaryKey(DataTypes.UUID),
     number: DataTypes.TEXT,
@@ -12,12 +15,10 @@ export function defineReceipt({ sequelize, prepare }) {
     issuedAt: DataTypes.DATE,
   });
 
-  const raiseCounter = prepare(
-    'UPDATE receipt_counter SET last_number = last_number + 1 RETURNING last_number',
-  );
-
-  Receipt.takeNumber = async (transaction) =>
-    receiptNumber((await raiseCounter([], transaction))[0].last_number);
-
-  return Receipt;
+  return Object.assign(Receipt, {
+    async takeNumber(transaction) {
+      const [{ count }] = await sql(RAISE_COUNTER, {}, transaction);
+      return receiptNumber(count);
+    },
+  });
 }

@@ -1,9 +1,10 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
-import { rideDispatchQueries } from './rideDispatch.queries.js';
-import { rideReadingQueries } from './rideReading.queries.js';
+import { rideDispatchQueries } from './queries/rideDispatch.queries.js';
+import { rideReadingQueries } from './queries/rideReading.queries.js';
+import { rideSearchQueries } from './queries/rideSearch.queries.js';
 
-export function defineRide({ sequelize, prepare }) {
+export function defineRide({ sequelize, sql }) {
   const Ride = sequelize.define('Ride', {
     id: uuidKey(),
     serial: DataTypes.BIGINT,
@@ -27,12 +28,18 @@ export function defineRide({ sequelize, prepare }) {
     deadlineAt: DataTypes.DATE,
     cardDeclinedAt: DataTypes.DATE,
     cancelledBy: DataTypes.TEXT,
-    cancelReason: DataTypes.TEXT,
+    cancelCode: DataTypes.TEXT,
+    cancelNote: DataTypes.TEXT,
     lostDriverId: DataTypes.UUID,
     promisedPickupSeconds: DataTypes.INTEGER,
     etaSeconds: DataTypes.INTEGER,
     etaRoutedAt: DataTypes.DATE,
   });
 
-  return Object.assign(Ride, rideReadingQueries(prepare), rideDispatchQueries(prepare));
+  return Object.assign(
+    Ride,
+    rideReadingQueries(sql),
+    rideDispatchQueries(sql),
+    rideSearchQueries(sql),
+  );
 }

@@ -1,7 +1,29 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
+import { selectPage } from './queries/selectPage.js';
 
-export function defineUser({ sequelize }) {
+const OPS_ACCOUNTS = {
+  columns: `
+    id, first_name AS "firstName", phone, created_at AS "createdAt",
+    deactivated_at AS "deactivatedAt"`,
+  from: 'users',
+  where: ["role = 'ops'"],
+  order: { 'lower(first_name)': 'text', id: 'uuid' },
+};
+
+const OPS_CHOICES = `
+  SELECT id AS value, first_name AS label FROM users WHERE role = 'ops' ORDER BY label`;
+
+const DELETIONS = {
+  columns: `
+    u.id AS "userId", u.role, coalesce(d.full_name, u.first_name) AS name,
+    u.deletion_requested_at AS "requestedAt"`,
+  from: 'users u LEFT JOIN drivers d ON d.user_id = u.id',
+  where: ['u.deletion_requested_at IS NOT NULL', 'u.erased_at IS NULL'],
+  order: { 'u.deletion_requested_at': 'timestamptz', 'u.id': 'uuid' },
+};
+
+export function defineUser({ sequelize, sql }) {
   const User = sequelize.define('User', {
     id: uuidKey(),
     phone: DataTypes.TEXT,
@@ -14,9 +36,13 @@ export function defineUser({ sequelize }) {
     erasedAt: DataTypes.DATE,
   });
 
-  /** The account that a number signs in to. One that awaits erasure has given its number up. */
-  User.findByPhone = (phone, options) =>
-    User.findOne({ where: { phone, deletionRequestedAt: null }, ...options });
+  return Object.assign(User, {
+    /** The account that a number signs in to. One that awaits erasure has given its number up. */
+    findByPhone: (phone, options) =>
+      User.findOne({ where: { phone, deletionRequestedAt: null }, ...options }),
 
-  return User;
+    readOpsPage: (page) => selectPage(sql, OPS_ACCOUNTS, page),
+    readOpsChoices: () => sql(OPS_CHOICES),
+    readDeletionPage: (page) => selectPage(sql, DELETIONS, page),
+  });
 }

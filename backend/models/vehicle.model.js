@@ -1,8 +1,34 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
+import { selectPage } from './queries/selectPage.js';
+import { matchesSearch } from './queries/wordSearch.js';
 
-export const defineVehicle = ({ sequelize }) =>
-  sequelize.define('Vehicle', {
+const VEHICLES = {
+  columns: `
+    v.id, v.model, v.plate, v.colour, v.seats, v.electric, v.retired_at AS "retiredAt",
+    (SELECT full_name FROM drivers WHERE vehicle_id = v.id AND on_shift) AS "onShiftWith",
+    ARRAY(
+      SELECT d.full_name FROM drivers d JOIN users u ON u.id = d.user_id
+      WHERE d.vehicle_id = v.id AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL
+      ORDER BY 1
+    ) AS "driverNames"`,
+  from: 'vehicles v',
+  order: { 'v.plate_key': 'text', 'v.id': 'uuid' },
+};
+
+const VEHICLE_STATUSES = {
+  in_service: 'v.retired_at IS NULL',
+  retired: 'v.retired_at IS NOT NULL',
+};
+
+const ONE_VEHICLE = `SELECT ${VEHICLES.columns} FROM ${VEHICLES.from} WHERE v.id = $id`;
+
+const CHOICES = `
+  SELECT id AS value, plate || ' · ' || model AS label FROM vehicles
+  WHERE retired_at IS NULL ORDER BY label`;
+
+export function defineVehicle({ sequelize, sql }) {
+  const Vehicle = sequelize.define('Vehicle', {
     id: uuidKey(),
     model: DataTypes.TEXT,
     plate: DataTypes.TEXT,
@@ -11,3 +37,15 @@ export const defineVehicle = ({ sequelize }) =>
     electric: DataTypes.BOOLEAN,
     retiredAt: DataTypes.DATE,
   });
+
+  return Object.assign(Vehicle, {
+    read: async (id) => (await sql(ONE_VEHICLE, { id }))[0],
+    readChoices: () => sql(CHOICES),
+
+    readPage(filters) {
+      const search = filters.q && matchesSearch('v.plate', 'v.model', 'v.colour');
+      const where = [VEHICLE_STATUSES[filters.status], search];
+      return selectPage(sql, { ...VEHICLES, where }, filters);
+    },
+  });
+}

@@ -9,18 +9,17 @@ const CHECK_EVERY_MS = 5 * SECOND;
 const RETRY_AFTER_MS = SECOND / 2;
 
 /**
- * News between servers, over LISTEN/NOTIFY. The topics are:
+ * Events between servers, over LISTEN/NOTIFY. The topics are:
  *
  *   ride      { id, version, status, riderId, driverId, pushDue }
  *   location  { riderId, driverId, offRoad, position }
  *   shift     { driverId }
  *   sessions  { userId }, some of whose sessions ended
  *   service   the areas or the settings changed
- *   resync    { since }, local only: news sent after that time may have been missed
+ *   resync    { since }, local only: events sent after that time may have been missed
  */
 export function createEventBus({ databaseUrl, db, clock, logger }) {
   const subscribers = new EventEmitter();
-  const notify = db.prepare(`SELECT pg_notify('${CHANNEL}', $1)`);
   let listener = null;
   let lastAnsweredAt;
   let timer;
@@ -91,7 +90,10 @@ export function createEventBus({ databaseUrl, db, clock, logger }) {
     },
     isListening: () => listener !== null,
     on: (topic, subscriber) => subscribers.on(topic, subscriber),
-    /** Inside a transaction, the news goes out only if that commits. */
-    publish: (topic, news, transaction) => notify([JSON.stringify([topic, news])], transaction),
+    /** Inside a transaction, the event goes out only if that commits. */
+    publish(topic, event, transaction) {
+      const payload = JSON.stringify([topic, event]);
+      return db.sql(`SELECT pg_notify('${CHANNEL}', $payload)`, { payload }, transaction);
+    },
   };
 }

@@ -6,13 +6,13 @@ import { rideView } from '../views/ride.view.js';
 // Covers transactions that were still open when the connection broke, and clocks that differ.
 const RESYNC_MARGIN_MS = MINUTE;
 
-/** Turns news from the bus into socket messages, each for those who may see it. */
+/** Turns events from the bus into socket messages, each for those who may see it. */
 export function relayToSockets({ bus, hub, db, shifts, background }) {
   async function sendRide(id) {
     const ride = await db.Ride.read(id);
     const stateFor = (role) => ({ type: 'ride.state', ride: rideView(ride, role) });
-    hub.sendToUser(ride.summary.riderId, stateFor('rider'));
-    hub.sendToUser(ride.summary.driverId, stateFor('driver'));
+    hub.sendToUser(ride.riderId, stateFor('rider'));
+    hub.sendToUser(ride.driverId, stateFor('driver'));
     hub.sendToOps(stateFor('ops'));
   }
 
@@ -47,7 +47,7 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     for (const { userId } of drivers) await sendShift(userId);
   }
 
-  // Messages about one ride or shift go out in order, so the last that a client hears is the truth.
+  // Messages about one ride or shift go out in order, so a client ends on the current state.
   const lastInLine = new Map();
 
   function relayInOrder(subject, relay) {

@@ -118,7 +118,7 @@ export function createSocketHub({ server, sessions, clock, background }) {
 
   return {
     userIds: () => [...byUser.keys()],
-    /** Whether news about these users would reach anyone on this server. */
+    /** Whether a message about these users would reach anyone on this server. */
     isWatching: (...userIds) => ops.size > 0 || userIds.some((id) => byUser.has(id)),
     sendToUser: (userId, message) => send(byUser.get(userId) ?? [], message),
     sendToOps: (message) => send(ops, message),

@@ -1,8 +1,7 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
-import { createAccountController } from '../controllers/account.controller.js';
-import { validate } from '../middlewares/validate.middleware.js';
-import { id, language, line } from './fields.js';
+import { validate, validateById } from '../middlewares/validate.middleware.js';
+import { cursor, language, line } from './fields.js';
 
 // A blank name is an error here, not a field left out.
 const profile = Joi.object({ firstName: line(MAX_LENGTH.firstName).empty(), language }).or(
@@ -15,8 +14,8 @@ const device = {
   platform: Joi.string().valid('ios', 'android', 'web').required(),
 };
 
-export function addAccountRoutes(router, { allow, services }) {
-  const account = createAccountController(services);
+export function addAccountRoutes(router, allow, account) {
+  const ops = allow.roles('ops');
 
   router.get('/me', allow.signedIn, account.show);
   router.patch('/me', allow.signedIn, validate({ body: profile }), account.update);
@@ -27,5 +26,7 @@ export function addAccountRoutes(router, { allow, services }) {
     validate({ body: device }),
     account.registerDevice,
   );
-  router.get('/photos/:id', allow.anyone, validate({ params: { id } }), account.showPhoto);
+
+  router.get('/ops/deletions', ops, validate({ query: { cursor } }), account.listDeletions);
+  router.post('/ops/deletions/:id/release', ops, validateById(), account.releaseDriver);
 }

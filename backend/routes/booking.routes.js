@@ -1,13 +1,11 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
-import { createBookingController } from '../controllers/booking.controller.js';
 import { validate } from '../middlewares/validate.middleware.js';
 import { id, line, place, point } from './fields.js';
 
 const trip = { pickup: place.required(), dropoff: place.required() };
 const booking = { quoteId: id.required(), pickupNote: line(MAX_LENGTH.pickupNote) };
 
-export function addBookingRoutes(router, { allow, services }) {
-  const bookings = createBookingController(services);
+export function addBookingRoutes(router, allow, bookings) {
   const riders = allow.roles('rider');
 
   router.get('/cars/nearest', riders, validate({ query: point }), bookings.showNearestCar);

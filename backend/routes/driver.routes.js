@@ -1,36 +1,69 @@
+import { MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
-import { createDriverController } from '../controllers/driver.controller.js';
-import { validate } from '../middlewares/validate.middleware.js';
-import { ageMs, lat, lng, point } from './fields.js';
+import { upload, validate, validateById } from '../middlewares/validate.middleware.js';
+import {
+  callableNumber,
+  clearable,
+  cursor,
+  day,
+  id,
+  line,
+  oneOf,
+  phone,
+  searchWords,
+} from './fields.js';
 
-const batteryPercent = Joi.number().integer().min(0).max(100).empty(null);
-const neededToStart = (field) => field.when('onShift', { is: true, then: Joi.required() });
-
-const shiftSwitch = {
-  onShift: Joi.boolean().required(),
-  lat: neededToStart(lat),
-  lng: neededToStart(lng),
-  batteryPercent,
+const filters = {
+  q: searchWords,
+  status: oneOf('active', 'on_shift', 'unchecked', 'deactivated').default('active'),
+  cursor,
 };
 
-const shiftUpdate = Joi.object({
-  pause: Joi.valid('break', 'charging', null),
-  batteryPercent,
-}).or('pause', 'batteryPercent');
+const clockTime = Joi.string()
+  .trim()
+  .replace(/^(\d)(?=[:.])/, '0$1')
+  .replace('.', ':')
+  .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
+  .message('{#label} must be a time such as 07:30')
+  .required();
 
-const fix = point.keys({
-  // A phone that stands still reports a heading of -1.
-  heading: Joi.number().min(0).max(360).custom(Math.round).failover(null),
-  ageMs,
+const hours = Joi.object({
+  start: clockTime,
+  end: clockTime
+    .invalid(Joi.ref('start'))
+    .messages({ 'any.invalid': 'a shift cannot end when it starts' }),
+  days: Joi.array().items(Joi.number().integer().min(1).max(7)).min(1).unique().sort().required(),
 });
 
-export function addDriverRoutes(router, { allow, services }) {
-  const driver = createDriverController(services);
-  const drivers = allow.roles('driver');
+const details = Joi.object({
+  phone,
+  fullName: line(MAX_LENGTH.fullName),
+  vehicleId: clearable(id),
+  workPhone: clearable(callableNumber),
+  vettedOn: clearable(day),
+  trainedOn: clearable(day),
+  hours: clearable(hours),
+  convertRider: Joi.boolean(),
+});
 
-  router.post('/driver/location', drivers, validate({ body: fix }), driver.recordFix);
-  router.get('/driver/shift', drivers, driver.showShift);
-  router.put('/driver/shift', drivers, validate({ body: shiftSwitch }), driver.switchShift);
-  router.patch('/driver/shift', drivers, validate({ body: shiftUpdate }), driver.updateShift);
-  router.get('/driver/today', drivers, driver.showToday);
+const newDriver = details.fork(['phone', 'fullName'], (field) => field.required());
+
+export function addDriverRoutes(router, allow, drivers) {
+  const ops = allow.roles('ops');
+
+  router.get('/photos/:id', allow.anyone, validateById(), drivers.showPhoto);
+  router.get('/ops/drivers', ops, validate({ query: filters }), drivers.list);
+  router.post('/ops/drivers', ops, validate({ body: newDriver }), drivers.create);
+  router.get('/ops/drivers/:id', ops, validateById(), drivers.show);
+  router.patch('/ops/drivers/:id', ops, validateById(details), drivers.update);
+  router.post('/ops/drivers/:id/photo', ops, validateById(), upload, drivers.setPhoto);
+  router.delete('/ops/drivers/:id/photo', ops, validateById(), drivers.setPhoto);
+  router.post('/ops/drivers/:id/end-shift', ops, validateById(), drivers.endShift);
+  router.post(
+    '/ops/drivers/:id/deactivate',
+    ops,
+    validateById({ despiteRide: Joi.boolean() }),
+    drivers.deactivate,
+  );
+  router.post('/ops/drivers/:id/reactivate', ops, validateById(), drivers.reactivate);
 }

@@ -1,6 +1,10 @@
 import { LANGUAGES } from '@tyari/common/i18n.js';
 import { MAX_LENGTH } from '@tyari/common/limits.js';
+import { isMatch } from 'date-fns/isMatch';
 import Joi from 'joi';
+import { parsePhone } from '../utils/phone.js';
+
+const LONGEST_CURSOR = 1000;
 
 // PostgreSQL refuses a NUL, and direction overrides would garble the text around a name.
 const UNPRINTABLE = /(?!\s)\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
@@ -56,3 +60,31 @@ export const money = Joi.alternatives(
     .required(),
   Joi.number().strict().min(0),
 );
+
+/** For a change: a field that is left out stays as it is, and a null or blank one is emptied. */
+export const clearable = (schema) => Joi.alternatives(schema.empty(['', null]).default(null));
+
+export const oneOf = (...values) =>
+  Joi.string()
+    .empty('')
+    .valid(...values);
+export const optionalId = id.empty('');
+// Numbers are stored as +597…, which people also dial as 00597….
+export const searchWords = line(MAX_LENGTH.search).replace(/^00 ?597/, '+597');
+export const cursor = Joi.string().empty('').max(LONGEST_CURSOR);
+
+export const day = Joi.string()
+  .trim()
+  .empty('')
+  .custom((text, helpers) =>
+    /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isMatch(text, 'yyyy-MM-dd')
+      ? text
+      : helpers.message('{#label} must be a date such as 2027-01-31'),
+  );
+
+export const days = { from: day, to: day };
+
+/** A number to call, so a landline will do. */
+export const callableNumber = phone
+  .custom((text) => parsePhone(text).number)
+  .message('no such phone number exists');

@@ -1,90 +1,101 @@
-import compression from 'compression';
-import cors from 'cors';
-import express from 'express';
-import helmet from 'helmet';
-import { createAccessGuards } from '../middlewares/access.middleware.js';
-import { notFound, replyWithError } from '../middlewares/error.middleware.js';
-import { logRequests, stampReply } from '../middlewares/request.middleware.js';
+import { createAccountController } from '../controllers/account.controller.js';
+import { createAreaController } from '../controllers/area.controller.js';
+import { createAuthController } from '../controllers/auth.controller.js';
+import { createBookingController } from '../controllers/booking.controller.js';
+import { createCompanyController } from '../controllers/company.controller.js';
+import { createDayCloseController } from '../controllers/dayClose.controller.js';
+import { createDriverController } from '../controllers/driver.controller.js';
+import { createFeedbackController } from '../controllers/feedback.controller.js';
+import { createMapController } from '../controllers/map.controller.js';
+import { createPaymentController } from '../controllers/payment.controller.js';
+import { createPlaceController } from '../controllers/place.controller.js';
+import { createReportController } from '../controllers/report.controller.js';
+import { createRideController } from '../controllers/ride.controller.js';
+import { createRideSearchController } from '../controllers/rideSearch.controller.js';
+import { createShareController } from '../controllers/share.controller.js';
+import { createShiftController } from '../controllers/shift.controller.js';
+import { createStaffController } from '../controllers/staff.controller.js';
+import { createStatusController } from '../controllers/status.controller.js';
+import { createVehicleController } from '../controllers/vehicle.controller.js';
 import { addAccountRoutes } from './account.routes.js';
+import { addAreaRoutes } from './area.routes.js';
 import { addAuthRoutes } from './auth.routes.js';
 import { addBookingRoutes } from './booking.routes.js';
+import { addCompanyRoutes } from './company.routes.js';
+import { addDayCloseRoutes } from './dayClose.routes.js';
 import { addDriverRoutes } from './driver.routes.js';
-import { mapRoutes } from './map.routes.js';
-import { OPS_ROUTES } from './ops/index.js';
+import { addFeedbackRoutes } from './feedback.routes.js';
+import { addMapRoutes } from './map.routes.js';
 import { addPageRoutes } from './page.routes.js';
+import { addPaymentRoutes } from './payment.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
+import { addReportRoutes } from './report.routes.js';
 import { addRideRoutes } from './ride.routes.js';
+import { addRideSearchRoutes } from './rideSearch.routes.js';
 import { addShareRoutes } from './share.routes.js';
+import { addShiftRoutes } from './shift.routes.js';
+import { addStaffRoutes } from './staff.routes.js';
 import { addStatusRoutes } from './status.routes.js';
+import { addVehicleRoutes } from './vehicle.routes.js';
 
-const LARGEST_JSON_BODY = '100kb';
-// Half the work of the default level, for a tenth more bytes.
-const GZIP_LEVEL = 2;
+/** Gives each group of routes its controller, and each controller its services. */
+export function addRoutes(app, { allow, services, baseMap, adminDir }) {
+  const {
+    accounts,
+    alerts,
+    areas,
+    assignments,
+    auth,
+    bookings,
+    companySettings,
+    dayClose,
+    deletions,
+    drivers,
+    feedback,
+    figures,
+    health,
+    live,
+    opsLog,
+    payments,
+    places,
+    pushes,
+    quotes,
+    receipts,
+    rideReader,
+    rideSearch,
+    rideSteps,
+    roads,
+    sessions,
+    shares,
+    shifts,
+    staff,
+    tracking,
+    vehicles,
+  } = services;
 
-const ROUTES = [
-  addDriverRoutes,
-  addAccountRoutes,
-  addBookingRoutes,
-  addPlaceRoutes,
-  addRideRoutes,
-  addShareRoutes,
-  addAuthRoutes,
-  addStatusRoutes,
-  ...OPS_ROUTES,
-  addPageRoutes,
-];
-
-const securityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'self'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      workerSrc: ["'self'", 'blob:'],
-      baseUri: ["'none'"],
-      formAction: ["'self'"],
-      frameAncestors: ["'none'"],
-      objectSrc: ["'none'"],
-    },
-  },
-  // These do nothing for us in today's browsers, and would ride along on every reply to a phone.
-  originAgentCluster: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
-});
-
-export function createHttpApp({
-  services,
-  settings,
-  clock,
-  logger,
-  baseMap,
-  adminDir,
-  extraRoutes,
-}) {
-  const allow = createAccessGuards({ ...services, ...settings });
-  const app = express();
-  app.set('trust proxy', settings.trustedProxies);
-  app.disable('x-powered-by');
-  app.disable('etag');
-
-  app.use(
-    stampReply(clock),
-    logRequests(logger),
-    securityHeaders,
-    compression({ level: GZIP_LEVEL }),
+  // Express tries routes in order, so the busiest come first.
+  addShiftRoutes(app, allow, createShiftController({ rideReader, shifts, tracking }));
+  addAccountRoutes(app, allow, createAccountController({ accounts, deletions, pushes }));
+  addBookingRoutes(app, allow, createBookingController({ bookings, quotes, rideReader, roads }));
+  addPlaceRoutes(app, allow, createPlaceController({ places }));
+  addRideRoutes(app, allow, createRideController({ assignments, rideReader, rideSteps }));
+  addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));
+  addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideReader }));
+  addShareRoutes(app, allow, createShareController({ shares }));
+  addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
+  addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));
+  addReportRoutes(app, allow, createReportController({ alerts, figures, live }));
+  addRideSearchRoutes(app, allow, createRideSearchController({ rideSearch }));
+  addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
+  addDriverRoutes(app, allow, createDriverController({ drivers }));
+  addVehicleRoutes(app, allow, createVehicleController({ vehicles }));
+  addAreaRoutes(app, allow, createAreaController({ areas }));
+  addStaffRoutes(app, allow, createStaffController({ staff }));
+  addCompanyRoutes(
+    app,
+    allow,
+    createCompanyController({ companySettings, opsLog, drivers, vehicles, staff }),
   );
-  if (settings.corsOrigins.length > 0) {
-    app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'X-Server-Time', maxAge: 3600 }));
-  }
-  app.use(express.json({ limit: LARGEST_JSON_BODY }));
-
-  for (const addRoutes of [...ROUTES, ...extraRoutes])
-    addRoutes(app, { allow, services, adminDir });
-  app.use('/map', allow.anyone, mapRoutes({ baseMap }));
-
-  app.use(notFound, replyWithError(logger));
-  return app;
+  addMapRoutes(app, allow, createMapController({ baseMap }));
+  addPageRoutes(app, allow, adminDir);
 }

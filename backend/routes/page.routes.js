@@ -2,7 +2,7 @@ import path from 'node:path';
 import express from 'express';
 
 /** The built admin, and the "Share trip" page that is built with it. */
-export function addPageRoutes(router, { allow, adminDir }) {
+export function addPageRoutes(router, allow, adminDir) {
   const page = (file) => (req, res) =>
     res.set('X-Robots-Tag', 'noindex').sendFile(file, { root: adminDir });
 

@@ -1,9 +1,8 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
-import { createPlaceController } from '../controllers/place.controller.js';
-import { validate } from '../middlewares/validate.middleware.js';
-import { SAVED_PLACE_KINDS } from '../services/place.service.js';
-import { id, lat, line, lng, place, point } from './fields.js';
+import { validate, validateById } from '../middlewares/validate.middleware.js';
+import { SAVED_PLACE_KINDS } from '../services/booking/place.service.js';
+import { lat, line, lng, place, point } from './fields.js';
 
 const search = Joi.object({ q: line(MAX_LENGTH.search).default(''), lat, lng }).and('lat', 'lng');
 
@@ -19,8 +18,7 @@ const savedPlace = {
   place: place.required(),
 };
 
-export function addPlaceRoutes(router, { allow, services }) {
-  const places = createPlaceController(services);
+export function addPlaceRoutes(router, allow, places) {
   const riders = allow.roles('rider');
 
   router.get('/places', allow.signedIn, validate({ query: search }), places.search);
@@ -28,5 +26,5 @@ export function addPlaceRoutes(router, { allow, services }) {
   router.get('/places/recent', riders, places.listRecent);
   router.get('/me/places', riders, places.listSaved);
   router.post('/me/places', riders, validate({ body: savedPlace }), places.save);
-  router.delete('/me/places/:id', riders, validate({ params: { id } }), places.forget);
+  router.delete('/me/places/:id', riders, validateById(), places.remove);
 }

@@ -1,10 +1,7 @@
-import { createShareController } from '../controllers/share.controller.js';
-import { validate } from '../middlewares/validate.middleware.js';
-import { id } from './fields.js';
+import { validateById } from '../middlewares/validate.middleware.js';
 
-export function addShareRoutes(router, { allow, services }) {
-  const shares = createShareController(services);
-  const ownRide = [allow.roles('rider'), validate({ params: { id } })];
+export function addShareRoutes(router, allow, shares) {
+  const ownRide = [allow.roles('rider'), validateById()];
 
   router.post('/rides/:id/share', ownRide, shares.start);
   router.delete('/rides/:id/share', ownRide, shares.stop);

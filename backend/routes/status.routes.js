@@ -1,8 +1,4 @@
-import { createStatusController } from '../controllers/status.controller.js';
-
-export function addStatusRoutes(router, { allow, services }) {
-  const status = createStatusController(services);
-
+export function addStatusRoutes(router, allow, status) {
   router.get('/health', allow.anyone, status.showHealth);
   router.get('/service', allow.anyone, status.showService);
 }

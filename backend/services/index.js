@@ -1,58 +1,137 @@
-import { createAccountService } from './account.service.js';
-import { createAssignmentService } from './assignment.service.js';
-import { createAuthService } from './auth.service.js';
-import { createBookingService } from './booking.service.js';
-import { createDispatchService } from './dispatch.service.js';
-import { createErasureService } from './erasure.service.js';
-import { createHealthService } from './health.service.js';
-import { createRideMover } from './moveRide.js';
-import { createOperationService } from './operation.service.js';
-import { createOpsServices } from './ops/index.js';
-import { createOpsLogService } from './opsLog.service.js';
-import { createPaymentService } from './payment.service.js';
-import { createPlaceService } from './place.service.js';
-import { createPushService } from './push.service.js';
-import { createQuoteService } from './quote.service.js';
-import { createRideService } from './ride.service.js';
-import { createRoadService } from './road.service.js';
-import { createSessionService } from './session.service.js';
-import { createShareService } from './share.service.js';
-import { createShiftService } from './shift.service.js';
-import { createSignInCodeService } from './signInCode.service.js';
-import { createTrackingService } from './tracking.service.js';
-import { createTripService } from './trip.service.js';
+import { createAccountService } from './accounts/account.service.js';
+import { createAuthService } from './accounts/auth.service.js';
+import { createDeletionService } from './accounts/deletion.service.js';
+import { createErasureService } from './accounts/erasure.service.js';
+import { createSessionService } from './accounts/session.service.js';
+import { createSignInCodeService } from './accounts/signInCode.service.js';
+import { createStaffService } from './accounts/staff.service.js';
+import { createBookingService } from './booking/booking.service.js';
+import { createPlaceService } from './booking/place.service.js';
+import { createQuoteService } from './booking/quote.service.js';
+import { createAreaService } from './company/area.service.js';
+import { createCompanySettingsService } from './company/companySettings.service.js';
+import { createOpsLogService } from './company/opsLog.service.js';
+import { createAssignmentService } from './dispatch/assignment.service.js';
+import { createDispatchService } from './dispatch/dispatch.service.js';
+import { createRoadService } from './dispatch/road.service.js';
+import { createDriverService } from './fleet/driver.service.js';
+import { createShiftService } from './fleet/shift.service.js';
+import { createTrackingService } from './fleet/tracking.service.js';
+import { createVehicleService } from './fleet/vehicle.service.js';
+import { createDayCloseService } from './money/dayClose.service.js';
+import { createPaymentService } from './money/payment.service.js';
+import { createReceiptService } from './money/receipt.service.js';
+import { createPushService } from './notify/push.service.js';
+import { createAlertService } from './reports/alert.service.js';
+import { createFigureService } from './reports/figure.service.js';
+import { createHealthService } from './reports/health.service.js';
+import { createLiveService } from './reports/live.service.js';
+import { createFeedbackService } from './rides/feedback.service.js';
+import { createRideMover } from './rides/moveRide.js';
+import { createRideReaderService } from './rides/rideReader.service.js';
+import { createRideSearchService } from './rides/rideSearch.service.js';
+import { createRideStepService } from './rides/rideStep.service.js';
+import { createShareService } from './rides/share.service.js';
 
-// Each service is handed the backend's parts and the services above it, so none can form a circle.
-const SERVICES = {
-  health: createHealthService,
-  opsLog: createOpsLogService,
-  operation: createOperationService,
-  sessions: createSessionService,
-  signInCodes: createSignInCodeService,
-  auth: createAuthService,
-  places: createPlaceService,
-  roads: createRoadService,
-  quotes: createQuoteService,
-  bookings: createBookingService,
-  rides: createRideService,
-  shares: createShareService,
-  moveRide: createRideMover,
-  assignments: createAssignmentService,
-  dispatch: createDispatchService,
-  trips: createTripService,
-  payments: createPaymentService,
-  tracking: createTrackingService,
-  shifts: createShiftService,
-  pushes: createPushService,
-  accounts: createAccountService,
-  erasure: createErasureService,
-  ops: createOpsServices,
-};
+/** Every service is handed what it uses by name, and can use only those above it. */
+export function createServices({
+  db,
+  bus,
+  clock,
+  logger,
+  background,
+  smsLimits,
+  smsSender,
+  pushSender,
+  routeEngine,
+  geocoder,
+}) {
+  // The company
+  const opsLog = createOpsLogService({ db, clock });
+  const companySettings = createCompanySettingsService({ db, bus, opsLog });
+  const areas = createAreaService({ db, bus, clock, opsLog });
 
-export function createServices(parts) {
-  const services = {};
-  for (const [name, create] of Object.entries(SERVICES)) {
-    services[name] = create({ ...parts, ...services });
-  }
-  return services;
+  // Signing in
+  const sessions = createSessionService({ db, bus, clock });
+  const signInCodes = createSignInCodeService({ db, clock, logger, smsLimits, smsSender });
+  const auth = createAuthService({ db, clock, sessions, signInCodes });
+  const staff = createStaffService({ db, clock, opsLog, sessions });
+
+  // Rides
+  const { withLockedRide, moveRide } = createRideMover({ db, bus, clock, opsLog });
+  const rideSteps = createRideStepService({ db, clock, withLockedRide, moveRide });
+  const rideReader = createRideReaderService({ db, clock });
+  const rideSearch = createRideSearchService({ db, clock, rideReader });
+  const shares = createShareService({ db, rideReader });
+  const feedback = createFeedbackService({ db, clock, opsLog, withLockedRide, moveRide });
+
+  // Dispatch
+  const roads = createRoadService({ db, clock, routeEngine, companySettings });
+  const assignments = createAssignmentService({ db, bus, clock, withLockedRide, moveRide });
+  const dispatch = createDispatchService({ db, bus, clock, background, roads, assignments });
+
+  // Booking
+  const places = createPlaceService({ db, geocoder, areas });
+  const quotes = createQuoteService({ db, clock, areas, roads });
+  const bookings = createBookingService({ db, bus, clock, quotes });
+
+  // Money
+  const receipts = createReceiptService({ db, companySettings, rideReader });
+  const payments = createPaymentService({ db, clock, receipts, withLockedRide, moveRide });
+  const dayClose = createDayCloseService({ db, clock });
+
+  // The fleet
+  const tracking = createTrackingService({ db, bus, clock, background, roads });
+  const shifts = createShiftService({ db, bus, clock, assignments });
+  const vehicles = createVehicleService({ db, bus, clock, opsLog });
+  const drivers = createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts });
+
+  // Notifications
+  const pushes = createPushService({ db, bus, clock, background, pushSender });
+
+  // Closing accounts
+  const accounts = createAccountService({ db, clock, sessions, shifts });
+  const erasure = createErasureService({ db, clock });
+  const deletions = createDeletionService({ db, clock, opsLog, erasure });
+
+  // Reports
+  const live = createLiveService({ db });
+  const alerts = createAlertService({ db, clock });
+  const figures = createFigureService({ db, clock, companySettings });
+  const health = createHealthService({ db, bus, routeEngine });
+
+  return {
+    accounts,
+    alerts,
+    areas,
+    assignments,
+    auth,
+    bookings,
+    companySettings,
+    dayClose,
+    deletions,
+    dispatch,
+    drivers,
+    erasure,
+    feedback,
+    figures,
+    health,
+    live,
+    opsLog,
+    payments,
+    places,
+    pushes,
+    quotes,
+    receipts,
+    rideReader,
+    rideSearch,
+    rideSteps,
+    roads,
+    sessions,
+    shares,
+    shifts,
+    staff,
+    tracking,
+    vehicles,
+  };
 }

@@ -22,12 +22,10 @@ test('a connection that is cut as it opens fails its query, and not the process'
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const db = connectDatabase(
     `postgresql://127.0.0.1:${server.address().port}/tyari?sslmode=disable`,
-    { warn() {} },
   );
 
   try {
-    await expect(db.sequelize.query('SELECT 1')).rejects.toThrow(/connection/);
-    await expect(db.prepare('SELECT 1')()).rejects.toThrow(/connection/);
+    await expect(db.sql('SELECT 1')).rejects.toThrow(/connection/);
   } finally {
     await db.close();
     server.close();

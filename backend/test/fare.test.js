@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { fareFor, fareLines } from '../services/fare.js';
+import { fareFor, fareLines } from '../services/money/fare.js';
 
 const cents = (amount) => Number(amount.replace('.', ''));
 

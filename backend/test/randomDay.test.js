@@ -62,9 +62,9 @@ const anyDay = fc.array(simultaneousActions, { minLength: 30, maxLength: 40 });
 
 async function expectNothingOverdue(world) {
   await world.advance(0);
-  const overdue = await world.sql('SELECT id FROM rides WHERE deadline_at <= $1', [
-    world.clock.now(),
-  ]);
+  const overdue = await world.sql('SELECT id FROM rides WHERE deadline_at <= $now', {
+    now: world.clock.now(),
+  });
   const offShiftOnRide = await world.sql(
     'SELECT r.id FROM rides r JOIN drivers d ON d.user_id = r.driver_id WHERE r.is_open AND NOT d.on_shift',
   );

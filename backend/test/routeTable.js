@@ -1,5 +1,5 @@
 import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
-import { FIRST_SERVICE_AREA } from '../data/firstServiceArea.js';
+import { FIRST_SERVICE_AREA } from '../migrations/006-first-service-area.js';
 
 const SIGNED_IN = 'rider driver ops';
 const ANYONE = `stranger ${SIGNED_IN}`;
@@ -26,6 +26,9 @@ const ROUTES = {
   'GET /service': [ANYONE],
   'GET /admin': [ANYONE],
   'GET /admin/{*page}': [ANYONE],
+  'GET /map/style.json': [ANYONE],
+  'GET /map/tiles/:version/:z/:x/:y.pbf': [ANYONE],
+  'GET /map/glyphs/:fontStack/:range.pbf': [ANYONE],
   'GET /photos/:id': [ANYONE],
   'GET /share/:token': [ANYONE],
   'GET /share/:token/trip': [ANYONE],

@@ -1,3 +1,7 @@
+/**
+ * A clock has one method: `now()` gives the present as a Date. Every deadline, expiry and stored
+ * time comes from the clock that the backend is handed, so a test can stop time or move it.
+ */
 export const systemClock = { now: () => new Date() };
 
 export const later = (moment, ms) => new Date(moment.getTime() + ms);

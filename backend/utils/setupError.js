@@ -1,4 +1,4 @@
-/** A fault that the person running a command can mend. Its message names the cure. */
+/** A fault that the person running a command can fix. Its message says how. */
 export class SetupError extends Error {}
 
 /** Runs a command, and shows a SetupError without a stack trace. */

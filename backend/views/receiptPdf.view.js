@@ -42,8 +42,8 @@ function drawNote(pdf, text, colour = colours.textMuted) {
   pdf.font(REGULAR, 9).fillColor(colour).text(text, MARGIN).moveDown(0.3);
 }
 
-/** Takes the ride as ops see it. Whatever erasure has removed is left out. */
-export function receiptPdf(ride, settings, language) {
+/** Whatever erasure has removed is left out. */
+export function receiptPdf({ ride, riderName, company }, language) {
   const t = translatorFor(language);
   const { receipt, vehicle } = ride;
   const pdf = new PDFDocument({
@@ -51,21 +51,21 @@ export function receiptPdf(ride, settings, language) {
     margin: MARGIN,
     font: REGULAR,
     lang: language,
-    info: { Title: `${t('receipt.title')} ${receipt.number}`, Author: settings.companyName },
+    info: { Title: `${t('receipt.title')} ${receipt.number}`, Author: company.companyName },
   });
 
   drawHeader(pdf, t('receipt.title'));
-  pdf.font(BOLD, 11).fillColor(colours.text).text(settings.companyName, MARGIN).moveDown(0.2);
-  if (settings.companyAddress) drawNote(pdf, settings.companyAddress);
-  if (settings.companyTaxNumber) {
-    drawNote(pdf, t('receipt.taxNumber', { number: settings.companyTaxNumber }));
+  pdf.font(BOLD, 11).fillColor(colours.text).text(company.companyName, MARGIN).moveDown(0.2);
+  if (company.companyAddress) drawNote(pdf, company.companyAddress);
+  if (company.companyTaxNumber) {
+    drawNote(pdf, t('receipt.taxNumber', { number: company.companyTaxNumber }));
   }
 
   drawRule(pdf);
   const facts = {
     'receipt.number': receipt.number,
     'receipt.paidAt': formatDateTime(receipt.paidAt, language),
-    'receipt.rider': ride.rider.firstName,
+    'receipt.rider': riderName,
     'ride.pickup': ride.pickup?.label,
     'ride.destination': ride.dropoff?.label,
     'receipt.distance': formatKm(ride.distanceKm, language),

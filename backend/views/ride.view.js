@@ -1,55 +1,116 @@
-import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { isDriven } from '@tyari/common/rideStates.js';
 
-function car(row) {
-  if (!isDriven(row.summary.status) || !row.last_seen_at || row.off_road) return null;
+// Every reply that holds a ride is built here, from a row of models/queries/rideReading.queries.js.
+// A field reaches a rider, a driver or the holder of a link only if it is listed for them below.
+
+export function maySeeRide(actor, { riderId, driverId }) {
+  if (actor.role === 'rider') return actor.id === riderId;
+  if (actor.role === 'driver') return actor.id === driverId;
+  return true;
+}
+
+const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl: row.photoUrl };
+
+const ratingOf = (row) => row.stars && { stars: row.stars, feedback: row.feedback };
+
+// Constraints hold a payment's amount and a receipt's total to the fare.
+const paymentOf = (row) =>
+  row.paymentState && {
+    amount: row.fare,
+    method: row.paymentMethod,
+    approvalRef: row.approvalRef,
+    confirmedAt: row.paidAt,
+    state: row.paymentState,
+  };
+
+const receiptOf = (row) =>
+  row.receiptNumber && {
+    rideId: row.id,
+    number: row.receiptNumber,
+    lines: row.receiptLines,
+    total: row.fare,
+    issuedAt: row.receiptIssuedAt,
+    paidAt: row.paidAt,
+  };
+
+function carOf(row) {
+  if (!isDriven(row.status) || !row.lastSeenAt || row.offRoad) return null;
   return {
-    lat: row.last_lat,
-    lng: row.last_lng,
-    heading: row.last_heading,
-    recordedAt: row.last_seen_at,
-    etaSeconds: row.eta_seconds,
+    lat: row.lastLat,
+    lng: row.lastLng,
+    heading: row.lastHeading,
+    recordedAt: row.lastSeenAt,
+    etaSeconds: row.etaSeconds,
   };
 }
 
-const FIELDS_FOR = {
+const SUMMARY_FIELDS_FOR = {
+  rider: (row) => ({ rating: ratingOf(row) }),
+  driver: (row) => ({ payment: paymentOf(row) }),
+  ops: (row) => ({ rating: ratingOf(row), payment: paymentOf(row) }),
+};
+
+const DETAILS_FOR = {
   rider: (row) => ({
-    rating: row.rating,
-    car: car(row),
-    workPhone: isDriven(row.summary.status) ? row.work_phone : null,
-    reassigned: row.lost_driver_id !== null,
+    car: carOf(row),
+    workPhone: isDriven(row.status) ? row.workPhone : null,
+    reassigned: row.lostDriverId !== null,
     shared: row.shared,
   }),
   driver: (row) => ({
-    rider: { firstName: row.first_name },
-    payment: row.payment,
-    cardDeclinedAt: row.card_declined_at,
+    rider: { firstName: row.riderName },
+    cardDeclinedAt: row.cardDeclinedAt,
   }),
   ops: (row) => ({
-    ...FIELDS_FOR.rider(row),
-    ...FIELDS_FOR.driver(row),
-    rider: { firstName: row.first_name, phone: row.phone },
+    ...DETAILS_FOR.rider(row),
+    ...DETAILS_FOR.driver(row),
+    rider: { firstName: row.riderName, phone: row.riderPhone },
   }),
 };
 
-export const rideView = (row, role) => ({
-  ...row.summary,
-  routeGeometry: row.route_geometry,
-  pickupNote: row.pickup_note,
-  statusAt: row.status_at,
-  deadlineAt: row.deadline_at,
-  ...FIELDS_FOR[role](row),
+/** A ride in a list. */
+export const rideSummaryView = (row, role) => ({
+  id: row.id,
+  quoteId: row.quoteId,
+  riderId: row.riderId,
+  driverId: row.driverId,
+  status: row.status,
+  version: row.version,
+  fare: row.fare,
+  currency: row.currency,
+  distanceKm: row.distanceKm,
+  pickup: row.pickup,
+  dropoff: row.dropoff,
+  createdAt: row.createdAt,
+  assignedAt: row.assignedAt,
+  arrivedAt: row.arrivedAt,
+  startedAt: row.startedAt,
+  endedAt: row.endedAt,
+  cancelledBy: row.cancelledBy,
+  cancelReason: row.cancelCode ?? row.cancelNote,
+  driver: driverOf(row),
+  vehicle: row.vehicle,
+  receipt: receiptOf(row),
+  ...SUMMARY_FIELDS_FOR[role](row),
 });
 
-export function ridePageJson(rows) {
-  const page = rows.slice(0, PAGE_SIZE);
-  const nextCursor = rows.length > PAGE_SIZE ? page.at(-1).serial : null;
-  return `{"rides":[${page.map((row) => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-}
+export const rideView = (row, role) => ({
+  ...rideSummaryView(row, role),
+  routeGeometry: row.routeGeometry,
+  pickupNote: row.pickupNote,
+  statusAt: row.statusAt,
+  deadlineAt: row.deadlineAt,
+  ...DETAILS_FOR[role](row),
+});
 
 /** What anyone who holds a "Share trip" link sees: no ids, fare or phone numbers. */
-export function sharedTripView(row) {
-  const { status, pickup, dropoff, driver, vehicle } = row.summary;
-  const { first_name: riderFirstName, route_geometry: routeGeometry } = row;
-  return { status, riderFirstName, pickup, dropoff, routeGeometry, driver, vehicle, car: car(row) };
-}
+export const sharedTripView = (row) => ({
+  status: row.status,
+  riderFirstName: row.riderName,
+  pickup: row.pickup,
+  dropoff: row.dropoff,
+  routeGeometry: row.routeGeometry,
+  driver: driverOf(row),
+  vehicle: row.vehicle,
+  car: carOf(row),
+});

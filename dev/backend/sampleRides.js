@@ -23,8 +23,9 @@ const pick = (list, index) => list[index % list.length];
 
 /** Plays out the last few days through the real services, by moving their clock. */
 export async function driveSampleRides({ services, clock, ops, drivers, riders }) {
-  const { assignments, bookings, dispatch, operation, payments, quotes, shifts, trips } = services;
-  const { areas } = await operation.current();
+  const { assignments, bookings, dispatch, feedback, payments, quotes, rideSteps, shifts } =
+    services;
+  const areas = await services.areas.active();
   const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
     ({ lat, lng, name }) => ({ lat, lng, label: name }),
   );
@@ -49,7 +50,7 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
 
     async function after(ms, status) {
       wait(ms);
-      await trips.advance(by(driver), status);
+      await rideSteps.advance(by(driver), { status });
     }
 
     if (!hasCar) {
@@ -58,18 +59,18 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
     }
     await dispatch.serveWaitingRides();
     await after(12 * SECOND, 'en_route');
-    if (isEvery(13)) return trips.cancel(by(rider));
+    if (isEvery(13)) return rideSteps.cancel(by(rider));
     await after(quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number), 'arrived');
     if (isEvery(19)) {
       wait(NO_SHOW_AFTER_MS);
-      return trips.cancel(by(driver), NO_SHOW_REASON);
+      return rideSteps.cancel(by(driver), { reason: NO_SHOW_REASON });
     }
     await after(MINUTE, 'in_progress');
     await after(quote.tripSeconds * SECOND, 'awaiting_payment');
     wait(40 * SECOND);
     if (isEvery(22)) {
       await payments.reportDeclinedCard(by(driver));
-      await trips.cancel(by(ops), 'Card declined twice');
+      await rideSteps.cancel(by(ops), { reason: 'Card declined twice' });
       if (!isEvery(44)) return;
     }
     await payments.confirm(by(driver), {
@@ -78,9 +79,9 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
     });
     const rating = !isEvery(22) && pick(RATINGS, number);
     if (!rating) return;
-    await trips.rate(by(rider), rating);
+    await feedback.rate(by(rider), rating);
     if (Date.now() - clock.now() > FEEDBACK_READ_AFTER_MS) {
-      await services.ops.feedback.setHandled(ops, { id: rideId, handled: true });
+      await feedback.setHandled(ops, { id: rideId, handled: true });
     }
   }
 

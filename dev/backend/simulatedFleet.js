@@ -1,3 +1,4 @@
+import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import Joi from 'joi';
 import { Op } from 'sequelize';
 import { readSettings } from '../../backend/config/config.js';
@@ -26,7 +27,7 @@ export async function startSimulatedFleet({ backend: { db, services }, serverUrl
   // Someone who drives in a second tab should get the rides.
   async function standsAside() {
     const userId = { [Op.notIn]: users.map(({ id }) => id) };
-    const lastSeenAt = { [Op.gte]: services.roads.heardSince() };
+    const lastSeenAt = { [Op.gte]: new Date(Date.now() - DRIVER_SILENT_AFTER_MS) };
     return (await db.Driver.count({ where: { userId, lastSeenAt } })) > 0;
   }
 

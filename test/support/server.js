@@ -24,11 +24,11 @@ export async function startServer({ env, logs, ...parts }) {
   const backend = createBackend({ ...parts, settings, logger: loggerInto(logs) });
   const url = `http://127.0.0.1:${await backend.listen()}`;
 
-  let newsHeard = 0;
-  for (const topic of ['ride', 'shift', 'location']) backend.bus.on(topic, () => newsHeard++);
+  let eventsHeard = 0;
+  for (const topic of ['ride', 'shift', 'location']) backend.bus.on(topic, () => eventsHeard++);
 
-  // News arrives in order, so once this marker is back, all that went before it has been heard.
-  async function hearAllNews() {
+  // Events arrive in order, so once this marker is back, all that went before it has been heard.
+  async function hearAllEvents() {
     const marker = randomUUID();
     const heard = new Promise((resolve) => backend.bus.on(marker, resolve));
     await backend.bus.publish(marker);
@@ -38,12 +38,12 @@ export async function startServer({ env, logs, ...parts }) {
   /** Waits until dispatch, pushes and socket messages have caught up with all that was done so far. */
   async function settle() {
     let heardBefore;
-    await hearAllNews();
+    await hearAllEvents();
     do {
-      heardBefore = newsHeard;
+      heardBefore = eventsHeard;
       await backend.background.idle();
-      await hearAllNews();
-    } while (newsHeard !== heardBefore);
+      await hearAllEvents();
+    } while (eventsHeard !== heardBefore);
   }
 
   let stopping;

@@ -1,10 +1,9 @@
 /** Every row of every table as text, by table. */
 export async function dumpTables({ db }) {
-  const select = (sql) => db.sequelize.query(sql, { type: 'SELECT' });
-  const tables = await select(
+  const tables = await db.sql(
     `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
   );
-  const dumps = await select(
+  const dumps = await db.sql(
     tables
       .map(
         ({ name }) =>

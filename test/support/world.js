@@ -48,7 +48,7 @@ export async function startWorld({ now = Date.now(), ...replaced } = {}) {
     routeEngine,
     logs,
     addServer,
-    sql: (text, values) => server.db.prepare(text)(values),
+    sql: server.db.sql,
 
     /** Moves the clock on, and runs every job once. */
     async advance(ms) {

@@ -8,9 +8,10 @@ import express from 'express';
 import { PbfReader } from 'pbf';
 import request from 'supertest';
 import { at } from '../../../test/town/townPlan.js';
+import { createMapController } from '../../controllers/map.controller.js';
 import { featureOf } from '../../maps/shapes.js';
 import { createTileCutter } from '../../maps/tiles/tileCutter.js';
-import { mapRoutes } from '../../routes/map.routes.js';
+import { addMapRoutes } from '../../routes/map.routes.js';
 import { describeWithEngine, townMap } from './townMap.js';
 
 function tileAddressOf({ lat, lng }, z) {
@@ -31,7 +32,8 @@ describeWithEngine("the test town's base map", () => {
   const town = townMap();
 
   function get(path) {
-    const app = express().use('/map', mapRoutes(town));
+    const app = express();
+    addMapRoutes(app, { anyone: [] }, createMapController({ baseMap: town.baseMap }));
     app.use((error, _req, res, _next) => res.status(404).json(error.code));
     return request(app).get(`/map${path}`);
   }

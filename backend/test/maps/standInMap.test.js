@@ -1,6 +1,6 @@
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { standInMap } from '../../../dev/maps/standInMap.js';
-import { FIRST_SERVICE_AREA } from '../../data/firstServiceArea.js';
+import { FIRST_SERVICE_AREA } from '../../migrations/006-first-service-area.js';
 import { LANDMARKS } from '../../data/landmarks.js';
 
 const areas = [{ polygon: FIRST_SERVICE_AREA }];

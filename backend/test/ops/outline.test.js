@@ -1,7 +1,7 @@
 import { MOST_AREA_CORNERS } from '@tyari/common/limits.js';
 import fc from 'fast-check';
-import { FIRST_SERVICE_AREA } from '../../data/firstServiceArea.js';
-import { outlineOf } from '../../services/ops/outline.js';
+import { FIRST_SERVICE_AREA } from '../../migrations/006-first-service-area.js';
+import { outlineOf } from '../../services/company/outline.js';
 import { Refusal } from '../../utils/refusal.js';
 
 const [NW, NE, SE, SW] = [

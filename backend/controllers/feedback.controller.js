@@ -1,0 +1,7 @@
+import { changeOnly, changeRide, pageOf } from './replies.js';
+
+export const createFeedbackController = ({ feedback, rideReader }) => ({
+  rate: changeRide(rideReader, feedback.rate),
+  list: pageOf('feedback', feedback.list),
+  setHandled: changeOnly(feedback.setHandled),
+});

@@ -1,0 +1,70 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { createAccessGuards } from './middlewares/access.middleware.js';
+import { notFound, replyWithError } from './middlewares/error.middleware.js';
+import { logRequests, stampReply } from './middlewares/request.middleware.js';
+import { addRoutes } from './routes/index.js';
+
+const LARGEST_JSON_BODY = '100kb';
+// Half the work of the default level, for a tenth more bytes.
+const GZIP_LEVEL = 2;
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      workerSrc: ["'self'", 'blob:'],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+      objectSrc: ["'none'"],
+    },
+  },
+  // These do nothing for us in today's browsers, and would ride along on every reply to a phone.
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
+/** The middleware that every request passes, around the routes. */
+export function createHttpApp({
+  services,
+  settings,
+  clock,
+  logger,
+  baseMap,
+  adminDir,
+  extraRoutes,
+}) {
+  const allow = createAccessGuards({
+    sessions: services.sessions,
+    requestsPerMinute: settings.requestsPerMinute,
+  });
+  const app = express();
+  app.set('trust proxy', settings.trustedProxies);
+  app.disable('x-powered-by');
+  app.disable('etag');
+
+  app.use(
+    stampReply(clock),
+    logRequests(logger),
+    securityHeaders,
+    compression({ level: GZIP_LEVEL }),
+  );
+  if (settings.corsOrigins.length > 0) {
+    app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'X-Server-Time', maxAge: 3600 }));
+  }
+  app.use(express.json({ limit: LARGEST_JSON_BODY }));
+
+  for (const addExtraRoutes of extraRoutes) addExtraRoutes(app);
+  addRoutes(app, { allow, services, baseMap, adminDir });
+
+  app.use(notFound, replyWithError(logger));
+  return app;
+}

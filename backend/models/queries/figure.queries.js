@@ -1,0 +1,52 @@
+import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
+import { countOf, MONEY_ENTRIES, NET_TAKINGS } from './dayClose.queries.js';
+
+const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
+const secondsBetween = (from, to) => `date_part('epoch', ${to} - ${from})`;
+const median = (sql) => `percentile_cont(0.5) WITHIN GROUP (ORDER BY ${sql})`;
+
+const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at < $until';
+
+// Both run from the booking. The promise is the ETA that the rider saw when a driver was assigned.
+const WAITS = `
+  ${median(secondsBetween('created_at', 'arrived_at'))}::int AS "waitSeconds",
+  ${median(`${secondsBetween('created_at', 'assigned_at')} + promised_pickup_seconds`)}
+    FILTER (WHERE arrived_at IS NOT NULL)::int AS "promisedSeconds"`;
+
+// In both, the row with a null hour is the whole day.
+const RIDES_BY_HOUR = `
+  SELECT date_part('hour', ${local('created_at')}) AS hour, count(*)::int AS booked,
+         count(*) FILTER (WHERE is_open)::int AS open,
+         count(*) FILTER (WHERE status = 'completed')::int AS completed,
+         count(*) FILTER (WHERE status = 'cancelled')::int AS cancelled,
+         count(*) FILTER (WHERE status = 'no_driver')::int AS "noDriver",
+         coalesce(sum(fare) FILTER (WHERE status = 'no_driver'), 0.00) AS "lostFares", ${WAITS}
+  FROM ${BOOKED_IN_SPAN} GROUP BY ROLLUP (1)`;
+
+const TAKINGS_BY_HOUR = `
+  SELECT date_part('hour', ${local('e.at')}) AS hour,
+         ${countOf('charge')} AS charges, ${NET_TAKINGS} AS takings
+  FROM ${MONEY_ENTRIES} GROUP BY ROLLUP (1)`;
+
+const WAITS_BY_DAY = `
+  SELECT (${local('created_at')})::date AS day, ${WAITS} FROM ${BOOKED_IN_SPAN} GROUP BY 1`;
+
+// A promise made under an earlier scale says nothing about the present one.
+const SCALE_SET_AT = `(
+  SELECT created_at FROM ops_log
+  WHERE subject_type = 'settings' AND details -> 'changes' -> 'etaScale' IS NOT NULL
+  ORDER BY id DESC LIMIT 1
+)`;
+
+const LATENESS = `
+  SELECT count(*)::int AS pickups,
+         ${median(`${secondsBetween('assigned_at', 'arrived_at')} / promised_pickup_seconds`)} AS ratio
+  FROM ${BOOKED_IN_SPAN} AND arrived_at IS NOT NULL AND promised_pickup_seconds > 0
+    AND assigned_at >= coalesce(${SCALE_SET_AT}, '-infinity')`;
+
+export const figureQueries = (sql) => ({
+  readRidesByHour: (span) => sql(RIDES_BY_HOUR, span),
+  readTakingsByHour: (span) => sql(TAKINGS_BY_HOUR, span),
+  readWaitsByDay: (span) => sql(WAITS_BY_DAY, span),
+  readLateness: async (span) => (await sql(LATENESS, span))[0],
+});

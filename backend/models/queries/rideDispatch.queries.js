@@ -1,0 +1,68 @@
+import { IS_SILENT } from './position.queries.js';
+
+// Holding the rider's row keeps a deletion from slipping in beside the booking.
+const BOOK = `
+  WITH ride AS (
+    INSERT INTO rides (quote_id, rider_id, fare, pickup_note, created_at, status_at, deadline_at)
+    SELECT q.id, q.rider_id, q.total, $pickupNote, $now, $now, $deadlineAt
+    FROM quotes q JOIN users u ON u.id = q.rider_id
+    WHERE q.id = $quoteId AND q.rider_id = $riderId AND q.expires_at > $now
+      AND u.role = 'rider' AND u.deletion_requested_at IS NULL
+    FOR SHARE OF u
+    ON CONFLICT DO NOTHING
+    RETURNING id, version, status, rider_id AS "riderId"
+  ), event AS (
+    INSERT INTO ride_events
+      (ride_id, version, step, status, actor_role, actor_id, happened_at, recorded_at)
+    SELECT id, version, 'book', status, 'rider', "riderId", $now, $now FROM ride
+  )
+  SELECT * FROM ride`;
+
+const WAITING = `
+  SELECT r.id, r.version, r.lost_driver_id AS "lostDriverId", q.pickup
+  FROM rides r JOIN quotes q ON q.id = r.quote_id
+  WHERE r.deadline_at > $now AND r.status = 'requested'
+  ORDER BY r.serial`;
+
+const UNSERVED = `SELECT id, version FROM rides WHERE deadline_at <= $now AND status = 'requested'`;
+
+const ABANDONED = `
+  SELECT r.id, r.version,
+         CASE WHEN NOT d.on_shift THEN 'shift_ended'
+              WHEN r.deadline_at <= $now THEN 'unanswered'
+              ELSE 'silent' END AS reason
+  FROM rides r JOIN drivers d ON d.user_id = r.driver_id
+  WHERE r.is_open AND r.driver_id IS NOT NULL AND r.status = 'assigned'
+    AND (NOT d.on_shift OR r.deadline_at <= $now OR ${IS_SILENT})`;
+
+const CLAIM_ETA = `
+  UPDATE rides r SET eta_routed_at = $now FROM quotes q
+  WHERE r.id = $rideId AND r.driver_id = $driverId AND q.id = r.quote_id
+    AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $routedBefore
+  RETURNING r.version, CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`;
+
+const SAVE_ETA = `
+  UPDATE rides r SET eta_seconds = $seconds FROM drivers d
+  WHERE r.id = $rideId AND r.version = $version AND r.is_open
+    AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
+  RETURNING r.id AS "rideId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
+            d.last_seen_at AS "recordedAt", r.eta_seconds AS "etaSeconds"`;
+
+/** The statements behind booking, dispatch, deadlines and ETAs. */
+export const rideDispatchQueries = (sql) => ({
+  /** Gives the new ride, or nothing if the quote can't be booked or a constraint stood in the way. */
+  book: async ({ quoteId, riderId, pickupNote = null, now, deadlineAt }) =>
+    (await sql(BOOK, { quoteId, riderId, pickupNote, now, deadlineAt }))[0],
+
+  findWaiting: (now) => sql(WAITING, { now }),
+  findUnserved: (now) => sql(UNSERVED, { now }),
+  findAbandoned: (now) => sql(ABANDONED, { now }),
+
+  /** Of all servers that ask, one gets the ride's target, and only that one routes to it. */
+  claimEta: async ({ rideId, driverId, now, routedBefore }) =>
+    (await sql(CLAIM_ETA, { rideId, driverId, now, routedBefore }))[0],
+
+  /** Gives the car's position by now, or nothing if the ride moved on while the engine worked. */
+  saveEta: async (rideId, version, seconds) =>
+    (await sql(SAVE_ETA, { rideId, version, seconds }))[0],
+});

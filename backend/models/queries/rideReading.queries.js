@@ -1,0 +1,85 @@
+import { PAGE_SIZE } from '@tyari/common/limits.js';
+
+const PAST_EVERY_SERIAL = '9223372036854775807';
+const MOST_RIDES_IN_A_DAY = 200;
+const RIDES_SEARCHED_FOR_RECENTS = 50;
+
+const SUMMARY_COLUMNS = `
+  r.id, r.serial, r.quote_id AS "quoteId", r.rider_id AS "riderId", r.driver_id AS "driverId",
+  r.status, r.version, r.fare, r.vehicle,
+  r.created_at AS "createdAt", r.assigned_at AS "assignedAt", r.arrived_at AS "arrivedAt",
+  r.started_at AS "startedAt", r.ended_at AS "endedAt",
+  r.cancelled_by AS "cancelledBy", r.cancel_code AS "cancelCode", r.cancel_note AS "cancelNote",
+  q.currency, q.distance_km AS "distanceKm", q.pickup, q.dropoff,
+  d.full_name AS "driverName", d.photo_url AS "photoUrl",
+  p.state AS "paymentState", p.method AS "paymentMethod", p.approval_ref AS "approvalRef",
+  p.confirmed_at AS "paidAt",
+  c.number AS "receiptNumber", c.lines AS "receiptLines", c.issued_at AS "receiptIssuedAt",
+  g.stars, g.feedback`;
+
+const SUMMARY_JOINS = `
+  JOIN quotes q ON q.id = r.quote_id
+  LEFT JOIN drivers d ON d.user_id = r.driver_id
+  LEFT JOIN payments p ON p.ride_id = r.id
+  LEFT JOIN receipts c ON c.ride_id = r.id
+  LEFT JOIN ratings g ON g.ride_id = r.id`;
+
+const wholeRides = (condition) => `
+  SELECT ${SUMMARY_COLUMNS},
+         r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
+         r.card_declined_at AS "cardDeclinedAt", r.lost_driver_id AS "lostDriverId",
+         r.eta_seconds AS "etaSeconds", q.route_geometry AS "routeGeometry",
+         u.first_name AS "riderName", u.phone AS "riderPhone",
+         d.work_phone AS "workPhone", d.last_lat AS "lastLat", d.last_lng AS "lastLng",
+         d.last_heading AS "lastHeading", d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",
+         r.is_open AND EXISTS (SELECT FROM trip_shares s WHERE s.ride_id = r.id) AS shared
+  FROM rides r ${SUMMARY_JOINS} JOIN users u ON u.id = r.rider_id
+  WHERE ${condition}`;
+
+const newest = (condition, count) =>
+  `(SELECT * FROM rides WHERE ${condition} ORDER BY serial DESC LIMIT ${count}) r`;
+
+const BY_ID = wholeRides('r.id = $id');
+
+const BY_SHARE_LINK = wholeRides(
+  'r.is_open AND r.id = (SELECT ride_id FROM trip_shares WHERE token_hash = $tokenHash)',
+);
+
+const openRideOf = (role) => wholeRides(`r.${role}_id = $id AND r.is_open`);
+
+// The row after the page tells whether another page follows.
+const historyOf = (role) => `
+  SELECT ${SUMMARY_COLUMNS}
+  FROM ${newest(`${role}_id = $id AND serial < $cursor`, PAGE_SIZE + 1)} ${SUMMARY_JOINS}
+  ORDER BY r.serial DESC`;
+
+const DRIVEN_SINCE = `
+  SELECT ${SUMMARY_COLUMNS}
+  FROM ${newest('driver_id = $driverId', MOST_RIDES_IN_A_DAY)} ${SUMMARY_JOINS}
+  WHERE coalesce(p.confirmed_at, r.status_at) >= $since
+  ORDER BY r.serial DESC`;
+
+const DESTINATIONS = `
+  SELECT (array_agg(q.dropoff ORDER BY r.serial DESC))[1] AS place
+  FROM ${newest('rider_id = $riderId', RIDES_SEARCHED_FOR_RECENTS)}
+  JOIN quotes q ON q.id = r.quote_id
+  GROUP BY q.dropoff ->> 'label',
+           round((q.dropoff ->> 'lat')::numeric, 3), round((q.dropoff ->> 'lng')::numeric, 3)
+  ORDER BY max(r.serial) DESC LIMIT $count`;
+
+/** Rides with everything joined on. views/ride.view.js decides who sees which part of a row. */
+export const rideReadingQueries = (sql) => ({
+  read: async (id) => (await sql(BY_ID, { id }))[0],
+  readShared: async (tokenHash) => (await sql(BY_SHARE_LINK, { tokenHash }))[0],
+  readOpenOf: async ({ id, role }) => (await sql(openRideOf(role), { id }))[0],
+  readDrivenSince: (driverId, since) => sql(DRIVEN_SINCE, { driverId, since }),
+
+  async readPageOf({ id, role }, cursor = PAST_EVERY_SERIAL) {
+    const found = await sql(historyOf(role), { id, cursor });
+    const rows = found.slice(0, PAGE_SIZE);
+    return { rows, nextCursor: found.length > PAGE_SIZE ? rows.at(-1).serial : null };
+  },
+
+  readDestinations: async (riderId, count) =>
+    (await sql(DESTINATIONS, { riderId, count })).map((row) => row.place),
+});

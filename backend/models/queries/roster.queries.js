@@ -1,0 +1,45 @@
+import { IS_SILENT } from './position.queries.js';
+import { selectPage } from './selectPage.js';
+import { matchesSearch } from './wordSearch.js';
+
+const DRIVERS = {
+  columns: `
+    d.user_id AS "userId", d.full_name AS "fullName", u.phone, d.work_phone AS "workPhone",
+    d.photo_url AS "photoUrl", d.vetted_on AS "vettedOn", d.trained_on AS "trainedOn", d.hours,
+    d.on_shift AS "onShift", d.pause, ${IS_SILENT} IS TRUE AS "isSilent",
+    u.deactivated_at AS "deactivatedAt", d.vehicle_id AS "vehicleId",
+    CASE WHEN v.id IS NOT NULL THEN
+      json_build_object('id', v.id, 'model', v.model, 'plate', v.plate, 'colour', v.colour)
+    END AS vehicle,
+    (SELECT status FROM rides WHERE is_open AND driver_id = d.user_id) AS "rideStatus"`,
+  from: `
+    drivers d
+    JOIN users u ON u.id = d.user_id AND u.role = 'driver' AND u.deletion_requested_at IS NULL
+    LEFT JOIN vehicles v ON v.id = d.vehicle_id`,
+  order: { 'lower(d.full_name)': 'text', 'd.user_id': 'uuid' },
+};
+
+const DRIVER_STATUSES = {
+  active: 'u.deactivated_at IS NULL',
+  on_shift: 'd.on_shift',
+  unchecked: 'u.deactivated_at IS NULL AND (d.vetted_on IS NULL OR d.trained_on IS NULL)',
+  deactivated: 'u.deactivated_at IS NOT NULL',
+};
+
+const ONE_DRIVER = `SELECT ${DRIVERS.columns} FROM ${DRIVERS.from} WHERE d.user_id = $id`;
+
+const CHOICES = `
+  SELECT user_id AS value, full_name AS label FROM drivers
+  WHERE full_name IS NOT NULL ORDER BY label`;
+
+/** Drivers as the admin lists them. */
+export const rosterQueries = (sql) => ({
+  readChoices: () => sql(CHOICES),
+  readRosterEntry: async (id, now) => (await sql(ONE_DRIVER, { id, now }))[0],
+
+  readRosterPage(filters, now) {
+    const search = filters.q && matchesSearch('d.full_name', 'u.phone', 'v.plate', 'd.work_phone');
+    const where = [DRIVER_STATUSES[filters.status], search];
+    return selectPage(sql, { ...DRIVERS, where }, { ...filters, now });
+  },
+});

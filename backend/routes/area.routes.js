@@ -1,0 +1,22 @@
+import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { upload, validate, validateById } from '../middlewares/validate.middleware.js';
+import { line } from './fields.js';
+
+const details = Joi.object({
+  name: line(OPS_MAX_LENGTH.areaName),
+  polygon: Joi.object(),
+  active: Joi.boolean(),
+});
+
+const newArea = details.fork(['name', 'polygon'], (field) => field.required());
+
+export function addAreaRoutes(router, allow, areas) {
+  const ops = allow.roles('ops');
+
+  router.get('/ops/areas', ops, areas.list);
+  router.post('/ops/areas', ops, validate({ body: newArea }), areas.create);
+  router.post('/ops/areas/read-file', ops, upload, areas.readFile);
+  router.patch('/ops/areas/:id', ops, validateById(details), areas.update);
+  router.delete('/ops/areas/:id', ops, validateById(), areas.remove);
+}

@@ -1,0 +1,29 @@
+import { ETA_SCALE, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { validate } from '../middlewares/validate.middleware.js';
+import { callableNumber, clearable, cursor, line, oneOf, optionalId } from './fields.js';
+
+const settings = {
+  dispatchPhone: clearable(callableNumber),
+  companyName: line(OPS_MAX_LENGTH.companyName),
+  companyAddress: clearable(line(OPS_MAX_LENGTH.companyAddress)),
+  companyTaxNumber: clearable(line(OPS_MAX_LENGTH.companyTaxNumber)),
+  etaScale: Joi.number().min(ETA_SCALE.least).max(ETA_SCALE.most).precision(2),
+};
+
+const logFilters = {
+  actorId: optionalId,
+  subjectType: oneOf('ride', 'feedback', 'driver', 'vehicle', 'area', 'settings', 'account'),
+  cursor,
+};
+
+const kindOfChoice = { kind: oneOf('drivers', 'vehicles', 'accounts') };
+
+export function addCompanyRoutes(router, allow, company) {
+  const ops = allow.roles('ops');
+
+  router.get('/ops/settings', ops, company.showSettings);
+  router.patch('/ops/settings', ops, validate({ body: settings }), company.updateSettings);
+  router.get('/ops/log', ops, validate({ query: logFilters }), company.listChanges);
+  router.get('/ops/choices/:kind', ops, validate({ params: kindOfChoice }), company.listChoices);
+}

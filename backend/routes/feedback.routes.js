@@ -1,0 +1,25 @@
+import { MAX_LENGTH, MOST_STARS } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { validate, validateById, validateCommand } from '../middlewares/validate.middleware.js';
+import { cursor, days, optionalId, paragraph } from './fields.js';
+
+const stars = Joi.number().integer().min(1).max(MOST_STARS);
+
+const rating = { stars: stars.required(), feedback: paragraph(MAX_LENGTH.feedback) };
+const handling = { handled: Joi.boolean().required() };
+
+const filters = {
+  stars: stars.empty(''),
+  driverId: optionalId,
+  handled: Joi.boolean().empty(''),
+  ...days,
+  cursor,
+};
+
+export function addFeedbackRoutes(router, allow, feedback) {
+  const ops = allow.roles('ops');
+
+  router.post('/rides/:id/rating', allow.roles('rider'), validateCommand(rating), feedback.rate);
+  router.get('/ops/feedback', ops, validate({ query: filters }), feedback.list);
+  router.patch('/ops/feedback/:id', ops, validateById(handling), feedback.setHandled);
+}

@@ -1,0 +1,18 @@
+import { RIDE_STATUSES } from '@tyari/common/rideStates.js';
+import { validate, validateById } from '../middlewares/validate.middleware.js';
+import { cursor, days, oneOf, optionalId, searchWords } from './fields.js';
+
+const filters = {
+  q: searchWords,
+  status: oneOf('open', ...RIDE_STATUSES),
+  driverId: optionalId,
+  ...days,
+  cursor,
+};
+
+export function addRideSearchRoutes(router, allow, rideSearch) {
+  const ops = allow.roles('ops');
+
+  router.get('/ops/rides', ops, validate({ query: filters }), rideSearch.list);
+  router.get('/ops/rides/:id', ops, validateById(), rideSearch.show);
+}

@@ -1,0 +1,31 @@
+import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { validate, validateById } from '../middlewares/validate.middleware.js';
+import { cursor, line, oneOf, searchWords } from './fields.js';
+
+const filters = {
+  q: searchWords,
+  status: oneOf('in_service', 'retired').default('in_service'),
+  cursor,
+};
+
+const details = Joi.object({
+  model: line(OPS_MAX_LENGTH.vehicleModel),
+  plate: line(OPS_MAX_LENGTH.plate)
+    .uppercase()
+    .pattern(/[A-Z\d]/)
+    .message('a plate has letters or digits'),
+  colour: line(OPS_MAX_LENGTH.colour),
+});
+
+const newVehicle = details.prefs({ presence: 'required' });
+
+export function addVehicleRoutes(router, allow, vehicles) {
+  const ops = allow.roles('ops');
+
+  router.get('/ops/vehicles', ops, validate({ query: filters }), vehicles.list);
+  router.post('/ops/vehicles', ops, validate({ body: newVehicle }), vehicles.create);
+  router.patch('/ops/vehicles/:id', ops, validateById(details), vehicles.update);
+  router.post('/ops/vehicles/:id/retire', ops, validateById(), vehicles.retire);
+  router.post('/ops/vehicles/:id/restore', ops, validateById(), vehicles.restore);
+}

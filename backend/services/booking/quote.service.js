@@ -1,0 +1,36 @@
+import { encodeRoute, metresBetween } from '@tyari/common/geo.js';
+import { QUOTE_LIFE_MS, SHORTEST_TRIP_METRES } from '@tyari/common/limits.js';
+import { later } from '../../utils/clock.js';
+import { Refusal } from '../../utils/refusal.js';
+import { isServed } from '../company/area.service.js';
+import { fareFor } from '../money/fare.js';
+
+export function createQuoteService({ db, clock, areas, roads }) {
+  async function create(riderId, { pickup, dropoff }) {
+    if (!isServed({ pickup, dropoff }, await areas.active())) {
+      throw new Refusal('outside_service_area');
+    }
+    if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_METRES) {
+      throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
+    }
+
+    const [trip, pickupSeconds] = await Promise.all([
+      roads.trip(pickup, dropoff),
+      roads.pickupSeconds(pickup),
+    ]);
+    if (!trip) throw new Refusal('no_route');
+
+    const quote = await db.Quote.create({
+      riderId,
+      pickup,
+      dropoff,
+      ...fareFor(trip.metres),
+      routeGeometry: encodeRoute(trip.points),
+      tripSeconds: trip.seconds,
+      expiresAt: later(clock.now(), QUOTE_LIFE_MS),
+    });
+    return { ...quote.get(), pickupSeconds };
+  }
+
+  return { create };
+}

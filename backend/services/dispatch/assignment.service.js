@@ -1,0 +1,91 @@
+import { locked } from '../../models/locks.js';
+import { Refusal } from '../../utils/refusal.js';
+import { vehicleView } from '../../views/shift.view.js';
+import { SYSTEM } from '../rides/moveRide.js';
+
+const WITHOUT_DRIVER = {
+  driverId: null,
+  vehicleId: null,
+  vehicle: null,
+  assignedAt: null,
+  etaSeconds: null,
+  promisedPickupSeconds: null,
+};
+
+/** How a ride gets a driver, and how it loses one before they have accepted. */
+export function createAssignmentService({ db, bus, clock, withLockedRide, moveRide }) {
+  async function updateDriver(driver, changes, transaction) {
+    await driver.update(changes, { transaction });
+    await bus.publish('shift', { driverId: driver.userId }, transaction);
+  }
+
+  /** Answers `assigned`, `ride_changed` or `car_taken`. Routing held no lock, so both are checked again. */
+  function assign({ id: rideId, version }, { car: { driverId }, seconds }) {
+    const command = { rideId, actor: SYSTEM };
+    return withLockedRide(command, async (ride, transaction) => {
+      if (ride.version !== version) return 'ride_changed';
+      const driver = await db.Driver.findByPk(driverId, locked(transaction));
+      if (!(await db.Driver.isFree(driverId, clock.now(), transaction))) return 'car_taken';
+
+      const changes = {
+        driverId,
+        vehicleId: driver.vehicleId,
+        vehicle: vehicleView(await driver.getVehicle({ transaction })),
+        promisedPickupSeconds: seconds,
+        etaSeconds: seconds,
+        etaRoutedAt: clock.now(),
+      };
+      if (driver.lostRide) await updateDriver(driver, { lostRide: null }, transaction);
+      await moveRide(ride, command, { step: 'assign', changes }, transaction);
+      return 'assigned';
+    });
+  }
+
+  /** A ride is reassigned once. Its second loss ends it. */
+  async function loseDriver(ride, command, reason, transaction) {
+    const driver = await db.Driver.findByPk(ride.driverId, locked(transaction));
+    const mustPause = reason === 'unanswered' && driver.onShift;
+    const pause = driver.pause ?? (mustPause ? 'unanswered' : null);
+    const lostRide = { rideId: ride.id, reason, at: clock.now() };
+    await updateDriver(driver, { lostRide, pause }, transaction);
+
+    const step = ride.lostDriverId ? 'give_up' : 'release';
+    const changes = { ...WITHOUT_DRIVER, lostDriverId: ride.driverId };
+    await moveRide(ride, command, { step, changes, reasonCode: reason }, transaction);
+  }
+
+  async function decline(command) {
+    try {
+      await withLockedRide(command, (ride, transaction) =>
+        loseDriver(ride, command, 'declined', transaction),
+      );
+    } catch (error) {
+      // A second tap finds the ride already gone, which is what the driver asked for.
+      const isGone = error instanceof Refusal && error.code === 'not_found';
+      const where = { rideId: command.rideId, driverId: command.actor.id };
+      if (!isGone || (await db.RideEvent.count({ where })) === 0) throw error;
+    }
+  }
+
+  /** Takes rides from drivers who left their shift, went silent or did not answer. */
+  async function releaseAbandoned() {
+    for (const { id: rideId, version, reason } of await db.Ride.findAbandoned(clock.now())) {
+      const command = { rideId, actor: SYSTEM };
+      await withLockedRide(command, async (ride, transaction) => {
+        if (ride.version === version) await loseDriver(ride, command, reason, transaction);
+      });
+    }
+  }
+
+  async function giveUpOnUnserved() {
+    for (const { id: rideId, version } of await db.Ride.findUnserved(clock.now())) {
+      const command = { rideId, actor: SYSTEM };
+      await withLockedRide(command, async (ride, transaction) => {
+        if (ride.version !== version) return;
+        await moveRide(ride, command, { step: 'give_up' }, transaction);
+      });
+    }
+  }
+
+  return { assign, decline, releaseAbandoned, giveUpOnUnserved };
+}

@@ -1,0 +1,152 @@
+import { localDay } from '@tyari/common/cityTime.js';
+import { DRIVER_GONE_REASON } from '@tyari/common/rideStates.js';
+import { locked, lockRecord } from '../../models/locks.js';
+import { Refusal } from '../../utils/refusal.js';
+import { changesBetween } from '../company/opsLog.service.js';
+import { portraitOf } from './portrait.js';
+
+const firstNameOf = (fullName) => fullName.split(' ')[0];
+
+export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts }) {
+  const list = (filters) => db.Driver.readRosterPage(filters, clock.now());
+
+  async function read(id) {
+    const driver = await db.Driver.readRosterEntry(id, clock.now());
+    if (!driver) throw new Refusal('not_found');
+    return driver;
+  }
+
+  async function lockDriver(id, transaction) {
+    const user = await lockRecord(db.User, id, transaction);
+    // Nothing may be added to a record that is about to be erased.
+    if (user.deletionRequestedAt) throw new Refusal('not_found');
+    return { user, driver: await lockRecord(db.Driver, id, transaction) };
+  }
+
+  async function announce(actor, action, { driver, changes }, transaction) {
+    const details = { label: driver.fullName, changes };
+    await opsLog.record(actor, `driver.${action}`, { id: driver.userId, details }, transaction);
+    await bus.publish('shift', { driverId: driver.userId }, transaction);
+  }
+
+  /** The record as the log shows it, with the car by its plate. */
+  async function describe({ phone }, driver, transaction) {
+    const { fullName, workPhone, vettedOn, trainedOn, hours } = driver;
+    const car = (await driver.getVehicle({ transaction }))?.plate ?? null;
+    return { fullName, phone, workPhone, car, vettedOn, trainedOn, hours };
+  }
+
+  async function checkFields(fields, driver, transaction) {
+    const field = ['vettedOn', 'trainedOn'].find((date) => fields[date] > localDay(clock.now()));
+    if (field)
+      throw new Refusal('invalid_input', { field, problem: 'the date lies in the future' });
+
+    const { vehicleId } = fields;
+    if (vehicleId === undefined || vehicleId === driver?.vehicleId) return;
+    if (driver?.onShift) throw new Refusal('shift_running', { driverName: driver.fullName });
+    if (vehicleId === null) return;
+    const vehicle = await db.Vehicle.findByPk(vehicleId, locked(transaction));
+    if (!vehicle || vehicle.retiredAt) throw new Refusal('vehicle_unavailable');
+  }
+
+  const create = (actor, { phone, convertRider, ...fields }) =>
+    staff.claimingNumber(async (transaction) => {
+      const firstName = firstNameOf(fields.fullName);
+      const user = await staff.enrol(
+        { phone, convertRider, firstName, role: 'driver' },
+        transaction,
+      );
+      await checkFields(fields, null, transaction);
+      const driver = await db.Driver.create({ userId: user.id, ...fields }, { transaction });
+      const { fullName, ...rest } = await describe(user, driver, transaction);
+      await announce(actor, 'created', { driver, changes: changesBetween({}, rest) }, transaction);
+      return user.id;
+    });
+
+  const update = (actor, { id, phone, convertRider, ...fields }) =>
+    staff.claimingNumber(async (transaction) => {
+      const { user, driver } = await lockDriver(id, transaction);
+      const before = await describe(user, driver, transaction);
+      if (phone) await staff.changeNumber(user, { phone, convertRider }, transaction);
+      await checkFields(fields, driver, transaction);
+      await driver.update(fields, { transaction });
+
+      const changes = changesBetween(before, await describe(user, driver, transaction));
+      if (!changes) return;
+      if (changes.fullName)
+        await user.update({ firstName: firstNameOf(driver.fullName) }, { transaction });
+      await announce(actor, 'updated', { driver, changes }, transaction);
+    });
+
+  /** With no `file`, the photo is removed. Each photo has a new address, so it can be cached. */
+  async function setPhoto(actor, { id, file }) {
+    const jpeg = file && (await portraitOf(file));
+    await db.transaction(async (transaction) => {
+      const { driver } = await lockDriver(id, transaction);
+      if (!jpeg && !driver.photoUrl) return;
+      await db.DriverPhoto.destroy({ where: { driverId: id }, transaction });
+      const photo = jpeg && (await db.DriverPhoto.create({ driverId: id, jpeg }, { transaction }));
+      await driver.update({ photoUrl: photo ? `/photos/${photo.id}` : null }, { transaction });
+      await announce(actor, photo ? 'photo_changed' : 'photo_removed', { driver }, transaction);
+    });
+  }
+
+  async function readPhoto(id) {
+    const photo = await db.DriverPhoto.findByPk(id);
+    if (!photo) throw new Refusal('not_found');
+    return photo.jpeg;
+  }
+
+  const openRideOf = (driverId, transaction) =>
+    db.Ride.findOne({ where: { driverId, isOpen: true }, transaction });
+
+  const onRide = (driver, ride) =>
+    new Refusal('driver_on_ride', { driverName: driver.fullName, rideId: ride.id });
+
+  const endShift = (actor, { id }) =>
+    db.transaction(async (transaction) => {
+      const { driver } = await lockDriver(id, transaction);
+      if (!driver.onShift) return;
+      const ride = await openRideOf(id, transaction);
+      if (ride?.acceptedAt) throw onRide(driver, ride);
+      await shifts.endWithin(transaction, id, { by: 'ops' });
+      await announce(actor, 'shift_ended', { driver }, transaction);
+    });
+
+  /** Ending the shift hands an assigned ride on. An accepted one has no one left to drive it. */
+  async function deactivate(actor, { id, despiteRide }) {
+    const stranded = await db.transaction(async (transaction) => {
+      const { user, driver } = await lockDriver(id, transaction);
+      const ride = await openRideOf(id, transaction);
+      if (ride && !despiteRide) throw onRide(driver, ride);
+      await shifts.endWithin(transaction, id, { by: 'ops', despiteRide });
+      if (await staff.setActive(user, false, transaction)) {
+        await announce(actor, 'deactivated', { driver }, transaction);
+      }
+      return ride?.acceptedAt && ride;
+    });
+    if (!stranded) return;
+    await rideSteps.cancel({ rideId: stranded.id, actor }, { reason: DRIVER_GONE_REASON });
+  }
+
+  const reactivate = (actor, { id }) =>
+    db.transaction(async (transaction) => {
+      const { user, driver } = await lockDriver(id, transaction);
+      if (await staff.setActive(user, true, transaction)) {
+        await announce(actor, 'reactivated', { driver }, transaction);
+      }
+    });
+
+  return {
+    list,
+    choices: db.Driver.readChoices,
+    read,
+    create,
+    update,
+    setPhoto,
+    readPhoto,
+    endShift,
+    deactivate,
+    reactivate,
+  };
+}

@@ -1,0 +1,134 @@
+import { HOUR, MINUTE } from '@tyari/common/limits.js';
+import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
+import { locked } from '../../models/locks.js';
+import { later } from '../../utils/clock.js';
+import { Refusal } from '../../utils/refusal.js';
+import { shiftView } from '../../views/shift.view.js';
+import { isNullIsland } from './tracking.service.js';
+
+const OVERTIME_MS = HOUR;
+const UNPLANNED_SHIFT_MS = 8 * HOUR;
+const IDLE_BEFORE_ENDING_MS = 30 * MINUTE;
+// A reassigned ride can reach a driver after a few that were booked later.
+const RIDES_THAT_MAY_BE_LAST = 10;
+
+// Off shift, no position is kept.
+const NO_POSITION = {
+  lastLat: null,
+  lastLng: null,
+  lastHeading: null,
+  lastSeenAt: null,
+  offRoad: false,
+};
+
+/** The end of the fixed hours that this shift falls in or, outside any, of a full working day. */
+function plannedEnd({ hours, shiftStartedAt }, now) {
+  const period = hours && latestWorkPeriod(hours, now);
+  return period?.endsAt > shiftStartedAt
+    ? period.endsAt
+    : later(shiftStartedAt, UNPLANNED_SHIFT_MS);
+}
+
+export function createShiftService({ db, bus, clock, assignments }) {
+  async function read(driverId) {
+    const driver = await db.Driver.findByPk(driverId, { include: 'vehicle' });
+    return shiftView(driver, await db.Payment.totalsSince(driverId, driver.shiftStartedAt));
+  }
+
+  /** Locks the driver, saves what `decide` answers, and tells their phone, ops and dispatch. */
+  async function change(driverId, transaction, decide) {
+    const driver = await db.Driver.findByPk(driverId, locked(transaction));
+    const changes = await decide(driver);
+    if (!changes) return;
+    await driver.update(changes, { transaction });
+    await bus.publish('shift', { driverId }, transaction);
+  }
+
+  const batteryReading = (batteryPercent) =>
+    batteryPercent === undefined ? {} : { batteryPercent, batteryAt: clock.now() };
+
+  async function claimCar(driver, transaction) {
+    const vehicle = await driver.getVehicle(locked(transaction));
+    if (!vehicle || vehicle.retiredAt) throw new Refusal('no_vehicle');
+    const where = { vehicleId: vehicle.id, onShift: true };
+    const occupant = await db.Driver.findOne({ where, transaction });
+    if (occupant) throw new Refusal('vehicle_in_use', { driverName: occupant.fullName });
+  }
+
+  const start = (driverId, { lat, lng, batteryPercent }) =>
+    db.transaction((transaction) =>
+      change(driverId, transaction, async (driver) => {
+        const now = clock.now();
+        const report = {
+          lastLat: lat,
+          lastLng: lng,
+          lastSeenAt: now,
+          offRoad: isNullIsland({ lat, lng }),
+          ...batteryReading(batteryPercent),
+        };
+        if (driver.onShift) return report;
+
+        // A dismissal may have landed since this request's session was checked.
+        const user = await driver.getUser({ transaction });
+        if (user.deactivatedAt || user.deletionRequestedAt) throw new Refusal('signed_out');
+        await claimCar(driver, transaction);
+        return {
+          ...report,
+          onShift: true,
+          shiftStartedAt: now,
+          shiftEndedAt: null,
+          shiftEndedBy: null,
+          lostRide: null,
+        };
+      }),
+    );
+
+  const update = (driverId, { pause, batteryPercent }) =>
+    db.transaction((transaction) =>
+      change(driverId, transaction, (driver) => {
+        if (!driver.onShift) throw new Refusal('not_on_shift');
+        return { pause, ...batteryReading(batteryPercent) };
+      }),
+    );
+
+  /**
+   * Ends a shift as part of a larger transaction. A ride that is only assigned goes back to
+   * dispatch. An accepted one stands in the way, unless `despiteRide` leaves it for ops to close.
+   */
+  const endWithin = (transaction, driverId, { by, despiteRide = false }) =>
+    change(driverId, transaction, async (driver) => {
+      const ride = await db.Ride.findOne({ where: { driverId, isOpen: true }, transaction });
+      if (ride?.acceptedAt && !despiteRide) throw new Refusal('ride_in_progress');
+      if (!driver.onShift) return null;
+      if (ride) transaction.afterCommit(assignments.releaseAbandoned);
+      const ending = { shiftEndedAt: clock.now(), shiftEndedBy: by };
+      return { onShift: false, pause: null, ...ending, ...NO_POSITION };
+    });
+
+  const end = (driverId, how) =>
+    db.transaction((transaction) => endWithin(transaction, driverId, how));
+
+  const endIfIdle = (driverId) =>
+    db.transaction(async (transaction) => {
+      await db.Driver.findByPk(driverId, locked(transaction));
+      const rides = await db.Ride.findAll({
+        where: { driverId },
+        order: [['serial', 'DESC']],
+        limit: RIDES_THAT_MAY_BE_LAST,
+        transaction,
+      });
+      const isLongOver = ({ isOpen, statusAt }) =>
+        !isOpen && clock.now() - statusAt >= IDLE_BEFORE_ENDING_MS;
+      if (rides.every(isLongOver)) await endWithin(transaction, driverId, { by: 'system' });
+    });
+
+  /** Ends shifts that were left on, so that no one is tracked all night. */
+  async function endForgotten() {
+    const now = clock.now();
+    for (const driver of await db.Driver.findAll({ where: { onShift: true }, raw: true })) {
+      if (now - plannedEnd(driver, now) >= OVERTIME_MS) await endIfIdle(driver.userId);
+    }
+  }
+
+  return { read, start, update, end, endWithin, endForgotten };
+}

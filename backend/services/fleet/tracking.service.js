@@ -1,0 +1,50 @@
+import { ETA_ROUTED_EVERY_MS, SECOND } from '@tyari/common/limits.js';
+import pLimit from 'p-limit';
+import { earlier } from '../../utils/clock.js';
+
+// Below the age at which a marker goes stale, so a phone whose clock is wrong can't freeze its car.
+const OLDEST_FIX_MS = 45 * SECOND;
+
+// The engine shares Node's thread pool, and quotes and dispatch must not queue behind ETAs.
+const ETAS_ROUTED_AT_ONCE = 1;
+
+/** What a GPS chip reports when it knows nothing. */
+export const isNullIsland = ({ lat, lng }) => lat === 0 && lng === 0;
+
+export function createTrackingService({ db, bus, clock, background, roads }) {
+  const limitRouting = pLimit(ETAS_ROUTED_AT_ONCE);
+  const etaDueBefore = () => earlier(clock.now(), ETA_ROUTED_EVERY_MS);
+
+  async function refreshEta(event) {
+    const { rideId } = event.position;
+    const leg = await db.Ride.claimEta({
+      rideId,
+      driverId: event.driverId,
+      now: clock.now(),
+      routedBefore: etaDueBefore(),
+    });
+    const drive = leg && (await limitRouting(() => roads.drive(event.position, leg.target)));
+    if (!drive) return;
+    const position = await db.Ride.saveEta(rideId, leg.version, drive.seconds);
+    if (position) await bus.publish('location', { ...event, position });
+  }
+
+  /** Passes a driver's position on at once. A fresh ETA, when one is due, follows it. */
+  async function recordFix(driverId, { lat, lng, heading = null, ageMs = 0 }) {
+    const recordedAt = earlier(clock.now(), Math.min(Math.max(ageMs, 0), OLDEST_FIX_MS));
+    const fix = { lat, lng, heading, recordedAt };
+    const { onShift, moved, offRoad, rideId, riderId, etaSeconds, etaRoutedAt } =
+      await db.Driver.recordFix(driverId, { ...fix, offRoad: isNullIsland(fix) });
+
+    if (moved) {
+      const event = { riderId, driverId, offRoad, position: { rideId, ...fix, etaSeconds } };
+      await bus.publish('location', event);
+      if (etaSeconds !== null && !offRoad && etaRoutedAt <= etaDueBefore()) {
+        background.run('ETA', () => refreshEta(event));
+      }
+    }
+    return { onShift, onRide: rideId !== null };
+  }
+
+  return { recordFix };
+}

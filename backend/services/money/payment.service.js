@@ -1,0 +1,55 @@
+import Big from 'big.js';
+import { Refusal } from '../../utils/refusal.js';
+
+export function createPaymentService({ db, clock, receipts, withLockedRide, moveRide }) {
+  /** If the ride was cancelled meanwhile, the card was still charged, so the charge is kept for ops. */
+  const confirm = (command, { amount, approvalRef }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (!Big(amount).eq(ride.fare)) throw new Refusal('wrong_amount');
+      if (await db.Payment.findByPk(ride.id, { transaction })) return;
+      if (!ride.driverId) throw new Refusal('step_not_allowed');
+
+      const wasCancelled = ride.status === 'cancelled';
+      const step = wasCancelled ? 'charge_after_cancel' : 'pay';
+      const { happenedAt, recordedAt } = await moveRide(ride, command, { step }, transaction);
+      await db.Payment.create(
+        {
+          rideId: ride.id,
+          amount: ride.fare,
+          approvalRef,
+          confirmedByDriverId: ride.driverId,
+          recordedByOpsId: command.actor.role === 'ops' ? command.actor.id : null,
+          confirmedAt: happenedAt,
+          state: wasCancelled ? 'unresolved' : 'taken',
+        },
+        { transaction },
+      );
+      if (!wasCancelled) await receipts.issue(ride, recordedAt, transaction);
+    });
+
+  const reportDeclinedCard = (command) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (ride.cardDeclinedAt) return;
+      const changes = { cardDeclinedAt: clock.now() };
+      await moveRide(ride, command, { step: 'card_declined', changes }, transaction);
+    });
+
+  const resolveCharge = (command, { step, state }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      const payment = await db.Payment.findByPk(ride.id, { transaction });
+      if (payment?.state === state) return;
+      if (payment?.state !== 'unresolved') throw new Refusal('step_not_allowed');
+
+      const { recordedAt } = await moveRide(ride, command, { step }, transaction);
+      await payment.update({ state, resolvedAt: recordedAt }, { transaction });
+      if (state === 'settled') await receipts.issue(ride, recordedAt, transaction);
+    });
+
+  return {
+    confirm,
+    reportDeclinedCard,
+    /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
+    settle: (command) => resolveCharge(command, { step: 'settle', state: 'settled' }),
+    markRefunded: (command) => resolveCharge(command, { step: 'refund', state: 'refunded' }),
+  };
+}

@@ -1,0 +1,97 @@
+import {
+  DRIVER_ANSWER_MS,
+  DRIVER_SILENT_AFTER_MS,
+  LOW_BATTERY_PERCENT,
+  MINUTE,
+  SECOND,
+} from '@tyari/common/limits.js';
+import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
+
+const MOST_STARS_OF_A_LOW_RATING = 2;
+const SHIFT_GRACE_MS = 10 * MINUTE;
+const SLOW_DRIVE_FACTOR = 1.5;
+
+/** How long a state may last, on top of a slow run of any drive in it. */
+const PATIENCE_MS = {
+  assigned: 2 * DRIVER_ANSWER_MS,
+  en_route: 5 * MINUTE,
+  arrived: 10 * MINUTE,
+  in_progress: 10 * MINUTE,
+  awaiting_payment: 5 * MINUTE,
+};
+
+const isSilent = ({ lastSeenAt }, now) => lastSeenAt && now - lastSeenAt > DRIVER_SILENT_AFTER_MS;
+
+// Each check gives the facts of its alert, or nothing if all is well.
+const RIDE_CHECKS = {
+  silent_on_ride: (ride, now) => isSilent(ride, now) && { since: ride.lastSeenAt },
+
+  card_declined: ({ cardDeclinedAt, fare }) =>
+    cardDeclinedAt && { since: cardDeclinedAt, amount: fare },
+
+  stuck_ride({ status, statusAt, driveSeconds, cardDeclinedAt }, now) {
+    const allowedMs = PATIENCE_MS[status] + (driveSeconds ?? 0) * SECOND * SLOW_DRIVE_FACTOR;
+    return !cardDeclinedAt && now - statusAt > allowedMs && { since: statusAt, status };
+  },
+};
+
+const DRIVER_CHECKS = {
+  silent_car: (driver, now) =>
+    !driver.hasRide && isSilent(driver, now) && { since: driver.lastSeenAt },
+
+  off_road: ({ offRoad, lastSeenAt }) => offRoad && { since: lastSeenAt },
+
+  // A level from an earlier shift says nothing, since cars are charged in between.
+  low_battery: ({ onShift, pause, batteryPercent, batteryAt, shiftStartedAt }) =>
+    onShift &&
+    pause !== 'charging' &&
+    batteryAt >= shiftStartedAt &&
+    batteryPercent <= LOW_BATTERY_PERCENT && { since: batteryAt, batteryPercent },
+
+  driver_missing({ onShift, period, shiftEndedAt, shiftEndedBy }, now) {
+    if (onShift || !period) return null;
+    const isDue = now - period.startsAt >= SHIFT_GRACE_MS && period.endsAt - now > SHIFT_GRACE_MS;
+    const wasSentHome = shiftEndedBy === 'ops' && shiftEndedAt >= period.startsAt;
+    return isDue && !wasSentHome && { since: period.startsAt };
+  },
+};
+
+const runChecks = (checks, rows, now) =>
+  Object.entries(checks).flatMap(([kind, check]) =>
+    rows
+      .flatMap((row) => {
+        const { rideId = null, driverId, driverName, driverPhone } = row;
+        const facts = check(row, now);
+        return facts ? { kind, rideId, driverId, driverName, driverPhone, ...facts } : [];
+      })
+      .sort((one, other) => one.since - other.since || one.driverId.localeCompare(other.driverId)),
+  );
+
+/** Alerts are worked out from the present state, so each one goes away when its cause does. */
+export function createAlertService({ db, clock }) {
+  /** The most urgent kind comes first. */
+  async function list() {
+    const now = clock.now();
+    const [rides, charges, staff, ratings] = await Promise.all([
+      db.live.readDrivenRides(),
+      db.live.readUnresolvedCharges(),
+      db.live.readActiveDrivers(),
+      db.live.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING),
+    ]);
+    const busy = new Set(rides.map((ride) => ride.driverId));
+    const drivers = staff.map((driver) => ({
+      hasRide: busy.has(driver.driverId),
+      period: driver.hours && latestWorkPeriod(driver.hours, now),
+      ...driver,
+    }));
+
+    return [
+      ...runChecks(RIDE_CHECKS, rides, now),
+      ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),
+      ...runChecks(DRIVER_CHECKS, drivers, now),
+      ...ratings.map((rating) => ({ kind: 'low_rating', ...rating })),
+    ];
+  }
+
+  return { list };
+}

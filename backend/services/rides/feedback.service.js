@@ -1,0 +1,32 @@
+import { lockRecord } from '../../models/locks.js';
+import { spanOf } from '../../utils/dayRange.js';
+import { Refusal } from '../../utils/refusal.js';
+
+const NOT_HANDLED = { handledAt: null, handledById: null };
+
+/** Riders rate their rides, and ops follow the ratings up. */
+export function createFeedbackService({ db, clock, opsLog, withLockedRide, moveRide }) {
+  const rate = (command, { stars, feedback }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (await db.Rating.findByPk(ride.id, { transaction })) throw new Refusal('already_rated');
+      const { recordedAt } = await moveRide(ride, command, { step: 'rate' }, transaction);
+      await db.Rating.create(
+        { rideId: ride.id, driverId: ride.driverId, stars, feedback, createdAt: recordedAt },
+        { transaction },
+      );
+    });
+
+  const list = (filters) => db.Rating.readPage({ ...filters, ...spanOf(filters) });
+
+  const setHandled = (actor, { id, handled }) =>
+    db.transaction(async (transaction) => {
+      const rating = await lockRecord(db.Rating, id, transaction);
+      if (handled === Boolean(rating.handledAt)) return;
+      const mark = handled ? { handledAt: clock.now(), handledById: actor.id } : NOT_HANDLED;
+      await rating.update(mark, { transaction });
+      const action = handled ? 'feedback.handled' : 'feedback.reopened';
+      await opsLog.record(actor, action, { id }, transaction);
+    });
+
+  return { rate, list, setHandled };
+}

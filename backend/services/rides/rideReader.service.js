@@ -1,0 +1,33 @@
+import { localDay, momentAt } from '@tyari/common/cityTime.js';
+import { Refusal } from '../../utils/refusal.js';
+import { maySeeRide, rideSummaryView, rideView } from '../../views/ride.view.js';
+
+/** Rides as each user may see them. */
+export function createRideReaderService({ db, clock }) {
+  async function read(user, rideId) {
+    const row = await db.Ride.read(rideId);
+    if (!row || !maySeeRide(user, row)) throw new Refusal('not_found');
+    return rideView(row, user.role);
+  }
+
+  async function current(user) {
+    const row = await db.Ride.readOpenOf(user);
+    return row ? rideView(row, user.role) : null;
+  }
+
+  async function history(user, cursor) {
+    const { rows, nextCursor } = await db.Ride.readPageOf(user, cursor);
+    return { rides: rows.map((row) => rideSummaryView(row, user.role)), nextCursor };
+  }
+
+  async function drivenToday(driverId) {
+    const midnight = momentAt(localDay(clock.now()));
+    const [rows, summary] = await Promise.all([
+      db.Ride.readDrivenSince(driverId, midnight),
+      db.Payment.totalsSince(driverId, midnight),
+    ]);
+    return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
+  }
+
+  return { read, current, history, drivenToday };
+}

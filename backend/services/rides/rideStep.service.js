@@ -1,0 +1,54 @@
+import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
+import { isCancelCode, NO_SHOW_REASON, RIDE_STEPS, TRIP_STEPS } from '@tyari/common/rideStates.js';
+import { locked } from '../../models/locks.js';
+import { Refusal } from '../../utils/refusal.js';
+import { checkStep } from './moveRide.js';
+
+function checkCancelReason(ride, role, reason, now) {
+  if (role !== 'rider' && !reason) throw new Refusal('reason_required');
+  if (role !== 'driver' || reason !== NO_SHOW_REASON) return;
+  // Counted from when the rider was told, which is later than the tap if the driver had no signal.
+  if (ride.status !== 'arrived' || now - ride.statusAt < NO_SHOW_AFTER_MS) {
+    throw new Refusal('no_show_too_soon', { minutes: NO_SHOW_AFTER_MS / MINUTE });
+  }
+}
+
+/** The driver's four buttons, and cancelling. */
+export function createRideStepService({ db, clock, withLockedRide, moveRide }) {
+  async function checkOnShift(driverId, transaction) {
+    const driver = await db.Driver.findByPk(driverId, locked(transaction));
+    if (!driver.onShift) throw new Refusal('not_on_shift');
+  }
+
+  /** A ride has an ETA only while its car is driving somewhere. */
+  async function etaAfter(step, ride, transaction) {
+    if (step === 'accept') return ride.etaSeconds;
+    if (step !== 'start') return null;
+    return (await db.Quote.findByPk(ride.quoteId, { transaction })).tripSeconds;
+  }
+
+  const advance = (command, { status }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      const step = TRIP_STEPS[status];
+      // A ride that ops completed from the slip has passed steps that were never stamped.
+      if (ride[RIDE_STEPS[step].stamp] || ride.status === 'completed') return;
+      const changes = { etaSeconds: await etaAfter(step, ride, transaction) };
+      await moveRide(ride, command, { step, changes }, transaction);
+      if (step === 'accept') await checkOnShift(ride.driverId, transaction);
+    });
+
+  /** `reason` is one of the codes that apps translate, or else typed text, which erasure removes. */
+  const cancel = (command, { reason = null } = {}) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (ride.status === 'cancelled') return;
+      const { role } = command.actor;
+      checkStep(ride, 'cancel', role);
+      checkCancelReason(ride, role, reason, clock.now());
+
+      const [reasonCode, note] = isCancelCode(reason) ? [reason, null] : [null, reason];
+      const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
+      await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
+    });
+
+  return { advance, cancel };
+}
