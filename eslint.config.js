@@ -15,7 +15,8 @@ export default defineConfig([
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's SCC pass reads every dependency, which takes longer than all other rules together.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // These parse every dependency, and misread CommonJS ones.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
