@@ -28,7 +28,7 @@ runCommand(async () => {
     logger,
     clock: systemClock,
     smsSender: createKannelSmsSender(gateways.sms),
-    pushSender: createExpoPushSender({ ...gateways.push, logger }),
+    pushSender: createExpoPushSender({ accessToken: gateways.push.accessToken, logger }),
     routeEngine,
     geocoder,
     baseMap,
