@@ -1,5 +1,13 @@
+import { DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
-import { button, expectText, tap } from '../../support/phone.js';
+import {
+  button,
+  doubleTap,
+  expectText,
+  loseSignal,
+  regainSignal,
+  tap,
+} from '../../support/phone.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
 import { driveToNextStop, openTab, test } from './driverPhone.js';
 
@@ -33,7 +41,7 @@ test('a shift, from the toggle through a ride and a charge to its summary', asyn
   }
   await expectAccessible(page);
   await tap(page, 'On my way');
-  await button(page, 'Arrived').dblclick({ delay: 60 });
+  await doubleTap(page, 'Arrived');
   await expect(button(page, 'Start trip')).toBeEnabled();
   await expect.poll(async () => (await rider.ride()).status).toBe('arrived');
   await tap(page, 'Start trip');
@@ -42,6 +50,18 @@ test('a shift, from the toggle through a ride and a charge to its summary', asyn
   await tap(page, 'Card payment approved');
   await expectText(page, `Payment of $${ride.fare} recorded`);
   await expectAccessible(page);
+
+  await doubleTap(page, 'Break');
+  await expectText(page, 'On a break');
+  await tap(page, "I'm back");
+  await expectText(page, 'Ready for rides');
+  expect(network.requests.filter((call) => call === 'PATCH /driver/shift')).toHaveLength(2);
+
+  await page.evaluate(() => (globalThis.tyariDev.locationPermission = 'denied'));
+  await regainSignal({ page, network });
+  await expectText(page, 'Out of reach');
+  await tap(page, 'Allow location');
+  await expectText(page, 'Ready for rides');
 
   await tap(page, 'Charging');
   await tap(page, 'Done charging');
@@ -91,4 +111,27 @@ test('a shift needs location and a free car, and says how to get each', async ({
   await toggle.click();
   await tap(page, 'Skip');
   await expectText(page, 'Sita Pinas is still on shift in this car');
+});
+
+test('with no signal, an expired offer can be closed and the shift ended', async ({
+  world,
+  phoneOnRide,
+}) => {
+  const phone = await phoneOnRide('assigned', { prepare: ({ page }) => page.clock.install() });
+  const { page, driver } = phone;
+
+  await loseSignal(phone);
+  await world.advance(DRIVER_ANSWER_MS + SECOND);
+  await page.clock.fastForward(DRIVER_ANSWER_MS + SECOND);
+  await expectText(page, 'The time to answer ran out');
+  await tap(page, 'Close');
+  await page.getByRole('switch', { name: 'On shift' }).click();
+  await tap(page, 'End shift');
+  await expectText(page, 'Location no longer shared');
+  await expectAccessible(page);
+
+  await regainSignal(phone);
+  await expectText(page, 'Off shift');
+  const { shift } = (await driver.get('/driver/shift')).body;
+  expect(shift).toMatchObject({ onShift: false, endedBy: 'driver' });
 });

@@ -1,25 +1,17 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Button } from '../../../components/Button.js';
-import { useArmed } from '../../../hooks/useArmed.js';
+import { TapShield } from '../../../components/TapGuard.js';
 
-const NOT_ARMED = { opacity: 0.6 };
-
-/** A button that moves a ride on, where a double tap must not take the next step too. */
+/** A button that moves a ride on. A new offer or a cancellation can bring it up under a finger. */
 export function StepButton({ label, onPress, style, ...button }) {
-  const armed = useArmed(label);
-
   function press() {
     onPress();
     impactAsync(ImpactFeedbackStyle.Heavy);
   }
 
   return (
-    <Button
-      size="huge"
-      label={label}
-      onPress={armed ? press : undefined}
-      style={[style, !armed && NOT_ARMED]}
-      {...button}
-    />
+    <TapShield meaning={label} style={style}>
+      <Button size="huge" label={label} onPress={press} {...button} />
+    </TapShield>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { useTheme } from '../../../../styles/theme/index.js';
@@ -41,7 +41,7 @@ export function ShiftToggle({ shift }) {
 
   return (
     <>
-      <TouchableRipple
+      <Touchable
         role="switch"
         aria-checked={onShift}
         borderless
@@ -64,7 +64,7 @@ export function ShiftToggle({ shift }) {
             <View style={[styles.knob, paint('knob')]} />
           </View>
         </Row>
-      </TouchableRipple>
+      </Touchable>
       {dialog === 'start' && (
         <BatteryDialog skippable action={driver.shift.start} onClose={close} />
       )}
