@@ -53,6 +53,7 @@ function DriverTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },

@@ -43,6 +43,16 @@ describe('a shift ended with no connection', () => {
     expect(rig.read(selectEndingShift)).toBeNull();
   });
 
+  test('goes on if an offer that was closed offline turns out to be accepted', async () => {
+    const rig = await startRig({ rideStatus: 'assigned' });
+    rig.app.driver.trip.closeExpiredOffer(RIDE.id);
+    await endOffline(rig);
+    rig.server.moveRide({ status: 'en_route' });
+    await reconnect(rig);
+    expect(rig.server.shift.onShift).toBe(true);
+    expect(rig.location.shift.start).toHaveBeenCalledTimes(1);
+  });
+
   test('goes on if the driver changes their mind', async () => {
     const rig = await endOffline(await startRig());
     rig.app.driver.shift.cancelQueuedEnd();

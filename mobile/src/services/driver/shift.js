@@ -1,4 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { isOpen } from '@tyari/common/rideStates.js';
+import { selectActiveJob } from '../../store/driverJobs.js';
 import { selectEndingShift, shiftEndCleared, shiftEndQueued } from '../../store/driverSlice.js';
 import { watchStore } from '../../store/watchStore.js';
 import { keepTrying } from './keepTrying.js';
@@ -6,7 +8,7 @@ import { shiftQuery } from './queries.js';
 
 const NO_REPLY = ['offline', 'timeout'];
 
-export const isOnShiftHere = (shift) => Boolean(shift?.onShift && !shift.onOtherPhone);
+const isOnShiftHere = (shift) => Boolean(shift?.onShift && !shift.onOtherPhone);
 
 /** Starts, pauses and ends the shift, and switches tracking on and off to match it. */
 export function createShift({
@@ -44,13 +46,20 @@ export function createShift({
 
   const sendEnd = async () => receive(await api.put('/driver/shift', { onShift: false }));
 
+  // By now the driver may be on another phone or their next shift, or turn out to have a ride.
+  function isStillToEnd(shift) {
+    const status = selectActiveJob(store.getState())?.status;
+    const hasAcceptedRide = isOpen(status) && status !== 'assigned';
+    return isOnShiftHere(shift) && shift.startedAt === ending()?.startedAt && !hasAcceptedRide;
+  }
+
   const sendQueuedEnd = keepTrying(async () => {
     if (!ending()) return;
     // The server keeps the shift on until the last ride's payment has arrived.
     await outbox.send();
+    await rideSync.refresh();
     const { shift } = await api.get('/driver/shift');
-    // By now the driver may be on another phone, or on their next shift.
-    if (isOnShiftHere(shift) && shift.startedAt === ending()?.startedAt) await sendEnd();
+    if (isStillToEnd(shift)) await sendEnd();
     else receive({ shift });
     store.dispatch(shiftEndCleared());
   }, crashReporter);

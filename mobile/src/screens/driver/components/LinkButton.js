@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Dialog } from '../../../components/Dialog.js';
+import { IconButton } from '../../../components/IconButton.js';
+
+// With larger text, the label would push the screen's title or the next button aside.
+const LARGEST_LABEL_SCALE = 1.3;
 
 /** Opens another app. It sits where an error has no room, so any `problem` gets a dialog. */
 export function LinkButton({ open, problem, ...button }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [tried, setTried] = useState(false);
   const close = () => setTried(false);
 
@@ -16,7 +22,11 @@ export function LinkButton({ open, problem, ...button }) {
 
   return (
     <>
-      <Button variant="secondary" size="small" onPress={press} {...button} />
+      {fontScale > LARGEST_LABEL_SCALE ? (
+        <IconButton floating color="primary" onPress={press} {...button} />
+      ) : (
+        <Button variant="secondary" size="small" onPress={press} {...button} />
+      )}
       {tried && problem && (
         <Dialog
           title={button.label}
