@@ -13,7 +13,7 @@ export const changeOnly = (change) => async (req, res) => {
 /** Handlers that answer with a record as it stands after the call, under `name`. */
 export function recordReplies(name, read) {
   async function show(req, res) {
-    res.json({ [name]: await read(req.input.id) });
+    res.json({ [name]: await read(req.input?.id) });
   }
 
   const createAndShow = (create) => async (req, res) => {
