@@ -1,9 +1,24 @@
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
 
-const EVERY_SECOND = '* * * * * *';
-const EVERY_MINUTE = '* * * * *';
-const EVERY_HOUR = '17 * * * *';
-const EVERY_NIGHT = '47 6 * * *';
+// A schedule starts a job, and gives a function that stops it.
+
+/** Timers are monotonic, so a step of the machine's clock neither pauses nor floods these jobs. */
+const every = (ms) => (run) => {
+  const timer = setInterval(run, ms);
+  return () => clearInterval(timer);
+};
+
+/** By the time of day, so that restarts cannot keep putting a rare job off. */
+const at = (pattern) => (run, logger) => {
+  const task = cron.schedule(pattern, run, { timezone: 'UTC', logger });
+  return () => task.destroy();
+};
+
+const EVERY_SECOND = every(SECOND);
+const EVERY_MINUTE = every(MINUTE);
+const EVERY_HOUR = at('17 * * * *');
+const EVERY_NIGHT = at('47 6 * * *');
 
 /** Sweeps over what the database says is due. Any number of servers may run them side by side. */
 export function createJobs({
@@ -28,15 +43,13 @@ export function createJobs({
     [EVERY_HOUR, 'erasing accounts', erasure.eraseDueAccounts],
     [EVERY_NIGHT, 'sweeping leftovers', erasure.sweepLeftovers],
   ].map(([schedule, name, task]) => ({ schedule, run: background.coalesced(name, task) }));
-  let scheduled = [];
+  let stops = [];
 
   return {
     start() {
-      scheduled = jobs.map(({ schedule, run }) =>
-        cron.schedule(schedule, run, { timezone: 'UTC', logger }),
-      );
+      stops = jobs.map(({ schedule, run }) => schedule(run, logger));
     },
-    stop: () => Promise.all(scheduled.map((task) => task.destroy())),
+    stop: () => Promise.all(stops.map((stop) => stop())),
     async runOnce() {
       for (const { run } of jobs) await run();
     },
