@@ -7,8 +7,10 @@ import path from 'node:path';
 import { createKannelSmsSender } from '../backend/gateways/kannelSmsSender.js';
 import { createApiClient, ok } from '../dev/apiClient.js';
 import { emptyDatabase } from '../dev/backend/database.js';
-import { HERMITAGE_MALL, TORARICA } from '../test/support/places.js';
 import { startServerProcess } from '../test/support/serverProcess.js';
+import { osmPbf } from '../test/town/osmPbf.js';
+import { testTown } from '../test/town/testTown.js';
+import { areaOver, at } from '../test/town/townPlan.js';
 import { startKannel } from './kannel.js';
 
 const release = mkdtempSync(path.join(tmpdir(), 'tyari-release-'));
@@ -16,16 +18,20 @@ process.on('exit', () => rmSync(release, { recursive: true }));
 
 const run = (command) => execSync(command, { cwd: release, stdio: 'inherit' });
 const start = (env) =>
-  startServerProcess({ name: 'release', entry: `${release}/backend/server.js`, env });
+  startServerProcess({
+    name: 'release',
+    entry: `${release}/backend/server.js`,
+    env: { ENV_FILE: '.env', ...env },
+  });
 
-function assertStartIsRefused(cure) {
+function assertStartIsRefused(advice) {
   const { status, stderr } = spawnSync('npm', ['start'], {
     cwd: release,
     encoding: 'utf8',
     timeout: 60_000,
   });
   assert.equal(status, 1);
-  assert.match(stderr, cure);
+  assert.match(stderr, advice);
 }
 
 async function signIn(server, kannel, phone) {
@@ -42,10 +48,11 @@ assertStartIsRefused(/DATABASE_URL must look like/);
 
 const kannel = await startKannel(release);
 const databaseUrl = await emptyDatabase('tyari_release');
+writeFileSync(path.join(release, 'town.osm.pbf'), osmPbf(testTown()));
 writeFileSync(
   path.join(release, '.env'),
   `DATABASE_URL=${databaseUrl}
-MAP_SOURCE=${path.resolve(process.argv[2])}
+MAP_SOURCE=town.osm.pbf
 SMS_GATEWAY_URL=${kannel.url}
 SMS_GATEWAY_USERNAME=${kannel.username}
 SMS_GATEWAY_PASSWORD=${kannel.password}
@@ -61,11 +68,16 @@ const server = await start();
 const ops = createApiClient(server.url, await signIn(server, kannel, '+5977410001'));
 assert.deepEqual((await ok(ops.get('/ops/feedback'))).feedback, []);
 assert.match(String(await ok(ops.get('/admin/'))), /Tyari/);
+await ok(ops.post('/ops/areas', { name: 'Town', ...areaOver(-100, -100, 1300, 1300) }));
 
 const riderToken = await signIn(server, kannel, '+5977412345');
 const rider = createApiClient(server.url, riderToken);
-const { quote } = await ok(rider.post('/quotes', { pickup: TORARICA, dropoff: HERMITAGE_MALL }));
-assert.ok(Math.abs(quote.distanceKm - 7.7) < 0.3, `The route is ${quote.distanceKm} km`);
+const trip = {
+  pickup: { ...at(0, 800), label: 'West' },
+  dropoff: { ...at(1200, 800), label: 'East' },
+};
+const { quote } = await ok(rider.post('/quotes', trip));
+assert.ok(Math.abs(quote.distanceKm - 1.2) < 0.05, `The route is ${quote.distanceKm} km`);
 const { ride } = await ok(rider.post('/rides', { quoteId: quote.id }));
 assert.deepEqual(await server.stop('SIGTERM'), [0, null]);
 

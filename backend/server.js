@@ -1,5 +1,6 @@
 import { createBackend } from './app.js';
 import {
+  loadEnvFile,
   readDatabaseUrl,
   readGatewaySettings,
   readMapSettings,
@@ -15,6 +16,7 @@ import { runCommand } from './utils/setupError.js';
 import { stopSignal } from './utils/stopSignal.js';
 
 runCommand(async () => {
+  loadEnvFile();
   const settings = readServerSettings();
   const databaseUrl = readDatabaseUrl();
   const gateways = readGatewaySettings();

@@ -1,38 +1,38 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
 import { createServer } from 'node:net';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import Joi from 'joi';
 import { PROJECT_ROOT, readServerSettings, readSettings } from '../backend/config/config.js';
 import { runCommand, SetupError } from '../backend/utils/setupError.js';
-import { stopSignal } from '../backend/utils/stopSignal.js';
 import { DRIVER_LOGIN, OPS_LOGIN } from './backend/accounts.js';
-import { startDevBackend } from './backend/devBackend.js';
+import { runBackendAndWatch } from './backendWatcher.js';
 
-const buildAdmin = () =>
-  promisify(execFile)('npm', ['run', 'build', '-w', '@tyari/admin'], { cwd: PROJECT_ROOT });
+const ADMIN_DIR = path.join(PROJECT_ROOT, 'var/dev-admin');
 
-/** Runs Expo's dev server for as long as this process lives. */
-function serveApp({ appPort, host, serverUrl }) {
-  const reach = ['127.0.0.1', 'localhost'].includes(host) ? '--localhost' : '--lan';
-  const child = spawn(
-    'npm',
-    ['start', '--silent', '-w', '@tyari/dev-mobile', '--', '--port', appPort, reach],
-    {
-      cwd: PROJECT_ROOT,
-      env: { ...process.env, SERVER_URL: serverUrl },
-      stdio: ['ignore', 'ignore', 'inherit'],
-      // A process group of its own, so that its workers end with it.
-      detached: true,
-    },
-  );
+/** Runs an npm script for as long as this process lives. */
+function keepRunning(name, script, env) {
+  const child = spawn('npm', ['run', '--silent', ...script], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // A process group of its own, so that its workers end with it.
+    detached: true,
+  });
   const endChild = () => process.kill(-child.pid);
   process.on('exit', endChild);
   child.on('exit', () => {
-    console.error("The app's dev server stopped.");
+    console.error(`${name} stopped.`);
     process.off('exit', endChild).exit(1);
   });
+}
+
+async function fetchOnceServed(url) {
+  let page;
+  while (!(page = await fetch(url).catch(() => null))?.ok) await sleep(500);
+  return page.text();
 }
 
 async function readFreeAppPort() {
@@ -49,23 +49,32 @@ async function readFreeAppPort() {
 }
 
 /** Has Metro bundle the app now, so that the printed address opens at once. */
-async function bundleApp(appUrl) {
-  let page;
-  while (!(page = await fetch(appUrl).catch(() => null))) await sleep(500);
-  const [, bundle] = (await page.text()).match(/<script src="([^"]+)"/);
+async function serveApp(port, serverUrl) {
+  const isLocal = ['127.0.0.1', 'localhost'].includes(readServerSettings().host);
+  const options = ['--port', port, isLocal ? '--localhost' : '--lan'];
+  keepRunning("The app's dev server", ['start', '-w', '@tyari/dev-mobile', '--', ...options], {
+    SERVER_URL: serverUrl,
+  });
+  const appUrl = `http://localhost:${port}`;
+  const [, bundle] = (await fetchOnceServed(appUrl)).match(/<script src="([^"]+)"/);
   await (await fetch(new URL(bundle, appUrl))).arrayBuffer();
+  return appUrl;
+}
+
+async function serveAdmin(serverUrl) {
+  rmSync(ADMIN_DIR, { recursive: true, force: true });
+  const options = ['--watch', '--config', '../dev/admin/vite.config.js', '--outDir', ADMIN_DIR];
+  keepRunning("The admin's build", ['build', '-w', '@tyari/admin', '--', ...options]);
+  await fetchOnceServed(`${serverUrl}/admin/`);
 }
 
 runCommand(async () => {
   const appPort = await readFreeAppPort();
-  const appUrl = `http://localhost:${appPort}`;
-  const { serverUrl, host, stop } = await startDevBackend();
-  stopSignal().then(stop).then(process.exit);
   process.on('SIGHUP', () => process.exit());
+  const serverUrl = await runBackendAndWatch(ADMIN_DIR);
 
   console.log('Bundling the app and the admin. The first time takes a minute…');
-  serveApp({ appPort, host, serverUrl });
-  await Promise.all([buildAdmin(), bundleApp(appUrl)]);
+  const [appUrl] = await Promise.all([serveApp(appPort, serverUrl), serveAdmin(serverUrl)]);
 
   console.log(`
 Tyari is running. Codes show in the app and here. Ctrl-C stops everything.

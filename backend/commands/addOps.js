@@ -1,4 +1,4 @@
-import { readDatabaseUrl } from '../config/config.js';
+import { loadEnvFile, readDatabaseUrl } from '../config/config.js';
 import { connectDatabase } from '../config/database.js';
 import { assertMigrated } from '../config/migrator.js';
 import { defineModels } from '../models/index.js';
@@ -37,6 +37,7 @@ function explain({ code, details }) {
 }
 
 runCommand(async () => {
+  loadEnvFile();
   const person = readPerson(process.argv.slice(2));
   const databaseUrl = readDatabaseUrl();
   await assertMigrated(databaseUrl);

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { readMapSettings } from '../config/config.js';
+import { loadEnvFile, readMapSettings } from '../config/config.js';
 import { importMap } from '../maps/import/importMap.js';
 import { isUrl } from '../maps/import/loadExtract.js';
 import { runCommand, SetupError } from '../utils/setupError.js';
@@ -9,6 +9,7 @@ const asTyped = (source) =>
   isUrl(source) ? source : path.resolve(process.env.INIT_CWD ?? '', source);
 
 await runCommand(async () => {
+  loadEnvFile();
   const settings = readMapSettings();
   const given = process.argv[2]?.trim();
   const source = given ? asTyped(given) : settings.source;

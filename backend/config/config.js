@@ -7,7 +7,10 @@ import { SetupError } from '../utils/setupError.js';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-dotenv.config({ path: path.join(PROJECT_ROOT, '.env'), quiet: true });
+/** Only production's entries call this, so that the file cannot point dev or a test at real data. */
+export function loadEnvFile() {
+  dotenv.config({ path: path.resolve(PROJECT_ROOT, process.env.ENV_FILE || '.env'), quiet: true });
+}
 
 const count = Joi.number().integer().min(1);
 
@@ -20,9 +23,7 @@ export function readSettings(schema, env = process.env) {
   });
   if (!error) return value;
   const faults = error.details.map((detail) => `  ${detail.message}`).join('\n');
-  throw new SetupError(
-    `Mend these settings in the environment or in .env (see docs/deployment.md):\n${faults}`,
-  );
+  throw new SetupError(`Fix these settings (see docs/deployment.md):\n${faults}`);
 }
 
 const splitList = (text) => text?.split(/[\s,]+/).filter(Boolean) ?? [];

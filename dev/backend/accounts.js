@@ -37,3 +37,12 @@ export const LEAVER = driver('+5978990004', 'Glenn Wijnerman', [
 export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Naomi'].map(
   (firstName, index) => ({ phone: `+597899002${index}`, firstName }),
 );
+
+export const SEEDED_PHONES = [
+  OPS_LOGIN,
+  DRIVER_LOGIN,
+  LEAVER,
+  TRAINEE,
+  ...SIMULATED_DRIVERS,
+  ...SAMPLE_RIDERS,
+].map(({ phone }) => phone);

@@ -43,7 +43,7 @@ export async function connect(databaseUrl) {
   return client;
 }
 
-async function runOn(databaseUrl, sql) {
+export async function runOn(databaseUrl, sql) {
   const client = await connect(databaseUrl);
   await client
     .query(sql)

@@ -1,41 +1,47 @@
-import { parsePhone } from '../../backend/utils/phone.js';
-import { Refusal } from '../../backend/utils/refusal.js';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { createFakeSmsSender } from './fakeSmsSender.js';
 
-/** SMS and push stand-ins that deliver to the browser, and the /dev routes through which they do. */
+/** SMS and push stand-ins. `inbox` keeps the texts, and `deliveries` emits each SMS and push. */
 export function createFakeGateways() {
-  const browsers = new Set();
-  const deliver = (message) =>
-    browsers.forEach((res) => res.write(`data: ${JSON.stringify(message)}\n\n`));
+  const inbox = createFakeSmsSender();
+  const deliveries = new EventEmitter();
+  let tellOtherServers;
 
-  const smsSender = createFakeSmsSender((sms) => {
-    console.log(`SMS to ${sms.to}: ${sms.text}`);
-    deliver({ kind: 'sms', ...sms });
-  });
-
-  const pushSender = {
-    async send(messages) {
-      for (const message of messages) deliver({ kind: 'push', ...message });
-      return { tickets: [], deadTokens: [] };
-    },
-    findDeadTokens: async () => [],
-  };
-
-  function addDevRoutes(router) {
-    router.get('/dev/last-code', (req, res) => {
-      // An unencoded "+" arrives as a space.
-      const phone = parsePhone(String(req.query.phone).replace(/^ /, '+')).number;
-      const code = smsSender.lastCode(phone);
-      if (!code) throw new Refusal('not_found');
-      res.json({ code });
-    });
-
-    router.get('/dev/messages', (req, res) => {
-      res.set({ 'Content-Type': 'text/event-stream', 'Cache-Control': 'no-transform' });
-      res.flushHeaders();
-      browsers.add(res.on('close', () => browsers.delete(res)));
-    });
+  async function receive(message) {
+    if (message.kind === 'sms') await inbox.send(message);
+    deliveries.emit('message', message);
   }
 
-  return { smsSender, pushSender, addDevRoutes, close: () => browsers.forEach((res) => res.end()) };
+  async function deliver(message) {
+    await receive(message);
+    await tellOtherServers?.(message);
+  }
+
+  return {
+    inbox,
+    deliveries,
+
+    smsSender: {
+      async send(sms) {
+        console.log(`SMS to ${sms.to}: ${sms.text}`);
+        await deliver({ kind: 'sms', ...sms });
+      },
+    },
+
+    pushSender: {
+      async send(messages) {
+        for (const message of messages) await deliver({ kind: 'push', ...message });
+        return { tickets: [], deadTokens: [] };
+      },
+      findDeadTokens: async () => [],
+    },
+
+    /** Any dev server on the database may be the one that sends a message, so all of them show it. */
+    shareOver(bus) {
+      const thisServer = randomUUID();
+      tellOtherServers = (message) => bus.publish('dev.message', { from: thisServer, message });
+      bus.on('dev.message', ({ from, message }) => from !== thisServer && receive(message));
+    },
+  };
 }

@@ -1,12 +1,16 @@
-/** An SmsSender that sends nothing. It keeps each number's last code and tells `onSms`. */
-export function createFakeSmsSender(onSms = () => {}) {
-  const lastTexts = new Map();
+/** An SmsSender that sends nothing, and keeps each number's texts. */
+export function createFakeSmsSender() {
+  const sent = [];
+  const textsTo = (phone) => sent.filter(({ to }) => to === phone).map(({ text }) => text);
   return {
     async send(sms) {
-      lastTexts.set(sms.to, sms.text);
-      onSms(sms);
+      sent.push(sms);
     },
-    lastText: (phone) => lastTexts.get(phone),
-    lastCode: (phone) => lastTexts.get(phone)?.match(/\d{6}/)[0],
+    textsTo,
+    lastText: (phone) => textsTo(phone).at(-1),
+    lastCode: (phone) =>
+      textsTo(phone)
+        .flatMap((text) => text.match(/^\d{6}/) ?? [])
+        .at(-1),
   };
 }

@@ -22,7 +22,7 @@ const RATINGS = [
 const pick = (list, index) => list[index % list.length];
 
 /** Plays out the last few days through the real services, by moving their clock. */
-export async function driveSampleRides({ services, clock, ops, drivers, riders }) {
+export async function driveSampleRides({ services, clock, until, ops, drivers, riders }) {
   const { assignments, bookings, dispatch, feedback, payments, quotes, rideSteps, shifts } =
     services;
   const areas = await services.areas.active();
@@ -33,7 +33,7 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
     places.filter(
       (place) => metresBetween(place, centre) > least && metresBetween(place, centre) < most,
     );
-  const wait = (ms) => clock.set(clock.now().getTime() + ms);
+  const wait = clock.advance;
 
   async function playRide(number) {
     const [rider, driver] = [pick(riders, number), pick(drivers, number)];
@@ -80,12 +80,12 @@ export async function driveSampleRides({ services, clock, ops, drivers, riders }
     const rating = !isEvery(22) && pick(RATINGS, number);
     if (!rating) return;
     await feedback.rate(by(rider), rating);
-    if (Date.now() - clock.now() > FEEDBACK_READ_AFTER_MS) {
+    if (until - clock.now() > FEEDBACK_READ_AFTER_MS) {
       await feedback.setHandled(ops, { id: rideId, handled: true });
     }
   }
 
-  for (let number = 0; Date.now() - clock.now() > HOUR; wait(20 * MINUTE)) {
+  for (let number = 0; until - clock.now() > HOUR; wait(20 * MINUTE)) {
     if (formatTime(clock.now()) < '07:00') continue;
     await playRide(number);
     await shifts.end(pick(drivers, number++).id, { by: 'driver' });

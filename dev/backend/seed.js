@@ -1,6 +1,5 @@
 import { localDay } from '@tyari/common/cityTime.js';
 import { DAY } from '@tyari/common/limits.js';
-import { Op } from 'sequelize';
 import { createBackend } from '../../backend/app.js';
 import { earlier } from '../../backend/utils/clock.js';
 import {
@@ -12,17 +11,8 @@ import {
   TRAINEE,
 } from './accounts.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
-
-const EVERYONE = [OPS_LOGIN, DRIVER_LOGIN, LEAVER, TRAINEE, ...SIMULATED_DRIVERS, ...SAMPLE_RIDERS];
-// An empty table that exists from the start of a seed to its end.
-const UNFINISHED = 'unfinished_seed';
-
-/** Users that a seed left behind when it was cut short do not count. */
-async function hasUsers(db) {
-  const wasCutShort = await db.sequelize.getQueryInterface().tableExists(UNFINISHED);
-  const where = wasCutShort ? { phone: { [Op.notIn]: EVERYONE.map(({ phone }) => phone) } } : {};
-  return (await db.User.count({ where })) > 0;
-}
+import { UNFINISHED_SEED } from './seedCheck.js';
+import { createStandingClock } from './standingClock.js';
 
 async function addPeople(db, createdAt) {
   const addUser = (role, { phone, firstName }) =>
@@ -52,27 +42,23 @@ async function addPeople(db, createdAt) {
   };
 }
 
-/**
- * Fills a database that has no users with test logins and a few days of rides. One that has any
- * user is left alone, so test logins can never land among real accounts.
- */
-export async function seedIfEmpty(parts) {
-  let moment = earlier(new Date(), SAMPLE_DAYS * DAY);
-  const clock = { now: () => moment, set: (ms) => (moment = new Date(ms)) };
+/** Replaces all users and rides with test logins and the few days of rides that lead up to now. */
+export async function seed(parts) {
+  const until = parts.clock.now();
+  const clock = createStandingClock(earlier(until, SAMPLE_DAYS * DAY));
   const { db, services, stop } = createBackend({ ...parts, clock });
   try {
-    if (await hasUsers(db)) return;
     console.log('Adding test logins and a few days of rides…');
     await db.sequelize.query(`
-      CREATE TABLE IF NOT EXISTS ${UNFINISHED} ();
+      CREATE TABLE IF NOT EXISTS ${UNFINISHED_SEED} ();
       TRUNCATE users, vehicles CASCADE;
       UPDATE receipt_counter SET last_number = 0`);
     await db.Settings.update(
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
       { where: {} },
     );
-    await driveSampleRides({ services, clock, ...(await addPeople(db, moment)) });
-    await db.sequelize.query(`DROP TABLE ${UNFINISHED}`);
+    await driveSampleRides({ services, clock, until, ...(await addPeople(db, clock.now())) });
+    await db.sequelize.query(`DROP TABLE ${UNFINISHED_SEED}`);
   } finally {
     await stop();
   }

@@ -1,12 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { decodeRoute, headingBetween, metresBetween } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { ok, takeNextStep } from '../apiClient.js';
 
-const TICK_MS = 2 * SECOND;
-
-/** How many ticks each state lasts, whatever the distance, so a whole ride takes about 90 seconds. */
-const TICKS_IN = { assigned: 1, en_route: 17, arrived: 3, in_progress: 18, awaiting_payment: 2 };
+/** How long each state lasts, whatever the distance, so a whole ride takes about 90 seconds. */
+const SECONDS_IN = { assigned: 2, en_route: 35, arrived: 7, in_progress: 37, awaiting_payment: 5 };
 
 function pointAlong(points, share) {
   const legs = points.slice(1).map((to, index) => ({ from: points[index], to }));
@@ -22,15 +19,18 @@ function pointAlong(points, share) {
   return points.at(-1);
 }
 
-/** Works a shift through the public API until `signal` aborts. `satnav` finds the way to a pickup. */
-export async function simulateDriver({
+/**
+ * Gives a function that makes the driver do, through the public API, what is due by `clock`.
+ * `satnav` finds the way to a pickup.
+ */
+export function createSimulatedDriver({
   name,
   api,
+  clock,
   satnav,
   start,
   batteryPercent,
   standsAside,
-  signal,
 }) {
   let position = start;
   let leg = null;
@@ -44,10 +44,10 @@ export async function simulateDriver({
 
   async function workOn(ride) {
     const key = `${ride.id} ${ride.status}`;
-    if (leg?.key !== key) leg = { key, ticks: 0, way: await wayFor(ride) };
-    const progress = ++leg.ticks / TICKS_IN[ride.status];
+    if (leg?.key !== key) leg = { key, way: await wayFor(ride) };
+    const progress = (clock.now() - new Date(ride.statusAt)) / (SECONDS_IN[ride.status] * SECOND);
     position = { heading: position.heading, ...pointAlong(leg.way, progress) };
-    if (progress > 1) await takeNextStep(api, ride);
+    if (progress >= 1) await takeNextStep(api, ride);
   }
 
   async function keepShift() {
@@ -59,7 +59,7 @@ export async function simulateDriver({
     hasStarted = true;
   }
 
-  async function tick() {
+  async function move() {
     await keepShift();
     const { ride } = await ok(api.get('/rides/current'));
     if (ride) await workOn(ride);
@@ -68,11 +68,9 @@ export async function simulateDriver({
   }
 
   // They carry on after a database restart or a laptop's sleep, and tell each trouble once.
-  while (!signal.aborted) {
-    await tick().catch((error) => {
+  return () =>
+    move().catch((error) => {
       if (!trouble) console.log(`Simulated driver ${name} is held up. ${error.message}`);
       trouble = error;
     });
-    await sleep(TICK_MS, null, { signal }).catch(() => {});
-  }
 }

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
-import { migrate } from '../../backend/config/migrator.js';
 import { runCommand, SetupError } from '../../backend/utils/setupError.js';
 import { connect, emptyDatabase } from '../../dev/backend/database.js';
 import { auditRides } from '../support/audit.js';
@@ -78,15 +77,17 @@ runCommand(async () => {
   const rideCount = Number(process.argv[2] ?? 500);
   if (!(rideCount >= 1)) throw new SetupError('Usage: npm run drill -- [NUMBER_OF_RIDES]');
   const databaseUrl = await emptyDatabase('tyari_drill');
-  await migrate(databaseUrl);
-  const database = await connect(databaseUrl);
-  const people = [
-    await addCrowd(database, 'rider', RIDERS),
-    await addCrowd(database, 'driver', DRIVERS),
-  ];
+  // A dev server refuses a database whose users were there before its seed.
   const servers = [
     await startServer(databaseUrl, 'first'),
     await startServer(databaseUrl, 'second'),
+  ];
+  const database = await connect(databaseUrl);
+  // Every ride must be one that a phone of the drill booked, so the seed's go.
+  await database.query('TRUNCATE quotes CASCADE; UPDATE receipt_counter SET last_number = 0');
+  const people = [
+    await addCrowd(database, 'rider', RIDERS),
+    await addCrowd(database, 'driver', DRIVERS),
   ];
   console.log(`Driving ${rideCount} rides through two failing servers…`);
 

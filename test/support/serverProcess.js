@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { devNull } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PROJECT_ROOT } from '../../backend/config/config.js';
@@ -23,7 +24,7 @@ export async function startServerProcess({ name, entry, env, port }) {
   const log = openSync(logFile, 'w');
   const child = spawn(process.execPath, [entry], {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, HOST: '127.0.0.1', PORT: port, ...env },
+    env: { ...process.env, ENV_FILE: devNull, HOST: '127.0.0.1', PORT: port, ...env },
     stdio: ['ignore', log, log],
   });
   closeSync(log);

@@ -1,7 +1,7 @@
 import { createApiClient } from '../../dev/apiClient.js';
 import { createFakeSmsSender } from '../../dev/backend/fakeSmsSender.js';
+import { createStandingClock } from '../../dev/backend/standingClock.js';
 import { standInMap } from '../../dev/maps/standInMap.js';
-import { createTestClock } from './clock.js';
 import { borrowDatabase } from './database.js';
 import { createPeople } from './people.js';
 import { createRecordingPushSender } from './recordingPushSender.js';
@@ -11,16 +11,16 @@ const map = standInMap();
 
 /**
  * A real backend on an empty database, with a clock, senders and a map of the test's own. `env`
- * gives settings, and anything else replaces that part of the backend. A test may also replace a
- * method of `routeEngine`, `sms` or `pushes` as it goes.
+ * gives settings, `dump` fills the database before it is migrated, and anything else replaces that
+ * part of the backend. A test may also replace a method of `routeEngine`, `sms` or `pushes` as it goes.
  */
-export async function startWorld({ now = Date.now(), ...replaced } = {}) {
-  const { databaseUrl, release } = await borrowDatabase();
+export async function startWorld({ now = Date.now(), dump, ...replaced } = {}) {
+  const { databaseUrl, release } = await borrowDatabase(dump);
   const parts = {
     ...map,
     routeEngine: { ...map.routeEngine },
     databaseUrl,
-    clock: createTestClock(now),
+    clock: createStandingClock(now),
     smsSender: createFakeSmsSender(),
     pushSender: createRecordingPushSender(),
     logs: [],

@@ -1,5 +1,5 @@
-/** A clock that stands still until a test moves it. */
-export function createTestClock(start) {
+/** A clock that stands still until it is moved. */
+export function createStandingClock(start) {
   let ms = new Date(start).getTime();
   return {
     now: () => new Date(ms),
