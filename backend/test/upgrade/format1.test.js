@@ -1,0 +1,68 @@
+// format1.sql is a database that Tyari 1.0.0 wrote, format1.replies.jsonl is what 1.0.0 answered from
+// it, and format1.json holds what its phones knew at that moment.
+import { readFileSync } from 'node:fs';
+import { DAY, HOUR } from '@tyari/common/limits.js';
+import { createApiClient, ok, takeNextStep } from '../../../dev/apiClient.js';
+import { auditRides } from '../../../test/support/audit.js';
+import { worldPerTest } from '../../../test/support/jestWorld.js';
+import { dumpTables } from '../../../test/support/tables.js';
+
+const read = (file) => readFileSync(new URL(file, import.meta.url), 'utf8');
+const { now, tokens, rides, quoteId, signIn } = JSON.parse(read('format1.json'));
+
+const world = worldPerTest({ now, dump: read('format1.sql') });
+const phoneOf = (name) => createApiClient(world.url, tokens[name]);
+const rideAsOps = async (id) => (await ok(phoneOf('Marlies').get(`/rides/${id}`))).ride;
+
+test('everything reads as it did before the upgrade', async () => {
+  for (const line of read('format1.replies.jsonl').trim().split('\n')) {
+    const { as, path, body } = JSON.parse(line);
+    expect({ [path]: (await phoneOf(as).get(path)).body }).toMatchObject({ [path]: body });
+  }
+  const { driver } = await rideAsOps(rides.rated);
+  const photo = await ok(world.stranger.get(driver.photoUrl));
+  expect(read('format1.sql')).toContain(`'\\x${photo.toString('hex')}'`);
+});
+
+test('its open rides are driven to their receipts, with pushes to a phone that it knew', async () => {
+  async function finishRideOf(name) {
+    const driver = phoneOf(name);
+    let { ride } = await ok(driver.get('/rides/current'));
+    while (ride && ride.status !== 'completed') {
+      ({ ride } = await ok(takeNextStep(driver, ride)));
+      await world.advance(0);
+    }
+  }
+
+  // Twice round, since one of them gets the waiting ride as well.
+  const drivers = ['Shanice', 'Wesley', 'Priya', 'Kevin', 'Imro'];
+  for (const name of [...drivers, ...drivers]) await finishRideOf(name);
+
+  expect(await world.sql('SELECT id FROM rides WHERE is_open')).toEqual([]);
+  expect((await rideAsOps(rides.requested)).receipt.number).toBe('TY-0000009');
+  expect(await auditRides(world.sql)).toEqual([]);
+  expect(world.pushes.eventsTo('phone-of-naomi')).toEqual(['driver_arrived']);
+});
+
+test('a code, a quote and a push ticket from before the upgrade still count', async () => {
+  const { token, user } = await ok(world.stranger.post('/auth/verify', signIn));
+  const { ride } = await ok(createApiClient(world.url, token).post('/rides', { quoteId }));
+  expect([user.firstName, ride.status]).toEqual(['Anjali', 'requested']);
+
+  world.pushes.findDeadTokens = async (tickets) => tickets.map((ticket) => ticket.token);
+  await world.advance(HOUR);
+  expect(await world.sql('SELECT token FROM device_tokens')).toEqual([]);
+});
+
+test('erasure takes its typed cancel reasons and its waiting driver, and leaves the coded reasons', async () => {
+  await ok(phoneOf('Anjali').delete('/me'));
+  await world.advance(HOUR);
+  expect((await rideAsOps(rides.typedReason)).cancelReason).toBeNull();
+  expect((await rideAsOps(rides.codedReason)).cancelReason).toBe('rider_no_show');
+  expect((await rideAsOps(rides.refunded)).cancelReason).toBe('car_problem');
+
+  await world.advance(23 * DAY);
+  expect(
+    JSON.stringify(await dumpTables(world)).match(/Anjali|Glenn|Oma\b|poort|Verkeerde|twice/g),
+  ).toBeNull();
+});
