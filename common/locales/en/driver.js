@@ -33,7 +33,11 @@ export default {
       title: 'Last ride still open',
       message: 'No new rides until dispatch has it on record.',
     },
-    ready: { title: 'Ready for rides', message: 'Your phone rings for a new ride.' },
+    ready: {
+      title: 'Ready for rides',
+      message: 'Your phone rings for a new ride.',
+      keepOpen: 'Keep Tyari open to hear a new ride.',
+    },
     unreachable: {
       title: 'Out of reach',
       message: 'No new rides until your location reaches dispatch.',
@@ -80,7 +84,21 @@ export default {
     title: 'You have been signed out',
     message: 'Dispatch cannot see your car. Open Tyari and sign in again.',
   },
+  disclosure: {
+    title: 'Who sees your location',
+    message: 'Tyari collects your location during your shift, to give you the nearest rides.',
+    dispatch: 'Dispatch sees where your car is for the whole shift.',
+    rider: 'Your rider, and anyone they share the trip with, sees it until the ride ends.',
+    locked:
+      'Sharing goes on with the phone locked or the app closed. It stops when your shift ends.',
+    continue: 'Continue',
+    notNow: 'Not now',
+  },
   notifications: {
+    ring: 'A ride needs your attention',
+    failingTitle: 'Notifications are not working',
+    failingMessage:
+      'You will miss rides while the phone is locked. Tyari keeps trying. If this stays, tell dispatch.',
     refusedTitle: 'Notifications are off',
     refusedMessage: 'You will miss rides while the phone is locked.',
     openSettings: 'Open settings',

@@ -33,7 +33,11 @@ export default {
       title: 'Vorige rit staat nog open',
       message: 'Geen nieuwe ritten tot die bij de centrale is verwerkt.',
     },
-    ready: { title: 'Klaar voor ritten', message: 'Je telefoon gaat over als er een rit is.' },
+    ready: {
+      title: 'Klaar voor ritten',
+      message: 'Je telefoon gaat over als er een rit is.',
+      keepOpen: 'Houd Tyari open om een nieuwe rit te horen.',
+    },
     unreachable: {
       title: 'Niet bereikbaar',
       message: 'Geen nieuwe ritten tot de centrale je locatie weer ontvangt.',
@@ -81,7 +85,21 @@ export default {
     title: 'Je bent uitgelogd',
     message: 'De centrale ziet je auto niet. Open Tyari en log opnieuw in.',
   },
+  disclosure: {
+    title: 'Wie je locatie ziet',
+    message: 'Tyari verzamelt tijdens je dienst je locatie, om je de ritten dichtbij te geven.',
+    dispatch: 'De centrale ziet de hele dienst waar je auto is.',
+    rider: 'Je passagier, en iedereen met wie die de rit deelt, ziet dat tot het einde van de rit.',
+    locked:
+      'Het delen gaat door als je telefoon vergrendeld of de app dicht is. Het stopt na je dienst.',
+    continue: 'Doorgaan',
+    notNow: 'Niet nu',
+  },
   notifications: {
+    ring: 'Een rit vraagt je aandacht',
+    failingTitle: 'Meldingen werken niet',
+    failingMessage:
+      'Je mist ritten als je telefoon vergrendeld is. Tyari blijft het proberen. Blijft dit staan, meld het dan bij de centrale.',
     refusedTitle: 'Meldingen staan uit',
     refusedMessage: 'Je mist ritten als je telefoon vergrendeld is.',
     openSettings: 'Instellingen openen',

@@ -1,12 +1,17 @@
 import { pickLanguage } from '@tyari/common/i18n.js';
+import { REQUEST_TIMEOUT_MS, SECOND } from '@tyari/common/limits.js';
 import en from '@tyari/common/locales/en/phone.js';
 import nl from '@tyari/common/locales/nl/phone.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
+import { withTimeout } from './withTimeout.js';
 
 const ALARM_ID = 'driver-alarm';
+const RING_ID = 'driver-ring';
+// Removing a notification stops its sound, so this outlasts the sound.
+const RING_SHOWN_MS = 4 * SECOND;
 const ALERT_SOUND = 'ride_alert.wav';
 const ALERT_VIBRATION = [0, 500, 200, 500, 200, 500];
 
@@ -23,6 +28,7 @@ const CHANNELS = {
 };
 
 let chime;
+let ringTimer;
 let hasAsked = false;
 
 Notifications.setNotificationHandler({
@@ -56,17 +62,59 @@ const urgently = ({ title, body }) => ({
   interruptionLevel: 'timeSensitive',
 });
 
+/** Android users can also switch off or silence one channel. */
+async function isAllowed() {
+  const { granted } = await Notifications.getPermissionsAsync();
+  if (!granted || Platform.OS !== 'android') return granted;
+  const channel = await Notifications.getNotificationChannelAsync('driver-alerts');
+  return !channel || channel.importance >= Notifications.AndroidImportance.DEFAULT;
+}
+
+const alert = (words, identifier) =>
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: urgently(words),
+    trigger: { channelId: 'driver-alerts' },
+  });
+
+async function ringOnAlertsChannel(words) {
+  clearTimeout(ringTimer);
+  await alert(words, RING_ID);
+  ringTimer = setTimeout(() => Notifications.dismissNotificationAsync(RING_ID), RING_SHOWN_MS);
+}
+
+async function playChime() {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  chime ??= createAudioPlayer(require('../../assets/ride_alert.wav'));
+  await chime.seekTo(0);
+  chime.play();
+}
+
+/** Pushes, and the sounds and alerts that the app makes itself. `words` is `{ title, body }`. */
 export const notifications = {
+  /**
+   * Asks for permission, at most once a launch. Resolves with `{ token, platform }`, or with null
+   * if refused. Rejects if the push service gives no token in time.
+   */
   async register() {
     // Android shows no permission prompt until the app has a channel.
     if (Platform.OS === 'android') await createChannels();
     if (!(await askOnce())) return null;
-    const { data } = await Notifications.getExpoPushTokenAsync();
+    const { data } = await withTimeout(
+      Notifications.getExpoPushTokenAsync(),
+      REQUEST_TIMEOUT_MS,
+      () => Promise.reject(new Error('No push token in time')),
+    );
     return { token: data, platform: Platform.OS };
   },
 
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  /** Resolves with whether the phone's settings let a driver's alerts sound. It never prompts. */
+  isAllowed,
 
+  /**
+   * Calls `listener({ event, rideId })` for each tapped push, the one that launched the app
+   * included. Returns a function to stop.
+   */
   onOpened(listener) {
     function open(response) {
       Notifications.clearLastNotificationResponse();
@@ -81,24 +129,19 @@ export const notifications = {
   },
 
   /** Calls the driver, also on a silenced phone or with notifications refused. */
-  async ring() {
+  async ring(words) {
     Vibration.vibrate(ALERT_VIBRATION);
     // In the background the push makes the sound.
     if (AppState.currentState === 'background') return;
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-    chime ??= createAudioPlayer(require('../../assets/ride_alert.wav'));
-    await chime.seekTo(0);
-    chime.play();
+    // Android plays the chime at media volume, which is often zero, and the channel at alarm volume.
+    if (Platform.OS === 'android' && (await isAllowed())) await ringOnAlertsChannel(words);
+    else await playChime();
   },
 
   /** Tells the driver at once, on a locked phone too. */
-  alert: (words) =>
-    Notifications.scheduleNotificationAsync({
-      content: urgently(words),
-      trigger: { channelId: 'driver-alerts' },
-    }),
+  alert: (words) => alert(words),
 
-  /** The system shows it, even if the app has been killed. Setting it again puts it off. */
+  /** An alert after `seconds`, even if the app has been killed. Setting it again postpones it. */
   setAlarm: ({ seconds, ...words }) =>
     Notifications.scheduleNotificationAsync({
       identifier: ALARM_ID,

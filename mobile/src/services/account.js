@@ -1,6 +1,7 @@
 import { SECOND } from '@tyari/common/limits.js';
-import { settingsChanged } from '../store/deviceSlice.js';
+import { pushRegistrationTried, settingsChanged } from '../store/deviceSlice.js';
 import { sessionEnded } from '../store/sessionSlice.js';
+import { keepTrying } from './keepTrying.js';
 
 const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
 
@@ -49,12 +50,22 @@ export function createAccount({
 
   async function sendDeviceToken() {
     const sessionToken = session.token();
-    if (pushesRegisteredFor === sessionToken) return;
+    if (!sessionToken || pushesRegisteredFor === sessionToken) return;
     const device = await notifications.register();
     if (!device) return;
     await api.put('/me/device-token', device);
     pushesRegisteredFor = sessionToken;
   }
+
+  const registerForPushes = keepTrying(async () => {
+    try {
+      await sendDeviceToken();
+      store.dispatch(pushRegistrationTried({ failed: false }));
+    } catch (error) {
+      store.dispatch(pushRegistrationTried({ failed: true }));
+      throw error;
+    }
+  }, crashReporter);
 
   const finishSignOut = () => sendSignOut().catch(tryAgainLater);
 
@@ -73,7 +84,7 @@ export function createAccount({
 
     rename: (firstName) => update({ firstName }),
     refresh: () => refresh().catch(tryAgainLater),
-    registerForPushes: () => sendDeviceToken().catch(tryAgainLater),
+    registerForPushes,
 
     chooseLanguage(language) {
       store.dispatch(settingsChanged({ language }));

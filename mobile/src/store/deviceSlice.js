@@ -5,6 +5,7 @@ export const deviceSlice = createSlice({
   initialState: {
     online: true,
     socketUp: false,
+    pushesFailing: false,
     // Kept across restarts. A null language follows the phone's.
     settings: { language: null, clockOffsetMs: 0 },
   },
@@ -15,6 +16,9 @@ export const deviceSlice = createSlice({
     socketChanged(device, { payload }) {
       device.socketUp = payload;
     },
+    pushRegistrationTried(device, { payload: { failed } }) {
+      device.pushesFailing = failed;
+    },
     settingsChanged(device, { payload }) {
       Object.assign(device.settings, payload);
     },
@@ -22,11 +26,18 @@ export const deviceSlice = createSlice({
   selectors: {
     selectOnline: (device) => device.online,
     selectSocketUp: (device) => device.socketUp,
+    selectPushesFailing: (device) => device.pushesFailing,
     selectSettings: (device) => device.settings,
     selectChosenLanguage: (device) => device.settings.language,
   },
 });
 
-export const { onlineChanged, socketChanged, settingsChanged } = deviceSlice.actions;
-export const { selectOnline, selectSocketUp, selectSettings, selectChosenLanguage } =
-  deviceSlice.selectors;
+export const { onlineChanged, socketChanged, pushRegistrationTried, settingsChanged } =
+  deviceSlice.actions;
+export const {
+  selectOnline,
+  selectSocketUp,
+  selectPushesFailing,
+  selectSettings,
+  selectChosenLanguage,
+} = deviceSlice.selectors;

@@ -23,6 +23,8 @@ export function createScriptedServer() {
     const { ride, shift } = server;
     const current = ride && ride.driverId === token && isOpen(ride.status) ? ride : null;
     switch (lastPart) {
+      case 'me':
+        return { user: { id: token, role: 'driver', language: 'en' } };
       case 'current':
         return { ride: current, chargeQuestionRide: ride?.chargeQuestion === 'open' ? ride : null };
       case 'shift':

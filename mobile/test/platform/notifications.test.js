@@ -8,6 +8,14 @@ jest.mock('expo-notifications');
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'nl-SR' }] }));
 
+const WORDS = { title: 'Tyari', body: 'Look' };
+const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+const player = { seekTo: jest.fn(), play: () => (player.playing = true) };
+createAudioPlayer.mockReturnValue(player);
+beforeEach(() => {
+  player.playing = false;
+});
+
 const tapOn = (data) => ({ notification: { request: { content: { data } } } });
 
 test('Android gets its channels and then one prompt, and a token once it is allowed', async () => {
@@ -48,17 +56,58 @@ test('the push that launched the app is heard, and so are later ones', () => {
   expect(listener.mock.calls).toEqual([[first], [second]]);
 });
 
-test('ringing sounds on a silenced phone, and the push behind it keeps quiet', async () => {
-  const player = { seekTo: jest.fn(), play: () => (player.playing = true) };
-  createAudioPlayer.mockReturnValue(player);
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+test('ringing sounds on a silenced iPhone, and the push behind it keeps quiet', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   expect(await handleNotification()).toMatchObject({
     shouldShowBanner: true,
     shouldPlaySound: true,
   });
 
-  await notifications.ring();
+  await notifications.ring(WORDS);
   expect(Vibration.vibrate).toHaveBeenCalled();
   expect(setAudioModeAsync.mock.lastCall).toMatchObject([{ playsInSilentMode: true }]);
   expect(await handleNotification()).toMatchObject({ shouldPlaySound: false });
+});
+
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  });
+  const setChannel = (importance) =>
+    Notifications.getNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance[importance],
+    });
+
+  test('ringing uses the alerts channel, lets the push sound, and leaves nothing behind', async () => {
+    setChannel('MAX');
+    await notifications.ring(WORDS);
+
+    const [ring] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    expect(ring).toMatchObject({
+      content: { ...WORDS, sound: 'ride_alert.wav' },
+      trigger: { channelId: 'driver-alerts' },
+    });
+    expect(await handleNotification()).toMatchObject({ shouldPlaySound: true });
+    await jest.runAllTimersAsync();
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(ring.identifier);
+  });
+
+  test.each(['NONE', 'LOW'])(
+    'a channel set to %s counts as refused, so the chime plays',
+    async (level) => {
+      setChannel(level);
+      expect(await notifications.isAllowed()).toBe(false);
+      await notifications.ring(WORDS);
+      expect(player.playing).toBe(true);
+    },
+  );
+
+  test('a push token that never comes is an error', async () => {
+    Notifications.getExpoPushTokenAsync.mockReturnValue(new Promise(() => {}));
+    const failed = expect(notifications.register()).rejects.toThrow('No push token');
+    await jest.runAllTimersAsync();
+    await failed;
+  });
 });

@@ -26,7 +26,7 @@ export function createDriverServices({
 }) {
   function ring() {
     if (queryClient.getQueryData(shiftQuery({ api }).queryKey)?.onOtherPhone) return;
-    notifications.ring().catch(crashReporter.report);
+    notifications.ring({ title: i18n.t('driver.notifications.ring') }).catch(crashReporter.report);
   }
 
   const storage = createDriverStorage({ store, crashReporter });

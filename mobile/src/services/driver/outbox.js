@@ -1,7 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import { entryAdded, entryRefused, entryRemoved, selectOutbox } from '../../store/driverSlice.js';
-import { keepTrying } from './keepTrying.js';
+import { keepTrying } from '../keepTrying.js';
 
 const UUID_BYTES = 16;
 const TEMPORARY_ERRORS = ['signed_out', 'too_many_requests'];

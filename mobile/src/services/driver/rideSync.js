@@ -1,7 +1,7 @@
 import { isOpen } from '@tyari/common/rideStates.js';
 import { selectJobs } from '../../store/driverJobs.js';
 import { rideFinished, rideReceived, selectRides } from '../../store/driverSlice.js';
-import { keepTrying } from './keepTrying.js';
+import { keepTrying } from '../keepTrying.js';
 import { DRIVER_QUERIES } from './queries.js';
 
 /** Keeps the phone's rides up to date. Every reply and event with a ride goes to `receive`. */

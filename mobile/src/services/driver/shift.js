@@ -3,7 +3,7 @@ import { isOpen } from '@tyari/common/rideStates.js';
 import { selectActiveJob } from '../../store/driverJobs.js';
 import { selectEndingShift, shiftEndCleared, shiftEndQueued } from '../../store/driverSlice.js';
 import { watchStore } from '../../store/watchStore.js';
-import { keepTrying } from './keepTrying.js';
+import { keepTrying } from '../keepTrying.js';
 import { shiftQuery } from './queries.js';
 
 const NO_REPLY = ['offline', 'timeout'];

@@ -10,7 +10,7 @@ import {
 } from '../../store/driverSlice.js';
 import { selectUser } from '../../store/sessionSlice.js';
 import { watchStore } from '../../store/watchStore.js';
-import { keepTrying } from './keepTrying.js';
+import { keepTrying } from '../keepTrying.js';
 
 function selectStorageKey(state) {
   const user = selectUser(state);

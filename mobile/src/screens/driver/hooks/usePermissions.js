@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
 import { useServices } from '../../../hooks/useServices.js';
 import { permissionsQuery } from '../../../services/driver/queries.js';
+import { selectPushesFailing } from '../../../store/deviceSlice.js';
 
+/** What this phone lets a shift do. */
 export function usePermissions() {
-  const services = useServices();
-  const { data, refetch } = useQuery(permissionsQuery(services));
+  const { location, notifications } = useServices();
+  const { data, refetch } = useQuery(permissionsQuery({ location, notifications }));
+  const pushesFailing = useSelector(selectPushesFailing);
   return {
     ...data,
-
-    /** Resolves with whether a shift can use the phone's location. */
-    async askForLocation() {
-      const permission = await services.location.requestPermission();
-      await refetch();
-      return permission === 'granted';
-    },
+    pushesFailing,
+    ringsWhenLocked: !data?.notificationsRefused && !pushesFailing,
+    refetch,
   };
 }

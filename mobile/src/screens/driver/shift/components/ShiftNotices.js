@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Notice } from '../../../../components/Notice.js';
 import { useClock } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { selectEndedJob } from '../../../../store/driverJobs.js';
 import { selectOutbox } from '../../../../store/driverSlice.js';
@@ -53,7 +54,19 @@ function LostRideNotice({ shift: { lostRide, pause } }) {
 function NotificationsNotice() {
   const { t } = useTranslation();
   const { location } = useServices();
-  if (!usePermissions().notificationsRefused) return null;
+  const online = useOnline();
+  const { notificationsRefused, pushesFailing } = usePermissions();
+  if (pushesFailing && online) {
+    return (
+      <Notice
+        tone="warning"
+        icon="notifications-off"
+        title={t('driver.notifications.failingTitle')}
+        message={t('driver.notifications.failingMessage')}
+      />
+    );
+  }
+  if (!notificationsRefused) return null;
   return (
     <ActionNotice
       tone="warning"

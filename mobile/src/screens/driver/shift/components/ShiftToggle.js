@@ -7,6 +7,7 @@ import { Touchable } from '../../../../components/Touchable.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { useTheme } from '../../../../styles/theme/index.js';
+import { useLocationConsent } from '../../hooks/useLocationConsent.js';
 import { usePermissions } from '../../hooks/usePermissions.js';
 import { useStyles } from '../ShiftScreen.styles.js';
 import { BatteryDialog } from './BatteryDialog.js';
@@ -25,19 +26,15 @@ export function ShiftToggle({ shift }) {
   const { colors } = useTheme();
   const online = useOnline();
   const { driver } = useServices();
-  const { locationRefused, askForLocation } = usePermissions();
+  const { locationRefused } = usePermissions();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
+  const consent = useLocationConsent({ onGranted: () => setDialog('start') });
 
   const { onShift, vehicle } = shift;
   const disabled = !onShift && (!online || !vehicle || locationRefused);
   const look = disabled ? LOOKS.disabled : LOOKS[onShift ? 'on' : 'off'];
   const paint = (part) => ({ backgroundColor: colors[look[part]] });
-
-  async function toggle() {
-    if (onShift) setDialog('end');
-    else if (await askForLocation()) setDialog('start');
-  }
 
   return (
     <>
@@ -47,7 +44,7 @@ export function ShiftToggle({ shift }) {
         borderless
         disabled={disabled}
         style={[styles.toggle, !onShift && styles.mainToggle, paint('fill')]}
-        onPress={toggle}
+        onPress={onShift ? () => setDialog('end') : consent.ask}
       >
         <Row>
           <Stack grow>
@@ -65,6 +62,7 @@ export function ShiftToggle({ shift }) {
           </View>
         </Row>
       </Touchable>
+      {consent.disclosure}
       {dialog === 'start' && (
         <BatteryDialog skippable action={driver.shift.start} onClose={close} />
       )}

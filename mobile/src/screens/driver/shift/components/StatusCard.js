@@ -9,6 +9,7 @@ import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { useTheme } from '../../../../styles/theme/index.js';
+import { usePermissions } from '../../hooks/usePermissions.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
 import { useAvailability } from '../useAvailability.js';
@@ -35,6 +36,8 @@ export function StatusCard({ shift }) {
   const roomy = !useShortPhone();
   const availability = useAvailability(shift);
   const { icon, tone } = LOOKS[availability];
+  const { ringsWhenLocked } = usePermissions();
+  const message = availability === 'ready' && !ringsWhenLocked ? 'keepOpen' : 'message';
   const endedByOthers = !shift.onShift && shift.endedBy && shift.endedBy !== 'driver';
 
   return (
@@ -51,7 +54,7 @@ export function StatusCard({ shift }) {
             {t(`driver.state.${availability}.title`)}
           </Text>
           <Text variant="small" color="textMuted">
-            {t(`driver.state.${availability}.message`)}
+            {t(`driver.state.${availability}.${message}`)}
           </Text>
         </Stack>
       </Row>

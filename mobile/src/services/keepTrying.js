@@ -1,6 +1,6 @@
 import { backoffMs } from '@tyari/common/backoff.js';
 import { coalesce } from '@tyari/common/coalesce.js';
-import { ApiError } from '../api.js';
+import { ApiError } from './api.js';
 
 /**
  * Gives a function that runs `attempt` now, and again after every failure, with backoff. Attempts

@@ -1,0 +1,63 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { Platform } from 'react-native';
+import { createApp } from '../../src/createApp.js';
+import { pass, startRig } from './driverRig.js';
+
+const wait = (ms = SECOND) => act(() => pass(ms));
+
+async function press(role, name) {
+  await wait();
+  fireEvent.press(screen.getByRole(role, { name }));
+  await wait();
+}
+
+async function openApp({ onShift, permission, register = async () => null }) {
+  const rig = await startRig();
+  Object.assign(rig.server.shift, {
+    onShift,
+    vehicle: { model: 'BYD Dolphin', plate: 'PE 1001', colour: 'White' },
+    summary: { rides: 0, distanceKm: '0.00', cardTotal: '0.00' },
+  });
+  rig.location.permission = async () => permission;
+  rig.location.requestPermission = jest.fn(async () => (permission = 'granted'));
+  Object.assign(rig.notifications, { register, isAllowed: async () => true, onOpened() {} });
+  await rig.restart();
+  const App = createApp(rig.app);
+  render(<App />);
+  await wait();
+  await wait();
+  return rig;
+}
+
+test("a driver reads who sees their location before the system's prompt, and may decline", async () => {
+  const rig = await openApp({ onShift: false, permission: 'undetermined' });
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await press('switch', 'Start shift');
+  expect(screen.getByText(/Dispatch sees where your car is/)).toBeOnTheScreen();
+  expect(screen.getByText(/goes on with the phone locked/)).toBeOnTheScreen();
+  await press('button', 'Not now');
+  expect(rig.location.requestPermission).not.toHaveBeenCalled();
+  android.restore();
+
+  await press('switch', 'Start shift');
+  await press('button', 'Continue');
+  expect(rig.location.requestPermission).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+});
+
+test('a failed push registration is shown, reported once and retried', async () => {
+  const failure = new Error('No Play services');
+  const register = jest.fn().mockRejectedValue(failure);
+  const rig = await openApp({ onShift: true, permission: 'granted', register });
+  await wait(5 * SECOND);
+  expect(screen.getByText('Notifications are not working')).toBeOnTheScreen();
+  expect(screen.getByText('Keep Tyari open to hear a new ride.')).toBeOnTheScreen();
+  expect(rig.crashReporter.report.mock.calls).toEqual([[failure]]);
+
+  register.mockResolvedValue({ token: 'ExponentPushToken[a]', platform: 'android' });
+  await wait(MINUTE / 2);
+  expect(rig.server.sent('device-token')).toHaveLength(1);
+  expect(screen.queryByText('Notifications are not working')).toBeNull();
+  expect(screen.getByText('Your phone rings for a new ride.')).toBeOnTheScreen();
+});
