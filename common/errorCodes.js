@@ -21,6 +21,7 @@ export const ERROR_STATUS = {
   account_deactivated: 403,
   ops_only: 403,
 
+  saved_place_exists: 409,
   too_many_saved_places: 409,
   outside_service_area: 422,
   too_close: 422,

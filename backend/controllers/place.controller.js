@@ -20,6 +20,10 @@ export const createPlaceController = ({ places }) => ({
     res.json({ savedPlace: await places.save(req.user.id, req.input) });
   },
 
+  async edit(req, res) {
+    res.json({ savedPlace: await places.edit(req.user.id, req.input) });
+  },
+
   async remove(req, res) {
     await places.remove(req.user.id, req.input.id);
     res.sendStatus(204);

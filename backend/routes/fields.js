@@ -47,7 +47,10 @@ export const language = Joi.string().valid(...LANGUAGES);
 export const lat = Joi.number().unsafe().min(-90).max(90);
 export const lng = Joi.number().unsafe().min(-180).max(180);
 export const point = Joi.object({ lat: lat.required(), lng: lng.required() });
-export const place = point.keys({ label: line(MAX_LENGTH.placeLabel).required() });
+export const place = point.keys({
+  label: line(MAX_LENGTH.placeLabel).required(),
+  detail: line(MAX_LENGTH.placeLabel),
+});
 
 /** However wrong a phone's clock is, its request is taken. The services bound the age. */
 export const ageMs = Joi.number().unsafe().empty(null);

@@ -6,17 +6,23 @@ import { lat, line, lng, place, point } from './fields.js';
 
 const search = Joi.object({ q: line(MAX_LENGTH.search).default(''), lat, lng }).and('lat', 'lng');
 
+const name = line(MAX_LENGTH.savedPlaceName);
+
 const savedPlace = {
   kind: Joi.string()
     .valid(...SAVED_PLACE_KINDS)
     .required(),
   name: Joi.when('kind', {
     is: 'other',
-    then: line(MAX_LENGTH.savedPlaceName).required(),
+    then: name.required(),
     otherwise: Joi.any().strip(),
   }),
   place: place.required(),
+  replace: Joi.boolean(),
 };
+
+// A blank name is an error here, not a field left out.
+const savedPlaceChanges = Joi.object({ name: name.empty(), place }).or('name', 'place');
 
 export function addPlaceRoutes(router, allow, places) {
   const riders = allow.roles('rider');
@@ -26,5 +32,6 @@ export function addPlaceRoutes(router, allow, places) {
   router.get('/places/recent', riders, places.listRecent);
   router.get('/me/places', riders, places.listSaved);
   router.post('/me/places', riders, validate({ body: savedPlace }), places.save);
+  router.patch('/me/places/:id', riders, validateById(savedPlaceChanges), places.edit);
   router.delete('/me/places/:id', riders, validateById(), places.remove);
 }

@@ -1,7 +1,7 @@
 import { MOST_SAVED_PLACES } from '@tyari/common/limits.js';
 import { ok } from '../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
-import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
+import { HERMITAGE_MALL, northOf, TORARICA } from '../../test/support/places.js';
 
 const world = worldPerTest();
 let rider;
@@ -45,4 +45,47 @@ test('saved places are limited, and only their owner can remove one', async () =
   expect(await saved()).toHaveLength(MOST_SAVED_PLACES);
   await ok(rider.delete(`/me/places/${id}`));
   expect(await saved()).toHaveLength(MOST_SAVED_PLACES - 1);
+});
+
+test('without replacing, "oma" is refused beside "Oma", but a repeat succeeds', async () => {
+  const add = (name, place) =>
+    rider.post('/me/places', { kind: 'other', name, place, replace: false });
+  await ok(add('Oma', TORARICA));
+  await ok(add('Oma', TORARICA));
+  expect(await add('oma', HERMITAGE_MALL)).toMatchObject(refusal(409, 'saved_place_exists'));
+  expect(await saved()).toMatchObject([{ name: 'Oma', place: TORARICA }]);
+});
+
+test('only its owner renames or moves a saved place, and never onto another', async () => {
+  await ok(save('other', 'Oma'));
+  const { savedPlace } = await ok(save('other', 'gym'));
+  const edit = (changes, as = rider) => as.patch(`/me/places/${savedPlace.id}`, changes);
+
+  await Promise.all([ok(edit({ name: 'Gym' })), ok(edit({ place: HERMITAGE_MALL }))]);
+  expect(await edit({ name: ' OMA' })).toMatchObject(refusal(409, 'saved_place_exists'));
+  expect(await edit({ name: ' ' })).toMatchObject(refusal(400, 'invalid_input'));
+  expect(await edit({ name: 'Mine' }, await world.addRider())).toMatchObject(
+    refusal(404, 'not_found'),
+  );
+  expect(await saved()).toMatchObject([
+    { name: 'Gym', place: HERMITAGE_MALL },
+    { name: 'Oma', place: TORARICA },
+  ]);
+});
+
+test("a place's detail is kept in the ride, the share link, recents and saved places", async () => {
+  const driver = await world.addDriver();
+  const branches = [
+    { ...HERMITAGE_MALL, label: 'KFC', detail: 'Lalla Rookhweg, Uitvlugt' },
+    { ...northOf(TORARICA, 900), label: 'KFC', detail: 'Wilhelminastraat, Rainville' },
+  ];
+  for (const dropoff of branches) {
+    const { id } = await rider.book({ pickup: { ...TORARICA, detail: null }, dropoff });
+    const { url } = await ok(rider.post(`/rides/${id}/share`));
+    const { trip } = await ok(world.stranger.get(`${new URL(url).pathname}/trip`));
+    const driven = await driver.driveTo('completed');
+    expect([trip.dropoff, driven.dropoff, driven.pickup]).toEqual([dropoff, dropoff, TORARICA]);
+  }
+  expect((await ok(rider.get('/places/recent'))).places).toEqual(branches.toReversed());
+  expect((await ok(save('work', null, branches[0]))).savedPlace.place).toEqual(branches[0]);
 });

@@ -52,6 +52,7 @@ const ROUTES = {
   'GET /places/recent': ['rider'],
   'GET /me/places': ['rider'],
   'POST /me/places': ['rider', { kind: 'other', name: 'Gym', place: TORARICA }],
+  'PATCH /me/places/:id': ['rider', { name: 'Gym', place: TORARICA }],
   'DELETE /me/places/:id': ['rider'],
   'GET /cars/nearest': ['rider', point],
   'POST /quotes': ['rider', { pickup: TORARICA, dropoff: HERMITAGE_MALL }],

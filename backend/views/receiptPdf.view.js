@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { formatDateTime, formatKm, formatMoney } from '@tyari/common/format.js';
 import { PALETTE } from '@tyari/common/palette.js';
+import { placeLine } from '@tyari/common/places.js';
 import PDFDocument from 'pdfkit';
 import { translatorFor } from '../utils/translate.js';
 
@@ -66,8 +67,8 @@ export function receiptPdf({ ride, riderName, company }, language) {
     'receipt.number': receipt.number,
     'receipt.paidAt': formatDateTime(receipt.paidAt, language),
     'receipt.rider': riderName,
-    'ride.pickup': ride.pickup?.label,
-    'ride.destination': ride.dropoff?.label,
+    'ride.pickup': ride.pickup && placeLine(ride.pickup),
+    'ride.destination': ride.dropoff && placeLine(ride.dropoff),
     'receipt.distance': formatKm(ride.distanceKm, language),
     'receipt.driver': ride.driver?.fullName,
     'receipt.car': `${vehicle.model}, ${vehicle.plate}`,

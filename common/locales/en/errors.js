@@ -24,6 +24,8 @@ export default {
   account_deactivated: 'This account has been deactivated. Please contact operations.',
   ops_only: 'This number has no operations account.',
 
+  saved_place_exists:
+    'You already have a place with this name. Choose another name, or edit that place.',
   too_many_saved_places: 'You can save up to {{most}} places. Remove one first.',
   outside_service_area: 'Outside service area',
   too_close: 'Pickup and destination must be at least {{metres}} m apart.',

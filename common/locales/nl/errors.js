@@ -25,6 +25,7 @@ export default {
   account_deactivated: 'Dit account is gedeactiveerd. Neem contact op met de centrale.',
   ops_only: 'Dit nummer heeft geen beheeraccount.',
 
+  saved_place_exists: 'Je hebt al een plek met deze naam. Kies een andere naam of wijzig die plek.',
   too_many_saved_places: 'Je kunt maximaal {{most}} plekken opslaan. Verwijder er eerst een.',
   outside_service_area: 'Buiten het servicegebied',
   too_close: 'Ophaalpunt en bestemming moeten minstens {{metres}} m uit elkaar liggen.',
