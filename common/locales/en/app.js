@@ -9,6 +9,7 @@ export default {
   minutes: '{{minutes}}\u00a0min',
   offline: 'You are offline. Reconnecting…',
   noConnection: 'No connection',
+  connectionDropped: 'The connection dropped before we had an answer. Please try again.',
   loadsWhenOnline: 'This will load as soon as you are back online.',
   couldNotLoad: 'This did not load',
   unexpectedError: 'That did not work. Please try again.',

@@ -18,7 +18,12 @@ export default {
   },
   code: {
     title: 'Enter your code',
-    message: 'We sent it by SMS to {{phone}}.',
+    message: {
+      sent: 'We sent it by SMS to {{phone}}.',
+      tooSoon:
+        'No new code was sent, as one went to {{phone}} less than a minute ago. Enter that one. If you have used it, ask for a new one below.',
+      unknown: 'If a code has reached {{phone}} by SMS, enter it here.',
+    },
     label: '{{digits}}-digit code',
     resendIn: 'Resend code in {{seconds}} s',
     resend: 'Resend code',

@@ -9,6 +9,7 @@ export default {
   minutes: '{{minutes}}\u00a0min',
   offline: 'Je bent offline. Verbinden…',
   noConnection: 'Geen verbinding',
+  connectionDropped: 'De verbinding viel weg voordat er antwoord was. Probeer het opnieuw.',
   loadsWhenOnline: 'Dit wordt geladen zodra je weer online bent.',
   couldNotLoad: 'Laden is niet gelukt',
   unexpectedError: 'Dat is niet gelukt. Probeer het opnieuw.',

@@ -18,7 +18,12 @@ export default {
   },
   code: {
     title: 'Vul je code in',
-    message: 'We hebben een sms gestuurd naar {{phone}}.',
+    message: {
+      sent: 'We hebben een sms gestuurd naar {{phone}}.',
+      tooSoon:
+        'Er is geen nieuwe code gestuurd, want er ging er nog geen minuut geleden een naar {{phone}}. Vul die in. Al gebruikt? Vraag dan hieronder een nieuwe aan.',
+      unknown: 'Heb je op {{phone}} een code per sms gekregen? Vul die hier in.',
+    },
     label: 'Code van {{digits}} cijfers',
     resendIn: 'Nieuwe code over {{seconds}} s',
     resend: 'Nieuwe code sturen',

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button.js';
-import { Dialog } from './Dialog.js';
+import { Dialog, DIALOG_ACTION } from './Dialog.js';
 import { Stack } from './Layout.js';
 import { InlineError } from './Notice.js';
 
@@ -27,6 +27,7 @@ export function Confirmation({
 }) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
+    ...DIALOG_ACTION,
     mutationFn: async () => action(),
     onSuccess: () => onDone?.(),
   });
@@ -41,7 +42,12 @@ export function Confirmation({
           loading={isPending}
           onPress={() => mutate()}
         />
-        <Button label={dismissLabel ?? t('app.cancel')} variant="text" onPress={onClose} />
+        <Button
+          label={dismissLabel ?? t('app.cancel')}
+          variant="text"
+          disabled={isPending}
+          onPress={onClose}
+        />
       </Stack>
     </>
   );

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { KeyboardAvoidingView, Modal } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../styles/theme/index.js';
@@ -6,12 +7,16 @@ import { Stack } from './Layout.js';
 import { FingerShield } from './TapGuard.js';
 import { Text } from './Text.js';
 
+/** The key of a dialog's own call. It can't be taken back, so the dialog stays until it is answered. */
+export const DIALOG_ACTION = { mutationKey: ['dialogAction'] };
+
 /**
  * Shows for as long as it is rendered. Android's back button calls `onDismiss`. iOS can't open one
  * dialog while another is closing, so a next page goes in the same Dialog.
  */
 export function Dialog({ title, message, actions, onDismiss, children }) {
   const styles = useStyles();
+  const waiting = useIsMutating(DIALOG_ACTION) > 0;
   return (
     <Modal
       transparent
@@ -19,7 +24,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={() => waiting || onDismiss()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaProvider>

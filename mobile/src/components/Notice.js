@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { describeError } from '../services/api.js';
+import { useErrorText } from '../hooks/useErrorText.js';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
@@ -44,8 +43,7 @@ export function Notice({ tone = 'primary', icon, title, message, children }) {
 
 /** Shows a failed call, or a sentence, beside what caused it. Nothing without an `error`. */
 export function InlineError({ error }) {
-  const { t } = useTranslation();
-  const message = error && (typeof error === 'string' ? error : describeError(error, t));
+  const message = useErrorText(error);
 
   // iOS has no live regions.
   useEffect(() => {

@@ -10,6 +10,32 @@ export function EndDot({ end }) {
   return <View style={[styles.dot, styles[end]]} />;
 }
 
+/** A place's label with its detail, which comes under it, or after it when `compact`. */
+export function PlaceName({ place: { label, detail }, compact }) {
+  const styles = useStyles();
+  return (
+    <View style={compact && styles.oneLine}>
+      <Text
+        variant={compact ? 'smallStrong' : 'bodyStrong'}
+        numberOfLines={compact ? 2 : undefined}
+        shrinks
+      >
+        {label}
+      </Text>
+      {Boolean(detail) && (
+        <Text
+          variant="small"
+          color="textMuted"
+          numberOfLines={compact ? 1 : undefined}
+          style={compact && styles.restOfLine}
+        >
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** Pickup above destination, joined by a line. `compact` drops the captions. */
 export function RouteEnds({ pickup, dropoff, compact }) {
   const { t } = useTranslation();
@@ -36,12 +62,7 @@ function End({ end, caption, place, compact }) {
             {caption}
           </Text>
         )}
-        <Text
-          variant={compact ? 'smallStrong' : 'bodyStrong'}
-          numberOfLines={compact ? 1 : undefined}
-        >
-          {place.label}
-        </Text>
+        <PlaceName place={place} compact={compact} />
       </Stack>
     </Row>
   );
@@ -54,5 +75,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   dot: { width: 14, height: 14, borderWidth: 4, borderRadius: radius.round },
   pickup: { borderColor: colors.success },
   dropoff: { borderColor: colors.primary },
+  oneLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  restOfLine: { flex: 1 },
   words: { paddingVertical: spacing.xs },
 }));

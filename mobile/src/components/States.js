@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { describeError } from '../services/api.js';
+import { useErrorText } from '../hooks/useErrorText.js';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Button } from './Button.js';
 import { IconDisc } from './Icon.js';
@@ -55,6 +55,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
 /** Stands in for a query that has no data yet: offline, failed or loading. */
 export function QueryState({ query }) {
   const { t } = useTranslation();
+  const problem = useErrorText(query.error);
   if (query.isPaused) {
     return (
       <EmptyState
@@ -67,12 +68,7 @@ export function QueryState({ query }) {
   }
   if (!query.isError || query.isFetching) return <LoadingState />;
   return (
-    <EmptyState
-      icon="error-outline"
-      tone="danger"
-      title={t('app.couldNotLoad')}
-      message={describeError(query.error, t)}
-    >
+    <EmptyState icon="error-outline" tone="danger" title={t('app.couldNotLoad')} message={problem}>
       <Button label={t('app.tryAgain')} variant="secondary" onPress={() => query.refetch()} />
     </EmptyState>
   );

@@ -1,9 +1,10 @@
-import { SECOND } from '@tyari/common/limits.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { pushRegistrationTried, settingsChanged } from '../store/deviceSlice.js';
-import { sessionEnded } from '../store/sessionSlice.js';
 import { keepTrying } from './keepTrying.js';
 
 const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
+// A request that has not reached the server by now never will.
+const REQUEST_LOST_AFTER_MS = 2 * MINUTE;
 
 // For calls that nobody waits for, and that are made again at the next connection.
 const tryAgainLater = () => {};
@@ -35,6 +36,9 @@ export function createAccount({
   async function refresh() {
     const { user } = await api.get('/me');
     await session.updateUser(user);
+    if (session.askedDeletionBefore(clock.now() - REQUEST_LOST_AFTER_MS)) {
+      await session.markDeletionAsked(null);
+    }
     await sendLanguage();
   }
 
@@ -70,12 +74,16 @@ export function createAccount({
   const finishSignOut = () => sendSignOut().catch(tryAgainLater);
 
   return {
-    /** A refusal because a code has only just been sent is as good as a new code. */
+    /** `sms` is `sent`, or `tooSoon` when none was, because the last is not a minute old. */
     requestCode: (phone) =>
-      api.post('/auth/code', { phone, language: i18n.language }).catch((error) => {
-        if (error.code !== 'resend_too_soon') throw error;
-        return { phone, resendAt: clock.now() + error.details.retryAfterSeconds * SECOND };
-      }),
+      api.post('/auth/code', { phone, language: i18n.language }).then(
+        (reply) => ({ ...reply, sms: 'sent' }),
+        (error) => {
+          if (error.code !== 'resend_too_soon') throw error;
+          const resendAt = clock.now() + error.details.retryAfterSeconds * SECOND;
+          return { phone, resendAt, sms: 'tooSoon' };
+        },
+      ),
 
     async signIn(phone, code) {
       await session.begin(await api.post('/auth/verify', { phone, code, language: i18n.language }));
@@ -101,10 +109,18 @@ export function createAccount({
     finishSignOut,
 
     async requestDeletion() {
-      await api.delete('/me', { endsSession: true });
-      await session.end('deletion');
-      // The server closes the socket too, and if that came first it was taken for an expiry.
-      store.dispatch(sessionEnded('deletion'));
+      // A session that had ended already must not pass for a deleted account.
+      await api.get('/me');
+      await session.markDeletionAsked(clock.now());
+      try {
+        await api.delete('/me');
+        await session.end('deletion');
+      } catch (error) {
+        // With no clear answer, the next call that gets through shows whether the account is gone.
+        if (error.status < 500) await session.markDeletionAsked(null);
+        else if (session.user()) refresh().catch(tryAgainLater);
+        throw error;
+      }
     },
   };
 }

@@ -49,7 +49,7 @@ export function createApi({ serverUrl, session, clock, connectivity, i18n }) {
     return reply;
   }
 
-  async function send({ token = session.token(), endsSession, headers, ...request }) {
+  async function send({ token = session.token(), headers, ...request }) {
     const sessionToken = session.token();
     const reply = await reachServer({
       ...request,
@@ -60,8 +60,7 @@ export function createApi({ serverUrl, session, clock, connectivity, i18n }) {
       },
     });
     // A reply that outlives its session must not reach whoever signs in next.
-    const outlived = sessionToken && sessionToken !== session.token();
-    if (outlived && !endsSession) throw new ApiError('signed_out');
+    if (sessionToken && sessionToken !== session.token()) throw new ApiError('signed_out');
     if (reply.status === 401 && token === session.token()) await session.end('expiry');
     if (reply.status >= 400) throw new ApiError(reply.data?.error?.code ?? 'server_error', reply);
     return reply.data;

@@ -7,6 +7,7 @@ export function createSession({ store, secureStorage, crashReporter }) {
   const tasks = [];
   let stops = [];
   let token = null;
+  let deletionAskedAt = null;
   let restoring = null;
 
   const user = () => selectUser(store.getState());
@@ -14,11 +15,12 @@ export function createSession({ store, secureStorage, crashReporter }) {
   // If the keychain refuses the write, the session still lasts until the app closes.
   const save = () =>
     secureStorage
-      .set(STORAGE_KEY, JSON.stringify({ token, user: user() }))
+      .set(STORAGE_KEY, JSON.stringify({ token, user: user(), deletionAskedAt }))
       .catch(crashReporter.report);
 
   function open(credentials) {
     token = credentials.token;
+    deletionAskedAt = credentials.deletionAskedAt ?? null;
     store.dispatch(userKnown(credentials.user));
     stops = tasks.map((start) => start(credentials.user));
   }
@@ -43,8 +45,9 @@ export function createSession({ store, secureStorage, crashReporter }) {
     if (!token) await (restoring ??= read());
   }
 
-  async function end(reason) {
+  async function end(cause) {
     if (!token) return;
+    const reason = cause === 'expiry' && deletionAskedAt ? 'deletion' : cause;
     token = null;
     store.dispatch(sessionEnded(reason));
     const cleanUps = stops.splice(0).map((stop) => stop?.(reason));
@@ -68,6 +71,13 @@ export function createSession({ store, secureStorage, crashReporter }) {
       store.dispatch(userKnown(changed));
       await save();
     },
+
+    /** From `at` until it is cleared with null, a session that the server ends counts as deleted. */
+    async markDeletionAsked(at) {
+      deletionAskedAt = at;
+      if (token) await save();
+    },
+    askedDeletionBefore: (time) => deletionAskedAt !== null && deletionAskedAt < time,
 
     /** Runs `start(user)` for this and every later session, and what it returns at the end. */
     whileSignedIn(start) {

@@ -20,6 +20,12 @@ export function createScriptedBackend() {
   });
 }
 
+/** An answer for a call that the server carries out with `effect`, and whose reply is lost. */
+export const losingReply = (effect) => (call) => {
+  effect(call);
+  throw new Error('Network Error');
+};
+
 export const riderNamed = (id) => ({
   id,
   firstName: id,

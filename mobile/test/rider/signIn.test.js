@@ -44,17 +44,26 @@ async function askForCode(answer) {
 }
 
 test.each([
-  ['a new code', (now) => ({ phone: '+5977412345', resendAt: new Date(now + 40 * SECOND) })],
+  [
+    'a new code',
+    /^We sent it by SMS/,
+    (now) => ({ phone: '+5977412345', resendAt: new Date(now + 40 * SECOND) }),
+  ],
   [
     'a code sent a moment ago',
+    /^No new code was sent/,
     () => ({ status: 429, error: { code: 'resend_too_soon', details: { retryAfterSeconds: 40 } } }),
   ],
-])("the resend timer for %s runs on the server's clock", async (_, answer) => {
-  await askForCode(answer);
-  expect(screen.getByRole('button', { name: 'Resend code in 40 s' })).toBeDisabled();
-  await pass(41 * SECOND);
-  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
-});
+])(
+  "%s is called that, and its resend timer runs on the server's clock",
+  async (_, words, answer) => {
+    await askForCode(answer);
+    expect(screen.getByText(words)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resend code in 40 s' })).toBeDisabled();
+    await pass(41 * SECOND);
+    expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+  },
+);
 
 test('after a failed SMS, a code that arrives late can still be entered', async () => {
   await askForCode(() => ({ status: 503, error: { code: 'sms_failed' } }));
@@ -62,4 +71,5 @@ test('after a failed SMS, a code that arrives late can still be entered', async 
   expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toMatch(/could not send/);
   await tap('I have a code');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+  expect(screen.queryByText(/We sent it/)).toBeNull();
 });

@@ -153,3 +153,11 @@ test('Call dials the work number, or else dispatch, and Emergency 115, but no st
   expect(dial.mock.calls.flat()).toEqual(['tel:+597471234', 'tel:+5978000001', 'tel:115']);
   expect(screen.getByText(/Dial 115 on a phone/)).toBeOnTheScreen();
 });
+
+test('a share link can be stopped while another driver is being found', async () => {
+  rig.moveRide('requested', { reassigned: true, shared: true, car: null });
+  await rig.launch();
+  await tap('Stop sharing');
+  expect(rig.backend.sent('DELETE /rides/ride-1/share')).toHaveLength(1);
+  expect(screen.queryByText('Shared live')).toBeNull();
+});

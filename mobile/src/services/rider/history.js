@@ -3,38 +3,58 @@ import { DAY } from '@tyari/common/limits.js';
 import { newerRide } from '@tyari/common/rideStates.js';
 import { keptKey } from '../queryCache.js';
 
-const PAGES_KEPT_UNASKED = 5;
+const HISTORY_KEY = keptKey('history');
+const MOST_PAGES_AT_ONCE = 5;
+
+const ridesOf = (pages) => pages.flatMap((page) => page.rides);
 
 /** The rider's rides, newest first. Each summary holds its receipt, so both can be read offline. */
 export function createHistory({ api, queryClient }) {
+  const storedPages = () => queryClient.getQueryData(HISTORY_KEY)?.pages ?? [];
+  const find = (id) => ridesOf(storedPages()).find((ride) => ride.id === id);
+  const fetchPage = (cursor) => api.get('/rides', { params: { cursor } });
+
+  const changePages = (change) =>
+    queryClient.setQueryData(HISTORY_KEY, (history) => history && { pages: change(history.pages) });
+
+  /** What is stored beyond a fresh page, as one more page. Null if the page does not reach that far. */
+  function storedAfter(page) {
+    const stored = ridesOf(storedPages());
+    const joint = stored.findIndex(({ id }) => id === page.rides.at(-1).id);
+    if (joint < 0) return null;
+    return { rides: stored.slice(joint + 1), nextCursor: storedPages().at(-1).nextCursor };
+  }
+
+  /** Fetches until it meets the stored rides, which takes one call unless many were missed. */
+  async function fetchNewest(cursor = null, pagesLeft = MOST_PAGES_AT_ONCE) {
+    const page = await fetchPage(cursor);
+    if (!page.nextCursor) return [page];
+    const rest = storedAfter(page);
+    if (rest) return [page, rest];
+    return pagesLeft > 1 ? [page, ...(await fetchNewest(page.nextCursor, pagesLeft - 1))] : [page];
+  }
+
   const query = {
-    queryKey: keptKey('history'),
-    queryFn: ({ pageParam }) => api.get('/rides', { params: { cursor: pageParam } }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryKey: HISTORY_KEY,
+    queryFn: async () => ({ pages: await fetchNewest() }),
+    select: ({ pages }) => ({ rides: ridesOf(pages), hasOlder: Boolean(pages.at(-1).nextCursor) }),
     staleTime: 0,
   };
-  const pages = () => queryClient.getQueryData(query.queryKey)?.pages ?? [];
-  const find = (id) =>
-    pages()
-      .flatMap((page) => page.rides)
-      .find((ride) => ride.id === id);
 
   return {
     query,
     find,
+    keepForOffline: () => queryClient.query({ ...query, staleTime: DAY }).catch(noop),
 
-    keepForOffline: () =>
-      queryClient
-        .infiniteQuery({
-          ...query,
-          staleTime: DAY,
-          pages: Math.max(PAGES_KEPT_UNASKED, pages().length),
-        })
-        .catch(noop),
+    async fetchOlder() {
+      const { nextCursor } = storedPages().at(-1);
+      const page = await fetchPage(nextCursor);
+      // Another fetch may have changed the end of the list meanwhile.
+      changePages((pages) => (pages.at(-1).nextCursor === nextCursor ? [...pages, page] : pages));
+    },
 
     update({ routeGeometry, car, workPhone, ...summary }) {
-      const latest = pages()[0]?.rides[0];
+      const [latest] = ridesOf(storedPages());
       const isNew = !find(summary.id) && (!latest || summary.createdAt >= latest.createdAt);
       const withSummary = ({ rides, ...page }, index) => ({
         ...page,
@@ -43,10 +63,7 @@ export function createHistory({ api, queryClient }) {
             ? [summary, ...rides]
             : rides.map((ride) => (ride.id === summary.id ? newerRide(ride, summary) : ride)),
       });
-      queryClient.setQueryData(
-        query.queryKey,
-        (history) => history && { ...history, pages: history.pages.map(withSummary) },
-      );
+      changePages((pages) => pages.map(withSummary));
     },
   };
 }

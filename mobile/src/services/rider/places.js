@@ -2,6 +2,7 @@ import { SECOND } from '@tyari/common/limits.js';
 import { keptKey } from '../queryCache.js';
 
 const NEAREST_CAR_EVERY_MS = 30 * SECOND;
+const QUOTED_PICKUP_EVERY_MS = 10 * SECOND;
 
 const pointOf = (place) => place && { lat: place.lat, lng: place.lng };
 
@@ -15,6 +16,7 @@ export function createPlaces({ api, queryClient, i18n }) {
     ...lookUp('/me/places', undefined, 'savedPlaces'),
     queryKey: keptKey('savedPlaces'),
   };
+  const listSaved = () => queryClient.invalidateQueries(savedQuery);
   const recentQuery = {
     ...lookUp('/places/recent', undefined, 'places'),
     queryKey: keptKey('recentPlaces'),
@@ -26,9 +28,22 @@ export function createPlaces({ api, queryClient, i18n }) {
 
   /** A place as the server takes it. A bare point gets the name of what is there. */
   async function named(place) {
-    const label = place.label ?? (await queryClient.query(spotQuery(place))).label;
-    return { ...pointOf(place), label: label ?? i18n.t('rider.pinnedSpot') };
+    const { label, detail } = place.label ? place : await queryClient.query(spotQuery(place));
+    return { ...pointOf(place), label: label ?? i18n.t('rider.pinnedSpot'), detail };
   }
+
+  const nearestCarQuery = (point) => ({
+    ...lookUp('/cars/nearest', pointOf(point), 'pickupSeconds'),
+    staleTime: 0,
+    refetchInterval: NEAREST_CAR_EVERY_MS,
+  });
+
+  // Also after a failure, since only the reply may have been lost.
+  const thenListSaved = (change) =>
+    change.then(listSaved, (error) => {
+      listSaved();
+      throw error;
+    });
 
   return {
     savedQuery,
@@ -36,21 +51,26 @@ export function createPlaces({ api, queryClient, i18n }) {
     spotQuery,
     named,
     searchQuery: (text, near) => lookUp('/places', { q: text, ...pointOf(near) }, 'places'),
+    nearestCarQuery,
 
-    nearestCarQuery: (point) => ({
-      ...lookUp('/cars/nearest', pointOf(point), 'pickupSeconds'),
-      staleTime: 0,
-      refetchInterval: NEAREST_CAR_EVERY_MS,
+    /** A quote's fare stands still, but cars come and go while the rider looks at it. */
+    quotedPickupQuery: (quote) => ({
+      ...nearestCarQuery(quote.pickup),
+      queryKey: ['quotedPickup', quote.id],
+      initialData: quote.pickupSeconds,
+      staleTime: QUOTED_PICKUP_EVERY_MS,
+      refetchInterval: QUOTED_PICKUP_EVERY_MS,
     }),
 
-    async save({ kind, name, place }) {
-      await api.post('/me/places', { kind, name, place: await named(place) });
-      await queryClient.invalidateQueries(savedQuery);
-    },
+    add: async ({ kind, name, place }) =>
+      thenListSaved(
+        api.post('/me/places', { kind, name, place: await named(place), replace: false }),
+      ),
 
-    async remove(id) {
-      await api.delete(`/me/places/${id}`);
-      await queryClient.invalidateQueries(savedQuery);
-    },
+    /** `name` or `place` is left out when it did not change. */
+    edit: async (id, { name, place }) =>
+      thenListSaved(api.patch(`/me/places/${id}`, { name, place: place && (await named(place)) })),
+
+    remove: (id) => thenListSaved(api.delete(`/me/places/${id}`)),
   };
 }

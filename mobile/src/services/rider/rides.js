@@ -18,6 +18,12 @@ export function createRides({ api, queryClient, store, places, history, followed
   const fetchRide = (id) => api.get(`/rides/${id}`).then(rememberReply);
   const catchUp = () => queryClient.invalidateQueries({ queryKey: FOLLOWED_RIDE_KEY });
 
+  // The call may have been carried out, and only its reply lost.
+  function catchUpAndFail(error) {
+    if (!error.status || error.code === 'ride_in_progress') catchUp();
+    throw error;
+  }
+
   async function findFollowedRide() {
     const { ride } = await api.get('/rides/current');
     const known = followed.get();
@@ -56,10 +62,7 @@ export function createRides({ api, queryClient, store, places, history, followed
 
     /** Safe to repeat after a lost reply: the same quote gives the same ride. */
     async book({ quoteId, pickupNote }) {
-      const reply = await api.post('/rides', { quoteId, pickupNote }).catch((error) => {
-        if (!error.status || error.code === 'ride_in_progress') catchUp();
-        throw error;
-      });
+      const reply = await api.post('/rides', { quoteId, pickupNote }).catch(catchUpAndFail);
       followed.follow(rememberReply(reply));
     },
 
@@ -70,10 +73,13 @@ export function createRides({ api, queryClient, store, places, history, followed
       followed.dismiss();
     },
 
-    open: (id) => fetchRide(id).then(followed.follow, catchUp),
-    cancel: (id) => api.post(`/rides/${id}/cancel`, {}).then(rememberReply),
+    editPickupNote: (id, pickupNote) =>
+      api.put(`/rides/${id}/pickup-note`, { pickupNote }).then(rememberReply, catchUpAndFail),
 
-    // After a lost reply the rating is there already, which is what the rider wanted.
+    open: (id) => fetchRide(id).then(followed.follow, catchUp),
+    cancel: (id) => api.post(`/rides/${id}/cancel`, {}).then(rememberReply, catchUpAndFail),
+
+    /** Ends with the server's rating in the cache, which after a lost reply is an earlier one. */
     rate: (id, rating) =>
       api.post(`/rides/${id}/rating`, rating).then(rememberReply, (error) => {
         if (error.code !== 'already_rated') throw error;
@@ -87,7 +93,7 @@ export function createRides({ api, queryClient, store, places, history, followed
     },
 
     async stopSharing(id) {
-      await api.delete(`/rides/${id}/share`);
+      await api.delete(`/rides/${id}/share`).catch(catchUpAndFail);
       followed.markShared(false);
     },
 

@@ -10,13 +10,15 @@ import { useCodeForm } from './hooks/useCodeForm.js';
 
 export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { phone, resendAt } = route.params;
+  const { phone, resendAt, sms } = route.params;
   const { code, type, verify, resend } = useCodeForm(phone, navigation.setParams);
 
   return (
     <AuthCard
       title={t('auth.code.title')}
-      message={t('auth.code.message', { phone: formatPhone(phone).replaceAll(' ', '\u00a0') })}
+      message={t(`auth.code.message.${sms}`, {
+        phone: formatPhone(phone).replaceAll(' ', '\u00a0'),
+      })}
       below={
         <Button
           label={t('auth.code.changeNumber')}
@@ -33,7 +35,7 @@ export function CodeScreen({ navigation, route }) {
       {verify.isError && code !== '' && (
         <Button label={t('app.tryAgain')} onPress={() => verify.mutate(code)} />
       )}
-      {resend.isSuccess && <Notice tone="success" message={t('auth.code.resent')} />}
+      {resend.data?.sms === 'sent' && <Notice tone="success" message={t('auth.code.resent')} />}
       <ResendButton
         resendAt={resendAt}
         loading={resend.isPending}

@@ -1,4 +1,3 @@
-import { formatPhone } from '@tyari/common/phone.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { DeleteAccountRow } from '../../../components/account/DeleteAccountRow.js';
@@ -9,15 +8,11 @@ import { ProfileCard } from '../../../components/account/ProfileCard.js';
 import { SignOutRow } from '../../../components/account/SignOutRow.js';
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
-import { InlineError } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
-import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
-import { useDialler } from '../../../hooks/useDialler.js';
+import { CallDispatchCard } from '../components/CallDispatchCard.js';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const { dispatchPhone } = useServiceInfo();
-  const { dial, problem } = useDialler();
   return (
     <Screen title={t('account.title')} onBack={navigation.goBack}>
       <ProfileCard />
@@ -35,18 +30,7 @@ export function AccountScreen({ navigation }) {
         <Divider />
         <PrivacyRow />
       </Card>
-      {dispatchPhone && (
-        <Card flush>
-          <ListRow
-            icon="support-agent"
-            title={t('app.callDispatch')}
-            detail={formatPhone(dispatchPhone)}
-            chevron
-            onPress={() => dial(dispatchPhone)}
-          />
-        </Card>
-      )}
-      <InlineError error={problem} />
+      <CallDispatchCard />
       <Card flush>
         <SignOutRow />
         <Divider />

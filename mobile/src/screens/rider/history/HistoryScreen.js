@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '../../../components/Button.js';
+import { Stack } from '../../../components/Layout.js';
+import { Notice } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { EmptyState, QueryState } from '../../../components/States.js';
 import { OlderRides } from './components/OlderRides.js';
@@ -11,10 +13,29 @@ import { useHistory } from './hooks/useHistory.js';
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { query, rides, refreshing, refresh, loadOlder } = useHistory();
+  const { query, rides, older, loadOlder, refreshing, refreshFailed, refresh } = useHistory();
 
   return (
     <Screen title={t('rider.history.title')} onBack={navigation.goBack} scroll={false}>
+      {rides && refreshFailed && (
+        <Stack style={styles.outdated}>
+          <Notice
+            tone="danger"
+            title={t('rider.history.refreshFailed')}
+            message={t('rider.history.mayBeOld')}
+          >
+            <Button
+              label={t('app.tryAgain')}
+              variant="dangerSoft"
+              size="small"
+              icon="refresh"
+              loading={query.isFetching}
+              style={styles.retry}
+              onPress={query.refetch}
+            />
+          </Notice>
+        </Stack>
+      )}
       {rides ? (
         <FlatList
           data={rides}
@@ -23,7 +44,7 @@ export function HistoryScreen({ navigation }) {
           refreshing={refreshing}
           onRefresh={refresh}
           onEndReached={loadOlder}
-          ListFooterComponent={<OlderRides query={query} />}
+          ListFooterComponent={older && <OlderRides older={older} />}
           ListEmptyComponent={
             <EmptyState
               icon="receipt-long"

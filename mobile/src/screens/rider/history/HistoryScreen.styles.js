@@ -2,6 +2,8 @@ import { makeStyles } from '../../../styles/theme/index.js';
 
 export const useStyles = makeStyles(({ size, spacing }) => ({
   list: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  outdated: { padding: spacing.lg, paddingBottom: spacing.xs },
+  retry: { alignSelf: 'flex-end', margin: -spacing.sm, marginTop: 0 },
   ride: { padding: spacing.md, paddingLeft: spacing.lg },
   fare: { minHeight: size.touch },
   struck: { textDecorationLine: 'line-through' },

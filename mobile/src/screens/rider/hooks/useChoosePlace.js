@@ -6,7 +6,7 @@ import { pickupChosen, selectPickup } from '../../../store/pickupSlice.js';
 /**
  * Where a chosen place leads. The `goal` travels with the search and the map, and is one of
  * `{ choose: 'dropoff', pickup? }`, `{ choose: 'pickup', dropoff? }` and
- * `{ choose: 'saved', kind, returnTo }`.
+ * `{ choose: 'saved', kind, editing?, returnTo }`.
  */
 export function useChoosePlace(goal) {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function useChoosePlace(goal) {
       if (goal.dropoff) showQuote({ pickup, dropoff: goal.dropoff });
       else navigation.popToTop();
     },
-    saved: (place) => navigation.navigate('SavePlace', { goal, place }),
+    saved: (place) => navigation.navigate('SavePlace', { goal, place }, { pop: true }),
   };
 
   return ({ needsPin, ...place }) => {

@@ -4,6 +4,10 @@ import { useServices } from '../../../hooks/useServices.js';
 
 const KINDS = ['home', 'work', 'other'];
 
+/** What the screens that add or edit a saved place are called. */
+export const savingTitle = ({ kind, editing }, t) =>
+  t(`rider.saved.${editing ? 'edit' : 'add'}.${kind}`);
+
 /** `saved` has Home and Work first, each with its `title`. `missing` is those two, if not yet set. */
 export function useSavedPlaces() {
   const { t } = useTranslation();

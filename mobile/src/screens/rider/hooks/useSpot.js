@@ -17,6 +17,7 @@ export function useSpot(place) {
   return {
     label: label ?? t(spot.isLoading ? 'rider.namingSpot' : 'rider.pinnedSpot'),
     detail,
+    naming: spot.isLoading,
     outside: Boolean(place && areas && !isInsideAreas(place, areas)),
   };
 }

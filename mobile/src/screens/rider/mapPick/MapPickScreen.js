@@ -14,21 +14,23 @@ import { MapBackButton } from '../components/MapBackButton.js';
 import { useChoosePlace } from '../hooks/useChoosePlace.js';
 import { useSpot } from '../hooks/useSpot.js';
 import { useStyles } from './MapPickScreen.styles.js';
+import { useTypedAddress } from './useTypedAddress.js';
 
 /**
  * `roughly` is a search result that the rider has to pin down: a long street, or an address that
- * the map lacks. An address keeps its label, since the driver needs the house number.
+ * the map lacks. An address keeps its label along its street, since the driver needs the number.
  */
 export function MapPickScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { goal, roughly } = route.params;
-  const address = roughly?.kind === 'address' ? roughly : null;
   const task = roughly?.kind ?? 'any';
   const position = useSelector(selectPosition);
   const pickup = useSelector(selectPickup);
   const [{ lat, lng }, setPoint] = useState(roughly ?? pickup ?? CITY_CENTRE);
   const spot = useSpot({ lat, lng });
+  const typed = task === 'address' ? roughly : null;
+  const address = useTypedAddress(typed, { lat, lng }, spot);
   const choose = useChoosePlace(goal);
   const end = goal.choose === 'pickup' ? 'pickup' : 'dropoff';
   const detail = address ? t('rider.pick.pinAt', { spot: spot.label }) : spot.detail;
@@ -45,6 +47,8 @@ export function MapPickScreen({ route }) {
         <Button
           label={t(`rider.pick.confirm.${goal.choose}`)}
           disabled={spot.outside}
+          // Until the spot has its name, it is not known whether the house number still applies.
+          loading={Boolean(typed) && !address && spot.naming}
           onPress={() => choose({ lat, lng, label: address?.label })}
         />
       }

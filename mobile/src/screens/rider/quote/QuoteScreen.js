@@ -1,4 +1,5 @@
 import { pointsOfTrip } from '@tyari/common/mapLayers.js';
+import { isSameSpot } from '@tyari/common/places.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
@@ -21,7 +22,10 @@ export function QuoteScreen({ route }) {
   const { note: earlierNote, ...ends } = route.params;
   const online = useOnline();
   const { areas } = useServiceInfo();
-  const [note, setNote] = useState(earlierNote ?? '');
+  // A note describes one pickup, and would send the driver astray at another.
+  const [written, setWritten] = useState({ note: earlierNote ?? '', pickup: ends.pickup });
+  const note = isSameSpot(written.pickup, ends.pickup) ? written.note : '';
+  const setNote = (text) => setWritten({ note: text, pickup: ends.pickup });
   const { quote, quoting, confirm, confirming, renewed, refusal } = useBooking(ends);
 
   return (
@@ -33,6 +37,7 @@ export function QuoteScreen({ route }) {
       footer={
         <>
           {renewed && <Notice icon="update" message={t('errors.quote_expired')} />}
+          {note !== written.note && <Notice icon="edit-note" message={t('rider.note.dropped')} />}
           <InlineError error={refusal} />
           <Row gap="sm" style={styles.buttons}>
             {quote && <PickupNoteButton note={note} onChange={setNote} />}

@@ -1,11 +1,9 @@
 import { makeStyles } from '../../../styles/theme/index.js';
 
 export const useStyles = makeStyles(({ colors, radius, size, spacing }) => ({
-  end: {
-    flex: 1,
-    minHeight: size.touch,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+  end: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  ends: {
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,

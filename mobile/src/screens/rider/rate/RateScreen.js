@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +7,9 @@ import { Field } from '../../../components/Field.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { InlineError } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
-import { EmptyState } from '../../../components/States.js';
 import { useServices } from '../../../hooks/useServices.js';
-import { DiscardGuard } from './components/DiscardGuard.js';
+import { useDiscardQuestion } from '../hooks/useDiscardQuestion.js';
+import { RatingResult } from './components/RatingResult.js';
 import { StarCard } from './components/StarCard.js';
 
 export function RateScreen({ navigation, route }) {
@@ -20,22 +20,22 @@ export function RateScreen({ navigation, route }) {
   const [typed, setTyped] = useState('');
   const feedback = typed.trim() || undefined;
   const rating = useMutation({ mutationFn: () => rider.rides.rate(rideId, { stars, feedback }) });
+  const held = useQuery(rider.rides.rideQuery(rideId)).data?.rating;
+  const { question, askThen } = useDiscardQuestion(
+    Boolean(feedback) && !held,
+    t('rider.rate.discardTitle'),
+  );
 
   const leave = () =>
     rider.followed.get()?.id === rideId ? rider.rides.finish() : navigation.goBack();
 
-  if (rating.isSuccess) {
+  if (held) {
     return (
       <Screen
         title={t('rider.rate.title')}
         footer={<Button label={t('app.done')} onPress={leave} />}
       >
-        <EmptyState
-          icon="favorite"
-          tone="success"
-          title={t('rider.rate.thanksTitle')}
-          message={t('rider.rate.thanksMessage')}
-        />
+        <RatingResult held={held} entered={{ stars, feedback }} />
       </Screen>
     );
   }
@@ -49,7 +49,12 @@ export function RateScreen({ navigation, route }) {
           <InlineError error={rating.error} />
           <Row gap="sm">
             <Stack grow>
-              <Button label={t('rider.rate.skip')} variant="text" onPress={leave} />
+              <Button
+                label={t('rider.rate.skip')}
+                variant="text"
+                disabled={rating.isPending}
+                onPress={() => askThen(leave)}
+              />
             </Stack>
             <Stack grow>
               <Button
@@ -73,7 +78,7 @@ export function RateScreen({ navigation, route }) {
         value={typed}
         onChangeText={setTyped}
       />
-      <DiscardGuard active={Boolean(feedback)} />
+      {question}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useFollowedRide } from '../hooks/useFollowedRide.js';
 import { Outcome, OutcomeActions } from './components/Outcome.js';
 import { RideMap } from './components/RideMap.js';
 import { Searching } from './components/Searching.js';
+import { SharedLive } from './components/SharedLive.js';
 import { Tracking } from './components/Tracking.js';
 import { TrackingActions } from './components/TrackingActions.js';
 import { useCancel } from './hooks/useCancel.js';
@@ -49,6 +50,7 @@ function FollowedRide({ ride }) {
             />
           )}
           <InlineError error={cancel.refusal} />
+          {ride.shared && <SharedLive ride={ride} />}
           {driven ? (
             <TrackingActions ride={ride} cancelButton={cancel.button} />
           ) : (

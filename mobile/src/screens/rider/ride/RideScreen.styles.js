@@ -1,11 +1,19 @@
 import { makeStyles } from '../../../styles/theme/index.js';
 
-export const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+export const useStyles = makeStyles(({ colors, radius, size, spacing }) => ({
   summary: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.background,
+  },
+  note: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
   },
   eta: {
     minWidth: 72,

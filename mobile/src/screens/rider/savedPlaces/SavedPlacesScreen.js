@@ -11,8 +11,13 @@ import { SavedPlaceRow } from './components/SavedPlaceRow.js';
 export function SavedPlacesScreen({ navigation }) {
   const { t } = useTranslation();
   const { query, saved, missing } = useSavedPlaces();
-  const add = (kind) =>
-    navigation.navigate('Search', { goal: { choose: 'saved', kind, returnTo: 'SavedPlaces' } });
+  const goalFor = (kind, editing) => ({ choose: 'saved', kind, editing, returnTo: 'SavedPlaces' });
+  const add = (kind) => navigation.navigate('Search', { goal: goalFor(kind) });
+  const edit = (editing) =>
+    navigation.navigate('SavePlace', {
+      goal: goalFor(editing.kind, editing),
+      place: editing.place,
+    });
 
   return (
     <Screen title={t('rider.saved.title')} onBack={navigation.goBack}>
@@ -22,7 +27,11 @@ export function SavedPlacesScreen({ navigation }) {
           {saved.length > 0 && (
             <Card flush>
               {saved.map((savedPlace) => (
-                <SavedPlaceRow key={savedPlace.id} {...savedPlace} />
+                <SavedPlaceRow
+                  key={savedPlace.id}
+                  {...savedPlace}
+                  onEdit={() => edit(savedPlace)}
+                />
               ))}
             </Card>
           )}

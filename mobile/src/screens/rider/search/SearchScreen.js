@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { Screen } from '../../../components/Screen.js';
 import { SearchField } from '../../../components/SearchField.js';
 import { useChoosePlace } from '../hooks/useChoosePlace.js';
+import { savingTitle } from '../hooks/useSavedPlaces.js';
 import { Results } from './components/Results.js';
 import { Suggestions } from './components/Suggestions.js';
 
@@ -15,9 +16,8 @@ export function SearchScreen({ navigation, route }) {
   const [typed, setTyped] = useState('');
   const choose = useChoosePlace(goal);
   const text = typed.trim();
-  const title = t(
-    goal.choose === 'saved' ? `rider.saved.add.${goal.kind}` : `rider.search.title.${goal.choose}`,
-  );
+  const title =
+    goal.choose === 'saved' ? savingTitle(goal, t) : t(`rider.search.title.${goal.choose}`);
 
   return (
     <Screen title={title} onBack={navigation.goBack} scroll={false}>

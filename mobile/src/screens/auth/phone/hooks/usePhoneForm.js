@@ -22,7 +22,8 @@ export function usePhoneForm(country, onSent) {
     sending: request.isPending,
     error: tried && !phone ? problem : request.error,
     enterCodeAnyway:
-      CODE_MAY_EXIST.includes(request.error?.code) && (() => onSent({ phone: request.variables })),
+      CODE_MAY_EXIST.includes(request.error?.code) &&
+      (() => onSent({ phone: request.variables, sms: 'unknown' })),
 
     type(text) {
       setTyped(text);

@@ -4,21 +4,19 @@ import { Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 
-export function OlderRides({ query }) {
+export function OlderRides({ older }) {
   const { t } = useTranslation();
   const online = useOnline();
   return (
     <Stack gap="sm">
-      <InlineError error={online && query.error} />
-      {query.hasNextPage && (
-        <Button
-          label={t('rider.history.older')}
-          variant="text"
-          disabled={!online}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <InlineError error={online && older.error} />
+      <Button
+        label={t('rider.history.older')}
+        variant="text"
+        disabled={!online}
+        loading={older.isPending}
+        onPress={older.mutate}
+      />
     </Stack>
   );
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '@tyari/common/rideStates.js';
-import { memo } from 'react';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { StatusPill, statusTone } from '../../../../components/Pill.js';
@@ -14,7 +16,8 @@ import { useStyles } from '../HistoryScreen.styles.js';
 export const RideCard = memo(function RideCard({ ride }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { dateTime, money } = useFormat();
+  const { dateTime } = useFormat();
+  const [{ width, height }, setButtonSize] = useState({});
   const open = isOpen(ride.status);
   const neverCharged = !open && !ride.receipt;
 
@@ -33,19 +36,26 @@ export const RideCard = memo(function RideCard({ ride }) {
             <StatusPill status={ride.status} />
           </Row>
           <RouteEnds compact pickup={ride.pickup} dropoff={ride.dropoff} />
-          <Row style={styles.fare}>
-            <Text
+          <Row spread style={styles.fare}>
+            <Amount
+              value={ride.fare}
               variant="h3"
               color={neverCharged ? 'textMuted' : 'text'}
-              maxFontSizeMultiplier={1.15}
               style={neverCharged && styles.struck}
-            >
-              {money(ride.fare)}
-            </Text>
+            />
+            {/* Keeps room for the button, which large text moves to a line of its own. */}
+            <View style={{ width, height }} />
           </Row>
         </Stack>
       </Touchable>
-      {!open && <RebookButton ride={ride} size="small" style={styles.rebook} />}
+      {!open && (
+        <RebookButton
+          ride={ride}
+          size="small"
+          style={styles.rebook}
+          onLayout={({ nativeEvent }) => setButtonSize(nativeEvent.layout)}
+        />
+      )}
     </Card>
   );
 });

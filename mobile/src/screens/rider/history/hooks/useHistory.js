@@ -1,19 +1,24 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
-
-const allRides = ({ pages }) => pages.flatMap((page) => page.rides);
 
 export function useHistory() {
   const { rider } = useServices();
-  const query = useInfiniteQuery({ ...rider.history.query, select: allRides });
+  const online = useOnline();
+  const query = useQuery(rider.history.query);
+  const older = useMutation({ mutationFn: rider.history.fetchOlder });
   const [pulled, setPulled] = useState(false);
+  const { rides, hasOlder } = query.data ?? {};
 
   return {
     query,
-    rides: query.data,
+    rides,
+    older: hasOlder ? older : null,
+    loadOlder: () => hasOlder && online && !older.isPending && !older.isError && older.mutate(),
     refreshing: pulled && query.isFetching,
-    loadOlder: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
+    // Offline, the banner says why the list may be old.
+    refreshFailed: online && query.isError,
 
     async refresh() {
       setPulled(true);

@@ -14,7 +14,7 @@ export function NearestCar({ pickup }) {
   const { rider } = useServices();
   const online = useOnline();
   const focused = useIsFocused();
-  const { data: seconds } = useQuery({
+  const { data: seconds, isError } = useQuery({
     ...rider.places.nearestCarQuery(pickup),
     enabled: focused && Boolean(pickup),
     placeholderData: keepPreviousData,
@@ -22,7 +22,7 @@ export function NearestCar({ pickup }) {
 
   function describe() {
     if (!online) return { words: t('rider.offlineBooking') };
-    if (seconds === undefined) return { words: t('rider.home.tagline') };
+    if (seconds === undefined || isError) return { words: t('rider.home.tagline') };
     if (seconds === null) return { words: t('rider.noCarFree') };
     return { words: t('rider.home.nearestCar', { wait: minutes(seconds) }), color: 'successText' };
   }

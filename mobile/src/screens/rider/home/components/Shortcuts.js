@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { isSameSpot } from '@tyari/common/places.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Icon } from '../../../../components/Icon.js';
@@ -21,7 +22,7 @@ export function Shortcuts() {
   const { saved, missing } = useSavedPlaces();
   const { data: recent } = useQuery(rider.places.recentQuery);
   const rideTo = useChoosePlace({ choose: 'dropoff' });
-  const last = recent?.find(({ label }) => !saved.some(({ place }) => place.label === label));
+  const last = recent?.find((visited) => !saved.some(({ place }) => isSameSpot(place, visited)));
 
   return (
     <ScrollView
@@ -33,7 +34,14 @@ export function Shortcuts() {
       {saved.map(({ id, kind, title, place }) => (
         <Chip key={id} icon={placeIcon(kind)} label={title} onPress={() => rideTo(place)} />
       ))}
-      {last && <Chip icon="schedule" label={last.label} onPress={() => rideTo(last)} />}
+      {last && (
+        <Chip
+          icon="schedule"
+          label={last.label}
+          detail={last.detail}
+          onPress={() => rideTo(last)}
+        />
+      )}
       {missing.map((kind) => (
         <Chip
           key={kind}
@@ -48,14 +56,21 @@ export function Shortcuts() {
   );
 }
 
-function Chip({ icon, label, onPress }) {
+function Chip({ icon, label, detail, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable borderless style={styles.chip} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={detail}
+      borderless
+      style={styles.chip}
+      onPress={onPress}
+    >
       <Row gap="sm">
         <Icon name={icon} color="primary" size={20} />
         <Text variant="smallStrong" numberOfLines={1} shrinks>
           {label}
+          {detail && <Text variant="small" color="textMuted">{` · ${detail}`}</Text>}
         </Text>
       </Row>
     </Touchable>

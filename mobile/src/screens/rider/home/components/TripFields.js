@@ -27,7 +27,7 @@ export function TripFields({ pickupLabel }) {
             <Text variant="caption" color="textMuted">
               {t('ride.pickup')}
             </Text>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
               {pickupLabel ?? t(problem ? 'rider.home.enterPickup' : 'rider.home.locating')}
             </Text>
           </Stack>

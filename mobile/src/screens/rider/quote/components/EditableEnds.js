@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../../components/Layout.js';
-import { EndDot } from '../../../../components/RouteEnds.js';
-import { Text } from '../../../../components/Text.js';
+import { Divider } from 'react-native-paper';
+import { Icon } from '../../../../components/Icon.js';
+import { Row, Stack } from '../../../../components/Layout.js';
+import { EndDot, PlaceName } from '../../../../components/RouteEnds.js';
 import { Touchable } from '../../../../components/Touchable.js';
 import { useSpot } from '../../hooks/useSpot.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
-/** Pickup beside destination. Tapping one searches for another, and keeps the other. */
+/** Pickup above destination. Tapping one searches for another, and keeps the other. */
 export function EditableEnds({ ends }) {
   const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.buttons}>
+    <Stack style={styles.ends}>
       <End end="pickup" ends={ends} />
+      <Divider />
       <End end="dropoff" ends={ends} />
-    </Row>
+    </Stack>
   );
 }
 
@@ -22,19 +24,20 @@ function End({ end, ends }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { label } = useSpot(ends[end]);
+  const { label, detail } = useSpot(ends[end]);
   return (
     <Touchable
       aria-label={t(`rider.quote.change.${end}`, { label })}
-      borderless
+      accessibilityHint={detail}
       style={styles.end}
       onPress={() => navigation.navigate('Search', { goal: { choose: end, ...ends } })}
     >
       <Row gap="sm">
         <EndDot end={end} />
-        <Text variant="smallStrong" numberOfLines={2} shrinks>
-          {label}
-        </Text>
+        <Stack grow>
+          <PlaceName compact place={{ label, detail }} />
+        </Stack>
+        <Icon name="edit" size={18} />
       </Row>
     </Touchable>
   );

@@ -1,9 +1,8 @@
-import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
 import { Dialog } from '../../../../components/Dialog.js';
-import { Field } from '../../../../components/Field.js';
+import { PickupNoteField } from '../../components/PickupNoteField.js';
 
 export function PickupNoteButton({ note, onChange }) {
   const { t } = useTranslation();
@@ -24,17 +23,7 @@ export function PickupNoteButton({ note, onChange }) {
           onDismiss={close}
           actions={<Button label={t('app.done')} onPress={close} />}
         >
-          <Field
-            label={t('rider.note.title')}
-            labelHidden
-            autoFocus
-            multiline
-            placeholder={t('rider.note.example')}
-            hint={`${note.length}/${MAX_LENGTH.pickupNote}`}
-            maxLength={MAX_LENGTH.pickupNote}
-            value={note}
-            onChangeText={onChange}
-          />
+          <PickupNoteField value={note} onChangeText={onChange} />
         </Dialog>
       )}
     </>

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { SEATS } from '@tyari/common/city.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
@@ -6,32 +8,42 @@ import { Row, Stack } from '../../../../components/Layout.js';
 import { Pill } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+import { useServices } from '../../../../hooks/useServices.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { FareLines } from '../../components/FareLines.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
 const FARE_PARTS = ['hailingFee', 'distanceCharge', 'minimumAdjustment'];
 
+function usePickupTime(quote) {
+  const { t } = useTranslation();
+  const { minutes } = useFormat();
+  const { rider } = useServices();
+  const online = useOnline();
+  const { data: seconds, isError } = useQuery({
+    ...rider.places.quotedPickupQuery(quote),
+    enabled: useIsFocused(),
+  });
+  if (!online || isError) return { words: t('rider.quote.pickupUnknown'), tone: 'neutral' };
+  if (seconds === null) return { words: t('rider.noCarFree'), tone: 'warning' };
+  return { words: t('rider.quote.pickupIn', { wait: minutes(seconds) }), tone: 'success' };
+}
+
 export function QuoteDetails({ quote }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { km, minutes } = useFormat();
   const roomy = !useShortPhone();
-  const carFree = quote.pickupSeconds !== null;
+  const pickupTime = usePickupTime(quote);
 
   return (
     <Stack gap={roomy ? 'md' : 'sm'}>
       <Row>
-        <IconDisc
-          name="electric-car"
-          tone={carFree ? 'success' : 'warning'}
-          size={roomy ? 48 : 40}
-        />
+        <IconDisc name="electric-car" tone={pickupTime.tone} size={roomy ? 48 : 40} />
         <Stack grow>
           <Text role="heading" variant={roomy ? 'h3' : 'bodyStrong'}>
-            {carFree
-              ? t('rider.quote.pickupIn', { wait: minutes(quote.pickupSeconds) })
-              : t('rider.noCarFree')}
+            {pickupTime.words}
           </Text>
           <Text variant="small" color="textMuted">
             {t('rider.quote.trip', {

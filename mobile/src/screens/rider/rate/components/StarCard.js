@@ -7,8 +7,8 @@ import { Row } from '../../../../components/Layout.js';
 import { Text } from '../../../../components/Text.js';
 import { Touchable } from '../../../../components/Touchable.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
+import { makeStyles } from '../../../../styles/theme/index.js';
 import { Star, STAR_COUNTS } from '../../components/Stars.js';
-import { useStyles } from '../RateScreen.styles.js';
 
 export function StarCard({ driver, stars, onChange }) {
   const { t } = useTranslation();
@@ -53,3 +53,8 @@ export function StarCard({ driver, stars, onChange }) {
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ radius, spacing }) => ({
+  card: { alignItems: 'center', gap: spacing.sm },
+  star: { padding: spacing.xs, borderRadius: radius.round },
+}));

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/Card.js';
-import { Row } from '../../../../components/Layout.js';
 import { statusTone } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
-import { Stars } from '../../components/Stars.js';
+import { RatingCard } from '../../components/RatingCard.js';
 import { describeEnding } from '../../describeEnding.js';
 import { ReceiptCard } from './ReceiptCard.js';
 import { TripCard } from './TripCard.js';
@@ -21,15 +20,7 @@ export function RideRecord({ ride }) {
         </Card>
       )}
       <TripCard ride={ride} />
-      {ride.rating && (
-        <Card>
-          <Row spread>
-            <Text variant="bodyStrong">{t('rider.rate.yours')}</Text>
-            <Stars stars={ride.rating.stars} />
-          </Row>
-          {Boolean(ride.rating.feedback) && <Text color="textMuted">{ride.rating.feedback}</Text>}
-        </Card>
-      )}
+      {ride.rating && <RatingCard title={t('rider.rate.yours')} rating={ride.rating} />}
     </>
   );
 }

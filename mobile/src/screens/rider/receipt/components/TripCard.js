@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { Card } from '../../../../components/Card.js';
-import { Stack } from '../../../../components/Layout.js';
+import { Row, Stack } from '../../../../components/Layout.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
+import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { spacing } from '../../../../styles/theme/spacing.js';
 import { DriverRow } from '../../components/DriverRow.js';
 import { MapPreview } from '../../components/MapPreview.js';
-import { Fact } from './Fact.js';
 
 export function TripCard({ ride }) {
   const { t } = useTranslation();
@@ -36,5 +36,18 @@ export function TripCard({ ride }) {
         )}
       </Stack>
     </Card>
+  );
+}
+
+function Fact({ label, value }) {
+  return (
+    <Row accessible spread>
+      <Text variant="small" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="small" selectable>
+        {value}
+      </Text>
+    </Row>
   );
 }

@@ -1,7 +1,7 @@
+import { placeLine } from '@tyari/common/places.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { Text } from '../../../../components/Text.js';
-import { useFormat } from '../../../../hooks/useFormat.js';
+import { Amount } from '../../../../components/Amount.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { DriverRow } from '../../components/DriverRow.js';
 import { Eta } from './Eta.js';
@@ -10,7 +10,6 @@ import { TripSummary } from './TripSummary.js';
 
 export function Tracking({ ride }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const roomy = !useShortPhone();
   const paying = ride.status === 'awaiting_payment';
   const driverIsNew = ride.reassigned && !ride.arrivedAt;
@@ -19,16 +18,11 @@ export function Tracking({ ride }) {
       <Headline
         status={ride.status}
         message={t(driverIsNew ? 'rider.ride.newDriver' : `rider.ride.hint.${ride.status}`, {
-          destination: ride.dropoff.label,
+          destination: placeLine(ride.dropoff),
         })}
-        right={
-          paying ? (
-            <Text variant="h2">{money(ride.fare)}</Text>
-          ) : (
-            ride.status !== 'arrived' && <Eta />
-          )
-        }
+        right={!paying && ride.status !== 'arrived' && <Eta />}
       />
+      {paying && <Amount variant="h1" value={ride.fare} />}
       <Divider />
       <DriverRow driver={ride.driver} vehicle={ride.vehicle} />
       {roomy && !paying && (

@@ -1,14 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { EMERGENCY_NUMBER } from '@tyari/common/city.js';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/Button.js';
-import { Icon } from '../../../../components/Icon.js';
-import { Row, Stack } from '../../../../components/Layout.js';
+import { Row } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { TapShield } from '../../../../components/TapGuard.js';
-import { Text } from '../../../../components/Text.js';
 import { useServiceInfo } from '../../../../hooks/useServiceInfo.js';
 import { useDialler } from '../../../../hooks/useDialler.js';
-import { useTripSharing } from '../hooks/useTripSharing.js';
+import { useServices } from '../../../../hooks/useServices.js';
 import { useStyles } from '../RideScreen.styles.js';
 import { RoundAction } from './RoundAction.js';
 
@@ -17,29 +15,19 @@ export function TrackingActions({ ride, cancelButton }) {
   const styles = useStyles();
   const { dispatchPhone } = useServiceInfo();
   const { dial, problem } = useDialler();
-  const { share, stop } = useTripSharing(ride);
+  const { rider, sharing } = useServices();
+  const share = useMutation({
+    mutationFn: async () =>
+      sharing.shareLink({
+        message: t('rider.share.message'),
+        url: await rider.rides.startSharing(ride.id),
+      }),
+  });
   const phone = ride.workPhone ?? dispatchPhone;
 
   return (
     <>
-      <InlineError error={problem ?? share.error ?? stop.error} />
-      {ride.shared && (
-        <Row gap="sm" style={styles.sharing}>
-          <Icon name="podcasts" tone="success" size={20} />
-          <Stack grow>
-            <Text variant="small" color="successText">
-              {t('rider.share.live')}
-            </Text>
-          </Stack>
-          <Button
-            label={t('rider.share.stop')}
-            variant="text"
-            size="small"
-            loading={stop.isPending}
-            onPress={() => stop.mutate()}
-          />
-        </Row>
-      )}
+      <InlineError error={problem ?? share.error} />
       <TapShield>
         <Row gap="none" style={styles.actions}>
           {phone && (

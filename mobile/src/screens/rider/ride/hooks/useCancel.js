@@ -18,7 +18,7 @@ export function useCancel(ride) {
     asking,
     stopAsking: () => setAsking(false),
     confirm: mutate,
-    // Once the rider is in the car, a cancel that failed is old news.
+    // Once the rider is in the car, a cancel that failed no longer matters.
     refusal: ride.startedAt ? null : error,
   };
 }

@@ -1,12 +1,14 @@
+import { placeLine } from '@tyari/common/places.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../../../components/ActionDialog.js';
+import { Icon } from '../../../../components/Icon.js';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ListRow } from '../../../../components/ListRow.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { placeIcon } from '../../placeIcons.js';
 
-export function SavedPlaceRow({ id, kind, title, place }) {
+export function SavedPlaceRow({ id, kind, title, place, onEdit }) {
   const { t } = useTranslation();
   const { rider } = useServices();
   const [removing, setRemoving] = useState(false);
@@ -15,7 +17,9 @@ export function SavedPlaceRow({ id, kind, title, place }) {
       <ListRow
         icon={placeIcon(kind)}
         title={title}
-        detail={place.label}
+        detail={placeLine(place)}
+        right={<Icon name="edit" size={20} />}
+        onPress={onEdit}
         action={
           <IconButton
             icon="delete-outline"
@@ -28,7 +32,7 @@ export function SavedPlaceRow({ id, kind, title, place }) {
       {removing && (
         <ActionDialog
           title={t('rider.saved.removeQuestion', { title })}
-          message={place.label}
+          message={placeLine(place)}
           confirmLabel={t('rider.saved.remove')}
           destructive
           action={() => rider.places.remove(id)}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { placeLine } from '@tyari/common/places.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../../../components/ListRow.js';
@@ -34,7 +35,7 @@ export function Suggestions({ choosing, onChoose }) {
           key={id}
           icon={placeIcon(kind)}
           title={title}
-          detail={place.label}
+          detail={placeLine(place)}
           onPress={() => onChoose(place)}
         />
       ))}

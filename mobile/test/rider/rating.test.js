@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SECOND } from '@tyari/common/limits.js';
+import { createRig, pass, tap } from './riderRig.js';
+import { losingReply } from './scriptedBackend.js';
+
+const RATE = 'POST /rides/ride-1/rating';
+
+let rig;
+beforeEach(async () => {
+  rig = await createRig();
+  rig.moveRide('awaiting_payment');
+  await rig.launch();
+  await rig.hear({ type: 'ride.state', ride: rig.moveRide('completed') });
+  await tap('Rate trip');
+});
+
+const give = (stars) => fireEvent.press(screen.getByRole('radio', { name: `${stars} of 5 stars` }));
+const write = (text) => fireEvent.changeText(screen.getByLabelText('Feedback (optional)'), text);
+
+async function rateAndLoseReply(stars) {
+  rig.backend.answers[RATE] = losingReply(({ body }) =>
+    rig.moveRide('completed', { rating: body }),
+  );
+  give(stars);
+  await tap('Submit');
+  rig.backend.answers[RATE] = () => ({ status: 409, error: { code: 'already_rated' } });
+}
+
+test('the same rating again after a lost reply is thanked for', async () => {
+  await rateAndLoseReply(5);
+  await tap('Submit');
+  expect(screen.getByText('Thank you')).toBeOnTheScreen();
+});
+
+test('another rating after a lost reply is not, and its text stays on the screen', async () => {
+  await rateAndLoseReply(5);
+  give(2);
+  write('He drove too fast.');
+  await tap('Submit');
+  expect(screen.queryByText('Thank you')).toBeNull();
+  expect(screen.getByText('You have already rated this ride.')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '5 of 5 stars' })).toBeOnTheScreen();
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  expect(screen.getByText('He drove too fast.')).toBeOnTheScreen();
+});
+
+test('Skip asks before it drops typed feedback', async () => {
+  write('The seat was wet.');
+  await tap('Skip');
+  await tap('Keep writing');
+  expect(screen.getByDisplayValue('The seat was wet.')).toBeOnTheScreen();
+  await tap('Skip');
+  await tap('Discard');
+  expect(screen.getByText('Hello, Anjali')).toBeOnTheScreen();
+});
+
+test('"No connection" goes once the connection is back, and the failure stays', async () => {
+  rig.backend.reachable = false;
+  give(4);
+  await tap('Submit');
+  expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+
+  rig.backend.reachable = true;
+  await pass(5 * SECOND);
+  expect(screen.queryByText(/No connection/)).toBeNull();
+  expect(screen.getByText(/The connection dropped/)).toBeOnTheScreen();
+});
