@@ -26,6 +26,7 @@ const straightLineEngine = () => ({
     return drive && { ...drive, points: [from, to].map(({ lat, lng }) => ({ lat, lng })) };
   },
   drivesTo: async (origins, target) => origins.map((origin) => straightDrive(origin, target)),
+  drivesToEach: async (cars, pins) => pins.map((pin) => cars.map((car) => straightDrive(car, pin))),
 });
 
 /** A map that needs no extract and no engine: fixed places, straight routes and a sketch. */

@@ -12,8 +12,11 @@ import { createSpotNamer } from './spotNamer.js';
  *   its position. Work is cached per `areas` array: reuse it, and pass a new one when areas change.
  * - `nameSpot({ lat, lng })` returns a place at exactly that point, in a service area or not. Its
  *   `label` is null when nothing with a name is near.
+ * - `mapPlaces` lists what the map holds: `{ name, category, lat, lng }`, where a street has a list
+ *   of `stops` in place of one position.
  */
 export const createGeocoder = (gazetteer) => ({
   search: createPlaceSearch(gazetteer),
   nameSpot: createSpotNamer(gazetteer),
+  mapPlaces: gazetteer.places,
 });
