@@ -63,12 +63,18 @@ export const switchedOffAreasOverlay = (areas, colors) =>
     [areaEdge('areas-off', colors.textMuted)],
   );
 
+const roadOverlay = (id, geometry, color, casing) =>
+  underLabels(id, geometry ? [lineThrough(decodeRoute(geometry))] : [], [
+    line(`${id}-casing`, casing, 9),
+    line(`${id}-line`, color, 5),
+  ]);
+
 export const routeOverlay = (routeGeometry, colors) =>
-  underLabels(
-    'route',
-    [lineThrough(decodeRoute(routeGeometry))],
-    [line('route-casing', colors.surface, 9), line('route-line', colors.primary, 5)],
-  );
+  roadOverlay('route', routeGeometry, colors.primary, colors.surface);
+
+/** The car's way to the pickup, in the pickup's colour. It is empty while a ride has none. */
+export const approachOverlay = (approachGeometry, colors) =>
+  roadOverlay('approach', approachGeometry, colors.successText, colors.surface);
 
 /** Dots from each pin to the spot on the road where the car stops. */
 export function walksOverlay({ pickup, dropoff, routeGeometry }, colors) {
@@ -91,8 +97,8 @@ export function boundsAround(points) {
 export const boundsOfAreas = (areas) => bbox(collect(areas.map((area) => area.polygon)));
 
 /** Every point that a map needs to show a whole trip. */
-export const pointsOfTrip = ({ pickup, dropoff, routeGeometry }) => [
+export const pointsOfTrip = ({ pickup, dropoff, routeGeometry, approachGeometry }) => [
   pickup,
   dropoff,
-  ...(routeGeometry ? decodeRoute(routeGeometry) : []),
+  ...[routeGeometry, approachGeometry].filter(Boolean).flatMap(decodeRoute),
 ];

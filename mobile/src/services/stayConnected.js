@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { followApproaches } from './approach.js';
 import { serviceInfoQuery } from './serviceInfo.js';
 
 /** Starts what only an app with a screen needs: the socket, and catching up after every gap. */
@@ -10,6 +11,7 @@ export function stayConnected({ api, session, realtime, connectivity, account, q
   realtime.on('ready', account.refresh);
   realtime.on('ready', refreshServiceInfo);
   realtime.on('service.changed', refreshServiceInfo);
+  followApproaches({ realtime, queryClient });
 
   onlineManager.setEventListener(connectivity.onChange);
   onlineManager.setOnline(connectivity.isOnline());

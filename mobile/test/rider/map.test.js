@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { encodeRoute } from '@tyari/common/geo.js';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { pickupChosen, selectPickup } from '../../src/store/pickupSlice.js';
-import { createRig, pass } from './riderRig.js';
+import { createRig, pass, PICKUP } from './riderRig.js';
 
 const HOUSE = { lat: 5.825, lng: -55.16, label: 'Keizerstraat 118' };
 
@@ -11,6 +12,10 @@ beforeEach(async () => {
 });
 
 const map = () => rig.Map.mock.lastCall[0];
+const layOutCard = (holding) =>
+  fireEvent(screen.getByText(holding), 'layout', {
+    nativeEvent: { layout: { y: 600, height: 240 } },
+  });
 
 test('with no style yet the map is blank, then gets one, and keeps it for offline', async () => {
   const style = { version: 8, name: 'Tyari light' };
@@ -27,14 +32,34 @@ test('with no style yet the map is blank, then gets one, and keeps it for offlin
   expect(map().mapStyle).toEqual(style);
 });
 
+test("Tracking draws and frames the car's newest way to the pickup, until it has arrived", async () => {
+  const wayVia = (lng) => encodeRoute([rig.car(), { lat: 5.825, lng }, PICKUP]);
+  const drawnVia = () =>
+    map().layers.find(({ id }) => id === 'approach')?.data.features[0].geometry.coordinates[1][0];
+  const sendWay = (driverId, lng) =>
+    rig.hear({ type: 'ride.approach', rideId: 'ride-1', driverId, approachGeometry: wayVia(lng) });
+
+  rig.moveRide('en_route', { approachGeometry: wayVia(-55.16) });
+  await rig.launch();
+  layOutCard('Ravi Kensmil');
+  expect(drawnVia()).toBe(-55.16);
+
+  await sendWay('ravi', -55.17);
+  await sendWay('an-earlier-driver', -55.18);
+  expect(drawnVia()).toBe(-55.17);
+  expect(map().camera.bounds[0]).toBe(-55.17);
+
+  await rig.hear({ type: 'ride.state', ride: rig.moveRide('arrived') });
+  expect(map().layers.map(({ id }) => id)).toEqual(['walks', 'route']);
+});
+
 describe('the pickup on Home', () => {
   const pickup = () => selectPickup(rig.app.store.getState());
 
   beforeEach(async () => {
     await rig.launch();
     act(() => void rig.app.store.dispatch(pickupChosen(HOUSE)));
-    const layout = { y: 600, height: 240 };
-    fireEvent(screen.getByText(HOUSE.label), 'layout', { nativeEvent: { layout } });
+    layOutCard(HOUSE.label);
     await gesture([[0, 15, false]]);
   });
 

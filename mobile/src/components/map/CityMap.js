@@ -1,4 +1,9 @@
-import { routeOverlay, serviceAreaOverlay, walksOverlay } from '@tyari/common/mapLayers.js';
+import {
+  approachOverlay,
+  routeOverlay,
+  serviceAreaOverlay,
+  walksOverlay,
+} from '@tyari/common/mapLayers.js';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
@@ -6,12 +11,12 @@ import { useTheme } from '../../styles/theme/index.js';
 import { PlaceMarker } from './markers.js';
 import { useMapStyle } from './useMapStyle.js';
 
-/** The platform's map in the theme's colours. `trip` is a ride or a quote: its route and its ends. */
+/** The platform's map in the theme's colours. `trip` is a ride or a quote: its lines and its ends. */
 export function CityMap({ areas, trip, children, ...props }) {
   const { Map } = useServices();
   const { colors } = useTheme();
   const mapStyle = useMapStyle();
-  const { pickup, dropoff, routeGeometry } = trip ?? {};
+  const { pickup, dropoff, routeGeometry, approachGeometry } = trip ?? {};
 
   const layers = useMemo(
     () =>
@@ -19,8 +24,9 @@ export function CityMap({ areas, trip, children, ...props }) {
         areas && serviceAreaOverlay(areas, colors),
         routeGeometry && walksOverlay({ pickup, dropoff, routeGeometry }, colors),
         routeGeometry && routeOverlay(routeGeometry, colors),
+        approachGeometry && approachOverlay(approachGeometry, colors),
       ].filter(Boolean),
-    [areas, pickup, dropoff, routeGeometry, colors],
+    [areas, pickup, dropoff, routeGeometry, approachGeometry, colors],
   );
 
   return (

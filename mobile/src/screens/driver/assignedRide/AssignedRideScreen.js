@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useSelector } from 'react-redux';
 import { CarMarker } from '../../../components/map/CarMarker.js';
 import { MapScreen } from '../../../components/map/MapScreen.js';
+import { useWithApproach } from '../../../components/map/useWithApproach.js';
 import { selectPosition } from '../../../store/driverSlice.js';
 import { CallDispatchButton } from '../components/CallDispatchButton.js';
 import { LocationNotice } from '../components/LocationNotice.js';
@@ -19,16 +20,18 @@ export function AssignedRideScreen({ job }) {
   const styles = useStyles();
   const car = useSelector(selectPosition);
   const { ride, status } = job;
+  const trip = useWithApproach(ride, status === 'assigned' || status === 'en_route');
 
   // The route ends on the road, which can be some way from the rider's pins.
   const route = decodeRoute(ride.routeGeometry);
   const stop = route.at(status === 'en_route' ? 0 : -1);
   const beforePickup = status === 'en_route' || status === 'arrived';
-  const ahead = beforePickup ? [route[0], ride.pickup] : pointsOfTrip(ride);
+  const approach = decodeRoute(trip.approachGeometry ?? '');
+  const ahead = beforePickup ? [...approach, route[0], ride.pickup] : pointsOfTrip(trip);
 
   return (
     <MapScreen
-      trip={ride}
+      trip={trip}
       focus={car ? [car, ...ahead] : ahead}
       markers={car && <CarMarker car={car} />}
       top={

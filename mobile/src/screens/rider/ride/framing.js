@@ -9,13 +9,14 @@ const MARGIN_SHARE = 0.08;
 
 const targetOf = (ride) => (ride.startedAt ? ride.dropoff : ride.pickup);
 
-/** What the map keeps in view: the car and the pickup, then the car and the road still ahead. */
+/** What the map keeps in view: the car and the road still ahead, to the pickup or the destination. */
 export function pointsToFrame(ride, car) {
   if (!car || !isDriven(ride.status)) return pointsOfTrip(ride);
-  if (ride.status !== 'in_progress') return [car, targetOf(ride)];
-  const route = decodeRoute(ride.routeGeometry);
+  const geometry = ride.status === 'in_progress' ? ride.routeGeometry : ride.approachGeometry;
+  if (!geometry) return [car, targetOf(ride)];
+  const route = decodeRoute(geometry);
   const distances = route.map((point) => metresBetween(point, car));
-  return [car, ...route.slice(distances.indexOf(Math.min(...distances))), ride.dropoff];
+  return [car, ...route.slice(distances.indexOf(Math.min(...distances))), targetOf(ride)];
 }
 
 function leavesView(ride, framedCar, car) {

@@ -1,5 +1,6 @@
 import { CarMarker } from '../../../../components/map/CarMarker.js';
 import { MapScreen } from '../../../../components/map/MapScreen.js';
+import { useWithApproach } from '../../../../components/map/useWithApproach.js';
 import { MenuButtons } from '../../components/MenuButtons.js';
 import { useCar } from '../hooks/useCar.js';
 import { useRideFocus } from '../hooks/useRideFocus.js';
@@ -8,11 +9,12 @@ const CAR_IS_COMING = ['assigned', 'en_route'];
 
 export function RideMap({ ride, ...card }) {
   const coming = CAR_IS_COMING.includes(ride.status);
+  const trip = useWithApproach(ride, coming);
   return (
     <MapScreen
-      // The route would look like the way that the car is coming.
-      trip={coming ? { pickup: ride.pickup } : ride}
-      focus={useRideFocus(ride)}
+      // While the rider waits, the only line is the car's way to them.
+      trip={coming ? { pickup: trip.pickup, approachGeometry: trip.approachGeometry } : trip}
+      focus={useRideFocus(trip)}
       // The newest marker lies on top, so the car is made anew after a pin has been added.
       markers={<LiveCar key={`${ride.driverId}:${coming}`} />}
       top={<MenuButtons />}
