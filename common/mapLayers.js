@@ -41,7 +41,7 @@ const underLabels = (id, geometries, layers) => ({
 const multiPolygon = (coordinates) => ({ type: 'MultiPolygon', coordinates });
 const areaEdge = (id, color) => line(`${id}-edge`, color, 2, { 'line-dasharray': [2, 2] });
 
-/** Dims everything outside the areas. Areas that touch or overlap are outlined as one. */
+/** Dims what is outside the areas, if there are any. Areas that overlap are outlined as one. */
 export function serviceAreaOverlay(areas, colors) {
   const served = areas.map((area) => area.polygon.coordinates);
   const dimmed = {
@@ -51,7 +51,7 @@ export function serviceAreaOverlay(areas, colors) {
   };
   return underLabels(
     'service-area',
-    [multiPolygon(polygonClipping.difference(WORLD, ...served))],
+    served.length > 0 ? [multiPolygon(polygonClipping.difference(WORLD, ...served))] : [],
     [dimmed, areaEdge('service-area', colors.primary)],
   );
 }
