@@ -31,6 +31,7 @@ export const PAGE_SIZE = 20;
 export const MOST_SAVED_PLACES = 20;
 export const MOST_STARS = 5;
 export const LOW_BATTERY_PERCENT = 20;
+export const BATTERY_RESERVE_PERCENT = 10;
 export const ERASED_WITHIN_DAYS = 30;
 export const APPROVAL_REF_DIGITS = 4;
 
@@ -58,6 +59,8 @@ export const OPS_MAX_LENGTH = {
   companyTaxNumber: 40,
 };
 export const ETA_SCALE = { least: 0.5, most: 3 };
+/** On a full battery. A car with none set is taken for a small one that runs its air conditioning. */
+export const RANGE_KM = { least: 10, most: 1500, assumed: 200 };
 export const LARGEST_UPLOAD_MB = 10;
 export const MOST_AREA_CORNERS = 2000;
 export const LONGEST_REPORT_DAYS = 62;

@@ -46,6 +46,7 @@ export const TRIP_STEPS = Object.fromEntries(
 );
 
 export const NO_SHOW_REASON = 'rider_no_show';
+export const CAR_PROBLEM_REASON = 'car_problem';
 export const DRIVER_GONE_REASON = 'driver_unavailable';
 
 /** The reasons that a driver chooses from. */
@@ -54,7 +55,7 @@ export const DRIVER_CANCEL_REASONS = [
   'rider_asked',
   'cannot_reach_pickup',
   'too_many_passengers',
-  'car_problem',
+  CAR_PROBLEM_REASON,
   'felt_unsafe',
 ];
 

@@ -1,4 +1,8 @@
 import { localDay, momentAt, plusDays, weekdayOf } from './cityTime.js';
+import { HOUR } from './limits.js';
+
+// Longer than any ride in town, so a colleague who is due later cannot be kept waiting.
+const COLLEAGUE_DUE_WITHIN_MS = 2 * HOUR;
 
 /**
  * The newest stretch of a driver's fixed hours that began at or before a moment. It may be over.
@@ -13,4 +17,25 @@ export function latestWorkPeriod({ start, end, days }, moment) {
       return { startsAt, endsAt: momentAt(end > start ? day : plusDays(day, 1), end) };
     }
   }
+}
+
+/** The end of the fixed hours that a running shift falls in, or null for a shift outside them. */
+export function endOfHours(hours, startedAt, now) {
+  const period = hours && latestWorkPeriod(hours, now);
+  return period?.endsAt > new Date(startedAt) ? period.endsAt : null;
+}
+
+/**
+ * When a driver's hours are over and one of the car's other drivers is due, or null. A colleague
+ * who has already ended a shift in those hours is not expected again.
+ */
+export function handoverTime({ hours, startedAt, colleagues }, now) {
+  const end = endOfHours(hours, startedAt, now);
+  const horizon = new Date(now.getTime() + COLLEAGUE_DUE_WITHIN_MS);
+  if (!end || end > horizon) return null;
+  const dueTimes = colleagues.flatMap((colleague) => {
+    const { startsAt, endsAt } = latestWorkPeriod(colleague.hours, horizon);
+    return endsAt > Math.max(end, now) && new Date(colleague.endedAt) <= startsAt ? startsAt : [];
+  });
+  return dueTimes.length > 0 ? new Date(Math.max(end, Math.min(...dueTimes))) : null;
 }

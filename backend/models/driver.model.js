@@ -1,5 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { primaryKey } from './columns.js';
+import { carConditionQueries } from './queries/carCondition.queries.js';
+import { fixQueries } from './queries/fix.queries.js';
 import { positionQueries } from './queries/position.queries.js';
 import { rosterQueries } from './queries/roster.queries.js';
 
@@ -19,14 +21,22 @@ export function defineDriver({ sequelize, sql }) {
     shiftEndedBy: DataTypes.TEXT,
     pause: DataTypes.TEXT,
     lostRide: DataTypes.JSONB,
-    batteryPercent: DataTypes.INTEGER,
-    batteryAt: DataTypes.DATE,
+    lastWarning: DataTypes.TEXT,
     lastLat: DataTypes.DOUBLE,
     lastLng: DataTypes.DOUBLE,
     lastHeading: DataTypes.INTEGER,
     lastSeenAt: DataTypes.DATE,
     offRoad: DataTypes.BOOLEAN,
+    trustedLat: DataTypes.DOUBLE,
+    trustedLng: DataTypes.DOUBLE,
+    doubtedSince: DataTypes.DATE,
   });
 
-  return Object.assign(Driver, positionQueries(sql), rosterQueries(sql));
+  return Object.assign(
+    Driver,
+    carConditionQueries(sql),
+    fixQueries(sql),
+    positionQueries(sql),
+    rosterQueries(sql),
+  );
 }

@@ -34,6 +34,7 @@ export function defineRide({ sequelize, sql }) {
     promisedPickupSeconds: DataTypes.INTEGER,
     etaSeconds: DataTypes.INTEGER,
     etaRoutedAt: DataTypes.DATE,
+    acceptedOdometerMetres: DataTypes.DOUBLE,
   });
 
   return Object.assign(

@@ -3,12 +3,15 @@ import { validate } from '../middlewares/validate.middleware.js';
 import { ageMs, lat, lng, point } from './fields.js';
 
 const batteryPercent = Joi.number().integer().min(0).max(100).empty(null);
+// In metres. Older apps send none, and a phone that does not know it may report -1.
+const accuracy = Joi.number().unsafe().min(0).failover(0);
 const neededToStart = (field) => field.when('onShift', { is: true, then: Joi.required() });
 
 const shiftSwitch = {
   onShift: Joi.boolean().required(),
   lat: neededToStart(lat),
   lng: neededToStart(lng),
+  accuracy,
   batteryPercent,
 };
 
@@ -20,6 +23,7 @@ const shiftUpdate = Joi.object({
 const fix = point.keys({
   // A phone that stands still reports a heading of -1.
   heading: Joi.number().min(0).max(360).custom(Math.round).failover(null),
+  accuracy,
   ageMs,
 });
 

@@ -1,11 +1,12 @@
-import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import { OPS_MAX_LENGTH, RANGE_KM } from '@tyari/common/limits.js';
 import Joi from 'joi';
 import { validate, validateById } from '../middlewares/validate.middleware.js';
-import { cursor, line, oneOf, searchWords } from './fields.js';
+import { clearable, cursor, line, oneOf, searchWords } from './fields.js';
 
 const filters = {
   q: searchWords,
-  status: oneOf('in_service', 'retired').default('in_service'),
+  status: oneOf('in_service', 'out_of_service', 'retired').default('in_service'),
+  sort: oneOf('plate', 'battery').default('plate'),
   cursor,
 };
 
@@ -16,9 +17,11 @@ const details = Joi.object({
     .pattern(/[A-Z\d]/)
     .message('a plate has letters or digits'),
   colour: line(OPS_MAX_LENGTH.colour),
+  rangeKm: clearable(Joi.number().integer().min(RANGE_KM.least).max(RANGE_KM.most)),
+  outOfService: Joi.boolean(),
 });
 
-const newVehicle = details.prefs({ presence: 'required' });
+const newVehicle = details.fork(['model', 'plate', 'colour'], (field) => field.required());
 
 export function addVehicleRoutes(router, allow, vehicles) {
   const ops = allow.roles('ops');

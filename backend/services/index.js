@@ -14,6 +14,8 @@ import { createOpsLogService } from './company/opsLog.service.js';
 import { createAssignmentService } from './dispatch/assignment.service.js';
 import { createDispatchService } from './dispatch/dispatch.service.js';
 import { createRoadService } from './dispatch/road.service.js';
+import { createCarUseService } from './fleet/carUse.service.js';
+import { createCarWarningService } from './fleet/carWarning.service.js';
 import { createDriverService } from './fleet/driver.service.js';
 import { createShiftService } from './fleet/shift.service.js';
 import { createTrackingService } from './fleet/tracking.service.js';
@@ -59,7 +61,8 @@ export function createServices({
 
   // Rides
   const { withLockedRide, moveRide } = createRideMover({ db, bus, clock, opsLog });
-  const rideSteps = createRideStepService({ db, clock, withLockedRide, moveRide });
+  const carUse = createCarUseService({ db, bus, clock });
+  const rideSteps = createRideStepService({ db, clock, carUse, withLockedRide, moveRide });
   const rideReader = createRideReaderService({ db, clock });
   const rideSearch = createRideSearchService({ db, clock, rideReader });
   const shares = createShareService({ db, rideReader });
@@ -82,12 +85,13 @@ export function createServices({
 
   // The fleet
   const tracking = createTrackingService({ db, bus, clock, background, roads });
-  const shifts = createShiftService({ db, bus, clock, assignments });
-  const vehicles = createVehicleService({ db, bus, clock, opsLog });
+  const shifts = createShiftService({ db, bus, clock, assignments, carUse });
+  const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
   const drivers = createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts });
 
   // Notifications
   const pushes = createPushService({ db, bus, clock, background, pushSender });
+  const carWarnings = createCarWarningService({ db, bus, clock, background, pushes });
 
   // Closing accounts
   const accounts = createAccountService({ db, clock, sessions, shifts });
@@ -95,7 +99,7 @@ export function createServices({
   const deletions = createDeletionService({ db, clock, opsLog, erasure });
 
   // Reports
-  const live = createLiveService({ db });
+  const live = createLiveService({ db, clock });
   const alerts = createAlertService({ db, clock });
   const figures = createFigureService({ db, clock, companySettings });
   const health = createHealthService({ db, bus, routeEngine });
@@ -107,6 +111,7 @@ export function createServices({
     assignments,
     auth,
     bookings,
+    carWarnings,
     companySettings,
     dayClose,
     deletions,

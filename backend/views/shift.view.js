@@ -1,4 +1,12 @@
+import { obstacleOf } from '../services/dispatch/eligibility.js';
+
 export const vehicleView = ({ model, plate, colour }) => ({ model, plate, colour });
+
+/** A row with a car's condition, whose causes are summed up as its `obstacle`. */
+export function conditionView(car, now) {
+  const { outOfService, offRoad, doubtedSince, ...shown } = car;
+  return { ...shown, obstacle: obstacleOf(car, now) };
+}
 
 export const shiftView = (driver, summary) => ({
   fullName: driver.fullName,
@@ -10,8 +18,6 @@ export const shiftView = (driver, summary) => ({
   endedAt: driver.shiftEndedAt,
   endedBy: driver.shiftEndedBy,
   pause: driver.pause,
-  batteryPercent: driver.batteryPercent,
-  batteryAt: driver.batteryAt,
   lostRide: driver.lostRide,
   summary,
 });

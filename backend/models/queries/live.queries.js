@@ -1,10 +1,11 @@
+import { BATTERY_COLUMNS, CONDITION_COLUMNS, withHandover } from './carCondition.queries.js';
+
 const MOST_ALERTS_OF_A_KIND = 25;
 
 const SHIFTS = `
   SELECT d.user_id AS "driverId", d.full_name AS "fullName", d.photo_url AS "photoUrl",
          json_build_object('model', v.model, 'plate', v.plate, 'colour', v.colour) AS vehicle,
-         d.shift_started_at AS "startedAt", d.pause,
-         d.battery_percent AS "batteryPercent", d.battery_at AS "batteryAt"
+         d.shift_started_at AS "startedAt", d.pause, ${CONDITION_COLUMNS}
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id WHERE d.on_shift`;
 
 const POSITIONS = `
@@ -34,11 +35,17 @@ const DRIVEN_RIDES = `
 const ACTIVE_DRIVERS = `
   SELECT ${DRIVER}, u.phone AS "driverPhone", d.hours, d.on_shift AS "onShift", d.pause,
          d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",
-         d.battery_percent AS "batteryPercent", d.battery_at AS "batteryAt",
+         d.doubted_since AS "doubtedSince", ${BATTERY_COLUMNS},
          d.shift_started_at AS "shiftStartedAt", d.shift_ended_at AS "shiftEndedAt",
          d.shift_ended_by AS "shiftEndedBy"
-  FROM drivers d JOIN users u ON u.id = d.user_id
+  FROM drivers d JOIN users u ON u.id = d.user_id LEFT JOIN vehicles v ON v.id = d.vehicle_id
   WHERE u.role = 'driver' AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL`;
+
+const CAR_PROBLEMS = `
+  SELECT ${DRIVER}, ${DRIVER_PHONE}, v.id AS "vehicleId", v.plate,
+         v.problem ->> 'rideId' AS "rideId", (v.problem ->> 'at')::timestamptz AS since
+  FROM vehicles v JOIN drivers d ON d.user_id = (v.problem ->> 'driverId')::uuid
+  WHERE v.retired_at IS NULL ORDER BY since`;
 
 const UNRESOLVED_CHARGES = `
   SELECT ${DRIVER}, p.ride_id AS "rideId", p.amount, p.confirmed_at AS since
@@ -55,11 +62,12 @@ const UNHANDLED_RATINGS = `
   ORDER BY since DESC LIMIT ${MOST_ALERTS_OF_A_KIND}`;
 
 export const liveQueries = (sql) => ({
-  readShifts: () => sql(SHIFTS),
+  readShifts: async (now) => (await sql(SHIFTS, { now })).map((car) => withHandover(car, now)),
   readPositions: () => sql(POSITIONS),
   readOpenRides: () => sql(OPEN_RIDES),
   readDrivenRides: () => sql(DRIVEN_RIDES),
-  readActiveDrivers: () => sql(ACTIVE_DRIVERS),
+  readActiveDrivers: (now) => sql(ACTIVE_DRIVERS, { now }),
+  readCarProblems: () => sql(CAR_PROBLEMS),
   readUnresolvedCharges: () => sql(UNRESOLVED_CHARGES),
   readUnhandledRatings: (mostStars) => sql(UNHANDLED_RATINGS, { mostStars }),
 });

@@ -1,3 +1,4 @@
+import { TRIP_COLUMNS } from '../quote.model.js';
 import { IS_SILENT } from './position.queries.js';
 
 // Holding the rider's row keeps a deletion from slipping in beside the booking.
@@ -19,7 +20,7 @@ const BOOK = `
   SELECT * FROM ride`;
 
 const WAITING = `
-  SELECT r.id, r.version, r.lost_driver_id AS "lostDriverId", q.pickup
+  SELECT r.id, r.version, r.lost_driver_id AS "lostDriverId", q.pickup, ${TRIP_COLUMNS}
   FROM rides r JOIN quotes q ON q.id = r.quote_id
   WHERE r.deadline_at > $now AND r.status = 'requested'
   ORDER BY r.serial`;
@@ -29,11 +30,12 @@ const UNSERVED = `SELECT id, version FROM rides WHERE deadline_at <= $now AND st
 const ABANDONED = `
   SELECT r.id, r.version,
          CASE WHEN NOT d.on_shift THEN 'shift_ended'
+              WHEN v.out_of_service THEN 'out_of_service'
               WHEN r.deadline_at <= $now THEN 'unanswered'
               ELSE 'silent' END AS reason
-  FROM rides r JOIN drivers d ON d.user_id = r.driver_id
+  FROM rides r JOIN drivers d ON d.user_id = r.driver_id JOIN vehicles v ON v.id = r.vehicle_id
   WHERE r.is_open AND r.driver_id IS NOT NULL AND r.status = 'assigned'
-    AND (NOT d.on_shift OR r.deadline_at <= $now OR ${IS_SILENT})`;
+    AND (NOT d.on_shift OR v.out_of_service OR r.deadline_at <= $now OR ${IS_SILENT})`;
 
 const CLAIM_ETA = `
   UPDATE rides r SET eta_routed_at = $now FROM quotes q

@@ -14,11 +14,10 @@ export function createQuoteService({ db, clock, areas, roads }) {
       throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
     }
 
-    const [trip, pickupSeconds] = await Promise.all([
-      roads.trip(pickup, dropoff),
-      roads.pickupSeconds(pickup),
-    ]);
+    const trip = await roads.trip(pickup, dropoff);
     if (!trip) throw new Refusal('no_route');
+    const length = { tripMetres: trip.metres, tripSeconds: trip.seconds };
+    const pickupSeconds = await roads.pickupSeconds(pickup, length);
 
     const quote = await db.Quote.create({
       riderId,

@@ -2,6 +2,7 @@ import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { vehicleView } from '../../views/shift.view.js';
 import { SYSTEM } from '../rides/moveRide.js';
+import { canDoRide } from './eligibility.js';
 
 const WITHOUT_DRIVER = {
   driverId: null,
@@ -19,13 +20,21 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
     await bus.publish('shift', { driverId: driver.userId }, transaction);
   }
 
+  async function canStillDo({ quoteId, lostDriverId }, driverId, drive, transaction) {
+    const now = clock.now();
+    const car = await db.Driver.findIfFree(driverId, now, transaction);
+    if (!car) return false;
+    const trip = await db.Quote.readTrip(quoteId, transaction);
+    return canDoRide({ car, ride: { ...trip, lostDriverId }, drive, now });
+  }
+
   /** Answers `assigned`, `ride_changed` or `car_taken`. Routing held no lock, so both are checked again. */
-  function assign({ id: rideId, version }, { car: { driverId }, seconds }) {
+  function assign({ id: rideId, version }, { car: { driverId }, metres, seconds }) {
     const command = { rideId, actor: SYSTEM };
     return withLockedRide(command, async (ride, transaction) => {
       if (ride.version !== version) return 'ride_changed';
       const driver = await db.Driver.findByPk(driverId, locked(transaction));
-      if (!(await db.Driver.isFree(driverId, clock.now(), transaction))) return 'car_taken';
+      if (!(await canStillDo(ride, driverId, { metres, seconds }, transaction))) return 'car_taken';
 
       const changes = {
         driverId,

@@ -5,8 +5,7 @@ export function createDispatchService({ db, bus, clock, background, roads, assig
   async function serve(ride, freeCars) {
     let outcome;
     do {
-      const allowed = [...freeCars].filter((car) => car.driverId !== ride.lostDriverId);
-      const nearest = await roads.nearestOf(allowed, ride.pickup);
+      const nearest = await roads.nearestOf([...freeCars], ride);
       if (!nearest) return;
       outcome = await assignments.assign(ride, nearest);
       if (outcome !== 'ride_changed') freeCars.delete(nearest.car);

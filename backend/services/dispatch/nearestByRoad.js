@@ -9,7 +9,7 @@ const FARTHEST_PICKUP_METRES = 50_000;
  * cars are routed in that order until the next one could not win. Gives `nearest`, a drive with its
  * `car` or null, and all that it `tried`.
  */
-export async function nearestByRoad(routeEngine, cars, point) {
+export async function nearestByRoad(routeEngine, cars, point, accepts = () => true) {
   const untried = cars
     .map((car) => ({ car, straightMetres: metresBetween(car, point) }))
     .sort((a, b) => a.straightMetres - b.straightMetres)
@@ -27,7 +27,8 @@ export async function nearestByRoad(routeEngine, cars, point) {
     for (const [index, drive] of (await routeEngine.drivesTo(batch, point)).entries()) {
       const car = batch[index];
       tried.push({ car, drive });
-      if (drive && drive.metres < (nearest?.metres ?? Infinity)) nearest = { ...drive, car };
+      if (drive && accepts(car, drive) && drive.metres < (nearest?.metres ?? Infinity))
+        nearest = { ...drive, car };
     }
   }
   return { nearest, tried };

@@ -1,3 +1,4 @@
+import { canDoRide, SHORTEST_RIDE } from './eligibility.js';
 import { nearestByRoad } from './nearestByRoad.js';
 
 /** Trips and pickups by road, with their times scaled as ops have set. */
@@ -16,8 +17,13 @@ export function createRoadService({ db, clock, routeEngine, companySettings }) {
     }
   }
 
-  async function nearestOf(cars, point) {
-    const { nearest, tried } = await nearestByRoad(routeEngine, cars, point);
+  async function nearestOf(cars, ride) {
+    const now = clock.now();
+    const { etaScale } = await companySettings.current();
+    const accepts = (car, { metres, seconds }) =>
+      canDoRide({ car, ride, drive: { metres, seconds: Math.round(seconds * etaScale) }, now });
+    const able = cars.filter((car) => accepts(car, { metres: 0, seconds: 0 }));
+    const { nearest, tried } = await nearestByRoad(routeEngine, able, ride.pickup, accepts);
     // If no car could get there, the fault may be the pickup's.
     if (nearest) await flagOffRoad(tried);
     return scaled(nearest);
@@ -38,6 +44,7 @@ export function createRoadService({ db, clock, routeEngine, companySettings }) {
     nearestOf,
     trip: async (from, to) => scaled(await routeEngine.route(from, to)),
     drive: async (from, to) => scaled((await routeEngine.drivesTo([from], to))[0]),
-    pickupSeconds: async (point) => (await nearestOf(await freeCars(), point))?.seconds ?? null,
+    pickupSeconds: async (pickup, trip = SHORTEST_RIDE) =>
+      (await nearestOf(await freeCars(), { pickup, ...trip }))?.seconds ?? null,
   };
 }

@@ -1,10 +1,10 @@
 import { HOUR, MINUTE } from '@tyari/common/limits.js';
-import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
+import { endOfHours } from '@tyari/common/shiftHours.js';
 import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
-import { shiftView } from '../../views/shift.view.js';
-import { isNullIsland } from './tracking.service.js';
+import { conditionView, shiftView } from '../../views/shift.view.js';
+import { isAccurate, isNullIsland } from './tracking.service.js';
 
 const OVERTIME_MS = HOUR;
 const UNPLANNED_SHIFT_MS = 8 * HOUR;
@@ -19,20 +19,33 @@ const NO_POSITION = {
   lastHeading: null,
   lastSeenAt: null,
   offRoad: false,
+  trustedLat: null,
+  trustedLng: null,
+  doubtedSince: null,
 };
 
-/** The end of the fixed hours that this shift falls in or, outside any, of a full working day. */
-function plannedEnd({ hours, shiftStartedAt }, now) {
-  const period = hours && latestWorkPeriod(hours, now);
-  return period?.endsAt > shiftStartedAt
-    ? period.endsAt
-    : later(shiftStartedAt, UNPLANNED_SHIFT_MS);
-}
+const firstPosition = (fix, now) => ({
+  ...NO_POSITION,
+  lastLat: fix.lat,
+  lastLng: fix.lng,
+  lastSeenAt: now,
+  offRoad: isNullIsland(fix),
+  ...(isAccurate(fix) ? { trustedLat: fix.lat, trustedLng: fix.lng } : { doubtedSince: now }),
+});
 
-export function createShiftService({ db, bus, clock, assignments }) {
+/** The end of the fixed hours that this shift falls in or, outside any, of a full working day. */
+const plannedEnd = ({ hours, shiftStartedAt }, now) =>
+  endOfHours(hours, shiftStartedAt, now) ?? later(shiftStartedAt, UNPLANNED_SHIFT_MS);
+
+export function createShiftService({ db, bus, clock, assignments, carUse }) {
   async function read(driverId) {
     const driver = await db.Driver.findByPk(driverId, { include: 'vehicle' });
-    return shiftView(driver, await db.Payment.totalsSince(driverId, driver.shiftStartedAt));
+    const now = clock.now();
+    const [car, summary] = await Promise.all([
+      db.Driver.readCarCondition(driverId, now),
+      db.Payment.totalsSince(driverId, driver.shiftStartedAt),
+    ]);
+    return { ...shiftView(driver, summary), ...conditionView(car, now) };
   }
 
   /** Locks the driver, saves what `decide` answers, and tells their phone, ops and dispatch. */
@@ -44,9 +57,6 @@ export function createShiftService({ db, bus, clock, assignments }) {
     await bus.publish('shift', { driverId }, transaction);
   }
 
-  const batteryReading = (batteryPercent) =>
-    batteryPercent === undefined ? {} : { batteryPercent, batteryAt: clock.now() };
-
   async function claimCar(driver, transaction) {
     const vehicle = await driver.getVehicle(locked(transaction));
     if (!vehicle || vehicle.retiredAt) throw new Refusal('no_vehicle');
@@ -55,39 +65,36 @@ export function createShiftService({ db, bus, clock, assignments }) {
     if (occupant) throw new Refusal('vehicle_in_use', { driverName: occupant.fullName });
   }
 
-  const start = (driverId, { lat, lng, batteryPercent }) =>
+  async function begin(driver, transaction) {
+    // A dismissal may have landed since this request's session was checked.
+    const user = await driver.getUser({ transaction });
+    if (user.deactivatedAt || user.deletionRequestedAt) throw new Refusal('signed_out');
+    await claimCar(driver, transaction);
+    return {
+      onShift: true,
+      shiftStartedAt: clock.now(),
+      shiftEndedAt: null,
+      shiftEndedBy: null,
+      lostRide: null,
+      lastWarning: null,
+    };
+  }
+
+  const start = (driverId, { batteryPercent, ...fix }) =>
     db.transaction((transaction) =>
       change(driverId, transaction, async (driver) => {
-        const now = clock.now();
-        const report = {
-          lastLat: lat,
-          lastLng: lng,
-          lastSeenAt: now,
-          offRoad: isNullIsland({ lat, lng }),
-          ...batteryReading(batteryPercent),
-        };
-        if (driver.onShift) return report;
-
-        // A dismissal may have landed since this request's session was checked.
-        const user = await driver.getUser({ transaction });
-        if (user.deactivatedAt || user.deletionRequestedAt) throw new Refusal('signed_out');
-        await claimCar(driver, transaction);
-        return {
-          ...report,
-          onShift: true,
-          shiftStartedAt: now,
-          shiftEndedAt: null,
-          shiftEndedBy: null,
-          lostRide: null,
-        };
+        const beginning = driver.onShift ? {} : await begin(driver, transaction);
+        await carUse.noteBattery(driver, { batteryPercent }, transaction);
+        return { ...beginning, ...firstPosition(fix, clock.now()) };
       }),
     );
 
   const update = (driverId, { pause, batteryPercent }) =>
     db.transaction((transaction) =>
-      change(driverId, transaction, (driver) => {
+      change(driverId, transaction, async (driver) => {
         if (!driver.onShift) throw new Refusal('not_on_shift');
-        return { pause, ...batteryReading(batteryPercent) };
+        await carUse.noteBattery(driver, { pause, batteryPercent }, transaction);
+        return { pause };
       }),
     );
 

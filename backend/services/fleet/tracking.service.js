@@ -11,6 +11,12 @@ const ETAS_ROUTED_AT_ONCE = 1;
 /** What a GPS chip reports when it knows nothing. */
 export const isNullIsland = ({ lat, lng }) => lat === 0 && lng === 0;
 
+// A position from phone masts alone is less accurate than this.
+const ACCURATE_WITHIN_METRES = 200;
+
+export const isAccurate = ({ accuracy = 0, ...point }) =>
+  accuracy <= ACCURATE_WITHIN_METRES && !isNullIsland(point);
+
 export function createTrackingService({ db, bus, clock, background, roads }) {
   const limitRouting = pLimit(ETAS_ROUTED_AT_ONCE);
   const etaDueBefore = () => earlier(clock.now(), ETA_ROUTED_EVERY_MS);
@@ -30,11 +36,19 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
   }
 
   /** Passes a driver's position on at once. A fresh ETA, when one is due, follows it. */
-  async function recordFix(driverId, { lat, lng, heading = null, ageMs = 0 }) {
+  async function recordFix(driverId, { lat, lng, heading = null, accuracy = 0, ageMs = 0 }) {
     const recordedAt = earlier(clock.now(), Math.min(Math.max(ageMs, 0), OLDEST_FIX_MS));
     const fix = { lat, lng, heading, recordedAt };
-    const { onShift, moved, offRoad, rideId, riderId, etaSeconds, etaRoutedAt } =
-      await db.Driver.recordFix(driverId, { ...fix, offRoad: isNullIsland(fix) });
+    const quality = {
+      accuracy,
+      isAccurate: isAccurate({ lat, lng, accuracy }),
+      offRoad: isNullIsland(fix),
+    };
+    const { onShift, moved, offRoad, isDoubted, wasDoubted, ...ride } = await db.Driver.recordFix(
+      driverId,
+      { ...fix, ...quality },
+    );
+    const { rideId, riderId, etaSeconds, etaRoutedAt } = ride;
 
     if (moved) {
       const event = { riderId, driverId, offRoad, position: { rideId, ...fix, etaSeconds } };
@@ -43,7 +57,8 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
         background.run('ETA', () => refreshEta(event));
       }
     }
-    return { onShift, onRide: rideId !== null };
+    if (isDoubted !== wasDoubted) await bus.publish('shift', { driverId });
+    return { onShift, onRide: rideId !== null, ...(isDoubted && { doubted: true }) };
   }
 
   return { recordFix };

@@ -3,7 +3,7 @@ import { locked, lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { changesBetween } from '../company/opsLog.service.js';
 
-export function createVehicleService({ db, bus, clock, opsLog }) {
+export function createVehicleService({ db, bus, clock, opsLog, assignments }) {
   const claimingPlate = (work) =>
     db.transaction(work).catch((error) => {
       throw error instanceof UniqueConstraintError ? new Refusal('plate_taken') : error;
@@ -17,19 +17,25 @@ export function createVehicleService({ db, bus, clock, opsLog }) {
       transaction,
     );
 
-  const create = (actor, { plate, ...looks }) =>
+  const create = (actor, { plate, ...rest }) =>
     claimingPlate(async (transaction) => {
-      const vehicle = await db.Vehicle.create({ plate, ...looks }, { transaction });
-      await log(actor, 'created', { vehicle, changes: changesBetween({}, looks) }, transaction);
+      const vehicle = await db.Vehicle.create({ plate, ...rest }, { transaction });
+      await log(actor, 'created', { vehicle, changes: changesBetween({}, rest) }, transaction);
       return vehicle.id;
     });
 
   const update = (actor, { id, ...fields }) =>
     claimingPlate(async (transaction) => {
       const vehicle = await lockRecord(db.Vehicle, id, transaction);
+      // Saying whether the car is in service, either way, answers a driver's report.
+      if (vehicle.problem && fields.outOfService !== undefined) {
+        await vehicle.update({ problem: null }, { transaction });
+        await log(actor, 'problem_answered', { vehicle }, transaction);
+      }
       const changes = changesBetween(vehicle, fields);
       if (!changes) return;
       await vehicle.update(fields, { transaction });
+      if (fields.outOfService) transaction.afterCommit(assignments.releaseAbandoned);
       await log(actor, 'updated', { vehicle, changes }, transaction);
       await tellDrivers(
         await db.Driver.findAll({ where: { vehicleId: id }, transaction }),
@@ -69,9 +75,9 @@ export function createVehicleService({ db, bus, clock, opsLog }) {
     });
 
   return {
-    list: db.Vehicle.readPage,
+    list: (filters) => db.Vehicle.readPage(filters, clock.now()),
     choices: db.Vehicle.readChoices,
-    read: db.Vehicle.read,
+    read: (id) => db.Vehicle.read(id, clock.now()),
     create,
     update,
     retire,

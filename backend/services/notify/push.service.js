@@ -27,8 +27,7 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
       );
     });
 
-  async function messagesFor(rideEvent) {
-    const pushes = pushesFor(rideEvent);
+  async function messagesFor(pushes, { rideId, driverName, vehicle }) {
     const devices = await db.DeviceToken.findAll({
       where: { userId: pushes.map(({ userId }) => userId) },
       include: { association: 'user', attributes: ['language'] },
@@ -36,13 +35,13 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
     return devices.map(({ token, userId, user }) => {
       const { role, event } = pushes.find((push) => push.userId === userId);
       const t = translatorFor(user.language);
-      const facts = { driverName: rideEvent.driverName, ...rideEvent.vehicle };
+      const facts = { driverName, ...vehicle };
       return {
         token,
         role,
         title: t(`push.${role}.${event}.title`),
         body: t(`push.${role}.${event}.body`, facts),
-        data: { event, rideId: rideEvent.rideId },
+        data: { event, rideId },
         lifeMs: PUSH_LIFE_MS,
       };
     });
@@ -50,9 +49,8 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
 
   const dropTokens = (tokens) => db.DeviceToken.destroy({ where: { token: tokens } });
 
-  async function deliver(rideEvent) {
-    if (rideEvent.isOvertaken || clock.now() - rideEvent.recordedAt > PUSH_LIFE_MS) return;
-    const messages = await messagesFor(rideEvent);
+  async function deliver(pushes, rideEvent = {}) {
+    const messages = await messagesFor(pushes, rideEvent);
     if (messages.length === 0) return;
     const { tickets, deadTokens } = await pushSender.send(messages);
     if (deadTokens.length > 0) await dropTokens(deadTokens);
@@ -63,9 +61,12 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
 
   const sendDue = background.coalesced('claiming pushes', async () => {
     for (const rideEvent of await db.RideEvent.claimPushes(clock.now())) {
-      background.run('push', () => deliver(rideEvent));
+      if (rideEvent.isOvertaken || clock.now() - rideEvent.recordedAt > PUSH_LIFE_MS) continue;
+      background.run('push', () => deliver(pushesFor(rideEvent), rideEvent));
     }
   });
+
+  const warnDriver = (userId, event) => deliver([{ role: 'driver', event, userId }]);
 
   /** Some dead tokens come to light only in the delivery receipts. */
   async function checkReceipts() {
@@ -78,5 +79,5 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
 
   bus.on('ride', ({ pushDue }) => pushDue && sendDue());
 
-  return { registerDevice, sendDue, checkReceipts };
+  return { registerDevice, sendDue, warnDriver, checkReceipts };
 }

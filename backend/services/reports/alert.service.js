@@ -1,11 +1,7 @@
-import {
-  DRIVER_ANSWER_MS,
-  DRIVER_SILENT_AFTER_MS,
-  LOW_BATTERY_PERCENT,
-  MINUTE,
-  SECOND,
-} from '@tyari/common/limits.js';
+import { isBatteryLow } from '@tyari/common/battery.js';
+import { DRIVER_ANSWER_MS, DRIVER_SILENT_AFTER_MS, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
+import { isLongDoubted } from '../fleet/carWarning.service.js';
 
 const MOST_STARS_OF_A_LOW_RATING = 2;
 const SHIFT_GRACE_MS = 10 * MINUTE;
@@ -41,12 +37,15 @@ const DRIVER_CHECKS = {
 
   off_road: ({ offRoad, lastSeenAt }) => offRoad && { since: lastSeenAt },
 
-  // A level from an earlier shift says nothing, since cars are charged in between.
-  low_battery: ({ onShift, pause, batteryPercent, batteryAt, shiftStartedAt }) =>
+  unsure_position: (driver, now) =>
+    isLongDoubted(driver, now) &&
+    !driver.offRoad &&
+    !isSilent(driver, now) && { since: driver.doubtedSince },
+
+  low_battery: ({ onShift, pause, ...car }) =>
     onShift &&
     pause !== 'charging' &&
-    batteryAt >= shiftStartedAt &&
-    batteryPercent <= LOW_BATTERY_PERCENT && { since: batteryAt, batteryPercent },
+    isBatteryLow(car) && { since: car.batteryAt, batteryPercent: car.batteryPercent },
 
   driver_missing({ onShift, period, shiftEndedAt, shiftEndedBy }, now) {
     if (onShift || !period) return null;
@@ -72,10 +71,11 @@ export function createAlertService({ db, clock }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
-    const [rides, charges, staff, ratings] = await Promise.all([
+    const [rides, problems, charges, staff, ratings] = await Promise.all([
       db.live.readDrivenRides(),
+      db.live.readCarProblems(),
       db.live.readUnresolvedCharges(),
-      db.live.readActiveDrivers(),
+      db.live.readActiveDrivers(now),
       db.live.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING),
     ]);
     const busy = new Set(rides.map((ride) => ride.driverId));
@@ -87,6 +87,7 @@ export function createAlertService({ db, clock }) {
 
     return [
       ...runChecks(RIDE_CHECKS, rides, now),
+      ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
       ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),
       ...runChecks(DRIVER_CHECKS, drivers, now),
       ...ratings.map((rating) => ({ kind: 'low_rating', ...rating })),

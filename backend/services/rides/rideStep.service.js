@@ -1,5 +1,11 @@
 import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
-import { isCancelCode, NO_SHOW_REASON, RIDE_STEPS, TRIP_STEPS } from '@tyari/common/rideStates.js';
+import {
+  CAR_PROBLEM_REASON,
+  isCancelCode,
+  NO_SHOW_REASON,
+  RIDE_STEPS,
+  TRIP_STEPS,
+} from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { checkStep } from './moveRide.js';
@@ -14,7 +20,7 @@ function checkCancelReason(ride, role, reason, now) {
 }
 
 /** The driver's four buttons, and cancelling. */
-export function createRideStepService({ db, clock, withLockedRide, moveRide }) {
+export function createRideStepService({ db, clock, carUse, withLockedRide, moveRide }) {
   async function checkOnShift(driverId, transaction) {
     const driver = await db.Driver.findByPk(driverId, locked(transaction));
     if (!driver.onShift) throw new Refusal('not_on_shift');
@@ -33,7 +39,10 @@ export function createRideStepService({ db, clock, withLockedRide, moveRide }) {
       // A ride that ops completed from the slip has passed steps that were never stamped.
       if (ride[RIDE_STEPS[step].stamp] || ride.status === 'completed') return;
       const changes = { etaSeconds: await etaAfter(step, ride, transaction) };
+      if (step === 'accept')
+        changes.acceptedOdometerMetres = await carUse.odometerOf(ride, transaction);
       await moveRide(ride, command, { step, changes }, transaction);
+      if (step === 'end') await carUse.countTrip(ride, transaction);
       if (step === 'accept') await checkOnShift(ride.driverId, transaction);
     });
 
@@ -48,6 +57,9 @@ export function createRideStepService({ db, clock, withLockedRide, moveRide }) {
       const [reasonCode, note] = isCancelCode(reason) ? [reason, null] : [null, reason];
       const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
+      if (role === 'driver' && reason === CAR_PROBLEM_REASON) {
+        await carUse.reportProblem(ride, transaction);
+      }
     });
 
   return { advance, cancel };

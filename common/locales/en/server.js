@@ -25,6 +25,26 @@ export default {
       ride_assigned: { title: 'New ride', body: 'Open Tyari and tap "On my way" to accept.' },
       ride_lost: { title: 'Ride withdrawn', body: 'This ride is no longer yours.' },
       ride_cancelled: { title: 'Ride cancelled', body: 'Your current ride has been cancelled.' },
+      car_battery_low: {
+        title: 'Battery low',
+        body: 'Plan a charge. Longer rides will go to other cars.',
+      },
+      car_battery: {
+        title: 'Battery too low for rides',
+        body: 'Charge the car, or correct the level in Tyari.',
+      },
+      car_out_of_service: {
+        title: 'Car out of service',
+        body: 'No new rides until dispatch puts it back in service.',
+      },
+      car_handover: {
+        title: 'Time to hand the car over',
+        body: 'No new rides: your hours are over, and a colleague is due.',
+      },
+      car_position: {
+        title: 'Your position is unclear',
+        body: 'No new rides until it is clear. Move to a street under open sky.',
+      },
     },
   },
   receipt: {

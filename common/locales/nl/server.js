@@ -25,6 +25,26 @@ export default {
       ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit aan te nemen.' },
       ride_lost: { title: 'Rit ingetrokken', body: 'Deze rit is niet meer voor jou.' },
       ride_cancelled: { title: 'Rit geannuleerd', body: 'Je huidige rit is geannuleerd.' },
+      car_battery_low: {
+        title: 'Accu bijna leeg',
+        body: "Plan een laadbeurt. Langere ritten gaan straks naar andere auto's.",
+      },
+      car_battery: {
+        title: 'Accu te leeg voor ritten',
+        body: 'Laad de auto op, of verbeter de accustand in Tyari.',
+      },
+      car_out_of_service: {
+        title: 'Auto buiten dienst',
+        body: 'Geen nieuwe ritten tot de centrale hem weer in dienst stelt.',
+      },
+      car_handover: {
+        title: 'Tijd om de auto over te dragen',
+        body: 'Geen nieuwe ritten: je werktijd is om en een collega neemt de auto over.',
+      },
+      car_position: {
+        title: 'Je locatie is onduidelijk',
+        body: 'Geen nieuwe ritten tot die duidelijk is. Ga naar een straat in de open lucht.',
+      },
     },
   },
   receipt: {

@@ -1,0 +1,33 @@
+import { MINUTE, SECOND, SHORTEST_TRIP_METRES } from '@tyari/common/limits.js';
+
+/** How long a colleague may be kept waiting for the car. */
+const HANDOVER_GRACE_MS = 15 * MINUTE;
+const BOARDING_AND_PAYING_MS = 2 * MINUTE;
+
+const hasRangeFor = ({ spareMetres }, metres) => metres <= (spareMetres ?? Infinity);
+
+const hasTimeFor = ({ handoverAt, freeAt }, seconds, now) =>
+  !handoverAt ||
+  Math.max(now, freeAt ?? 0) + seconds * SECOND + BOARDING_AND_PAYING_MS - handoverAt <=
+    HANDOVER_GRACE_MS;
+
+/**
+ * Whether a car may be given a ride whose pickup is `drive` away. Of the car it reads `spareMetres`,
+ * its range above the reserve, `handoverAt` and `freeAt`; any that is missing bars nothing. A car
+ * barred for one drive is barred for every longer one.
+ */
+export const canDoRide = ({ car, ride, drive, now }) =>
+  car.driverId !== ride.lostDriverId &&
+  hasRangeFor(car, drive.metres + ride.tripMetres) &&
+  hasTimeFor(car, drive.seconds + ride.tripSeconds, now);
+
+/** Stands for a ride whose destination is not known yet. */
+export const SHORTEST_RIDE = { tripMetres: SHORTEST_TRIP_METRES, tripSeconds: 0 };
+
+/** Why a car can do no ride at all, or null. */
+export function obstacleOf(car, now) {
+  if (car.outOfService) return 'out_of_service';
+  if (!hasRangeFor(car, SHORTEST_RIDE.tripMetres)) return 'battery';
+  if (!hasTimeFor(car, SHORTEST_RIDE.tripSeconds, now)) return 'handover';
+  return car.doubtedSince || car.offRoad ? 'position' : null;
+}

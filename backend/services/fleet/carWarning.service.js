@@ -1,0 +1,31 @@
+import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
+import { isBatteryLow } from '@tyari/common/battery.js';
+import { obstacleOf } from '../dispatch/eligibility.js';
+
+/** A single odd fix is soon put right by the next, and is not worth anyone's attention. */
+export const isLongDoubted = ({ doubtedSince }, now) =>
+  doubtedSince !== null && now - doubtedSince > DRIVER_SILENT_AFTER_MS;
+
+function warningFor(car, now) {
+  const doubtedSince = isLongDoubted(car, now) ? car.doubtedSince : null;
+  return obstacleOf({ ...car, doubtedSince }, now) ?? (isBatteryLow(car) ? 'battery_low' : null);
+}
+
+/** Tells drivers that rides have stopped or soon will, since their phone may be locked. */
+export function createCarWarningService({ db, bus, clock, background, pushes }) {
+  async function sendDue() {
+    const now = clock.now();
+    for (const { driverId, lastWarning, ...car } of await db.Driver.readWaitingCars(now)) {
+      const warning = warningFor(car, now);
+      if (warning === lastWarning) continue;
+      // Of all servers, the one that makes this change sends the warning.
+      const where = { userId: driverId, lastWarning };
+      const [changed] = await db.Driver.update({ lastWarning: warning }, { where });
+      if (!changed) continue;
+      await bus.publish('shift', { driverId });
+      if (warning) background.run('push', () => pushes.warnDriver(driverId, `car_${warning}`));
+    }
+  }
+
+  return { sendDue };
+}
