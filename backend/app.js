@@ -53,11 +53,12 @@ export function createBackend({
     routeEngine,
     geocoder,
   });
-  const { assignments, dispatch, erasure, pushes, roads, sessions, shifts } = services;
+  const { assignments, carWarnings, dispatch, erasure, pushes, roads, sessions, shifts } = services;
   const jobs = createJobs({
     background,
     logger,
     assignments,
+    carWarnings,
     dispatch,
     erasure,
     pushes,

@@ -174,6 +174,18 @@ describe('the battery', () => {
   });
 });
 
+test('a driver is pushed each warning once, by one server, and none for a single odd fix', async () => {
+  const other = await world.addServer();
+  const driver = await carAt(22, { car: { rangeKm: 10 } });
+  const token = await driver.allowPushes();
+
+  for (const metres of [100, 7000, 200, 300, 1300, 1400]) {
+    await report(driver, metres);
+    await Promise.all([world.advance(0), other.jobs.runOnce().then(other.settle)]);
+  }
+  expect(world.pushes.eventsTo(token)).toEqual(['car_battery_low', 'car_battery']);
+});
+
 describe('a car out of service', () => {
   test('is what "Problem with the car" makes it, with an alert until ops answer', async () => {
     const driver = await carAt(80);
