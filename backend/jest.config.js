@@ -1,6 +1,6 @@
 export default {
   rootDir: '..',
-  roots: ['backend', 'common'],
+  roots: ['admin', 'backend', 'common'],
   testMatch: ['**/*.test.js'],
   testTimeout: 60_000,
   transform: {},

@@ -11,6 +11,10 @@ export const DEFAULT_LANGUAGE = 'en';
 export const pickLanguage = (tags) =>
   tags.map((tag) => tag.split('-')[0]).find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 
+/** A refusal in words. A code that has several causes has a sentence for each `details.problem`. */
+export const describeRefusal = ({ code, details }, t) =>
+  t([`errors.${code}`, 'errors.server_error'], { context: details?.problem, replace: details });
+
 /**
  * An i18next instance that holds `errors.*`, `ride.*` and the given sections, so that each
  * program carries only its own words.

@@ -5,7 +5,10 @@ import { RouterProvider } from 'react-router-dom';
 import { Toasts } from './components/layout/Toasts.jsx';
 import './index.css';
 import { router } from './router.jsx';
+import { language } from './services/language.js';
 import { queryClient } from './services/queryClient.js';
+
+document.documentElement.lang = language;
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>

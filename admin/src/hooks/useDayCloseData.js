@@ -1,3 +1,4 @@
+import { t } from '../services/i18n.js';
 import { today } from '../services/serverClock.js';
 import { driverFilter, optionsOf } from '../utils/filterFields.js';
 import { useChoices } from './useChoices.js';
@@ -7,9 +8,13 @@ import { useUrlFilters } from './useUrlFilters.js';
 
 const KIND_FILTER = {
   name: 'kind',
-  label: 'Show',
-  any: 'All entries',
-  options: optionsOf({ charge: 'Card payments', refund: 'Refunds', unpaid: 'Unpaid rides' }),
+  label: t('common.show'),
+  any: t('dayClose.entries.filter.all'),
+  options: optionsOf({
+    charge: t('dayClose.entries.filter.charge'),
+    refund: t('dayClose.entries.filter.refund'),
+    unpaid: t('dayClose.entries.filter.unpaid'),
+  }),
 };
 
 export function useDayCloseData() {

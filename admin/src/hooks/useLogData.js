@@ -1,19 +1,20 @@
+import { t } from '../services/i18n.js';
 import { optionsOf } from '../utils/filterFields.js';
 import { useChoices } from './useChoices.js';
 import { useFilteredList } from './useFilteredList.js';
 
 const SUBJECT_OPTIONS = optionsOf({
-  ride: 'Rides',
-  feedback: 'Feedback',
-  driver: 'Drivers',
-  vehicle: 'Vehicles',
-  area: 'Service areas',
-  settings: 'Settings',
-  account: 'Ops accounts',
+  ride: t('rides.title'),
+  feedback: t('feedback.title'),
+  driver: t('drivers.title'),
+  vehicle: t('vehicles.title'),
+  area: t('areas.title'),
+  settings: t('settings.title'),
+  account: t('accounts.title'),
 });
 
 export const useLogData = () =>
   useFilteredList('/ops/log', 'entries', [
-    { name: 'actorId', label: 'Who', any: 'Anyone', options: useChoices('accounts') },
-    { name: 'subjectType', label: 'What', any: 'Anything', options: SUBJECT_OPTIONS },
+    { name: 'actorId', label: t('log.who'), any: t('log.anyone'), options: useChoices('accounts') },
+    { name: 'subjectType', label: t('log.what'), any: t('log.anything'), options: SUBJECT_OPTIONS },
   ]);

@@ -1,17 +1,18 @@
+import { t } from '../services/i18n.js';
 import { optionsOf, searchFilter } from '../utils/filterFields.js';
 import { useChoices } from './useChoices.js';
 import { useFilteredList } from './useFilteredList.js';
 
 const FILTERS = [
-  searchFilter('Name, phone or plate'),
+  searchFilter(t('drivers.searchHint')),
   {
     name: 'status',
-    label: 'Show',
-    any: 'All active',
+    label: t('common.show'),
+    any: t('drivers.filter.active'),
     options: optionsOf({
-      on_shift: 'On shift',
-      unchecked: 'Checks missing',
-      deactivated: 'Deactivated',
+      on_shift: t('drivers.filter.onShift'),
+      unchecked: t('drivers.filter.unchecked'),
+      deactivated: t('common.deactivated'),
     }),
   },
 ];

@@ -1,13 +1,14 @@
+import { t } from '../services/i18n.js';
 import { optionsOf, searchFilter } from '../utils/filterFields.js';
 import { useFilteredList } from './useFilteredList.js';
 
 export const useVehiclesData = () =>
   useFilteredList('/ops/vehicles', 'vehicles', [
-    searchFilter('Plate, model or colour'),
+    searchFilter(t('vehicles.searchHint')),
     {
       name: 'status',
-      label: 'Show',
-      any: 'In service',
-      options: optionsOf({ retired: 'Retired' }),
+      label: t('common.show'),
+      any: t('vehicles.filter.inService'),
+      options: optionsOf({ retired: t('vehicles.filter.retired') }),
     },
   ]);

@@ -11,6 +11,7 @@ import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { useFormModal } from '../context/FormModalContext.jsx';
 import { useAreasData } from '../hooks/useAreasData.js';
+import { t } from '../services/i18n.js';
 
 export default function AreasPage() {
   const query = useAreasData();
@@ -29,17 +30,17 @@ export default function AreasPage() {
 
   return (
     <Page
-      title="Service areas"
-      subtitle="A ride starts and ends inside an area that is on. The app follows changes at once."
+      title={t('areas.title')}
+      subtitle={t('areas.subtitle')}
       className="h-full min-h-220 lg:min-h-150"
       actions={
         <>
           <Button icon={Upload} onClick={() => openForm(loadFileForm(takeFile))}>
-            Load GeoJSON
+            {t('areas.file.title')}
           </Button>
           {!draft && (
             <Button variant="primary" icon={PenLine} onClick={() => setDraft({})}>
-              Draw an area
+              {t('areas.draft.action')}
             </Button>
           )}
         </>

@@ -1,17 +1,14 @@
 import { TriangleAlert } from 'lucide-react';
 import { Blank } from '../components/common/Blank.jsx';
 import { Button } from '../components/common/Button.jsx';
+import { t } from '../services/i18n.js';
 
 export default function CrashPage() {
   return (
     <main className="grid min-h-dvh place-items-center">
-      <Blank
-        icon={TriangleAlert}
-        title="This page could not be shown"
-        hint="The connection may have dropped, or Tyari has just been updated. Reloading mends both."
-      >
+      <Blank icon={TriangleAlert} title={t('layout.crash.title')} hint={t('layout.crash.hint')}>
         <Button variant="primary" onClick={() => window.location.reload()}>
-          Reload
+          {t('layout.crash.reload')}
         </Button>
       </Blank>
     </main>

@@ -9,6 +9,7 @@ import { EntryTable } from '../components/dayClose/EntryTable.jsx';
 import { TakingsFigures } from '../components/dayClose/TakingsFigures.jsx';
 import { TakingsTable } from '../components/dayClose/TakingsTable.jsx';
 import { useDayCloseData } from '../hooks/useDayCloseData.js';
+import { t } from '../services/i18n.js';
 
 export default function DayClosePage() {
   const { days, setDays, takings, entries, entryFilters } = useDayCloseData();
@@ -16,8 +17,8 @@ export default function DayClosePage() {
 
   return (
     <Page
-      title="Day close"
-      subtitle="Card takings from midnight to midnight in Paramaribo, to hold against the terminals."
+      title={t('dayClose.title')}
+      subtitle={t('dayClose.subtitle')}
       actions={
         totals && (
           <Button
@@ -27,7 +28,7 @@ export default function DayClosePage() {
             variant="primary"
             icon={Download}
           >
-            Download CSV
+            {t('dayClose.download')}
           </Button>
         )
       }
@@ -36,10 +37,10 @@ export default function DayClosePage() {
       {totals ? (
         <>
           <TakingsFigures totals={totals} />
-          <Card flush title="By driver and car">
+          <Card flush title={t('dayClose.takings.title')}>
             <TakingsTable list={takings} />
           </Card>
-          <Card flush title="Entries" subtitle="Oldest first, as on a terminal's roll.">
+          <Card flush title={t('dayClose.entries.title')} subtitle={t('dayClose.entries.subtitle')}>
             <Filters filters={entryFilters} className="pt-0" />
             <EntryTable list={entries} filters={entryFilters} />
           </Card>

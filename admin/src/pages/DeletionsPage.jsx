@@ -3,16 +3,17 @@ import { Card } from '../components/common/Card.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { DeletionTable } from '../components/deletions/DeletionTable.jsx';
 import { useDeletionsData } from '../hooks/useDeletionsData.js';
+import { t } from '../services/i18n.js';
 
 export default function DeletionsPage() {
   const list = useDeletionsData();
 
   return (
-    <Page title="Deletions" subtitle="People who asked for their data to be erased.">
+    <Page title={t('deletions.title')} subtitle={t('deletions.subtitle')}>
       <Card
         flush
-        title="Waiting requests"
-        subtitle={`A rider is erased within a day. A driver is erased when you release the record, and within ${ERASED_WITHIN_DAYS} days in any case.`}
+        title={t('deletions.waiting')}
+        subtitle={t('deletions.when', { days: ERASED_WITHIN_DAYS })}
       >
         <DeletionTable list={list} />
       </Card>

@@ -7,6 +7,7 @@ import { newDriverForm } from '../components/drivers/driverForms.js';
 import { RosterTable } from '../components/drivers/RosterTable.jsx';
 import { useFormModal } from '../context/FormModalContext.jsx';
 import { useRosterData } from '../hooks/useRosterData.js';
+import { t } from '../services/i18n.js';
 
 export default function DriversPage() {
   const { filters, list, cars } = useRosterData();
@@ -14,8 +15,8 @@ export default function DriversPage() {
 
   return (
     <Page
-      title="Drivers"
-      subtitle="Only people added here can sign in to driver mode."
+      title={t('drivers.title')}
+      subtitle={t('drivers.subtitle')}
       actions={
         <Button
           variant="primary"
@@ -23,7 +24,7 @@ export default function DriversPage() {
           disabled={!cars}
           onClick={() => openForm(newDriverForm(cars))}
         >
-          Add driver
+          {t('drivers.add.action')}
         </Button>
       }
     >

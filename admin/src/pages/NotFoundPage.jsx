@@ -4,14 +4,19 @@ import { Blank } from '../components/common/Blank.jsx';
 import { Button } from '../components/common/Button.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { t } from '../services/i18n.js';
 
 export default function NotFoundPage() {
   return (
-    <Page title="Page not found">
+    <Page title={t('layout.notFound.title')}>
       <Card>
-        <Blank icon={Signpost} title="There is nothing at this address" hint="Check the link.">
+        <Blank
+          icon={Signpost}
+          title={t('layout.notFound.message')}
+          hint={t('layout.notFound.hint')}
+        >
           <Button as={Link} to="/" variant="primary">
-            Go to Live
+            {t('layout.notFound.home')}
           </Button>
         </Blank>
       </Card>

@@ -1,4 +1,3 @@
-import { formatDateTime, formatKm } from '@tyari/common/format.js';
 import { ChevronLeft } from 'lucide-react';
 import { useLocation, useNavigate } from 'react-router-dom';
 import { Card } from '../components/common/Card.jsx';
@@ -11,6 +10,8 @@ import { RideStatus } from '../components/rides/RideStatus.jsx';
 import { RouteCard } from '../components/rides/RouteCard.jsx';
 import { Timeline } from '../components/rides/Timeline.jsx';
 import { useRideData } from '../hooks/useRideData.js';
+import { t } from '../services/i18n.js';
+import { formatDateTime, formatKm } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
 
 /** Returns to the list that led here, with its filters, or to all rides after a pasted link. */
@@ -24,7 +25,7 @@ function Back() {
       className="link mb-1 -ml-1 flex items-center text-sm"
       onClick={() => navigate(isFirstPage ? '/rides' : -1)}
     >
-      <ChevronLeft size={18} /> Back
+      <ChevronLeft size={18} /> {t('common.back')}
     </button>
   );
 }
@@ -37,9 +38,19 @@ export default function RidePage() {
   return (
     <Page
       above={<Back />}
-      title={ride?.dropoff ? `Ride to ${ride.dropoff.label}` : 'Ride'}
+      title={
+        ride?.dropoff
+          ? t('rideDetails.title', { place: ride.dropoff.label })
+          : t('rideDetails.untitled')
+      }
       badge={ride && <RideStatus status={ride.status} />}
-      subtitle={ride && `Booked ${formatDateTime(ride.createdAt)} · ${formatKm(ride.distanceKm)}`}
+      subtitle={
+        ride &&
+        t('rideDetails.subtitle', {
+          moment: formatDateTime(ride.createdAt),
+          distance: formatKm(ride.distanceKm),
+        })
+      }
       actions={ride && <RideActions ride={ride} />}
     >
       <Loaded query={query}>
@@ -53,7 +64,7 @@ export default function RidePage() {
               </div>
               <div className="grid gap-4">
                 <RouteCard ride={ride} />
-                <Card title="Timeline">
+                <Card title={t('timeline.title')}>
                   <Timeline events={events} />
                 </Card>
               </div>

@@ -4,21 +4,23 @@ import { Notice } from '../components/common/Notice.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { RideTable } from '../components/rides/RideTable.jsx';
 import { useRidesData } from '../hooks/useRidesData.js';
-import { formatDay } from '../utils/days.js';
+import { t } from '../services/i18n.js';
+import { formatDay } from '../utils/format.js';
 
 export default function RidesPage() {
   const { filters, list } = useRidesData();
   const searchedDays = list.query.data?.searchedDays;
 
   return (
-    <Page title="Rides" subtitle="Newest first. Open a ride for its route, timeline and payment.">
+    <Page title={t('rides.title')} subtitle={t('rides.subtitle')}>
       <Card flush>
         <Filters filters={filters} />
         {searchedDays && (
           <Notice tone="primary" className="mx-4 mb-4">
-            Searched from {formatDay(searchedDays.from)} to {formatDay(searchedDays.to)}. Choose
-            dates to look elsewhere. A whole phone number, receipt number or plate is found on any
-            date.
+            {t('rides.searchedDays', {
+              from: formatDay(searchedDays.from),
+              to: formatDay(searchedDays.to),
+            })}
           </Notice>
         )}
         <RideTable list={list} filters={filters} />

@@ -9,27 +9,25 @@ import { PickupTimes } from '../components/settings/PickupTimes.jsx';
 import { newAccountForm } from '../components/settings/settingsForms.js';
 import { useFormModal } from '../context/FormModalContext.jsx';
 import { useSettingsData } from '../hooks/useSettingsData.js';
+import { t } from '../services/i18n.js';
 
 export default function SettingsPage() {
   const { settingsQuery, pickupTimesQuery, accounts } = useSettingsData();
   const openForm = useFormModal();
 
   return (
-    <Page title="Settings" subtitle="Changes reach the app at once.">
+    <Page title={t('settings.title')} subtitle={t('settings.subtitle')}>
       <Loaded query={settingsQuery}>{({ settings }) => <DetailCards settings={settings} />}</Loaded>
-      <Card
-        title="Pickup times"
-        subtitle="The median wait that the app promised, against the wait that riders had, over the last week."
-      >
+      <Card title={t('settings.pickups.title')} subtitle={t('settings.pickups.subtitle')}>
         <Loaded query={pickupTimesQuery}>{(report) => <PickupTimes report={report} />}</Loaded>
       </Card>
       <Card
         flush
-        title="Ops accounts"
-        subtitle="The people who can sign in here."
+        title={t('accounts.title')}
+        subtitle={t('accounts.subtitle')}
         action={
           <Button small icon={Plus} onClick={() => openForm(newAccountForm())}>
-            Add account
+            {t('accounts.add.action')}
           </Button>
         }
       >

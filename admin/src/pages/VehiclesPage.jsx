@@ -7,6 +7,7 @@ import { newVehicleForm } from '../components/vehicles/vehicleForms.js';
 import { VehicleTable } from '../components/vehicles/VehicleTable.jsx';
 import { useFormModal } from '../context/FormModalContext.jsx';
 import { useVehiclesData } from '../hooks/useVehiclesData.js';
+import { t } from '../services/i18n.js';
 
 export default function VehiclesPage() {
   const { filters, list } = useVehiclesData();
@@ -14,11 +15,11 @@ export default function VehiclesPage() {
 
   return (
     <Page
-      title="Vehicles"
-      subtitle="Drivers can share a car, one shift at a time."
+      title={t('vehicles.title')}
+      subtitle={t('vehicles.subtitle')}
       actions={
         <Button variant="primary" icon={Plus} onClick={() => openForm(newVehicleForm())}>
-          Add vehicle
+          {t('vehicles.add.action')}
         </Button>
       }
     >

@@ -3,7 +3,7 @@ import { isOpen, newerRide } from '@tyari/common/rideStates.js';
 import { carStateOf } from '../utils/carStates.js';
 
 // The fleet is a snapshot from /ops/live with the socket's messages played on top. Positions are
-// held apart from shifts, because a car's first fix can arrive before the news of its shift.
+// held apart from shifts, because a car's first fix can arrive before its shift's event.
 
 const byKey = (items, key) => new Map(items.map((item) => [item[key], item]));
 
@@ -34,7 +34,7 @@ export function withMessages({ shifts, positions, rides }, messages) {
   return fleet;
 }
 
-/** The news of a new shift does not say where its car is. */
+/** A new shift's event does not say where its car is. */
 export const lacksAPosition = ({ shifts, positions }) =>
   [...shifts.keys()].some((driverId) => !positions.has(driverId));
 

@@ -1,6 +1,8 @@
+import { describeRefusal } from '@tyari/common/i18n.js';
 import { MINUTE, REQUEST_TIMEOUT_MS } from '@tyari/common/limits.js';
-import errors from '@tyari/common/locales/en/errors.js';
 import axios from 'axios';
+import { t } from './i18n.js';
+import { language } from './language.js';
 import { noteServerTime } from './serverClock.js';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
@@ -8,14 +10,13 @@ const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
 /** Resolves to a reply's body, and rejects with an error that has its `code` and `details`. */
 export const http = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
-  headers: { 'X-Requested-With': 'tyari-admin', 'Accept-Language': 'en' },
+  headers: { 'X-Requested-With': 'tyari-admin', 'Accept-Language': language },
 });
 
 function refusalOf({ response, code }) {
   if (response?.data?.error) return response.data.error;
-  if (response) return { code: 'unavailable', message: errors.unavailable };
-  if (code === 'ECONNABORTED') return { code: 'timeout', message: errors.timeout };
-  return { code: 'offline', message: 'The server cannot be reached. Check your connection.' };
+  if (response) return { code: 'unavailable' };
+  return { code: code === 'ECONNABORTED' ? 'timeout' : 'offline' };
 }
 
 http.interceptors.response.use(
@@ -24,8 +25,8 @@ http.interceptors.response.use(
     return response.data;
   },
   (failure) => {
-    const { message, code, details = {} } = refusalOf(failure);
-    throw Object.assign(new Error(message), { code, details });
+    const { code, details = {} } = refusalOf(failure);
+    throw Object.assign(new Error(describeRefusal({ code, details }, t)), { code, details });
   },
 );
 

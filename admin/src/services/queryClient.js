@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // A failure shows at once with "Try again", where the default would pause behind a spinner.
+    // A failure shows at once with t('common.tryAgain'), where the default would pause behind a spinner.
     queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
   },
 });

@@ -1,4 +1,5 @@
 import { http } from './http.js';
+import { language } from './language.js';
 import { PAGE_DATA, queryClient } from './queryClient.js';
 
 const SIGNED_OUT = { user: null };
@@ -18,7 +19,7 @@ export function forgetSession() {
   queryClient.removeQueries(PAGE_DATA);
 }
 
-export const requestCode = (phone) => http.post('/auth/code', { phone });
+export const requestCode = (phone) => http.post('/auth/code', { phone, language });
 
 export async function signIn(phone, code) {
   const session = await http.post('/auth/ops-verify', { phone, code });

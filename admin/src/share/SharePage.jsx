@@ -19,8 +19,6 @@ const TripMap = lazy(() =>
   ),
 );
 
-const END_LABELS = { pickupLabel: t('ride.pickup'), destinationLabel: t('ride.destination') };
-
 export function SharePage() {
   const { trip, isCarStale, isUnreachable } = useSharedTrip();
   const name = trip?.riderFirstName;
@@ -43,12 +41,11 @@ export function SharePage() {
             <TripMap
               trip={trip}
               label={t('share.map')}
-              unavailable={t('share.noMap')}
+
               className={MAP_BOX}
-              {...END_LABELS}
             />
           </Suspense>
-          <TripCard trip={trip} isStale={isCarStale || isUnreachable} {...END_LABELS} />
+          <TripCard trip={trip} isStale={isCarStale || isUnreachable} />
         </main>
       ) : (
         <main className="grid flex-1 place-items-center">

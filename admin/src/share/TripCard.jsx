@@ -19,7 +19,7 @@ function Eta({ trip: { car, status }, isStale }) {
   );
 }
 
-export function TripCard({ trip, isStale, ...endLabels }) {
+export function TripCard({ trip, isStale }) {
   const { status, driver, vehicle } = trip;
 
   return (
@@ -44,7 +44,7 @@ export function TripCard({ trip, isStale, ...endLabels }) {
           </span>
         </div>
       )}
-      <TripEnds trip={trip} {...endLabels} />
+      <TripEnds trip={trip} />
     </section>
   );
 }

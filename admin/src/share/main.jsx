@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import '../index.css';
-import { language } from './i18n.js';
+import { language } from '../services/language.js';
 import { SharePage } from './SharePage.jsx';
 
 document.documentElement.lang = language;

@@ -1,20 +1,22 @@
+import { t } from '../services/i18n.js';
+
 export const searchFilter = (placeholder) => ({
   name: 'q',
-  label: 'Search',
+  label: t('table.filter.search'),
   type: 'search',
   placeholder,
 });
 
 export const driverFilter = (options) => ({
   name: 'driverId',
-  label: 'Driver',
-  any: 'All drivers',
+  label: t('common.driver'),
+  any: t('table.filter.allDrivers'),
   options,
 });
 
 export const DATE_FILTERS = [
-  { name: 'from', label: 'From', type: 'date' },
-  { name: 'to', label: 'To', type: 'date' },
+  { name: 'from', label: t('table.filter.from'), type: 'date' },
+  { name: 'to', label: t('table.filter.to'), type: 'date' },
 ];
 
 /** A drop-down's options from `{ value: label }`. */

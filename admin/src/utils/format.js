@@ -1,11 +1,31 @@
-import { formatMoney } from '@tyari/common/format.js';
+import * as shared from '@tyari/common/format.js';
 import { DAY, HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
-import ride from '@tyari/common/locales/en/ride.js';
+import { format, isValid, parseISO, setISODay } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import { t } from '../services/i18n.js';
+import { language } from '../services/language.js';
 
-export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const locale = { en: enGB, nl }[language];
+const localised = (formatIn) => (value) => formatIn(value, language);
 
-export const counted = (count, noun) =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+export const formatMoney = localised(shared.formatMoney);
+export const formatKm = localised(shared.formatKm);
+export const formatTime = localised(shared.formatTime);
+export const formatDate = localised(shared.formatDate);
+export const formatDateTime = localised(shared.formatDateTime);
+export const formatNumber = new Intl.NumberFormat(language).format;
+
+/** A day such as `2027-01-31`. Anything else, as an address may hold, comes back as it is. */
+export const formatDay = (day, pattern = 'd MMM yyyy') =>
+  isValid(parseISO(day)) ? format(parseISO(day), pattern, { locale }) : day;
+
+/** A day as it stands in a field. */
+export const formatTypedDay = (day) => formatDay(day, 'dd-MM-yyyy');
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) =>
+  format(setISODay(0, day), 'EEE', { locale }),
+);
 
 /** Money that refunds can take below zero. */
 export const formatBalance = (amount) =>
@@ -22,20 +42,22 @@ export function formatAge(moment, now) {
   const ms = Math.max(0, now - new Date(moment));
   if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
   if (ms < 2 * HOUR) return `${Math.floor(ms / MINUTE)} min`;
-  if (ms < 2 * DAY) return `${Math.floor(ms / HOUR)} h`;
-  return counted(Math.floor(ms / DAY), 'day');
+  if (ms < 2 * DAY) return t('time.hours', { hours: Math.floor(ms / HOUR) });
+  return t('time.days', { count: Math.floor(ms / DAY) });
 }
 
 /** Days from 1 (Monday) to 7, in order, as `Mon–Fri` or `Mon, Wed`. */
 export function formatWeekdays(days) {
-  if (days.length === WEEKDAYS.length) return 'Every day';
+  if (days.length === WEEKDAYS.length) return t('time.everyDay');
   const names = days.map((day) => WEEKDAYS[day - 1]);
   const isRun = days.length > 2 && days.at(-1) - days[0] === days.length - 1;
   return isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
+const CANCEL_REASONS = t('ride.cancelReason', { returnObjects: true });
+
 export const formatCancelReason = (reason) =>
-  Object.hasOwn(ride.cancelReason, reason) ? ride.cancelReason[reason] : reason;
+  Object.hasOwn(CANCEL_REASONS, reason) ? CANCEL_REASONS[reason] : reason;
 
 /** Erasure leaves a record with no name or place. */
-export const orErased = (text) => text ?? 'Erased';
+export const orErased = (text) => text ?? t('common.erased');

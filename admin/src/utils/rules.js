@@ -1,11 +1,23 @@
 import { LARGEST_UPLOAD_MB, MAX_LENGTH } from '@tyari/common/limits.js';
 import { mixed, string } from 'yup';
+import { t } from '../services/i18n.js';
+import { parseDay, parseTime } from './parse.js';
 
-const text = (most) => string().trim().max(most, `Use at most ${most} characters.`);
+const text = (most) => string().trim().max(most, t('form.tooLong', { most }));
 
 export const blankAsNull = (rule) => rule.transform((value) => value || null).nullable();
 export const requiredText = (most, missing) => text(most).required(missing);
 export const optionalText = (most) => blankAsNull(text(most));
+
+/** Text that `parse` can read becomes what it gives. Any other, unless blank, is `invalid`. */
+const readable = (parse, invalid) =>
+  string()
+    .trim()
+    .transform((typed) => parse(typed) ?? typed)
+    .test('readable', invalid, (value) => !value || parse(value) !== null);
+
+export const typedDay = () => readable(parseDay, t('form.date.invalid'));
+export const typedTime = () => readable(parseTime, t('form.time.invalid'));
 
 export const upload = (missing) =>
   mixed()
@@ -13,26 +25,26 @@ export const upload = (missing) =>
     .required(missing)
     .test(
       'size',
-      `Choose a file of at most ${LARGEST_UPLOAD_MB} MB.`,
+      t('form.fileTooLarge', { most: LARGEST_UPLOAD_MB }),
       (file) => !file || file.size <= LARGEST_UPLOAD_MB * 2 ** 20,
     );
 
 /** The number that someone signs in with. The server judges it, in whatever way it was typed. */
 export const MOBILE_NUMBER_FIELD = {
   name: 'phone',
-  label: 'Mobile number',
+  label: t('form.mobile.label'),
   type: 'tel',
-  rule: requiredText(MAX_LENGTH.phone, 'Enter a mobile number.'),
+  rule: requiredText(MAX_LENGTH.phone, t('form.mobile.missing')),
   refusals: ['invalid_phone', 'not_a_mobile', 'phone_taken', 'phone_deactivated', 'rider_on_ride'],
 };
 
 /** The question that a form asks when its number already belongs to a rider. */
-export const riderNumberChoice = (newRole) => ({
+export const riderNumberQuestion = (accept) => ({
   phone_is_rider: {
     field: 'phone',
-    consequence: `If it becomes ${newRole}, it is signed out and can no longer book rides. Its past rides and receipts are kept.`,
-    accept: `Make it ${newRole}`,
-    decline: 'Use another number',
+    consequence: t('form.mobile.convertRider'),
+    accept,
+    decline: t('form.mobile.useAnother'),
     adds: { convertRider: true },
   },
 });

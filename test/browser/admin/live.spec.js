@@ -29,7 +29,7 @@ test('Live follows the fleet, catches up after a lost connection, and ends with 
   await expect(button(page, 'Free 1')).toBeVisible();
   await page.getByRole('link', { name: 'Battery at 15%' }).click();
   await expect(page.getByRole('region', { name: driver.fullName })).toContainText(
-    /15%.*Last heard/,
+    /15%.*Last position/,
   );
   await expect(page).toHaveTitle('(1) Live · Tyari Operations');
   await expectAccessible(page);
@@ -60,13 +60,14 @@ test('a slip is recorded on a cancelled ride and refunded, and the day closes wi
   await tap(page, 'Record payment');
   await submit(page, 'Record payment', { 'Approval reference': '42' });
   await expectText(page, 'Enter 4 digits, or nothing.');
-  await expect(page.getByLabel('Time on the slip')).toHaveValue('2027-03-10T12:00');
+  await expect(page.getByLabel('Date on the slip')).toHaveValue('10-03-2027');
+  await expect(page.getByLabel('Time on the slip')).toHaveValue('12:00');
   await submit(page, 'Record payment', {
     'Approval reference': '00 42',
-    'Time on the slip': '2027-03-09T12:00',
+    'Date on the slip': '9/3/27',
   });
   await expectText(page, 'The ride was only booked on 10 Mar 2027, 12:00.');
-  await submitAndClose(page, 'Record payment', { 'Time on the slip': '2027-03-10T12:00' });
+  await submitAndClose(page, 'Record payment', { 'Date on the slip': '10 maart 2027' });
   await tap(page, 'Mark refunded');
   await submitAndClose(page, 'Mark refunded');
 

@@ -12,7 +12,7 @@ const PAGES = {
   Vehicles: 'On the road',
   'Service areas': 'Riders can book',
   Settings: 'too few pickups',
-  Deletions: 'Release record',
+  Deletions: 'Erase record',
   'Change log': 'Dispatch phone: none → +597 471 234',
   Rides: 'from Torarica',
 };

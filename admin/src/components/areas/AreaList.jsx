@@ -1,6 +1,7 @@
 import { Switch } from '@headlessui/react';
 import { LandPlot, Pencil, Trash2 } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
 import { Blank } from '../common/Blank.jsx';
 import { Card } from '../common/Card.jsx';
 import { TwoLines } from '../common/cells.jsx';
@@ -13,14 +14,10 @@ export function AreaList({ areas, onEdit }) {
   const countOn = areas.filter((area) => area.active).length;
 
   return (
-    <Card flush title="Areas" className="overflow-y-auto">
-      {countOn === 0 && <Notice className="mx-4 mb-4">No area is on, so no one can book.</Notice>}
+    <Card flush title={t('areas.list.title')} className="overflow-y-auto">
+      {countOn === 0 && <Notice className="mx-4 mb-4">{t('areas.list.noneOn')}</Notice>}
       {areas.length === 0 && (
-        <Blank
-          icon={LandPlot}
-          title="No areas yet"
-          hint="Draw one on the map, or load a GeoJSON file."
-        />
+        <Blank icon={LandPlot} title={t('areas.empty.title')} hint={t('areas.empty.hint')} />
       )}
       <ul className="text-sm">
         {areas.map((area) => (
@@ -38,15 +35,15 @@ export function AreaList({ areas, onEdit }) {
             >
               <span className="block size-5 rounded-full bg-surface transition group-data-checked:translate-x-5" />
             </Switch>
-            <TwoLines second={area.active ? 'Riders can book' : 'Switched off'}>
+            <TwoLines second={area.active ? t('areas.list.on') : t('areas.list.off')}>
               <span className="font-semibold">{area.name}</span>
             </TwoLines>
             <RowMenu
               name={area.name}
               items={[
-                { label: 'Edit', icon: Pencil, onClick: () => onEdit(area) },
+                { label: t('common.edit'), icon: Pencil, onClick: () => onEdit(area) },
                 !area.active && {
-                  label: 'Delete',
+                  label: t('common.delete'),
                   icon: Trash2,
                   isDanger: true,
                   onClick: () => openForm(deleteAreaForm(area)),

@@ -5,6 +5,7 @@ import {
 } from '@tyari/common/mapLayers.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import { useMemo } from 'react';
+import { t } from '../../services/i18n.js';
 import { MapView, Overlay } from '../map/MapView.jsx';
 
 /** Every area but the one being edited, which `children` draw. */
@@ -25,7 +26,7 @@ export function AreaMap({ areas, draft, children }) {
   }, [areas, polygon]);
 
   return (
-    <MapView label="Map of the service areas" camera={camera} className="h-full">
+    <MapView label={t('areas.map')} camera={camera} className="h-full">
       <Overlay overlay={served} />
       <Overlay overlay={switchedOff} />
       {children}

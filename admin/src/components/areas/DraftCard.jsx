@@ -1,6 +1,7 @@
 import { Eraser } from 'lucide-react';
 import { useState } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router-dom';
+import { t } from '../../services/i18n.js';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { DiscardQuestion } from '../common/DiscardQuestion.jsx';
@@ -14,11 +15,11 @@ export function DraftCard({ draft, onSave, onRedraw, onDiscard }) {
 
   return (
     <Card
-      title={draft.id ? 'Edit the area' : 'A new area'}
+      title={draft.id ? t('areas.draft.edit') : t('areas.draft.new')}
       className="overflow-y-auto"
       action={
         <Button small icon={Eraser} onClick={onRedraw}>
-          Draw again
+          {t('areas.draft.redraw')}
         </Button>
       }
     >
@@ -29,15 +30,15 @@ export function DraftCard({ draft, onSave, onRedraw, onDiscard }) {
           isAsking && <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onDiscard} />
         )}
         <ul className="list-disc pl-5 text-sm leading-6 text-text-muted">
-          {!draft.polygon && <li>Click each corner on the map, and end on the first.</li>}
-          <li>Drag a corner to move it.</li>
-          <li>Drag a dot between two corners to add one.</li>
-          <li>Right-click a corner to remove it.</li>
+          {!draft.polygon && <li>{t('areas.draft.howToDraw')}</li>}
+          <li>{t('areas.draft.howToMove')}</li>
+          <li>{t('areas.draft.howToAdd')}</li>
+          <li>{t('areas.draft.howToRemove')}</li>
         </ul>
         <Form
           fields={AREA_FIELDS}
           values={draft}
-          submitLabel="Save area"
+          submitLabel={t('areas.draft.save')}
           onSubmit={onSave}
           onCancel={() => setIsAsking(true)}
         />

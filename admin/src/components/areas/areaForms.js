@@ -1,64 +1,57 @@
 import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { save, saveAtOnce } from '../../services/changes.js';
 import { http, sendFile } from '../../services/http.js';
+import { t } from '../../services/i18n.js';
 import { requiredText, upload } from '../../utils/rules.js';
 
 export const AREA_FIELDS = [
   {
     name: 'name',
-    label: 'Name',
+    label: t('common.name'),
     autoFocus: true,
-    rule: requiredText(OPS_MAX_LENGTH.areaName, 'Give the area a name.'),
+    rule: requiredText(OPS_MAX_LENGTH.areaName, t('areas.draft.nameMissing')),
   },
 ];
 
 export async function saveArea({ id, name, polygon }) {
-  if (!polygon) throw new Error('Draw the outline on the map first, and end on its first corner.');
-  if (id) await save(http.patch(`/ops/areas/${id}`, { name, polygon }), 'Area saved.');
-  else
-    await save(
-      http.post('/ops/areas', { name, polygon }),
-      'Area added. Riders can book in it now.',
-    );
+  if (!polygon) throw new Error(t('areas.draft.outlineMissing'));
+  if (id) await save(http.patch(`/ops/areas/${id}`, { name, polygon }), t('areas.draft.saved'));
+  else await save(http.post('/ops/areas', { name, polygon }), t('areas.draft.added'));
 }
 
 export const loadFileForm = (onLoaded) => ({
-  title: 'Load GeoJSON',
-  description: 'You see the outline on the map before anything is saved.',
+  title: t('areas.file.title'),
+  description: t('areas.file.description'),
   fields: [
     {
       name: 'file',
-      label: 'File',
+      label: t('areas.file.label'),
       type: 'file',
       accept: '.geojson,.json',
-      hint: 'As geojson.io or QGIS saves it. All its polygons become one area.',
-      rule: upload('Choose a file.'),
+      hint: t('areas.file.hint'),
+      rule: upload(t('areas.file.missing')),
     },
   ],
-  submitLabel: 'Load',
+  submitLabel: t('areas.file.load'),
   onSubmit: async ({ file }) => onLoaded(await sendFile('/ops/areas/read-file', file)),
 });
 
 export const switchOn = ({ id, name }) =>
-  saveAtOnce(http.patch(`/ops/areas/${id}`, { active: true }), `${name} is switched on.`);
+  saveAtOnce(http.patch(`/ops/areas/${id}`, { active: true }), t('areas.switchOn.done', { name }));
 
 export const switchOffForm = ({ id, name }, isTheLastOn) => ({
-  title: `Switch off ${name}?`,
-  description: `${
-    isTheLastOn
-      ? 'No other area is on, so no one at all can book a ride.'
-      : 'Riders can no longer book to or from it.'
-  } Rides under way go on.`,
-  submitLabel: 'Switch off',
+  title: t('areas.switchOff.title', { name }),
+  description: isTheLastOn ? t('areas.switchOff.lastOne') : t('areas.switchOff.description'),
+  submitLabel: t('areas.switchOff.action'),
   isDanger: true,
   onSubmit: () =>
-    save(http.patch(`/ops/areas/${id}`, { active: false }), `${name} is switched off.`),
+    save(http.patch(`/ops/areas/${id}`, { active: false }), t('areas.switchOff.done', { name })),
 });
 
 export const deleteAreaForm = ({ id, name }) => ({
-  title: `Delete ${name}?`,
-  description: 'Its outline is lost for good.',
-  submitLabel: 'Delete area',
+  title: t('areas.delete.title', { name }),
+  description: t('areas.delete.description'),
+  submitLabel: t('areas.delete.action'),
   isDanger: true,
-  onSubmit: () => save(http.delete(`/ops/areas/${id}`), 'Area deleted.'),
+  onSubmit: () => save(http.delete(`/ops/areas/${id}`), t('areas.delete.done')),
 });

@@ -1,11 +1,44 @@
 import { Description, Field, Input, Label, Select, Textarea } from '@headlessui/react';
 import classNames from 'classnames';
-import { ChevronDown } from 'lucide-react';
+import { CalendarDays, ChevronDown } from 'lucide-react';
+import { t } from '../../services/i18n.js';
+import { formatTypedDay } from '../../utils/format.js';
 
 const BOX =
   'w-full min-w-0 rounded-lg border border-outline bg-surface px-3 text-sm -outline-offset-1 placeholder:text-text-muted data-invalid:border-danger data-invalid:outline-danger';
 
+/**
+ * A browser's own date field puts the month first if the browser's language does. So the date is
+ * typed as text, and the browser's field lies unseen over the icon, only to open its calendar.
+ */
+function DateBox({ day, max, onPick, ...props }) {
+  return (
+    <div className="relative">
+      <Input
+        autoComplete="off"
+        placeholder={t('form.date.placeholder')}
+        className={classNames(BOX, 'h-11 pr-10')}
+        {...props}
+      />
+      <CalendarDays size={18} className="absolute top-3.25 right-3 text-text-muted" />
+      <input
+        type="date"
+        aria-hidden
+        tabIndex={-1}
+        max={max}
+        value={day ?? ''}
+        className="absolute top-0 right-0 size-11 cursor-pointer opacity-0"
+        onClick={({ target }) => target.showPicker()}
+        onChange={({ target }) => onPick(formatTypedDay(target.value))}
+      />
+    </div>
+  );
+}
+
 function Box({ type = 'text', options, ...props }) {
+  if (type === 'date') return <DateBox {...props} />;
+  // Likewise, a browser's own time field may ask for AM or PM.
+  if (type === 'time') return <Box placeholder={t('form.time.placeholder')} {...props} />;
   if (options) {
     return (
       <div className="relative">

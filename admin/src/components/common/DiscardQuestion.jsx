@@ -1,4 +1,5 @@
 import { useReturnFocus } from '../../hooks/useReturnFocus.js';
+import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 import { Notice } from './Notice.jsx';
 
@@ -11,15 +12,15 @@ export function DiscardQuestion({ onKeep, onDiscard }) {
       actions={
         <>
           <Button small autoFocus onClick={onKeep}>
-            Keep editing
+            {t('form.keepEditing')}
           </Button>
           <Button small variant="danger" onClick={onDiscard}>
-            Discard
+            {t('form.discard')}
           </Button>
         </>
       }
     >
-      Your changes are not saved.
+      {t('form.unsaved')}
     </Notice>
   );
 }

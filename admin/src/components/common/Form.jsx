@@ -1,8 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Link } from 'react-router-dom';
 import { object } from 'yup';
+import { t } from '../../services/i18n.js';
+import { formatTypedDay } from '../../utils/format.js';
+import { parseDay } from '../../utils/parse.js';
 import { Button } from './Button.jsx';
 import { CheckboxGroup } from './CheckboxGroup.jsx';
 import { Control } from './Control.jsx';
@@ -10,35 +13,38 @@ import { Notice } from './Notice.jsx';
 
 const byName = (fields, pick) => Object.fromEntries(fields.map((each) => [each.name, pick(each)]));
 
+const shown = (value, type) => (type === 'date' ? formatTypedDay(value) : value);
+
 /**
  * The admin's one form. A field is `{ name, label, rule, half? }` plus the props of its input, and
  * `rule` is its yup schema. A refusal that names a field shows beside it.
  *
- * `choices` turns a refusal into a question. Keyed by the refusal's code, each has the
+ * `questions` turn refusals into questions. Keyed by the refusal's code, each has the
  * `consequence` of going on, the wording to `accept` or `decline`, and the values that accepting
  * `adds` when the form is sent again.
  */
 export function Form({
   fields = [],
   values = {},
-  choices = {},
+  questions = {},
   submitLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('common.cancel'),
   isDanger = false,
   fullWidth = false,
   onSubmit,
   onCancel,
   onDirtyChange,
 }) {
-  const { register, handleSubmit, setError, setFocus, formState } = useForm({
-    values: byName(fields, ({ name }) => values[name] ?? ''),
+  const { control, register, handleSubmit, setError, setFocus, setValue, formState } = useForm({
+    values: byName(fields, ({ name, type }) => shown(values[name] ?? '', type)),
     // A refresh from the server never overwrites what someone is typing.
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(object(byName(fields, ({ rule }) => rule))),
   });
   const { errors, isDirty, isSubmitting } = formState;
+  const typed = useWatch({ control });
   const [refusal, setRefusal] = useState(null);
-  const choice = choices[refusal?.code];
+  const question = questions[refusal?.code];
 
   useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
@@ -51,14 +57,19 @@ export function Form({
         const field = fields.find(
           ({ name, refusals }) => name === error.details?.field || refusals?.includes(error.code),
         );
-        if (!field || error.code in choices) setRefusal(error);
+        if (!field || error.code in questions) setRefusal(error);
         else setError(field.name, { message: error.message }, { shouldFocus: true });
       }
     });
 
+  const calendarOf = (name) => ({
+    day: parseDay(typed[name] ?? ''),
+    onPick: (text) => setValue(name, text, { shouldDirty: true, shouldValidate: true }),
+  });
+
   function decline() {
     setRefusal(null);
-    if (choice.field) setFocus(choice.field, { shouldSelect: true });
+    if (question.field) setFocus(question.field, { shouldSelect: true });
     else onCancel();
   }
 
@@ -78,6 +89,7 @@ export function Form({
                 className={half ? 'max-sm:col-span-2' : 'col-span-2'}
                 error={errors[name]?.message}
                 {...input}
+                {...(input.type === 'date' && calendarOf(name))}
                 {...register(name)}
               />
             );
@@ -86,26 +98,26 @@ export function Form({
       )}
       {refusal && (
         <Notice
-          tone={choice ? 'warning' : 'danger'}
+          tone={question ? 'warning' : 'danger'}
           actions={
             refusal.details?.rideId && (
               <Button small as={Link} to={`/rides/${refusal.details.rideId}`} onClick={onCancel}>
-                Open the ride
+                {t('common.openRide')}
               </Button>
             )
           }
         >
-          {refusal.message} {choice?.consequence}
+          {refusal.message} {question?.consequence}
         </Notice>
       )}
-      {choice ? (
-        <div key="choice" className="flex flex-wrap justify-end gap-2">
-          <Button variant="danger" onClick={send(choice.adds)}>
-            {choice.accept}
+      {question ? (
+        <div key="question" className="flex flex-wrap justify-end gap-2">
+          <Button variant="danger" onClick={send(question.adds)}>
+            {question.accept}
           </Button>
           {/* Where the submit button was, so that a double click lands on the safe answer. */}
           <Button autoFocus onClick={decline}>
-            {choice.decline}
+            {question.decline}
           </Button>
         </div>
       ) : (

@@ -1,6 +1,7 @@
 import { Description, Dialog, DialogBackdrop, DialogPanel, DialogTitle } from '@headlessui/react';
 import { X } from 'lucide-react';
 import { useRef, useState } from 'react';
+import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 import { DiscardQuestion } from './DiscardQuestion.jsx';
 import { Form } from './Form.jsx';
@@ -35,7 +36,7 @@ export function FormModal({ title, description, fields = [], onSubmit, onClose, 
               <Description className="mt-1 text-sm text-text-muted">{description}</Description>
             )}
           </div>
-          <Button small variant="quiet" icon={X} label="Close" onClick={leave} />
+          <Button small variant="quiet" icon={X} label={t('common.close')} onClick={leave} />
         </div>
         {isAsking && <DiscardQuestion onKeep={keepEditing} onDiscard={onClose} />}
         <Form

@@ -1,3 +1,4 @@
+import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 import { Notice } from './Notice.jsx';
 import { Spinner } from './Spinner.jsx';
@@ -12,7 +13,7 @@ export function Loaded({ query, children }) {
           actions={
             query.error.code !== 'invalid_input' && (
               <Button small busy={query.isFetching} onClick={() => query.refetch()}>
-                Try again
+                {t('common.tryAgain')}
               </Button>
             )
           }
@@ -20,7 +21,7 @@ export function Loaded({ query, children }) {
           {query.error.message}
         </Notice>
       )}
-      {query.isPending && <Spinner />}
+      {query.isPending && <Spinner label={t('common.loading')} />}
       {query.data && children(query.data)}
     </>
   );

@@ -1,6 +1,7 @@
 import { Menu, MenuButton, MenuItem, MenuItems } from '@headlessui/react';
 import classNames from 'classnames';
 import { Ellipsis } from 'lucide-react';
+import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 
 /** What can be done to one row. Items that are false are left out. */
@@ -10,7 +11,13 @@ export function RowMenu({ name, items }) {
 
   return (
     <Menu>
-      <Button as={MenuButton} small variant="quiet" icon={Ellipsis} label={`Actions for ${name}`} />
+      <Button
+        as={MenuButton}
+        small
+        variant="quiet"
+        icon={Ellipsis}
+        label={t('table.actionsFor', { name })}
+      />
       <MenuItems
         anchor="bottom end"
         modal={false}

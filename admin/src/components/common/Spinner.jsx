@@ -1,6 +1,6 @@
 import { LoaderCircle } from 'lucide-react';
 
-export function Spinner({ label = 'Loading…' }) {
+export function Spinner({ label }) {
   return (
     <p
       role="status"

@@ -1,14 +1,15 @@
 import classNames from 'classnames';
 import { ChevronLeft, ChevronRight, SearchX } from 'lucide-react';
 import { useRef } from 'react';
+import { t } from '../../services/i18n.js';
 import { Blank } from './Blank.jsx';
 import { Button } from './Button.jsx';
 import { Loaded } from './Loaded.jsx';
 
 const NO_MATCH = {
   icon: SearchX,
-  title: 'Nothing matches',
-  hint: 'Change or clear the filters to see more.',
+  title: t('table.noMatch.title'),
+  hint: t('table.noMatch.hint'),
 };
 
 const cellClass = ({ alignEnd, wideOnly, isActions }) =>
@@ -76,12 +77,15 @@ export function Table({ label, list, columns, rowKey = (row) => row.id, blank, f
         {() => (rows.length > 0 ? table() : <Blank {...(isFiltered ? NO_MATCH : blank)} />)}
       </Loaded>
       {(toPrevious || toNext) && (
-        <nav aria-label={`Pages of ${label}`} className="flex justify-end gap-2 border-t px-4 py-3">
+        <nav
+          aria-label={t('table.pagesOf', { list: label })}
+          className="flex justify-end gap-2 border-t px-4 py-3"
+        >
           <Button small icon={ChevronLeft} disabled={!toPrevious} onClick={() => turn(toPrevious)}>
-            Previous
+            {t('table.previous')}
           </Button>
           <Button small disabled={!toNext} onClick={() => turn(toNext)}>
-            Next <ChevronRight size={16} />
+            {t('table.next')} <ChevronRight size={16} />
           </Button>
         </nav>
       )}

@@ -1,8 +1,9 @@
-import { formatDate, formatTime } from '@tyari/common/format.js';
 import { MOST_STARS } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { Star } from 'lucide-react';
 import { Link } from 'react-router-dom';
+import { t } from '../../services/i18n.js';
+import { formatDate, formatTime } from '../../utils/format.js';
 
 export function TwoLines({ second, children }) {
   return (
@@ -20,7 +21,7 @@ export function Moment({ at, rideId }) {
       <TwoLines second={formatTime(at)}>
         {rideId ? (
           <Link to={`/rides/${rideId}`} className="link">
-            <span className="sr-only">Ride of </span>
+            <span className="sr-only">{t('table.rideOf')} </span>
             {formatDate(at)}
           </Link>
         ) : (
@@ -41,7 +42,11 @@ export function PhoneLink({ phone }) {
 
 export function Stars({ stars }) {
   return (
-    <span role="img" aria-label={`${stars} of ${MOST_STARS} stars`} className="flex gap-0.5">
+    <span
+      role="img"
+      aria-label={t('common.starsOutOf', { stars, most: MOST_STARS })}
+      className="flex gap-0.5"
+    >
       {Array.from({ length: MOST_STARS }, (_, index) => (
         <Star
           key={index}

@@ -1,42 +1,41 @@
 import { plusDays } from '@tyari/common/cityTime.js';
+import { t } from '../../services/i18n.js';
 import { today } from '../../services/serverClock.js';
 import { Button } from '../common/Button.jsx';
-import { TypedFilter } from '../common/Filters.jsx';
+import { DayFilter } from '../common/DayFilter.jsx';
 
 const presets = (day) => ({
-  Today: { from: day, to: day },
-  Yesterday: { from: plusDays(day, -1), to: plusDays(day, -1) },
-  'Last 7 days': { from: plusDays(day, -6), to: day },
+  today: { from: day, to: day },
+  yesterday: { from: plusDays(day, -1), to: plusDays(day, -1) },
+  lastWeek: { from: plusDays(day, -6), to: day },
 });
 
-/** Moving one end past the other takes the other along. */
+/** Each end changes alone. A range that ends before it starts is refused by the server. */
 export function DayRange({ days: { from, to }, onChange }) {
-  const input = { type: 'date', max: today(), className: 'w-38' };
-
   return (
     <div className="flex flex-wrap items-end gap-2">
-      <TypedFilter
-        {...input}
-        label="From"
+      <DayFilter
+        max={today()}
+        label={t('table.filter.from')}
         value={from}
-        onChange={(day) => day && onChange({ from: day, to: day > to ? day : to })}
+        onChange={(day) => day && onChange({ from: day, to })}
       />
-      <TypedFilter
-        {...input}
-        label="To"
+      <DayFilter
+        max={today()}
+        label={t('table.filter.to')}
         value={to}
-        onChange={(day) => day && onChange({ from: day < from ? day : from, to: day })}
+        onChange={(day) => day && onChange({ from, to: day })}
       />
-      {Object.entries(presets(today())).map(([label, days]) => {
+      {Object.entries(presets(today())).map(([preset, days]) => {
         const isChosen = days.from === from && days.to === to;
         return (
           <Button
-            key={label}
+            key={preset}
             aria-pressed={isChosen}
             variant={isChosen ? 'chosen' : 'outline'}
             onClick={() => onChange(days)}
           >
-            {label}
+            {t(`dayClose.preset.${preset}`)}
           </Button>
         );
       })}

@@ -1,15 +1,19 @@
-import { formatMoney } from '@tyari/common/format.js';
 import { ReceiptText } from 'lucide-react';
-import { orErased } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatMoney, orErased } from '../../utils/format.js';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { Table } from '../common/Table.jsx';
 import { PaymentState } from '../rides/RideStatus.jsx';
 
 function kindCell({ kind, state }) {
-  if (kind === 'refund') return <Pill>Refund</Pill>;
-  if (kind === 'unpaid') return <Pill tone="warning">Unpaid</Pill>;
-  return state === 'refunded' ? <Pill>Paid, later refunded</Pill> : <PaymentState state={state} />;
+  if (kind === 'refund') return <Pill>{t('dayClose.entries.refund')}</Pill>;
+  if (kind === 'unpaid') return <Pill tone="warning">{t('payment.unpaid')}</Pill>;
+  return state === 'refunded' ? (
+    <Pill>{t('dayClose.entries.laterRefunded')}</Pill>
+  ) : (
+    <PaymentState state={state} />
+  );
 }
 
 function amountCell({ kind, amount }) {
@@ -18,23 +22,34 @@ function amountCell({ kind, amount }) {
 }
 
 const COLUMNS = [
-  { header: 'Time', cell: ({ at, rideId }) => <Moment at={at} rideId={rideId} /> },
   {
-    header: 'Driver',
+    header: t('dayClose.entries.time'),
+    cell: ({ at, rideId }) => <Moment at={at} rideId={rideId} />,
+  },
+  {
+    header: t('common.driver'),
     cell: ({ driverName, plate }) => <TwoLines second={plate}>{orErased(driverName)}</TwoLines>,
   },
-  { header: 'Entry', cell: kindCell },
-  { header: 'Receipt', cell: ({ receiptNumber }) => receiptNumber },
-  { header: 'Approval ref.', alignEnd: true, cell: ({ approvalRef }) => approvalRef },
-  { header: 'Amount', alignEnd: true, cell: amountCell },
+  { header: t('dayClose.entries.kind'), cell: kindCell },
+  { header: t('common.receipt'), cell: ({ receiptNumber }) => receiptNumber },
+  {
+    header: t('dayClose.entries.reference'),
+    alignEnd: true,
+    cell: ({ approvalRef }) => approvalRef,
+  },
+  { header: t('dayClose.entries.amount'), alignEnd: true, cell: amountCell },
 ];
 
-const BLANK = { icon: ReceiptText, title: 'No entries', hint: 'Choose other dates above.' };
+const BLANK = {
+  icon: ReceiptText,
+  title: t('dayClose.entries.empty.title'),
+  hint: t('dayClose.entries.empty.hint'),
+};
 
 export function EntryTable(props) {
   return (
     <Table
-      label="Entries"
+      label={t('dayClose.entries.title')}
       columns={COLUMNS}
       rowKey={(entry) => entry.kind + entry.rideId}
       blank={BLANK}

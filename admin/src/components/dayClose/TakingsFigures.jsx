@@ -1,7 +1,7 @@
-import { formatMoney } from '@tyari/common/format.js';
 import { CircleAlert, CreditCard, Undo2, Wallet } from 'lucide-react';
 import { Link } from 'react-router-dom';
-import { counted, formatBalance } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatBalance, formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Figures } from '../common/Figures.jsx';
 import { Notice } from '../common/Notice.jsx';
@@ -12,7 +12,7 @@ function Unfinished({ to, children }) {
       tone="warning"
       actions={
         <Button small as={Link} to={to}>
-          Show
+          {t('common.show')}
         </Button>
       }
     >
@@ -29,43 +29,41 @@ export function TakingsFigures({ totals }) {
       <Figures
         figures={[
           {
-            label: 'Net takings',
+            label: t('dayClose.net'),
             value: formatBalance(net),
-            note: 'charged less refunded',
+            note: t('dayClose.netNote'),
             icon: Wallet,
             tone: 'success',
           },
           {
-            label: 'Charged',
+            label: t('dayClose.charged'),
             value: formatMoney(charged),
-            note: counted(charges, 'card payment'),
+            note: t('dayClose.charges', { count: charges }),
             icon: CreditCard,
             tone: 'primary',
           },
           {
-            label: 'Refunded',
+            label: t('payment.state.refunded'),
             value: formatMoney(refunded),
-            note: counted(refunds, 'refund'),
+            note: t('dayClose.refunds', { count: refunds }),
             icon: Undo2,
             tone: 'neutral',
           },
           {
-            label: 'Unpaid',
+            label: t('payment.unpaid'),
             value: formatMoney(unpaid),
-            note: counted(unpaidRides, 'ride'),
+            note: t('dayClose.rides', { count: unpaidRides }),
             icon: CircleAlert,
             tone: 'warning',
           },
         ]}
       />
       {totals.unresolved > 0 && (
-        <Unfinished to="/">
-          Still to settle or refund: {counted(totals.unresolved, 'charge')} on a cancelled ride.
-        </Unfinished>
+        <Unfinished to="/">{t('dayClose.unresolved', { count: totals.unresolved })}</Unfinished>
       )}
       {totals.awaitingPayment > 0 && (
         <Unfinished to="/rides?status=awaiting_payment">
-          Not counted yet: {counted(totals.awaitingPayment, 'ride')} awaiting payment.
+          {t('dayClose.awaiting', { count: totals.awaitingPayment })}
         </Unfinished>
       )}
     </>

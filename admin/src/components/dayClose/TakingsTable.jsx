@@ -1,22 +1,26 @@
-import { formatMoney } from '@tyari/common/format.js';
 import { ReceiptText } from 'lucide-react';
-import { formatBalance, orErased } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatBalance, formatMoney, orErased } from '../../utils/format.js';
 import { Plate } from '../common/Plate.jsx';
 import { Table } from '../common/Table.jsx';
 
 const COLUMNS = [
-  { header: 'Driver', cell: (row) => orErased(row.driverName) },
-  { header: 'Car', cell: (row) => <Plate plate={row.plate} /> },
-  { header: 'Payments', alignEnd: true, cell: (row) => row.charges },
-  { header: 'Charged', alignEnd: true, cell: (row) => formatMoney(row.charged) },
+  { header: t('common.driver'), cell: (row) => orErased(row.driverName) },
+  { header: t('common.car'), cell: (row) => <Plate plate={row.plate} /> },
+  { header: t('dayClose.takings.payments'), alignEnd: true, cell: (row) => row.charges },
+  { header: t('dayClose.charged'), alignEnd: true, cell: (row) => formatMoney(row.charged) },
   {
-    header: 'Refunded',
+    header: t('payment.state.refunded'),
     alignEnd: true,
     cell: (row) => (row.refunds ? formatMoney(row.refunded) : null),
   },
-  { header: 'Net', alignEnd: true, cell: (row) => <strong>{formatBalance(row.net)}</strong> },
   {
-    header: 'Unpaid',
+    header: t('dayClose.takings.net'),
+    alignEnd: true,
+    cell: (row) => <strong>{formatBalance(row.net)}</strong>,
+  },
+  {
+    header: t('payment.unpaid'),
     alignEnd: true,
     cell: (row) => (row.unpaidRides ? formatMoney(row.unpaid) : null),
   },
@@ -24,14 +28,14 @@ const COLUMNS = [
 
 const BLANK = {
   icon: ReceiptText,
-  title: 'No takings',
-  hint: 'No card was charged or refunded on these dates.',
+  title: t('dayClose.takings.empty.title'),
+  hint: t('dayClose.takings.empty.hint'),
 };
 
 export function TakingsTable({ list }) {
   return (
     <Table
-      label="Takings"
+      label={t('dayClose.takings.label')}
       list={list}
       columns={COLUMNS}
       rowKey={(row) => row.driverId + row.plate}

@@ -1,46 +1,51 @@
 import { ShieldCheck } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
 import { Button } from '../common/Button.jsx';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
-import { releaseRecordForm } from '../drivers/driverForms.js';
+import { eraseRecordForm } from '../drivers/driverForms.js';
 
-function Release({ request: { userId, name, role } }) {
+function EraseButton({ request: { userId, name, role } }) {
   const openForm = useFormModal();
   if (role !== 'driver')
-    return <span className="whitespace-nowrap text-text-muted">Automatic</span>;
+    return <span className="whitespace-nowrap text-text-muted">{t('deletions.automatic')}</span>;
 
   return (
-    <Button small onClick={() => openForm(releaseRecordForm({ userId, fullName: name }))}>
-      Release record
+    <Button small onClick={() => openForm(eraseRecordForm({ userId, fullName: name }))}>
+      {t('drivers.erase.action')}
     </Button>
   );
 }
 
 const COLUMNS = [
   {
-    header: 'Person',
+    header: t('deletions.person'),
     cell: ({ name, role }) => (
-      <TwoLines second={role === 'driver' ? 'Driver' : 'Rider'}>
-        <span className="font-semibold">{name ?? 'No name given'}</span>
+      <TwoLines second={role === 'driver' ? t('common.driver') : t('common.rider')}>
+        <span className="font-semibold">{name ?? t('common.noName')}</span>
       </TwoLines>
     ),
   },
-  { header: 'Asked', cell: ({ requestedAt }) => <Moment at={requestedAt} /> },
-  { header: 'Due', cell: ({ dueAt }) => <Moment at={dueAt} /> },
-  { header: 'Actions', isActions: true, cell: (request) => <Release request={request} /> },
+  { header: t('deletions.asked'), cell: ({ requestedAt }) => <Moment at={requestedAt} /> },
+  { header: t('deletions.due'), cell: ({ dueAt }) => <Moment at={dueAt} /> },
+  {
+    header: t('table.actions'),
+    isActions: true,
+    cell: (request) => <EraseButton request={request} />,
+  },
 ];
 
 const BLANK = {
   icon: ShieldCheck,
-  title: 'No deletion is waiting',
-  hint: 'People ask for it under Account in the app. A request leaves this list once it is carried out.',
+  title: t('deletions.empty.title'),
+  hint: t('deletions.empty.hint'),
 };
 
 export function DeletionTable({ list }) {
   return (
     <Table
-      label="Deletion requests"
+      label={t('deletions.requests')}
       list={list}
       columns={COLUMNS}
       rowKey={(request) => request.userId}

@@ -10,14 +10,15 @@ import {
 } from 'lucide-react';
 import { useNavigate } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
 import { RowMenu } from '../common/RowMenu.jsx';
 import {
   deactivateDriverForm,
   driverPhotoForm,
   editDriverForm,
   endShiftForm,
+  eraseRecordForm,
   reactivateDriver,
-  releaseRecordForm,
   removePhotoForm,
 } from './driverForms.js';
 
@@ -31,28 +32,44 @@ export function DriverMenu({ driver, cars }) {
     <RowMenu
       name={fullName}
       items={[
-        { label: 'Edit', icon: Pencil, onClick: opens(editDriverForm) },
+        { label: t('common.edit'), icon: Pencil, onClick: opens(editDriverForm) },
         {
-          label: photoUrl ? 'Change photo' : 'Add photo',
+          label: photoUrl ? t('drivers.photo.change') : t('drivers.photo.add'),
           icon: Camera,
           onClick: opens(driverPhotoForm),
         },
-        photoUrl && { label: 'Remove photo', icon: CameraOff, onClick: opens(removePhotoForm) },
-        { label: 'See rides', icon: Route, onClick: () => navigate(`/rides?driverId=${userId}`) },
-        onShift && { label: 'End shift', icon: PowerOff, onClick: opens(endShiftForm) },
+        photoUrl && {
+          label: t('drivers.removePhoto.action'),
+          icon: CameraOff,
+          onClick: opens(removePhotoForm),
+        },
+        {
+          label: t('drivers.seeRides'),
+          icon: Route,
+          onClick: () => navigate(`/rides?driverId=${userId}`),
+        },
+        onShift && {
+          label: t('drivers.endShift.action'),
+          icon: PowerOff,
+          onClick: opens(endShiftForm),
+        },
         deactivatedAt
-          ? { label: 'Reactivate', icon: UserRoundCheck, onClick: () => reactivateDriver(driver) }
+          ? {
+              label: t('common.reactivate'),
+              icon: UserRoundCheck,
+              onClick: () => reactivateDriver(driver),
+            }
           : {
-              label: 'Deactivate',
+              label: t('common.deactivate'),
               icon: UserRoundX,
               isDanger: true,
               onClick: opens(deactivateDriverForm),
             },
         deactivatedAt && {
-          label: 'Erase record',
+          label: t('drivers.erase.action'),
           icon: Trash2,
           isDanger: true,
-          onClick: opens(releaseRecordForm),
+          onClick: opens(eraseRecordForm),
         },
       ]}
     />

@@ -1,5 +1,6 @@
 import { ShieldCheck, TriangleAlert, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
 import { formatWeekdays } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { PhoneLink, TwoLines } from '../common/cells.jsx';
@@ -31,7 +32,7 @@ const carCell = ({ vehicle }) =>
       <Plate plate={vehicle.plate} />
     </TwoLines>
   ) : (
-    <Missing>No car</Missing>
+    <Missing>{t('drivers.noCar')}</Missing>
   );
 
 const hoursCell = ({ hours }) =>
@@ -43,29 +44,29 @@ const hoursCell = ({ hours }) =>
 
 const checksCell = ({ vettedOn, trainedOn }) => (
   <div className="flex flex-wrap items-center gap-1">
-    {!vettedOn && <Missing>Not vetted</Missing>}
-    {!trainedOn && <Missing>Not trained</Missing>}
+    {!vettedOn && <Missing>{t('drivers.checks.notVetted')}</Missing>}
+    {!trainedOn && <Missing>{t('drivers.checks.notTrained')}</Missing>}
     {vettedOn && trainedOn && (
       <>
-        <ShieldCheck size={16} className="text-success-text" /> Done
+        <ShieldCheck size={16} className="text-success-text" /> {t('drivers.checks.done')}
       </>
     )}
   </div>
 );
 
 function statusCell(driver) {
-  if (driver.deactivatedAt) return <Pill tone="danger">Deactivated</Pill>;
+  if (driver.deactivatedAt) return <Pill tone="danger">{t('common.deactivated')}</Pill>;
   return driver.onShift ? (
     <CarState car={driver} />
   ) : (
-    <span className="whitespace-nowrap text-text-muted">Off shift</span>
+    <span className="whitespace-nowrap text-text-muted">{t('drivers.offShift')}</span>
   );
 }
 
 const BLANK = {
   icon: UsersRound,
-  title: 'No drivers yet',
-  hint: 'Add a driver with their mobile number. They then sign in to the app with it.',
+  title: t('drivers.empty.title'),
+  hint: t('drivers.empty.hint'),
 };
 
 export function RosterTable({ cars, ...props }) {
@@ -73,18 +74,18 @@ export function RosterTable({ cars, ...props }) {
 
   return (
     <Table
-      label="Drivers"
+      label={t('drivers.title')}
       rowKey={(driver) => driver.userId}
       blank={BLANK}
       onOpen={(driver) => openForm(editDriverForm(driver, cars))}
       columns={[
-        { header: 'Driver', cell: driverCell },
-        { header: 'Car', cell: carCell },
-        { header: 'Hours', cell: hoursCell },
-        { header: 'Vetting and training', cell: checksCell },
-        { header: 'Status', cell: statusCell },
+        { header: t('common.driver'), cell: driverCell },
+        { header: t('common.car'), cell: carCell },
+        { header: t('drivers.hours'), cell: hoursCell },
+        { header: t('drivers.checks.title'), cell: checksCell },
+        { header: t('common.status'), cell: statusCell },
         {
-          header: 'Actions',
+          header: t('table.actions'),
           isActions: true,
           cell: (driver) => <DriverMenu driver={driver} cars={cars} />,
         },

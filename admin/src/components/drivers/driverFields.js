@@ -1,9 +1,17 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { array, number, string } from 'yup';
+import { t } from '../../services/i18n.js';
 import { today } from '../../services/serverClock.js';
 import { WEEKDAYS } from '../../utils/format.js';
-import { blankAsNull, MOBILE_NUMBER_FIELD, optionalText, requiredText } from '../../utils/rules.js';
+import {
+  blankAsNull,
+  MOBILE_NUMBER_FIELD,
+  optionalText,
+  requiredText,
+  typedDay,
+  typedTime,
+} from '../../utils/rules.js';
 
 /** The three parts of the hours are given together or not at all. */
 const partOfHours = (rule, missing) =>
@@ -17,66 +25,66 @@ const checkDate = (name, label) => ({
   type: 'date',
   half: true,
   max: today(),
-  rule: blankAsNull(string()),
+  rule: blankAsNull(typedDay()),
 });
 
 // The driver's own car is always on offer, so that saving never takes it away by accident.
 function carOptions(cars = [], ownCar) {
   const isListed = !ownCar || cars.some(({ value }) => value === ownCar.id);
   const unlisted = isListed ? [] : [{ value: ownCar.id, label: ownCar.plate }];
-  return [{ value: '', label: 'No car' }, ...unlisted, ...cars];
+  return [{ value: '', label: t('drivers.noCar') }, ...unlisted, ...cars];
 }
 
 export const driverFields = (cars, ownCar) => [
   {
     name: 'fullName',
-    label: 'Full name',
+    label: t('drivers.field.fullName'),
     half: true,
-    rule: requiredText(MAX_LENGTH.fullName, "Enter the driver's name."),
+    rule: requiredText(MAX_LENGTH.fullName, t('drivers.field.fullNameMissing')),
   },
   {
     name: 'vehicleId',
-    label: 'Car',
+    label: t('common.car'),
     half: true,
     options: carOptions(cars, ownCar),
     rule: blankAsNull(string()),
     refusals: ['vehicle_unavailable', 'shift_running'],
   },
-  { ...MOBILE_NUMBER_FIELD, half: true, hint: 'For signing in. Riders never see it.' },
+  { ...MOBILE_NUMBER_FIELD, half: true, hint: t('drivers.field.phoneHint') },
   {
     name: 'workPhone',
-    label: 'Work number',
+    label: t('drivers.field.workPhone'),
     type: 'tel',
     half: true,
-    hint: 'Riders call this, or else dispatch.',
+    hint: t('drivers.field.workPhoneHint'),
     rule: optionalText(MAX_LENGTH.phone),
   },
-  checkDate('vettedOn', 'Vetted on'),
-  checkDate('trainedOn', 'Trained on'),
+  checkDate('vettedOn', t('drivers.field.vettedOn')),
+  checkDate('trainedOn', t('drivers.field.trainedOn')),
   {
     name: 'start',
-    label: 'Shift starts',
+    label: t('drivers.field.start'),
     type: 'time',
     half: true,
-    rule: partOfHours(string(), 'Enter when the shift starts.'),
+    rule: partOfHours(typedTime(), t('drivers.field.startMissing')),
   },
   {
     name: 'end',
-    label: 'Shift ends',
+    label: t('drivers.field.end'),
     type: 'time',
     half: true,
-    rule: partOfHours(string(), 'Enter when the shift ends.').test(
+    rule: partOfHours(typedTime(), t('drivers.field.endMissing')).test(
       'has-length',
-      'The shift must end at another time than it starts.',
+      t('drivers.field.endIsStart'),
       (end, { parent }) => !end || end !== parent.start,
     ),
   },
   {
     name: 'days',
-    label: 'Days on which the shift starts',
+    label: t('drivers.field.days'),
     type: 'checkbox',
     options: WEEKDAYS.map((label, index) => ({ value: index + 1, label })),
-    rule: partOfHours(array(number()), 'Choose at least one day.'),
+    rule: partOfHours(array(number()), t('drivers.field.daysMissing')),
   },
 ];
 

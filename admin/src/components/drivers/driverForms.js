@@ -1,98 +1,100 @@
 import { save, saveAtOnce } from '../../services/changes.js';
 import { http, sendFile } from '../../services/http.js';
-import { riderNumberChoice, upload } from '../../utils/rules.js';
+import { t } from '../../services/i18n.js';
+import { riderNumberQuestion, upload } from '../../utils/rules.js';
 import { driverFields, toFormValues, toRequestBody } from './driverFields.js';
 
 const pathOf = (driver) => `/ops/drivers/${driver.userId}`;
 
 export const newDriverForm = (cars) => ({
-  title: 'Add a driver',
-  description: 'A name and a mobile number will do. A shift also needs a car.',
+  title: t('drivers.add.title'),
+  description: t('drivers.add.description'),
   fields: driverFields(cars),
   values: toFormValues(),
-  choices: riderNumberChoice('a driver account'),
-  submitLabel: 'Add driver',
+  questions: riderNumberQuestion(t('drivers.add.convertRider')),
+  submitLabel: t('drivers.add.action'),
   onSubmit: (values) =>
-    save(http.post('/ops/drivers', toRequestBody(values)), 'Driver added. They can sign in now.'),
+    save(http.post('/ops/drivers', toRequestBody(values)), t('drivers.add.done')),
 });
 
 export const editDriverForm = (driver, cars) => ({
-  title: `Edit ${driver.fullName}`,
-  description: 'A new mobile number signs the driver out.',
+  title: t('common.editNamed', { name: driver.fullName }),
+  description: t('drivers.edit.description'),
   fields: driverFields(cars, driver.vehicle),
   values: toFormValues(driver),
-  choices: {
+  questions: {
     phone_is_rider: {
       field: 'phone',
-      consequence: `That also happens when a driver tries a new number in the app. Giving it to ${driver.fullName} deletes the rider's account.`,
-      accept: "Delete the rider's account",
-      decline: 'Use another number',
+      consequence: t('drivers.edit.deletesRider', { name: driver.fullName }),
+      accept: t('drivers.edit.deleteRider'),
+      decline: t('form.mobile.useAnother'),
       adds: { convertRider: true },
     },
   },
-  submitLabel: 'Save',
-  onSubmit: (values) => save(http.patch(pathOf(driver), toRequestBody(values)), 'Driver saved.'),
+  submitLabel: t('common.save'),
+  onSubmit: (values) =>
+    save(http.patch(pathOf(driver), toRequestBody(values)), t('drivers.edit.done')),
 });
 
 export const driverPhotoForm = (driver) => ({
-  title: `Photo of ${driver.fullName}`,
-  description: 'Riders see it before pickup.',
+  title: t('drivers.photo.title', { name: driver.fullName }),
+  description: t('drivers.photo.description'),
   fields: [
     {
       name: 'photo',
-      label: 'Photo',
+      label: t('drivers.photo.label'),
       type: 'file',
       accept: 'image/jpeg,image/png,image/webp',
-      hint: 'A JPEG, PNG or WebP with the face in the middle. It is cropped to a square.',
-      rule: upload('Choose a photo.'),
+      hint: t('drivers.photo.hint'),
+      rule: upload(t('drivers.photo.missing')),
       refusals: ['not_a_photo'],
     },
   ],
-  submitLabel: 'Save photo',
-  onSubmit: ({ photo }) => save(sendFile(`${pathOf(driver)}/photo`, photo), 'Photo saved.'),
+  submitLabel: t('drivers.photo.save'),
+  onSubmit: ({ photo }) =>
+    save(sendFile(`${pathOf(driver)}/photo`, photo), t('drivers.photo.done')),
 });
 
 export const removePhotoForm = (driver) => ({
-  title: `Remove the photo of ${driver.fullName}?`,
-  description: 'Riders will see only the name, the car and the plate.',
-  submitLabel: 'Remove photo',
+  title: t('drivers.removePhoto.title', { name: driver.fullName }),
+  description: t('drivers.removePhoto.description'),
+  submitLabel: t('drivers.removePhoto.action'),
   isDanger: true,
-  onSubmit: () => save(http.delete(`${pathOf(driver)}/photo`), 'Photo removed.'),
+  onSubmit: () => save(http.delete(`${pathOf(driver)}/photo`), t('drivers.removePhoto.done')),
 });
 
 export const endShiftForm = (driver) => ({
-  title: `End the shift of ${driver.fullName}?`,
-  description: 'They get no more rides, and the car is free for the next driver.',
-  submitLabel: 'End shift',
+  title: t('drivers.endShift.title', { name: driver.fullName }),
+  description: t('drivers.endShift.description'),
+  submitLabel: t('drivers.endShift.action'),
   isDanger: true,
-  onSubmit: () => save(http.post(`${pathOf(driver)}/end-shift`), 'Shift ended.'),
+  onSubmit: () => save(http.post(`${pathOf(driver)}/end-shift`), t('drivers.endShift.done')),
 });
 
 export const deactivateDriverForm = (driver) => ({
-  title: `Deactivate ${driver.fullName}?`,
-  description: 'Their shift ends and they are signed out at once. You can reactivate them later.',
-  submitLabel: 'Deactivate',
+  title: t('common.deactivateNamed', { name: driver.fullName }),
+  description: t('drivers.deactivate.description'),
+  submitLabel: t('common.deactivate'),
   isDanger: true,
-  choices: {
+  questions: {
     driver_on_ride: {
-      consequence: 'If you go on, it is cancelled, or given to another driver if not yet accepted.',
-      accept: 'Deactivate anyway',
-      decline: 'Wait for the ride to end',
+      consequence: t('drivers.deactivate.onRide'),
+      accept: t('drivers.deactivate.anyway'),
+      decline: t('drivers.deactivate.wait'),
       adds: { despiteRide: true },
     },
   },
   onSubmit: (values) =>
-    save(http.post(`${pathOf(driver)}/deactivate`, values), 'Driver deactivated.'),
+    save(http.post(`${pathOf(driver)}/deactivate`, values), t('drivers.deactivate.done')),
 });
 
 export const reactivateDriver = (driver) =>
-  saveAtOnce(http.post(`${pathOf(driver)}/reactivate`), 'Driver reactivated.');
+  saveAtOnce(http.post(`${pathOf(driver)}/reactivate`), t('drivers.reactivated'));
 
-export const releaseRecordForm = ({ userId, fullName }) => ({
-  title: `Release the record of ${fullName}?`,
-  description:
-    'Their name, numbers and photo are erased now, also from past rides and the change log. This cannot be undone, so finish payroll and the day close first.',
-  submitLabel: 'Release and erase',
+export const eraseRecordForm = ({ userId, fullName }) => ({
+  title: t('drivers.erase.title', { name: fullName }),
+  description: t('drivers.erase.description'),
+  submitLabel: t('drivers.erase.action'),
   isDanger: true,
-  onSubmit: () => save(http.post(`/ops/deletions/${userId}/release`), 'Record erased.'),
+  onSubmit: () => save(http.post(`/ops/deletions/${userId}/release`), t('drivers.erase.done')),
 });

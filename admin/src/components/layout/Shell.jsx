@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 import { Outlet, useLocation } from 'react-router-dom';
 import { useSocket } from '../../context/SocketContext.jsx';
+import { t } from '../../services/i18n.js';
 import { Spinner } from '../common/Spinner.jsx';
 import { OfflineBanner } from './OfflineBanner.jsx';
 import { Sidebar } from './Sidebar.jsx';
@@ -15,18 +16,14 @@ export function Shell({ user }) {
         href="#page"
         className="link fixed top-2 left-2 z-40 bg-surface p-3 shadow-raised not-focus:sr-only"
       >
-        Skip to the page
+        {t('layout.skip')}
       </a>
       <Sidebar user={user} />
       <main id="page" tabIndex={-1} className="flex min-w-0 flex-1 flex-col outline-none">
-        {isDown && (
-          <OfflineBanner>
-            No connection, so this page may be out of date. Reconnecting…
-          </OfflineBanner>
-        )}
+        {isDown && <OfflineBanner>{t('layout.offline')}</OfflineBanner>}
         {/* The key starts each page scrolled to its top. */}
         <div key={pathname} className="relative flex-1 overflow-y-auto">
-          <Suspense fallback={<Spinner />}>
+          <Suspense fallback={<Spinner label={t('common.loading')} />}>
             <Outlet />
           </Suspense>
         </div>

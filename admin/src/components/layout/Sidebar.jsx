@@ -17,27 +17,29 @@ import {
 import { NavLink } from 'react-router-dom';
 import { useAlerts } from '../../hooks/useAlerts.js';
 import { toastFailure } from '../../services/changes.js';
+import { t } from '../../services/i18n.js';
 import { signOut } from '../../services/session.js';
 import { Button } from '../common/Button.jsx';
+import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Logo } from './Logo.jsx';
 
 const SECTIONS = {
-  'The day': [
-    { to: '/', label: 'Live', icon: Radar, showsAlerts: true },
-    { to: '/today', label: 'Today', icon: ChartColumn },
-    { to: '/rides', label: 'Rides', icon: Route },
-    { to: '/feedback', label: 'Feedback', icon: MessageSquareText },
-    { to: '/day-close', label: 'Day close', icon: ReceiptText },
+  day: [
+    { to: '/', label: t('live.title'), icon: Radar, showsAlerts: true },
+    { to: '/today', label: t('today.title'), icon: ChartColumn },
+    { to: '/rides', label: t('rides.title'), icon: Route },
+    { to: '/feedback', label: t('feedback.title'), icon: MessageSquareText },
+    { to: '/day-close', label: t('dayClose.title'), icon: ReceiptText },
   ],
-  Fleet: [
-    { to: '/drivers', label: 'Drivers', icon: UsersRound },
-    { to: '/vehicles', label: 'Vehicles', icon: CarFront },
-    { to: '/areas', label: 'Service areas', icon: LandPlot },
+  fleet: [
+    { to: '/drivers', label: t('drivers.title'), icon: UsersRound },
+    { to: '/vehicles', label: t('vehicles.title'), icon: CarFront },
+    { to: '/areas', label: t('areas.title'), icon: LandPlot },
   ],
-  Office: [
-    { to: '/settings', label: 'Settings', icon: Settings },
-    { to: '/deletions', label: 'Deletions', icon: UserRoundX },
-    { to: '/log', label: 'Change log', icon: ScrollText },
+  office: [
+    { to: '/settings', label: t('settings.title'), icon: Settings },
+    { to: '/deletions', label: t('deletions.title'), icon: UserRoundX },
+    { to: '/log', label: t('log.title'), icon: ScrollText },
   ],
 };
 
@@ -48,7 +50,7 @@ function AlertCount() {
   return (
     <span className="rounded-full bg-danger-text px-1.5 py-0.5 text-xs font-semibold text-on-primary max-lg:absolute max-lg:top-0.5 max-lg:left-12 lg:ml-auto lg:px-2">
       {count}
-      <span className="sr-only"> to attend to</span>
+      <span className="sr-only"> {t('layout.alerts')}</span>
     </span>
   );
 }
@@ -80,14 +82,17 @@ export function Sidebar({ user }) {
         <Logo className="size-9 ring-2 ring-on-header" />
         <p className="leading-tight max-lg:sr-only">
           <span className="block text-xl font-bold">Tyari</span>
-          <span className="block text-xs">Operations</span>
+          <span className="block text-xs">{t('layout.operations')}</span>
         </p>
       </div>
-      <nav aria-label="Pages" className="flex flex-1 flex-col gap-4 overflow-y-auto p-1.5 lg:p-3">
+      <nav
+        aria-label={t('layout.pages')}
+        className="flex flex-1 flex-col gap-4 overflow-y-auto p-1.5 lg:p-3"
+      >
         {Object.entries(SECTIONS).map(([section, links]) => (
           <div key={section}>
             <p className="px-3 py-1 text-xs font-semibold text-text-muted max-lg:hidden">
-              {section}
+              {t(`layout.section.${section}`)}
             </p>
             {links.map((link) => (
               <PageLink key={link.to} {...link} />
@@ -95,6 +100,7 @@ export function Sidebar({ user }) {
           </div>
         ))}
       </nav>
+      <LanguageSwitch className="mx-1.5 max-lg:flex-col max-lg:gap-0 max-lg:px-0 max-lg:text-[11px] lg:mx-3 lg:justify-start" />
       <div className="flex items-center justify-center gap-2 border-t p-3 lg:pl-6">
         <div className="min-w-0 flex-1 max-lg:hidden">
           <p className="truncate text-sm font-semibold">{user.firstName}</p>
@@ -103,7 +109,7 @@ export function Sidebar({ user }) {
         <Button
           variant="quiet"
           icon={LogOut}
-          label="Sign out"
+          label={t('layout.signOut')}
           onClick={() => signOut().catch(toastFailure)}
         />
       </div>

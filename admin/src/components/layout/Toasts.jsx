@@ -1,6 +1,7 @@
 import classNames from 'classnames';
 import { CircleAlert, CircleCheck } from 'lucide-react';
 import { useToaster } from 'react-hot-toast/headless';
+import { t } from '../../services/i18n.js';
 import { TONES } from '../common/tones.js';
 
 const DURATIONS = { success: { duration: 4000 }, error: { duration: 8000 } };
@@ -12,7 +13,7 @@ export function Toasts() {
   return (
     <div
       role="log"
-      aria-label="Messages"
+      aria-label={t('layout.messages')}
       className="pointer-events-none fixed inset-x-4 bottom-6 z-40 flex flex-col-reverse items-center gap-2"
     >
       {toasts

@@ -1,4 +1,3 @@
-import { formatMoney, formatTime } from '@tyari/common/format.js';
 import classNames from 'classnames';
 import {
   AlarmClock,
@@ -12,7 +11,8 @@ import {
 } from 'lucide-react';
 import { memo } from 'react';
 import { Link } from 'react-router-dom';
-import { counted, orErased } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatMoney, formatTime, orErased } from '../../utils/format.js';
 import { RIDE_STATUS } from '../../utils/rideStatuses.js';
 import { Age } from '../common/Age.jsx';
 import { Blank } from '../common/Blank.jsx';
@@ -20,42 +20,42 @@ import { PhoneLink } from '../common/cells.jsx';
 import { TONES } from '../common/tones.js';
 
 const KINDS = {
-  silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => 'Silent car on a ride' },
+  silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => t('live.alert.silent_on_ride') },
   card_declined: {
     icon: CreditCard,
     tone: 'danger',
-    title: ({ amount }) => `Card declined for ${formatMoney(amount)}`,
+    title: ({ amount }) => t('live.alert.card_declined', { amount: formatMoney(amount) }),
   },
   stuck_ride: {
     icon: Hourglass,
     tone: 'danger',
-    title: ({ status }) => `${RIDE_STATUS[status].label} for too long`,
+    title: ({ status }) => t('live.alert.stuck_ride', { status: RIDE_STATUS[status].label }),
   },
   charged_after_cancel: {
     icon: CreditCard,
     tone: 'danger',
-    title: ({ amount }) => `${formatMoney(amount)} charged on a cancelled ride`,
+    title: ({ amount }) => t('live.alert.charged_after_cancel', { amount: formatMoney(amount) }),
   },
-  silent_car: { icon: WifiOff, tone: 'warning', title: () => 'Silent car, so it gets no rides' },
+  silent_car: { icon: WifiOff, tone: 'warning', title: () => t('live.alert.silent_car') },
   off_road: {
     icon: MapPinOff,
     tone: 'warning',
-    title: () => 'Car reports a spot far from any road',
+    title: () => t('live.alert.off_road'),
   },
   low_battery: {
     icon: BatteryLow,
     tone: 'warning',
-    title: ({ batteryPercent }) => `Battery at ${batteryPercent}%`,
+    title: ({ batteryPercent }) => t('live.alert.low_battery', { percent: batteryPercent }),
   },
   driver_missing: {
     icon: AlarmClock,
     tone: 'warning',
-    title: ({ since }) => `Due at ${formatTime(since)}, not on shift`,
+    title: ({ since }) => t('live.alert.driver_missing', { time: formatTime(since) }),
   },
   low_rating: {
     icon: Star,
     tone: 'warning',
-    title: ({ stars }) => `Rated ${counted(stars, 'star')}`,
+    title: ({ stars }) => t('live.alert.low_rating', { count: stars }),
   },
 };
 
@@ -99,8 +99,8 @@ export const AlertList = memo(function AlertList({ alerts }) {
     return (
       <Blank
         icon={CircleCheck}
-        title="All is well"
-        hint="Silent cars, slow rides, card trouble and low ratings show here as they happen."
+        title={t('live.alerts.empty.title')}
+        hint={t('live.alerts.empty.hint')}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
 import classNames from 'classnames';
 import { BatteryFull, BatteryLow, BatteryMedium } from 'lucide-react';
+import { t } from '../../services/i18n.js';
 
 const NEARLY_FULL_PERCENT = 75;
 
@@ -16,7 +17,7 @@ export function Battery({ percent }) {
       })}
     >
       {isLow ? <BatteryLow size={16} /> : <Charged size={16} />}
-      <span className="sr-only">Battery</span>
+      <span className="sr-only">{t('live.car.battery')}</span>
       {percent}%
     </span>
   );

@@ -1,9 +1,10 @@
-import { formatTime } from '@tyari/common/format.js';
 import { X } from 'lucide-react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { useReturnFocus } from '../../hooks/useReturnFocus.js';
 import { useServerData } from '../../hooks/useServerData.js';
+import { t } from '../../services/i18n.js';
+import { formatTime } from '../../utils/format.js';
 import { Age } from '../common/Age.jsx';
 import { Avatar } from '../common/Avatar.jsx';
 import { Button } from '../common/Button.jsx';
@@ -32,34 +33,37 @@ export function CarCard({ car, onClose }) {
             {vehicle.plate} · {vehicle.model}
           </p>
         </div>
-        <Button small autoFocus variant="quiet" icon={X} label="Close" onClick={onClose} />
+        <Button
+          small
+          autoFocus
+          variant="quiet"
+          icon={X}
+          label={t('common.close')}
+          onClick={onClose}
+        />
       </div>
       <Facts
         facts={{
-          State: <CarState car={car} />,
-          Phone: driver && <PhoneLink phone={driver.phone} />,
-          Battery: batteryAt ? (
+          [t('common.status')]: <CarState car={car} />,
+          [t('live.car.phone')]: driver && <PhoneLink phone={driver.phone} />,
+          [t('live.car.battery')]: batteryAt ? (
             <>
-              <Battery percent={batteryPercent} />, <Age since={batteryAt} /> ago
+              <Battery percent={batteryPercent} />, <Age since={batteryAt} ago />
             </>
           ) : (
-            'Not given'
+            t('common.notGiven')
           ),
-          'Last heard': position && (
-            <>
-              <Age since={position.recordedAt} /> ago
-            </>
-          ),
-          'On shift since': formatTime(car.startedAt),
+          [t('live.car.lastPosition')]: position && <Age since={position.recordedAt} ago />,
+          [t('live.car.onShiftSince')]: formatTime(car.startedAt),
         }}
       />
       {rideId ? (
         <Button as={Link} to={`/rides/${rideId}`} variant="primary">
-          Open the ride
+          {t('common.openRide')}
         </Button>
       ) : (
         <Button onClick={() => openForm(endShiftForm({ userId: driverId, fullName }))}>
-          End shift
+          {t('drivers.endShift.action')}
         </Button>
       )}
     </section>

@@ -1,6 +1,7 @@
 import { lettersAndDigits } from '@tyari/common/text.js';
 import { CarFront } from 'lucide-react';
 import { useState } from 'react';
+import { t } from '../../services/i18n.js';
 import { Blank } from '../common/Blank.jsx';
 import { Control } from '../common/Control.jsx';
 import { CarState } from '../drivers/CarState.jsx';
@@ -22,9 +23,9 @@ export function CarList({ cars, onChoose }) {
   return (
     <>
       <Control
-        label="Find a car"
+        label={t('live.cars.search')}
         type="search"
-        placeholder="Driver or plate"
+        placeholder={t('live.cars.searchHint')}
         className="p-4 pb-2"
         value={search}
         onChange={(event) => setSearch(event.target.value)}
@@ -32,8 +33,8 @@ export function CarList({ cars, onChoose }) {
       {matches.length === 0 && (
         <Blank
           icon={CarFront}
-          title="No cars to show"
-          hint="A car is listed while its driver is on shift."
+          title={t('live.cars.empty.title')}
+          hint={t('live.cars.empty.hint')}
         />
       )}
       <ul className="divide-y text-sm">
@@ -57,7 +58,7 @@ export function CarList({ cars, onChoose }) {
       </ul>
       {matches.length > MOST_LISTED && (
         <p className="border-t p-4 text-sm text-text-muted">
-          Search to find the other {matches.length - MOST_LISTED}.
+          {t('live.cars.more', { others: matches.length - MOST_LISTED })}
         </p>
       )}
     </>

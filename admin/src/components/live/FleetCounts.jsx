@@ -1,15 +1,16 @@
 import classNames from 'classnames';
 import { Link } from 'react-router-dom';
+import { t } from '../../services/i18n.js';
 import { CAR_STATES } from '../../utils/carStates.js';
 import { TONES } from '../common/tones.js';
 
 const TILE =
-  'rounded-xl bg-surface p-3 text-left shadow-card ring-primary transition hover:bg-primary-tint aria-pressed:ring-2 xl:px-4';
+  'rounded-xl bg-surface p-2 sm:p-3 text-left shadow-card ring-primary transition hover:bg-primary-tint aria-pressed:ring-2 xl:px-4';
 
 function Count({ label, count, dotClass }) {
   return (
     <>
-      <span className="flex items-center gap-2 text-sm font-medium whitespace-nowrap text-text-muted">
+      <span className="flex items-center gap-1.5 text-xs font-medium sm:gap-2 sm:text-sm text-text-muted">
         <span className={classNames('size-3 shrink-0 rounded-full', dotClass)} />
         {label}
       </span>{' '}
@@ -23,8 +24,8 @@ export function FleetCounts({ cars, waiting, shownState, onShowState }) {
   return (
     <div
       role="group"
-      aria-label="Cars by state"
-      className="grid grid-cols-2 gap-2 sm:grid-cols-3 md:grid-cols-[repeat(6,auto)] xl:grid-cols-6 xl:gap-4"
+      aria-label={t('live.counts')}
+      className="grid grid-cols-3 gap-2 xl:grid-cols-6 xl:gap-4"
     >
       {Object.entries(CAR_STATES).map(([state, { label, tone }]) => (
         <button
@@ -43,7 +44,7 @@ export function FleetCounts({ cars, waiting, shownState, onShowState }) {
       ))}
       <Link to="/rides?status=open" className={TILE}>
         <Count
-          label="Riders waiting"
+          label={t('live.waiting')}
           count={waiting.length}
           dotClass="border-[2.5px] border-text"
         />

@@ -3,6 +3,7 @@ import { serviceAreaOverlay } from '@tyari/common/mapLayers.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useNavigate } from 'react-router-dom';
+import { t } from '../../services/i18n.js';
 import { CAR_STATES } from '../../utils/carStates.js';
 import { MapView, Overlay, useMap } from '../map/MapView.jsx';
 import { dotsOverlay } from '../map/overlays.js';
@@ -62,7 +63,7 @@ export function FleetMap({ cars, waiting, areas, chosenId, onChoose, ...map }) {
     .map((car) => carDot(car, { isChosen: car.driverId === chosenId, isCrowded }));
 
   return (
-    <MapView label="Map of the fleet" {...map}>
+    <MapView label={t('live.map')} {...map}>
       <Overlay overlay={area} />
       <Overlay
         overlay={dotsOverlay(

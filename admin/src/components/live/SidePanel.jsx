@@ -1,5 +1,6 @@
 import { Tab, TabGroup, TabList, TabPanel, TabPanels } from '@headlessui/react';
 import { useAlerts } from '../../hooks/useAlerts.js';
+import { t } from '../../services/i18n.js';
 import { Card } from '../common/Card.jsx';
 import { Loaded } from '../common/Loaded.jsx';
 import { Pill } from '../common/Pill.jsx';
@@ -19,10 +20,10 @@ export function SidePanel({ cars, onChoose }) {
       <TabGroup className="flex h-full flex-col">
         <TabList className="flex">
           <Tab className={TAB}>
-            Needs attention {alertCount > 0 && <Pill tone="danger">{alertCount}</Pill>}
+            {t('live.alerts.title')} {alertCount > 0 && <Pill tone="danger">{alertCount}</Pill>}
           </Tab>
           <Tab className={TAB}>
-            Cars <Pill>{cars.length}</Pill>
+            {t('live.cars.title')} <Pill>{cars.length}</Pill>
           </Tab>
         </TabList>
         <TabPanels className="min-h-0 flex-1">

@@ -1,16 +1,17 @@
 import { ScrollText } from 'lucide-react';
 import { Link } from 'react-router-dom';
+import { t } from '../../services/i18n.js';
 import { orErased } from '../../utils/format.js';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
-import { ACTIONS, fieldName, valueText } from './wording.js';
+import { fieldName, valueText } from './wording.js';
 
 function subjectOf({ subjectType, subjectId, label }) {
   if (subjectType === 'settings') return null;
   if (!['ride', 'feedback'].includes(subjectType)) return orErased(label);
   return (
     <Link to={`/rides/${subjectId}`} className="link">
-      Open the ride
+      {t('common.openRide')}
     </Link>
   );
 }
@@ -21,30 +22,32 @@ const changesCell = ({ changes }) =>
       {Object.entries(changes).map(([field, { from, to }]) => (
         <li key={field}>
           <span className="text-text-muted">
-            {fieldName(field)}: {from !== undefined && `${valueText(from)} → `}
+            {fieldName(field)}: {from !== undefined && `${valueText(field, from)} → `}
           </span>
-          {valueText(to)}
+          {valueText(field, to)}
         </li>
       ))}
     </ul>
   );
 
 const COLUMNS = [
-  { header: 'When', cell: ({ createdAt }) => <Moment at={createdAt} /> },
-  { header: 'Who', cell: ({ actorName }) => actorName ?? 'Command line' },
+  { header: t('log.when'), cell: ({ createdAt }) => <Moment at={createdAt} /> },
+  { header: t('log.who'), cell: ({ actorName }) => actorName ?? t('log.commandLine') },
   {
-    header: 'What',
-    cell: (entry) => <TwoLines second={subjectOf(entry)}>{ACTIONS[entry.action]}</TwoLines>,
+    header: t('log.what'),
+    cell: (entry) => (
+      <TwoLines second={subjectOf(entry)}>{t(`log.action.${entry.action}`)}</TwoLines>
+    ),
   },
-  { header: 'Changes', cell: changesCell },
+  { header: t('log.changes'), cell: changesCell },
 ];
 
 const BLANK = {
   icon: ScrollText,
-  title: 'No changes yet',
-  hint: 'Every change made in this admin is listed here.',
+  title: t('log.empty.title'),
+  hint: t('log.empty.hint'),
 };
 
 export function LogTable(props) {
-  return <Table label="Change log" columns={COLUMNS} blank={BLANK} {...props} />;
+  return <Table label={t('log.title')} columns={COLUMNS} blank={BLANK} {...props} />;
 }

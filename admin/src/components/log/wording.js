@@ -1,52 +1,36 @@
 import { formatPhone } from '@tyari/common/phone.js';
-import { formatWeekdays } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatDay, formatNumber, formatWeekdays } from '../../utils/format.js';
 
-export const ACTIONS = {
-  'ride.cancel': 'Cancelled a ride',
-  'ride.pay': 'Recorded a payment',
-  'ride.charge_after_cancel': 'Recorded a charge on a cancelled ride',
-  'ride.settle': 'Settled a charge',
-  'ride.refund': 'Marked a charge refunded',
-  'feedback.handled': 'Marked feedback handled',
-  'feedback.reopened': 'Reopened feedback',
-  'driver.created': 'Added a driver',
-  'driver.updated': 'Edited a driver',
-  'driver.photo_changed': "Changed a driver's photo",
-  'driver.photo_removed': "Removed a driver's photo",
-  'driver.shift_ended': 'Ended a shift',
-  'driver.deactivated': 'Deactivated a driver',
-  'driver.reactivated': 'Reactivated a driver',
-  'driver.released': "Released a driver's record",
-  'vehicle.created': 'Added a vehicle',
-  'vehicle.updated': 'Edited a vehicle',
-  'vehicle.retired': 'Retired a vehicle',
-  'vehicle.restored': 'Put a vehicle back in service',
-  'area.created': 'Added a service area',
-  'area.updated': 'Changed a service area',
-  'area.deleted': 'Deleted a service area',
-  'settings.updated': 'Changed the settings',
-  'account.created': 'Added an ops account',
-  'account.deactivated': 'Deactivated an ops account',
-  'account.reactivated': 'Reactivated an ops account',
+/** Each logged field, under the label that its form gives it, with how its values read. */
+const FIELDS = {
+  fullName: { name: t('drivers.field.fullName') },
+  phone: { name: t('form.mobile.label'), format: formatPhone },
+  workPhone: { name: t('drivers.field.workPhone'), format: formatPhone },
+  car: { name: t('common.car') },
+  vettedOn: { name: t('drivers.field.vettedOn'), format: formatDay },
+  trainedOn: { name: t('drivers.field.trainedOn'), format: formatDay },
+  hours: {
+    name: t('drivers.hours'),
+    format: ({ start, end, days }) => `${start}–${end}, ${formatWeekdays(days)}`,
+  },
+  model: { name: t('vehicles.field.model') },
+  plate: { name: t('vehicles.field.plate') },
+  colour: { name: t('vehicles.field.colour') },
+  name: { name: t('common.name') },
+  active: {
+    name: t('log.field.active'),
+    format: (isOn) => (isOn ? t('log.value.on') : t('log.value.off')),
+  },
+  outline: { name: t('log.field.outline'), format: () => t('log.value.reshaped') },
+  dispatchPhone: { name: t('settings.dispatch.title'), format: formatPhone },
+  companyName: { name: t('settings.company.name') },
+  companyAddress: { name: t('settings.company.address') },
+  companyTaxNumber: { name: t('settings.company.taxNumber') },
+  etaScale: { name: t('settings.scale.title'), format: formatNumber },
 };
 
-const FIELD_NAMES = {
-  phone: 'Mobile number',
-  workPhone: 'Work number',
-  etaScale: 'ETA scale',
-  active: 'Switched',
-};
+export const fieldName = (field) => FIELDS[field]?.name ?? field;
 
-/** A field as its form labels it. Most are their own words: `vettedOn` is "Vetted on". */
-export const fieldName = (field) =>
-  FIELD_NAMES[field] ??
-  field
-    .replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`)
-    .replace(/^./, (first) => first.toUpperCase());
-
-export function valueText(value) {
-  if (value === null) return 'none';
-  if (typeof value === 'boolean') return value ? 'on' : 'off';
-  if (value.days) return `${value.start}–${value.end}, ${formatWeekdays(value.days)}`;
-  return formatPhone(String(value));
-}
+export const valueText = (field, value) =>
+  value === null ? t('log.value.none') : (FIELDS[field]?.format ?? String)(value);

@@ -5,6 +5,7 @@ import { MapLibreMap, NavigationControl, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { Component, createContext, use, useEffect, useRef, useState } from 'react';
+import { t } from './i18n.js';
 
 setWorkerUrl(workerUrl);
 
@@ -66,7 +67,12 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
       fadeDuration: 0,
       scrollZoom: !sharesScrolling,
       attributionControl: { compact: false },
-      locale: { 'Map.Title': label },
+      locale: {
+        'Map.Title': label,
+        'Marker.Title': t('map.car'),
+        'NavigationControl.ZoomIn': t('map.zoomIn'),
+        'NavigationControl.ZoomOut': t('map.zoomOut'),
+      },
     });
     created.touchZoomRotate.disableRotation();
     if (matchMedia('(pointer: fine)').matches) {
@@ -93,7 +99,7 @@ function Canvas({ label, camera, sharesScrolling = false, children }) {
 
 /**
  * Our base map, which moves whenever `camera` (`bounds`, and any options of `fitBounds`) is a new
- * object. In a browser with no WebGL it shows `unavailable`, and the page goes on working.
+ * object. In a browser with no WebGL it says so, and the page goes on working.
  */
 export class MapView extends Component {
   state = { hasFailed: false };
@@ -103,12 +109,16 @@ export class MapView extends Component {
   }
 
   render() {
-    const { className, unavailable = 'This browser cannot draw the map.', ...canvas } = this.props;
+    const { className, ...canvas } = this.props;
 
     return (
       <div className={classNames('relative bg-surface-muted', className)}>
         <div className="absolute inset-0 grid place-items-center">
-          {this.state.hasFailed ? <p className="text-sm">{unavailable}</p> : <Canvas {...canvas} />}
+          {this.state.hasFailed ? (
+            <p className="text-sm">{t('map.unavailable')}</p>
+          ) : (
+            <Canvas {...canvas} />
+          )}
         </div>
       </div>
     );

@@ -1,5 +1,6 @@
 import classNames from 'classnames';
 import { TONES } from '../common/tones.js';
+import { t } from './i18n.js';
 
 function End({ tone, name, place }) {
   return (
@@ -16,11 +17,11 @@ function End({ tone, name, place }) {
 }
 
 /** The two places, in the colours that `TripMap` marks them with. */
-export function TripEnds({ trip, pickupLabel, destinationLabel }) {
+export function TripEnds({ trip }) {
   return (
     <dl className="flex flex-wrap gap-3">
-      <End tone="success" name={pickupLabel} place={trip.pickup} />
-      <End tone="danger" name={destinationLabel} place={trip.dropoff} />
+      <End tone="success" name={t('ride.pickup')} place={trip.pickup} />
+      <End tone="danger" name={t('ride.destination')} place={trip.dropoff} />
     </dl>
   );
 }

@@ -4,6 +4,7 @@ import { PALETTE } from '@tyari/common/palette.js';
 import { Marker } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
 import carUrl from '../../../../mobile/assets/car.svg';
+import { t } from './i18n.js';
 import { MapView, Overlay, useMap } from './MapView.jsx';
 import { dotsOverlay } from './overlays.js';
 
@@ -33,16 +34,16 @@ function useTripCamera(trip) {
   return camera;
 }
 
-export function TripMap({ trip, pickupLabel, destinationLabel, ...map }) {
+export function TripMap({ trip, ...map }) {
   const { pickup, dropoff, routeGeometry, car } = trip;
   const route = useMemo(() => routeOverlay(routeGeometry, colours), [routeGeometry]);
   const ends = useMemo(
     () =>
       dotsOverlay('ends', [
-        { point: pickup, label: pickupLabel, colour: colours.success },
-        { point: dropoff, label: destinationLabel, colour: colours.danger },
+        { point: pickup, label: t('ride.pickup'), colour: colours.success },
+        { point: dropoff, label: t('ride.destination'), colour: colours.danger },
       ]),
-    [pickup, dropoff, pickupLabel, destinationLabel],
+    [pickup, dropoff],
   );
 
   return (

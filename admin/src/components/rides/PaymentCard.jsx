@@ -1,5 +1,6 @@
-import { formatDateTime, formatMoney } from '@tyari/common/format.js';
 import { FileDown } from 'lucide-react';
+import { t } from '../../services/i18n.js';
+import { formatDateTime, formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { Facts } from '../common/Facts.jsx';
@@ -9,25 +10,26 @@ import { PaymentState } from './RideStatus.jsx';
 function State({ ride: { payment, status, startedAt } }) {
   if (payment) return <PaymentState state={payment.state} />;
   return status === 'cancelled' && startedAt ? (
-    <Pill tone="warning">Unpaid</Pill>
+    <Pill tone="warning">{t('payment.unpaid')}</Pill>
   ) : (
-    <Pill>Not charged</Pill>
+    <Pill>{t('payment.notCharged')}</Pill>
   );
 }
 
 export function PaymentCard({ ride }) {
   const { id, fare, payment, receipt } = ride;
-  const lines = receipt?.lines.map(({ label, amount }) => [label, formatMoney(amount)]) ?? [];
+  const lines =
+    receipt?.lines.map(({ code, amount }) => [t(`ride.fare.${code}`), formatMoney(amount)]) ?? [];
 
   return (
-    <Card title="Payment" action={<State ride={ride} />}>
+    <Card title={t('payment.title')} action={<State ride={ride} />}>
       <Facts
         facts={{
           ...Object.fromEntries(lines),
-          Fare: <strong className="text-base">{formatMoney(fare)}</strong>,
-          'Card charged': payment && formatDateTime(payment.confirmedAt),
-          'Approval reference': payment && (payment.approvalRef ?? 'Not given'),
-          Receipt: receipt?.number,
+          [t('common.fare')]: <strong className="text-base">{formatMoney(fare)}</strong>,
+          [t('payment.chargedAt')]: payment && formatDateTime(payment.confirmedAt),
+          [t('payment.reference')]: payment && (payment.approvalRef ?? t('common.notGiven')),
+          [t('common.receipt')]: receipt?.number,
         }}
       />
       {receipt && (
@@ -38,7 +40,7 @@ export function PaymentCard({ ride }) {
           icon={FileDown}
           className="mt-4 w-full"
         >
-          Download receipt
+          {t('payment.download')}
         </Button>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '../../services/i18n.js';
 import { orErased } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
@@ -26,8 +27,8 @@ export function PeopleCard({ ride: { rider, rating, driver, vehicle }, driverPho
   return (
     <Card flush className="divide-y">
       <Person
-        part="Rider"
-        name={rider.phone ? (rider.firstName ?? 'No name given') : 'Erased'}
+        part={t('common.rider')}
+        name={rider.phone ? (rider.firstName ?? t('common.noName')) : t('common.erased')}
         phone={rider.phone}
       >
         {rating && <Stars stars={rating.stars} />}
@@ -35,7 +36,7 @@ export function PeopleCard({ ride: { rider, rating, driver, vehicle }, driverPho
       </Person>
       {vehicle && (
         <Person
-          part="Driver"
+          part={t('common.driver')}
           name={orErased(driver?.fullName)}
           phone={driverPhone}
           photoUrl={driver?.photoUrl}

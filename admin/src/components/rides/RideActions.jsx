@@ -1,7 +1,8 @@
-import { formatMoney, formatTime } from '@tyari/common/format.js';
 import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { Ban, CreditCard } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
+import { formatMoney, formatTime } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Notice } from '../common/Notice.jsx';
 import { cancelRideForm, recordPaymentForm, refundForm, settleForm } from './rideForms.js';
@@ -15,12 +16,12 @@ export function RideActions({ ride }) {
     <>
       {mayRecord && (
         <Button icon={CreditCard} onClick={() => openForm(recordPaymentForm(ride))}>
-          Record payment
+          {t('payment.record.action')}
         </Button>
       )}
       {may('cancel') && (
         <Button variant="danger" icon={Ban} onClick={() => openForm(cancelRideForm(ride))}>
-          Cancel ride
+          {t('rideDetails.cancel.action')}
         </Button>
       )}
     </>
@@ -32,12 +33,7 @@ export function MoneyTrouble({ ride }) {
   const openForm = useFormModal();
 
   if (ride.status === 'awaiting_payment' && ride.cardDeclinedAt) {
-    return (
-      <Notice>
-        The card was declined at {formatTime(ride.cardDeclinedAt)}. If the rider has no other card,
-        cancel the ride, which marks it unpaid.
-      </Notice>
-    );
+    return <Notice>{t('payment.declined', { time: formatTime(ride.cardDeclinedAt) })}</Notice>;
   }
   if (ride.payment?.state !== 'unresolved') return null;
 
@@ -46,15 +42,15 @@ export function MoneyTrouble({ ride }) {
       actions={
         <>
           <Button small onClick={() => openForm(settleForm(ride))}>
-            Settle
+            {t('payment.settle.action')}
           </Button>
           <Button small onClick={() => openForm(refundForm(ride))}>
-            Mark refunded
+            {t('payment.refund.action')}
           </Button>
         </>
       }
     >
-      This ride was cancelled, but the card was charged {formatMoney(ride.payment.amount)}.
+      {t('payment.chargedAfterCancel', { amount: formatMoney(ride.payment.amount) })}
     </Notice>
   );
 }

@@ -1,22 +1,24 @@
-import { formatKm, formatMoney } from '@tyari/common/format.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { Route } from 'lucide-react';
 import { useNavigate } from 'react-router-dom';
-import { orErased } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatKm, formatMoney, orErased } from '../../utils/format.js';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
 import { RideStatus } from './RideStatus.jsx';
 
 const COLUMNS = [
-  { header: 'Booked', cell: (ride) => <Moment at={ride.createdAt} rideId={ride.id} /> },
+  { header: t('rides.booked'), cell: (ride) => <Moment at={ride.createdAt} rideId={ride.id} /> },
   {
-    header: 'Trip',
+    header: t('rides.trip'),
     cell: ({ pickupLabel, dropoffLabel }) => (
-      <TwoLines second={pickupLabel && `from ${pickupLabel}`}>{orErased(dropoffLabel)}</TwoLines>
+      <TwoLines second={pickupLabel && t('rides.from', { place: pickupLabel })}>
+        {orErased(dropoffLabel)}
+      </TwoLines>
     ),
   },
   {
-    header: 'Rider',
+    header: t('common.rider'),
     cell: ({ riderName, riderPhone }) =>
       riderPhone && (
         <TwoLines second={<span className="whitespace-nowrap">{formatPhone(riderPhone)}</span>}>
@@ -25,14 +27,14 @@ const COLUMNS = [
       ),
   },
   {
-    header: 'Driver',
+    header: t('common.driver'),
     wideOnly: true,
     cell: ({ driverName, plate }) =>
       plate && <TwoLines second={plate}>{orErased(driverName)}</TwoLines>,
   },
-  { header: 'Status', cell: ({ status }) => <RideStatus status={status} /> },
+  { header: t('common.status'), cell: ({ status }) => <RideStatus status={status} /> },
   {
-    header: 'Fare',
+    header: t('common.fare'),
     alignEnd: true,
     cell: ({ fare, distanceKm }) => (
       <div className="whitespace-nowrap">
@@ -44,8 +46,8 @@ const COLUMNS = [
 
 const BLANK = {
   icon: Route,
-  title: 'No rides yet',
-  hint: 'A ride shows here the moment that a rider confirms it.',
+  title: t('rides.empty.title'),
+  hint: t('rides.empty.hint'),
 };
 
 export function RideTable(props) {
@@ -53,7 +55,7 @@ export function RideTable(props) {
   return (
     <Table
       onOpen={(ride) => navigate(`/rides/${ride.id}`)}
-      label="Rides"
+      label={t('rides.title')}
       columns={COLUMNS}
       blank={BLANK}
       {...props}

@@ -1,10 +1,9 @@
 import { MapPinOff } from 'lucide-react';
+import { t } from '../../services/i18n.js';
 import { Blank } from '../common/Blank.jsx';
 import { Card } from '../common/Card.jsx';
 import { TripEnds } from '../map/TripEnds.jsx';
 import { TripMap } from '../map/TripMap.jsx';
-
-const END_LABELS = { pickupLabel: 'Pickup', destinationLabel: 'Destination' };
 
 export function RouteCard({ ride }) {
   if (!ride.routeGeometry) {
@@ -12,8 +11,8 @@ export function RouteCard({ ride }) {
       <Card>
         <Blank
           icon={MapPinOff}
-          title="The route is erased"
-          hint="The rider asked for their data to be deleted. The fare and the receipt remain."
+          title={t('rideDetails.erased.title')}
+          hint={t('rideDetails.erased.hint')}
         />
       </Card>
     );
@@ -21,18 +20,12 @@ export function RouteCard({ ride }) {
 
   return (
     <Card flush>
-      <TripMap
-        label="Map of the route"
-        trip={ride}
-        sharesScrolling
-        className="h-80"
-        {...END_LABELS}
-      />
+      <TripMap label={t('rideDetails.map')} trip={ride} sharesScrolling className="h-80" />
       <div className="flex flex-col gap-3 p-4">
-        <TripEnds trip={ride} {...END_LABELS} />
+        <TripEnds trip={ride} />
         {ride.pickupNote && (
           <p className="rounded-lg bg-background p-3 text-sm wrap-anywhere">
-            <span className="text-text-muted">Note for the driver:</span> {ride.pickupNote}
+            <span className="text-text-muted">{t('rideDetails.pickupNote')}</span> {ride.pickupNote}
           </p>
         )}
       </div>

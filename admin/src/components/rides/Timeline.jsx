@@ -1,45 +1,35 @@
 import { localDay } from '@tyari/common/cityTime.js';
-import { formatDate, formatTime } from '@tyari/common/format.js';
 import classNames from 'classnames';
-import { formatCancelReason } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatCancelReason, formatDate, formatTime } from '../../utils/format.js';
 import { TONES } from '../common/tones.js';
 
-const STEPS = {
-  book: ['Booked', 'primary'],
-  assign: ['Driver assigned', 'primary'],
-  release: ['Driver lost the ride', 'warning'],
-  give_up: ['No driver found', 'danger'],
-  accept: ['On the way', 'primary'],
-  arrive: ['Arrived at the pickup', 'primary'],
-  start: ['Trip started', 'primary'],
-  end: ['Trip ended', 'primary'],
-  card_declined: ['Card declined', 'danger'],
-  pay: ['Paid by card', 'success'],
-  cancel: ['Cancelled', 'danger'],
-  charge_after_cancel: ['Card charged on the cancelled ride', 'danger'],
-  settle: ['Charge settled', 'success'],
-  refund: ['Charge refunded', 'neutral'],
-  rate: ['Rated', 'success'],
-};
-
-const LOSS_REASONS = {
-  declined: 'declined',
-  shift_ended: 'shift ended',
-  silent: 'went silent',
-  unanswered: 'did not answer',
+/** Every other step is in the primary colour. */
+const STEP_TONES = {
+  release: 'warning',
+  give_up: 'danger',
+  card_declined: 'danger',
+  pay: 'success',
+  cancel: 'danger',
+  charge_after_cancel: 'danger',
+  settle: 'success',
+  refund: 'neutral',
+  rate: 'success',
 };
 
 function detailsOf({ step, actorRole, actorName, driverName, reason }) {
-  if (['assign', 'release', 'give_up'].includes(step)) return [driverName, LOSS_REASONS[reason]];
-  if (actorRole === 'ops') return [`By ${actorName} (ops)`, formatCancelReason(reason)];
-  return step === 'cancel' ? [`By the ${actorRole}`, formatCancelReason(reason)] : [];
+  if (['assign', 'release', 'give_up'].includes(step)) {
+    return [driverName, t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
+  }
+  if (actorRole !== 'ops' && step !== 'cancel') return [];
+  return [t(`timeline.by.${actorRole}`, { name: actorName }), formatCancelReason(reason)];
 }
 
 export function Timeline({ events }) {
   return (
     <ol className="text-sm">
       {events.map((event) => {
-        const [label, tone] = STEPS[event.step];
+        const tone = STEP_TONES[event.step] ?? 'primary';
         const laterDay = localDay(event.at) !== localDay(events[0].at) && formatDate(event.at);
         return (
           <li key={event.version} className="group flex gap-3">
@@ -51,7 +41,7 @@ export function Timeline({ events }) {
               <span className="-mb-1.5 w-0.5 flex-1 bg-border group-last:hidden" />
             </span>
             <div className="min-w-0 pb-4 wrap-anywhere group-last:pb-0">
-              <p className="font-medium">{label}</p>
+              <p className="font-medium">{t(`timeline.step.${event.step}`)}</p>
               <p className="text-text-muted">
                 {[laterDay, ...detailsOf(event)].filter(Boolean).join(' · ')}
               </p>

@@ -1,102 +1,109 @@
 import { localDay, momentAt } from '@tyari/common/cityTime.js';
-import { formatDateTime, formatMoney, formatTime } from '@tyari/common/format.js';
 import { APPROVAL_REF_DIGITS, MAX_LENGTH } from '@tyari/common/limits.js';
+import { startOfMinute } from 'date-fns';
 import { string } from 'yup';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
-import { serverNow } from '../../services/serverClock.js';
-import { blankAsNull, requiredText } from '../../utils/rules.js';
-
-// A date-and-time input has no time zone. Ours hold Paramaribo's, wherever the desk is.
-const toWallClock = (moment) => `${localDay(moment)}T${formatTime(moment)}`;
-const fromWallClock = (text) => momentAt(...text.split('T')).getTime();
+import { t } from '../../services/i18n.js';
+import { serverNow, today } from '../../services/serverClock.js';
+import { formatDateTime, formatMoney, formatTime } from '../../utils/format.js';
+import { blankAsNull, requiredText, typedDay, typedTime } from '../../utils/rules.js';
 
 export const cancelRideForm = (ride) => ({
-  title: 'Cancel this ride?',
+  title: t('rideDetails.cancel.title'),
   description: ride.startedAt
-    ? 'The trip has begun, so it will show as unpaid in the day close. If the card was charged, record the payment instead.'
-    : 'The rider and the driver see it at once.',
+    ? t('rideDetails.cancel.unpaid')
+    : t('rideDetails.cancel.description'),
   fields: [
     {
       name: 'reason',
-      label: 'Reason',
+      label: t('rideDetails.cancel.reason'),
       type: 'textarea',
-      hint: 'The rider reads this.',
-      rule: requiredText(MAX_LENGTH.cancelReason, 'Give a reason for cancelling.'),
+      hint: t('rideDetails.cancel.reasonHint'),
+      rule: requiredText(MAX_LENGTH.cancelReason, t('errors.reason_required')),
     },
   ],
-  submitLabel: 'Cancel ride',
-  cancelLabel: 'Keep ride',
+  submitLabel: t('rideDetails.cancel.action'),
+  cancelLabel: t('rideDetails.cancel.keep'),
   isDanger: true,
-  onSubmit: (values) => save(http.post(`/rides/${ride.id}/cancel`, values), 'Ride cancelled.'),
+  onSubmit: (values) =>
+    save(http.post(`/rides/${ride.id}/cancel`, values), t('rideDetails.cancel.done')),
 });
 
 const slipFields = (ride) => [
   {
     name: 'approvalRef',
-    label: 'Approval reference',
+    label: t('payment.reference'),
     inputMode: 'numeric',
-    half: true,
-    hint: `Optional. Its last ${APPROVAL_REF_DIGITS} digits, not those of the card number.`,
+    hint: t('payment.record.referenceHint', { digits: APPROVAL_REF_DIGITS }),
     rule: blankAsNull(string().transform((typed) => typed.replace(/[\s#-]/g, ''))).matches(
       new RegExp(`^\\d{${APPROVAL_REF_DIGITS}}$`),
-      `Enter ${APPROVAL_REF_DIGITS} digits, or nothing.`,
+      t('payment.record.referenceInvalid', { digits: APPROVAL_REF_DIGITS }),
     ),
   },
   {
-    name: 'chargedAt',
-    label: 'Time on the slip',
-    type: 'datetime-local',
+    name: 'day',
+    label: t('payment.record.date'),
+    type: 'date',
     half: true,
-    hint: 'It sets the day that the takings count for.',
-    rule: string()
-      .required('Enter the date and time on the slip.')
+    max: today(),
+    hint: t('payment.record.dateHint'),
+    rule: typedDay().required(t('form.date.invalid')),
+  },
+  {
+    name: 'time',
+    label: t('payment.record.time'),
+    type: 'time',
+    half: true,
+    // An unreadable date or time passes both tests, since it has its own message.
+    rule: typedTime()
+      .required(t('form.time.invalid'))
       .test(
         'past',
-        'That time has not come yet.',
-        (typed) => !typed || fromWallClock(typed) <= serverNow(),
+        t('payment.record.inFuture'),
+        (time, { parent }) => !(momentAt(parent.day, time) > serverNow()),
       )
       .test(
         'booked',
-        `The ride was only booked on ${formatDateTime(ride.createdAt)}.`,
-        (typed) => !typed || typed >= toWallClock(ride.createdAt),
+        t('payment.record.beforeBooking', { moment: formatDateTime(ride.createdAt) }),
+        (time, { parent }) => !(momentAt(parent.day, time) < startOfMinute(ride.createdAt)),
       ),
   },
 ];
 
+const dayAndTimeOf = (moment) => ({ day: localDay(moment), time: formatTime(moment) });
+
 export const recordPaymentForm = (ride) => ({
-  title: `Record a payment of ${formatMoney(ride.fare)}`,
-  description: `Do this only with the terminal's slip for that amount in hand. ${
+  title: t('payment.record.title', { amount: formatMoney(ride.fare) }),
+  description:
     ride.status === 'cancelled'
-      ? 'The ride stays cancelled, and you then settle or refund the charge.'
-      : 'It completes the ride and gives the rider a receipt.'
-  }`,
+      ? t('payment.record.staysCancelled')
+      : t('payment.record.completes'),
   fields: slipFields(ride),
-  values: { chargedAt: toWallClock(ride.endedAt ?? serverNow()) },
-  submitLabel: 'Record payment',
-  onSubmit: ({ approvalRef, chargedAt }) =>
+  values: dayAndTimeOf(ride.endedAt ?? serverNow()),
+  submitLabel: t('payment.record.action'),
+  onSubmit: ({ approvalRef, day, time }) =>
     save(
       http.post(`/rides/${ride.id}/payment`, {
         amount: ride.fare,
         approvalRef: approvalRef ?? undefined,
-        ageMs: serverNow() - fromWallClock(chargedAt),
+        ageMs: serverNow() - momentAt(day, time),
       }),
-      'Payment recorded.',
+      t('payment.record.done'),
     ),
 });
 
 export const settleForm = ({ id, payment }) => ({
-  title: `Keep the ${formatMoney(payment.amount)}?`,
-  description: 'Settle the charge if the rider did get the trip. It stays in the takings.',
-  submitLabel: 'Settle',
-  onSubmit: () => save(http.post(`/ops/rides/${id}/settle`), 'Charge settled.'),
+  title: t('payment.settle.title', { amount: formatMoney(payment.amount) }),
+  description: t('payment.settle.description'),
+  submitLabel: t('payment.settle.action'),
+  onSubmit: () => save(http.post(`/ops/rides/${id}/settle`), t('payment.settle.done')),
 });
 
 export const refundForm = ({ id, payment }) => ({
-  title: `Mark ${formatMoney(payment.amount)} as refunded?`,
-  description:
-    "Tyari moves no money, so make the refund on the card terminal first. It then comes off today's takings.",
-  submitLabel: 'Mark refunded',
+  title: t('payment.refund.title', { amount: formatMoney(payment.amount) }),
+  description: t('payment.refund.description'),
+  submitLabel: t('payment.refund.action'),
   isDanger: true,
-  onSubmit: () => save(http.post(`/ops/rides/${id}/refund`), 'Charge marked as refunded.'),
+  onSubmit: () => save(http.post(`/ops/rides/${id}/refund`), t('payment.refund.done')),
 });

@@ -1,7 +1,8 @@
-import { formatDate } from '@tyari/common/format.js';
 import { UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { useSession } from '../../hooks/useSession.js';
+import { t } from '../../services/i18n.js';
+import { formatDate } from '../../utils/format.js';
 import { PhoneLink } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
@@ -11,12 +12,16 @@ import { deactivateAccountForm, reactivateAccount } from './settingsForms.js';
 function AccountMenu({ account }) {
   const openForm = useFormModal();
   const { user } = useSession().data;
-  if (account.id === user?.id) return <Pill tone="primary">You</Pill>;
+  if (account.id === user?.id) return <Pill tone="primary">{t('accounts.you')}</Pill>;
 
   const item = account.deactivatedAt
-    ? { label: 'Reactivate', icon: UserRoundCheck, onClick: () => reactivateAccount(account) }
+    ? {
+        label: t('common.reactivate'),
+        icon: UserRoundCheck,
+        onClick: () => reactivateAccount(account),
+      }
     : {
-        label: 'Deactivate',
+        label: t('common.deactivate'),
         icon: UserRoundX,
         isDanger: true,
         onClick: () => openForm(deactivateAccountForm(account)),
@@ -26,21 +31,33 @@ function AccountMenu({ account }) {
 
 const COLUMNS = [
   {
-    header: 'Name',
+    header: t('common.name'),
     cell: ({ firstName }) => <span className="font-semibold wrap-anywhere">{firstName}</span>,
   },
-  { header: 'Mobile number', cell: ({ phone }) => <PhoneLink phone={phone} /> },
-  { header: 'Since', cell: ({ createdAt }) => formatDate(createdAt) },
+  { header: t('form.mobile.label'), cell: ({ phone }) => <PhoneLink phone={phone} /> },
+  { header: t('accounts.since'), cell: ({ createdAt }) => formatDate(createdAt) },
   {
-    header: 'Status',
+    header: t('common.status'),
     cell: ({ deactivatedAt }) =>
-      deactivatedAt ? <Pill tone="danger">Deactivated</Pill> : <Pill tone="success">Active</Pill>,
+      deactivatedAt ? (
+        <Pill tone="danger">{t('common.deactivated')}</Pill>
+      ) : (
+        <Pill tone="success">{t('accounts.active')}</Pill>
+      ),
   },
-  { header: 'Actions', isActions: true, cell: (account) => <AccountMenu account={account} /> },
+  {
+    header: t('table.actions'),
+    isActions: true,
+    cell: (account) => <AccountMenu account={account} />,
+  },
 ];
 
-const BLANK = { icon: UsersRound, title: 'No more accounts', hint: 'Go back a page.' };
+const BLANK = {
+  icon: UsersRound,
+  title: t('accounts.empty.title'),
+  hint: t('accounts.empty.hint'),
+};
 
 export function AccountTable({ list }) {
-  return <Table label="Ops accounts" list={list} columns={COLUMNS} blank={BLANK} />;
+  return <Table label={t('accounts.title')} list={list} columns={COLUMNS} blank={BLANK} />;
 }

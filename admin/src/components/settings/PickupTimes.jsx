@@ -1,15 +1,17 @@
 import { useFormModal } from '../../context/FormModalContext.jsx';
-import { formatDay } from '../../utils/days.js';
-import { counted } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatDay, formatNumber } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { WaitChart } from '../today/WaitChart.jsx';
 import { etaScaleForm } from './settingsForms.js';
 
 function verdict({ pickups, etaScale, suggestedScale }) {
-  if (suggestedScale === null) return 'There are too few pickups yet to suggest a scale.';
-  const carsCame = `In the last ${counted(pickups, 'pickup')}, cars came`;
-  if (suggestedScale === etaScale) return `${carsCame} when promised.`;
-  return `${carsCame} ${suggestedScale > etaScale ? 'later' : 'sooner'} than promised. A scale of ${suggestedScale} would fit best.`;
+  if (suggestedScale === null) return t('settings.pickups.tooFew');
+  if (suggestedScale === etaScale) return t('settings.pickups.onTime', { pickups });
+  const figures = { pickups, scale: suggestedScale };
+  return suggestedScale > etaScale
+    ? t('settings.pickups.later', figures)
+    : t('settings.pickups.sooner', figures);
 }
 
 export function PickupTimes({ report }) {
@@ -18,15 +20,15 @@ export function PickupTimes({ report }) {
   return (
     <div className="grid gap-4 md:grid-cols-[minmax(0,1fr)_14rem] xl:grid-cols-[minmax(0,1fr)_18rem]">
       <WaitChart
-        title="Promised and actual pickup times by day"
+        title={t('settings.pickups.chart')}
         rows={report.days.map((row) => ({ ...row, label: formatDay(row.day, 'EEE d') }))}
-        whenEmpty="No pickups in this week yet."
+        whenEmpty={t('settings.pickups.empty')}
       />
       <div className="flex flex-col rounded-lg bg-background p-4 text-sm">
-        <h3 className="font-medium text-text-muted">ETA scale</h3>
-        <p className="text-[28px] font-bold">× {report.etaScale}</p>
+        <h3 className="font-medium text-text-muted">{t('settings.scale.title')}</h3>
+        <p className="text-[28px] font-bold">× {formatNumber(report.etaScale)}</p>
         <p className="mb-3 flex-1 text-text-muted">{verdict(report)}</p>
-        <Button onClick={() => openForm(etaScaleForm(report))}>Change scale</Button>
+        <Button onClick={() => openForm(etaScaleForm(report))}>{t('settings.scale.change')}</Button>
       </div>
     </div>
   );

@@ -3,26 +3,28 @@ import { formatPhone } from '@tyari/common/phone.js';
 import { number } from 'yup';
 import { save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
+import { t } from '../../services/i18n.js';
+import { formatNumber } from '../../utils/format.js';
 import {
   MOBILE_NUMBER_FIELD,
   optionalText,
   requiredText,
-  riderNumberChoice,
+  riderNumberQuestion,
 } from '../../utils/rules.js';
 
 const SAVES_SETTINGS = {
-  submitLabel: 'Save',
-  onSubmit: (values) => save(http.patch('/ops/settings', values), 'Settings saved.'),
+  submitLabel: t('common.save'),
+  onSubmit: (values) => save(http.patch('/ops/settings', values), t('settings.saved')),
 };
 
 export const dispatchPhoneForm = ({ dispatchPhone }) => ({
-  title: 'Dispatch phone',
+  title: t('settings.dispatch.title'),
   fields: [
     {
       name: 'dispatchPhone',
-      label: 'Number',
+      label: t('settings.dispatch.number'),
       type: 'tel',
-      hint: 'A landline will do.',
+      hint: t('settings.dispatch.numberHint'),
       rule: optionalText(MAX_LENGTH.phone),
     },
   ],
@@ -33,36 +35,39 @@ export const dispatchPhoneForm = ({ dispatchPhone }) => ({
 export const COMPANY_FIELDS = [
   {
     name: 'companyName',
-    label: 'Company name',
-    rule: requiredText(OPS_MAX_LENGTH.companyName, "Enter the company's name."),
+    label: t('settings.company.name'),
+    rule: requiredText(OPS_MAX_LENGTH.companyName, t('settings.company.nameMissing')),
   },
-  { name: 'companyAddress', label: 'Address', rule: optionalText(OPS_MAX_LENGTH.companyAddress) },
+  {
+    name: 'companyAddress',
+    label: t('settings.company.address'),
+    rule: optionalText(OPS_MAX_LENGTH.companyAddress),
+  },
   {
     name: 'companyTaxNumber',
-    label: 'Tax number',
+    label: t('settings.company.taxNumber'),
     rule: optionalText(OPS_MAX_LENGTH.companyTaxNumber),
   },
 ];
 
 export const companyForm = (settings) => ({
-  title: 'Company details',
+  title: t('settings.company.title'),
   fields: COMPANY_FIELDS,
   values: settings,
   ...SAVES_SETTINGS,
 });
 
-const SCALE_RANGE = `Enter a number from ${ETA_SCALE.least} to ${ETA_SCALE.most}.`;
+const SCALE_RANGE = t('settings.scale.range', ETA_SCALE);
 
 export const etaScaleForm = ({ etaScale, suggestedScale }) => ({
-  title: 'ETA scale',
-  description:
-    'Every driving time that riders see is multiplied by this. At 1.2, a drive of 5 minutes shows as 6. Fares do not change.',
+  title: t('settings.scale.title'),
+  description: t('settings.scale.description'),
   fields: [
     {
       name: 'etaScale',
-      label: 'Scale',
+      label: t('settings.scale.label'),
       inputMode: 'decimal',
-      hint: suggestedScale ? `Recent pickups fit ${suggestedScale}.` : SCALE_RANGE,
+      hint: suggestedScale ? t('settings.scale.suggested', { scale: suggestedScale }) : SCALE_RANGE,
       rule: number()
         .transform((_, typed) => Number(String(typed).replace(',', '.')))
         .typeError(SCALE_RANGE)
@@ -70,34 +75,34 @@ export const etaScaleForm = ({ etaScale, suggestedScale }) => ({
         .max(ETA_SCALE.most, SCALE_RANGE),
     },
   ],
-  values: { etaScale: String(etaScale) },
+  values: { etaScale: formatNumber(etaScale) },
   ...SAVES_SETTINGS,
 });
 
 export const newAccountForm = () => ({
-  title: 'Add an ops account',
-  description: 'This person can see and change everything here.',
+  title: t('accounts.add.title'),
+  description: t('accounts.add.description'),
   fields: [
     {
       name: 'firstName',
-      label: 'Name',
+      label: t('common.name'),
       half: true,
-      rule: requiredText(MAX_LENGTH.firstName, 'Enter a name.'),
+      rule: requiredText(MAX_LENGTH.firstName, t('accounts.add.nameMissing')),
     },
     { ...MOBILE_NUMBER_FIELD, half: true },
   ],
-  choices: riderNumberChoice('an ops account'),
-  submitLabel: 'Add account',
-  onSubmit: (values) => save(http.post('/ops/accounts', values), 'Account added.'),
+  questions: riderNumberQuestion(t('accounts.add.convertRider')),
+  submitLabel: t('accounts.add.action'),
+  onSubmit: (values) => save(http.post('/ops/accounts', values), t('accounts.add.done')),
 });
 
 export const deactivateAccountForm = ({ id, firstName }) => ({
-  title: `Deactivate ${firstName}?`,
-  description: 'They are signed out at once. Their past changes stay in the log.',
-  submitLabel: 'Deactivate',
+  title: t('common.deactivateNamed', { name: firstName }),
+  description: t('accounts.deactivate.description'),
+  submitLabel: t('common.deactivate'),
   isDanger: true,
-  onSubmit: () => save(http.post(`/ops/accounts/${id}/deactivate`), 'Account deactivated.'),
+  onSubmit: () => save(http.post(`/ops/accounts/${id}/deactivate`), t('accounts.deactivate.done')),
 });
 
 export const reactivateAccount = ({ id }) =>
-  saveAtOnce(http.post(`/ops/accounts/${id}/reactivate`), 'Account reactivated.');
+  saveAtOnce(http.post(`/ops/accounts/${id}/reactivate`), t('accounts.reactivated'));

@@ -3,36 +3,46 @@ import { formatPhone } from '@tyari/common/phone.js';
 import { string } from 'yup';
 import { useNow } from '../../hooks/useNow.js';
 import { toastFailure } from '../../services/changes.js';
+import { t } from '../../services/i18n.js';
 import { signIn } from '../../services/session.js';
 import { Button } from '../common/Button.jsx';
 import { Form } from '../common/Form.jsx';
+import { Notice } from '../common/Notice.jsx';
 
 const CODE_FIELD = {
   name: 'code',
-  label: 'Code',
+  label: t('signIn.code'),
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
   autoFocus: true,
   rule: string()
     .transform((typed) => typed.replace(/\D/g, ''))
-    .length(SIGN_IN_CODE.digits, `Enter the ${SIGN_IN_CODE.digits} digits from the SMS.`),
+    .length(SIGN_IN_CODE.digits, t('signIn.codeIncomplete', { digits: SIGN_IN_CODE.digits })),
   refusals: ['wrong_code'],
 };
 
-export function CodeStep({ sent, onResend, onBack }) {
-  const secondsToResend = Math.ceil((new Date(sent.resendAt) - useNow()) / SECOND);
+/** `request` is `{ phone, resendAt }`, with the refusal's code as `notSent` if no SMS went out. */
+export function CodeStep({ request, onResend, onBack }) {
+  const { resendAt, notSent } = request;
+  const phone = formatPhone(request.phone);
+  const secondsToResend = Math.ceil((new Date(resendAt) - useNow()) / SECOND);
 
   return (
     <>
+      {notSent && (
+        <Notice tone="warning" className="mb-4">
+          {t(`signIn.notSent.${notSent}`, { phone })}
+        </Notice>
+      )}
       <Form
         fullWidth
-        fields={[{ ...CODE_FIELD, hint: `Sent by SMS to ${formatPhone(sent.phone)}.` }]}
-        submitLabel="Sign in"
-        onSubmit={({ code }) => signIn(sent.phone, code)}
+        fields={[{ ...CODE_FIELD, hint: !notSent && t('signIn.sent', { phone }) }]}
+        submitLabel={t('signIn.title')}
+        onSubmit={({ code }) => signIn(request.phone, code)}
       />
       <div className="mt-3 flex flex-wrap justify-between">
         <Button small variant="quiet" onClick={onBack}>
-          Change number
+          {t('signIn.changeNumber')}
         </Button>
         <Button
           small
@@ -40,7 +50,9 @@ export function CodeStep({ sent, onResend, onBack }) {
           disabled={secondsToResend > 0}
           onClick={() => onResend().catch(toastFailure)}
         >
-          {secondsToResend > 0 ? `Resend in ${secondsToResend} s` : 'Resend code'}
+          {secondsToResend > 0
+            ? t('signIn.resendIn', { seconds: secondsToResend })
+            : t('signIn.resend')}
         </Button>
       </div>
     </>

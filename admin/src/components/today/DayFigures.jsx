@@ -1,6 +1,6 @@
-import { formatMoney } from '@tyari/common/format.js';
 import { CircleSlash, CreditCard, Route, Timer } from 'lucide-react';
-import { counted, formatBalance, formatWait } from '../../utils/format.js';
+import { t } from '../../services/i18n.js';
+import { formatBalance, formatMoney, formatNumber, formatWait } from '../../utils/format.js';
 import { Figures } from '../common/Figures.jsx';
 
 export function DayFigures({ totals }) {
@@ -10,33 +10,33 @@ export function DayFigures({ totals }) {
     <Figures
       figures={[
         {
-          label: 'Rides completed',
-          value: completed,
-          note: `of ${booked} booked, ${cancelled} cancelled`,
+          label: t('today.rides.figure'),
+          value: formatNumber(completed),
+          note: t('today.rides.note', { booked, cancelled }),
           icon: Route,
           tone: 'primary',
         },
         {
-          label: 'Card takings',
+          label: t('today.takings.title'),
           value: formatBalance(totals.takings),
-          note: counted(totals.charges, 'payment'),
+          note: t('today.takings.note', { count: totals.charges }),
           icon: CreditCard,
           tone: 'success',
         },
         {
-          label: 'Median pickup wait',
+          label: t('today.wait.figure'),
           value: waitSeconds === null ? '–' : formatWait(waitSeconds),
           note:
             promisedSeconds === null
-              ? 'from booking to arrival'
-              : `${formatWait(promisedSeconds)} promised`,
+              ? t('today.wait.note')
+              : t('today.wait.notePromised', { wait: formatWait(promisedSeconds) }),
           icon: Timer,
           tone: 'warning',
         },
         {
-          label: 'Lost to no driver',
-          value: noDriver,
-          note: `${formatMoney(totals.lostFares)} in fares`,
+          label: t('today.lost.figure'),
+          value: formatNumber(noDriver),
+          note: t('today.lost.note', { amount: formatMoney(totals.lostFares) }),
           icon: CircleSlash,
           tone: 'danger',
         },

@@ -1,5 +1,6 @@
-import { formatMoney } from '@tyari/common/format.js';
 import { PALETTE } from '@tyari/common/palette.js';
+import { t } from '../../services/i18n.js';
+import { formatBalance } from '../../utils/format.js';
 import { Card } from '../common/Card.jsx';
 import { Chart } from '../common/Chart.jsx';
 import { WaitChart } from './WaitChart.jsx';
@@ -8,35 +9,37 @@ const { primary, success, warning, outline, danger } = PALETTE.light;
 
 const CHARTS = [
   {
-    title: 'Rides',
-    subtitle: 'By the hour of booking',
+    title: t('rides.title'),
+    subtitle: t('today.rides.subtitle'),
     stacked: true,
     series: [
-      { name: 'Completed', colour: primary, value: (hour) => hour.completed },
-      { name: 'Under way', colour: warning, value: (hour) => hour.open },
-      { name: 'Cancelled', colour: outline, value: (hour) => hour.cancelled },
+      { name: t('rides.status.completed'), colour: primary, value: (hour) => hour.completed },
+      { name: t('rides.open'), colour: warning, value: (hour) => hour.open },
+      { name: t('rides.status.cancelled'), colour: outline, value: (hour) => hour.cancelled },
     ],
-    whenEmpty: 'No rides on this day.',
+    whenEmpty: t('today.rides.empty'),
   },
   {
-    title: 'Card takings',
-    subtitle: 'By the hour of payment, less refunds',
-    series: [{ name: 'Takings', colour: success, value: (hour) => Number(hour.takings) }],
-    formatValue: (amount) => formatMoney(amount.toFixed(2)),
-    formatTick: (amount) => `$${amount}`,
-    whenEmpty: 'No card was charged on this day.',
+    title: t('today.takings.title'),
+    subtitle: t('today.takings.subtitle'),
+    series: [
+      { name: t('today.takings.series'), colour: success, value: (hour) => Number(hour.takings) },
+    ],
+    formatValue: (amount) => formatBalance(amount.toFixed(2)),
+    formatTick: (amount) => formatBalance(amount.toFixed(2)).replace(/[.,]00$/, ''),
+    whenEmpty: t('today.takings.empty'),
   },
   {
-    title: 'Pickup wait',
-    subtitle: 'The median, from booking until the car arrived',
+    title: t('today.wait.title'),
+    subtitle: t('today.wait.subtitle'),
     as: WaitChart,
-    whenEmpty: 'No pickups on this day.',
+    whenEmpty: t('today.wait.empty'),
   },
   {
-    title: 'Demand lost',
-    subtitle: 'Bookings that found no driver. Put more cars on in these hours.',
-    series: [{ name: 'No driver', colour: danger, value: (hour) => hour.noDriver }],
-    whenEmpty: 'No booking went without a driver.',
+    title: t('today.lost.title'),
+    subtitle: t('today.lost.subtitle'),
+    series: [{ name: t('rides.status.no_driver'), colour: danger, value: (hour) => hour.noDriver }],
+    whenEmpty: t('today.lost.empty'),
   },
 ];
 
@@ -47,7 +50,7 @@ export function HourCharts({ hours }) {
     <div className="grid gap-4 xl:grid-cols-2">
       {CHARTS.map(({ as: Bars = Chart, title, subtitle, ...chart }) => (
         <Card key={title} title={title} subtitle={subtitle}>
-          <Bars title={`${title} by hour`} rows={rows} {...chart} />
+          <Bars title={t('today.byHour', { title })} rows={rows} {...chart} />
         </Card>
       ))}
     </div>

@@ -1,6 +1,7 @@
-import { formatDate } from '@tyari/common/format.js';
 import { Archive, ArchiveRestore, CarFront, Pencil } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { t } from '../../services/i18n.js';
+import { formatDate } from '../../utils/format.js';
 import { TwoLines } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { Plate } from '../common/Plate.jsx';
@@ -9,11 +10,12 @@ import { Table } from '../common/Table.jsx';
 import { editVehicleForm, restoreVehicle, retireVehicleForm } from './vehicleForms.js';
 
 function VehicleStatus({ vehicle: { retiredAt, onShiftWith } }) {
-  if (retiredAt) return <Pill>Retired {formatDate(retiredAt)}</Pill>;
-  if (!onShiftWith) return <Pill tone="primary">Parked</Pill>;
+  if (retiredAt)
+    return <Pill>{t('vehicles.status.retired', { date: formatDate(retiredAt) })}</Pill>;
+  if (!onShiftWith) return <Pill tone="primary">{t('vehicles.status.parked')}</Pill>;
   return (
     <TwoLines second={onShiftWith}>
-      <Pill tone="success">On the road</Pill>
+      <Pill tone="success">{t('vehicles.status.onTheRoad')}</Pill>
     </TwoLines>
   );
 }
@@ -25,15 +27,19 @@ function VehicleMenu({ vehicle }) {
     <RowMenu
       name={vehicle.plate}
       items={[
-        { label: 'Edit', icon: Pencil, onClick: () => openForm(editVehicleForm(vehicle)) },
+        {
+          label: t('common.edit'),
+          icon: Pencil,
+          onClick: () => openForm(editVehicleForm(vehicle)),
+        },
         vehicle.retiredAt
           ? {
-              label: 'Put back in service',
+              label: t('vehicles.restore.action'),
               icon: ArchiveRestore,
               onClick: () => restoreVehicle(vehicle),
             }
           : {
-              label: 'Retire',
+              label: t('vehicles.retire.action'),
               icon: Archive,
               isDanger: true,
               onClick: () => openForm(retireVehicleForm(vehicle)),
@@ -44,24 +50,31 @@ function VehicleMenu({ vehicle }) {
 }
 
 const COLUMNS = [
-  { header: 'Plate', cell: ({ plate }) => <Plate plate={plate} /> },
-  { header: 'Car', cell: ({ model, colour }) => <TwoLines second={colour}>{model}</TwoLines> },
-  { header: 'Drivers', cell: ({ driverNames }) => driverNames.join(', ') || null },
-  { header: 'Status', cell: (vehicle) => <VehicleStatus vehicle={vehicle} /> },
-  { header: 'Actions', isActions: true, cell: (vehicle) => <VehicleMenu vehicle={vehicle} /> },
+  { header: t('vehicles.field.plate'), cell: ({ plate }) => <Plate plate={plate} /> },
+  {
+    header: t('common.car'),
+    cell: ({ model, colour }) => <TwoLines second={colour}>{model}</TwoLines>,
+  },
+  { header: t('drivers.title'), cell: ({ driverNames }) => driverNames.join(', ') || null },
+  { header: t('common.status'), cell: (vehicle) => <VehicleStatus vehicle={vehicle} /> },
+  {
+    header: t('table.actions'),
+    isActions: true,
+    cell: (vehicle) => <VehicleMenu vehicle={vehicle} />,
+  },
 ];
 
 const BLANK = {
   icon: CarFront,
-  title: 'No vehicles yet',
-  hint: 'Add a car here, then give it to a driver.',
+  title: t('vehicles.empty.title'),
+  hint: t('vehicles.empty.hint'),
 };
 
 export function VehicleTable(props) {
   const openForm = useFormModal();
   return (
     <Table
-      label="Vehicles"
+      label={t('vehicles.title')}
       columns={COLUMNS}
       blank={BLANK}
       onOpen={(vehicle) => openForm(editVehicleForm(vehicle))}

@@ -2,55 +2,57 @@ import { SEATS } from '@tyari/common/city.js';
 import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
+import { t } from '../../services/i18n.js';
 import { requiredText } from '../../utils/rules.js';
 
 const FIELDS = [
   {
     name: 'model',
-    label: 'Make and model',
-    rule: requiredText(OPS_MAX_LENGTH.vehicleModel, 'Enter the make and model.'),
+    label: t('vehicles.field.model'),
+    rule: requiredText(OPS_MAX_LENGTH.vehicleModel, t('vehicles.field.modelMissing')),
   },
   {
     name: 'plate',
-    label: 'Plate',
+    label: t('vehicles.field.plate'),
     half: true,
-    rule: requiredText(OPS_MAX_LENGTH.plate, 'Enter the plate.'),
+    rule: requiredText(OPS_MAX_LENGTH.plate, t('vehicles.field.plateMissing')),
     refusals: ['plate_taken'],
   },
   {
     name: 'colour',
-    label: 'Colour',
+    label: t('vehicles.field.colour'),
     half: true,
-    rule: requiredText(OPS_MAX_LENGTH.colour, 'Enter the colour.'),
+    rule: requiredText(OPS_MAX_LENGTH.colour, t('vehicles.field.colourMissing')),
   },
 ];
 
 export const newVehicleForm = () => ({
-  title: 'Add a vehicle',
-  description: `Riders look for the car by these. Every car is electric and seats ${SEATS} passengers.`,
+  title: t('vehicles.add.title'),
+  description: t('vehicles.add.description', { seats: SEATS }),
   fields: FIELDS,
-  submitLabel: 'Add vehicle',
-  onSubmit: (values) => save(http.post('/ops/vehicles', values), 'Vehicle added.'),
+  submitLabel: t('vehicles.add.action'),
+  onSubmit: (values) => save(http.post('/ops/vehicles', values), t('vehicles.add.done')),
 });
 
 export const editVehicleForm = (vehicle) => ({
-  title: `Edit ${vehicle.plate}`,
+  title: t('common.editNamed', { name: vehicle.plate }),
   fields: FIELDS,
   values: vehicle,
-  submitLabel: 'Save',
-  onSubmit: (values) => save(http.patch(`/ops/vehicles/${vehicle.id}`, values), 'Vehicle saved.'),
+  submitLabel: t('common.save'),
+  onSubmit: (values) =>
+    save(http.patch(`/ops/vehicles/${vehicle.id}`, values), t('vehicles.edit.done')),
 });
 
 export const retireVehicleForm = ({ id, plate, driverNames }) => ({
-  title: `Retire ${plate}?`,
+  title: t('vehicles.retire.title', { plate }),
   description:
     driverNames.length > 0
-      ? `${new Intl.ListFormat('en-GB').format(driverNames)} will need another car to start a shift. Past rides keep this one.`
-      : 'It can no longer be given to a driver. Past rides keep it.',
-  submitLabel: 'Retire vehicle',
+      ? t('vehicles.retire.hasDrivers', { names: driverNames })
+      : t('vehicles.retire.description'),
+  submitLabel: t('vehicles.retire.confirm'),
   isDanger: true,
-  onSubmit: () => save(http.post(`/ops/vehicles/${id}/retire`), 'Vehicle retired.'),
+  onSubmit: () => save(http.post(`/ops/vehicles/${id}/retire`), t('vehicles.retire.done')),
 });
 
 export const restoreVehicle = ({ id }) =>
-  saveAtOnce(http.post(`/ops/vehicles/${id}/restore`), 'Vehicle back in service.');
+  saveAtOnce(http.post(`/ops/vehicles/${id}/restore`), t('vehicles.restore.done'));

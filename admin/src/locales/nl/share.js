@@ -3,7 +3,6 @@ export default {
   untitled: 'Gedeelde rit',
   loading: 'De rit wordt opgezocht…',
   map: 'Kaart van de rit',
-  noMap: 'Deze browser kan de kaart niet tonen.',
   minutes: '{{minutes}} min',
   toPickup: 'tot ophalen',
   toDestination: 'te gaan',

@@ -3,7 +3,6 @@ export default {
   untitled: 'Shared trip',
   loading: 'Finding the trip…',
   map: 'Map of the trip',
-  noMap: 'This browser cannot draw the map.',
   minutes: '{{minutes}} min',
   toPickup: 'to pickup',
   toDestination: 'to go',

@@ -1,0 +1,20 @@
+export default {
+  title: 'Feedback',
+  subtitle: 'What riders said, newest first. Drivers never see it.',
+  rated: 'Rated',
+  followUp: 'Follow-up',
+  stars: 'Stars',
+  anyRating: 'Any rating',
+  handledOrNot: 'Handled or not',
+  handled: 'Handled',
+  notHandled: 'Not handled',
+  handledBy: 'by {{name}}',
+  markHandled: 'Mark handled',
+  markedHandled: 'Feedback marked as handled.',
+  reopen: 'Reopen',
+  reopened: 'Feedback reopened.',
+  empty: {
+    title: 'No feedback yet',
+    hint: 'Riders can rate each trip once they have its receipt.',
+  },
+};

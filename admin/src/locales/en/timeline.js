@@ -1,0 +1,32 @@
+export default {
+  title: 'Timeline',
+  by: {
+    ops: 'By {{name}} (ops)',
+    rider: 'By the rider',
+    driver: 'By the driver',
+  },
+  step: {
+    book: 'Booked',
+    assign: 'Driver assigned',
+    release: 'Driver lost the ride',
+    give_up: 'No driver found',
+    accept: 'On the way',
+    arrive: 'Arrived at the pickup',
+    start: 'Trip started',
+    end: 'Trip ended',
+    card_declined: 'Card declined',
+    pay: 'Paid by card',
+    cancel: 'Cancelled',
+    charge_after_cancel: 'Card charged on the cancelled ride',
+    settle: 'Charge settled',
+    refund: 'Charge refunded',
+    rate: 'Rated',
+    edit_note: 'Pickup note changed',
+  },
+  lostBecause: {
+    declined: 'declined',
+    shift_ended: 'shift ended',
+    silent: 'no signal',
+    unanswered: 'did not answer',
+  },
+};

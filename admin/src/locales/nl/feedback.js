@@ -1,0 +1,20 @@
+export default {
+  title: 'Feedback',
+  subtitle: 'Wat passagiers vonden, nieuwste eerst. Chauffeurs zien dit nooit.',
+  rated: 'Beoordeeld',
+  followUp: 'Opvolging',
+  stars: 'Sterren',
+  anyRating: 'Elke beoordeling',
+  handledOrNot: 'Alles',
+  handled: 'Afgehandeld',
+  notHandled: 'Niet afgehandeld',
+  handledBy: 'door {{name}}',
+  markHandled: 'Afhandelen',
+  markedHandled: 'Feedback afgehandeld.',
+  reopen: 'Heropenen',
+  reopened: 'Feedback heropend.',
+  empty: {
+    title: 'Nog geen feedback',
+    hint: 'Passagiers kunnen een rit beoordelen zodra ze de bon hebben.',
+  },
+};

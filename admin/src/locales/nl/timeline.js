@@ -1,0 +1,32 @@
+export default {
+  title: 'Tijdlijn',
+  by: {
+    ops: 'Door {{name}} (centrale)',
+    rider: 'Door de passagier',
+    driver: 'Door de chauffeur',
+  },
+  step: {
+    book: 'Geboekt',
+    assign: 'Chauffeur toegewezen',
+    release: 'Rit bij chauffeur ingetrokken',
+    give_up: 'Geen chauffeur gevonden',
+    accept: 'Onderweg',
+    arrive: 'Aangekomen bij het ophaalpunt',
+    start: 'Rit gestart',
+    end: 'Rit beëindigd',
+    card_declined: 'Kaart geweigerd',
+    pay: 'Met kaart betaald',
+    cancel: 'Geannuleerd',
+    charge_after_cancel: 'Afgerekend voor de geannuleerde rit',
+    settle: 'Betaling behouden',
+    refund: 'Terugbetaald',
+    rate: 'Beoordeeld',
+    edit_note: 'Bericht voor de chauffeur gewijzigd',
+  },
+  lostBecause: {
+    declined: 'geweigerd',
+    shift_ended: 'dienst gestopt',
+    silent: 'geen signaal',
+    unanswered: 'niet gereageerd',
+  },
+};

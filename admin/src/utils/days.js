@@ -1,4 +1,0 @@
-import { format, isValid, parseISO } from 'date-fns';
-
-export const formatDay = (day, pattern = 'd MMM yyyy') =>
-  isValid(parseISO(day)) ? format(parseISO(day), pattern) : day;
