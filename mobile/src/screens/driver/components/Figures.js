@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Amount } from '../../../components/Amount.js';
 import { Icon } from '../../../components/Icon.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
@@ -14,9 +15,7 @@ export function Figures({ summary }) {
         <Text variant="caption" color="textMuted">
           {t('driver.summary.cardTotal')}
         </Text>
-        <Text variant="h2" color="primary">
-          {format.money(summary.cardTotal)}
-        </Text>
+        <Amount value={summary.cardTotal} variant="h2" color="primary" />
       </Stack>
       <Stack gap="xs">
         <Figure icon="local-taxi" value={t('driver.summary.rides', { count: summary.rides })} />

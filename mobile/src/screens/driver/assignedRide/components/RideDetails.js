@@ -1,13 +1,12 @@
+import { Amount } from '../../../../components/Amount.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Notice } from '../../../../components/Notice.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
-import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
 /** Until the rider is on board the note comes first, since a small phone scrolls. */
 export function RideDetails({ job: { ride, status }, beforePickup }) {
-  const format = useFormat();
   const nameLines = useShortPhone() ? 1 : 2;
   const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
   return (
@@ -18,7 +17,7 @@ export function RideDetails({ job: { ride, status }, beforePickup }) {
             {ride.rider.firstName}
           </Text>
         </Stack>
-        <Text variant="h3">{format.money(ride.fare)}</Text>
+        <Amount value={ride.fare} variant="h3" />
       </Row>
       {beforePickup && note}
       <RouteEnds pickup={ride.pickup} dropoff={ride.dropoff} />

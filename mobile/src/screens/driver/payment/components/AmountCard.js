@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
 import { Stack } from '../../../../components/Layout.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
-import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
 // Large enough for the rider to read from the back seat. Any larger, and it would not fit a line.
@@ -12,7 +12,6 @@ const LARGE_AMOUNT = { style: { fontSize: 56, lineHeight: 64 }, allowFontScaling
 
 export function AmountCard({ ride, due }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const roomy = !useShortPhone();
   return (
     <Card tone={due ? 'primary' : 'neutral'}>
@@ -20,9 +19,12 @@ export function AmountCard({ ride, due }) {
         <Text variant="smallStrong" color="textMuted" centred>
           {t(due ? 'driver.payment.due' : 'driver.payment.fare')}
         </Text>
-        <Text variant={due ? 'display' : 'h2'} centred {...(due && LARGE_AMOUNT)}>
-          {format.money(ride.fare)}
-        </Text>
+        <Amount
+          value={ride.fare}
+          variant={due ? 'display' : 'h2'}
+          centred
+          {...(due && LARGE_AMOUNT)}
+        />
         {due && (
           <Text variant="small" color="textMuted" centred>
             {t('driver.payment.instruction')}

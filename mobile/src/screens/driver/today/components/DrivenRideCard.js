@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { StatusPill } from '../../../../components/Pill.js';
@@ -23,9 +24,13 @@ export function DrivenRideCard({ ride }) {
         <Row spread>
           {/* The time of the payment is the one on the terminal's slip. */}
           <Text variant="bodyStrong">{format.time(payment?.confirmedAt ?? ride.createdAt)}</Text>
-          <Text variant="bodyStrong" color={free ? 'textMuted' : 'text'}>
-            {free ? t('driver.today.notCharged') : format.money(ride.fare)}
-          </Text>
+          {free ? (
+            <Text variant="bodyStrong" color="textMuted">
+              {t('driver.today.notCharged')}
+            </Text>
+          ) : (
+            <Amount value={ride.fare} variant="bodyStrong" />
+          )}
         </Row>
         {/* The places go when the rider's account is erased. */}
         {ride.pickup && <RouteEnds compact pickup={ride.pickup} dropoff={ride.dropoff} />}
