@@ -45,12 +45,31 @@ export default {
     break: { title: 'On a break', message: 'No new rides until you are back.' },
     charging: { title: 'Charging the car', message: 'No new rides until you are done.' },
     unanswered: { title: 'Rides paused', message: 'No new rides until you are back.' },
+    out_of_service: {
+      title: 'Car out of service',
+      message: 'No new rides until dispatch puts it back in service.',
+    },
+    battery: {
+      title: 'Battery too low for rides',
+      message: 'Charge the car. If it shows more than Tyari does, correct the level below.',
+    },
+    handover: {
+      title: 'Time to hand the car over',
+      message: 'No new rides: your hours are over, and a colleague is due.',
+    },
+    position: {
+      title: 'Your position is unclear',
+      message: 'No new rides until it is clear. If this lasts, move to a street under open sky.',
+    },
   },
   car: {
     none: 'No car assigned',
     hours: 'Hours {{start}}–{{end}}',
     noHours: 'No fixed hours yet',
     everyDay: 'Every day',
+    outOfService: 'Out of service',
+    handover:
+      'A colleague is due in this car at {{time}}. You get no ride that would end much later.',
     days: { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat', 7: 'Sun' },
   },
   battery: {
@@ -60,6 +79,11 @@ export default {
     level: 'Battery {{percent}}%',
     unknown: 'Battery level',
     notGiven: 'Not given yet',
+    estimated: 'Estimated from the level given at {{time}}',
+    why: 'Give the battery level, so that you get only rides that the car can finish.',
+    give: 'Give the level',
+    lowTitle: 'Battery at {{percent}}%: plan a charge',
+    lowMessage: 'You get only rides of up to {{distance}}, with the drive to the pickup.',
   },
   summary: {
     thisShift: 'This shift',
@@ -153,6 +177,7 @@ export default {
     title: 'Why cancel this ride?',
     opensIn: 'Possible in {{time}}',
     opensLater: '{{minutes}} min after the rider hears you are there',
+    stopsRides: 'Stops its rides and alerts dispatch',
     needsSignal: 'You need a connection to cancel. Call dispatch if it cannot wait.',
   },
   payment: {
@@ -208,6 +233,7 @@ export default {
     unanswered: 'It was not accepted in time.',
     silent: 'Your phone had stopped sending its location.',
     shift_ended: 'Your shift ended before you accepted it.',
+    out_of_service: 'Dispatch took the car out of service.',
   },
   outbox: {
     waiting: 'Waiting to send',

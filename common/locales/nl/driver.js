@@ -45,12 +45,32 @@ export default {
     break: { title: 'Met pauze', message: 'Geen nieuwe ritten tot je terug bent.' },
     charging: { title: 'Auto laadt op', message: 'Geen nieuwe ritten tot je klaar bent.' },
     unanswered: { title: 'Ritten gepauzeerd', message: 'Geen nieuwe ritten tot je terug bent.' },
+    out_of_service: {
+      title: 'Auto buiten gebruik',
+      message: 'Geen nieuwe ritten tot de centrale hem weer vrijgeeft.',
+    },
+    battery: {
+      title: 'Accu te leeg voor ritten',
+      message: 'Laad de auto op. Geeft hij meer aan dan Tyari, pas dan hieronder de stand aan.',
+    },
+    handover: {
+      title: 'Tijd om de auto over te dragen',
+      message: 'Geen nieuwe ritten: je werktijd is om en een collega neemt de auto over.',
+    },
+    position: {
+      title: 'Je locatie is onduidelijk',
+      message:
+        'Geen nieuwe ritten tot die duidelijk is. Duurt het lang, ga dan naar een straat in de open lucht.',
+    },
   },
   car: {
     none: 'Geen auto toegewezen',
     hours: 'Werktijd {{start}}–{{end}}',
     noHours: 'Nog geen vaste werktijd',
     everyDay: 'Elke dag',
+    outOfService: 'Buiten gebruik',
+    handover:
+      'Om {{time}} neemt een collega deze auto over. Je krijgt geen rit die veel later eindigt.',
     days: { 1: 'ma', 2: 'di', 3: 'wo', 4: 'do', 5: 'vr', 6: 'za', 7: 'zo' },
   },
   battery: {
@@ -60,6 +80,11 @@ export default {
     level: 'Accu {{percent}}%',
     unknown: 'Accustand',
     notGiven: 'Nog niet gemeld',
+    estimated: 'Geschat vanaf de stand van {{time}}',
+    why: 'Meld de accustand, zodat je alleen ritten krijgt die de auto haalt.',
+    give: 'Stand melden',
+    lowTitle: 'Accu op {{percent}}%: plan een laadbeurt',
+    lowMessage: 'Je krijgt alleen ritten tot {{distance}}, het aanrijden meegeteld.',
   },
   summary: {
     thisShift: 'Deze dienst',
@@ -156,6 +181,7 @@ export default {
     title: 'Waarom annuleer je?',
     opensIn: 'Kan over {{time}}',
     opensLater: '{{minutes}} min nadat je aankomst is gemeld',
+    stopsRides: 'Stopt de ritten en waarschuwt de centrale',
     needsSignal:
       'Je hebt verbinding nodig om te annuleren. Bel de centrale als het niet kan wachten.',
   },
@@ -212,6 +238,7 @@ export default {
     unanswered: 'De rit is niet op tijd geaccepteerd.',
     silent: 'Je telefoon stuurde geen locatie meer.',
     shift_ended: 'Je dienst stopte voordat je de rit accepteerde.',
+    out_of_service: 'De centrale heeft de auto buiten gebruik gesteld.',
   },
   outbox: {
     waiting: 'Wacht op verzending',

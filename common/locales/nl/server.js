@@ -34,8 +34,8 @@ export default {
         body: 'Laad de auto op, of verbeter de accustand in Tyari.',
       },
       car_out_of_service: {
-        title: 'Auto buiten dienst',
-        body: 'Geen nieuwe ritten tot de centrale hem weer in dienst stelt.',
+        title: 'Auto buiten gebruik',
+        body: 'Geen nieuwe ritten tot de centrale hem weer vrijgeeft.',
       },
       car_handover: {
         title: 'Tijd om de auto over te dragen',

@@ -17,10 +17,15 @@ const MOVING_METRES_PER_SECOND = 1;
 const toPoint = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
 
 function toFix(reading) {
-  const { heading, speed } = reading.coords;
+  const { heading, speed, accuracy } = reading.coords;
   // At a standstill Android reports north, and iOS reports -1.
   const hasHeading = heading >= 0 && speed >= MOVING_METRES_PER_SECOND;
-  return { ...toPoint(reading), heading: hasHeading ? heading : null, takenAt: reading.timestamp };
+  return {
+    ...toPoint(reading),
+    heading: hasHeading ? heading : null,
+    accuracy,
+    takenAt: reading.timestamp,
+  };
 }
 
 let onShiftFixes;
@@ -66,10 +71,14 @@ export const location = {
   /** Opens this app's page in the phone's settings. */
   openSettings: () => Linking.openSettings(),
 
-  /** Resolves with a recent point. Rejects with location off or refused, or after 20 seconds. */
+  /**
+   * Resolves with a recent point and its `accuracy` in metres. Rejects with location off or refused,
+   * or after 20 seconds.
+   */
   async current() {
-    const known = await Location.getLastKnownPositionAsync(GOOD_ENOUGH);
-    return toPoint(known ?? (await freshReading()));
+    const reading =
+      (await Location.getLastKnownPositionAsync(GOOD_ENOUGH)) ?? (await freshReading());
+    return { ...toPoint(reading), accuracy: reading.coords.accuracy };
   },
 
   /** Calls `listener(point)` as the phone moves, with the app open. Returns a function to stop. */
@@ -94,7 +103,7 @@ export const location = {
     );
   },
 
-  /** Updates that go on with the phone locked. A fix is `{ lat, lng, heading, takenAt }`. */
+  /** Updates that go on with the phone locked. A fix is `{ lat, lng, heading, accuracy, takenAt }`. */
   shift: {
     /** Sets the one async `handler(fixes)`. Call it while the bundle loads. Calls can overlap. */
     onFixes(handler) {

@@ -30,7 +30,7 @@ export function createScriptedServer() {
       case 'shift':
         return { shift: Object.assign(shift, body) };
       case 'location':
-        return { onShift: shift.onShift, onRide: Boolean(current) };
+        return { onShift: shift.onShift, onRide: Boolean(current), doubted: body.accuracy > 200 };
       case 'status':
         return server.moveRide({ status: body.status });
       case 'payment':

@@ -22,6 +22,11 @@ test('a parked car with a fix every second reports every 30 s, and every 5 s on 
   expect(await drive(await startRig({ rideStatus: 'arrived' }), 18 * SECOND)).toEqual([5, 5, 5]);
 });
 
+test('a fix goes with its accuracy, and one that the server doubts is followed in 5 s', async () => {
+  const fix = () => ({ ...fixAt(Date.now()), accuracy: 900 });
+  expect(await drive(await startRig(), 18 * SECOND, { fix })).toEqual([5, 5, 5]);
+});
+
 test('fixes that come a little early are not skipped', async () => {
   const rig = await startRig({ rideStatus: 'en_route' });
   expect(await drive(rig, 18 * SECOND, { everyMs: 4900 })).toEqual([5, 5, 5]);

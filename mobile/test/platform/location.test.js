@@ -9,7 +9,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 const [[taskName, runTask]] = defineTask.mock.calls;
 const reading = (coords) => ({
   timestamp: 7,
-  coords: { latitude: 5.8, longitude: -55.1, ...coords },
+  coords: { latitude: 5.8, longitude: -55.1, accuracy: 12, ...coords },
 });
 
 test('the task hands over fixes, with a heading only for a moving car', async () => {
@@ -24,7 +24,13 @@ test('the task hands over fixes, with a heading only for a moving car', async ()
   await runTask({ data: null, error: { message: 'Location unknown' } });
   await runTask({ data: { locations } });
 
-  const fixes = [90, null, null].map((heading) => ({ lat: 5.8, lng: -55.1, takenAt: 7, heading }));
+  const fixes = [90, null, null].map((heading) => ({
+    lat: 5.8,
+    lng: -55.1,
+    accuracy: 12,
+    takenAt: 7,
+    heading,
+  }));
   expect(handler.mock.calls).toEqual([[fixes]]);
 });
 

@@ -14,15 +14,16 @@ export function createPositionSender({ api, store }) {
   let lastReply = null;
   let sending = false;
 
-  return async ({ lat, lng, heading, takenAt }) => {
+  return async ({ lat, lng, heading, accuracy, takenAt }) => {
     const idle = lastReply?.onRide === false && !selectHasOpenRide(store.getState());
-    const pace = idle ? FIX_EVERY_MS.idle : FIX_EVERY_MS.onRide;
+    // The car gets no rides until another fix agrees with a doubted one.
+    const pace = idle && !lastReply.doubted ? FIX_EVERY_MS.idle : FIX_EVERY_MS.onRide;
     if (sending || Math.abs(takenAt - lastSentAt) < pace - JITTER_MS) return null;
 
     sending = true;
     lastSentAt = takenAt;
     lastReply = await api
-      .post('/driver/location', { lat, lng, heading: heading ?? undefined })
+      .post('/driver/location', { lat, lng, heading: heading ?? undefined, accuracy })
       .catch(() => null);
     sending = false;
     return lastReply;

@@ -85,10 +85,12 @@ export function createShift({
 
     /** Starts a shift, or moves the running one to this phone. */
     async start(batteryPercent) {
-      const { lat, lng } = await location.current().catch((cause) => {
+      const { lat, lng, accuracy } = await location.current().catch((cause) => {
         throw Object.assign(new Error('No position', { cause }), { code: 'no_position' });
       });
-      receive(await api.put('/driver/shift', { onShift: true, lat, lng, batteryPercent }));
+      receive(
+        await api.put('/driver/shift', { onShift: true, lat, lng, accuracy, batteryPercent }),
+      );
     },
 
     /** With no connection, tracking stops now and the server is told later. */

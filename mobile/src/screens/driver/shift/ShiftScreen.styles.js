@@ -25,4 +25,5 @@ export const useStyles = makeStyles(({ radius, size, spacing }) => ({
   fullLevel: { width: '100%' },
 
   car: { padding: spacing.lg },
+  carState: { alignSelf: 'flex-start', marginTop: spacing.xs },
 }));

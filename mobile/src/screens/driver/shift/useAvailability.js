@@ -9,7 +9,7 @@ import {
 import { usePermissions } from '../hooks/usePermissions.js';
 
 /** `ready` if the server can offer this phone a ride, and otherwise the first reason why not. */
-export function useAvailability({ onShift, onOtherPhone, pause }) {
+export function useAvailability({ onShift, onOtherPhone, pause, obstacle }) {
   const online = useOnline();
   const { locationMissing } = usePermissions();
   const ending = useSelector(selectEndingShift);
@@ -23,5 +23,5 @@ export function useAvailability({ onShift, onOtherPhone, pause }) {
   if (hasOpenRide || answerUnsent) return 'closingRide';
   if (pause) return pause;
   if (!online || locationMissing || locationSilent) return 'unreachable';
-  return 'ready';
+  return obstacle ?? 'ready';
 }

@@ -1,5 +1,9 @@
 import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
-import { DRIVER_CANCEL_REASONS, NO_SHOW_REASON } from '@tyari/common/rideStates.js';
+import {
+  CAR_PROBLEM_REASON,
+  DRIVER_CANCEL_REASONS,
+  NO_SHOW_REASON,
+} from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Confirmation } from '../../../../components/ActionDialog.js';
@@ -29,7 +33,7 @@ export function CancelReasons({ ride, onClose }) {
               key={reason}
               role="radio"
               label={t(`ride.cancelReason.${reason}`)}
-              detail={wait}
+              detail={reason === CAR_PROBLEM_REASON ? t('driver.cancel.stopsRides') : wait}
               disabled={Boolean(wait)}
               checked={reason === chosen}
               onPress={() => setChosen(reason)}

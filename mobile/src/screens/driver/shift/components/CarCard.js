@@ -1,10 +1,11 @@
-import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
+import { isBatteryKnown, isBatteryLow } from '@tyari/common/battery.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { DialogRow } from '../../../../components/account/DialogRow.js';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { ListRow } from '../../../../components/ListRow.js';
+import { Pill } from '../../../../components/Pill.js';
 import { Plate } from '../../../../components/Plate.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
@@ -28,6 +29,9 @@ export function CarCard({ shift }) {
             <Text variant="small" color="textMuted">
               {format.colour(vehicle.colour)}
             </Text>
+            {shift.obstacle === 'out_of_service' && (
+              <Pill tone="danger" label={t('driver.car.outOfService')} style={styles.carState} />
+            )}
           </Stack>
           <Plate plate={vehicle.plate} />
         </Row>
@@ -41,17 +45,17 @@ export function CarCard({ shift }) {
   );
 }
 
-function BatteryRow({ shift: { batteryPercent, batteryAt } }) {
+function BatteryRow({ shift }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { update } = useServices().driver.shift;
-  const low = batteryPercent <= LOW_BATTERY_PERCENT;
-  const row = batteryAt
+  const low = isBatteryLow(shift);
+  const row = isBatteryKnown(shift)
     ? {
         icon: low ? 'battery-alert' : 'battery-charging-full',
         tone: low ? 'danger' : 'success',
-        title: t('driver.battery.level', { percent: batteryPercent }),
-        detail: format.dateTime(batteryAt),
+        title: t('driver.battery.level', { percent: shift.batteryPercent }),
+        detail: t('driver.battery.estimated', { time: format.time(shift.batteryAt) }),
       }
     : {
         icon: 'battery-unknown',

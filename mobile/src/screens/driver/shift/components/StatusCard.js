@@ -9,10 +9,12 @@ import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { useTheme } from '../../../../styles/theme/index.js';
+import { CallDispatchButton } from '../../components/CallDispatchButton.js';
 import { usePermissions } from '../../hooks/usePermissions.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
 import { useAvailability } from '../useAvailability.js';
+import { CarNotices } from './CarNotices.js';
 import { ShiftControls } from './ShiftControls.js';
 
 const LOOKS = {
@@ -25,6 +27,10 @@ const LOOKS = {
   break: { icon: PAUSE_ICONS.break, tone: 'warning' },
   charging: { icon: PAUSE_ICONS.charging, tone: 'primary' },
   unanswered: { icon: 'pause', tone: 'danger' },
+  out_of_service: { icon: 'car-repair', tone: 'danger' },
+  battery: { icon: 'battery-alert', tone: 'danger' },
+  handover: { icon: 'swap-horiz', tone: 'warning' },
+  position: { icon: 'gps-not-fixed', tone: 'warning' },
 };
 
 /** Whether rides can come in, and the controls that change that. */
@@ -64,6 +70,8 @@ export function StatusCard({ shift }) {
         />
       )}
       {!shift.vehicle && <Notice tone="warning" message={t('errors.no_vehicle')} />}
+      {availability === 'ready' && <CarNotices shift={shift} />}
+      {availability === 'out_of_service' && <CallDispatchButton />}
       <ShiftControls shift={shift} availability={availability} />
     </Card>
   );

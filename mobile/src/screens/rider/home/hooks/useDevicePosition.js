@@ -46,9 +46,9 @@ export function useDevicePosition() {
     if (access.permission !== 'granted') return void dispatch(positionLost('denied'));
 
     let waiting = true;
-    function report(position) {
+    function report({ lat, lng }) {
       waiting = false;
-      dispatch(positionFound(position));
+      dispatch(positionFound({ lat, lng }));
     }
     location.current().then(
       (position) => waiting && report(position),
