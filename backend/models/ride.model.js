@@ -34,6 +34,7 @@ export function defineRide({ sequelize, sql }) {
     promisedPickupSeconds: DataTypes.INTEGER,
     etaSeconds: DataTypes.INTEGER,
     etaRoutedAt: DataTypes.DATE,
+    approachGeometry: DataTypes.TEXT,
     acceptedOdometerMetres: DataTypes.DOUBLE,
   });
 

@@ -46,12 +46,14 @@ test('the rider hears each fix, and the phone hears that it is on a ride', async
 });
 
 test('the ETA is routed at most every 30 s, to the pickup and then to the destination', async () => {
+  const route = jest.spyOn(world.routeEngine, 'route');
   const drivesTo = jest.spyOn(world.routeEngine, 'drivesTo');
   for (let seconds = 5; seconds <= 60; seconds += 5) {
     world.clock.advance(5 * SECOND);
     await Promise.all([report(1200 - 10 * seconds), report(1200 - 10 * seconds)]);
   }
-  expect(drivesTo).toHaveBeenCalledTimes(2);
+  expect(route).toHaveBeenCalledTimes(2);
+  expect(drivesTo).not.toHaveBeenCalled();
   expect([...new Set((await positionsHeard()).map((fix) => fix.etaSeconds))]).toEqual([
     200, 150, 100,
   ]);
@@ -110,11 +112,11 @@ test("an ETA that was routed while a ride changed hands never shows the new driv
   const [old, next] = [await world.addDriver({ at: TORARICA }), await world.addDriver()];
   const { id } = await (await world.addRider()).book();
   const [oldSocket, nextSocket] = await Promise.all([old.openSocket(), next.openSocket()]);
-  const { drivesTo } = world.routeEngine;
-  jest.spyOn(world.routeEngine, 'drivesTo').mockImplementationOnce(async (...request) => {
+  const { route } = world.routeEngine;
+  jest.spyOn(world.routeEngine, 'route').mockImplementationOnce(async (...request) => {
     await ok(old.post(`/rides/${id}/decline`));
     await nextSocket.next('ride.state');
-    return drivesTo(...request);
+    return route(...request);
   });
 
   world.clock.advance(30 * SECOND);

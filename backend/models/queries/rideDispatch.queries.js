@@ -37,11 +37,14 @@ const ABANDONED = `
   WHERE r.is_open AND r.driver_id IS NOT NULL AND r.status = 'assigned'
     AND (NOT d.on_shift OR v.out_of_service OR r.deadline_at <= $now OR ${IS_SILENT})`;
 
+const CAR_IS_COMING = `r.status IN ('assigned', 'en_route')`;
+
 const CLAIM_ETA = `
   UPDATE rides r SET eta_routed_at = $now FROM quotes q
   WHERE r.id = $rideId AND r.driver_id = $driverId AND q.id = r.quote_id
     AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $routedBefore
-  RETURNING r.version, CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`;
+  RETURNING r.version, ${CAR_IS_COMING} AS "isApproach",
+            CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`;
 
 const SAVE_ETA = `
   UPDATE rides r SET eta_seconds = $seconds FROM drivers d
@@ -49,6 +52,17 @@ const SAVE_ETA = `
     AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
   RETURNING r.id AS "rideId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
             d.last_seen_at AS "recordedAt", r.eta_seconds AS "etaSeconds"`;
+
+const CLAIM_FIRST_APPROACH = `
+  UPDATE rides r SET approach_geometry = '' FROM quotes q, drivers d
+  WHERE r.id = $rideId AND r.driver_id = $driverId AND ${CAR_IS_COMING}
+    AND r.approach_geometry IS NULL AND q.id = r.quote_id
+    AND d.user_id = r.driver_id AND d.last_lat IS NOT NULL
+  RETURNING q.pickup, d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading`;
+
+const SAVE_APPROACH = `
+  UPDATE rides r SET approach_geometry = $geometry
+  WHERE r.id = $rideId AND r.driver_id = $driverId AND ${CAR_IS_COMING}`;
 
 /** The statements behind booking, dispatch, deadlines and ETAs. */
 export const rideDispatchQueries = (sql) => ({
@@ -67,4 +81,12 @@ export const rideDispatchQueries = (sql) => ({
   /** Gives the car's position by now, or nothing if the ride moved on while the engine worked. */
   saveEta: async (rideId, version, seconds) =>
     (await sql(SAVE_ETA, { rideId, version, seconds }))[0],
+
+  /** Gives one server the pickup and the position of a car that has just been assigned. */
+  claimFirstApproach: async ({ rideId, driverId }) =>
+    (await sql(CLAIM_FIRST_APPROACH, { rideId, driverId }))[0],
+
+  /** Saves nothing if that driver stopped coming while the engine worked. */
+  saveApproach: ({ rideId, driverId, geometry }) =>
+    sql(SAVE_APPROACH, { rideId, driverId, geometry }),
 });

@@ -29,6 +29,7 @@ const wholeRides = (condition) => `
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
          r.card_declined_at AS "cardDeclinedAt", r.lost_driver_id AS "lostDriverId",
          r.eta_seconds AS "etaSeconds", q.route_geometry AS "routeGeometry",
+         nullif(r.approach_geometry, '') AS "approachGeometry",
          u.first_name AS "riderName", u.phone AS "riderPhone",
          d.work_phone AS "workPhone", d.last_lat AS "lastLat", d.last_lng AS "lastLng",
          d.last_heading AS "lastHeading", d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",

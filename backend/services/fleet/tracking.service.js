@@ -1,3 +1,4 @@
+import { encodeRoute } from '@tyari/common/geo.js';
 import { ETA_ROUTED_EVERY_MS, SECOND } from '@tyari/common/limits.js';
 import pLimit from 'p-limit';
 import { earlier } from '../../utils/clock.js';
@@ -21,6 +22,24 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
   const limitRouting = pLimit(ETAS_ROUTED_AT_ONCE);
   const etaDueBefore = () => earlier(clock.now(), ETA_ROUTED_EVERY_MS);
 
+  /** The approach is the car's way to the pickup. Saves and announces it, and gives the drive. */
+  async function routeApproach({ rideId, riderId, driverId }, car, pickup) {
+    const drive = await limitRouting(() => roads.trip(car, pickup));
+    if (!drive) return null;
+    await db.Ride.saveApproach({ rideId, driverId, geometry: encodeRoute(drive.points) });
+    // A long line would not fit in a NOTIFY, so each server reads it from the ride.
+    await bus.publish('approach', { rideId, riderId, driverId });
+    return drive;
+  }
+
+  /** Dispatch has supplied the first ETA, so this is the only request of the ride's first 30 s. */
+  async function routeFirstApproach({ id: rideId, riderId, driverId }) {
+    const claim = await db.Ride.claimFirstApproach({ rideId, driverId });
+    if (!claim) return;
+    const { pickup, ...car } = claim;
+    await routeApproach({ rideId, riderId, driverId }, car, pickup);
+  }
+
   async function refreshEta(event) {
     const { rideId } = event.position;
     const leg = await db.Ride.claimEta({
@@ -29,7 +48,10 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
       now: clock.now(),
       routedBefore: etaDueBefore(),
     });
-    const drive = leg && (await limitRouting(() => roads.drive(event.position, leg.target)));
+    if (!leg) return;
+    const drive = leg.isApproach
+      ? await routeApproach({ ...event, rideId }, event.position, leg.target)
+      : await limitRouting(() => roads.drive(event.position, leg.target));
     if (!drive) return;
     const position = await db.Ride.saveEta(rideId, leg.version, drive.seconds);
     if (position) await bus.publish('location', { ...event, position });
@@ -60,6 +82,10 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
     if (isDoubted !== wasDoubted) await bus.publish('shift', { driverId });
     return { onShift, onRide: rideId !== null, ...(isDoubted && { doubted: true }) };
   }
+
+  bus.on('ride', (ride) => {
+    if (ride.status === 'assigned') background.run('approach', () => routeFirstApproach(ride));
+  });
 
   return { recordFix };
 }

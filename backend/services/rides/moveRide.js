@@ -28,6 +28,8 @@ function timeOfTap(ride, now, ageMs = 0) {
 function enterState(ride, { to, stamp }, { happenedAt, recordedAt }) {
   if (stamp) ride[stamp] = happenedAt;
   if (!to) return;
+  // The way to the pickup shows where a driver was, so it goes as soon as they stop coming.
+  if (to !== 'en_route') ride.approachGeometry = null;
   ride.set({
     status: to,
     statusAt: recordedAt,

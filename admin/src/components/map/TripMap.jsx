@@ -1,5 +1,10 @@
 import { toLngLat } from '@tyari/common/geo.js';
-import { boundsAround, pointsOfTrip, routeOverlay } from '@tyari/common/mapLayers.js';
+import {
+  approachOverlay,
+  boundsAround,
+  pointsOfTrip,
+  routeOverlay,
+} from '@tyari/common/mapLayers.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import { Marker } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
@@ -35,8 +40,9 @@ function useTripCamera(trip) {
 }
 
 export function TripMap({ trip, ...map }) {
-  const { pickup, dropoff, routeGeometry, car } = trip;
+  const { pickup, dropoff, routeGeometry, approachGeometry, car } = trip;
   const route = useMemo(() => routeOverlay(routeGeometry, colours), [routeGeometry]);
+  const approach = useMemo(() => approachOverlay(approachGeometry, colours), [approachGeometry]);
   const ends = useMemo(
     () =>
       dotsOverlay('ends', [
@@ -49,6 +55,7 @@ export function TripMap({ trip, ...map }) {
   return (
     <MapView camera={useTripCamera(trip)} {...map}>
       <Overlay overlay={route} />
+      <Overlay overlay={approach} />
       <Overlay overlay={ends} />
       {car && <CarMarker car={car} />}
     </MapView>
