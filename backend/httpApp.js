@@ -42,7 +42,7 @@ export function createHttpApp({
   adminDir,
   extraRoutes,
 }) {
-  const allow = createAccessGuards({
+  const { allow, guardedRouter } = createAccessGuards({
     sessions: services.sessions,
     requestsPerMinute: settings.requestsPerMinute,
   });
@@ -63,7 +63,7 @@ export function createHttpApp({
   app.use(express.json({ limit: LARGEST_JSON_BODY }));
 
   for (const addExtraRoutes of extraRoutes) addExtraRoutes(app);
-  addRoutes(app, { allow, services, baseMap, adminDir });
+  addRoutes(guardedRouter(app), { allow, services, baseMap, adminDir });
 
   app.use(notFound, replyWithError(logger));
   return app;

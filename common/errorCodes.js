@@ -45,6 +45,7 @@ export const ERROR_STATUS = {
   phone_deactivated: 409,
   rider_on_ride: 409,
   own_account: 409,
+  last_manager: 409,
   driver_on_ride: 409,
   shift_running: 409,
   plate_taken: 409,

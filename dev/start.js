@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Joi from 'joi';
 import { PROJECT_ROOT, readServerSettings, readSettings } from '../backend/config/config.js';
 import { runCommand, SetupError } from '../backend/utils/setupError.js';
-import { DRIVER_LOGIN, OPS_LOGIN } from './backend/accounts.js';
+import { DRIVER_LOGIN, LIMITED_OPS_LOGINS, OPS_LOGIN } from './backend/accounts.js';
 import { runBackendAndWatch } from './backendWatcher.js';
 
 const ADMIN_DIR = path.join(PROJECT_ROOT, 'var/dev-admin');
@@ -76,12 +76,16 @@ runCommand(async () => {
   console.log('Bundling the app and the admin. The first time takes a minute…');
   const [appUrl] = await Promise.all([serveApp(appPort, serverUrl), serveAdmin(serverUrl)]);
 
+  const opsLogins = [OPS_LOGIN, ...LIMITED_OPS_LOGINS].map(
+    ({ access, phone }) => `${access}: ${phone}`,
+  );
   console.log(`
 Tyari is running. Codes show in the app and here. Ctrl-C stops everything.
 
   App     ${appUrl}          rider: any mobile number, such as 741 2345
                                          driver: ${DRIVER_LOGIN.phone}
-  Admin   ${serverUrl}/admin/   ops: ${OPS_LOGIN.phone}
+  Admin   ${serverUrl}/admin/
+          ${opsLogins.join(', ')}
   API     ${serverUrl}
 `);
 });

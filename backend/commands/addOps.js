@@ -24,6 +24,7 @@ function readPerson(args) {
   const { value, error } = newAccount.validate({
     phone,
     firstName,
+    access: 'manager',
     convertRider: args.includes(CONVERT_FLAG),
   });
   if (error) throw new SetupError(`${error.message}.\n${USAGE}`);
@@ -51,7 +52,7 @@ runCommand(async () => {
 
   try {
     const { firstName, phone } = await staff.addOps(THE_COMMAND_LINE, person);
-    console.log(`${firstName} can now sign in at /admin/ with ${phone}.`);
+    console.log(`${firstName} can now sign in at /admin/ with ${phone}, as a manager.`);
   } catch (error) {
     throw error instanceof Refusal ? explain(error) : error;
   } finally {

@@ -1,3 +1,5 @@
+import { dayFiguresView } from '../views/figures.view.js';
+
 export const createReportController = ({ alerts, figures, live }) => ({
   async showFleet(req, res) {
     res.json(await live.snapshot());
@@ -8,7 +10,7 @@ export const createReportController = ({ alerts, figures, live }) => ({
   },
 
   async showDay(req, res) {
-    res.json(await figures.ofDay(req.input.day));
+    res.json(dayFiguresView(await figures.ofDay(req.input.day), req.user));
   },
 
   async showPickupTimes(req, res) {

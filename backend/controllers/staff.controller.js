@@ -3,6 +3,7 @@ import { changeOnly, pageOf } from './replies.js';
 
 export const createStaffController = ({ staff }) => ({
   list: pageOf('accounts', staff.listOps),
+  setAccess: changeOnly(staff.setAccess),
   deactivate: changeOnly((actor, { id }) => staff.setOpsActive(actor, id, false)),
   reactivate: changeOnly((actor, { id }) => staff.setOpsActive(actor, id, true)),
 

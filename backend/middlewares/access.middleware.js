@@ -1,3 +1,4 @@
+import { ACCESS_LEVELS, PERMISSIONS } from '@tyari/common/access.js';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../utils/refusal.js';
@@ -5,6 +6,7 @@ import { readOpsCookie } from './opsCookie.js';
 
 // Many riders share one carrier address, and map tiles are counted by address too.
 const USERS_PER_ADDRESS = 20;
+const ROUTER_METHODS = ['get', 'post', 'put', 'patch', 'delete', 'use'];
 
 function sessionToken(req) {
   const bearer = req.headers.authorization?.match(/^Bearer +(\S+)$/i);
@@ -29,10 +31,17 @@ function perMinute(points) {
     });
 }
 
-/** Every route starts with `allow.anyone` or `allow.roles(...)`, which also count the request. */
+/**
+ * Every route starts with one of `allow`'s guards, which also count the request:
+ *
+ *   allow.anyone, allow.signedIn
+ *   allow.roles('rider', 'driver')
+ *   allow.ops('dispatch', { or: ['driver'] })   ops with that permission of common/access.js
+ */
 export function createAccessGuards({ sessions, requestsPerMinute }) {
   const countUser = perMinute(requestsPerMinute);
   const countAddress = perMinute(requestsPerMinute * USERS_PER_ADDRESS);
+  const guards = new Set([anyone]);
 
   async function anyone(req, res, next) {
     req.address = addressOf(req);
@@ -40,19 +49,47 @@ export function createAccessGuards({ sessions, requestsPerMinute }) {
     next();
   }
 
-  const roles =
-    (...allowed) =>
-    async (req, res, next) => {
+  function admit(roles, levels = []) {
+    if (roles.includes('ops')) throw new Error('Ops need a permission: use allow.ops(permission)');
+
+    async function guard(req, res, next) {
       const token = sessionToken(req);
       req.user = token && (await sessions.findUser(token));
       if (!req.user) {
         await countAddress(addressOf(req));
         throw new Refusal('signed_out');
       }
-      await countUser(req.user.id);
-      if (!allowed.includes(req.user.role)) throw new Refusal('forbidden');
+      const { id, role, access } = req.user;
+      await countUser(id);
+      if (!roles.includes(role) && !levels.includes(access)) throw new Refusal('forbidden');
       next();
-    };
+    }
 
-  return { anyone, roles, signedIn: roles('rider', 'driver', 'ops') };
+    guards.add(guard);
+    return guard;
+  }
+
+  function ops(permission, { or: roles = [] } = {}) {
+    if (!PERMISSIONS[permission]) throw new Error(`There is no permission "${permission}"`);
+    return admit(roles, PERMISSIONS[permission]);
+  }
+
+  /** Adds routes to `app`. One that does not start with a guard keeps the server from starting. */
+  function guardedRouter(app) {
+    const adder =
+      (method) =>
+      (path, ...handlers) => {
+        if (!guards.has(handlers.flat()[0])) throw new Error(`${path} must say who may call it`);
+        app[method](path, ...handlers);
+      };
+    return Object.fromEntries(ROUTER_METHODS.map((method) => [method, adder(method)]));
+  }
+
+  const allow = {
+    anyone,
+    signedIn: admit(['rider', 'driver'], ACCESS_LEVELS),
+    roles: (...roles) => admit(roles),
+    ops,
+  };
+  return { allow, guardedRouter };
 }

@@ -2,10 +2,14 @@ import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
 
 const USER_OF_TOKEN = `
-  SELECT u.id, u.phone, u.first_name AS "firstName", u.role, u.language,
+  SELECT u.id, u.phone, u.first_name AS "firstName", u.role, u.access, u.language,
          u.created_at AS "createdAt", s.id AS "sessionId", s.expires_at AS "sessionExpiresAt"
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $tokenHash AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL`;
+
+const LIVE_SESSIONS = `
+  SELECT s.id, u.access FROM sessions s JOIN users u ON u.id = s.user_id
+  WHERE s.id = ANY ($ids) AND s.expires_at > $now`;
 
 export function defineSession({ sequelize, sql }) {
   const Session = sequelize.define('Session', {
@@ -17,5 +21,6 @@ export function defineSession({ sequelize, sql }) {
 
   return Object.assign(Session, {
     findUser: async (tokenHash) => (await sql(USER_OF_TOKEN, { tokenHash }))[0],
+    readLive: (ids, now) => sql(LIVE_SESSIONS, { ids, now }),
   });
 }

@@ -4,7 +4,7 @@ import { selectPage } from './queries/selectPage.js';
 
 const OPS_ACCOUNTS = {
   columns: `
-    id, first_name AS "firstName", phone, created_at AS "createdAt",
+    id, first_name AS "firstName", phone, access, created_at AS "createdAt",
     deactivated_at AS "deactivatedAt"`,
   from: 'users',
   where: ["role = 'ops'"],
@@ -29,6 +29,7 @@ export function defineUser({ sequelize, sql }) {
     phone: DataTypes.TEXT,
     firstName: DataTypes.TEXT,
     role: DataTypes.TEXT,
+    access: DataTypes.TEXT,
     language: DataTypes.TEXT,
     createdAt: DataTypes.DATE,
     deactivatedAt: DataTypes.DATE,

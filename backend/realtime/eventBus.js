@@ -14,7 +14,7 @@ const RETRY_AFTER_MS = SECOND / 2;
  *   ride      { id, version, status, riderId, driverId, pushDue }
  *   location  { riderId, driverId, offRoad, position }
  *   shift     { driverId }
- *   sessions  { userId }, some of whose sessions ended
+ *   sessions  { userId }, some of whose sessions ended, or whose access level changed
  *   service   the areas or the settings changed
  *   resync    { since }, local only: events sent after that time may have been missed
  */

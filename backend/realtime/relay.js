@@ -1,3 +1,4 @@
+import { may } from '@tyari/common/access.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { earlier } from '../utils/clock.js';
@@ -13,12 +14,12 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     const stateFor = (role) => ({ type: 'ride.state', ride: rideView(ride, role) });
     hub.sendToUser(ride.riderId, stateFor('rider'));
     hub.sendToUser(ride.driverId, stateFor('driver'));
-    hub.sendToOps(stateFor('ops'));
+    hub.sendToOps('dispatch', () => stateFor('ops'));
   }
 
   function sendLocation({ riderId, driverId, offRoad, position }) {
     const message = { type: 'driver.location', ...position };
-    hub.sendToOps({ ...message, driverId, offRoad });
+    hub.sendToOps('dispatch', () => ({ ...message, driverId, offRoad }));
     if (!position.rideId || offRoad) return;
     hub.sendToUser(riderId, message);
     hub.sendToUser(driverId, message);
@@ -26,9 +27,11 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
 
   async function sendShift(driverId) {
     if (!hub.isWatching(driverId)) return;
-    const message = { type: 'shift.state', driverId, shift: await shifts.read(driverId) };
+    const shift = await shifts.read(driverId);
+    const message = { type: 'shift.state', driverId, shift };
+    const withoutTakings = { ...message, shift: { ...shift, summary: undefined } };
     hub.sendToUser(driverId, message);
-    hub.sendToOps(message);
+    hub.sendToOps('dispatch', (user) => (may(user, 'books') ? message : withoutTakings));
   }
 
   const sendServiceChanged = () => hub.sendToAll({ type: 'service.changed' });

@@ -1,3 +1,4 @@
+import { ACCESS_LEVELS, PERMISSIONS } from '@tyari/common/access.js';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { SIGNED_OUT_CLOSE_CODE } from '@tyari/common/socketClient.js';
 import { WebSocketServer } from 'ws';
@@ -33,16 +34,16 @@ export function createSocketHub({ server, sessions, clock, background }) {
     closeTimeout: 2 * SECOND,
   });
   const byUser = new Map();
-  const ops = new Set();
+  const byAccess = new Map(ACCESS_LEVELS.map((access) => [access, new Set()]));
 
   function admit(socket, user) {
     const own = byUser.get(user.id) ?? new Set();
     if (own.size >= MOST_SOCKETS_PER_USER) return socket.close(CLOSE.brokeTheRules);
-    socket.sessionId = user.sessionId;
+    Object.assign(socket, { sessionId: user.sessionId, access: user.access });
     byUser.set(user.id, own.add(socket));
-    if (user.role === 'ops') ops.add(socket);
+    byAccess.get(user.access)?.add(socket);
     socket.on('close', () => {
-      ops.delete(socket);
+      byAccess.get(user.access)?.delete(socket);
       own.delete(socket);
       if (own.size === 0) byUser.delete(user.id);
     });
@@ -56,7 +57,7 @@ export function createSocketHub({ server, sessions, clock, background }) {
       if (!user) return socket.close(SIGNED_OUT_CLOSE_CODE);
       admit(socket, user);
       // The session may have ended while it was being looked up.
-      await closeSignedOut([socket]);
+      await closeOutdated([socket]);
     } catch (error) {
       socket.close(CLOSE.serverError);
       throw error;
@@ -92,12 +93,22 @@ export function createSocketHub({ server, sessions, clock, background }) {
     for (const socket of recipients) socket.send((text ??= JSON.stringify(message)));
   }
 
-  async function closeSignedOut(candidates) {
+  /** Sends `messageFor({ access })` to the ops of each level that holds the permission. */
+  function sendToOps(permission, messageFor) {
+    for (const access of PERMISSIONS[permission]) {
+      const recipients = byAccess.get(access);
+      if (recipients.size > 0) send(recipients, messageFor({ access }));
+    }
+  }
+
+  async function closeOutdated(candidates) {
     const signedIn = [...candidates].filter((socket) => socket.sessionId);
     if (signedIn.length === 0) return;
     const live = await sessions.stillLive(signedIn.map((socket) => socket.sessionId));
     for (const socket of signedIn) {
       if (!live.has(socket.sessionId)) socket.close(SIGNED_OUT_CLOSE_CODE);
+      // It reconnects at its new level, and then fetches everything afresh.
+      else if (live.get(socket.sessionId) !== socket.access) socket.close(CLOSE.goingAway);
     }
   }
 
@@ -111,7 +122,7 @@ export function createSocketHub({ server, sessions, clock, background }) {
       else socket.terminate();
       Object.assign(socket, { answered: false, messages: 0 });
     }
-    background.run('session check', () => closeSignedOut(sockets.clients));
+    background.run('session check', () => closeOutdated(sockets.clients));
   }, HEARTBEAT_MS).unref();
 
   server.on('upgrade', (...upgrade) => sockets.handleUpgrade(...upgrade, welcome));
@@ -119,12 +130,14 @@ export function createSocketHub({ server, sessions, clock, background }) {
   return {
     userIds: () => [...byUser.keys()],
     /** Whether a message about these users would reach anyone on this server. */
-    isWatching: (...userIds) => ops.size > 0 || userIds.some((id) => byUser.has(id)),
+    isWatching: (...userIds) =>
+      PERMISSIONS.dispatch.some((access) => byAccess.get(access).size > 0) ||
+      userIds.some((id) => byUser.has(id)),
     sendToUser: (userId, message) => send(byUser.get(userId) ?? [], message),
-    sendToOps: (message) => send(ops, message),
+    sendToOps,
     sendToAll: (message) => byUser.forEach((own) => send(own, message)),
-    checkSessionsOf: (userId) => closeSignedOut(byUser.get(userId) ?? []),
-    checkAllSessions: () => closeSignedOut(sockets.clients),
+    checkSessionsOf: (userId) => closeOutdated(byUser.get(userId) ?? []),
+    checkAllSessions: () => closeOutdated(sockets.clients),
     dropAll,
     close() {
       clearInterval(heartbeat);

@@ -15,7 +15,7 @@ const device = {
 };
 
 export function addAccountRoutes(router, allow, account) {
-  const ops = allow.roles('ops');
+  const managers = allow.ops('manage');
 
   router.get('/me', allow.signedIn, account.show);
   router.patch('/me', allow.signedIn, validate({ body: profile }), account.update);
@@ -27,6 +27,6 @@ export function addAccountRoutes(router, allow, account) {
     account.registerDevice,
   );
 
-  router.get('/ops/deletions', ops, validate({ query: { cursor } }), account.listDeletions);
-  router.post('/ops/deletions/:id/release', ops, validateById(), account.releaseDriver);
+  router.get('/ops/deletions', managers, validate({ query: { cursor } }), account.listDeletions);
+  router.post('/ops/deletions/:id/release', managers, validateById(), account.releaseDriver);
 }

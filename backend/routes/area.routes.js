@@ -12,11 +12,11 @@ const details = Joi.object({
 const newArea = details.fork(['name', 'polygon'], (field) => field.required());
 
 export function addAreaRoutes(router, allow, areas) {
-  const ops = allow.roles('ops');
+  const managers = allow.ops('manage');
 
-  router.get('/ops/areas', ops, areas.list);
-  router.post('/ops/areas', ops, validate({ body: newArea }), areas.create);
-  router.post('/ops/areas/read-file', ops, upload, areas.readFile);
-  router.patch('/ops/areas/:id', ops, validateById(details), areas.update);
-  router.delete('/ops/areas/:id', ops, validateById(), areas.remove);
+  router.get('/ops/areas', allow.ops('dispatch'), areas.list);
+  router.post('/ops/areas', managers, validate({ body: newArea }), areas.create);
+  router.post('/ops/areas/read-file', managers, upload, areas.readFile);
+  router.patch('/ops/areas/:id', managers, validateById(details), areas.update);
+  router.delete('/ops/areas/:id', managers, validateById(), areas.remove);
 }

@@ -20,10 +20,15 @@ const logFilters = {
 const kindOfChoice = { kind: oneOf('drivers', 'vehicles', 'accounts') };
 
 export function addCompanyRoutes(router, allow, company) {
-  const ops = allow.roles('ops');
+  const managers = allow.ops('manage');
 
-  router.get('/ops/settings', ops, company.showSettings);
-  router.patch('/ops/settings', ops, validate({ body: settings }), company.updateSettings);
-  router.get('/ops/log', ops, validate({ query: logFilters }), company.listChanges);
-  router.get('/ops/choices/:kind', ops, validate({ params: kindOfChoice }), company.listChoices);
+  router.get('/ops/settings', managers, company.showSettings);
+  router.patch('/ops/settings', managers, validate({ body: settings }), company.updateSettings);
+  router.get('/ops/log', managers, validate({ query: logFilters }), company.listChanges);
+  router.get(
+    '/ops/choices/:kind',
+    allow.ops('read'),
+    validate({ params: kindOfChoice }),
+    company.listChoices,
+  );
 }

@@ -5,9 +5,9 @@ const page = { ...days, cursor };
 const filters = { ...page, driverId: optionalId, kind: oneOf('charge', 'refund', 'unpaid') };
 
 export function addDayCloseRoutes(router, allow, dayClose) {
-  const ops = allow.roles('ops');
+  const books = allow.ops('books');
 
-  router.get('/ops/day-close', ops, validate({ query: page }), dayClose.listTakings);
-  router.get('/ops/day-close/entries', ops, validate({ query: filters }), dayClose.listEntries);
-  router.get('/ops/day-close.csv', ops, validate({ query: days }), dayClose.exportEntries);
+  router.get('/ops/day-close', books, validate({ query: page }), dayClose.listTakings);
+  router.get('/ops/day-close/entries', books, validate({ query: filters }), dayClose.listEntries);
+  router.get('/ops/day-close.csv', books, validate({ query: days }), dayClose.exportEntries);
 }

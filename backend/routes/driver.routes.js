@@ -49,21 +49,26 @@ const details = Joi.object({
 const newDriver = details.fork(['phone', 'fullName'], (field) => field.required());
 
 export function addDriverRoutes(router, allow, drivers) {
-  const ops = allow.roles('ops');
+  const managers = allow.ops('manage');
 
   router.get('/photos/:id', allow.anyone, validateById(), drivers.showPhoto);
-  router.get('/ops/drivers', ops, validate({ query: filters }), drivers.list);
-  router.post('/ops/drivers', ops, validate({ body: newDriver }), drivers.create);
-  router.get('/ops/drivers/:id', ops, validateById(), drivers.show);
-  router.patch('/ops/drivers/:id', ops, validateById(details), drivers.update);
-  router.post('/ops/drivers/:id/photo', ops, validateById(), upload, drivers.setPhoto);
-  router.delete('/ops/drivers/:id/photo', ops, validateById(), drivers.setPhoto);
-  router.post('/ops/drivers/:id/end-shift', ops, validateById(), drivers.endShift);
+  router.get('/ops/drivers', allow.ops('read'), validate({ query: filters }), drivers.list);
+  router.post('/ops/drivers', managers, validate({ body: newDriver }), drivers.create);
+  router.get('/ops/drivers/:id', allow.ops('read'), validateById(), drivers.show);
+  router.patch('/ops/drivers/:id', managers, validateById(details), drivers.update);
+  router.post('/ops/drivers/:id/photo', managers, validateById(), upload, drivers.setPhoto);
+  router.delete('/ops/drivers/:id/photo', managers, validateById(), drivers.setPhoto);
+  router.post(
+    '/ops/drivers/:id/end-shift',
+    allow.ops('dispatch'),
+    validateById(),
+    drivers.endShift,
+  );
   router.post(
     '/ops/drivers/:id/deactivate',
-    ops,
+    managers,
     validateById({ despiteRide: Joi.boolean() }),
     drivers.deactivate,
   );
-  router.post('/ops/drivers/:id/reactivate', ops, validateById(), drivers.reactivate);
+  router.post('/ops/drivers/:id/reactivate', managers, validateById(), drivers.reactivate);
 }

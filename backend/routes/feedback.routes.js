@@ -17,9 +17,9 @@ const filters = {
 };
 
 export function addFeedbackRoutes(router, allow, feedback) {
-  const ops = allow.roles('ops');
+  const desk = allow.ops('dispatch');
 
   router.post('/rides/:id/rating', allow.roles('rider'), validateCommand(rating), feedback.rate);
-  router.get('/ops/feedback', ops, validate({ query: filters }), feedback.list);
-  router.patch('/ops/feedback/:id', ops, validateById(handling), feedback.setHandled);
+  router.get('/ops/feedback', desk, validate({ query: filters }), feedback.list);
+  router.patch('/ops/feedback/:id', desk, validateById(handling), feedback.setHandled);
 }

@@ -23,11 +23,13 @@ const step = {
 export function addRideRoutes(router, allow, rides) {
   const travellers = allow.roles('rider', 'driver');
   const drivers = allow.roles('driver');
+  const readers = allow.ops('read', { or: ['rider', 'driver'] });
+  const cancellers = allow.ops('dispatch', { or: ['rider', 'driver'] });
 
   router.get('/rides', travellers, validate({ query: page }), rides.list);
   router.get('/rides/current', travellers, rides.showCurrent);
-  router.get('/rides/:id', allow.signedIn, validateById(), rides.show);
-  router.post('/rides/:id/cancel', allow.signedIn, validateCommand(cancellation), rides.cancel);
+  router.get('/rides/:id', readers, validateById(), rides.show);
+  router.post('/rides/:id/cancel', cancellers, validateCommand(cancellation), rides.cancel);
   router.post('/rides/:id/decline', drivers, validateCommand(), rides.decline);
   router.post('/rides/:id/status', drivers, validateCommand(step), rides.advance);
 }

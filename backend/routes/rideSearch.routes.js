@@ -11,8 +11,6 @@ const filters = {
 };
 
 export function addRideSearchRoutes(router, allow, rideSearch) {
-  const ops = allow.roles('ops');
-
-  router.get('/ops/rides', ops, validate({ query: filters }), rideSearch.list);
-  router.get('/ops/rides/:id', ops, validateById(), rideSearch.show);
+  router.get('/ops/rides', allow.ops('dispatch'), validate({ query: filters }), rideSearch.list);
+  router.get('/ops/rides/:id', allow.ops('dispatch'), validateById(), rideSearch.show);
 }

@@ -24,11 +24,11 @@ const details = Joi.object({
 const newVehicle = details.fork(['model', 'plate', 'colour'], (field) => field.required());
 
 export function addVehicleRoutes(router, allow, vehicles) {
-  const ops = allow.roles('ops');
+  const managers = allow.ops('manage');
 
-  router.get('/ops/vehicles', ops, validate({ query: filters }), vehicles.list);
-  router.post('/ops/vehicles', ops, validate({ body: newVehicle }), vehicles.create);
-  router.patch('/ops/vehicles/:id', ops, validateById(details), vehicles.update);
-  router.post('/ops/vehicles/:id/retire', ops, validateById(), vehicles.retire);
-  router.post('/ops/vehicles/:id/restore', ops, validateById(), vehicles.restore);
+  router.get('/ops/vehicles', allow.ops('read'), validate({ query: filters }), vehicles.list);
+  router.post('/ops/vehicles', managers, validate({ body: newVehicle }), vehicles.create);
+  router.patch('/ops/vehicles/:id', managers, validateById(details), vehicles.update);
+  router.post('/ops/vehicles/:id/retire', managers, validateById(), vehicles.retire);
+  router.post('/ops/vehicles/:id/restore', managers, validateById(), vehicles.restore);
 }

@@ -58,14 +58,16 @@ describe('with a ride under way', () => {
   let people, ride, idFor;
 
   beforeEach(async () => {
-    const [rider, driver, ops] = await Promise.all([
+    const [rider, driver, manager, dispatcher, bookkeeper] = await Promise.all([
       world.addRider(),
       world.addDriver(),
       world.addOps(),
+      world.addOps({ access: 'dispatcher' }),
+      world.addOps({ access: 'bookkeeper' }),
     ]);
     const spare = await world.addDriver({ onShift: false });
     const area = await world.db.ServiceArea.findOne();
-    people = { stranger: world.stranger, rider, driver, ops };
+    people = { stranger: world.stranger, rider, driver, manager, dispatcher, bookkeeper };
     await rider.book();
     ride = await driver.driveTo('awaiting_payment');
     const ids = { drivers: spare.id, vehicles: spare.vehicle.id, areas: area.id };

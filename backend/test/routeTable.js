@@ -1,7 +1,10 @@
 import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
 import { FIRST_SERVICE_AREA } from '../migrations/006-first-service-area.js';
 
-const SIGNED_IN = 'rider driver ops';
+const DESK = 'manager dispatcher';
+const BOOKS = 'manager bookkeeper';
+const OPS = 'manager dispatcher bookkeeper';
+const SIGNED_IN = `rider driver ${OPS}`;
 const ANYONE = `stranger ${SIGNED_IN}`;
 
 const point = { lat: TORARICA.lat, lng: TORARICA.lng };
@@ -46,8 +49,8 @@ const ROUTES = {
   'GET /rides': ['rider driver', { cursor: '1' }],
   'GET /rides/current': ['rider driver'],
   'GET /rides/:id': [SIGNED_IN],
-  'GET /rides/:id/receipt.pdf': ['rider ops'],
-  'POST /rides/:id/cancel': [SIGNED_IN, { reason: 'Rain' }],
+  'GET /rides/:id/receipt.pdf': [`rider ${OPS}`],
+  'POST /rides/:id/cancel': [`rider driver ${DESK}`, { reason: 'Rain' }],
 
   'GET /places/recent': ['rider'],
   'GET /me/places': ['rider'],
@@ -69,38 +72,49 @@ const ROUTES = {
   'POST /rides/:id/decline': ['driver'],
   'POST /rides/:id/status': ['driver', { status: 'arrived', ageMs: 0 }],
   'POST /rides/:id/card-declined': ['driver'],
-  'POST /rides/:id/payment': ['driver ops', { amount: '5.00', approvalRef: '1234', ageMs: 0 }],
+  'POST /rides/:id/payment': [`driver ${DESK}`, { amount: '5.00', approvalRef: '1234', ageMs: 0 }],
 
-  'GET /ops/figures': ['ops', { day: days.from }],
-  'GET /ops/day-close': ['ops', { ...days, cursor: '' }],
-  'GET /ops/day-close/entries': ['ops', { ...days, driverId: '', kind: '', cursor: '' }],
-  'GET /ops/day-close.csv': ['ops', days],
-  'GET /ops/rides': ['ops', { ...list, ...days, driverId: '' }],
-  'GET /ops/feedback': ['ops', { ...days, stars: 1, handled: false, driverId: '', cursor: '' }],
-  'PATCH /ops/feedback/:id': ['ops', { handled: true }],
-  'GET /ops/drivers': ['ops', list],
-  'POST /ops/drivers': ['ops', driver],
-  'PATCH /ops/drivers/:id': ['ops', driver],
-  'POST /ops/drivers/:id/deactivate': ['ops', { despiteRide: false }],
-  'GET /ops/vehicles': ['ops', list],
-  'POST /ops/vehicles': ['ops', car],
-  'PATCH /ops/vehicles/:id': ['ops', car],
-  'POST /ops/areas': ['ops', area],
-  'PATCH /ops/areas/:id': ['ops', area],
-  'PATCH /ops/settings': ['ops', { dispatchPhone: '471234', companyName: 'Tyari', etaScale: 1 }],
-  'GET /ops/accounts': ['ops', { cursor: '' }],
-  'POST /ops/accounts': ['ops', { phone: '7410003', firstName: 'Mo', convertRider: false }],
-  'GET /ops/deletions': ['ops', { cursor: '' }],
-  'GET /ops/log': ['ops', { actorId: '', subjectType: '', cursor: '' }],
+  'GET /ops/live': [DESK],
+  'GET /ops/alerts': [DESK],
+  'GET /ops/areas': [DESK],
+  'GET /ops/choices/:kind': [OPS],
+  'GET /ops/pickup-times': [OPS],
+  'GET /ops/figures': [OPS, { day: days.from }],
+  'GET /ops/day-close': [BOOKS, { ...days, cursor: '' }],
+  'GET /ops/day-close/entries': [BOOKS, { ...days, driverId: '', kind: '', cursor: '' }],
+  'GET /ops/day-close.csv': [BOOKS, days],
+  'GET /ops/rides': [DESK, { ...list, ...days, driverId: '' }],
+  'GET /ops/rides/:id': [DESK],
+  'GET /ops/feedback': [DESK, { ...days, stars: 1, handled: false, driverId: '', cursor: '' }],
+  'PATCH /ops/feedback/:id': [DESK, { handled: true }],
+  'GET /ops/drivers': [OPS, list],
+  'GET /ops/drivers/:id': [OPS],
+  'POST /ops/drivers/:id/end-shift': [DESK],
+  'POST /ops/drivers': ['manager', driver],
+  'PATCH /ops/drivers/:id': ['manager', driver],
+  'POST /ops/drivers/:id/deactivate': ['manager', { despiteRide: false }],
+  'GET /ops/vehicles': [OPS, list],
+  'POST /ops/vehicles': ['manager', car],
+  'PATCH /ops/vehicles/:id': ['manager', car],
+  'POST /ops/areas': ['manager', area],
+  'PATCH /ops/areas/:id': ['manager', area],
+  'PATCH /ops/settings': [
+    'manager',
+    { dispatchPhone: '471234', companyName: 'Tyari', etaScale: 1 },
+  ],
+  'GET /ops/accounts': ['manager', { cursor: '' }],
+  'POST /ops/accounts': ['manager', { phone: '7410003', firstName: 'Mo', convertRider: false }],
+  'GET /ops/deletions': ['manager', { cursor: '' }],
+  'GET /ops/log': ['manager', { actorId: '', subjectType: '', cursor: '' }],
 };
 
-/** The app's own routes, each with its entry. One under /ops that takes no fields needs none. */
+/** The app's own routes, each with its entry. A manager's that takes no fields needs none. */
 export const routesOf = (app) =>
   app.router.stack.flatMap(({ route }) => {
     if (!route) return [];
     const [method] = Object.keys(route.methods);
     const name = `${method.toUpperCase()} ${route.path}`;
-    const [roles, fields] = ROUTES[name] ?? (route.path.startsWith('/ops/') ? ['ops'] : []);
+    const [roles, fields] = ROUTES[name] ?? (route.path.startsWith('/ops/') ? ['manager'] : []);
     if (!roles) throw new Error(`${name} is missing from the route table`);
     return { name, method, path: route.path, roles: roles.split(' '), fields };
   });

@@ -1,3 +1,4 @@
+import { may } from '@tyari/common/access.js';
 import { isDriven } from '@tyari/common/rideStates.js';
 
 // Every reply that holds a ride is built here, from a row of models/queries/rideReading.queries.js.
@@ -8,6 +9,12 @@ export function maySeeRide(actor, { riderId, driverId }) {
   if (actor.role === 'driver') return actor.id === driverId;
   return true;
 }
+
+/** Whose fields a user gets: their role's or, for ops who do not dispatch, those of the books. */
+export const audienceOf = (user) =>
+  user.role === 'ops' && !may(user, 'dispatch') ? 'books' : user.role;
+
+const nameOf = (place) => place && { label: place.label };
 
 const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl: row.photoUrl };
 
@@ -48,6 +55,13 @@ const SUMMARY_FIELDS_FOR = {
   rider: (row) => ({ rating: ratingOf(row) }),
   driver: (row) => ({ payment: paymentOf(row) }),
   ops: (row) => ({ rating: ratingOf(row), payment: paymentOf(row) }),
+  // The books get no position, and no typed text, which may hold a number.
+  books: (row) => ({
+    payment: paymentOf(row),
+    pickup: nameOf(row.pickup),
+    dropoff: nameOf(row.dropoff),
+    cancelReason: row.cancelCode,
+  }),
 };
 
 const DETAILS_FOR = {
@@ -66,10 +80,16 @@ const DETAILS_FOR = {
     ...DETAILS_FOR.driver(row),
     rider: { firstName: row.riderName, phone: row.riderPhone },
   }),
+  books: (row) => ({
+    rider: { firstName: row.riderName },
+    cardDeclinedAt: row.cardDeclinedAt,
+    routeGeometry: null,
+    pickupNote: null,
+  }),
 };
 
 /** A ride in a list. */
-export const rideSummaryView = (row, role) => ({
+export const rideSummaryView = (row, audience) => ({
   id: row.id,
   quoteId: row.quoteId,
   riderId: row.riderId,
@@ -91,16 +111,16 @@ export const rideSummaryView = (row, role) => ({
   driver: driverOf(row),
   vehicle: row.vehicle,
   receipt: receiptOf(row),
-  ...SUMMARY_FIELDS_FOR[role](row),
+  ...SUMMARY_FIELDS_FOR[audience](row),
 });
 
-export const rideView = (row, role) => ({
-  ...rideSummaryView(row, role),
+export const rideView = (row, audience) => ({
+  ...rideSummaryView(row, audience),
   routeGeometry: row.routeGeometry,
   pickupNote: row.pickupNote,
   statusAt: row.statusAt,
   deadlineAt: row.deadlineAt,
-  ...DETAILS_FOR[role](row),
+  ...DETAILS_FOR[audience](row),
 });
 
 /** What anyone who holds a "Share trip" link sees: no ids, fare or phone numbers. */

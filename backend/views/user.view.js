@@ -1,8 +1,9 @@
-export const userView = ({ id, phone, firstName, role, language, createdAt }) => ({
+export const userView = ({ id, phone, firstName, role, access, language, createdAt }) => ({
   id,
   phone,
   firstName,
   role,
+  ...(access && { access }),
   language,
   createdAt,
 });

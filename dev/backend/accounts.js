@@ -8,7 +8,11 @@ const driver = (phone, fullName, [model, plate, colour], hours) => ({
   hours,
 });
 
-export const OPS_LOGIN = { phone: '+5978990001', firstName: 'Marlies' };
+export const OPS_LOGIN = { phone: '+5978990001', firstName: 'Marlies', access: 'manager' };
+export const LIMITED_OPS_LOGINS = [
+  { phone: '+5978990005', firstName: 'Orlando', access: 'dispatcher' },
+  { phone: '+5978990006', firstName: 'Sunita', access: 'bookkeeper' },
+];
 export const DRIVER_LOGIN = driver(
   '+5978990002',
   'Ravi Kensmil',
@@ -40,6 +44,7 @@ export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Na
 
 export const SEEDED_PHONES = [
   OPS_LOGIN,
+  ...LIMITED_OPS_LOGINS,
   DRIVER_LOGIN,
   LEAVER,
   TRAINEE,

@@ -5,6 +5,7 @@ import { earlier } from '../../backend/utils/clock.js';
 import {
   DRIVER_LOGIN,
   LEAVER,
+  LIMITED_OPS_LOGINS,
   OPS_LOGIN,
   SAMPLE_RIDERS,
   SIMULATED_DRIVERS,
@@ -15,8 +16,8 @@ import { UNFINISHED_SEED } from './seedCheck.js';
 import { createStandingClock } from './standingClock.js';
 
 async function addPeople(db, createdAt) {
-  const addUser = (role, { phone, firstName }) =>
-    db.User.create({ role, phone, firstName, createdAt });
+  const addUser = (role, { phone, firstName, access }) =>
+    db.User.create({ role, phone, firstName, access, createdAt });
 
   async function addDriver({ phone, fullName, car, hours }) {
     const user = await addUser('driver', { phone, firstName: fullName.split(' ')[0] });
@@ -32,6 +33,7 @@ async function addPeople(db, createdAt) {
     return user;
   }
 
+  for (const login of LIMITED_OPS_LOGINS) await addUser('ops', login);
   await addDriver(DRIVER_LOGIN);
   await (await addDriver(LEAVER)).update({ deletionRequestedAt: createdAt });
   await db.Driver.update({ trainedOn: null }, { where: { userId: (await addDriver(TRAINEE)).id } });

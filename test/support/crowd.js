@@ -9,8 +9,10 @@ export async function addCrowd(database, role, count) {
        SELECT id, token_hash, place + (SELECT count(*) FROM users) AS n
        FROM unnest($1::uuid[], $2::text[]) WITH ORDINALITY AS given (id, token_hash, place)
      ), new_users AS (
-       INSERT INTO users (id, phone, first_name, role, created_at)
-       SELECT id, '+597' || 8100000 + n, initcap($3) || ' ' || n, $3, now() FROM crowd
+       INSERT INTO users (id, phone, first_name, role, access, created_at)
+       SELECT id, '+597' || 8100000 + n, initcap($3) || ' ' || n, $3,
+              CASE $3 WHEN 'ops' THEN 'manager' END, now()
+       FROM crowd
      ), new_cars AS (
        INSERT INTO vehicles (id, model, plate, colour)
        SELECT id, 'BYD Dolphin', 'PE ' || n, 'White' FROM crowd WHERE $3 = 'driver'

@@ -6,8 +6,8 @@ import { openTestSocket } from './socket.js';
 export function createPeople({ url, db, services, clock, settle }) {
   let count = 0;
 
-  async function addUser(role, { firstName, language, phone = `+597${8_100_000 + ++count}` }) {
-    const user = await db.User.create({ phone, role, firstName, language, createdAt: clock.now() });
+  async function addUser(role, { phone = `+597${8_100_000 + ++count}`, ...details }) {
+    const user = await db.User.create({ phone, role, ...details, createdAt: clock.now() });
     const token = await services.sessions.open(user);
     const api = createApiClient(url, token);
     return {
@@ -85,7 +85,8 @@ export function createPeople({ url, db, services, clock, settle }) {
     return { ...driver, fullName, vehicle: vehicle.get(), startShift, driveTo };
   }
 
-  const addOps = (details) => addUser('ops', { firstName: 'Marlies', ...details });
+  const addOps = (details) =>
+    addUser('ops', { firstName: 'Marlies', access: 'manager', ...details });
 
   return { addRider, addDriver, addOps };
 }

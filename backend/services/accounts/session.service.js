@@ -1,5 +1,4 @@
 import { DAY, HOUR } from '@tyari/common/limits.js';
-import { Op } from 'sequelize';
 import { later } from '../../utils/clock.js';
 import { hashSecret, newToken } from '../../utils/secrets.js';
 
@@ -31,24 +30,25 @@ export function createSessionService({ db, bus, clock }) {
     return user;
   }
 
+  /** A map from each session that is still live to its user's access level, if they have one. */
   async function stillLive(sessionIds) {
-    const live = await db.Session.findAll({
-      attributes: ['id'],
-      where: { id: sessionIds, expiresAt: { [Op.gt]: clock.now() } },
-      raw: true,
-    });
-    return new Set(live.map(({ id }) => id));
+    const live = await db.Session.readLive(sessionIds, clock.now());
+    return new Map(live.map(({ id, access }) => [id, access]));
   }
+
+  /** Has every server check the user's open sockets again. */
+  const recheck = (userId, transaction) => bus.publish('sessions', { userId }, transaction);
 
   async function revoke(where, transaction) {
     await db.Session.destroy({ where, transaction });
-    await bus.publish('sessions', { userId: where.userId }, transaction);
+    await recheck(where.userId, transaction);
   }
 
   return {
     open,
     findUser,
     stillLive,
+    recheck,
     signOut: (user) =>
       db.transaction((transaction) => revoke({ userId: user.id, id: user.sessionId }, transaction)),
     revokeAll: (userId, transaction) => revoke({ userId }, transaction),

@@ -1,8 +1,11 @@
+import { may } from '@tyari/common/access.js';
 import { UniqueConstraintError } from 'sequelize';
 import { locked } from '../../models/locks.js';
 import { parseMobile } from '../../utils/phone.js';
 import { Refusal } from '../../utils/refusal.js';
 import { changesBetween } from '../company/opsLog.service.js';
+
+const isActiveManager = (user) => may(user, 'manage') && !user.deactivatedAt;
 
 /** The accounts of drivers and ops, which exist only because someone here made them. */
 export function createStaffService({ db, clock, sessions, opsLog }) {
@@ -30,12 +33,12 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     return holder;
   }
 
-  async function enrol({ phone: typed, firstName, role, convertRider }, transaction) {
+  async function enrol({ phone: typed, firstName, role, access, convertRider }, transaction) {
     const phone = parseMobile(typed).number;
     const rider = await takeFromRider(phone, convertRider, transaction);
     return rider
-      ? rider.update({ role, firstName }, { transaction })
-      : db.User.create({ phone, role, firstName, createdAt: clock.now() }, { transaction });
+      ? rider.update({ role, access, firstName }, { transaction })
+      : db.User.create({ phone, role, access, firstName, createdAt: clock.now() }, { transaction });
   }
 
   /** A driver who tries a new SIM before telling ops becomes a rider. That account then gives way. */
@@ -56,18 +59,23 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     return true;
   }
 
+  function log(actor, action, { user, changes }, transaction) {
+    const details = { label: user.firstName, changes };
+    return opsLog.record(actor, `account.${action}`, { id: user.id, details }, transaction);
+  }
+
   const addOps = (actor, person) =>
     claimingNumber(async (transaction) => {
       const user = await enrol({ ...person, role: 'ops' }, transaction);
-      const details = { label: user.firstName, changes: changesBetween({}, { phone: user.phone }) };
-      await opsLog.record(actor, 'account.created', { id: user.id, details }, transaction);
+      const changes = changesBetween({}, { phone: user.phone, access: user.access });
+      await log(actor, 'created', { user, changes }, transaction);
       return user;
     });
 
-  const setOpsActive = (actor, id, active) =>
+  /** Runs `change(user, transaction)` on an ops account, unless that would leave no manager. */
+  const changeOps = (actor, id, change) =>
     db.transaction(async (transaction) => {
-      if (id === actor.id && !active) throw new Refusal('own_account');
-      // All are locked, so two people who deactivate each other cannot leave the desk empty.
+      // All are locked, so that two managers who step down or remove each other go in turn.
       const everyone = await db.User.findAll({
         where: { role: 'ops' },
         order: ['id'],
@@ -77,10 +85,26 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
         everyone.find((each) => each.id === wanted),
       );
       if (self.deactivatedAt) throw new Refusal('signed_out');
+      if (!may(self, 'manage')) throw new Refusal('forbidden');
       if (!user) throw new Refusal('not_found');
+      await change(user, transaction);
+      if (!everyone.some(isActiveManager)) throw new Refusal('last_manager');
+    });
+
+  const setOpsActive = (actor, id, active) =>
+    changeOps(actor, id, async (user, transaction) => {
+      if (id === actor.id && !active) throw new Refusal('own_account');
       if (!(await setActive(user, active, transaction))) return;
-      const action = active ? 'account.reactivated' : 'account.deactivated';
-      await opsLog.record(actor, action, { id, details: { label: user.firstName } }, transaction);
+      await log(actor, active ? 'reactivated' : 'deactivated', { user }, transaction);
+    });
+
+  const setAccess = (actor, { id, access }) =>
+    changeOps(actor, id, async (user, transaction) => {
+      const changes = changesBetween(user, { access });
+      if (!changes) return;
+      await user.update({ access }, { transaction });
+      await sessions.recheck(id, transaction);
+      await log(actor, 'updated', { user, changes }, transaction);
     });
 
   return {
@@ -90,6 +114,7 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     setActive,
     addOps,
     setOpsActive,
+    setAccess,
     listOps: db.User.readOpsPage,
     opsChoices: db.User.readOpsChoices,
   };

@@ -1,13 +1,13 @@
 import { localDay, momentAt } from '@tyari/common/cityTime.js';
 import { Refusal } from '../../utils/refusal.js';
-import { maySeeRide, rideSummaryView, rideView } from '../../views/ride.view.js';
+import { audienceOf, maySeeRide, rideSummaryView, rideView } from '../../views/ride.view.js';
 
 /** Rides as each user may see them. */
 export function createRideReaderService({ db, clock }) {
   async function read(user, rideId) {
     const row = await db.Ride.read(rideId);
     if (!row || !maySeeRide(user, row)) throw new Refusal('not_found');
-    return rideView(row, user.role);
+    return rideView(row, audienceOf(user));
   }
 
   async function current(user) {

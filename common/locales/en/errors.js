@@ -49,6 +49,7 @@ export default {
   phone_deactivated:
     'This number belongs to {{name}}, who is deactivated. Reactivate that account instead.',
   rider_on_ride: 'The rider with this number is on a ride. Try again when it has ended.',
+  last_manager: 'There must always be a manager. Make someone else a manager first.',
   own_account: 'You cannot deactivate your own account.',
   driver_on_ride: '{{driverName}} has a ride that is still open.',
   shift_running: '{{driverName}} is on shift in this car. End that shift first.',

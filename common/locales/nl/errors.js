@@ -50,6 +50,7 @@ export default {
   phone_deactivated:
     'Dit nummer is van {{name}}, die is gedeactiveerd. Activeer dat account opnieuw.',
   rider_on_ride: 'De passagier met dit nummer maakt nu een rit. Probeer het daarna opnieuw.',
+  last_manager: 'Er moet altijd een manager zijn. Maak eerst iemand anders manager.',
   own_account: 'Je kunt je eigen account niet deactiveren.',
   driver_on_ride: '{{driverName}} heeft nog een open rit.',
   shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
