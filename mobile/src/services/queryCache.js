@@ -10,6 +10,16 @@ const KEPT = 'kept';
 /** A query under such a key is saved on the phone, and can be read with no network. */
 export const keptKey = (...parts) => [KEPT, ...parts];
 
+export const HISTORY_KEY = keptKey('rides');
+
+/** Version 1.0.0 saved History as an infinite query, and a restored query keeps its kind. */
+function moveOldHistory(queryClient) {
+  const queryKey = keptKey('history');
+  const { data, dataUpdatedAt: updatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (data) queryClient.setQueryData(HISTORY_KEY, { pages: data.pages }, { updatedAt });
+  queryClient.removeQueries({ queryKey });
+}
+
 export function createQueryCache({ session, store, crashReporter }) {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -43,7 +53,10 @@ export function createQueryCache({ session, store, crashReporter }) {
           queryKey[0] === KEPT && state.data !== undefined,
       },
     });
-    restored.catch(crashReporter.report).then(() => open && store.dispatch(cacheRestored()));
+    restored
+      .then(() => moveOldHistory(queryClient))
+      .catch(crashReporter.report)
+      .then(() => open && store.dispatch(cacheRestored()));
 
     return () => {
       open = false;

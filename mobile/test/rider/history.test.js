@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { PAGE_SIZE, SECOND } from '@tyari/common/limits.js';
 import { createRig, pass, tap } from './riderRig.js';
@@ -68,4 +69,35 @@ test('a failed refresh is said above the rides, and can be tried again', async (
   rig.backend.answers['GET /rides'] = working;
   await tap('Try again');
   expect(screen.queryByText(/could not be refreshed/)).toBeNull();
+});
+
+test('the History that version 1.0.0 saved opens offline, and is refreshed whole', async () => {
+  addRides(45);
+  const saved = {
+    queryKey: ['kept', 'history'],
+    queryHash: '["kept","history"]',
+    queryType: 'infinite',
+    state: {
+      status: 'success',
+      dataUpdatedAt: Date.now(),
+      data: { pages: [{ rides, nextCursor: null }], pageParams: [null] },
+    },
+  };
+  await AsyncStorage.setItem(
+    'tyari.cache.Anjali',
+    JSON.stringify({
+      buster: '',
+      timestamp: Date.now(),
+      clientState: { mutations: [], queries: [saved] },
+    }),
+  );
+  rig.backend.reachable = false;
+  await rig.launch();
+  expect(storedIds()).toHaveLength(45);
+
+  addRides(1);
+  rig.backend.reachable = true;
+  await pass(10 * SECOND);
+  await tap('History');
+  expect(storedIds()).toEqual(idsOf(rides));
 });

@@ -1,9 +1,8 @@
 import { noop } from '@tanstack/react-query';
 import { DAY } from '@tyari/common/limits.js';
 import { newerRide } from '@tyari/common/rideStates.js';
-import { keptKey } from '../queryCache.js';
+import { HISTORY_KEY } from '../queryCache.js';
 
-const HISTORY_KEY = keptKey('history');
 const MOST_PAGES_AT_ONCE = 5;
 
 const ridesOf = (pages) => pages.flatMap((page) => page.rides);
