@@ -91,7 +91,7 @@ describe('once the trip has ended', () => {
 
     const { body, headers } = await print();
     expect(headers.get('content-type')).toBe('application/pdf');
-    expect(body.toString('latin1')).toMatch(/^%PDF.*Kwitantie TY-0000001/s);
+    expect(body.toString('latin1')).toMatch(/^%PDF.*Bon TY-0000001/s);
   });
 });
 

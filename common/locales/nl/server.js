@@ -48,8 +48,8 @@ export default {
     },
   },
   receipt: {
-    title: 'Kwitantie',
-    number: 'Kwitantienummer',
+    title: 'Bon',
+    number: 'Bonnummer',
     paidAt: 'Betaald op',
     rider: 'Passagier',
     driver: 'Chauffeur',

@@ -24,3 +24,10 @@ test.each(readdirSync(path.join(LOCALES, 'en')))(
     expect(blanksOf(en)).toEqual(expect.arrayContaining(blanksOf(nl)));
   },
 );
+
+test('Dutch has one word for a receipt', () => {
+  const sentences = readdirSync(path.join(LOCALES, 'nl')).flatMap((file) =>
+    flatten(require(path.join(LOCALES, 'nl', file)).default),
+  );
+  expect(sentences.filter(([, sentence]) => /kwitantie/i.test(sentence))).toEqual([]);
+});
