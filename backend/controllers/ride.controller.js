@@ -3,6 +3,7 @@ import { changeRide, commandOf } from './replies.js';
 export const createRideController = ({ assignments, rideReader, rideSteps }) => ({
   advance: changeRide(rideReader, rideSteps.advance),
   cancel: changeRide(rideReader, rideSteps.cancel),
+  editNote: changeRide(rideReader, rideSteps.editNote),
 
   async decline(req, res) {
     await assignments.decline(commandOf(req));

@@ -19,7 +19,7 @@ function checkCancelReason(ride, role, reason, now) {
   }
 }
 
-/** The driver's four buttons, and cancelling. */
+/** The driver's four buttons, cancelling, and the rider's pickup note. */
 export function createRideStepService({ db, clock, carUse, withLockedRide, moveRide }) {
   async function checkOnShift(driverId, transaction) {
     const driver = await db.Driver.findByPk(driverId, locked(transaction));
@@ -62,5 +62,11 @@ export function createRideStepService({ db, clock, carUse, withLockedRide, moveR
       }
     });
 
-  return { advance, cancel };
+  const editNote = (command, { pickupNote = null }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (pickupNote === ride.pickupNote) return;
+      await moveRide(ride, command, { step: 'edit_note', changes: { pickupNote } }, transaction);
+    });
+
+  return { advance, cancel, editNote };
 }
