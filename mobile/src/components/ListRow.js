@@ -19,7 +19,7 @@ export function ListRow({ icon, tone, title, detail, chevron, right, action, onP
           {title}
         </Text>
         {Boolean(detail) && (
-          <Text variant="small" color="textMuted" numberOfLines={2}>
+          <Text variant="small" color="textMuted" numberOfLines={3}>
             {detail}
           </Text>
         )}

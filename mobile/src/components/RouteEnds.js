@@ -17,7 +17,7 @@ export function PlaceName({ place: { label, detail }, compact }) {
     <View style={compact && styles.oneLine}>
       <Text
         variant={compact ? 'smallStrong' : 'bodyStrong'}
-        numberOfLines={compact ? 2 : undefined}
+
         shrinks
       >
         {label}
@@ -75,7 +75,8 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   dot: { width: 14, height: 14, borderWidth: 4, borderRadius: radius.round },
   pickup: { borderColor: colors.success },
   dropoff: { borderColor: colors.primary },
-  oneLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  restOfLine: { flex: 1 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // With less room than this left, the detail gets a line of its own.
+  restOfLine: { flexGrow: 1, flexBasis: 88 },
   words: { paddingVertical: spacing.xs },
 }));

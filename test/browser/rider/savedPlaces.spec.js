@@ -3,7 +3,10 @@ import { tap } from '../../support/phone.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
 import { row, searchFor, test } from './riderPhone.js';
 
-test('a new place never replaces its namesake, and a saved one can be renamed and moved', async ({ rider, riderPhone }) => {
+test('a new place never replaces its namesake, and a saved one can be renamed and moved', async ({
+  rider,
+  riderPhone,
+}) => {
   await rider.post('/me/places', { kind: 'other', name: 'Oma', place: TORARICA });
   const { page } = await riderPhone();
   const name = page.getByRole('textbox', { name: 'Name' });

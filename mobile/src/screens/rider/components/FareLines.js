@@ -3,8 +3,11 @@ import { Amount } from '../../../components/Amount.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 
-/** `lines` are `{ code, amount }`, as on a receipt. */
-export function FareLines({ lines, total }) {
+// An amount that large text pushes to the next line stays in its column.
+const AT_RIGHT = { marginLeft: 'auto' };
+
+/** `lines` are `{ code, amount }`, as on a receipt. Children go under them. */
+export function FareLines({ lines, children }) {
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
@@ -13,13 +16,20 @@ export function FareLines({ lines, total }) {
           <Text variant="small" color="textMuted">
             {t(`ride.fare.${code}`)}
           </Text>
-          <Amount variant="small" value={amount} />
+          <Amount variant="small" value={amount} style={AT_RIGHT} />
         </Row>
       ))}
-      <Row accessible spread>
-        <Text variant="bodyStrong">{t('ride.fare.total')}</Text>
-        <Amount variant="h2" value={total} />
-      </Row>
+      {children}
     </Stack>
+  );
+}
+
+export function FareTotal({ total, style }) {
+  const { t } = useTranslation();
+  return (
+    <Row accessible spread style={style}>
+      <Text variant="bodyStrong">{t('ride.fare.total')}</Text>
+      <Amount variant="h2" value={total} style={AT_RIGHT} />
+    </Row>
   );
 }

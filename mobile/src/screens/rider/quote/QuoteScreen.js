@@ -8,6 +8,7 @@ import { MapScreen } from '../../../components/map/MapScreen.js';
 import { InlineError, Notice } from '../../../components/Notice.js';
 import { useOnline } from '../../../hooks/useOnline.js';
 import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
+import { FareTotal } from '../components/FareLines.js';
 import { MapBackButton } from '../components/MapBackButton.js';
 import { EditableEnds } from './components/EditableEnds.js';
 import { NoQuote } from './components/NoQuote.js';
@@ -36,6 +37,8 @@ export function QuoteScreen({ route }) {
       top={<MapBackButton />}
       footer={
         <>
+          {/* Beside Confirm, where no scrolling or large text can take it out of view. */}
+          {quote && <FareTotal total={quote.total} style={styles.total} />}
           {renewed && <Notice icon="update" message={t('errors.quote_expired')} />}
           {note !== written.note && <Notice icon="edit-note" message={t('rider.note.dropped')} />}
           <InlineError error={refusal} />

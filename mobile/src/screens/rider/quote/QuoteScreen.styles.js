@@ -10,6 +10,7 @@ export const useStyles = makeStyles(({ colors, radius, size, spacing }) => ({
     backgroundColor: colors.background,
   },
   facts: { flexWrap: 'wrap' },
+  total: { marginTop: -spacing.sm, backgroundColor: colors.surface },
   buttons: { alignItems: 'stretch' },
   confirm: { flex: 1 },
 }));

@@ -9,6 +9,8 @@ import { RebookButton } from '../components/RebookButton.js';
 import { RateButton } from './components/RateButton.js';
 import { RideRecord } from './components/RideRecord.js';
 
+const SHARES_ROW = { flexGrow: 1 };
+
 /** A ride from History. Its summary shows at once, offline too; the server adds the route. */
 export function PastRideScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -24,12 +26,12 @@ export function PastRideScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={
         ride && (
-          <Row gap="sm">
-            <Stack grow>
+          <Row gap="sm" spread>
+            <Stack style={SHARES_ROW}>
               <RebookButton ride={ride} />
             </Stack>
             {mayTakeStep('rider', 'rate', ride.status) && !ride.rating && (
-              <Stack grow>
+              <Stack style={SHARES_ROW}>
                 <RateButton ride={ride} />
               </Stack>
             )}

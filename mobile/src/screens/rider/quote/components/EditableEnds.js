@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { Icon } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { EndDot, PlaceName } from '../../../../components/RouteEnds.js';
 import { Touchable } from '../../../../components/Touchable.js';
@@ -37,7 +36,6 @@ function End({ end, ends }) {
         <Stack grow>
           <PlaceName compact place={{ label, detail }} />
         </Stack>
-        <Icon name="edit" size={18} />
       </Row>
     </Touchable>
   );

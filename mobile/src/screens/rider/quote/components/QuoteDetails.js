@@ -53,16 +53,13 @@ export function QuoteDetails({ quote }) {
           </Text>
         </Stack>
       </Row>
-      {roomy && <Divider />}
-      <FareLines
-        lines={FARE_PARTS.map((code) => ({ code, amount: quote[code] }))}
-        total={quote.total}
-      />
       <Row gap="xs" style={styles.facts}>
         {roomy && <Pill tone="neutral" icon="lock" label={t('rider.quote.fixed')} />}
         <Pill tone="neutral" icon="person" label={t('rider.quote.seats', { seats: SEATS })} />
         <Pill tone="neutral" icon="credit-card" label={t('rider.quote.card')} />
       </Row>
+      {roomy && <Divider />}
+      <FareLines lines={FARE_PARTS.map((code) => ({ code, amount: quote[code] }))} />
     </Stack>
   );
 }

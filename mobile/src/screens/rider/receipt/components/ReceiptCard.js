@@ -9,7 +9,7 @@ import { InlineError } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { FareLines } from '../../components/FareLines.js';
+import { FareLines, FareTotal } from '../../components/FareLines.js';
 
 export function ReceiptCard({ receipt }) {
   const { t } = useTranslation();
@@ -35,7 +35,9 @@ export function ReceiptCard({ receipt }) {
         </Stack>
       </Row>
       <Divider />
-      <FareLines lines={receipt.lines} total={receipt.total} />
+      <FareLines lines={receipt.lines}>
+        <FareTotal total={receipt.total} />
+      </FareLines>
       <Divider />
       <Row spread>
         <Stack accessible>

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
 import { Icon } from '../../../../components/Icon.js';
-import { Row, Stack } from '../../../../components/Layout.js';
+import { Row } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { Text } from '../../../../components/Text.js';
 import { useServices } from '../../../../hooks/useServices.js';
@@ -17,13 +17,14 @@ export function SharedLive({ ride }) {
   return (
     <>
       <InlineError error={stop.error} />
-      <Row gap="sm" style={styles.sharing}>
-        <Icon name="podcasts" tone="success" size={20} />
-        <Stack grow>
+      <Row spread gap="none" style={styles.sharing}>
+        <Row gap="sm">
+          <Icon name="podcasts" tone="success" size={20} />
+
           <Text variant="small" color="successText">
             {t('rider.share.live')}
           </Text>
-        </Stack>
+        </Row>
         <Button
           label={t('rider.share.stop')}
           variant="text"
