@@ -14,6 +14,7 @@ import { createRideController } from '../controllers/ride.controller.js';
 import { createRideSearchController } from '../controllers/rideSearch.controller.js';
 import { createShareController } from '../controllers/share.controller.js';
 import { createShiftController } from '../controllers/shift.controller.js';
+import { createSiteController } from '../controllers/site.controller.js';
 import { createStaffController } from '../controllers/staff.controller.js';
 import { createStatusController } from '../controllers/status.controller.js';
 import { createVehicleController } from '../controllers/vehicle.controller.js';
@@ -34,6 +35,7 @@ import { addRideRoutes } from './ride.routes.js';
 import { addRideSearchRoutes } from './rideSearch.routes.js';
 import { addShareRoutes } from './share.routes.js';
 import { addShiftRoutes } from './shift.routes.js';
+import { addSiteRoutes } from './site.routes.js';
 import { addStaffRoutes } from './staff.routes.js';
 import { addStatusRoutes } from './status.routes.js';
 import { addVehicleRoutes } from './vehicle.routes.js';
@@ -49,6 +51,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     bookings,
     companySettings,
     dayClose,
+    deletionByCode,
     deletions,
     drivers,
     feedback,
@@ -97,5 +100,6 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     createCompanyController({ companySettings, opsLog, drivers, vehicles, staff }),
   );
   addMapRoutes(app, allow, createMapController({ baseMap }));
+  addSiteRoutes(app, allow, createSiteController({ areas, auth, companySettings, deletionByCode }));
   addPageRoutes(app, allow, adminDir);
 }

@@ -1,6 +1,7 @@
 import { createAccountService } from './accounts/account.service.js';
 import { createAuthService } from './accounts/auth.service.js';
 import { createDeletionService } from './accounts/deletion.service.js';
+import { createDeletionByCodeService } from './accounts/deletionByCode.service.js';
 import { createErasureService } from './accounts/erasure.service.js';
 import { createSessionService } from './accounts/session.service.js';
 import { createSignInCodeService } from './accounts/signInCode.service.js';
@@ -95,6 +96,7 @@ export function createServices({
 
   // Closing accounts
   const accounts = createAccountService({ db, clock, sessions, shifts });
+  const deletionByCode = createDeletionByCodeService({ db, accounts, signInCodes });
   const erasure = createErasureService({ db, clock });
   const deletions = createDeletionService({ db, clock, opsLog, erasure });
 
@@ -114,6 +116,7 @@ export function createServices({
     carWarnings,
     companySettings,
     dayClose,
+    deletionByCode,
     deletions,
     dispatch,
     drivers,

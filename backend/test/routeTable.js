@@ -25,6 +25,11 @@ const driver = {
 
 /** Each route as [who may call it, a sound body or query]. The guard tests fail if one is missing. */
 const ROUTES = {
+  'GET /': [ANYONE],
+  'GET /privacy': [ANYONE],
+  'GET /delete-account': [ANYONE],
+  'POST /delete-account': [ANYONE, { phone: '7410009', code: login.code }],
+  'GET /site/:file': [ANYONE],
   'GET /health': [ANYONE],
   'GET /service': [ANYONE],
   'GET /admin': [ANYONE],

@@ -1,7 +1,9 @@
 import { createI18n } from '@tyari/common/i18n.js';
 import en from '@tyari/common/locales/en/server.js';
+import enSite from '@tyari/common/locales/en/site.js';
 import nl from '@tyari/common/locales/nl/server.js';
+import nlSite from '@tyari/common/locales/nl/site.js';
 
-const i18n = createI18n({ en, nl });
+const i18n = createI18n({ en: { ...en, site: enSite }, nl: { ...nl, site: nlSite } });
 
 export const translatorFor = (language) => i18n.getFixedT(language);

@@ -4,8 +4,9 @@ import { locked } from '../../models/locks.js';
 import { earlier, later } from '../../utils/clock.js';
 
 // A backup made just before an erasure must itself be gone within the promised time.
-const BACKUPS_KEPT_DAYS = 7;
-const DRIVER_RECORD_HELD_MS = (ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1) * DAY;
+export const BACKUPS_KEPT_DAYS = 7;
+export const DRIVER_RECORD_HELD_MS = (ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1) * DAY;
+export const LEFTOVERS_KEPT_MS = DAY;
 
 const ERASED_DRIVER = {
   fullName: null,
@@ -79,7 +80,7 @@ export function createErasureService({ db, clock }) {
 
   /** Codes stay a day, because the daily SMS caps count them. */
   async function sweepLeftovers() {
-    const yesterday = earlier(clock.now(), DAY);
+    const yesterday = earlier(clock.now(), LEFTOVERS_KEPT_MS);
     const dayOld = { where: { createdAt: { [Op.lt]: yesterday } } };
     await db.SignInCode.destroy(dayOld);
     await db.PushTicket.destroy(dayOld);

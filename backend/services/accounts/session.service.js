@@ -3,7 +3,7 @@ import { later } from '../../utils/clock.js';
 import { hashSecret, newToken } from '../../utils/secrets.js';
 
 /** How long a session lasts unused. */
-const IDLE_LIFE_MS = { rider: 180 * DAY, driver: 30 * DAY, ops: DAY };
+export const IDLE_LIFE_MS = { rider: 180 * DAY, driver: 30 * DAY, ops: DAY };
 const RENEW_EVERY_MS = HOUR;
 
 export function createSessionService({ db, bus, clock }) {

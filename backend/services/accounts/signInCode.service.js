@@ -91,8 +91,8 @@ export function createSignInCodeService({ db, clock, logger, smsLimits, smsSende
     return later(stored.createdAt, resendAfterMs);
   }
 
-  /** Spends the code, or refuses. A wrong guess counts against every code that it could have hit. */
-  async function redeem(phone, code) {
+  /** Refuses a wrong code. A wrong guess counts against every code that it could have hit. */
+  async function verify(phone, code, { spend }) {
     // The refusal is thrown only after the commit, or the count of guesses would roll back.
     const refusal = await db.transaction(async (transaction) => {
       const unexpired = await db.SignInCode.findAll({
@@ -107,7 +107,7 @@ export function createSignInCodeService({ db, clock, logger, smsLimits, smsSende
 
       const where = { id: unexpired.map(({ id }) => id) };
       if (live.some((stored) => stored.codeHash === hashCode(phone, code))) {
-        await expire(where, transaction);
+        if (spend) await expire(where, transaction);
         return null;
       }
       await db.SignInCode.increment('attempts', { where, transaction });
@@ -119,5 +119,9 @@ export function createSignInCodeService({ db, clock, logger, smsLimits, smsSende
     if (refusal) throw refusal;
   }
 
-  return { send, redeem };
+  return {
+    send,
+    redeem: (phone, code) => verify(phone, code, { spend: true }),
+    check: (phone, code) => verify(phone, code, { spend: false }),
+  };
 }

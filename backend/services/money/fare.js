@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import { translatorFor } from '../../utils/translate.js';
 
-const HAILING_FEE = Big('1.50');
-const PER_KM = Big('1.65');
-const MINIMUM_FARE = Big('5.00');
+export const HAILING_FEE = Big('1.50');
+export const PER_KM = Big('1.65');
+export const MINIMUM_FARE = Big('5.00');
 
 const toHundredths = (decimal) => decimal.round(2, Big.roundHalfUp);
 

@@ -7,7 +7,7 @@ import { translatorFor } from '../../utils/translate.js';
 import { pushesFor } from './ridePushes.js';
 
 // "Your driver has arrived" does harm if it turns up long after.
-const PUSH_LIFE_MS = 5 * MINUTE;
+export const PUSH_LIFE_MS = 5 * MINUTE;
 const RECEIPTS_READY_AFTER_MS = 15 * MINUTE;
 
 export function createPushService({ db, bus, clock, background, pushSender }) {

@@ -1,0 +1,23 @@
+import { parseMobile } from '../../utils/phone.js';
+import { Refusal } from '../../utils/refusal.js';
+
+/** Deleting an account without the app, for whoever can read the texts sent to its number. */
+export function createDeletionByCodeService({ db, accounts, signInCodes }) {
+  /**
+   * Tells whether the number had an account. The code is not spent, so that a form sent twice, or
+   * again after a lost reply, gets the same answer.
+   */
+  async function request({ phone: typed, code }) {
+    const phone = parseMobile(typed).number;
+    await signInCodes.check(phone, code);
+    const user = await db.User.findByPhone(phone);
+    // A closed account keeps its number until it is erased.
+    if (!user) return (await db.User.count({ where: { phone } })) > 0;
+    if (user.deactivatedAt) throw new Refusal('account_deactivated');
+    if (user.role === 'ops') throw new Refusal('forbidden');
+    await accounts.requestDeletion(user);
+    return true;
+  }
+
+  return { request };
+}

@@ -1,0 +1,185 @@
+export default {
+  languageName: 'English',
+  callDispatch: 'Call dispatch',
+  home: {
+    title: 'Electric rides in Paramaribo, at a fixed fare',
+    intro:
+      'A private car for up to {{seats}} people, with one of our own drivers. You know the fare before you book.',
+    call: 'For a question about a ride, or something left in the car.',
+    fare: {
+      title: 'The fare',
+      hailingFee: 'Hailing fee',
+      perKm: 'Per kilometre',
+      minimum: 'Minimum fare',
+      example:
+        'A ride of {{exampleKm}} km costs {{exampleFare}}, whatever the traffic or the hour. Amounts are in US dollars.',
+    },
+    how: {
+      title: 'How it works',
+      steps: [
+        'Sign in to the Tyari app with your mobile number.',
+        'Say where you are going, see the fare and confirm.',
+        'Follow your car on the map, and pay by card in the car.',
+      ],
+    },
+    area: {
+      title: 'Where we drive',
+      rule: 'A ride starts and ends inside our service area: {{areas}}.',
+      picture: 'The outline of the service area',
+      includes: 'It includes {{names}}.',
+      none: 'We are not taking rides at the moment. Please look again later.',
+    },
+  },
+  deletion: {
+    title: 'Delete your account',
+    intro:
+      'Delete your Tyari account here, without the app. All you need is the phone that gets your texts.',
+    call: 'If you no longer have your number, or need help.',
+    phone: {
+      label: 'Phone number',
+      hint: 'We will text you a code. For a number outside Suriname, start with + and the country code.',
+      invalid: 'Enter your mobile number, such as 741 2345.',
+      submit: 'Send code',
+    },
+    code: {
+      label: '{{digits}}-digit code',
+      hint: 'Enter the code from the SMS to {{phone}}. Deleting cannot be undone.',
+      invalid: 'Enter the {{digits}} digits from the SMS.',
+      submit: 'Delete my account',
+      resend: 'Resend code',
+      changeNumber: 'Change number',
+    },
+    deleted: {
+      title: 'Your account is closed',
+      text: 'You are signed out everywhere. Your personal data will be removed within {{erasedWithinDays}} days.',
+    },
+    noAccount: {
+      title: 'There is nothing to delete',
+      text: '{{phone}} has no Tyari account.',
+    },
+    effects: {
+      title: 'What deleting does',
+      items: [
+        'You are signed out on every phone at once. A ride in progress has to end first.',
+        'Your name, number, places, routes, notes and feedback are removed within {{erasedWithinDays}} days, from backups too. So are a driver’s photo and staff details.',
+        'Receipts stay in our books with their amount, distance and time, but without your name or places.',
+        'If you sign in again, you get a new, empty account.',
+      ],
+    },
+  },
+  privacy: {
+    title: 'Privacy notice',
+    intro:
+      'What Tyari keeps about you, who sees it and for how long. We sell no data, show no advertising and never store your card number.',
+    responsible: 'Responsible for your data: {{company}}.',
+    kept: 'How long:',
+    deleteWithoutApp: 'Delete your account without the app',
+    call: 'To ask what we hold about you, to have it corrected, or to complain.',
+    sections: [
+      {
+        title: 'What we keep',
+        items: [
+          {
+            name: 'Your account',
+            text: 'Your mobile number, first name, language and saved places, so that you can sign in and book.',
+            kept: 'until you delete your account.',
+          },
+          {
+            name: 'Your rides',
+            text: 'The pickup, destination, route, times and fare, your note to the driver, why a ride was cancelled, and your rating and feedback. We need them to drive you and to handle complaints.',
+            kept: 'until you delete your account. A fare that you asked for but did not book is gone within {{leftoverDays}} days.',
+          },
+          {
+            name: 'Payments and receipts',
+            text: 'You pay on the card terminal in the car. We record the amount, the time and the short approval reference on the slip.',
+            kept: 'for our books, with no end date. After you delete your account they hold no name, number or places.',
+          },
+          {
+            name: 'A rider’s location',
+            text: 'If you allow it, the app uses your location while it is open, to suggest a pickup, nearby places and the wait for a car. You can book without it.',
+            kept: 'only as the pickup of a ride or fare, or as a place that you save. Searches are not stored.',
+          },
+          {
+            name: 'A driver’s location',
+            text: 'During a shift the app sends your position, also in the background and with the phone locked, so that we can give you nearby rides and show riders their car. It stops when the shift ends.',
+            kept: 'only the latest position, until the shift ends.',
+          },
+          {
+            name: 'A driver’s staff details',
+            text: 'Your full name, photo, work number, car, hours, latest shift, and vetting and training dates.',
+            kept: 'until your account is deleted.',
+          },
+          {
+            name: 'Signing in',
+            text: 'For each code we note the number and the IP address that asked for it, to stop abuse. For each signed-in phone we keep a session and its address for notifications.',
+            kept: 'code requests for up to {{leftoverDays}} days. A session until you sign out, or leave it unused for {{riderSessionDays}} days ({{driverSessionDays}} for a driver).',
+          },
+          {
+            name: 'On your phone',
+            text: 'The app stores your profile, places and rides, so that it opens without a signal. These pages set no cookies.',
+            kept: 'until you sign out.',
+          },
+        ],
+      },
+      {
+        title: 'Who sees it',
+        items: [
+          {
+            name: 'Your driver',
+            text: 'Your first name, pickup, destination, note and fare. Not your number, rating or feedback.',
+          },
+          {
+            name: 'A driver’s rider',
+            text: 'The driver’s name, photo and car and, during the ride, their position and work number.',
+          },
+          {
+            name: 'Anyone you share a trip with',
+            text: 'Your first name, the route, the driver, the car and its position, until the ride ends or you stop sharing.',
+          },
+          {
+            name: 'Our operations staff',
+            text: 'Names, numbers, rides, payments and feedback, and where the cars on shift are.',
+          },
+        ],
+      },
+      {
+        title: 'Other companies',
+        items: [
+          {
+            name: 'Text messages',
+            text: 'Our SMS provider and your phone company get your number and the text, to deliver it.',
+            kept: 'as their own terms say.',
+          },
+          {
+            name: 'The map: Mapbox (United States)',
+            text: 'Mapbox’s software draws the map in the app. Streets, searches and routes come from our own server, and we switch Mapbox’s location reporting off. Mapbox still gets your IP address, the kind of phone and a random identifier, to count its users.',
+            kept: 'as its policy at mapbox.com/legal/privacy says.',
+          },
+          {
+            name: 'Crash reports: Sentry (United States)',
+            text: 'When the app fails, Sentry gets the error, details of the phone and the app, and a random identifier of the installation. We leave out your name, number and location, and your IP address is not added to the report.',
+            kept: 'up to 90 days.',
+          },
+          {
+            name: 'Notifications: Expo, Apple and Google (United States)',
+            text: 'A notification goes through Expo and then Apple or Google. They get its text, which can hold a driver’s name and plate, and they keep an address for your phone.',
+            kept: 'Expo holds the text only while passing it on. We tell Apple and Google to drop one that is not delivered within {{pushMinutes}} minutes.',
+          },
+        ],
+      },
+      {
+        title: 'Your choices',
+        items: [
+          {
+            name: 'Changing your data',
+            text: 'Change your name, language and saved places under Account in the app. Switch location or notifications off in your phone’s settings.',
+          },
+          {
+            name: 'Deleting your account',
+            text: 'Delete it under Account in the app, or with the button below. A rider’s personal data is erased within the hour, and a driver’s after {{driverRecordDays}} days at most. Backups last {{backupDays}} days, so no copy of ours is left after {{erasedWithinDays}} days. A ride’s times, distance, fare and stars stay, without your name.',
+          },
+        ],
+      },
+    ],
+  },
+};

@@ -1,0 +1,185 @@
+export default {
+  languageName: 'Nederlands',
+  callDispatch: 'Bel de centrale',
+  home: {
+    title: 'Elektrische ritten in Paramaribo, voor een vaste prijs',
+    intro:
+      'Een privérit voor maximaal {{seats}} personen, met een van onze eigen chauffeurs. Je weet de prijs voordat je boekt.',
+    call: 'Voor een vraag over een rit, of als je iets in de auto hebt laten liggen.',
+    fare: {
+      title: 'De ritprijs',
+      hailingFee: 'Starttarief',
+      perKm: 'Per kilometer',
+      minimum: 'Minimumprijs',
+      example:
+        'Een rit van {{exampleKm}} km kost {{exampleFare}}, hoe druk of laat het ook is. Bedragen zijn in Amerikaanse dollars.',
+    },
+    how: {
+      title: 'Zo werkt het',
+      steps: [
+        'Log met je mobiele nummer in op de Tyari-app.',
+        'Zeg waar je heen wilt, bekijk de prijs en bevestig.',
+        'Volg je auto op de kaart en betaal met je betaalkaart in de auto.',
+      ],
+    },
+    area: {
+      title: 'Waar we rijden',
+      rule: 'Een rit begint en eindigt in ons servicegebied: {{areas}}.',
+      picture: 'De omtrek van het servicegebied',
+      includes: 'Daarin liggen onder meer {{names}}.',
+      none: 'We nemen op dit moment geen ritten aan. Kijk later nog eens.',
+    },
+  },
+  deletion: {
+    title: 'Je account verwijderen',
+    intro:
+      'Verwijder hier je Tyari-account, zonder de app. Je hebt alleen de telefoon nodig waarop je sms ontvangt.',
+    call: 'Als je je nummer niet meer hebt, of hulp nodig hebt.',
+    phone: {
+      label: 'Telefoonnummer',
+      hint: 'We sturen je een code per sms. Begin een nummer buiten Suriname met + en de landcode.',
+      invalid: 'Vul je mobiele nummer in, zoals 741 2345.',
+      submit: 'Code versturen',
+    },
+    code: {
+      label: 'Code van {{digits}} cijfers',
+      hint: 'Vul de code in uit de sms aan {{phone}}. Verwijderen kan niet ongedaan worden gemaakt.',
+      invalid: 'Vul de {{digits}} cijfers uit de sms in.',
+      submit: 'Verwijder mijn account',
+      resend: 'Nieuwe code',
+      changeNumber: 'Nummer wijzigen',
+    },
+    deleted: {
+      title: 'Je account is gesloten',
+      text: 'Je bent overal uitgelogd. Je persoonsgegevens worden binnen {{erasedWithinDays}} dagen gewist.',
+    },
+    noAccount: {
+      title: 'Er is niets te verwijderen',
+      text: '{{phone}} heeft geen Tyari-account.',
+    },
+    effects: {
+      title: 'Wat verwijderen doet',
+      items: [
+        'Je wordt meteen op elke telefoon uitgelogd. Een lopende rit moet eerst afgelopen zijn.',
+        'Je naam, nummer, adressen, routes, notities en opmerkingen worden binnen {{erasedWithinDays}} dagen gewist, ook uit back-ups. Dat geldt ook voor de foto en personeelsgegevens van een chauffeur.',
+        'Bonnen blijven in onze boekhouding met bedrag, afstand en tijd, maar zonder je naam of adressen.',
+        'Log je opnieuw in, dan krijg je een nieuw, leeg account.',
+      ],
+    },
+  },
+  privacy: {
+    title: 'Privacyverklaring',
+    intro:
+      'Wat Tyari over je bewaart, wie het ziet en hoe lang. We verkopen geen gegevens, tonen geen reclame en bewaren nooit je kaartnummer.',
+    responsible: 'Verantwoordelijk voor je gegevens: {{company}}.',
+    kept: 'Hoe lang:',
+    deleteWithoutApp: 'Je account verwijderen zonder de app',
+    call: 'Om te vragen wat we over je bewaren, het te laten verbeteren of een klacht in te dienen.',
+    sections: [
+      {
+        title: 'Wat we bewaren',
+        items: [
+          {
+            name: 'Je account',
+            text: 'Je mobiele nummer, voornaam, taal en opgeslagen adressen, zodat je kunt inloggen en boeken.',
+            kept: 'tot je je account verwijdert.',
+          },
+          {
+            name: 'Je ritten',
+            text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie voor de chauffeur, waarom een rit is geannuleerd, en je beoordeling en opmerkingen. Die hebben we nodig om je te vervoeren en klachten te behandelen.',
+            kept: 'tot je je account verwijdert. Een prijs die je opvroeg maar niet boekte, is binnen {{leftoverDays}} dagen weg.',
+          },
+          {
+            name: 'Betalingen en bonnen',
+            text: 'Je betaalt op de betaalautomaat in de auto. We noteren het bedrag, het tijdstip en de korte goedkeuringscode op de slip.',
+            kept: 'voor onze boekhouding, zonder einddatum. Na het verwijderen van je account staan er geen naam, nummer of adressen meer in.',
+          },
+          {
+            name: 'De locatie van een passagier',
+            text: 'Als je het toestaat, gebruikt de app je locatie zolang hij open is, voor een ophaalpunt, plekken in de buurt en de wachttijd. Boeken kan ook zonder.',
+            kept: 'alleen als ophaalpunt van een rit of prijs, of als adres dat je opslaat. Zoekopdrachten bewaren we niet.',
+          },
+          {
+            name: 'De locatie van een chauffeur',
+            text: 'Tijdens een dienst stuurt de app je positie door, ook op de achtergrond en met de telefoon vergrendeld. Zo geven we je ritten in de buurt en zien passagiers hun auto. Het stopt als de dienst eindigt.',
+            kept: 'alleen de laatste positie, tot de dienst eindigt.',
+          },
+          {
+            name: 'De personeelsgegevens van een chauffeur',
+            text: 'Je volledige naam, foto, werknummer, auto, werktijden, laatste dienst en de data van je screening en training.',
+            kept: 'tot je account is verwijderd.',
+          },
+          {
+            name: 'Inloggen',
+            text: 'Bij elke code noteren we het nummer en het IP-adres dat erom vroeg, tegen misbruik. Van elke ingelogde telefoon bewaren we een sessie en het adres voor meldingen.',
+            kept: 'codeverzoeken hoogstens {{leftoverDays}} dagen. Een sessie tot je uitlogt, of haar {{riderSessionDays}} dagen niet gebruikt ({{driverSessionDays}} voor een chauffeur).',
+          },
+          {
+            name: 'Op je telefoon',
+            text: 'De app bewaart je profiel, adressen en ritten, zodat hij ook zonder bereik opent. Deze pagina’s plaatsen geen cookies.',
+            kept: 'tot je uitlogt.',
+          },
+        ],
+      },
+      {
+        title: 'Wie het ziet',
+        items: [
+          {
+            name: 'Je chauffeur',
+            text: 'Je voornaam, ophaalpunt, bestemming, notitie en ritprijs. Niet je nummer, beoordeling of opmerkingen.',
+          },
+          {
+            name: 'De passagier van een chauffeur',
+            text: 'De naam, foto en auto van de chauffeur, en tijdens de rit de positie en het werknummer.',
+          },
+          {
+            name: 'Iedereen met wie je een rit deelt',
+            text: 'Je voornaam, de route, de chauffeur, de auto en zijn positie, tot de rit eindigt of je stopt met delen.',
+          },
+          {
+            name: 'Onze centrale',
+            text: 'Namen, nummers, ritten, betalingen en beoordelingen, en waar de auto’s in dienst zijn.',
+          },
+        ],
+      },
+      {
+        title: 'Andere bedrijven',
+        items: [
+          {
+            name: 'Sms-berichten',
+            text: 'Onze sms-leverancier en je telefoonmaatschappij krijgen je nummer en de tekst, om die te bezorgen.',
+            kept: 'zoals hun eigen voorwaarden zeggen.',
+          },
+          {
+            name: 'De kaart: Mapbox (Verenigde Staten)',
+            text: 'Software van Mapbox tekent de kaart in de app. Straten, zoekresultaten en routes komen van onze eigen server, en we zetten het doorgeven van je locatie aan Mapbox uit. Mapbox krijgt wel je IP-adres, het soort telefoon en een willekeurig kenmerk, om gebruikers te tellen.',
+            kept: 'zoals het beleid op mapbox.com/legal/privacy zegt.',
+          },
+          {
+            name: 'Foutmeldingen: Sentry (Verenigde Staten)',
+            text: 'Als de app vastloopt, krijgt Sentry de fout, gegevens over de telefoon en de app, en een willekeurig kenmerk van de installatie. Je naam, nummer en locatie laten we weg, en je IP-adres komt niet in het rapport.',
+            kept: 'hoogstens 90 dagen.',
+          },
+          {
+            name: 'Meldingen: Expo, Apple en Google (Verenigde Staten)',
+            text: 'Een melding gaat via Expo en daarna Apple of Google. Zij krijgen de tekst, waarin de naam en het kenteken van een chauffeur kunnen staan, en bewaren een adres voor je telefoon.',
+            kept: 'Expo heeft de tekst alleen tijdens het doorsturen. Apple en Google vragen we een melding te laten vallen die niet binnen {{pushMinutes}} minuten is bezorgd.',
+          },
+        ],
+      },
+      {
+        title: 'Je keuzes',
+        items: [
+          {
+            name: 'Je gegevens wijzigen',
+            text: 'Wijzig je naam, taal en opgeslagen adressen onder Account in de app. Locatie en meldingen zet je uit in de instellingen van je telefoon.',
+          },
+          {
+            name: 'Je account verwijderen',
+            text: 'Verwijder het onder Account in de app, of met de knop hieronder. De persoonsgegevens van een passagier worden binnen het uur gewist, die van een chauffeur na hoogstens {{driverRecordDays}} dagen. Back-ups blijven {{backupDays}} dagen, dus na {{erasedWithinDays}} dagen hebben we geen kopie meer. Tijden, afstand, prijs en sterren van een rit blijven, zonder je naam.',
+          },
+        ],
+      },
+    ],
+  },
+};
