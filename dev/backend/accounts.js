@@ -1,10 +1,18 @@
 const DAYS = { start: '07:00', end: '15:00', days: [1, 2, 3, 4, 5] };
 const EVENINGS = { start: '15:00', end: '23:00', days: [2, 3, 4, 5, 6] };
 
+const RANGE_KM = {
+  'BYD Atto 3': 350,
+  'BYD Dolphin': 340,
+  'BYD Seagull': 230,
+  'Hyundai Kona Electric': 400,
+  'Nissan Leaf': 240,
+};
+
 const driver = (phone, fullName, [model, plate, colour], hours) => ({
   phone,
   fullName,
-  car: { model, plate, colour },
+  car: { model, plate, colour, rangeKm: RANGE_KM[model] },
   hours,
 });
 
@@ -41,6 +49,21 @@ export const LEAVER = driver('+5978990004', 'Glenn Wijnerman', [
 export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Naomi'].map(
   (firstName, index) => ({ phone: `+597899002${index}`, firstName }),
 );
+
+// These two are not seeded. They are added when a setting calls for a rush.
+
+export const RESERVE_DRIVERS = Array.from({ length: 21 }, (_, index) =>
+  driver(`+5978990${100 + index}`, `Reserve ${index + 1}`, [
+    'BYD Dolphin',
+    `PE 70-${10 + index}`,
+    'White',
+  ]),
+);
+
+export const SIMULATED_RIDERS = Array.from({ length: 1000 }, (_, index) => ({
+  phone: `+597899${1000 + index}`,
+  firstName: SAMPLE_RIDERS[index % SAMPLE_RIDERS.length].firstName,
+}));
 
 export const SEEDED_PHONES = [
   OPS_LOGIN,

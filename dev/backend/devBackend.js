@@ -12,13 +12,20 @@ import { realTime, standingTime } from './devTime.js';
 import { createFakeGateways } from './fakeGateways.js';
 import { seed } from './seed.js';
 import { checkIsDevDatabase } from './seedCheck.js';
-import { createSimulatedFleet } from './simulatedFleet.js';
+import { PACES } from './simulatedDriver.js';
+import { createSimulatedFleet, FLEET } from './simulatedFleet.js';
+import { createSimulatedRiders } from './simulatedRiders.js';
 
 const DEV_SETTINGS = {
   DEV_CLOCK: Joi.date()
     .iso()
     .messages({ '*': '{#label} must be a time such as 2027-01-31T12:00:00Z' }),
-  SIMULATED_DRIVERS: Joi.number().integer().min(0).default(SIMULATED_DRIVERS.length),
+  SIMULATED_DRIVERS: Joi.number()
+    .integer()
+    .min(0)
+    .max(FLEET.length)
+    .default(SIMULATED_DRIVERS.length),
+  SIMULATED_BOOKINGS: Joi.number().min(0).max(1000).default(0),
 };
 
 const pagesServedFrom = (host) => new RegExp(`^http://${host.replaceAll('.', '\\.')}:\\d+$`);
@@ -50,14 +57,26 @@ export async function startDevBackend({ env, adminDir, openMap = openRealMapOrSk
   async function serve() {
     const port = await backend.listen();
     const serverUrl = `http://${settings.host === '0.0.0.0' ? '127.0.0.1' : settings.host}:${port}`;
+    const perHour = devSettings.SIMULATED_BOOKINGS;
     const moveFleet = await createSimulatedFleet({
       backend,
       clock,
       serverUrl,
       satnav: parts.routeEngine,
       size: devSettings.SIMULATED_DRIVERS,
+      // Quick cars would clear any rush in a minute.
+      pace: perHour > 0 ? PACES.real : PACES.quick,
     });
-    return { serverUrl, ...(await time.start(backend, moveFleet)) };
+    const { mapPlaces } = parts.geocoder;
+    const bookRides =
+      perHour > 0 &&
+      (await createSimulatedRiders({ backend, clock, serverUrl, mapPlaces, perHour }));
+
+    async function moveEveryone() {
+      await moveFleet();
+      if (bookRides) await bookRides();
+    }
+    return { serverUrl, ...(await time.start(backend, moveEveryone)) };
   }
 
   // The server answers before its fleet is on the road, so an early advance waits for that.

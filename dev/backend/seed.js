@@ -1,4 +1,3 @@
-import { localDay } from '@tyari/common/cityTime.js';
 import { DAY } from '@tyari/common/limits.js';
 import { createBackend } from '../../backend/app.js';
 import { earlier } from '../../backend/utils/clock.js';
@@ -11,28 +10,13 @@ import {
   SIMULATED_DRIVERS,
   TRAINEE,
 } from './accounts.js';
+import { peopleAdder } from './people.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
 import { UNFINISHED_SEED } from './seedCheck.js';
 import { createStandingClock } from './standingClock.js';
 
 async function addPeople(db, createdAt) {
-  const addUser = (role, { phone, firstName, access }) =>
-    db.User.create({ role, phone, firstName, access, createdAt });
-
-  async function addDriver({ phone, fullName, car, hours }) {
-    const user = await addUser('driver', { phone, firstName: fullName.split(' ')[0] });
-    await db.Driver.create({
-      userId: user.id,
-      fullName,
-      hours,
-      vehicleId: (await db.Vehicle.create(car)).id,
-      workPhone: phone,
-      vettedOn: localDay(earlier(createdAt, 40 * DAY)),
-      trainedOn: localDay(earlier(createdAt, 12 * DAY)),
-    });
-    return user;
-  }
-
+  const { addUser, addDriver } = peopleAdder(db, createdAt);
   for (const login of LIMITED_OPS_LOGINS) await addUser('ops', login);
   await addDriver(DRIVER_LOGIN);
   await (await addDriver(LEAVER)).update({ deletionRequestedAt: createdAt });

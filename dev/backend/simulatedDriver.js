@@ -1,9 +1,22 @@
-import { decodeRoute, headingBetween, metresBetween } from '@tyari/common/geo.js';
+import { isBatteryKnown } from '@tyari/common/battery.js';
+import { headingBetween, metresBetween } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { ok, takeNextStep } from '../apiClient.js';
 
-/** How long each state lasts, whatever the distance, so a whole ride takes about 90 seconds. */
-const SECONDS_IN = { assigned: 2, en_route: 35, arrived: 7, in_progress: 37, awaiting_payment: 5 };
+/**
+ * `secondsIn` says how long each state lasts. A state that is not listed lasts as long as its drive.
+ * At the quick pace a whole ride takes about 90 seconds, and a free car stays where it is.
+ */
+export const PACES = {
+  quick: {
+    secondsIn: { assigned: 2, en_route: 35, arrived: 7, in_progress: 37, awaiting_payment: 5 },
+    followsAdvice: false,
+  },
+  real: { secondsIn: { assigned: 0, arrived: 60, awaiting_payment: 60 }, followsAdvice: true },
+};
+
+/** Simulated cars charge in no time. */
+const needsCharge = (shift) => !isBatteryKnown(shift) || shift.spareMetres < 15_000;
 
 function pointAlong(points, share) {
   const legs = points.slice(1).map((to, index) => ({ from: points[index], to }));
@@ -21,50 +34,67 @@ function pointAlong(points, share) {
 
 /**
  * Gives a function that makes the driver do, through the public API, what is due by `clock`.
- * `satnav` finds the way to a pickup.
+ * It resolves to their `position` and `ride`. `satnav` finds the way to a pickup or a waiting place.
  */
 export function createSimulatedDriver({
   name,
   api,
   clock,
   satnav,
+  pace,
   start,
   batteryPercent,
-  standsAside,
+  standsAside = () => false,
 }) {
   let position = start;
   let leg = null;
   let hasStarted = false;
   let trouble = null;
 
-  async function wayFor({ status, pickup, routeGeometry }) {
-    if (status === 'en_route') return (await satnav.route(position, pickup))?.points ?? [pickup];
-    return status === 'in_progress' ? decodeRoute(routeGeometry) : [position];
+  /** Moves along the leg that `key` names, which began at `since`. Tells whether it is over. */
+  async function follow({ key, to, since, seconds }) {
+    if (leg?.key !== key) {
+      const route = to && (await satnav.route(position, to));
+      leg = { key, since, way: route?.points ?? [position], seconds: seconds ?? route?.seconds };
+    }
+    const progress = leg.seconds ? (clock.now() - leg.since) / (leg.seconds * SECOND) : 1;
+    position = { heading: position.heading, ...pointAlong(leg.way, progress) };
+    return progress >= 1;
   }
 
   async function workOn(ride) {
-    const key = `${ride.id} ${ride.status}`;
-    if (leg?.key !== key) leg = { key, way: await wayFor(ride) };
-    const progress = (clock.now() - new Date(ride.statusAt)) / (SECONDS_IN[ride.status] * SECOND);
-    position = { heading: position.heading, ...pointAlong(leg.way, progress) };
-    if (progress >= 1) await takeNextStep(api, ride);
+    const { id, status, statusAt, pickup, dropoff } = ride;
+    const isOver = await follow({
+      key: `${id} ${status}`,
+      to: { en_route: pickup, in_progress: dropoff }[status],
+      since: new Date(statusAt),
+      seconds: pace.secondsIn[status],
+    });
+    if (isOver) await takeNextStep(api, ride);
   }
 
-  async function keepShift() {
-    const { shift } = await ok(api.get('/driver/shift'));
+  async function keepShift(shift) {
     const pause = (await standsAside()) ? 'break' : null;
     if (shift.onShift && shift.pause !== pause) await api.patch('/driver/shift', { pause });
+    if (shift.onShift && !pause && needsCharge(shift)) {
+      await api.patch('/driver/shift', { batteryPercent: 100 });
+    }
     if (hasStarted && shift.endedBy !== 'system') return;
     await ok(api.put('/driver/shift', { onShift: true, ...position, batteryPercent }));
     hasStarted = true;
   }
 
   async function move() {
-    await keepShift();
+    const { shift } = await ok(api.get('/driver/shift'));
+    await keepShift(shift);
     const { ride } = await ok(api.get('/rides/current'));
     if (ride) await workOn(ride);
+    else if (shift.waitAt && pace.followsAdvice) {
+      await follow({ key: JSON.stringify(shift.waitAt), to: shift.waitAt, since: clock.now() });
+    }
     await api.post('/driver/location', position);
     trouble = null;
+    return { position, ride };
   }
 
   // They carry on after a database restart or a laptop's sleep, and tell each trouble once.

@@ -1,22 +1,26 @@
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
+import { LANDMARKS } from '../../backend/data/landmarks.js';
 import { earlier } from '../../backend/utils/clock.js';
 import { createApiClient } from '../apiClient.js';
-import { SIMULATED_DRIVERS } from './accounts.js';
+import { RESERVE_DRIVERS, SIMULATED_DRIVERS } from './accounts.js';
+import { peopleAdder } from './people.js';
 import { createSimulatedDriver } from './simulatedDriver.js';
 
-const STANDS = [
+export const FLEET = [...SIMULATED_DRIVERS, ...RESERVE_DRIVERS];
+
+const STARTS = [
   { start: { lat: 5.8347, lng: -55.1545 }, batteryPercent: 100 },
   { start: { lat: 5.8219, lng: -55.1838 }, batteryPercent: 80 },
   { start: { lat: 5.8464, lng: -55.1377 }, batteryPercent: 60 },
   { start: { lat: 5.8194, lng: -55.203 }, batteryPercent: 15 },
+  ...LANDMARKS.map(({ lat, lng }) => ({ start: { lat, lng }, batteryPercent: 100 })),
 ];
 
-/** Gives a function that makes `size` of the seeded drivers each do what is due by `clock`. */
-export async function createSimulatedFleet({ backend, clock, serverUrl, satnav, size }) {
+/** Gives a function that makes `size` simulated drivers each do what is due by `clock`. */
+export async function createSimulatedFleet({ backend, clock, serverUrl, satnav, size, pace }) {
   const { db, services } = backend;
-  const phone = SIMULATED_DRIVERS.map((driver) => driver.phone);
-  const users = await db.User.findAll({ where: { phone, role: 'driver' }, order: ['phone'] });
+  const users = [];
 
   // Someone who drives in a second tab should get the rides.
   async function standsAside() {
@@ -25,14 +29,18 @@ export async function createSimulatedFleet({ backend, clock, serverUrl, satnav, 
     return (await db.Driver.count({ where: { userId, lastSeenAt } })) > 0;
   }
 
-  for (const { id } of users.slice(size)) {
-    await services.shifts.end(id, { by: 'driver', despiteRide: true });
+  for (const [index, account] of FLEET.entries()) {
+    const user = await db.User.findOne({ where: { phone: account.phone } });
+    if (index < size) users.push(user ?? (await peopleAdder(db, clock.now()).addDriver(account)));
+    else if (user?.role === 'driver') {
+      await services.shifts.end(user.id, { by: 'driver', despiteRide: true });
+    }
   }
   const moves = await Promise.all(
-    users.slice(0, size).map(async (user, index) => {
+    users.map(async (user, index) => {
       const api = createApiClient(serverUrl, await services.sessions.open(user));
-      const name = user.firstName;
-      return createSimulatedDriver({ name, api, clock, satnav, standsAside, ...STANDS[index] });
+      const driver = { name: user.firstName, api, ...STARTS[index] };
+      return createSimulatedDriver({ ...driver, clock, satnav, pace, standsAside });
     }),
   );
 

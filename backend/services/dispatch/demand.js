@@ -1,0 +1,96 @@
+import { wallClockAt } from '@tyari/common/cityTime.js';
+import { isInsideAreas } from '@tyari/common/geo.js';
+import { HOUR } from '@tyari/common/limits.js';
+import { groupBy } from '../../maps/groupBy.js';
+import { flatMetres } from '../../maps/shapes.js';
+import { later } from '../../utils/clock.js';
+
+// A zone is a square of about 900 m. Stored counts name theirs, so a new size needs a migration.
+const ZONE_DEGREES = 0.008;
+const MOST_ZONES = 250;
+const UNREACHABLE_SECONDS = 3600;
+
+/** A stop on a street stands for its houses, which book less than a shop or an office does. */
+const STREET_STOP_WEIGHT = 0.4;
+/** The map's guess weighs as much as this many bookings, so real ones soon take over. */
+const MAP_WEIGHT_IN_BOOKINGS = 100;
+
+/** Places that tend to have room for a parked car. */
+const ROOMY_CATEGORIES = ['fuel', 'mall', 'parking', 'stadium', 'market', 'supermarket'];
+
+export const zoneOf = ({ lat, lng }) =>
+  [lat, lng].map((degrees) => Math.round(degrees / ZONE_DEGREES)).join();
+
+function centreOf(zone) {
+  const [lat, lng] = zone.split(',').map((index) => index * ZONE_DEGREES);
+  return { lat, lng };
+}
+
+/** From 0, the first hour of Sunday in Paramaribo, to 167. */
+export function hourOfWeek(moment) {
+  const wallClock = wallClockAt(moment);
+  return wallClock.getDay() * 24 + wallClock.getHours();
+}
+
+/** The hours of the week whose past bookings tell where a car should wait now. */
+export const comingHours = (now) => [now, later(now, HOUR)].map(hourOfWeek);
+
+/** The map's places as `{ lat, lng, label, category }`, with each street as a row of them. */
+export const pointsOf = (mapPlaces) =>
+  mapPlaces
+    .filter(({ category }) => category !== 'neighbourhood')
+    .flatMap(({ name: label, category, stops, ...place }) =>
+      (stops ?? [place]).map(({ lat, lng }) => ({ lat, lng, label, category })),
+    );
+
+function chooseStand(zone, points) {
+  const centre = centreOf(zone);
+  const roomy = points.filter(({ category }) => ROOMY_CATEGORIES.includes(category));
+  const { lat, lng, label } = (roomy.length > 0 ? roomy : points).reduce((best, point) =>
+    flatMetres(centre, point) < flatMetres(centre, best) ? point : best,
+  );
+  return { lat, lng, label };
+}
+
+const totalOf = (items, weigh) => items.reduce((total, item) => total + weigh(item), 0);
+const weightOf = ({ category }) => (category === 'street' ? STREET_STOP_WEIGHT : 1);
+
+/** For each zone, how much the map holds there, and a `stand`: a named place to wait at. */
+export const surveyZones = (mapPlaces) =>
+  new Map(
+    [...groupBy(pointsOf(mapPlaces), zoneOf)].map(([zone, points]) => [
+      zone,
+      { onMap: totalOf(points, weightOf), stand: chooseStand(zone, points) },
+    ]),
+  );
+
+/**
+ * Where the next booking may come from: the busiest served zones, as `{ zone, spot, share, stand? }`.
+ * `counts` maps a zone to its past bookings at this time of the week.
+ */
+export function expectedDemand({ survey, counts, areas }) {
+  const served = [...new Set([...survey.keys(), ...counts.keys()])]
+    .map((zone) => {
+      const { onMap = 0, stand } = survey.get(zone) ?? {};
+      return { zone, spot: stand ?? centreOf(zone), stand, onMap };
+    })
+    .filter(({ spot }) => isInsideAreas(spot, areas));
+
+  const allOnMap = totalOf(served, ({ onMap }) => onMap) || 1;
+  const bookingsIn = ({ zone, onMap }) =>
+    (counts.get(zone) ?? 0) + (onMap / allOnMap) * MAP_WEIGHT_IN_BOOKINGS;
+  const allBookings = totalOf(served, bookingsIn);
+
+  return served
+    .map((zone) => ({ ...zone, share: bookingsIn(zone) / allBookings }))
+    .sort((a, b) => b.share - a.share)
+    .slice(0, MOST_ZONES)
+    .sort((a, b) => a.zone.localeCompare(b.zone));
+}
+
+/** Adds to each zone its `secondsFrom` every zone, out of `drives[to][from]`. */
+export const withDrives = (zones, drives) =>
+  zones.map((zone, to) => ({
+    ...zone,
+    secondsFrom: drives[to].map((drive) => drive?.seconds ?? UNREACHABLE_SECONDS),
+  }));
