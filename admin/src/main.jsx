@@ -5,10 +5,12 @@ import { RouterProvider } from 'react-router-dom';
 import { Toasts } from './components/layout/Toasts.jsx';
 import './index.css';
 import { router } from './router.jsx';
+import { guardDoubleClicks } from './services/doubleClicks.js';
 import { language } from './services/language.js';
 import { queryClient } from './services/queryClient.js';
 
 document.documentElement.lang = language;
+guardDoubleClicks();
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>
