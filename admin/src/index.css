@@ -2,6 +2,9 @@
 @import 'tailwindcss' source('.');
 @config '../tailwind.config.js';
 
+/* Widths at which the sidebar is a rail of icons. */
+@custom-variant rail (@media (40rem <= width < 64rem));
+
 @layer base {
   * {
     @apply border-border outline-offset-2 outline-primary;

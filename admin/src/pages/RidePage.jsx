@@ -22,7 +22,7 @@ function Back() {
   return (
     <button
       type="button"
-      className="link mb-1 -ml-1 flex items-center text-sm"
+      className="link -mt-3 -ml-1 flex h-11 items-center text-sm"
       onClick={() => navigate(isFirstPage ? '/rides' : -1)}
     >
       <ChevronLeft size={18} /> {t('common.back')}
@@ -57,7 +57,7 @@ export default function RidePage() {
         {({ events, driverPhone }) => (
           <>
             <MoneyTrouble ride={ride} />
-            <div className="grid items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
+            <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
               <div className="grid gap-4 sm:max-lg:grid-cols-2 lg:order-last">
                 <PeopleCard ride={ride} driverPhone={driverPhone} />
                 <PaymentCard ride={ride} />

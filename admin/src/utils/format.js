@@ -24,7 +24,7 @@ export const formatDay = (day, pattern = 'd MMM yyyy') =>
 export const formatTypedDay = (day) => formatDay(day, 'dd-MM-yyyy');
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) =>
-  format(setISODay(0, day), 'EEE', { locale }),
+  setISODay(0, day).toLocaleDateString(language, { weekday: 'short' }),
 );
 
 /** Money that refunds can take below zero. */

@@ -30,7 +30,7 @@ export function Button({
       title={children ? undefined : label}
       className={classNames(
         'inline-flex shrink-0 items-center justify-center gap-2 rounded-lg text-sm font-semibold whitespace-nowrap transition hover:brightness-95 active:brightness-90 disabled:pointer-events-none disabled:opacity-50',
-        small ? 'h-9 min-w-9' : 'h-11 min-w-11',
+        small ? 'h-9 min-w-9 pointer-coarse:h-11 pointer-coarse:min-w-11' : 'h-11 min-w-11',
         children && (small ? 'px-3' : 'px-4'),
         VARIANTS[variant],
         className,

@@ -7,8 +7,8 @@ export function Card({ title, subtitle, action, flush = false, className, childr
       className={classNames('min-w-0 overflow-hidden rounded-xl bg-surface shadow-card', className)}
     >
       {title && (
-        <div className="flex items-start justify-between gap-4 p-4">
-          <div>
+        <div className="flex flex-wrap items-start justify-between gap-x-4 gap-y-2 p-4">
+          <div className="flex-1 basis-36">
             <h2 className="font-semibold">{title}</h2>
             {subtitle && <p className="mt-0.5 text-sm text-text-muted">{subtitle}</p>}
           </div>

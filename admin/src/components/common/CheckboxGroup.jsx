@@ -2,7 +2,7 @@ export function CheckboxGroup({ label, options, error, className, ...input }) {
   return (
     <fieldset className={className}>
       <legend className="mb-1 text-sm font-medium">{label}</legend>
-      <div className="flex gap-2">
+      <div className="flex gap-1 sm:gap-2">
         {options.map((option) => (
           <label key={option.value} className="relative flex-1">
             <input

@@ -4,7 +4,7 @@ import { TONES } from './tones.js';
 /** A row of stat cards. */
 export function Figures({ figures }) {
   return (
-    <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
+    <div className="grid grid-cols-2 gap-2 sm:gap-4 xl:grid-cols-4">
       {figures.map(({ label, value, note, tone, icon: Icon }) => (
         <div
           key={label}
@@ -14,10 +14,12 @@ export function Figures({ figures }) {
         >
           <div>
             <p className="text-sm font-medium text-text-muted">{label}</p>
-            <p className="mt-1 text-[28px] leading-9 font-bold">{value}</p>
+            <p className="mt-1 text-xl font-bold wrap-anywhere sm:text-[28px] sm:leading-9">
+              {value}
+            </p>
             <p className="mt-1 text-sm text-text-muted">{note}</p>
           </div>
-          <span className={classNames('rounded-full p-2.5', TONES[tone].tinted)}>
+          <span className={classNames('rounded-full p-2.5 max-sm:hidden', TONES[tone].tinted)}>
             <Icon size={20} />
           </span>
         </div>

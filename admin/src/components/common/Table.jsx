@@ -12,11 +12,18 @@ const NO_MATCH = {
   hint: t('table.noMatch.hint'),
 };
 
-const cellClass = ({ alignEnd, wideOnly, isActions }) =>
-  classNames('px-2 py-3 first:pl-4 last:pr-4 xl:px-4', {
-    'text-right tabular-nums': alignEnd,
-    'max-xl:hidden': wideOnly,
-    'w-0': isActions,
+// On a phone a row becomes a card of two columns, and each cell gets its header above it.
+const ROW_AS_CARD = 'max-md:relative max-md:grid max-md:grid-cols-2 max-md:gap-3 max-md:p-4';
+const HEADER_ABOVE =
+  'before:mb-0.5 before:text-xs before:text-text-muted max-md:before:block max-md:before:content-[attr(data-header)]';
+
+const cellClass = ({ alignEnd, wideOnly, isLong, isActions }) =>
+  classNames('md:px-2 md:py-3 md:first:pl-4 md:last:pr-4 xl:px-4', {
+    'tabular-nums md:text-right': alignEnd,
+    'md:max-xl:hidden': wideOnly,
+    'col-span-2': isLong,
+    'top-1 right-1 col-start-2 place-self-end max-md:has-aria-[haspopup]:absolute md:w-0':
+      isActions,
   });
 
 // Not on a control of the row's own, and not the end of selecting its text.
@@ -25,8 +32,8 @@ const isPlainClick = ({ target }) =>
 
 /**
  * The admin's one table. `list` comes from `usePagedList`. A column is `{ header, cell }`, and may
- * be `alignEnd`, `wideOnly` (left out on a narrow screen) or `isActions`. `onOpen` makes a whole row a
- * shortcut for the mouse; the keyboard has the row's own link or menu.
+ * be `alignEnd`, `wideOnly` (left out on a tablet), `isLong` (full width on a phone) or `isActions`.
+ * `onOpen` makes a whole row a shortcut for the mouse; the keyboard has the row's own link or menu.
  */
 export function Table({ label, list, columns, rowKey = (row) => row.id, blank, filters, onOpen }) {
   const { query, rows, toPrevious, toNext } = list;
@@ -35,13 +42,13 @@ export function Table({ label, list, columns, rowKey = (row) => row.id, blank, f
 
   function turn(toPage) {
     toPage();
-    top.current?.scrollIntoView({ block: 'nearest' });
+    top.current?.scrollIntoView({ block: 'start' });
   }
 
   const table = () => (
-    <div className="relative overflow-x-auto">
+    <div ref={top} className="relative overflow-x-auto max-md:border-t">
       <table aria-label={label} aria-busy={query.isPlaceholderData} className="w-full text-sm">
-        <thead ref={top} className="border-y bg-background text-left text-xs text-text-muted">
+        <thead className="border-y bg-background text-left text-xs text-text-muted max-md:hidden">
           <tr>
             {columns.map((column) => (
               <th key={column.header} scope="col" className={cellClass(column)}>
@@ -56,11 +63,15 @@ export function Table({ label, list, columns, rowKey = (row) => row.id, blank, f
           {rows.map((row) => (
             <tr
               key={rowKey(row)}
-              className={classNames({ 'cursor-pointer hover:bg-background': onOpen })}
+              className={classNames(ROW_AS_CARD, { 'cursor-pointer hover:bg-background': onOpen })}
               onClick={(event) => isPlainClick(event) && onOpen?.(row)}
             >
               {columns.map((column) => (
-                <td key={column.header} className={cellClass(column)}>
+                <td
+                  key={column.header}
+                  data-header={column.header}
+                  className={classNames(cellClass(column), !column.isActions && HEADER_ABOVE)}
+                >
                   {column.cell(row) ?? <span className="text-text-muted">–</span>}
                 </td>
               ))}

@@ -79,7 +79,7 @@ export function RosterTable({ cars, ...props }) {
       blank={BLANK}
       onOpen={(driver) => openForm(editDriverForm(driver, cars))}
       columns={[
-        { header: t('common.driver'), cell: driverCell },
+        { header: t('common.driver'), isLong: true, cell: driverCell },
         { header: t('common.car'), cell: carCell },
         { header: t('drivers.hours'), cell: hoursCell },
         { header: t('drivers.checks.title'), cell: checksCell },

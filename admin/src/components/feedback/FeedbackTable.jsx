@@ -41,6 +41,7 @@ const COLUMNS = [
   },
   {
     header: t('feedback.title'),
+    isLong: true,
     cell: ({ stars, feedback }) => (
       <div className="flex max-w-lg flex-col gap-1">
         <Stars stars={stars} />

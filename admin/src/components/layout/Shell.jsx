@@ -11,7 +11,7 @@ export function Shell({ user }) {
   const { pathname } = useLocation();
 
   return (
-    <div className="flex h-dvh">
+    <div className="flex h-dvh max-sm:flex-col">
       <a
         href="#page"
         className="link fixed top-2 left-2 z-40 bg-surface p-3 shadow-raised not-focus:sr-only"
@@ -19,7 +19,7 @@ export function Shell({ user }) {
         {t('layout.skip')}
       </a>
       <Sidebar user={user} />
-      <main id="page" tabIndex={-1} className="flex min-w-0 flex-1 flex-col outline-none">
+      <main id="page" tabIndex={-1} className="flex min-h-0 min-w-0 flex-1 flex-col outline-none">
         {isDown && <OfflineBanner>{t('layout.offline')}</OfflineBanner>}
         {/* The key starts each page scrolled to its top. */}
         <div key={pathname} className="relative flex-1 overflow-y-auto">

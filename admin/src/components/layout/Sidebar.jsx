@@ -5,6 +5,7 @@ import {
   ChartColumn,
   LandPlot,
   LogOut,
+  Menu,
   MessageSquareText,
   Radar,
   ReceiptText,
@@ -13,7 +14,9 @@ import {
   Settings,
   UserRoundX,
   UsersRound,
+  X,
 } from 'lucide-react';
+import { useState } from 'react';
 import { NavLink } from 'react-router-dom';
 import { useAlerts } from '../../hooks/useAlerts.js';
 import { toastFailure } from '../../services/changes.js';
@@ -43,47 +46,69 @@ const SECTIONS = {
   ],
 };
 
-function AlertCount() {
+function AlertCount({ className }) {
   const count = useAlerts().data?.alerts.length;
   if (!count) return null;
 
   return (
-    <span className="rounded-full bg-danger-text px-1.5 py-0.5 text-xs font-semibold text-on-primary max-lg:absolute max-lg:top-0.5 max-lg:left-12 lg:ml-auto lg:px-2">
+    <span
+      className={classNames(
+        'rounded-full bg-danger-text px-1.5 py-0.5 text-xs font-semibold text-on-primary',
+        className,
+      )}
+    >
       {count}
       <span className="sr-only"> {t('layout.alerts')}</span>
     </span>
   );
 }
 
-function PageLink({ to, label, icon: Icon, showsAlerts }) {
+function PageLink({ to, label, icon: Icon, showsAlerts, onClick }) {
   return (
     <NavLink
       to={to}
+      onClick={onClick}
       end={to === '/'}
       className={({ isActive }) =>
         classNames(
-          'relative flex items-center rounded-lg font-medium -outline-offset-2 max-lg:flex-col max-lg:gap-1 max-lg:py-2 max-lg:text-[11px] lg:h-11 lg:gap-3 lg:px-3 lg:text-sm',
+          'relative flex min-h-11 items-center gap-3 rounded-lg px-3 text-sm font-medium -outline-offset-2 rail:flex-col rail:gap-1 rail:px-0 rail:py-2 rail:text-[11px]',
           isActive ? 'bg-primary-tint text-primary' : 'text-text-muted hover:bg-background',
         )
       }
     >
       <Icon size={20} />
       {label}
-      {showsAlerts && <AlertCount />}
+      {showsAlerts && <AlertCount className="ml-auto rail:absolute rail:top-0.5 rail:left-14" />}
     </NavLink>
   );
 }
 
-/** On a narrow screen it shrinks to a rail, so that the alert count never goes out of sight. */
+/** It shrinks to a rail on a tablet and to a menu on a phone. The alert count stays in sight. */
 export function Sidebar({ user }) {
+  const [isOpen, setIsOpen] = useState(false);
+
   return (
-    <header className="z-10 flex w-22 shrink-0 flex-col bg-surface shadow-card lg:w-60">
-      <div className="flex h-16 shrink-0 items-center gap-3 bg-header px-5 text-on-header max-lg:justify-center">
+    <header
+      className={classNames(
+        'z-10 flex shrink-0 flex-col bg-surface shadow-card lg:w-60 rail:w-26',
+        isOpen ? 'max-sm:h-full' : 'max-sm:*:not-first:hidden',
+      )}
+    >
+      <div className="flex h-16 shrink-0 items-center gap-3 bg-header px-4 text-on-header rail:justify-center">
         <Logo className="size-9 ring-2 ring-on-header" />
-        <p className="leading-tight max-lg:sr-only">
+        <p className="leading-tight rail:sr-only">
           <span className="block text-xl font-bold">Tyari</span>
           <span className="block text-xs">{t('layout.operations')}</span>
         </p>
+        <Button
+          icon={isOpen ? X : Menu}
+          aria-expanded={isOpen}
+          className="relative ml-auto sm:hidden"
+          onClick={() => setIsOpen(!isOpen)}
+        >
+          {t('layout.menu')}
+          <AlertCount />
+        </Button>
       </div>
       <nav
         aria-label={t('layout.pages')}
@@ -91,18 +116,18 @@ export function Sidebar({ user }) {
       >
         {Object.entries(SECTIONS).map(([section, links]) => (
           <div key={section}>
-            <p className="px-3 py-1 text-xs font-semibold text-text-muted max-lg:hidden">
+            <p className="px-3 py-1 text-xs font-semibold text-text-muted rail:hidden">
               {t(`layout.section.${section}`)}
             </p>
             {links.map((link) => (
-              <PageLink key={link.to} {...link} />
+              <PageLink key={link.to} {...link} onClick={() => setIsOpen(false)} />
             ))}
           </div>
         ))}
       </nav>
-      <LanguageSwitch className="mx-1.5 max-lg:flex-col max-lg:gap-0 max-lg:px-0 max-lg:text-[11px] lg:mx-3 lg:justify-start" />
+      <LanguageSwitch className="mx-1.5 rail:flex-col rail:gap-0 rail:px-0 rail:text-[11px] lg:mx-3 lg:justify-start" />
       <div className="flex items-center justify-center gap-2 border-t p-3 lg:pl-6">
-        <div className="min-w-0 flex-1 max-lg:hidden">
+        <div className="min-w-0 flex-1 rail:hidden">
           <p className="truncate text-sm font-semibold">{user.firstName}</p>
           <p className="text-xs text-text-muted">{formatPhone(user.phone)}</p>
         </div>

@@ -23,7 +23,7 @@ export function CarCard({ car, onClose }) {
   return (
     <section
       aria-label={fullName}
-      className="absolute top-3 left-3 flex w-76 flex-col gap-3 rounded-xl bg-surface p-4 shadow-raised"
+      className="z-10 flex flex-col gap-3 rounded-xl bg-surface p-4 shadow-raised max-sm:fixed max-sm:inset-x-2 max-sm:bottom-2 sm:absolute sm:top-3 sm:left-3 sm:w-76"
     >
       <div className="flex items-start gap-3">
         <Avatar photoUrl={car.photoUrl} />

@@ -7,8 +7,11 @@ import { FleetCounts } from './FleetCounts.jsx';
 import { FleetMap } from './FleetMap.jsx';
 import { SidePanel } from './SidePanel.jsx';
 
-// The neighbourhood, with the car moved clear of its card.
-const CLOSE_UP = { maxZoom: 14, padding: { left: 320, top: 0, right: 0, bottom: 0 } };
+// The neighbourhood, with the car moved clear of its card. On a phone the card is below the map.
+const closeUp = () => ({
+  maxZoom: 14,
+  padding: { left: matchMedia('(width >= 40rem)').matches ? 320 : 0, top: 0, right: 0, bottom: 0 },
+});
 
 /** The whole city, or the chosen car. The view is set once per choice, and is then the user's. */
 function useFleetCamera(areas, chosen) {
@@ -16,7 +19,7 @@ function useFleetCamera(areas, chosen) {
   if (asChosen?.driverId !== chosen?.driverId) setAsChosen(chosen);
 
   return useMemo(() => {
-    if (asChosen?.position) return { bounds: boundsAround([asChosen.position]), ...CLOSE_UP };
+    if (asChosen?.position) return { bounds: boundsAround([asChosen.position]), ...closeUp() };
     return areas?.length > 0 && { bounds: boundsOfAreas(areas) };
   }, [areas, asChosen]);
 }

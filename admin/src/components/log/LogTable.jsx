@@ -35,11 +35,12 @@ const COLUMNS = [
   { header: t('log.who'), cell: ({ actorName }) => actorName ?? t('log.commandLine') },
   {
     header: t('log.what'),
+    isLong: true,
     cell: (entry) => (
       <TwoLines second={subjectOf(entry)}>{t(`log.action.${entry.action}`)}</TwoLines>
     ),
   },
-  { header: t('log.changes'), cell: changesCell },
+  { header: t('log.changes'), isLong: true, cell: changesCell },
 ];
 
 const BLANK = {

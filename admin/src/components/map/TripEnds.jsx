@@ -12,6 +12,7 @@ function End({ tone, name, place }) {
         {name}
       </dt>
       <dd className="font-medium wrap-anywhere">{place.label}</dd>
+      {place.detail && <dd className="text-sm wrap-anywhere text-text-muted">{place.detail}</dd>}
     </div>
   );
 }

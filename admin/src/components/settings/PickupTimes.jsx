@@ -1,9 +1,12 @@
+import { weekdayOf } from '@tyari/common/cityTime.js';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
-import { formatDay, formatNumber } from '../../utils/format.js';
+import { formatDay, formatNumber, WEEKDAYS } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { WaitChart } from '../today/WaitChart.jsx';
 import { etaScaleForm } from './settingsForms.js';
+
+const dayLabel = (day) => `${WEEKDAYS[weekdayOf(day) - 1]} ${formatDay(day, 'd')}`;
 
 function verdict({ pickups, etaScale, suggestedScale }) {
   if (suggestedScale === null) return t('settings.pickups.tooFew');
@@ -21,7 +24,7 @@ export function PickupTimes({ report }) {
     <div className="grid gap-4 md:grid-cols-[minmax(0,1fr)_14rem] xl:grid-cols-[minmax(0,1fr)_18rem]">
       <WaitChart
         title={t('settings.pickups.chart')}
-        rows={report.days.map((row) => ({ ...row, label: formatDay(row.day, 'EEE d') }))}
+        rows={report.days.map((row) => ({ ...row, label: dayLabel(row.day) }))}
         whenEmpty={t('settings.pickups.empty')}
       />
       <div className="flex flex-col rounded-lg bg-background p-4 text-sm">
