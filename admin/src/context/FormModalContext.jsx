@@ -1,4 +1,5 @@
 import { createContext, use, useState } from 'react';
+import { useLocation, useNavigate } from 'react-router-dom';
 import { FormModal } from '../components/common/FormModal.jsx';
 
 const FormModalContext = createContext(null);
@@ -6,13 +7,36 @@ const FormModalContext = createContext(null);
 /** Gives the function that opens the admin's one modal. It takes the props of `FormModal`. */
 export const useFormModal = () => use(FormModalContext);
 
+/** An open modal has an entry of its own in the browser's history, so that Back closes it. */
 export function FormModalProvider({ children }) {
-  const [form, setForm] = useState(null);
+  const [opened, setOpened] = useState(null);
+  const { pathname, search, state } = useLocation();
+  const navigate = useNavigate();
+  if (opened && opened.pathname !== pathname) setOpened(null);
+
+  const addHistoryEntry = () => navigate({ pathname, search }, { state });
+
+  function open(form) {
+    if (!opened) addHistoryEntry();
+    setOpened({ form, pathname });
+  }
+
+  function close() {
+    setOpened(null);
+    navigate(-1);
+  }
 
   return (
-    <FormModalContext value={setForm}>
+    <FormModalContext value={open}>
       {children}
-      {form && <FormModal {...form} onClose={() => setForm(null)} />}
+      {opened && (
+        <FormModal
+          {...opened.form}
+          onClose={close}
+          onBack={() => setOpened(null)}
+          onStay={addHistoryEntry}
+        />
+      )}
     </FormModalContext>
   );
 }

@@ -2,6 +2,7 @@ import { coalesce } from '@tyari/common/coalesce.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { openSocket } from '@tyari/common/socketClient.js';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { noteConnected, noteDisconnected, onReconnect } from '../services/connection.js';
 import { PAGE_DATA, queryClient } from '../services/queryClient.js';
 import { forgetSession } from '../services/session.js';
 
@@ -34,6 +35,7 @@ export function SocketProvider({ children }) {
       serverUrl: window.location.origin,
       onReady() {
         setIsDown(false);
+        noteConnected();
         catchUp();
       },
       onMessage(message) {
@@ -41,11 +43,16 @@ export function SocketProvider({ children }) {
         // A tab in the background catches up when it is looked at again.
         if (CHANGES.includes(message.type) && !document.hidden) refreshKeptFresh();
       },
-      onDown: () => setIsDown(true),
+      onDown() {
+        setIsDown(true);
+        noteDisconnected();
+      },
       onSignedOut: forgetSession,
     });
     window.addEventListener('online', socket.reconnectNow);
+    const stopWatching = onReconnect(socket.reconnectNow);
     return () => {
+      stopWatching();
       window.removeEventListener('online', socket.reconnectNow);
       socket.close();
     };

@@ -22,9 +22,9 @@ export default function AreasPage() {
   const redraw = () => setDraft({ ...draft, polygon: null, redraws: (draft.redraws ?? 0) + 1 });
   const takeFile = ({ name, polygon }) => setDraft({ name, ...draft, polygon });
 
-  async function saveDraft({ name }) {
+  async function saveDraft({ name }, sending) {
     const polygon = editor.current ? editor.current.outline() : draft.polygon;
-    await saveArea({ id: draft.id, name, polygon });
+    await saveArea(draft.area, { name, polygon }, sending);
     setDraft(null);
   }
 
@@ -64,7 +64,7 @@ export default function AreasPage() {
                 onDiscard={() => setDraft(null)}
               />
             ) : (
-              <AreaList areas={areas} onEdit={setDraft} />
+              <AreaList areas={areas} onEdit={(area) => setDraft({ ...area, area })} />
             )}
           </div>
         )}

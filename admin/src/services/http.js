@@ -1,13 +1,17 @@
 import { describeRefusal } from '@tyari/common/i18n.js';
 import { MINUTE, REQUEST_TIMEOUT_MS } from '@tyari/common/limits.js';
 import axios from 'axios';
+import { noteConnected, noteDisconnected } from './connection.js';
 import { t } from './i18n.js';
 import { language } from './language.js';
 import { noteServerTime } from './serverClock.js';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
 
-/** Resolves to a reply's body, and rejects with an error that has its `code` and `details`. */
+/**
+ * Resolves to a reply's body, and rejects with an error that has its `code` and `details`. One that
+ * `isUnanswered` leaves open whether the server did what was asked.
+ */
 export const http = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   headers: { 'X-Requested-With': 'tyari-admin', 'Accept-Language': language },
@@ -22,11 +26,21 @@ function refusalOf({ response, code }) {
 http.interceptors.response.use(
   (response) => {
     noteServerTime(response.headers);
+    noteConnected();
     return response.data;
   },
   (failure) => {
+    if (axios.isCancel(failure)) throw failure;
+    const isUnanswered = !failure.response?.data?.error;
+    if (isUnanswered) noteDisconnected();
+    else noteConnected();
+
     const { code, details = {} } = refusalOf(failure);
-    throw Object.assign(new Error(describeRefusal({ code, details }, t)), { code, details });
+    throw Object.assign(new Error(describeRefusal({ code, details }, t)), {
+      code,
+      details,
+      isUnanswered,
+    });
   },
 );
 

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { onReconnect } from './connection.js';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -6,6 +7,13 @@ export const queryClient = new QueryClient({
     queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
   },
 });
+
+onReconnect(() =>
+  queryClient.invalidateQueries(
+    { predicate: ({ state }) => state.error?.isUnanswered },
+    { cancelRefetch: false },
+  ),
+);
 
 /** Matches everything that pages have fetched, which is all but the session. */
 export const PAGE_DATA = { queryKey: ['page'] };

@@ -1,3 +1,4 @@
+import { SECOND } from '@tyari/common/limits.js';
 import { http } from './http.js';
 import { language } from './language.js';
 import { PAGE_DATA, queryClient } from './queryClient.js';
@@ -7,6 +8,8 @@ const SIGNED_OUT = { user: null };
 export const sessionQuery = {
   queryKey: ['session'],
   staleTime: Infinity,
+  // Until it has loaded, nothing else is asking that could notice the server's return.
+  refetchInterval: ({ state }) => Boolean(state.error) && 5 * SECOND,
   queryFn: () =>
     http.get('/me').catch((error) => {
       if (error.code === 'signed_out') return SIGNED_OUT;

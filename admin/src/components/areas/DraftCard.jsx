@@ -10,7 +10,9 @@ import { AREA_FIELDS } from './areaForms.js';
 
 export function DraftCard({ draft, onSave, onRedraw, onDiscard }) {
   const [isAsking, setIsAsking] = useState(false);
-  const leaving = useBlocker(true);
+  const leaving = useBlocker(
+    ({ currentLocation, nextLocation }) => currentLocation.pathname !== nextLocation.pathname,
+  );
   useBeforeUnload((event) => event.preventDefault());
 
   return (

@@ -46,6 +46,8 @@ const createDraw = (map) =>
 
 const partsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
 
+const isSameShape = (one, other) => JSON.stringify(partsOf(one)) === JSON.stringify(partsOf(other));
+
 // Terra Draw knows no holes, so they ride along unedited in each part's properties.
 const toFeature = ([shell, ...holes]) => ({
   type: 'Feature',
@@ -64,12 +66,17 @@ function outlineOf(draw) {
 
 /**
  * Lets `polygon` be reshaped, or with none, lets one be drawn. `ref.current.outline()` gives the
- * result, or null while there is no closed shape.
+ * result, or null while there is no closed shape. An untouched `polygon` comes back as the same object.
  */
 export function OutlineEditor({ polygon, ref }) {
   const map = useMap();
   const drawRef = useRef(null);
-  useImperativeHandle(ref, () => ({ outline: () => outlineOf(drawRef.current) }));
+  useImperativeHandle(ref, () => ({
+    outline() {
+      const drawn = outlineOf(drawRef.current);
+      return drawn && polygon && isSameShape(drawn, polygon) ? polygon : drawn;
+    },
+  }));
 
   // A layout effect, so that it lets go of the map before the map itself is removed.
   useLayoutEffect(() => {

@@ -1,5 +1,5 @@
 import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
-import { save, saveAtOnce } from '../../services/changes.js';
+import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http, sendFile } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { requiredText, upload } from '../../utils/rules.js';
@@ -13,10 +13,14 @@ export const AREA_FIELDS = [
   },
 ];
 
-export async function saveArea({ id, name, polygon }) {
+/** `area` is the one being edited, as it was when editing began. Without it, one is added. */
+export async function saveArea(area, { name, polygon }, sending) {
   if (!polygon) throw new Error(t('areas.draft.outlineMissing'));
-  if (id) await save(http.patch(`/ops/areas/${id}`, { name, polygon }), t('areas.draft.saved'));
-  else await save(http.post('/ops/areas', { name, polygon }), t('areas.draft.added'));
+  if (!area)
+    return save(postOnce('/ops/areas', { name, polygon }, sending), t('areas.draft.added'));
+
+  const changes = { ...sending.changes, ...(polygon !== area.polygon && { polygon }) };
+  return save(http.patch(`/ops/areas/${area.id}`, changes), t('areas.draft.saved'));
 }
 
 export const loadFileForm = (onLoaded) => ({

@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Link } from 'react-router-dom';
+import { Link, useBeforeUnload } from 'react-router-dom';
 import { object } from 'yup';
+import { useSubmission } from '../../hooks/useSubmission.js';
 import { t } from '../../services/i18n.js';
 import { formatTypedDay } from '../../utils/format.js';
 import { parseDay } from '../../utils/parse.js';
@@ -22,6 +23,9 @@ const shown = (value, type) => (type === 'date' ? formatTypedDay(value) : value)
  * `questions` turn refusals into questions. Keyed by the refusal's code, each has the
  * `consequence` of going on, the wording to `accept` or `decline`, and the values that accepting
  * `adds` when the form is sent again.
+ *
+ * `onSubmit` gets the values, and then `{ changes, idempotencyKey }`. An edit sends only `changes`, so
+ * that it cannot undo a colleague's. A new record goes through `postOnce`.
  */
 export function Form({
   fields = [],
@@ -33,7 +37,7 @@ export function Form({
   fullWidth = false,
   onSubmit,
   onCancel,
-  onDirtyChange,
+  onStateChange,
 }) {
   const { control, register, handleSubmit, setError, setFocus, setValue, formState } = useForm({
     values: byName(fields, ({ name, type }) => shown(values[name] ?? '', type)),
@@ -41,18 +45,25 @@ export function Form({
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(object(byName(fields, ({ rule }) => rule))),
   });
-  const { errors, isDirty, isSubmitting } = formState;
+  const { errors, dirtyFields, isDirty, isSubmitting } = formState;
   const typed = useWatch({ control });
-  const [refusal, setRefusal] = useState(null);
+  const { submit, refusal, setRefusal } = useSubmission(onSubmit);
   const question = questions[refusal?.code];
 
-  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
+  useEffect(
+    () => onStateChange?.({ isDirty, isSubmitting }),
+    [isDirty, isSubmitting, onStateChange],
+  );
+  useBeforeUnload((event) => isDirty && event.preventDefault());
 
   const send = (added) =>
     handleSubmit(async (entered) => {
-      setRefusal(null);
+      // A group of checkboxes has a flag for each box.
+      const edited = Object.keys(dirtyFields).filter((name) =>
+        [dirtyFields[name]].flat().includes(true),
+      );
       try {
-        await onSubmit({ ...entered, ...added });
+        await submit(entered, edited, added);
       } catch (error) {
         const field = fields.find(
           ({ name, refusals }) => name === error.details?.field || refusals?.includes(error.code),
@@ -101,7 +112,7 @@ export function Form({
           tone={question ? 'warning' : 'danger'}
           actions={
             refusal.details?.rideId && (
-              <Button small as={Link} to={`/rides/${refusal.details.rideId}`} onClick={onCancel}>
+              <Button small as={Link} to={`/rides/${refusal.details.rideId}`} replace>
                 {t('common.openRide')}
               </Button>
             )
@@ -112,17 +123,20 @@ export function Form({
       )}
       {question ? (
         <div key="question" className="flex flex-wrap justify-end gap-2">
-          <Button variant="danger" onClick={send(question.adds)}>
-            {question.accept}
-          </Button>
-          {/* Where the submit button was, so that a double click lands on the safe answer. */}
           <Button autoFocus onClick={decline}>
             {question.decline}
+          </Button>
+          <Button variant="danger" onClick={send(question.adds)}>
+            {question.accept}
           </Button>
         </div>
       ) : (
         <div className="flex flex-wrap justify-end gap-2">
-          {onCancel && <Button onClick={onCancel}>{cancelLabel}</Button>}
+          {onCancel && (
+            <Button disabled={isSubmitting} onClick={onCancel}>
+              {cancelLabel}
+            </Button>
+          )}
           <Button
             type="submit"
             variant={isDanger ? 'danger' : 'primary'}

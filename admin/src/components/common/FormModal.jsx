@@ -1,17 +1,42 @@
 import { Description, Dialog, DialogBackdrop, DialogPanel, DialogTitle } from '@headlessui/react';
 import { X } from 'lucide-react';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 import { DiscardQuestion } from './DiscardQuestion.jsx';
 import { Form } from './Form.jsx';
 
-/** The admin's one modal: a `Form` that closes once it is sent. With no fields it asks yes or no. */
-export function FormModal({ title, description, fields = [], onSubmit, onClose, ...form }) {
-  const [isDirty, setIsDirty] = useState(false);
+/**
+ * The admin's one modal: a `Form` that closes once it is sent. With no fields it asks yes or no. The
+ * browser's Back leads to `onBack`, or to `onStay` if it cannot close yet.
+ */
+export function FormModal({
+  title,
+  description,
+  fields = [],
+  onSubmit,
+  onClose,
+  onBack,
+  onStay,
+  ...form
+}) {
+  const [{ isDirty, isSubmitting }, setFormState] = useState({});
   const [isAsking, setIsAsking] = useState(false);
   const panel = useRef(null);
-  const leave = () => (isDirty ? setIsAsking(true) : onClose());
+  // Closing would not stop a request that is under way, though it would seem to.
+  const mayClose = !isDirty && !isSubmitting;
+  const leave = () => (mayClose ? onClose() : setIsAsking(!isSubmitting));
+
+  const goBack = useEffectEvent(() => {
+    if (mayClose) return onBack();
+    onStay();
+    return leave();
+  });
+
+  useEffect(() => {
+    window.addEventListener('popstate', goBack);
+    return () => window.removeEventListener('popstate', goBack);
+  }, []);
 
   function keepEditing() {
     setIsAsking(false);
@@ -22,12 +47,12 @@ export function FormModal({ title, description, fields = [], onSubmit, onClose, 
     <Dialog
       open
       onClose={isAsking ? keepEditing : leave}
-      className="fixed inset-0 z-30 flex overflow-y-auto p-4"
+      className="fixed inset-0 z-30 flex overflow-y-auto p-2 sm:p-4"
     >
       <DialogBackdrop className="fixed inset-0 bg-scrim" />
       <DialogPanel
         ref={panel}
-        className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-6 shadow-raised"
+        className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-4 shadow-raised sm:p-6"
       >
         <div className="flex items-start justify-between gap-4">
           <div className="min-w-0 wrap-anywhere">
@@ -38,14 +63,14 @@ export function FormModal({ title, description, fields = [], onSubmit, onClose, 
           </div>
           <Button small variant="quiet" icon={X} label={t('common.close')} onClick={leave} />
         </div>
-        {isAsking && <DiscardQuestion onKeep={keepEditing} onDiscard={onClose} />}
+        {isAsking && !isSubmitting && <DiscardQuestion onKeep={keepEditing} onDiscard={onClose} />}
         <Form
           {...form}
           fields={fields.map((field, index) => ({ ...field, autoFocus: index === 0 }))}
-          onDirtyChange={setIsDirty}
+          onStateChange={setFormState}
           onCancel={leave}
-          onSubmit={async (values) => {
-            await onSubmit(values);
+          onSubmit={async (values, sending) => {
+            await onSubmit(values, sending);
             onClose();
           }}
         />

@@ -97,7 +97,10 @@ export const toFormValues = ({ phone, workPhone, vehicle, hours, ...driver } = {
   days: hours?.days.map(String) ?? [],
 });
 
-export const toRequestBody = ({ start, end, days, ...values }) => ({
-  ...values,
-  hours: start ? { start, end, days } : null,
-});
+const hoursOf = ({ start, end, days }) => (start ? { start, end, days } : null);
+
+/** The hours are one value to the server, so a change to any part sends all three. */
+export function toRequestBody(changes, values = changes) {
+  const { start, end, days, ...rest } = changes;
+  return (start ?? end ?? days) === undefined ? rest : { ...rest, hours: hoursOf(values) };
+}

@@ -1,4 +1,4 @@
-import { save, saveAtOnce } from '../../services/changes.js';
+import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http, sendFile } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { riderNumberQuestion, upload } from '../../utils/rules.js';
@@ -13,8 +13,8 @@ export const newDriverForm = (cars) => ({
   values: toFormValues(),
   questions: riderNumberQuestion(t('drivers.add.convertRider')),
   submitLabel: t('drivers.add.action'),
-  onSubmit: (values) =>
-    save(http.post('/ops/drivers', toRequestBody(values)), t('drivers.add.done')),
+  onSubmit: (values, sending) =>
+    save(postOnce('/ops/drivers', toRequestBody(values), sending), t('drivers.add.done')),
 });
 
 export const editDriverForm = (driver, cars) => ({
@@ -32,8 +32,8 @@ export const editDriverForm = (driver, cars) => ({
     },
   },
   submitLabel: t('common.save'),
-  onSubmit: (values) =>
-    save(http.patch(pathOf(driver), toRequestBody(values)), t('drivers.edit.done')),
+  onSubmit: (values, { changes }) =>
+    save(http.patch(pathOf(driver), toRequestBody(changes, values)), t('drivers.edit.done')),
 });
 
 export const driverPhotoForm = (driver) => ({

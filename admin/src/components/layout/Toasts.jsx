@@ -4,11 +4,28 @@ import { useToaster } from 'react-hot-toast/headless';
 import { t } from '../../services/i18n.js';
 import { TONES } from '../common/tones.js';
 
-const DURATIONS = { success: { duration: 4000 }, error: { duration: 8000 } };
+const KINDS = {
+  success: {
+    duration: 4000,
+    tone: 'success',
+    icon: <CircleCheck size={20} className="shrink-0 text-success-text" />,
+  },
+  error: {
+    duration: 8000,
+    tone: 'danger',
+    icon: <CircleAlert size={20} className="shrink-0 text-danger-text" />,
+  },
+  // The library's plain toast is our warning.
+  blank: {
+    duration: 15_000,
+    tone: 'warning',
+    icon: <CircleAlert size={20} className="shrink-0 text-warning-text" />,
+  },
+};
 
 // The library's own <Toaster> injects a style element, which the content security policy forbids.
 export function Toasts() {
-  const { toasts } = useToaster(DURATIONS);
+  const { toasts } = useToaster(KINDS);
 
   return (
     <div
@@ -23,14 +40,10 @@ export function Toasts() {
             key={id}
             className={classNames(
               'flex max-w-md items-center gap-3 rounded-lg border-l-4 bg-surface px-4 py-3 text-sm font-medium shadow-raised transition starting:translate-y-2',
-              TONES[type === 'error' ? 'danger' : 'success'].stripe,
+              TONES[KINDS[type].tone].stripe,
             )}
           >
-            {type === 'error' ? (
-              <CircleAlert size={20} className="shrink-0 text-danger-text" />
-            ) : (
-              <CircleCheck size={20} className="shrink-0 text-success-text" />
-            )}
+            {KINDS[type].icon}
             {message}
           </p>
         ))}

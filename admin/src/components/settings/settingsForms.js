@@ -1,7 +1,7 @@
 import { ETA_SCALE, MAX_LENGTH, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { number } from 'yup';
-import { save, saveAtOnce } from '../../services/changes.js';
+import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { formatNumber } from '../../utils/format.js';
@@ -14,7 +14,7 @@ import {
 
 const SAVES_SETTINGS = {
   submitLabel: t('common.save'),
-  onSubmit: (values) => save(http.patch('/ops/settings', values), t('settings.saved')),
+  onSubmit: (_, { changes }) => save(http.patch('/ops/settings', changes), t('settings.saved')),
 };
 
 export const dispatchPhoneForm = ({ dispatchPhone }) => ({
@@ -93,7 +93,8 @@ export const newAccountForm = () => ({
   ],
   questions: riderNumberQuestion(t('accounts.add.convertRider')),
   submitLabel: t('accounts.add.action'),
-  onSubmit: (values) => save(http.post('/ops/accounts', values), t('accounts.add.done')),
+  onSubmit: (values, sending) =>
+    save(postOnce('/ops/accounts', values, sending), t('accounts.add.done')),
 });
 
 export const deactivateAccountForm = ({ id, firstName }) => ({

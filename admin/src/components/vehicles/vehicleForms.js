@@ -1,6 +1,6 @@
 import { SEATS } from '@tyari/common/city.js';
 import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
-import { save, saveAtOnce } from '../../services/changes.js';
+import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { requiredText } from '../../utils/rules.js';
@@ -31,7 +31,8 @@ export const newVehicleForm = () => ({
   description: t('vehicles.add.description', { seats: SEATS }),
   fields: FIELDS,
   submitLabel: t('vehicles.add.action'),
-  onSubmit: (values) => save(http.post('/ops/vehicles', values), t('vehicles.add.done')),
+  onSubmit: (values, sending) =>
+    save(postOnce('/ops/vehicles', values, sending), t('vehicles.add.done')),
 });
 
 export const editVehicleForm = (vehicle) => ({
@@ -39,8 +40,8 @@ export const editVehicleForm = (vehicle) => ({
   fields: FIELDS,
   values: vehicle,
   submitLabel: t('common.save'),
-  onSubmit: (values) =>
-    save(http.patch(`/ops/vehicles/${vehicle.id}`, values), t('vehicles.edit.done')),
+  onSubmit: (_, { changes }) =>
+    save(http.patch(`/ops/vehicles/${vehicle.id}`, changes), t('vehicles.edit.done')),
 });
 
 export const retireVehicleForm = ({ id, plate, driverNames }) => ({

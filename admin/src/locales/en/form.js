@@ -2,7 +2,7 @@ export default {
   unsaved: 'Your changes are not saved.',
   keepEditing: 'Keep editing',
   discard: 'Discard',
-  reconnected: 'The connection is back. Your last try got no answer, so try again.',
+  unanswered: 'That got no answer, so it may not have gone through. Try again.',
   tooLong: 'Use at most {{most}} characters.',
   fileTooLarge: 'Choose a file of at most {{most}} MB.',
   date: {

@@ -4,7 +4,7 @@ export default {
   rated: 'Beoordeeld',
   followUp: 'Opvolging',
   stars: 'Sterren',
-  anyRating: 'Elke beoordeling',
+  anyRating: 'Alle',
   handledOrNot: 'Alles',
   handled: 'Afgehandeld',
   notHandled: 'Niet afgehandeld',

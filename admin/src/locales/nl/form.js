@@ -2,8 +2,7 @@ export default {
   unsaved: 'Je wijzigingen zijn niet opgeslagen.',
   keepEditing: 'Verder bewerken',
   discard: 'Niet opslaan',
-  reconnected:
-    'De verbinding is terug. Op je vorige poging kwam geen antwoord, dus probeer het opnieuw.',
+  unanswered: 'Er kwam geen antwoord, dus misschien is het niet gelukt. Probeer het opnieuw.',
   tooLong: 'Gebruik maximaal {{most}} tekens.',
   fileTooLarge: 'Kies een bestand van maximaal {{most}} MB.',
   date: {
