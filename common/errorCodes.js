@@ -31,6 +31,7 @@ export const ERROR_STATUS = {
   step_not_allowed: 409,
   too_late_to_cancel: 409,
   ride_closed: 409,
+  trip_started: 409,
   reason_required: 400,
   no_show_too_soon: 409,
   wrong_amount: 422,
@@ -40,6 +41,7 @@ export const ERROR_STATUS = {
   vehicle_in_use: 409,
   not_on_shift: 409,
 
+  already_added: 409,
   phone_is_rider: 409,
   phone_taken: 409,
   phone_deactivated: 409,

@@ -11,9 +11,12 @@ export const DEFAULT_LANGUAGE = 'en';
 export const pickLanguage = (tags) =>
   tags.map((tag) => tag.split('-')[0]).find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 
-/** A refusal in words. A code that has several causes has a sentence for each `details.problem`. */
-export const describeRefusal = ({ code, details }, t) =>
-  t([`errors.${code}`, 'errors.server_error'], { context: details?.problem, replace: details });
+/**
+ * A refusal in words. A code with several causes has a sentence for each `details.problem`, as
+ * `errors.<code>_<problem>`. `defaultValue` is for a code newer than the caller.
+ */
+export const describeRefusal = ({ code, details }, t, defaultValue) =>
+  t(`errors.${code}`, { context: details?.problem, replace: details, defaultValue });
 
 /**
  * An i18next instance that holds `errors.*`, `ride.*` and the given sections, so that each

@@ -1,3 +1,4 @@
+import { describeRefusal } from '@tyari/common/i18n.js';
 import { loadEnvFile, readDatabaseUrl } from '../config/config.js';
 import { connectDatabase } from '../config/database.js';
 import { assertMigrated } from '../config/migrator.js';
@@ -32,7 +33,7 @@ function readPerson(args) {
 }
 
 function explain({ code, details }) {
-  const message = translatorFor('en')(`errors.${code}`, { replace: details });
+  const message = describeRefusal({ code, details }, translatorFor('en'));
   const hint = code === 'phone_is_rider' ? ` To make that an ops account, add ${CONVERT_FLAG}` : '';
   return new SetupError(message + hint);
 }

@@ -1,5 +1,5 @@
 import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
-import { DEFAULT_LANGUAGE, LANGUAGES } from '@tyari/common/i18n.js';
+import { DEFAULT_LANGUAGE, describeRefusal, LANGUAGES } from '@tyari/common/i18n.js';
 import { describeError } from '../utils/logger.js';
 import { Refusal } from '../utils/refusal.js';
 import { translatorFor } from '../utils/translate.js';
@@ -9,9 +9,7 @@ function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.status === 404) return new Refusal('not_found');
   if (error.status === 413) return new Refusal('too_large');
-  if (error.status < 500) {
-    return new Refusal('invalid_input', { problem: 'the address or the body cannot be read' });
-  }
+  if (error.status < 500) return new Refusal('invalid_input', { problem: 'unreadable' });
   return null;
 }
 
@@ -28,7 +26,7 @@ export const replyWithError = (logger) => (error, req, res, next) => {
   const t = translatorFor(req.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE);
   if (details?.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
   res.status(ERROR_STATUS[code]).json({
-    error: { code, message: t(`errors.${code}`, { replace: details }), details },
+    error: { code, message: describeRefusal({ code, details }, t), details },
     ...beside,
   });
 };

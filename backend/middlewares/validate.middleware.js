@@ -6,6 +6,26 @@ import { Refusal } from '../utils/refusal.js';
 
 const PREFERENCES = { stripUnknown: true, errors: { wrap: { label: false } } };
 
+const PROBLEMS = {
+  'any.required': 'required',
+  'string.empty': 'required',
+  'string.max': 'too_long',
+  'number.min': 'too_low',
+  'number.max': 'too_high',
+};
+
+/**
+ * A rule of our own gives its `problem` as its name, or as the code of the refusal that it throws.
+ * `hint` is Joi's English, for whoever writes a program against the API. No screen shows it.
+ */
+const refusalOf = ({ path, type, context, message }) =>
+  new Refusal('invalid_input', {
+    field: path.join('.'),
+    problem: context.name ?? context.error?.code ?? PROBLEMS[type],
+    limit: context.limit,
+    hint: message,
+  });
+
 /**
  * Checks `params`, `query`, `headers` and `body`, each against a Joi schema or a plain object of them, and
  * leaves the cleaned values together in `req.input`.
@@ -20,10 +40,7 @@ export function validate(schemas) {
     req.input = {};
     for (const [part, schema] of checks) {
       const { value, error } = schema.validate(req[part] ?? {});
-      if (error) {
-        const [{ path, message }] = error.details;
-        throw new Refusal('invalid_input', { field: path.join('.'), problem: message });
-      }
+      if (error) throw refusalOf(error.details[0]);
       Object.assign(req.input, value);
     }
     next();
@@ -42,8 +59,7 @@ export const upload = [
   express.raw({ type: () => true, limit: `${LARGEST_UPLOAD_MB}mb` }),
   (req, res, next) => {
     if (!Buffer.isBuffer(req.body)) {
-      const problem = 'send the file itself, as application/octet-stream';
-      throw new Refusal('invalid_input', { field: 'body', problem });
+      throw new Refusal('invalid_input', { field: 'body', problem: 'not_a_file' });
     }
     req.input = { ...req.input, file: req.body };
     next();

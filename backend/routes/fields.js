@@ -82,7 +82,7 @@ export const day = Joi.string()
   .custom((text, helpers) =>
     /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isMatch(text, 'yyyy-MM-dd')
       ? text
-      : helpers.message('{#label} must be a date such as 2027-01-31'),
+      : helpers.message('{#label} must be a date such as 2027-01-31', { name: 'not_a_date' }),
   );
 
 export const days = { from: day, to: day };

@@ -14,7 +14,7 @@ const details = Joi.object({
   model: line(OPS_MAX_LENGTH.vehicleModel),
   plate: line(OPS_MAX_LENGTH.plate)
     .uppercase()
-    .pattern(/[A-Z\d]/)
+    .pattern(/[A-Z\d]/, 'not_a_plate')
     .message('a plate has letters or digits'),
   colour: line(OPS_MAX_LENGTH.colour),
   rangeKm: clearable(Joi.number().integer().min(RANGE_KM.least).max(RANGE_KM.most)),

@@ -9,9 +9,9 @@ export function* eachDay({ from, to }) {
 
 /** The moments `since` and `until` that bound a range. An end that is not given stays open. */
 export function spanOf({ from, to }, mostDays) {
-  const refuse = (problem) => new Refusal('invalid_input', { field: 'to', problem });
-  if (from > to) throw refuse('the last day lies before the first');
-  if (mostDays && to >= plusDays(from, mostDays)) throw refuse(`choose at most ${mostDays} days`);
+  const refuse = (problem, limit) => new Refusal('invalid_input', { field: 'to', problem, limit });
+  if (from > to) throw refuse('range_reversed');
+  if (mostDays && to >= plusDays(from, mostDays)) throw refuse('range_too_long', mostDays);
 
   return {
     since: from && momentAt(from),

@@ -35,8 +35,8 @@ http.interceptors.response.use(
     if (isUnanswered) noteDisconnected();
     else noteConnected();
 
-    const { code, details = {} } = refusalOf(failure);
-    throw Object.assign(new Error(describeRefusal({ code, details }, t)), {
+    const { code, message, details = {} } = refusalOf(failure);
+    throw Object.assign(new Error(describeRefusal({ code, details }, t, message)), {
       code,
       details,
       isUnanswered,

@@ -22,8 +22,9 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     if (!holder) return null;
     if (holder.role !== 'rider') {
       const driver = await db.Driver.findByPk(holder.id, { transaction });
-      const name = `${driver?.fullName ?? holder.firstName} (${holder.role})`;
-      throw new Refusal(holder.deactivatedAt ? 'phone_deactivated' : 'phone_taken', { name });
+      const name = driver?.fullName ?? holder.firstName;
+      if (holder.deactivatedAt) throw new Refusal('phone_deactivated', { name });
+      throw new Refusal('phone_taken', { name, problem: holder.role });
     }
     if (!convertRider) throw new Refusal('phone_is_rider');
     if (await db.Ride.count({ where: { riderId: holder.id, isOpen: true }, transaction })) {

@@ -77,7 +77,7 @@ function tidyPolygon(rings) {
 /** Every polygon in any GeoJSON, as one Polygon or MultiPolygon that is fit to be a service area. */
 export function outlineOf(geoJson) {
   if (typeof geoJson?.type !== 'string' || geoJson.type === 'Topology') {
-    throw new Refusal('not_geojson', { problem: 'it is another kind of JSON' });
+    throw new Refusal('not_geojson');
   }
   const found = polygonsIn(geoJson);
   if (found.length === 0) throw new Refusal('outline_missing');
@@ -100,8 +100,8 @@ export function outlineOf(geoJson) {
 function parseJson(file) {
   try {
     return JSON.parse(new TextDecoder().decode(file));
-  } catch (error) {
-    throw new Refusal('not_geojson', { problem: error.message });
+  } catch {
+    throw new Refusal('not_geojson', { problem: 'unreadable' });
   }
 }
 

@@ -3,7 +3,20 @@ export default {
   timeout: 'The server took too long to answer. Please try again.',
   no_position: 'Your phone cannot find its position. Switch location on, or move outside.',
 
-  invalid_input: 'That is not valid: {{problem}}.',
+  invalid_input: 'Something that you entered is not valid. Check it and try again.',
+  invalid_input_required: 'A required value is missing.',
+  invalid_input_too_long: 'Use at most {{limit}} characters.',
+  invalid_input_too_low: 'Enter {{limit}} or more.',
+  invalid_input_too_high: 'Enter {{limit}} or less.',
+  invalid_input_invalid_phone: 'No such phone number exists. Check the digits.',
+  invalid_input_not_a_date: 'That date does not exist.',
+  invalid_input_not_a_plate: 'A plate has letters or digits.',
+  invalid_input_in_future: 'That date is in the future.',
+  invalid_input_range_reversed: 'The last day is before the first.',
+  invalid_input_range_too_long: 'Choose at most {{limit}} days.',
+  invalid_input_unknown_cursor: 'That page of the list does not exist. Go back to the first.',
+  invalid_input_not_a_file: 'Send the file itself, as application/octet-stream.',
+  invalid_input_unreadable: 'The request cannot be read.',
   too_large: 'That is too large to send.',
   signed_out: 'Your session has ended. Please sign in again.',
   forbidden: 'Your account may not do this.',
@@ -35,6 +48,7 @@ export default {
   step_not_allowed: 'That is not possible at this point of the ride.',
   too_late_to_cancel: 'This ride can no longer be cancelled. Call dispatch if you need help.',
   ride_closed: 'This ride has already ended.',
+  trip_started: 'The trip has begun.',
   reason_required: 'Give a reason for cancelling.',
   no_show_too_soon: 'Give the rider {{minutes}} minutes after your arrival.',
   wrong_amount: 'The amount must equal the fare.',
@@ -44,8 +58,11 @@ export default {
   vehicle_in_use: '{{driverName}} is still on shift in this car. Ask dispatch to end that shift.',
   not_on_shift: 'Start your shift first.',
 
+  already_added:
+    'Your earlier try did add {{name}}, without the changes that you made since. Close this form and edit it from the list.',
   phone_is_rider: "This number already has a rider's account.",
-  phone_taken: 'This number already belongs to {{name}}.',
+  phone_taken: 'This number already belongs to {{name}}, a driver.',
+  phone_taken_ops: 'This number already belongs to {{name}}, in operations.',
   phone_deactivated:
     'This number belongs to {{name}}, who is deactivated. Reactivate that account instead.',
   rider_on_ride: 'The rider with this number is on a ride. Try again when it has ended.',
@@ -57,7 +74,9 @@ export default {
   vehicle_unavailable: 'That car is not in service. Choose another.',
   not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
   not_geojson:
-    'That is not GeoJSON ({{problem}}). In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
+    'That is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
+  not_geojson_unreadable:
+    'That file is cut off, or is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
   outline_bad_corner: 'A corner is not a pair of numbers, as in [-55.16, 5.83].',
   outline_missing: 'There is no polygon in it. Points and lines enclose no area.',
   outline_not_in_degrees:

@@ -5,6 +5,19 @@ export default {
 
   invalid_input:
     'Er klopt iets niet in wat je hebt ingevuld. Controleer het en probeer het opnieuw.',
+  invalid_input_required: 'Er ontbreekt een verplichte waarde.',
+  invalid_input_too_long: 'Gebruik maximaal {{limit}} tekens.',
+  invalid_input_too_low: 'Vul {{limit}} of meer in.',
+  invalid_input_too_high: 'Vul {{limit}} of minder in.',
+  invalid_input_invalid_phone: 'Dit telefoonnummer bestaat niet. Controleer de cijfers.',
+  invalid_input_not_a_date: 'Deze datum bestaat niet.',
+  invalid_input_not_a_plate: 'Een kenteken heeft letters of cijfers.',
+  invalid_input_in_future: 'Deze datum ligt in de toekomst.',
+  invalid_input_range_reversed: 'De laatste dag ligt vóór de eerste.',
+  invalid_input_range_too_long: 'Kies maximaal {{limit}} dagen.',
+  invalid_input_unknown_cursor: 'Deze pagina van de lijst bestaat niet. Ga terug naar de eerste.',
+  invalid_input_not_a_file: 'Stuur het bestand zelf, als application/octet-stream.',
+  invalid_input_unreadable: 'Het verzoek is onleesbaar.',
   too_large: 'Dit is te groot om te versturen.',
   signed_out: 'Je sessie is verlopen. Log opnieuw in.',
   forbidden: 'Dit kan niet met jouw account.',
@@ -35,6 +48,7 @@ export default {
   step_not_allowed: 'Dat kan op dit moment van de rit niet.',
   too_late_to_cancel: 'Deze rit kan niet meer worden geannuleerd. Bel de centrale voor hulp.',
   ride_closed: 'Deze rit is al afgelopen.',
+  trip_started: 'De rit is al begonnen.',
   reason_required: 'Geef een reden voor het annuleren.',
   no_show_too_soon: 'Geef de passagier {{minutes}} minuten na je aankomst.',
   wrong_amount: 'Het bedrag moet gelijk zijn aan de ritprijs.',
@@ -45,8 +59,11 @@ export default {
     '{{driverName}} heeft nog dienst in deze auto. Vraag de centrale die dienst te beëindigen.',
   not_on_shift: 'Start eerst je dienst.',
 
+  already_added:
+    'Je eerdere poging heeft {{name}} al toegevoegd, zonder je latere wijzigingen. Sluit dit formulier en bewerk het vanuit de lijst.',
   phone_is_rider: 'Dit nummer heeft al een passagiersaccount.',
-  phone_taken: 'Dit nummer is al van {{name}}.',
+  phone_taken: 'Dit nummer is al van chauffeur {{name}}.',
+  phone_taken_ops: 'Dit nummer is al van {{name}} van de centrale.',
   phone_deactivated:
     'Dit nummer is van {{name}}, die is gedeactiveerd. Activeer dat account opnieuw.',
   rider_on_ride: 'De passagier met dit nummer maakt nu een rit. Probeer het daarna opnieuw.',
@@ -57,8 +74,9 @@ export default {
   plate_taken: 'Een auto in dienst heeft dit kenteken al.',
   vehicle_unavailable: 'Die auto is niet in dienst. Kies een andere.',
   not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
-  not_geojson:
-    'Dat is geen GeoJSON ({{problem}}). Kies in QGIS bij het exporteren de indeling GeoJSON.',
+  not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
+  not_geojson_unreadable:
+    'Dit bestand is onvolledig of is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
   outline_bad_corner: 'Een hoek is geen paar getallen, zoals [-55.16, 5.83].',
   outline_missing: 'Er staat geen polygoon in. Punten en lijnen omsluiten geen gebied.',
   outline_not_in_degrees:

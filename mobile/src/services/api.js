@@ -1,3 +1,4 @@
+import { describeRefusal } from '@tyari/common/i18n.js';
 import { REQUEST_TIMEOUT_MS } from '@tyari/common/limits.js';
 import axios from 'axios';
 import { serverTimeOf } from './connectivity.js';
@@ -16,10 +17,7 @@ export class ApiError extends Error {
 
 /** Any error in the user's words. A code newer than this app comes with the server's wording. */
 export const describeError = (error, t) =>
-  t(`errors.${error.code}`, {
-    replace: error.details,
-    defaultValue: error.body?.error?.message ?? t('app.unexpectedError'),
-  });
+  describeRefusal(error, t, error.body?.error?.message ?? t('app.unexpectedError'));
 
 /** Each call resolves with the reply's body. `options` are axios's, such as `params`. */
 export function createApi({ serverUrl, session, clock, connectivity, i18n }) {

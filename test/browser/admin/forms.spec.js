@@ -87,7 +87,7 @@ test('a double click handles one complaint, and each end of a range is typed alo
   const [from, to] = ['From', 'To'].map((label) => page.getByLabel(label, { exact: true }));
   await to.clear();
   await to.pressSequentially('1-3-2027');
-  await expectText(page, /last day (lies|is) before the first/);
+  await expectText(page, 'The last day is before the first.');
   await expect(from).toHaveValue('04-03-2027');
   await from.fill('31-02-2027');
   await from.press('Enter');
