@@ -13,6 +13,7 @@ const RETRY_AFTER_MS = SECOND / 2;
  *
  *   ride      { id, version, status, riderId, driverId, pushDue }
  *   location  { riderId, driverId, offRoad, position }
+ *   approach  { rideId, riderId, driverId }: the car's way to the pickup was routed again
  *   shift     { driverId }
  *   sessions  { userId }, some of whose sessions ended, or whose access level changed
  *   service   the areas or the settings changed

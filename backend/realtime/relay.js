@@ -25,6 +25,14 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     hub.sendToUser(driverId, message);
   }
 
+  async function sendApproach(rideId) {
+    const { riderId, driverId, approachGeometry } = await db.Ride.read(rideId);
+    if (!approachGeometry) return;
+    const message = { type: 'ride.approach', rideId, driverId, approachGeometry };
+    hub.sendToUser(riderId, message);
+    hub.sendToUser(driverId, message);
+  }
+
   async function sendShift(driverId) {
     if (!hub.isWatching(driverId)) return;
     const shift = await shifts.read(driverId);
@@ -74,6 +82,9 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     if (hub.isWatching(riderId, driverId)) relayInOrder(id, () => sendRide(id));
   });
   bus.on('location', sendLocation);
+  bus.on('approach', ({ rideId, riderId, driverId }) => {
+    if (hub.isWatching(riderId, driverId)) relayInOrder(rideId, () => sendApproach(rideId));
+  });
   bus.on('shift', ({ driverId }) => relayInOrder(driverId, () => sendShift(driverId)));
   bus.on('sessions', ({ userId }) => relayInOrder(userId, () => hub.checkSessionsOf(userId)));
   bus.on('service', sendServiceChanged);

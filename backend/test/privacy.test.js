@@ -4,7 +4,7 @@ import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 const WORK_PHONE = '+5978550000';
 const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff
   createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt`;
-const WHOLE = `${SUMMARY} routeGeometry pickupNote statusAt deadlineAt`;
+const WHOLE = `${SUMMARY} routeGeometry approachGeometry pickupNote statusAt deadlineAt`;
 const FOR_RIDER = 'rating car workPhone reassigned shared';
 const FOR_DRIVER = 'rider payment cardDeclinedAt';
 
@@ -52,7 +52,10 @@ describe('a shared trip', () => {
     const { trip } = await ok(follow(link));
 
     expect(link).toMatch(/^\/share\/[\w-]{43}$/);
-    expectKeys(trip, 'status riderFirstName pickup dropoff routeGeometry driver vehicle car');
+    expectKeys(
+      trip,
+      'status riderFirstName pickup dropoff routeGeometry approachGeometry driver vehicle car',
+    );
     expect(JSON.stringify(trip)).not.toContain('+597');
     expect((await rider.ride()).shared).toBe(true);
   });

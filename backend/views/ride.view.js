@@ -67,12 +67,14 @@ const SUMMARY_FIELDS_FOR = {
 const DETAILS_FOR = {
   rider: (row) => ({
     car: carOf(row),
+    approachGeometry: row.approachGeometry,
     workPhone: isDriven(row.status) ? row.workPhone : null,
     reassigned: row.lostDriverId !== null,
     shared: row.shared,
   }),
   driver: (row) => ({
     rider: { firstName: row.riderName },
+    approachGeometry: row.approachGeometry,
     cardDeclinedAt: row.cardDeclinedAt,
   }),
   ops: (row) => ({
@@ -130,6 +132,7 @@ export const sharedTripView = (row) => ({
   pickup: row.pickup,
   dropoff: row.dropoff,
   routeGeometry: row.routeGeometry,
+  approachGeometry: row.approachGeometry,
   driver: driverOf(row),
   vehicle: row.vehicle,
   car: carOf(row),

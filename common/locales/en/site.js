@@ -102,7 +102,7 @@ export default {
           {
             name: 'A driver’s location',
             text: 'During a shift the app sends your position, also in the background and with the phone locked, so that we can give you nearby rides and show riders their car. It stops when the shift ends.',
-            kept: 'only the latest position, until the shift ends.',
+            kept: 'only the latest position, until the shift ends, and your way to a pickup, until you arrive.',
           },
           {
             name: 'A driver’s staff details',

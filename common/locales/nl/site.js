@@ -102,7 +102,7 @@ export default {
           {
             name: 'De locatie van een chauffeur',
             text: 'Tijdens een dienst stuurt de app je positie door, ook op de achtergrond en met de telefoon vergrendeld. Zo geven we je ritten in de buurt en zien passagiers hun auto. Het stopt als de dienst eindigt.',
-            kept: 'alleen de laatste positie, tot de dienst eindigt.',
+            kept: 'alleen de laatste positie, tot de dienst eindigt, en je route naar een ophaalpunt, tot je er bent.',
           },
           {
             name: 'De personeelsgegevens van een chauffeur',
