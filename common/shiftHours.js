@@ -1,20 +1,24 @@
-import { localDay, momentAt, plusDays, weekdayOf } from './cityTime.js';
-import { HOUR } from './limits.js';
+import { UTC_OFFSET_HOURS, wallClockAt } from './cityTime.js';
+import { DAY, HOUR, MINUTE } from './limits.js';
 
 // Longer than any ride in town, so a colleague who is due later cannot be kept waiting.
 const COLLEAGUE_DUE_WITHIN_MS = 2 * HOUR;
+const SUNDAY = 7;
+
+const msIntoDay = (time) => time.slice(0, 2) * HOUR + time.slice(3) * MINUTE;
 
 /**
  * The newest stretch of a driver's fixed hours that began at or before a moment. It may be over.
  * Hours that end before they start run through midnight, and belong to the day on which they start.
  */
 export function latestWorkPeriod({ start, end, days }, moment) {
-  const today = localDay(moment);
+  // Plain sums, since dispatch asks this of every shared car.
+  const sinceMidnight = (+moment + UTC_OFFSET_HOURS * HOUR) % DAY;
+  const lengthMs = (msIntoDay(end) - msIntoDay(start) + DAY) % DAY;
   for (let daysAgo = 0; daysAgo <= 7; daysAgo++) {
-    const day = plusDays(today, -daysAgo);
-    const startsAt = momentAt(day, start);
-    if (days.includes(weekdayOf(day)) && startsAt <= moment) {
-      return { startsAt, endsAt: momentAt(end > start ? day : plusDays(day, 1), end) };
+    const startMs = moment - sinceMidnight - daysAgo * DAY + msIntoDay(start);
+    if (startMs <= moment && days.includes(wallClockAt(startMs).getDay() || SUNDAY)) {
+      return { startsAt: new Date(startMs), endsAt: new Date(startMs + lengthMs) };
     }
   }
 }
