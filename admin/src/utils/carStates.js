@@ -14,8 +14,8 @@ export const CAR_STATES = {
 
 const RIDER_ON_BOARD = ['in_progress', 'awaiting_payment'];
 
-export function carStateOf({ isSilent, rideStatus, pause }) {
+export function carStateOf({ isSilent, rideStatus, pause, obstacle }) {
   if (isSilent) return 'silent';
   if (rideStatus) return RIDER_ON_BOARD.includes(rideStatus) ? 'carrying' : 'fetching';
-  return pause ? 'paused' : 'free';
+  return pause || obstacle ? 'paused' : 'free';
 }

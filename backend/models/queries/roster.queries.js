@@ -1,3 +1,4 @@
+import { CONDITION_COLUMNS, withHandover } from './carCondition.queries.js';
 import { IS_SILENT } from './position.queries.js';
 import { selectPage } from './selectPage.js';
 import { matchesSearch } from './wordSearch.js';
@@ -10,7 +11,7 @@ const DRIVERS = {
     u.deactivated_at AS "deactivatedAt", d.vehicle_id AS "vehicleId",
     CASE WHEN v.id IS NOT NULL THEN
       json_build_object('id', v.id, 'model', v.model, 'plate', v.plate, 'colour', v.colour)
-    END AS vehicle,
+    END AS vehicle, ${CONDITION_COLUMNS},
     (SELECT status FROM rides WHERE is_open AND driver_id = d.user_id) AS "rideStatus"`,
   from: `
     drivers d
@@ -35,11 +36,13 @@ const CHOICES = `
 /** Drivers as the admin lists them. */
 export const rosterQueries = (sql) => ({
   readChoices: () => sql(CHOICES),
-  readRosterEntry: async (id, now) => (await sql(ONE_DRIVER, { id, now }))[0],
+  readRosterEntry: async (id, now) =>
+    (await sql(ONE_DRIVER, { id, now })).map((row) => withHandover(row, now))[0],
 
-  readRosterPage(filters, now) {
+  async readRosterPage(filters, now) {
     const search = filters.q && matchesSearch('d.full_name', 'u.phone', 'v.plate', 'd.work_phone');
     const where = [DRIVER_STATUSES[filters.status], search];
-    return selectPage(sql, { ...DRIVERS, where }, { ...filters, now });
+    const page = await selectPage(sql, { ...DRIVERS, where }, { ...filters, now });
+    return { ...page, rows: page.rows.map((row) => withHandover(row, now)) };
   },
 });

@@ -2,18 +2,22 @@ import { localDay } from '@tyari/common/cityTime.js';
 import { DRIVER_GONE_REASON } from '@tyari/common/rideStates.js';
 import { locked, lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
+import { conditionView } from '../../views/shift.view.js';
 import { changesBetween } from '../company/opsLog.service.js';
 import { portraitOf } from './portrait.js';
 
 const firstNameOf = (fullName) => fullName.split(' ')[0];
 
 export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts }) {
-  const list = (filters) => db.Driver.readRosterPage(filters, clock.now());
+  async function list(filters) {
+    const page = await db.Driver.readRosterPage(filters, clock.now());
+    return { ...page, rows: page.rows.map((driver) => conditionView(driver, clock.now())) };
+  }
 
   async function read(id) {
     const driver = await db.Driver.readRosterEntry(id, clock.now());
     if (!driver) throw new Refusal('not_found');
-    return driver;
+    return conditionView(driver, clock.now());
   }
 
   async function lockDriver(id, transaction) {

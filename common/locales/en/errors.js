@@ -70,8 +70,8 @@ export default {
   own_account: 'You cannot deactivate your own account.',
   driver_on_ride: '{{driverName}} has a ride that is still open.',
   shift_running: '{{driverName}} is on shift in this car. End that shift first.',
-  plate_taken: 'A car in service already has this plate.',
-  vehicle_unavailable: 'That car is not in service. Choose another.',
+  plate_taken: 'A car in the fleet already has this plate.',
+  vehicle_unavailable: 'That car is not in the fleet. Choose another.',
   not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
   not_geojson:
     'That is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',

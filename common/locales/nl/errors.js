@@ -71,8 +71,8 @@ export default {
   own_account: 'Je kunt je eigen account niet deactiveren.',
   driver_on_ride: '{{driverName}} heeft nog een open rit.',
   shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
-  plate_taken: 'Een auto in dienst heeft dit kenteken al.',
-  vehicle_unavailable: 'Die auto is niet in dienst. Kies een andere.',
+  plate_taken: 'Een auto in het wagenpark heeft dit kenteken al.',
+  vehicle_unavailable: 'Die auto hoort niet bij het wagenpark. Kies een andere.',
   not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
   not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
   not_geojson_unreadable:

@@ -8,6 +8,7 @@ import {
   MapPinOff,
   Star,
   WifiOff,
+  Wrench,
 } from 'lucide-react';
 import { memo } from 'react';
 import { Link } from 'react-router-dom';
@@ -31,6 +32,11 @@ const KINDS = {
     tone: 'danger',
     title: ({ status }) => t('live.alert.stuck_ride', { status: RIDE_STATUS[status].label }),
   },
+  car_problem: {
+    icon: Wrench,
+    tone: 'danger',
+    title: ({ plate }) => t('live.alert.car_problem', { plate }),
+  },
   charged_after_cancel: {
     icon: CreditCard,
     tone: 'danger',
@@ -41,6 +47,11 @@ const KINDS = {
     icon: MapPinOff,
     tone: 'warning',
     title: () => t('live.alert.off_road'),
+  },
+  unsure_position: {
+    icon: MapPinOff,
+    tone: 'warning',
+    title: () => t('live.alert.unsure_position'),
   },
   low_battery: {
     icon: BatteryLow,
@@ -60,7 +71,8 @@ const KINDS = {
 };
 
 /** The page on which the trouble can be put right. */
-function pageFor({ kind, rideId, driverId, driverName, stars }) {
+function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
+  if (kind === 'car_problem') return `/vehicles?${new URLSearchParams({ q: plate })}`;
   if (kind === 'low_rating') return `/feedback?stars=${stars}&handled=false`;
   if (kind === 'driver_missing') return `/drivers?${new URLSearchParams({ q: driverName })}`;
   return rideId ? `/rides/${rideId}` : `/?car=${driverId}`;

@@ -1,13 +1,17 @@
-import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
+import { isBatteryKnown, isBatteryLow } from '@tyari/common/battery.js';
 import classNames from 'classnames';
 import { BatteryFull, BatteryLow, BatteryMedium } from 'lucide-react';
 import { t } from '../../services/i18n.js';
 
 const NEARLY_FULL_PERCENT = 75;
 
-export function Battery({ percent }) {
+export function Battery({ car }) {
+  const percent = car.batteryPercent;
   if (percent === null) return null;
-  const isLow = percent <= LOW_BATTERY_PERCENT;
+  if (!isBatteryKnown(car)) {
+    return <span className="text-text-muted">{t('live.car.batteryWas', { percent })}</span>;
+  }
+  const isLow = isBatteryLow(car);
   const Charged = percent >= NEARLY_FULL_PERCENT ? BatteryFull : BatteryMedium;
 
   return (

@@ -15,7 +15,7 @@ import { endShiftForm } from '../drivers/driverForms.js';
 import { Battery } from './Battery.jsx';
 
 export function CarCard({ car, onClose }) {
-  const { driverId, fullName, vehicle, position, batteryPercent, batteryAt, rideId } = car;
+  const { driverId, fullName, vehicle, position, batteryAt, rideId } = car;
   const driver = useServerData(`/ops/drivers/${driverId}`).data?.driver;
   const openForm = useFormModal();
   useReturnFocus();
@@ -48,7 +48,7 @@ export function CarCard({ car, onClose }) {
           [t('live.car.phone')]: driver && <PhoneLink phone={driver.phone} />,
           [t('live.car.battery')]: batteryAt ? (
             <>
-              <Battery percent={batteryPercent} />, <Age since={batteryAt} ago />
+              <Battery car={car} />, <Age since={batteryAt} ago />
             </>
           ) : (
             t('common.notGiven')

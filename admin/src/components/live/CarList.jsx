@@ -48,7 +48,7 @@ export function CarList({ cars, onChoose }) {
               <span className="min-w-0">
                 <span className="block truncate font-semibold">{car.fullName}</span>
                 <span className="flex gap-3 text-text-muted">
-                  {car.vehicle.plate} <Battery percent={car.batteryPercent} />
+                  {car.vehicle.plate} <Battery car={car} />
                 </span>
               </span>
               <CarState car={car} />

@@ -1,4 +1,4 @@
-import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
+import { isBatteryKnown, isBatteryLow } from '@tyari/common/battery.js';
 import { serviceAreaOverlay } from '@tyari/common/mapLayers.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -14,9 +14,8 @@ const MOST_LABELLED = 60;
 
 function carDot(car, { isChosen, isCrowded }) {
   const { driverId, position, vehicle, batteryPercent, state } = car;
-  const hasBattery = batteryPercent !== null;
-  const needsALook = isChosen || (hasBattery && batteryPercent <= LOW_BATTERY_PERCENT);
-  const label = hasBattery ? `${vehicle.plate} · ${batteryPercent}%` : vehicle.plate;
+  const needsALook = isChosen || isBatteryLow(car);
+  const label = isBatteryKnown(car) ? `${vehicle.plate} · ${batteryPercent}%` : vehicle.plate;
 
   return {
     id: driverId,

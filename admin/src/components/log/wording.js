@@ -17,6 +17,11 @@ const FIELDS = {
   model: { name: t('vehicles.field.model') },
   plate: { name: t('vehicles.field.plate') },
   colour: { name: t('vehicles.field.colour') },
+  rangeKm: { name: t('vehicles.field.range') },
+  outOfService: {
+    name: t('common.status'),
+    format: (isOut) => (isOut ? t('log.value.outOfService') : t('log.value.inService')),
+  },
   name: { name: t('common.name') },
   active: {
     name: t('log.field.active'),

@@ -1,24 +1,44 @@
-import { Archive, ArchiveRestore, CarFront, Pencil } from 'lucide-react';
+import { Archive, ArchiveRestore, CarFront, CircleCheck, Pencil, Wrench } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
 import { formatDate } from '../../utils/format.js';
+import { Age } from '../common/Age.jsx';
 import { TwoLines } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { Plate } from '../common/Plate.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
 import { Table } from '../common/Table.jsx';
+import { Battery } from '../live/Battery.jsx';
+import { keepOutOfService, putBackInService, takeOutOfServiceForm } from './serviceActions.js';
 import { editVehicleForm, restoreVehicle, retireVehicleForm } from './vehicleForms.js';
 
-function VehicleStatus({ vehicle: { retiredAt, onShiftWith } }) {
+function StatusPill({ vehicle: { retiredAt, problem, outOfService, onShiftWith } }) {
   if (retiredAt)
     return <Pill>{t('vehicles.status.retired', { date: formatDate(retiredAt) })}</Pill>;
-  if (!onShiftWith) return <Pill tone="primary">{t('vehicles.status.parked')}</Pill>;
-  return (
-    <TwoLines second={onShiftWith}>
-      <Pill tone="success">{t('vehicles.status.onTheRoad')}</Pill>
+  if (problem) return <Pill tone="danger">{t('vehicles.status.problem')}</Pill>;
+  if (outOfService) return <Pill tone="warning">{t('live.obstacle.out_of_service')}</Pill>;
+  if (onShiftWith) return <Pill tone="success">{t('vehicles.status.onTheRoad')}</Pill>;
+  return <Pill tone="primary">{t('vehicles.status.parked')}</Pill>;
+}
+
+const statusCell = (vehicle) => (
+  <TwoLines second={vehicle.onShiftWith}>
+    <StatusPill vehicle={vehicle} />
+  </TwoLines>
+);
+
+const batteryCell = (vehicle) =>
+  vehicle.batteryAt && (
+    <TwoLines
+      second={
+        <>
+          {t('vehicles.batteryGiven')} <Age since={vehicle.batteryAt} ago />
+        </>
+      }
+    >
+      <Battery car={vehicle} />
     </TwoLines>
   );
-}
 
 function VehicleMenu({ vehicle }) {
   const openForm = useFormModal();
@@ -32,6 +52,22 @@ function VehicleMenu({ vehicle }) {
           icon: Pencil,
           onClick: () => openForm(editVehicleForm(vehicle)),
         },
+        vehicle.outOfService && {
+          label: t('vehicles.putBack.action'),
+          icon: CircleCheck,
+          onClick: () => putBackInService(vehicle),
+        },
+        vehicle.problem && {
+          label: t('vehicles.takeOut.keep'),
+          icon: Wrench,
+          onClick: () => keepOutOfService(vehicle),
+        },
+        !vehicle.outOfService &&
+          !vehicle.retiredAt && {
+            label: t('vehicles.takeOut.action'),
+            icon: Wrench,
+            onClick: () => openForm(takeOutOfServiceForm(vehicle)),
+          },
         vehicle.retiredAt
           ? {
               label: t('vehicles.restore.action'),
@@ -56,7 +92,8 @@ const COLUMNS = [
     cell: ({ model, colour }) => <TwoLines second={colour}>{model}</TwoLines>,
   },
   { header: t('drivers.title'), cell: ({ driverNames }) => driverNames.join(', ') || null },
-  { header: t('common.status'), cell: (vehicle) => <VehicleStatus vehicle={vehicle} /> },
+  { header: t('live.car.battery'), cell: batteryCell },
+  { header: t('common.status'), cell: statusCell },
   {
     header: t('table.actions'),
     isActions: true,

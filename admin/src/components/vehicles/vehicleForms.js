@@ -1,9 +1,17 @@
 import { SEATS } from '@tyari/common/city.js';
-import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import { OPS_MAX_LENGTH, RANGE_KM } from '@tyari/common/limits.js';
+import { number } from 'yup';
 import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { requiredText } from '../../utils/rules.js';
+
+const RANGE_INVALID = t('vehicles.field.rangeInvalid', RANGE_KM);
+
+function parseKm(typed) {
+  const text = String(typed).trim();
+  return text ? Number(text.replace(/km$/i, '')) : null;
+}
 
 const FIELDS = [
   {
@@ -23,6 +31,19 @@ const FIELDS = [
     label: t('vehicles.field.colour'),
     half: true,
     rule: requiredText(OPS_MAX_LENGTH.colour, t('vehicles.field.colourMissing')),
+  },
+  {
+    name: 'rangeKm',
+    label: t('vehicles.field.range'),
+    hint: t('vehicles.field.rangeHint', RANGE_KM),
+    inputMode: 'numeric',
+    rule: number()
+      .transform((_, typed) => parseKm(typed))
+      .nullable()
+      .typeError(RANGE_INVALID)
+      .integer(RANGE_INVALID)
+      .min(RANGE_KM.least, RANGE_INVALID)
+      .max(RANGE_KM.most, RANGE_INVALID),
   },
 ];
 

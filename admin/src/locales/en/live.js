@@ -16,6 +16,12 @@ export default {
     charging: 'Charging',
     unanswered: 'Not answering',
   },
+  obstacle: {
+    out_of_service: 'Out of service',
+    battery: 'Battery too low',
+    handover: 'Handing over',
+    position: 'Position unclear',
+  },
   cars: {
     title: 'Cars',
     search: 'Find a car',
@@ -29,6 +35,7 @@ export default {
   car: {
     phone: 'Phone',
     battery: 'Battery',
+    batteryWas: 'Was {{percent}}%',
     lastPosition: 'Last position',
     onShiftSince: 'On shift since',
   },
@@ -43,9 +50,11 @@ export default {
     silent_on_ride: 'No signal from a car on a ride',
     card_declined: 'Card declined for {{amount}}',
     stuck_ride: '{{status}} for too long',
+    car_problem: 'Problem with {{plate}}, so it gets no rides',
     charged_after_cancel: '{{amount}} charged on a cancelled ride',
     silent_car: 'No signal from a car, so it gets no rides',
     off_road: 'Car reports a spot far from any road',
+    unsure_position: "A car's position is unclear, so it gets no rides",
     low_battery: 'Battery at {{percent}}%',
     driver_missing: 'Due at {{time}}, not on shift',
     low_rating_one: 'Rated {{count}} star',

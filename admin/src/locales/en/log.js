@@ -20,6 +20,8 @@ export default {
     none: 'none',
     on: 'on',
     off: 'off',
+    inService: 'in service',
+    outOfService: 'out of service',
     reshaped: 'reshaped',
   },
   action: {
@@ -48,7 +50,8 @@ export default {
       created: 'Added a vehicle',
       updated: 'Edited a vehicle',
       retired: 'Retired a vehicle',
-      restored: 'Put a vehicle back in service',
+      restored: 'Returned a vehicle to the fleet',
+      problem_answered: 'Dealt with a reported problem',
     },
     area: {
       created: 'Added a service area',

@@ -26,6 +26,7 @@ export default {
   lostBecause: {
     declined: 'declined',
     shift_ended: 'shift ended',
+    out_of_service: 'car out of service',
     silent: 'no signal',
     unanswered: 'did not answer',
   },

@@ -2,11 +2,17 @@ export default {
   title: 'Vehicles',
   subtitle: 'Drivers can share a car, one shift at a time.',
   searchHint: 'Plate, model or colour',
+  batteryGiven: 'Last reading',
   filter: {
-    inService: 'In service',
+    inFleet: 'In the fleet',
     retired: 'Retired',
   },
+  sort: {
+    label: 'Sort by',
+    battery: 'Lowest battery',
+  },
   status: {
+    problem: 'Problem reported',
     retired: 'Retired {{date}}',
     parked: 'Parked',
     onTheRoad: 'On the road',
@@ -22,6 +28,9 @@ export default {
     plateMissing: 'Enter the plate.',
     colour: 'Colour',
     colourMissing: 'Enter the colour.',
+    range: 'Range (km)',
+    rangeHint: 'On a full battery, in town. Left empty, it counts as {{assumed}} km.',
+    rangeInvalid: 'Enter whole kilometres, from {{least}} to {{most}}.',
   },
   add: {
     action: 'Add vehicle',
@@ -33,6 +42,18 @@ export default {
   edit: {
     done: 'Vehicle saved.',
   },
+  takeOut: {
+    action: 'Take out of service',
+    keep: 'Keep out of service',
+    title: 'Take {{plate}} out of service?',
+    description:
+      'It gets no rides until you put it back. A ride that its driver has accepted goes on.',
+    done: 'Vehicle out of service.',
+  },
+  putBack: {
+    action: 'Put back in service',
+    done: 'Vehicle back in service.',
+  },
   retire: {
     action: 'Retire',
     title: 'Retire {{plate}}?',
@@ -42,7 +63,7 @@ export default {
     done: 'Vehicle retired.',
   },
   restore: {
-    action: 'Put back in service',
-    done: 'Vehicle back in service.',
+    action: 'Return to the fleet',
+    done: 'Vehicle back in the fleet.',
   },
 };

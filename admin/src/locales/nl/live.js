@@ -16,6 +16,12 @@ export default {
     charging: 'Laadt op',
     unanswered: 'Reageert niet',
   },
+  obstacle: {
+    out_of_service: 'Buiten gebruik',
+    battery: 'Accu te leeg',
+    handover: 'Draagt over',
+    position: 'Positie onduidelijk',
+  },
   cars: {
     title: "Auto's",
     search: 'Auto zoeken',
@@ -29,6 +35,7 @@ export default {
   car: {
     phone: 'Telefoon',
     battery: 'Accu',
+    batteryWas: 'Was {{percent}}%',
     lastPosition: 'Laatste positie',
     onShiftSince: 'In dienst sinds',
   },
@@ -43,9 +50,11 @@ export default {
     silent_on_ride: 'Geen signaal van een auto met een rit',
     card_declined: 'Kaart geweigerd voor {{amount}}',
     stuck_ride: '{{status}}: duurt te lang',
+    car_problem: '{{plate}} heeft een probleem en krijgt geen ritten',
     charged_after_cancel: '{{amount}} afgerekend voor een geannuleerde rit',
     silent_car: 'Auto zonder signaal krijgt geen ritten',
     off_road: 'Auto meldt een plek ver van de weg',
+    unsure_position: 'Auto met onduidelijke positie krijgt geen ritten',
     low_battery: 'Accu op {{percent}}%',
     driver_missing: 'Verwacht om {{time}}, niet in dienst',
     low_rating_one: 'Beoordeeld met {{count}} ster',

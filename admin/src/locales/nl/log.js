@@ -20,6 +20,8 @@ export default {
     none: 'geen',
     on: 'ja',
     off: 'nee',
+    inService: 'in gebruik',
+    outOfService: 'buiten gebruik',
     reshaped: 'aangepast',
   },
   action: {
@@ -47,8 +49,9 @@ export default {
     vehicle: {
       created: 'Voertuig toegevoegd',
       updated: 'Voertuig bewerkt',
-      retired: 'Voertuig buiten gebruik gesteld',
-      restored: 'Voertuig weer in gebruik genomen',
+      retired: 'Voertuig afgevoerd',
+      restored: 'Voertuig teruggezet in het wagenpark',
+      problem_answered: 'Gemeld probleem afgehandeld',
     },
     area: {
       created: 'Servicegebied toegevoegd',

@@ -26,6 +26,7 @@ export default {
   lostBecause: {
     declined: 'geweigerd',
     shift_ended: 'dienst gestopt',
+    out_of_service: 'auto buiten gebruik',
     silent: 'geen signaal',
     unanswered: 'niet gereageerd',
   },

@@ -2,12 +2,18 @@ export default {
   title: 'Voertuigen',
   subtitle: 'Chauffeurs kunnen een auto delen, één dienst tegelijk.',
   searchHint: 'Kenteken, model of kleur',
+  batteryGiven: 'Laatste stand',
   filter: {
-    inService: 'In gebruik',
-    retired: 'Buiten gebruik',
+    inFleet: 'In het wagenpark',
+    retired: 'Afgevoerd',
+  },
+  sort: {
+    label: 'Sorteren op',
+    battery: 'Laagste accu',
   },
   status: {
-    retired: 'Buiten gebruik sinds {{date}}',
+    problem: 'Probleem gemeld',
+    retired: 'Afgevoerd op {{date}}',
     parked: 'Geparkeerd',
     onTheRoad: 'Op de weg',
   },
@@ -22,6 +28,9 @@ export default {
     plateMissing: 'Vul het kenteken in.',
     colour: 'Kleur',
     colourMissing: 'Vul de kleur in.',
+    range: 'Actieradius (km)',
+    rangeHint: 'Met een volle accu, in de stad. Leeg telt als {{assumed}} km.',
+    rangeInvalid: 'Vul hele kilometers in, van {{least}} tot {{most}}.',
   },
   add: {
     action: 'Voertuig toevoegen',
@@ -33,18 +42,30 @@ export default {
   edit: {
     done: 'Voertuig opgeslagen.',
   },
-  retire: {
+  takeOut: {
     action: 'Buiten gebruik stellen',
+    keep: 'Buiten gebruik houden',
     title: '{{plate}} buiten gebruik stellen?',
+    description:
+      'De auto krijgt geen ritten tot je hem vrijgeeft. Een rit die de chauffeur al heeft aangenomen, gaat door.',
+    done: 'Voertuig buiten gebruik.',
+  },
+  putBack: {
+    action: 'Weer vrijgeven',
+    done: 'Voertuig weer in gebruik.',
+  },
+  retire: {
+    action: 'Afvoeren',
+    title: '{{plate}} afvoeren?',
     description:
       'De auto kan niet meer aan een chauffeur worden gegeven. Bij eerdere ritten blijft hij staan.',
     hasDrivers:
       'Voor {{names, list}} is dan een andere auto nodig om een dienst te starten. Bij eerdere ritten blijft deze staan.',
-    confirm: 'Buiten gebruik stellen',
-    done: 'Voertuig buiten gebruik gesteld.',
+    confirm: 'Voertuig afvoeren',
+    done: 'Voertuig afgevoerd.',
   },
   restore: {
-    action: 'Weer in gebruik nemen',
-    done: 'Voertuig weer in gebruik.',
+    action: 'Terugzetten in het wagenpark',
+    done: 'Voertuig terug in het wagenpark.',
   },
 };

@@ -9,7 +9,6 @@ import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { useTheme } from '../../../../styles/theme/index.js';
-import { CallDispatchButton } from '../../components/CallDispatchButton.js';
 import { usePermissions } from '../../hooks/usePermissions.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
@@ -71,7 +70,6 @@ export function StatusCard({ shift }) {
       )}
       {!shift.vehicle && <Notice tone="warning" message={t('errors.no_vehicle')} />}
       {availability === 'ready' && <CarNotices shift={shift} />}
-      {availability === 'out_of_service' && <CallDispatchButton />}
       <ShiftControls shift={shift} availability={availability} />
     </Card>
   );
