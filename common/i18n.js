@@ -3,6 +3,7 @@ import enErrors from './locales/en/errors.js';
 import enRide from './locales/en/ride.js';
 import nlErrors from './locales/nl/errors.js';
 import nlRide from './locales/nl/ride.js';
+import { lettersAndDigits } from './text.js';
 
 export const LANGUAGES = ['en', 'nl'];
 export const DEFAULT_LANGUAGE = 'en';
@@ -17,6 +18,18 @@ export const pickLanguage = (tags) =>
  */
 export const describeRefusal = ({ code, details }, t, defaultValue) =>
   t(`errors.${code}`, { context: details?.problem, replace: details, defaultValue });
+
+const COLOUR_KEYS = new Map(
+  [enRide, nlRide].flatMap(({ colours }) =>
+    Object.entries(colours).map(([key, name]) => [lettersAndDigits(name), key]),
+  ),
+);
+
+/** Operations type a car's colour in either language. One that we don't know stays as typed. */
+export function describeColour(typed, t) {
+  const key = COLOUR_KEYS.get(lettersAndDigits(typed));
+  return key ? t(`ride.colours.${key}`) : typed;
+}
 
 /**
  * An i18next instance that holds `errors.*`, `ride.*` and the given sections, so that each

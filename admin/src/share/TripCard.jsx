@@ -1,4 +1,5 @@
 import { wholeMinutes } from '@tyari/common/format.js';
+import { describeColour } from '@tyari/common/i18n.js';
 import { Avatar } from '../components/common/Avatar.jsx';
 import { Pill } from '../components/common/Pill.jsx';
 import { Plate } from '../components/common/Plate.jsx';
@@ -36,7 +37,7 @@ export function TripCard({ trip, isStale }) {
           <div className="min-w-0 flex-1 wrap-anywhere">
             <p className="font-semibold">{driver.fullName}</p>
             <p className="text-sm text-text-muted">
-              {vehicle.model} · {vehicle.colour}
+              {vehicle.model} · {describeColour(vehicle.colour, t)}
             </p>
           </div>
           <span className="text-lg">

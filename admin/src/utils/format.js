@@ -1,4 +1,5 @@
 import * as shared from '@tyari/common/format.js';
+import { describeColour } from '@tyari/common/i18n.js';
 import { DAY, HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { format, isValid, parseISO, setISODay } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -14,6 +15,7 @@ export const formatKm = localised(shared.formatKm);
 export const formatTime = localised(shared.formatTime);
 export const formatDate = localised(shared.formatDate);
 export const formatDateTime = localised(shared.formatDateTime);
+export const formatColour = (typed) => describeColour(typed, t);
 export const formatNumber = new Intl.NumberFormat(language).format;
 
 /** A day such as `2027-01-31`. Anything else, as an address may hold, comes back as it is. */

@@ -19,18 +19,7 @@ export default {
   pin: 'Pin. Drag it to choose the spot.',
   recentre: 'Recentre the map',
   callDispatch: 'Call dispatch',
-  colours: {
-    white: 'White',
-    black: 'Black',
-    grey: 'Grey',
-    silver: 'Silver',
-    blue: 'Blue',
-    red: 'Red',
-    green: 'Green',
-    yellow: 'Yellow',
-    orange: 'Orange',
-    brown: 'Brown',
-  },
+
   crash: {
     title: 'Something went wrong',
     message: 'Sorry about that. Your account and any ride in progress are safe.',

@@ -19,6 +19,18 @@ export default {
     felt_unsafe: 'Safety concern',
     driver_unavailable: 'The driver is no longer available',
   },
+  colours: {
+    white: 'White',
+    black: 'Black',
+    grey: 'Grey',
+    silver: 'Silver',
+    blue: 'Blue',
+    red: 'Red',
+    green: 'Green',
+    yellow: 'Yellow',
+    orange: 'Orange',
+    brown: 'Brown',
+  },
   fare: {
     hailingFee: 'Hailing fee',
     distanceCharge: 'Distance charge',

@@ -19,18 +19,7 @@ export default {
   pin: 'Pin. Sleep hem naar de juiste plek.',
   recentre: 'Kaart centreren',
   callDispatch: 'Bel centrale',
-  colours: {
-    white: 'Wit',
-    black: 'Zwart',
-    grey: 'Grijs',
-    silver: 'Zilver',
-    blue: 'Blauw',
-    red: 'Rood',
-    green: 'Groen',
-    yellow: 'Geel',
-    orange: 'Oranje',
-    brown: 'Bruin',
-  },
+
   crash: {
     title: 'Er ging iets mis',
     message: 'Onze excuses. Je account en een lopende rit blijven bewaard.',

@@ -19,6 +19,18 @@ export default {
     felt_unsafe: 'Onveilige situatie',
     driver_unavailable: 'De chauffeur is niet meer beschikbaar',
   },
+  colours: {
+    white: 'Wit',
+    black: 'Zwart',
+    grey: 'Grijs',
+    silver: 'Zilver',
+    blue: 'Blauw',
+    red: 'Rood',
+    green: 'Groen',
+    yellow: 'Geel',
+    orange: 'Oranje',
+    brown: 'Bruin',
+  },
   fare: {
     hailingFee: 'Starttarief',
     distanceCharge: 'Afstandstarief',

@@ -6,8 +6,8 @@ import {
   formatTime,
   wholeMinutes,
 } from '@tyari/common/format.js';
+import { describeColour } from '@tyari/common/i18n.js';
 import { useTranslation } from 'react-i18next';
-import { describeColour } from '../services/i18n.js';
 
 /** The shared formats, in the user's language. */
 export function useFormat() {

@@ -18,15 +18,6 @@ const WORDS = {
   nl: { app: nlApp, auth: nlAuth, account: nlAccount, rider: nlRider, driver: nlDriver },
 };
 
-/** Operations type a car's colour in either language. One that we don't know stays as typed. */
-export function describeColour(typed, t) {
-  const [key] =
-    Object.values(WORDS)
-      .flatMap(({ app }) => Object.entries(app.colours))
-      .find(([, name]) => name.toLowerCase() === typed.toLowerCase()) ?? [];
-  return key ? t(`app.colours.${key}`) : typed;
-}
-
 const phoneLanguage = () => pickLanguage(getLocales().map((locale) => locale.languageTag));
 
 /** Speaks the language chosen in Account, or else the phone's. */

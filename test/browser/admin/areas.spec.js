@@ -23,7 +23,7 @@ const boxAround = ([lng, lat], half) =>
 
 const areasInTheApp = async (world) => (await ok(world.stranger.get('/service'))).areas;
 
-test('an area is drawn on the map, refused while it crosses itself, and saved once mended', async ({
+test('an area is drawn on the map, refused while it crosses itself, and saved once fixed', async ({
   world,
   desk,
 }) => {

@@ -9,6 +9,17 @@ export const tableRow = (page, text) => page.getByRole('row').filter({ hasText: 
 export const openPageNamed = (page, name) =>
   page.getByRole('navigation', { name: 'Pages', exact: true }).getByRole('link', { name }).click();
 
+export const sidewaysScrollers = (page) =>
+  page
+    .locator('main, main div')
+    .evaluateAll((boxes) =>
+      boxes
+        .filter(
+          (box) => box.scrollWidth > box.clientWidth && getComputedStyle(box).overflowX === 'auto',
+        )
+        .map((box) => box.className),
+    );
+
 export async function chooseAction(page, rowName, action) {
   await page.getByRole('button', { name: `Actions for ${rowName}` }).click();
   await page.getByRole('menuitem', { name: action }).click();
@@ -46,9 +57,9 @@ export const test = base.extend({
   },
 
   async rideIn({ world }, provide) {
-    await provide(async (status) => {
+    await provide(async (status, trip) => {
       const [driver, rider] = await Promise.all([world.addDriver(), world.addRider()]);
-      await rider.book();
+      await rider.book(trip);
       return { driver, rider, ride: await driver.driveTo(status) };
     });
   },

@@ -1,6 +1,6 @@
 import { ok } from '../../../dev/apiClient.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
-import { expectText, NARROW_DESK, openPageNamed, test } from './desk.js';
+import { expectText, NARROW_DESK, openPageNamed, sidewaysScrollers, test } from './desk.js';
 
 /** Each page, with something that it shows only once its data has loaded. */
 const PAGES = {
@@ -16,17 +16,6 @@ const PAGES = {
   'Change log': 'Dispatch phone: none → +597 471 234',
   Rides: 'from Torarica',
 };
-
-const sidewaysScrollers = (page) =>
-  page
-    .locator('main, main div')
-    .evaluateAll((boxes) =>
-      boxes
-        .filter(
-          (box) => box.scrollWidth > box.clientWidth && getComputedStyle(box).overflowX === 'auto',
-        )
-        .map((box) => box.className),
-    );
 
 test('every page shows its data, fits 768 px, and has nothing serious for axe', async ({
   world,

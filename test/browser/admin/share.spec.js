@@ -1,6 +1,7 @@
 import { CAR_STALE_AFTER_MS, FIX_EVERY_MS } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { TORARICA } from '../../support/places.js';
 import { SMALL_PHONE } from '../rider/riderPhone.js';
 import { expectText, test } from './desk.js';
 
@@ -9,7 +10,9 @@ test("a shared trip is live, in the browser's language, with no phone number, un
   openPage,
   rideIn,
 }) => {
-  const { rider, driver, ride } = await rideIn('en_route');
+  const { rider, driver, ride } = await rideIn('en_route', {
+    pickup: { ...TORARICA, detail: 'Rietbergplein' },
+  });
   const { url } = await ok(rider.post(`/rides/${ride.id}/share`));
   const page = await openPage({ ...SMALL_PHONE, locale: 'en-GB' });
   await page.clock.install();
@@ -20,6 +23,7 @@ test("a shared trip is live, in the browser's language, with no phone number, un
     "Anjali's trip",
     'Driver on the way',
     'to pickup',
+    'Rietbergplein',
     driver.fullName,
     driver.vehicle.plate,
   ]) {
@@ -28,6 +32,10 @@ test("a shared trip is live, in the browser's language, with no phone number, un
   await expect(page.getByRole('region', { name: 'Map of the trip' })).toBeVisible();
   await expect(page.locator('body')).not.toContainText('597');
   await expectAccessible(page);
+
+  const dutch = await openPage({ ...SMALL_PHONE, locale: 'nl-SR' });
+  await dutch.goto(url);
+  await expectText(dutch, 'BYD Dolphin · Wit');
 
   await driver.driveTo('in_progress');
   world.clock.advance(CAR_STALE_AFTER_MS + 1);
@@ -40,7 +48,6 @@ test("a shared trip is live, in the browser's language, with no phone number, un
   await expectText(page, 'This trip is no longer shared');
   await expect(page.getByText(driver.fullName)).toBeHidden();
 
-  const dutch = await openPage({ ...SMALL_PHONE, locale: 'nl-SR' });
-  await dutch.goto(url);
+  await dutch.reload();
   await expectText(dutch, 'Deze rit wordt niet meer gedeeld');
 });
