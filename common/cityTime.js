@@ -1,4 +1,5 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { getISODay } from 'date-fns/getISODay';
 import { DAY, HOUR } from './limits.js';
 
 // A "day" is a date in Paramaribo, such as `2027-01-31`, and a "time" is `07:30` on its clocks.
@@ -16,3 +17,6 @@ export const momentAt = (day, time = '00:00') =>
 export const localDay = (moment) => wallClockAt(moment).toISOString().split('T')[0];
 
 export const plusDays = (day, count) => localDay(momentAt(day).getTime() + count * DAY);
+
+/** From 1, Monday, to 7. */
+export const weekdayOf = (day) => getISODay(wallClockAt(momentAt(day)));
