@@ -19,6 +19,10 @@ export default {
       system: 'Your shift was left on past your hours, so it ended automatically at {{time}}.',
     },
   },
+  waitAt: {
+    title: 'Best to wait at {{place}}',
+    reason: 'You are nearer the next riders there. Rides still come in on the way.',
+  },
   state: {
     off: { title: 'Off shift', message: 'Your location is shared only while you are on shift.' },
     ending: {

@@ -79,6 +79,8 @@ export default {
   ride: {
     searching: 'This can take up to {{minutes}} minutes.',
     searchingAgain: 'Your driver could not come after all. We are finding you another.',
+    awaiting: 'The car that can reach you soonest is just finishing a trip.',
+    awaitingAgain: 'Your driver could not come after all. Another car is just finishing a trip.',
     newDriver: 'You have a new driver. Check the plate below.',
     hint: {
       assigned: 'Your driver is about to set off.',

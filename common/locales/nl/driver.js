@@ -19,6 +19,10 @@ export default {
       system: 'Je dienst stond na je werktijd nog aan en is om {{time}} vanzelf gestopt.',
     },
   },
+  waitAt: {
+    title: 'Wacht het liefst bij {{place}}',
+    reason: 'Daar ben je dichter bij de volgende passagiers. Ook onderweg krijg je ritten.',
+  },
   state: {
     off: { title: 'Buiten dienst', message: 'Je locatie wordt alleen tijdens je dienst gedeeld.' },
     ending: {

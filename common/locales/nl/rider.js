@@ -79,6 +79,8 @@ export default {
   ride: {
     searching: 'Dit duurt hooguit {{minutes}} minuten.',
     searchingAgain: 'Je chauffeur kan toch niet komen. We zoeken een andere voor je.',
+    awaiting: 'De auto die het snelst bij je kan zijn, rondt net een rit af.',
+    awaitingAgain: 'Je chauffeur kan toch niet komen. Een andere auto rondt net een rit af.',
     newDriver: 'Je hebt een andere chauffeur. Let op het kenteken.',
     hint: {
       assigned: 'Je chauffeur vertrekt zo.',

@@ -125,6 +125,15 @@ test('a change of driver is said in words', async () => {
   expect(screen.getByText(/You have a new driver/)).toBeOnTheScreen();
 });
 
+test('Searching says when the ride waits for a finishing car, and only then', async () => {
+  rig.moveRide('requested', { awaitsFinishingCar: true, car: null });
+  await rig.launch();
+  expect(screen.getByText(/reach you soonest is just finishing a trip/)).toBeOnTheScreen();
+  const ride = rig.moveRide('requested', { awaitsFinishingCar: false, car: null });
+  await rig.hear({ type: 'ride.state', ride });
+  expect(screen.getByText(/can take up to 3 minutes/)).toBeOnTheScreen();
+});
+
 test('a tapped push brings up the ride from another screen', async () => {
   await rig.launch();
   await tap('History');

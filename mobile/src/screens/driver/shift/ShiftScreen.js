@@ -6,6 +6,7 @@ import { CarCard } from './components/CarCard.js';
 import { ShiftNotices } from './components/ShiftNotices.js';
 import { StatusCard } from './components/StatusCard.js';
 import { SummaryCard } from './components/SummaryCard.js';
+import { WaitingPlaceCard } from './components/WaitingPlaceCard.js';
 
 export function ShiftScreen() {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function ShiftScreen() {
       <ShiftNotices shift={shift} />
       {shift ? (
         <>
+          <WaitingPlaceCard shift={shift} />
           <StatusCard shift={shift} />
           {shift.onShift && <SummaryCard shift={shift} />}
           <CarCard shift={shift} />

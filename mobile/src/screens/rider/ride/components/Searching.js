@@ -6,13 +6,18 @@ import { useSecondsUntil } from '../../../../hooks/useClock.js';
 import { Headline } from './Headline.js';
 import { TripSummary } from './TripSummary.js';
 
+function messageFor({ awaitsFinishingCar, reassigned }) {
+  if (awaitsFinishingCar) return reassigned ? 'rider.ride.awaitingAgain' : 'rider.ride.awaiting';
+  return reassigned ? 'rider.ride.searchingAgain' : 'rider.ride.searching';
+}
+
 export function Searching({ ride }) {
   const { t } = useTranslation();
   return (
     <>
       <Headline
         status={ride.status}
-        message={t(ride.reassigned ? 'rider.ride.searchingAgain' : 'rider.ride.searching', {
+        message={t(messageFor(ride), {
           minutes: DRIVER_SEARCH_MS / MINUTE,
         })}
         right={<Spinner size="large" />}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../../hooks/useServices.js';
-import { LinkButton } from '../../components/LinkButton.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { LinkButton } from './LinkButton.js';
 
 export function NavigateButton({ to, style }) {
   const { t } = useTranslation();
