@@ -8,7 +8,7 @@ export const createAreaController = ({ areas }) => ({
   },
 
   async create(req, res) {
-    res.json({ area: await areas.create(req.user, req.input) });
+    res.json({ area: await areas.read(await areas.create(req.user, req.input)) });
   },
 
   async update(req, res) {

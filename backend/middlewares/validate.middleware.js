@@ -50,6 +50,9 @@ export function validate(schemas) {
 /** For a call about the record that `:id` names. */
 export const validateById = (body = {}) => validate({ params: { id }, body });
 
+/** For a call that adds a record, and that may be repeated with the same key. */
+export const validateCreate = (body) => validate({ headers: { 'idempotency-key': id }, body });
+
 /** For a call that changes the ride that `:id` names, and that may be repeated with the same key. */
 export const validateCommand = (body = {}) =>
   validate({ params: { id }, headers: { 'idempotency-key': id }, body });

@@ -22,6 +22,7 @@ export function defineOpsLog({ sequelize, sql }) {
       subjectType: DataTypes.TEXT,
       subjectId: DataTypes.UUID,
       details: DataTypes.JSONB,
+      idempotencyKey: DataTypes.UUID,
       createdAt: DataTypes.DATE,
     },
     { tableName: 'ops_log' },

@@ -1,6 +1,11 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
-import { upload, validate, validateById } from '../middlewares/validate.middleware.js';
+import {
+  upload,
+  validate,
+  validateById,
+  validateCreate,
+} from '../middlewares/validate.middleware.js';
 import {
   callableNumber,
   clearable,
@@ -53,7 +58,7 @@ export function addDriverRoutes(router, allow, drivers) {
 
   router.get('/photos/:id', allow.anyone, validateById(), drivers.showPhoto);
   router.get('/ops/drivers', allow.ops('read'), validate({ query: filters }), drivers.list);
-  router.post('/ops/drivers', managers, validate({ body: newDriver }), drivers.create);
+  router.post('/ops/drivers', managers, validateCreate(newDriver), drivers.create);
   router.get('/ops/drivers/:id', allow.ops('read'), validateById(), drivers.show);
   router.patch('/ops/drivers/:id', managers, validateById(details), drivers.update);
   router.post('/ops/drivers/:id/photo', managers, validateById(), upload, drivers.setPhoto);

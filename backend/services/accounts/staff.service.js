@@ -65,13 +65,16 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     return opsLog.record(actor, `account.${action}`, { id: user.id, details }, transaction);
   }
 
-  const addOps = (actor, person) =>
+  const createOps = opsLog.once((actor, person) =>
     claimingNumber(async (transaction) => {
       const user = await enrol({ ...person, role: 'ops' }, transaction);
       const changes = changesBetween({}, { phone: user.phone, access: user.access });
       await log(actor, 'created', { user, changes }, transaction);
-      return user;
-    });
+      return user.id;
+    }),
+  );
+
+  const addOps = async (actor, person) => db.User.findByPk(await createOps(actor, person));
 
   /** Runs `change(user, transaction)` on an ops account, unless that would leave no manager. */
   const changeOps = (actor, id, change) =>

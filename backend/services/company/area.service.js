@@ -1,6 +1,7 @@
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { Op } from 'sequelize';
 import { lockRecord } from '../../models/locks.js';
+import { Refusal } from '../../utils/refusal.js';
 import { cachedUntilChanged } from './cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
 import { outlineOf, readOutlineFile } from './outline.js';
@@ -44,7 +45,7 @@ export function createAreaService({ db, bus, clock, opsLog }) {
     return db.transaction(async (transaction) => {
       const area = await db.ServiceArea.create({ ...fields, polygon: outline }, { transaction });
       await announce(actor, 'created', { area }, transaction);
-      return area;
+      return area.id;
     });
   }
 
@@ -73,7 +74,8 @@ export function createAreaService({ db, bus, clock, opsLog }) {
     active: cache.read,
     list: () => db.ServiceArea.findAll({ order: ['name', 'id'] }),
     readFile: readOutlineFile,
-    create,
+    read: (id) => db.ServiceArea.findByPk(id, { rejectOnEmpty: new Refusal('not_found') }),
+    create: opsLog.once(create),
     update,
     remove,
   };

@@ -78,7 +78,7 @@ export function createVehicleService({ db, bus, clock, opsLog, assignments }) {
     list: (filters) => db.Vehicle.readPage(filters, clock.now()),
     choices: db.Vehicle.readChoices,
     read: (id) => db.Vehicle.read(id, clock.now()),
-    create,
+    create: opsLog.once(create),
     update,
     retire,
     restore,
