@@ -32,6 +32,7 @@ test('a refusal names its cause as a code, and says it in Dutch alone', async ()
       'Dit telefoonnummer bestaat niet. Controleer de cijfers.',
     ],
     [addDriver({ vettedOn: '2027-02-30' }), 'invalid_input', {}, 'Deze datum bestaat niet.'],
+    [addDriver({ vettedOn: '2028-01-01' }), 'invalid_input', {}, 'Deze datum ligt in de toekomst.'],
     [
       addDriver({ vehicleId: '7' }),
       'invalid_input',

@@ -42,8 +42,7 @@ export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, 
 
   async function checkFields(fields, driver, transaction) {
     const field = ['vettedOn', 'trainedOn'].find((date) => fields[date] > localDay(clock.now()));
-    if (field)
-      throw new Refusal('invalid_input', { field, problem: 'the date lies in the future' });
+    if (field) throw new Refusal('invalid_input', { field, problem: 'in_future' });
 
     const { vehicleId } = fields;
     if (vehicleId === undefined || vehicleId === driver?.vehicleId) return;
