@@ -1,6 +1,6 @@
 import { OPS_MAX_LENGTH, RANGE_KM } from '@tyari/common/limits.js';
 import Joi from 'joi';
-import { validate, validateById } from '../middlewares/validate.middleware.js';
+import { validate, validateById, validateCreate } from '../middlewares/validate.middleware.js';
 import { clearable, cursor, line, oneOf, searchWords } from './fields.js';
 
 const filters = {
@@ -27,7 +27,7 @@ export function addVehicleRoutes(router, allow, vehicles) {
   const managers = allow.ops('manage');
 
   router.get('/ops/vehicles', allow.ops('read'), validate({ query: filters }), vehicles.list);
-  router.post('/ops/vehicles', managers, validate({ body: newVehicle }), vehicles.create);
+  router.post('/ops/vehicles', managers, validateCreate(newVehicle), vehicles.create);
   router.patch('/ops/vehicles/:id', managers, validateById(details), vehicles.update);
   router.post('/ops/vehicles/:id/retire', managers, validateById(), vehicles.retire);
   router.post('/ops/vehicles/:id/restore', managers, validateById(), vehicles.restore);
