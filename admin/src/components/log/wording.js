@@ -1,6 +1,6 @@
 import { formatPhone } from '@tyari/common/phone.js';
 import { t } from '../../services/i18n.js';
-import { formatDay, formatNumber, formatWeekdays } from '../../utils/format.js';
+import { formatColour, formatDay, formatNumber, formatWeekdays } from '../../utils/format.js';
 
 /** Each logged field, under the label that its form gives it, with how its values read. */
 const FIELDS = {
@@ -16,7 +16,7 @@ const FIELDS = {
   },
   model: { name: t('vehicles.field.model') },
   plate: { name: t('vehicles.field.plate') },
-  colour: { name: t('vehicles.field.colour') },
+  colour: { name: t('vehicles.field.colour'), format: formatColour },
   rangeKm: { name: t('vehicles.field.range') },
   outOfService: {
     name: t('common.status'),

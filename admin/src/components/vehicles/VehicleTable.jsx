@@ -1,7 +1,7 @@
 import { Archive, ArchiveRestore, CarFront, CircleCheck, Pencil, Wrench } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
-import { formatDate } from '../../utils/format.js';
+import { formatColour, formatDate } from '../../utils/format.js';
 import { Age } from '../common/Age.jsx';
 import { TwoLines } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
@@ -89,7 +89,7 @@ const COLUMNS = [
   { header: t('vehicles.field.plate'), cell: ({ plate }) => <Plate plate={plate} /> },
   {
     header: t('common.car'),
-    cell: ({ model, colour }) => <TwoLines second={colour}>{model}</TwoLines>,
+    cell: ({ model, colour }) => <TwoLines second={formatColour(colour)}>{model}</TwoLines>,
   },
   { header: t('drivers.title'), cell: ({ driverNames }) => driverNames.join(', ') || null },
   { header: t('live.car.battery'), cell: batteryCell },
