@@ -13,7 +13,8 @@ const NO_MATCH = {
 };
 
 // On a phone a row becomes a card of two columns, and each cell gets its header above it.
-const ROW_AS_CARD = 'max-md:relative max-md:grid max-md:grid-cols-2 max-md:gap-3 max-md:p-4';
+const ROW_AS_CARD =
+  'max-md:relative max-md:grid max-md:grid-flow-dense max-md:grid-cols-2 max-md:gap-3 max-md:p-4';
 const HEADER_ABOVE =
   'before:mb-0.5 before:text-xs before:text-text-muted max-md:before:block max-md:before:content-[attr(data-header)]';
 
