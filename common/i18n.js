@@ -19,15 +19,18 @@ export const pickLanguage = (tags) =>
 export const describeRefusal = ({ code, details }, t, defaultValue) =>
   t(`errors.${code}`, { context: details?.problem, replace: details, defaultValue });
 
-const COLOUR_KEYS = new Map(
-  [enRide, nlRide].flatMap(({ colours }) =>
-    Object.entries(colours).map(([key, name]) => [lettersAndDigits(name), key]),
-  ),
+/** Each known colour's names in all languages, under its key in `ride.colours`. */
+export const COLOUR_NAMES = Object.fromEntries(
+  Object.keys(enRide.colours).map((key) => [
+    key,
+    [enRide, nlRide].map(({ colours }) => lettersAndDigits(colours[key])),
+  ]),
 );
 
 /** Operations type a car's colour in either language. One that we don't know stays as typed. */
 export function describeColour(typed, t) {
-  const key = COLOUR_KEYS.get(lettersAndDigits(typed));
+  const name = lettersAndDigits(typed);
+  const key = Object.keys(COLOUR_NAMES).find((each) => COLOUR_NAMES[each].includes(name));
   return key ? t(`ride.colours.${key}`) : typed;
 }
 

@@ -1,8 +1,13 @@
+import { COLOUR_NAMES } from '@tyari/common/i18n.js';
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
 import { BATTERY_COLUMNS, BATTERY_PERCENT } from './queries/carCondition.queries.js';
 import { selectPage } from './queries/selectPage.js';
 import { matchesSearch } from './queries/wordSearch.js';
+
+// The admin shows a colour in the reader's language, so it is found in either.
+const COLOUR_TRANSLATIONS = `
+  (SELECT value FROM jsonb_each($colourNames::jsonb) WHERE value ? lower(v.colour))`;
 
 const VEHICLES = {
   columns: `
@@ -60,12 +65,13 @@ export function defineVehicle({ sequelize, sql }) {
     readChoices: () => sql(CHOICES),
 
     readPage({ sort, ...filters }, now) {
-      const search = filters.q && matchesSearch('v.plate', 'v.model', 'v.colour');
+      const search =
+        filters.q && matchesSearch('v.plate', 'v.model', 'v.colour', COLOUR_TRANSLATIONS);
       const where = [VEHICLE_STATUSES[filters.status], search];
       return selectPage(
         sql,
         { ...VEHICLES, where, order: VEHICLE_ORDERS[sort] },
-        { ...filters, now },
+        { ...filters, now, colourNames: JSON.stringify(COLOUR_NAMES) },
       );
     },
   });

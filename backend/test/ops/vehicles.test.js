@@ -27,6 +27,7 @@ test('a new car is electric with four seats, and is found without its accents', 
 
   expect(vehicle).toMatchObject({ plate: 'PA 12-34', seats: 4, electric: true, driverNames: [] });
   expect(await platesFor({ q: 'blue CITROEN pa1234' })).toEqual(['PA 12-34']);
+  expect(await platesFor({ q: 'blauw' })).toEqual(['PA 12-34']);
   expect(await platesFor({ q: 'red citroen' })).toEqual([]);
 });
 
