@@ -36,6 +36,7 @@ export const RIDE_STEPS = {
     },
   },
   charge_after_cancel: { by: { driver: ['cancelled'], ops: ['cancelled'] } },
+  not_charged: { by: { driver: ['cancelled'] } },
   settle: { by: { ops: ['cancelled'] } },
   refund: { by: { ops: ['cancelled'] } },
   rate: { by: { rider: ['completed'] } },

@@ -3,6 +3,7 @@ import { changeRide } from './replies.js';
 export const createPaymentController = ({ payments, receipts, rideReader }) => ({
   confirm: changeRide(rideReader, payments.confirm),
   reportDeclinedCard: changeRide(rideReader, payments.reportDeclinedCard),
+  reportNotCharged: changeRide(rideReader, payments.reportNotCharged),
   settle: changeRide(rideReader, payments.settle),
   markRefunded: changeRide(rideReader, payments.markRefunded),
 

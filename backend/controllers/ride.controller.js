@@ -19,6 +19,10 @@ export const createRideController = ({ assignments, rideReader, rideSteps }) => 
   },
 
   async showCurrent(req, res) {
-    res.json({ ride: await rideReader.current(req.user) });
+    const [ride, chargeQuestionRide] = await Promise.all([
+      rideReader.current(req.user),
+      rideReader.withOpenChargeQuestion(req.user),
+    ]);
+    res.json({ ride, chargeQuestionRide });
   },
 });

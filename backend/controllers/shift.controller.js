@@ -1,13 +1,16 @@
-export function createShiftController({ rideReader, shifts, tracking }) {
+import { changeOnly } from './replies.js';
+
+export function createShiftController({ driverPhones, rideReader, shifts }) {
   async function show(req, res) {
-    res.json({ shift: await shifts.read(req.user.id) });
+    res.json({ shift: await driverPhones.readShift(req.user) });
   }
 
   return {
     show,
+    describePhone: changeOnly(driverPhones.describe),
 
     async startOrEnd(req, res) {
-      if (req.input.onShift) await shifts.start(req.user.id, req.input);
+      if (req.input.onShift) await driverPhones.startShift(req.user, req.input);
       else await shifts.end(req.user.id, { by: 'driver' });
       await show(req, res);
     },
@@ -18,7 +21,7 @@ export function createShiftController({ rideReader, shifts, tracking }) {
     },
 
     async recordFix(req, res) {
-      res.json(await tracking.recordFix(req.user.id, req.input));
+      res.json(await driverPhones.recordFix(req.user, req.input));
     },
 
     async showToday(req, res) {

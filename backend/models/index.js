@@ -21,7 +21,8 @@ import { defineTripShare } from './tripShare.model.js';
 import { defineUser } from './user.model.js';
 import { defineVehicle } from './vehicle.model.js';
 
-function associate({ DeviceToken, Driver, User, Vehicle }) {
+function associate({ DeviceToken, Driver, Session, User, Vehicle }) {
+  DeviceToken.belongsTo(Session, { as: 'session', foreignKey: 'sessionId' });
   DeviceToken.belongsTo(User, { as: 'user', foreignKey: 'userId' });
   Driver.belongsTo(User, { as: 'user', foreignKey: 'userId' });
   Driver.belongsTo(Vehicle, { as: 'vehicle', foreignKey: 'vehicleId' });

@@ -27,6 +27,7 @@ export function defineRide({ sequelize, sql }) {
     statusAt: DataTypes.DATE,
     deadlineAt: DataTypes.DATE,
     cardDeclinedAt: DataTypes.DATE,
+    chargeQuestion: DataTypes.TEXT,
     cancelledBy: DataTypes.TEXT,
     cancelCode: DataTypes.TEXT,
     cancelNote: DataTypes.TEXT,

@@ -3,7 +3,8 @@ import { uuidKey } from './columns.js';
 
 const USER_OF_TOKEN = `
   SELECT u.id, u.phone, u.first_name AS "firstName", u.role, u.access, u.language,
-         u.created_at AS "createdAt", s.id AS "sessionId", s.expires_at AS "sessionExpiresAt"
+         u.created_at AS "createdAt", s.id AS "sessionId", s.expires_at AS "sessionExpiresAt",
+         s.has_shift AS "sessionHasShift"
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $tokenHash AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL`;
 
@@ -17,6 +18,8 @@ export function defineSession({ sequelize, sql }) {
     tokenHash: DataTypes.TEXT,
     userId: DataTypes.UUID,
     expiresAt: DataTypes.DATE,
+    hasShift: DataTypes.BOOLEAN,
+    asksIfCharged: DataTypes.BOOLEAN,
   });
 
   return Object.assign(Session, {

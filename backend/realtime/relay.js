@@ -3,6 +3,7 @@ import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { earlier } from '../utils/clock.js';
 import { rideView } from '../views/ride.view.js';
+import { shiftOnPhoneView } from '../views/shift.view.js';
 
 // Covers transactions that were still open when the connection broke, and clocks that differ.
 const RESYNC_MARGIN_MS = MINUTE;
@@ -38,8 +39,10 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     const shift = await shifts.read(driverId);
     const message = { type: 'shift.state', driverId, shift };
     const withoutTakings = { ...message, shift: { ...shift, summary: undefined } };
-    hub.sendToUser(driverId, message);
     hub.sendToOps('dispatch', (user) => (may(user, 'books') ? message : withoutTakings));
+    for (const session of await db.Session.findAll({ where: { userId: driverId }, raw: true })) {
+      hub.sendToSession(session, { ...message, shift: shiftOnPhoneView(shift, session) });
+    }
   }
 
   const sendServiceChanged = () => hub.sendToAll({ type: 'service.changed' });

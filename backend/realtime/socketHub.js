@@ -134,6 +134,10 @@ export function createSocketHub({ server, sessions, clock, background }) {
       PERMISSIONS.dispatch.some((access) => byAccess.get(access).size > 0) ||
       userIds.some((id) => byUser.has(id)),
     sendToUser: (userId, message) => send(byUser.get(userId) ?? [], message),
+    sendToSession({ id, userId }, message) {
+      const own = [...(byUser.get(userId) ?? [])].filter((socket) => socket.sessionId === id);
+      send(own, message);
+    },
     sendToOps,
     sendToAll: (message) => byUser.forEach((own) => send(own, message)),
     checkSessionsOf: (userId) => closeOutdated(byUser.get(userId) ?? []),

@@ -53,6 +53,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     dayClose,
     deletionByCode,
     deletions,
+    driverPhones,
     drivers,
     feedback,
     figures,
@@ -72,12 +73,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     shares,
     shifts,
     staff,
-    tracking,
     vehicles,
   } = services;
 
   // Express tries routes in order, so the busiest come first.
-  addShiftRoutes(app, allow, createShiftController({ rideReader, shifts, tracking }));
+  addShiftRoutes(app, allow, createShiftController({ driverPhones, rideReader, shifts }));
   addAccountRoutes(app, allow, createAccountController({ accounts, deletions, pushes }));
   addBookingRoutes(app, allow, createBookingController({ bookings, quotes, rideReader, roads }));
   addPlaceRoutes(app, allow, createPlaceController({ places }));

@@ -12,6 +12,7 @@ export function addPaymentRoutes(router, allow, payments) {
 
   router.post('/rides/:id/payment', driversAndOps, validateCommand(payment), payments.confirm);
   router.post('/rides/:id/card-declined', drivers, validateCommand(), payments.reportDeclinedCard);
+  router.post('/rides/:id/not-charged', drivers, validateCommand(), payments.reportNotCharged);
   router.get('/rides/:id/receipt.pdf', ridersAndOps, validateById(), payments.printReceipt);
   router.post('/ops/rides/:id/settle', managers, validateCommand(), payments.settle);
   router.post('/ops/rides/:id/refund', managers, validateCommand(), payments.markRefunded);

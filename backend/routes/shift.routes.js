@@ -27,6 +27,8 @@ const fix = point.keys({
   ageMs,
 });
 
+const phone = { asksIfCharged: Joi.boolean().required() };
+
 export function addShiftRoutes(router, allow, shift) {
   const drivers = allow.roles('driver');
 
@@ -34,5 +36,6 @@ export function addShiftRoutes(router, allow, shift) {
   router.get('/driver/shift', drivers, shift.show);
   router.put('/driver/shift', drivers, validate({ body: shiftSwitch }), shift.startOrEnd);
   router.patch('/driver/shift', drivers, validate({ body: shiftUpdate }), shift.update);
+  router.put('/driver/phone', drivers, validate({ body: phone }), shift.describePhone);
   router.get('/driver/today', drivers, shift.showToday);
 }

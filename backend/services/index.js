@@ -18,9 +18,11 @@ import { createRoadService } from './dispatch/road.service.js';
 import { createCarUseService } from './fleet/carUse.service.js';
 import { createCarWarningService } from './fleet/carWarning.service.js';
 import { createDriverService } from './fleet/driver.service.js';
+import { createDriverPhoneService } from './fleet/driverPhone.service.js';
 import { createShiftService } from './fleet/shift.service.js';
 import { createTrackingService } from './fleet/tracking.service.js';
 import { createVehicleService } from './fleet/vehicle.service.js';
+import { createChargeQuestionService } from './money/chargeQuestion.service.js';
 import { createDayCloseService } from './money/dayClose.service.js';
 import { createPaymentService } from './money/payment.service.js';
 import { createReceiptService } from './money/receipt.service.js';
@@ -63,7 +65,15 @@ export function createServices({
   // Rides
   const { withLockedRide, moveRide } = createRideMover({ db, bus, clock, opsLog });
   const carUse = createCarUseService({ db, bus, clock });
-  const rideSteps = createRideStepService({ db, clock, carUse, withLockedRide, moveRide });
+  const chargeQuestions = createChargeQuestionService({ db, bus });
+  const rideSteps = createRideStepService({
+    db,
+    clock,
+    chargeQuestions,
+    carUse,
+    withLockedRide,
+    moveRide,
+  });
   const rideReader = createRideReaderService({ db, clock });
   const rideSearch = createRideSearchService({ db, clock, rideReader });
   const shares = createShareService({ db, rideReader });
@@ -81,12 +91,20 @@ export function createServices({
 
   // Money
   const receipts = createReceiptService({ db, companySettings, rideReader });
-  const payments = createPaymentService({ db, clock, receipts, withLockedRide, moveRide });
+  const payments = createPaymentService({
+    db,
+    clock,
+    receipts,
+    chargeQuestions,
+    withLockedRide,
+    moveRide,
+  });
   const dayClose = createDayCloseService({ db, clock });
 
   // The fleet
   const tracking = createTrackingService({ db, bus, clock, background, roads });
   const shifts = createShiftService({ db, bus, clock, assignments, carUse });
+  const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
   const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
   const drivers = createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts });
 
@@ -119,6 +137,7 @@ export function createServices({
     deletionByCode,
     deletions,
     dispatch,
+    driverPhones,
     drivers,
     erasure,
     feedback,

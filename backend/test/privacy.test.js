@@ -6,7 +6,7 @@ const SUMMARY = `id quoteId riderId driverId status version fare currency distan
   createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt`;
 const WHOLE = `${SUMMARY} routeGeometry approachGeometry pickupNote statusAt deadlineAt`;
 const FOR_RIDER = 'rating car workPhone reassigned shared';
-const FOR_DRIVER = 'rider payment cardDeclinedAt';
+const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion';
 
 const world = worldPerTest();
 let rider, driver, ride;

@@ -73,10 +73,12 @@ const ROUTES = {
   'PUT /driver/shift': ['driver', { onShift: true, ...point, batteryPercent: 50 }],
   'PATCH /driver/shift': ['driver', { pause: 'break', batteryPercent: 50 }],
   'POST /driver/location': ['driver', { ...point, ageMs: 0 }],
+  'PUT /driver/phone': ['driver', { asksIfCharged: true }],
   'GET /driver/today': ['driver'],
   'POST /rides/:id/decline': ['driver'],
   'POST /rides/:id/status': ['driver', { status: 'arrived', ageMs: 0 }],
   'POST /rides/:id/card-declined': ['driver'],
+  'POST /rides/:id/not-charged': ['driver'],
   'POST /rides/:id/payment': [`driver ${DESK}`, { amount: '5.00', approvalRef: '1234', ageMs: 0 }],
 
   'GET /ops/live': [DESK],

@@ -76,6 +76,7 @@ const DETAILS_FOR = {
     rider: { firstName: row.riderName },
     approachGeometry: row.approachGeometry,
     cardDeclinedAt: row.cardDeclinedAt,
+    chargeQuestion: row.chargeQuestion,
   }),
   ops: (row) => ({
     ...DETAILS_FOR.rider(row),

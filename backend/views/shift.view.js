@@ -21,3 +21,9 @@ export const shiftView = (driver, summary) => ({
   lostRide: driver.lostRide,
   summary,
 });
+
+/** The shift as one of the driver's own phones sees it. */
+export const shiftOnPhoneView = (shift, session) => ({
+  ...shift,
+  onOtherPhone: shift.onShift && session?.hasShift === false,
+});

@@ -7,14 +7,19 @@ export function createPeople({ url, db, services, clock, settle }) {
   let count = 0;
 
   async function addUser(role, { phone = `+597${8_100_000 + ++count}`, ...details }) {
-    const user = await db.User.create({ phone, role, ...details, createdAt: clock.now() });
+    return signIn(await db.User.create({ phone, role, ...details, createdAt: clock.now() }));
+  }
+
+  async function signIn(user) {
     const token = await services.sessions.open(user);
     const api = createApiClient(url, token);
     return {
       ...api,
       id: user.id,
-      phone,
+      phone: user.phone,
       token,
+      /** The same person on a second phone. */
+      signInAgain: () => signIn(user),
       ride: async (id = 'current') => (await ok(api.get(`/rides/${id}`))).ride,
       async openSocket(serverUrl = url) {
         const socket = await openTestSocket(serverUrl);

@@ -1,7 +1,14 @@
 import Big from 'big.js';
 import { Refusal } from '../../utils/refusal.js';
 
-export function createPaymentService({ db, clock, receipts, withLockedRide, moveRide }) {
+export function createPaymentService({
+  db,
+  clock,
+  receipts,
+  chargeQuestions,
+  withLockedRide,
+  moveRide,
+}) {
   /** If the ride was cancelled meanwhile, the card was still charged, so the charge is kept for ops. */
   const confirm = (command, { amount, approvalRef }) =>
     withLockedRide(command, async (ride, transaction) => {
@@ -24,7 +31,8 @@ export function createPaymentService({ db, clock, receipts, withLockedRide, move
         },
         { transaction },
       );
-      if (!wasCancelled) await receipts.issue(ride, recordedAt, transaction);
+      if (wasCancelled) await chargeQuestions.close(ride, transaction);
+      else await receipts.issue(ride, recordedAt, transaction);
     });
 
   const reportDeclinedCard = (command) =>
@@ -32,6 +40,13 @@ export function createPaymentService({ db, clock, receipts, withLockedRide, move
       if (ride.cardDeclinedAt) return;
       const changes = { cardDeclinedAt: clock.now() };
       await moveRide(ride, command, { step: 'card_declined', changes }, transaction);
+    });
+
+  const reportNotCharged = (command) =>
+    withLockedRide(command, async (ride, transaction) => {
+      if (ride.chargeQuestion === 'closed') return;
+      await moveRide(ride, command, { step: 'not_charged' }, transaction);
+      await chargeQuestions.close(ride, transaction);
     });
 
   const resolveCharge = (command, { step, state }) =>
@@ -48,6 +63,7 @@ export function createPaymentService({ db, clock, receipts, withLockedRide, move
   return {
     confirm,
     reportDeclinedCard,
+    reportNotCharged,
     /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
     settle: (command) => resolveCharge(command, { step: 'settle', state: 'settled' }),
     markRefunded: (command) => resolveCharge(command, { step: 'refund', state: 'refunded' }),

@@ -30,7 +30,11 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
   async function messagesFor(pushes, { rideId, driverName, vehicle }) {
     const devices = await db.DeviceToken.findAll({
       where: { userId: pushes.map(({ userId }) => userId) },
-      include: { association: 'user', attributes: ['language'] },
+      include: [
+        { association: 'user', attributes: ['language'] },
+        // A phone stops ringing once its driver's shift has moved to another.
+        { association: 'session', attributes: [], where: { hasShift: { [Op.not]: false } } },
+      ],
     });
     return devices.map(({ token, userId, user }) => {
       const { role, event } = pushes.find((push) => push.userId === userId);

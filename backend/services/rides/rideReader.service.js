@@ -15,6 +15,17 @@ export function createRideReaderService({ db, clock }) {
     return row ? rideView(row, user.role) : null;
   }
 
+  async function withOpenChargeQuestion(user) {
+    if (user.role !== 'driver') return undefined;
+    const where = { driverId: user.id, chargeQuestion: 'open' };
+    const found = await db.Ride.findOne({
+      attributes: ['id'],
+      where,
+      order: [['statusAt', 'DESC']],
+    });
+    return found && read(user, found.id);
+  }
+
   async function history(user, cursor) {
     const { rows, nextCursor } = await db.Ride.readPageOf(user, cursor);
     return { rides: rows.map((row) => rideSummaryView(row, user.role)), nextCursor };
@@ -29,5 +40,5 @@ export function createRideReaderService({ db, clock }) {
     return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
   }
 
-  return { read, current, history, drivenToday };
+  return { read, current, withOpenChargeQuestion, history, drivenToday };
 }

@@ -20,7 +20,14 @@ function checkCancelReason(ride, role, reason, now) {
 }
 
 /** The driver's four buttons, cancelling, and the rider's pickup note. */
-export function createRideStepService({ db, clock, carUse, withLockedRide, moveRide }) {
+export function createRideStepService({
+  db,
+  clock,
+  chargeQuestions,
+  carUse,
+  withLockedRide,
+  moveRide,
+}) {
   async function checkOnShift(driverId, transaction) {
     const driver = await db.Driver.findByPk(driverId, locked(transaction));
     if (!driver.onShift) throw new Refusal('not_on_shift');
@@ -33,9 +40,8 @@ export function createRideStepService({ db, clock, carUse, withLockedRide, moveR
     return (await db.Quote.findByPk(ride.quoteId, { transaction })).tripSeconds;
   }
 
-  const advance = (command, { status }) =>
+  const takeStep = (command, step) =>
     withLockedRide(command, async (ride, transaction) => {
-      const step = TRIP_STEPS[status];
       // A ride that ops completed from the slip has passed steps that were never stamped.
       if (ride[RIDE_STEPS[step].stamp] || ride.status === 'completed') return;
       const changes = { etaSeconds: await etaAfter(step, ride, transaction) };
@@ -45,6 +51,19 @@ export function createRideStepService({ db, clock, carUse, withLockedRide, moveR
       if (step === 'end') await carUse.countTrip(ride, transaction);
       if (step === 'accept') await checkOnShift(ride.driverId, transaction);
     });
+
+  async function advance(command, { status }) {
+    const step = TRIP_STEPS[status];
+    try {
+      await takeStep(command, step);
+    } catch (error) {
+      // The trip began before the phone heard of the cancellation.
+      if (step === 'start' && error.code === 'ride_closed') {
+        await withLockedRide(command, chargeQuestions.open);
+      }
+      throw error;
+    }
+  }
 
   /** `reason` is one of the codes that apps translate, or else typed text, which erasure removes. */
   const cancel = (command, { reason = null } = {}) =>
@@ -57,6 +76,7 @@ export function createRideStepService({ db, clock, carUse, withLockedRide, moveR
       const [reasonCode, note] = isCancelCode(reason) ? [reason, null] : [null, reason];
       const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
+      if (ride.startedAt) await chargeQuestions.open(ride, transaction);
       if (role === 'driver' && reason === CAR_PROBLEM_REASON) {
         await carUse.reportProblem(ride, transaction);
       }

@@ -12,6 +12,7 @@ const STEP_TONES = {
   pay: 'success',
   cancel: 'danger',
   charge_after_cancel: 'danger',
+  not_charged: 'neutral',
   settle: 'success',
   refund: 'neutral',
   rate: 'success',

@@ -18,6 +18,7 @@ export default {
     pay: 'Paid by card',
     cancel: 'Cancelled',
     charge_after_cancel: 'Card charged on the cancelled ride',
+    not_charged: 'Driver says the card was not charged',
     settle: 'Charge settled',
     refund: 'Charge refunded',
     rate: 'Rated',

@@ -18,6 +18,7 @@ export default {
     pay: 'Met kaart betaald',
     cancel: 'Geannuleerd',
     charge_after_cancel: 'Afgerekend voor de geannuleerde rit',
+    not_charged: 'Volgens de chauffeur is er niet afgerekend',
     settle: 'Betaling behouden',
     refund: 'Terugbetaald',
     rate: 'Beoordeeld',

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { keepTrying } from '../keepTrying.js';
 import { createLocationWatchdog } from './locationWatchdog.js';
 import { createOutbox } from './outbox.js';
 import { createPositionSender } from './positionSender.js';
@@ -71,6 +72,11 @@ export function createDriverServices({
     ring,
   });
 
+  const describePhone = keepTrying(
+    async () => storage.isLoaded() && api.put('/driver/phone', { asksIfCharged: true }),
+    crashReporter,
+  );
+
   function refresh() {
     if (!storage.isLoaded()) return;
     outbox.send();
@@ -88,6 +94,7 @@ export function createDriverServices({
     read();
   }
 
+  storage.whileLoaded(() => void describePhone());
   storage.whileLoaded(refresh);
   connectivity.onChange((online) => online && refresh());
   AppState.addEventListener('change', (state) => state === 'active' && refresh());
