@@ -3,7 +3,7 @@ import { userInfo } from 'node:os';
 import { SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
-import { QueryTypes, Sequelize } from 'sequelize';
+import { Sequelize } from 'sequelize';
 
 const POOL_SIZE = 20;
 const CONNECT_WITHIN_MS = 10 * SECOND;
@@ -61,8 +61,10 @@ export function connectDatabase(databaseUrl) {
   return {
     sequelize,
     /** Runs SQL that a model cannot express, and gives its rows. `values` fills each `$name`. */
-    sql: (text, values, transaction) =>
-      sequelize.query(text, { bind: values, transaction, type: QueryTypes.SELECT }),
+    async sql(text, values, transaction) {
+      const [rows] = await sequelize.query(text, { bind: values, transaction });
+      return rows;
+    },
     transaction: (work) => sequelize.transaction(work),
     close: () => sequelize.close(),
   };
