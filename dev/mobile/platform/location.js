@@ -43,7 +43,7 @@ export const location = {
   async openSettings() {
     devSettings.locationPermission = 'granted';
     showNotice({ title: 'Settings', body: 'Location is now allowed.' });
-    // What the app hears when a person comes back from the phone's settings.
+    // The event that the app gets when a person comes back from the phone's settings.
     document.dispatchEvent(new Event('visibilitychange'));
   },
 

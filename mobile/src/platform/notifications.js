@@ -139,7 +139,7 @@ export const notifications = {
   },
 
   /** Tells the driver at once, on a locked phone too. */
-  alert: (words) => alert(words),
+  alert,
 
   /** An alert after `seconds`, even if the app has been killed. Setting it again postpones it. */
   setAlarm: ({ seconds, ...words }) =>

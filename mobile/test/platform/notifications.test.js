@@ -42,7 +42,7 @@ test('Android gets its channels and then one prompt, and a token once it is allo
   });
 });
 
-test('the push that launched the app is heard, and so are later ones', () => {
+test('the push that launched the app is reported, and so are later ones', () => {
   const [first, second] = ['a', 'b'].map((rideId) => ({ event: 'driver_arrived', rideId }));
   const listener = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValue(tapOn(first));

@@ -61,6 +61,7 @@ test('a shift, from the toggle through a ride and a charge to its summary', asyn
   await regainSignal({ page, network });
   await expectText(page, 'Out of reach');
   await tap(page, 'Allow location');
+  await tap(page, 'Continue');
   await expectText(page, 'Ready for rides');
 
   await tap(page, 'Charging');
@@ -108,6 +109,7 @@ test('a shift needs location and a free car, and says how to get each', async ({
   await expect(toggle).toBeDisabled();
 
   await tap(page, 'Allow location');
+  await tap(page, 'Continue');
   await toggle.click();
   await tap(page, 'Skip');
   await expectText(page, 'Sita Pinas is still on shift in this car');

@@ -21,7 +21,7 @@ const VISIBLE_STEP_DEGREES = 0.00001;
 /** The angle equal to `heading` that is nearest to `angle`, so that 350° to 10° is a small turn. */
 export const nearestTurn = (angle, heading) => heading + 360 * Math.round((angle - heading) / 360);
 
-/** Follows a point, taking as long over each move as the next one is likely to be in coming. */
+/** Animates to each new point over the time since the last one, so that the car never stops. */
 export function useGlide({ lat, lng }) {
   const [shown, setShown] = useState({ lat, lng });
   const position = useSharedValue({ lat, lng });
