@@ -76,7 +76,7 @@ test.describe('late in the evening', () => {
     await page.reload();
     await expect(page.getByRole('img', { name: 'The car' })).toBeVisible();
     await tap(page, 'End trip');
-    await expectText(page, /The destination is still \d\.\d km away/);
+    await expectText(page, 'The destination is still 6.5 km away');
     await tap(page, 'Yes, end it here');
     await tap(page, 'Approved, send when online');
     await expectText(page, `Arrived · Start trip · End trip · Payment of $${ride.fare}`);

@@ -54,7 +54,8 @@ test('arriving far away asks first, and a no-show needs five minutes', async ({
   });
 });
 
-test('a cancel made while the driver had no signal shows on reconnecting', async ({
+test('a cancel made while the driver had no signal shows on reconnecting, and on the next offer', async ({
+  world,
   phoneOnRide,
 }) => {
   const phone = await phoneOnRide('en_route');
@@ -67,4 +68,10 @@ test('a cancel made while the driver had no signal shows on reconnecting', async
 
   await expectText(page, 'The rider cancelled');
   await expectText(page, 'Ready for rides');
+
+  const next = await world.addRider();
+  await next.book({ pickup: { ...TORARICA, label: 'KFC', detail: 'Wilhelminastraat' } });
+  for (const text of ['New ride', 'The rider cancelled', 'Wilhelminastraat']) {
+    await expectText(page, text);
+  }
 });
