@@ -1,7 +1,7 @@
-import { pageOf } from './replies.js';
-
 export const createRideSearchController = ({ rideSearch }) => ({
-  list: pageOf('rides', rideSearch.list),
+  async list(req, res) {
+    res.json(await rideSearch.list(req.user, req.input));
+  },
 
   async show(req, res) {
     res.json(await rideSearch.read(req.user, req.input.id));

@@ -12,6 +12,7 @@ import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
 import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
+import { defineRideNote } from './rideNote.model.js';
 import { defineSavedPlace } from './savedPlace.model.js';
 import { defineServiceArea } from './serviceArea.model.js';
 import { defineSession } from './session.model.js';
@@ -42,6 +43,7 @@ export function defineModels(connection) {
     Receipt: defineReceipt(connection),
     Ride: defineRide(connection),
     RideEvent: defineRideEvent(connection),
+    RideNote: defineRideNote(connection),
     SavedPlace: defineSavedPlace(connection),
     ServiceArea: defineServiceArea(connection),
     Session: defineSession(connection),

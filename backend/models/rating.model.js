@@ -9,11 +9,15 @@ const FEEDBACK = {
     (SELECT full_name FROM drivers WHERE user_id = g.driver_id) AS "driverName",
     (SELECT first_name FROM users WHERE id = g.handled_by_id) AS "handledByName",
     (SELECT u.first_name FROM rides r JOIN users u ON u.id = r.rider_id WHERE r.id = g.ride_id)
-      AS "riderName"`,
+      AS "riderName",
+    (SELECT text FROM ride_notes WHERE ride_id = g.ride_id AND about_feedback ORDER BY id DESC LIMIT 1)
+      AS note`,
   from: 'ratings g',
   order: { 'g.created_at': 'timestamptz', 'g.ride_id': 'uuid' },
   newestFirst: true,
 };
+
+const OF_RIDE = `SELECT ${FEEDBACK.columns} FROM ${FEEDBACK.from} WHERE g.ride_id = $rideId`;
 
 export function defineRating({ sequelize, sql }) {
   const Rating = sequelize.define('Rating', {
@@ -27,6 +31,8 @@ export function defineRating({ sequelize, sql }) {
   });
 
   return Object.assign(Rating, {
+    readOf: async (rideId) => (await sql(OF_RIDE, { rideId }))[0] ?? null,
+
     readPage(filters) {
       const { stars, driverId, handled, since, until } = filters;
       const where = [

@@ -14,7 +14,7 @@ const newArea = details.fork(['name', 'polygon'], (field) => field.required());
 export function addAreaRoutes(router, allow, areas) {
   const managers = allow.ops('manage');
 
-  router.get('/ops/areas', allow.ops('dispatch'), areas.list);
+  router.get('/ops/areas', managers, areas.list);
   router.post('/ops/areas', managers, validate({ body: newArea }), areas.create);
   router.post('/ops/areas/read-file', managers, upload, areas.readFile);
   router.patch('/ops/areas/:id', managers, validateById(details), areas.update);

@@ -6,7 +6,9 @@ import { cursor, days, optionalId, paragraph } from './fields.js';
 const stars = Joi.number().integer().min(1).max(MOST_STARS);
 
 const rating = { stars: stars.required(), feedback: paragraph(MAX_LENGTH.feedback) };
-const handling = { handled: Joi.boolean().required() };
+const noteText = paragraph(MAX_LENGTH.feedback);
+const handling = { handled: Joi.boolean().required(), note: noteText };
+const note = { text: noteText.required() };
 
 const filters = {
   stars: stars.empty(''),
@@ -22,4 +24,5 @@ export function addFeedbackRoutes(router, allow, feedback) {
   router.post('/rides/:id/rating', allow.roles('rider'), validateCommand(rating), feedback.rate);
   router.get('/ops/feedback', desk, validate({ query: filters }), feedback.list);
   router.patch('/ops/feedback/:id', desk, validateById(handling), feedback.setHandled);
+  router.post('/ops/rides/:id/notes', desk, validateById(note), feedback.addNote);
 }

@@ -65,6 +65,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     pushes,
     quotes,
     receipts,
+    rideNotes,
     rideReader,
     rideSearch,
     rideSteps,
@@ -83,7 +84,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addPlaceRoutes(app, allow, createPlaceController({ places }));
   addRideRoutes(app, allow, createRideController({ assignments, rideReader, rideSteps }));
   addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));
-  addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideReader }));
+  addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideNotes, rideReader }));
   addShareRoutes(app, allow, createShareController({ shares }));
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
   addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));

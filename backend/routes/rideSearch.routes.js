@@ -11,6 +11,6 @@ const filters = {
 };
 
 export function addRideSearchRoutes(router, allow, rideSearch) {
-  router.get('/ops/rides', allow.ops('dispatch'), validate({ query: filters }), rideSearch.list);
-  router.get('/ops/rides/:id', allow.ops('dispatch'), validateById(), rideSearch.show);
+  router.get('/ops/rides', allow.ops('read'), validate({ query: filters }), rideSearch.list);
+  router.get('/ops/rides/:id', allow.ops('read'), validateById(), rideSearch.show);
 }

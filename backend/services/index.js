@@ -33,6 +33,7 @@ import { createHealthService } from './reports/health.service.js';
 import { createLiveService } from './reports/live.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
+import { createRideNoteService } from './rides/rideNote.service.js';
 import { createRideReaderService } from './rides/rideReader.service.js';
 import { createRideSearchService } from './rides/rideSearch.service.js';
 import { createRideStepService } from './rides/rideStep.service.js';
@@ -75,9 +76,17 @@ export function createServices({
     moveRide,
   });
   const rideReader = createRideReaderService({ db, clock });
-  const rideSearch = createRideSearchService({ db, clock, rideReader });
+  const rideSearch = createRideSearchService({ db, rideReader });
   const shares = createShareService({ db, rideReader });
-  const feedback = createFeedbackService({ db, clock, opsLog, withLockedRide, moveRide });
+  const rideNotes = createRideNoteService({ db, clock, opsLog });
+  const feedback = createFeedbackService({
+    db,
+    clock,
+    opsLog,
+    rideNotes,
+    withLockedRide,
+    moveRide,
+  });
 
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, companySettings });
@@ -150,6 +159,7 @@ export function createServices({
     pushes,
     quotes,
     receipts,
+    rideNotes,
     rideReader,
     rideSearch,
     rideSteps,

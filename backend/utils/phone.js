@@ -10,11 +10,16 @@ const withoutLeadingZero = (phone) =>
     ? parsePhoneNumberFromString(phone.nationalNumber.slice(1), HOME_COUNTRY)
     : phone;
 
-/** Reads a number however it was typed. `number` is its E.164 form. */
-export function parsePhone(text) {
+/** Reads a number however it was typed, or gives null. `number` is its E.164 form. */
+export function readPhone(text) {
   const phone = withoutLeadingZero(parsePhoneNumberFromString(text, HOME_COUNTRY));
   // A second number after a comma reads as an extension, which E.164 would drop unseen.
-  if (!phone?.isValid() || phone.ext) throw new Refusal('invalid_phone');
+  return phone?.isValid() && !phone.ext ? phone : null;
+}
+
+export function parsePhone(text) {
+  const phone = readPhone(text);
+  if (!phone) throw new Refusal('invalid_phone');
   return phone;
 }
 

@@ -1,58 +1,133 @@
 import { isOpen } from '@tyari/common/rideStates.js';
-import { selectPage } from './selectPage.js';
-import { matchesSearch } from './wordSearch.js';
+import { allOf, selectPage } from './selectPage.js';
 
-const RIDES = {
-  columns: `
-    r.id, r.status, r.fare, q.distance_km AS "distanceKm", r.created_at AS "createdAt",
-    q.pickup ->> 'label' AS "pickupLabel", q.dropoff ->> 'label' AS "dropoffLabel",
-    u.first_name AS "riderName", u.phone AS "riderPhone",
-    d.full_name AS "driverName", r.vehicle ->> 'plate' AS plate`,
-  order: { 'r.created_at': 'timestamptz', 'r.serial': 'bigint' },
+// Enough for a page of any working driver's rides, in a fleet of a hundred.
+const NEWEST_RIDES_TRIED_FIRST = 3000;
+
+const IDS_NEWEST_FIRST = {
+  columns: 'id',
+  order: { created_at: 'timestamptz', serial: 'bigint' },
   newestFirst: true,
 };
 
-// LIMIT and OFFSET fence a subquery off from the planner, which would otherwise read every user for
-// a search, or all of a driver's past to find their one open ride.
-const OPEN_RIDES = '(SELECT * FROM rides WHERE is_open OFFSET 0)';
-const RIDE_JOINS = `
-  CROSS JOIN LATERAL (SELECT * FROM quotes WHERE id = r.quote_id LIMIT 1) q
-  CROSS JOIN LATERAL (SELECT * FROM users WHERE id = r.rider_id LIMIT 1) u
-  LEFT JOIN LATERAL (SELECT * FROM drivers WHERE user_id = r.driver_id LIMIT 1) d ON true`;
+const LISTED_RIDES = `
+  SELECT r.id, r.status, r.fare, q.distance_km AS "distanceKm", r.created_at AS "createdAt",
+         q.pickup ->> 'label' AS "pickupLabel", q.dropoff ->> 'label' AS "dropoffLabel",
+         u.first_name AS "riderName", u.phone AS "riderPhone",
+         d.full_name AS "driverName", r.vehicle ->> 'plate' AS plate
+  FROM rides r
+  JOIN quotes q ON q.id = r.quote_id
+  JOIN users u ON u.id = r.rider_id
+  LEFT JOIN drivers d ON d.user_id = r.driver_id
+  WHERE r.id = ANY ($ids)
+  ORDER BY r.created_at DESC, r.serial DESC`;
 
-const RIDE_HAS_WORDS = matchesSearch(
-  'u.first_name',
-  'u.phone',
-  "q.pickup ->> 'label'",
-  "q.dropoff ->> 'label'",
-  'd.full_name',
-  "r.vehicle ->> 'plate'",
-);
+// A search is a list of terms, and a ride must match each. A term lists the values that will do for
+// each column of the ride_search table: ids, or LIKE patterns.
+const TERM_COLUMNS = {
+  id: '=',
+  rider_id: '=',
+  driver_id: '=',
+  vehicle_id: '=',
+  words: 'LIKE',
+  rider_phone: 'LIKE',
+};
 
-const EXACT_MATCHES = `
-  SELECT coalesce($rideId, (SELECT ride_id FROM receipts WHERE number = $receiptNumber)) AS "rideId",
-         (SELECT id FROM users WHERE phone = $phone AND deletion_requested_at IS NULL) AS "riderId",
-         (SELECT id FROM vehicles WHERE plate_key = $plateKey ORDER BY retired_at DESC LIMIT 1)
-           AS "vehicleId"`;
+const TERM_OF_KEYS = `
+  WITH holder AS (SELECT id FROM users WHERE phone = $phone AND deletion_requested_at IS NULL)
+  SELECT ARRAY(SELECT id FROM rides WHERE id = $rideId
+               UNION SELECT ride_id FROM receipts WHERE number = $receiptNumber) AS id,
+         ARRAY(SELECT id FROM holder WHERE $byRiderPhone) AS rider_id,
+         ARRAY(SELECT user_id FROM drivers
+               WHERE user_id IN (TABLE holder) OR work_phone = $phone) AS driver_id`;
 
-export const rideSearchQueries = (sql) => ({
-  findExactMatches: async (keys) => (await sql(EXACT_MATCHES, keys))[0],
+const TERMS_OF_WORDS = `
+  SELECT ARRAY[pattern] AS words,
+         ARRAY(SELECT pattern WHERE $byRiderPhone AND key ~ '^[0-9]') AS rider_phone,
+         ARRAY(SELECT d.user_id FROM drivers d JOIN users u ON u.id = d.user_id AND u.role = 'driver'
+               WHERE concat(search_key(d.full_name), u.phone, d.work_phone) LIKE pattern) AS driver_id,
+         ARRAY(SELECT id FROM vehicles WHERE lower(plate_key) LIKE pattern) AS vehicle_id
+  FROM unnest($words::text[]) word, search_key(word) key, concat('%', key, '%') pattern`;
 
-  search(filters) {
-    const { q, status, rideId, riderId, driverId, vehicleId, since, until } = filters;
-    const where = [
-      status && status !== 'open' && 'r.status = $status',
-      rideId && 'r.id = $rideId',
-      riderId && 'r.rider_id = $riderId',
-      driverId && 'r.driver_id = $driverId',
-      vehicleId && 'r.vehicle_id = $vehicleId',
-      // The planner cannot know this, and would look through all of a driver's rides.
-      status === 'no_driver' && (driverId || vehicleId) && 'false',
-      since && 'r.created_at >= $since',
-      until && 'r.created_at < $until',
-      q && RIDE_HAS_WORDS,
-    ];
-    const from = `${status === 'open' || isOpen(status) ? OPEN_RIDES : 'rides'} r ${RIDE_JOINS}`;
-    return selectPage(sql, { ...RIDES, from, where }, filters);
-  },
-});
+/** The condition that the terms stand for, and its values. */
+function matching(terms) {
+  const values = {};
+  const conditions = terms.map((term, index) => {
+    const options = Object.entries(TERM_COLUMNS)
+      .filter(([column]) => term[column]?.length > 0)
+      .map(([column, operator]) => {
+        values[`${column}${index}`] = term[column];
+        return `${column} ${operator} ANY ($${column}${index})`;
+      });
+    return `(${options.join(' OR ')})`;
+  });
+  return { condition: allOf(conditions), values };
+}
+
+const filtering = ({ status, driverId, since, until }) =>
+  allOf([
+    status && (status === 'open' ? 'is_open' : 'status = $status'),
+    driverId && 'driver_id = $driverId',
+    // The planner cannot know this, and would look through all of a driver's rides.
+    status === 'no_driver' && driverId && 'false',
+    since && 'created_at >= $since',
+    until && 'created_at < $until',
+  ]);
+
+const wantsOnlyOpen = ({ status }) => status === 'open' || isOpen(status);
+
+// OFFSET fences a subquery off from the planner, which would otherwise walk back through every
+// ride in time order, hoping for early matches.
+const allWhere = (table, condition) => `(SELECT * FROM ${table} WHERE ${condition} OFFSET 0)`;
+
+const newestClosed = (condition) => `(
+  SELECT * FROM ride_search WHERE ${condition}
+  ORDER BY created_at DESC, serial DESC LIMIT ${NEWEST_RIDES_TRIED_FIRST})`;
+
+export function rideSearchQueries(sql) {
+  const pageOfIds = (from, where, values) =>
+    selectPage(sql, { ...IDS_NEWEST_FIRST, from: `${from} r`, where }, values);
+
+  const withDetails = async ({ rows, nextCursor }) => ({
+    rows: await sql(LISTED_RIDES, { ids: rows.map(({ id }) => id) }),
+    nextCursor,
+  });
+
+  return {
+    /** One term for whatever has exactly this number or id, or none if nothing has. */
+    async termsOfKeys(keys) {
+      const terms = await sql(TERM_OF_KEYS, keys);
+      return terms.filter((term) => Object.values(term).flat().length > 0);
+    },
+
+    termsOfWords: (values) => sql(TERMS_OF_WORDS, values),
+
+    async readOpsPage(filters) {
+      const from = wantsOnlyOpen(filters) ? allWhere('rides', 'is_open') : 'rides';
+      return withDetails(await pageOfIds(from, [filtering(filters)], filters));
+    },
+
+    /**
+     * A common word fills the page from the newest rides. Any other is rare enough for all of its
+     * matches to be fetched by index and sorted.
+     */
+    async search(terms, filters) {
+      const { condition, values } = matching(terms);
+      const where = [filtering(filters), condition];
+      const closed = wantsOnlyOpen(filters) ? 'false' : filtering(filters);
+      const pageAmong = (closedRides) =>
+        pageOfIds(
+          `(${allWhere('ride_search_source', 'is_open')} UNION ALL ${closedRides})`,
+          where,
+          {
+            ...filters,
+            ...values,
+          },
+        );
+
+      const recent = await pageAmong(newestClosed(closed));
+      if (recent.nextCursor) return withDetails(recent);
+      return withDetails(await pageAmong(allWhere('ride_search', allOf([closed, condition]))));
+    },
+  };
+}

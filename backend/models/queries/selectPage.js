@@ -6,7 +6,7 @@ import { wordPatterns } from './wordSearch.js';
 const DATA_EXCEPTION = '22';
 
 /** Conditions that are false are left out, so an optional filter reads `value && 'column = $value'`. */
-const allOf = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
+export const allOf = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
 
 /** A cursor is the sort key of a page's last row, as a JSON array. */
 function afterCursor(order, newestFirst) {

@@ -45,6 +45,7 @@ export function createErasureService({ db, clock }) {
     await clear(db.Ride, 'cancelNote', { id: rideId });
     await clear(db.RideEvent, 'note', { rideId });
     await clear(db.Rating, 'feedback', { rideId });
+    await db.RideNote.destroy({ where: { rideId }, transaction });
     await clear(db.OpsLog, 'details', { subjectId: [userId, ...rideId] });
   }
 

@@ -5,7 +5,7 @@ import { Refusal } from '../../utils/refusal.js';
 const NOT_HANDLED = { handledAt: null, handledById: null };
 
 /** Riders rate their rides, and ops follow the ratings up. */
-export function createFeedbackService({ db, clock, opsLog, withLockedRide, moveRide }) {
+export function createFeedbackService({ db, clock, opsLog, rideNotes, withLockedRide, moveRide }) {
   const rate = (command, { stars, feedback }) =>
     withLockedRide(command, async (ride, transaction) => {
       if (await db.Rating.findByPk(ride.id, { transaction })) throw new Refusal('already_rated');
@@ -18,8 +18,10 @@ export function createFeedbackService({ db, clock, opsLog, withLockedRide, moveR
 
   const list = (filters) => db.Rating.readPage({ ...filters, ...spanOf(filters) });
 
-  const setHandled = (actor, { id, handled }) =>
+  const setHandled = (actor, { id, handled, note: text }) =>
     db.transaction(async (transaction) => {
+      // Kept also if a colleague got there first.
+      if (text) await rideNotes.addWithin(transaction, actor, { id, text, aboutFeedback: true });
       const rating = await lockRecord(db.Rating, id, transaction);
       if (handled === Boolean(rating.handledAt)) return;
       const mark = handled ? { handledAt: clock.now(), handledById: actor.id } : NOT_HANDLED;

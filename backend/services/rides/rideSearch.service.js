@@ -1,54 +1,71 @@
-import { HOME_COUNTRY } from '@tyari/common/city.js';
-import { localDay, plusDays } from '@tyari/common/cityTime.js';
-import { LONGEST_REPORT_DAYS, RIDE_WORDS_SEARCHED_DAYS } from '@tyari/common/limits.js';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { may } from '@tyari/common/access.js';
 import { receiptNumber } from '../../models/receipt.model.js';
 import { spanOf } from '../../utils/dayRange.js';
+import { readPhone } from '../../utils/phone.js';
+import { listedRideView, timelineEventView } from '../../views/opsRide.view.js';
 
 const TYPED_RECEIPT = /^(?:TY(\d{1,9})|(\d{7}))$/;
 const RIDE_ID = /^[\dA-F]{32}$/;
 
-/** What a search would be as a plate, a ride's id, a phone number and a receipt number. */
+/** What a search would be as a ride's id, a whole phone number and a receipt number. */
 function exactKeysOf(q) {
-  const plateKey = q.toUpperCase().replace(/[^\p{L}\d]/gu, '');
-  const [, afterPrefix, inFull] = plateKey.match(TYPED_RECEIPT) ?? [];
+  const compact = q.toUpperCase().replace(/[^\p{L}\d]/gu, '');
+  const [, afterPrefix, inFull] = compact.match(TYPED_RECEIPT) ?? [];
   const count = afterPrefix ?? inFull;
-  const phone = parsePhoneNumberFromString(q, { defaultCountry: HOME_COUNTRY, extract: false });
   return {
-    plateKey,
-    rideId: RIDE_ID.test(plateKey) ? plateKey : null,
-    phone: phone?.number ?? null,
+    rideId: RIDE_ID.test(compact) ? compact : null,
+    phone: (/^\d+$/.test(compact) && readPhone(q)?.number) || null,
     receiptNumber: count ? receiptNumber(Number(count)) : null,
   };
 }
 
-export function createRideSearchService({ db, clock, rideReader }) {
-  /** A week, unless both ends are given. That keeps a search for words as quick in year ten as now. */
-  function daysToSearch({ from, to }) {
-    const week = RIDE_WORDS_SEARCHED_DAYS - 1;
-    if (from) return { from, to: to ?? plusDays(from, week) };
-    const last = to ?? localDay(clock.now());
-    return { from: plusDays(last, -week), to: last };
+export function createRideSearchService({ db, rideReader }) {
+  /** Reads `q` as narrowly as still finds something: as an exact key, as one run, as loose words. */
+  async function search(user, q, filters) {
+    // Whoever may not see riders' numbers could otherwise work one out, digit by digit.
+    const byRiderPhone = may(user, 'dispatch');
+    const keys = exactKeysOf(q);
+    const exact = await db.Ride.termsOfKeys({ ...keys, byRiderPhone });
+    if (exact.length > 0) return db.Ride.search(exact, filters);
+
+    const searchWords = async (words) =>
+      db.Ride.search(await db.Ride.termsOfWords({ words, byRiderPhone }), filters);
+    if (keys.phone) return searchWords([keys.phone]);
+
+    // The parts of "PE 10-01" or "Keizerstraat 12" belong together.
+    const words = q.split(' ');
+    const asOneRun = words.length > 1 && /\d/.test(q) && (await searchWords([q]));
+    return asOneRun.rows?.length > 0 ? asOneRun : searchWords(words);
   }
 
-  async function list({ q, ...filters }) {
-    const exact = q ? await db.Ride.findExactMatches(exactKeysOf(q)) : {};
-    if (!q || Object.values(exact).some(Boolean)) {
-      const page = await db.Ride.search({ ...filters, ...exact, ...spanOf(filters) });
-      return { ...page, searchedDays: null };
-    }
-    const searchedDays = daysToSearch(filters);
-    const span = spanOf(searchedDays, LONGEST_REPORT_DAYS);
-    return { ...(await db.Ride.search({ ...filters, ...span, q })), searchedDays };
+  async function list(user, { q, ...given }) {
+    const filters = { ...given, ...spanOf(given) };
+    const { rows, nextCursor } = await (q
+      ? search(user, q, filters)
+      : db.Ride.readOpsPage(filters));
+    return { rides: rows.map((row) => listedRideView(row, user)), nextCursor, searchedDays: null };
   }
 
-  async function read(actor, rideId) {
-    const ride = await rideReader.read(actor, rideId);
+  async function followUpOf(rideId) {
+    const [feedback, notes] = await Promise.all([
+      db.Rating.readOf(rideId),
+      db.RideNote.readOf(rideId),
+    ]);
+    return { feedback, notes };
+  }
+
+  async function read(user, rideId) {
+    const ride = await rideReader.read(user, rideId);
     const [events, driver] = await Promise.all([
       db.RideEvent.readTimeline(rideId),
       db.User.findByPk(ride.driverId),
     ]);
-    return { ride, events, driverPhone: driver?.phone ?? null };
+    return {
+      ride,
+      events: events.map((event) => timelineEventView(event, user)),
+      driverPhone: driver?.phone ?? null,
+      ...(may(user, 'dispatch') && (await followUpOf(rideId))),
+    };
   }
 
   return { list, read };
