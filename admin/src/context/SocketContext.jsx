@@ -4,7 +4,7 @@ import { openSocket } from '@tyari/common/socketClient.js';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { noteConnected, noteDisconnected, onReconnect } from '../services/connection.js';
 import { PAGE_DATA, queryClient } from '../services/queryClient.js';
-import { forgetSession } from '../services/session.js';
+import { forgetSession, refreshSession } from '../services/session.js';
 
 const REFRESH_EVERY_MS = 2 * SECOND;
 const CHANGES = ['ride.state', 'shift.state', 'service.changed'];
@@ -36,6 +36,7 @@ export function SocketProvider({ children }) {
       onReady() {
         setIsDown(false);
         noteConnected();
+        refreshSession();
         catchUp();
       },
       onMessage(message) {

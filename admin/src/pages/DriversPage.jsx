@@ -3,6 +3,7 @@ import { Button } from '../components/common/Button.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Filters } from '../components/common/Filters.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { Permitted } from '../components/common/Permitted.jsx';
 import { newDriverForm } from '../components/drivers/driverForms.js';
 import { RosterTable } from '../components/drivers/RosterTable.jsx';
 import { useFormModal } from '../context/FormModalContext.jsx';
@@ -18,14 +19,16 @@ export default function DriversPage() {
       title={t('drivers.title')}
       subtitle={t('drivers.subtitle')}
       actions={
-        <Button
-          variant="primary"
-          icon={Plus}
-          disabled={!cars}
-          onClick={() => openForm(newDriverForm(cars))}
-        >
-          {t('drivers.add.action')}
-        </Button>
+        <Permitted to="manage">
+          <Button
+            variant="primary"
+            icon={Plus}
+            disabled={!cars}
+            onClick={() => openForm(newDriverForm(cars))}
+          >
+            {t('drivers.add.action')}
+          </Button>
+        </Permitted>
       }
     >
       <Card flush>

@@ -3,12 +3,15 @@ import { useLocation, useNavigate } from 'react-router-dom';
 import { Card } from '../components/common/Card.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { FeedbackCard } from '../components/rides/FeedbackCard.jsx';
+import { NotesCard } from '../components/rides/NotesCard.jsx';
 import { PaymentCard } from '../components/rides/PaymentCard.jsx';
 import { PeopleCard } from '../components/rides/PeopleCard.jsx';
 import { MoneyTrouble, RideActions } from '../components/rides/RideActions.jsx';
 import { RideStatus } from '../components/rides/RideStatus.jsx';
 import { RouteCard } from '../components/rides/RouteCard.jsx';
 import { Timeline } from '../components/rides/Timeline.jsx';
+import { useMay } from '../hooks/useMay.js';
 import { useRideData } from '../hooks/useRideData.js';
 import { t } from '../services/i18n.js';
 import { formatDateTime, formatKm } from '../utils/format.js';
@@ -32,6 +35,7 @@ function Back() {
 
 export default function RidePage() {
   const query = useRideData();
+  const mayAct = useMay('dispatch');
   const ride = query.data?.ride;
   if (['invalid_input', 'not_found'].includes(query.error?.code)) return <NotFoundPage />;
 
@@ -51,10 +55,10 @@ export default function RidePage() {
           distance: formatKm(ride.distanceKm),
         })
       }
-      actions={ride && <RideActions ride={ride} />}
+      actions={ride && mayAct && <RideActions ride={ride} />}
     >
       <Loaded query={query}>
-        {({ events, driverPhone }) => (
+        {({ events, driverPhone, feedback, notes }) => (
           <>
             <MoneyTrouble ride={ride} />
             <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
@@ -63,7 +67,9 @@ export default function RidePage() {
                 <PaymentCard ride={ride} />
               </div>
               <div className="grid gap-4">
+                {feedback && <FeedbackCard rating={feedback} />}
                 <RouteCard ride={ride} />
+                {notes && <NotesCard rideId={ride.id} notes={notes} />}
                 <Card title={t('timeline.title')}>
                   <Timeline events={events} />
                 </Card>

@@ -3,6 +3,7 @@ import { Button } from '../components/common/Button.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Filters } from '../components/common/Filters.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { Permitted } from '../components/common/Permitted.jsx';
 import { newVehicleForm } from '../components/vehicles/vehicleForms.js';
 import { VehicleTable } from '../components/vehicles/VehicleTable.jsx';
 import { useFormModal } from '../context/FormModalContext.jsx';
@@ -18,9 +19,11 @@ export default function VehiclesPage() {
       title={t('vehicles.title')}
       subtitle={t('vehicles.subtitle')}
       actions={
-        <Button variant="primary" icon={Plus} onClick={() => openForm(newVehicleForm())}>
-          {t('vehicles.add.action')}
-        </Button>
+        <Permitted to="manage">
+          <Button variant="primary" icon={Plus} onClick={() => openForm(newVehicleForm())}>
+            {t('vehicles.add.action')}
+          </Button>
+        </Permitted>
       }
     >
       <Card flush>

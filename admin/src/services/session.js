@@ -22,6 +22,15 @@ export function forgetSession() {
   queryClient.removeQueries(PAGE_DATA);
 }
 
+/** A change of access level closes the socket, so the level is read again at each connection. */
+export async function refreshSession() {
+  const { queryKey } = sessionQuery;
+  const levelNow = () => queryClient.getQueryData(queryKey).user?.access;
+  const before = levelNow();
+  await queryClient.invalidateQueries({ queryKey });
+  if (levelNow() !== before) await queryClient.resetQueries(PAGE_DATA);
+}
+
 export const requestCode = (phone) => http.post('/auth/code', { phone, language });
 
 export async function signIn(phone, code) {

@@ -1,11 +1,11 @@
 import classNames from 'classnames';
 import { TONES } from './tones.js';
 
-/** A row of stat cards. */
+/** A row of stat cards. Figures that are false are left out. */
 export function Figures({ figures }) {
   return (
-    <div className="grid grid-cols-2 gap-2 sm:gap-4 xl:grid-cols-4">
-      {figures.map(({ label, value, note, tone, icon: Icon }) => (
+    <div className="grid grid-cols-2 gap-2 sm:gap-4 xl:auto-cols-fr xl:grid-flow-col xl:grid-cols-none">
+      {figures.filter(Boolean).map(({ label, value, note, tone, icon: Icon }) => (
         <div
           key={label}
           role="group"

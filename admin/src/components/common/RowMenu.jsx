@@ -1,12 +1,13 @@
 import { Menu, MenuButton, MenuItem, MenuItems } from '@headlessui/react';
 import classNames from 'classnames';
 import { Ellipsis } from 'lucide-react';
+import { usePermitted } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { Button } from './Button.jsx';
 
-/** What can be done to one row. Items that are false are left out. */
+/** What can be done to one row. An item may be false, or name the permission that it `needs`. */
 export function RowMenu({ name, items }) {
-  const offered = items.filter(Boolean);
+  const offered = usePermitted(items);
   if (offered.length === 0) return null;
 
   return (

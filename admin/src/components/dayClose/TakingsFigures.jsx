@@ -1,5 +1,6 @@
 import { CircleAlert, CreditCard, Undo2, Wallet } from 'lucide-react';
 import { Link } from 'react-router-dom';
+import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatBalance, formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
@@ -11,9 +12,11 @@ function Unfinished({ to, children }) {
     <Notice
       tone="warning"
       actions={
-        <Button small as={Link} to={to}>
-          {t('common.show')}
-        </Button>
+        to && (
+          <Button small as={Link} to={to}>
+            {t('common.show')}
+          </Button>
+        )
       }
     >
       {children}
@@ -23,6 +26,7 @@ function Unfinished({ to, children }) {
 
 export function TakingsFigures({ totals }) {
   const { net, charged, charges, refunded, refunds, unpaid, unpaidRides } = totals;
+  const livePage = useMay('dispatch') && '/';
 
   return (
     <>
@@ -59,7 +63,9 @@ export function TakingsFigures({ totals }) {
         ]}
       />
       {totals.unresolved > 0 && (
-        <Unfinished to="/">{t('dayClose.unresolved', { count: totals.unresolved })}</Unfinished>
+        <Unfinished to={livePage}>
+          {t('dayClose.unresolved', { count: totals.unresolved })}
+        </Unfinished>
       )}
       {totals.awaitingPayment > 0 && (
         <Unfinished to="/rides?status=awaiting_payment">

@@ -32,15 +32,17 @@ export function DriverMenu({ driver, cars }) {
     <RowMenu
       name={fullName}
       items={[
-        { label: t('common.edit'), icon: Pencil, onClick: opens(editDriverForm) },
+        { label: t('common.edit'), icon: Pencil, needs: 'manage', onClick: opens(editDriverForm) },
         {
           label: photoUrl ? t('drivers.photo.change') : t('drivers.photo.add'),
           icon: Camera,
+          needs: 'manage',
           onClick: opens(driverPhotoForm),
         },
         photoUrl && {
           label: t('drivers.removePhoto.action'),
           icon: CameraOff,
+          needs: 'manage',
           onClick: opens(removePhotoForm),
         },
         {
@@ -51,23 +53,27 @@ export function DriverMenu({ driver, cars }) {
         onShift && {
           label: t('drivers.endShift.action'),
           icon: PowerOff,
+          needs: 'dispatch',
           onClick: opens(endShiftForm),
         },
         deactivatedAt
           ? {
               label: t('common.reactivate'),
               icon: UserRoundCheck,
+              needs: 'manage',
               onClick: () => reactivateDriver(driver),
             }
           : {
               label: t('common.deactivate'),
               icon: UserRoundX,
+              needs: 'manage',
               isDanger: true,
               onClick: opens(deactivateDriverForm),
             },
         deactivatedAt && {
           label: t('drivers.erase.action'),
           icon: Trash2,
+          needs: 'manage',
           isDanger: true,
           onClick: opens(eraseRecordForm),
         },

@@ -1,5 +1,6 @@
 import { ShieldCheck, TriangleAlert, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatWeekdays } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
@@ -71,13 +72,14 @@ const BLANK = {
 
 export function RosterTable({ cars, ...props }) {
   const openForm = useFormModal();
+  const mayEdit = useMay('manage');
 
   return (
     <Table
       label={t('drivers.title')}
       rowKey={(driver) => driver.userId}
       blank={BLANK}
-      onOpen={(driver) => openForm(editDriverForm(driver, cars))}
+      onOpen={mayEdit ? (driver) => openForm(editDriverForm(driver, cars)) : undefined}
       columns={[
         { header: t('common.driver'), isLong: true, cell: driverCell },
         { header: t('common.car'), cell: carCell },

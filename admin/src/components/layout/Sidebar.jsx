@@ -1,50 +1,16 @@
-import { formatPhone } from '@tyari/common/phone.js';
 import classNames from 'classnames';
-import {
-  CarFront,
-  ChartColumn,
-  LandPlot,
-  LogOut,
-  Menu,
-  MessageSquareText,
-  Radar,
-  ReceiptText,
-  Route,
-  ScrollText,
-  Settings,
-  UserRoundX,
-  UsersRound,
-  X,
-} from 'lucide-react';
+import { LogOut, Menu, X } from 'lucide-react';
 import { useState } from 'react';
 import { NavLink } from 'react-router-dom';
 import { useAlerts } from '../../hooks/useAlerts.js';
+import { usePermitted } from '../../hooks/useMay.js';
+import { PAGES } from '../../pageList.js';
 import { toastFailure } from '../../services/changes.js';
 import { t } from '../../services/i18n.js';
 import { signOut } from '../../services/session.js';
 import { Button } from '../common/Button.jsx';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Logo } from './Logo.jsx';
-
-const SECTIONS = {
-  day: [
-    { to: '/', label: t('live.title'), icon: Radar, showsAlerts: true },
-    { to: '/today', label: t('today.title'), icon: ChartColumn },
-    { to: '/rides', label: t('rides.title'), icon: Route },
-    { to: '/feedback', label: t('feedback.title'), icon: MessageSquareText },
-    { to: '/day-close', label: t('dayClose.title'), icon: ReceiptText },
-  ],
-  fleet: [
-    { to: '/drivers', label: t('drivers.title'), icon: UsersRound },
-    { to: '/vehicles', label: t('vehicles.title'), icon: CarFront },
-    { to: '/areas', label: t('areas.title'), icon: LandPlot },
-  ],
-  office: [
-    { to: '/settings', label: t('settings.title'), icon: Settings },
-    { to: '/deletions', label: t('deletions.title'), icon: UserRoundX },
-    { to: '/log', label: t('log.title'), icon: ScrollText },
-  ],
-};
 
 function AlertCount({ className }) {
   const count = useAlerts().data?.alerts.length;
@@ -63,12 +29,14 @@ function AlertCount({ className }) {
   );
 }
 
-function PageLink({ to, label, icon: Icon, showsAlerts, onClick }) {
+function PageLink({ to, label, icon: Icon, onClick }) {
+  const isLive = to === '/';
+
   return (
     <NavLink
       to={to}
       onClick={onClick}
-      end={to === '/'}
+      end={isLive}
       className={({ isActive }) =>
         classNames(
           'relative flex min-h-11 items-center gap-3 rounded-lg px-3 text-sm font-medium -outline-offset-2 rail:flex-col rail:gap-1 rail:px-0 rail:py-2 rail:text-[11px]',
@@ -78,7 +46,7 @@ function PageLink({ to, label, icon: Icon, showsAlerts, onClick }) {
     >
       <Icon size={20} />
       {label}
-      {showsAlerts && <AlertCount className="ml-auto rail:absolute rail:top-0.5 rail:left-14" />}
+      {isLive && <AlertCount className="ml-auto rail:absolute rail:top-0.5 rail:left-14" />}
     </NavLink>
   );
 }
@@ -86,6 +54,10 @@ function PageLink({ to, label, icon: Icon, showsAlerts, onClick }) {
 /** It shrinks to a rail on a tablet and to a menu on a phone. The alert count stays in sight. */
 export function Sidebar({ user }) {
   const [isOpen, setIsOpen] = useState(false);
+  const links = usePermitted(PAGES).flatMap(({ path, link }) =>
+    link ? { to: path, ...link } : [],
+  );
+  const sections = [...new Set(links.map(({ section }) => section))];
 
   return (
     <header
@@ -114,14 +86,16 @@ export function Sidebar({ user }) {
         aria-label={t('layout.pages')}
         className="flex flex-1 flex-col gap-4 overflow-y-auto p-1.5 lg:p-3"
       >
-        {Object.entries(SECTIONS).map(([section, links]) => (
+        {sections.map((section) => (
           <div key={section}>
             <p className="px-3 py-1 text-xs font-semibold text-text-muted rail:hidden">
               {t(`layout.section.${section}`)}
             </p>
-            {links.map((link) => (
-              <PageLink key={link.to} {...link} onClick={() => setIsOpen(false)} />
-            ))}
+            {links
+              .filter((link) => link.section === section)
+              .map((link) => (
+                <PageLink key={link.to} {...link} onClick={() => setIsOpen(false)} />
+              ))}
           </div>
         ))}
       </nav>
@@ -129,7 +103,7 @@ export function Sidebar({ user }) {
       <div className="flex items-center justify-center gap-2 border-t p-3 lg:pl-6">
         <div className="min-w-0 flex-1 rail:hidden">
           <p className="truncate text-sm font-semibold">{user.firstName}</p>
-          <p className="text-xs text-text-muted">{formatPhone(user.phone)}</p>
+          <p className="text-xs text-text-muted">{t(`access.level.${user.access}`)}</p>
         </div>
         <Button
           variant="quiet"

@@ -2,7 +2,7 @@ import { t } from '../../services/i18n.js';
 import { orErased } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
-import { PhoneLink, Stars } from '../common/cells.jsx';
+import { PhoneLink } from '../common/cells.jsx';
 import { Plate } from '../common/Plate.jsx';
 
 function Person({ part, name, phone, photoUrl, children }) {
@@ -23,17 +23,16 @@ function Person({ part, name, phone, photoUrl, children }) {
   );
 }
 
-export function PeopleCard({ ride: { rider, rating, driver, vehicle }, driverPhone }) {
+export function PeopleCard({ ride: { rider, pickup, driver, vehicle }, driverPhone }) {
+  const isRiderErased = !pickup;
+
   return (
     <Card flush className="divide-y">
       <Person
         part={t('common.rider')}
-        name={rider.phone ? (rider.firstName ?? t('common.noName')) : t('common.erased')}
+        name={isRiderErased ? t('common.erased') : (rider.firstName ?? t('common.noName'))}
         phone={rider.phone}
-      >
-        {rating && <Stars stars={rating.stars} />}
-        {rating?.feedback && <q className="whitespace-pre-line">{rating.feedback}</q>}
-      </Person>
+      />
       {vehicle && (
         <Person
           part={t('common.driver')}

@@ -1,6 +1,7 @@
 import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { Ban, CreditCard } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatMoney, formatTime } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
@@ -31,6 +32,7 @@ export function RideActions({ ride }) {
 /** What is wrong with a ride's money, if anything, and how to put it right. */
 export function MoneyTrouble({ ride }) {
   const openForm = useFormModal();
+  const mayResolve = useMay('manage');
 
   if (ride.status === 'awaiting_payment' && ride.cardDeclinedAt) {
     return <Notice>{t('payment.declined', { time: formatTime(ride.cardDeclinedAt) })}</Notice>;
@@ -40,17 +42,20 @@ export function MoneyTrouble({ ride }) {
   return (
     <Notice
       actions={
-        <>
-          <Button small onClick={() => openForm(settleForm(ride))}>
-            {t('payment.settle.action')}
-          </Button>
-          <Button small onClick={() => openForm(refundForm(ride))}>
-            {t('payment.refund.action')}
-          </Button>
-        </>
+        mayResolve && (
+          <>
+            <Button small onClick={() => openForm(settleForm(ride))}>
+              {t('payment.settle.action')}
+            </Button>
+            <Button small onClick={() => openForm(refundForm(ride))}>
+              {t('payment.refund.action')}
+            </Button>
+          </>
+        )
       }
     >
-      {t('payment.chargedAfterCancel', { amount: formatMoney(ride.payment.amount) })}
+      {t('payment.chargedAfterCancel', { amount: formatMoney(ride.payment.amount) })}{' '}
+      {!mayResolve && t('access.leftToManager')}
     </Notice>
   );
 }

@@ -20,10 +20,12 @@ const COLUMNS = [
   {
     header: t('common.rider'),
     cell: ({ riderName, riderPhone }) =>
-      riderPhone && (
+      riderPhone ? (
         <TwoLines second={<span className="whitespace-nowrap">{formatPhone(riderPhone)}</span>}>
           {riderName}
         </TwoLines>
+      ) : (
+        riderName
       ),
   },
   {

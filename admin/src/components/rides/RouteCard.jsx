@@ -6,7 +6,7 @@ import { TripEnds } from '../map/TripEnds.jsx';
 import { TripMap } from '../map/TripMap.jsx';
 
 export function RouteCard({ ride }) {
-  if (!ride.routeGeometry) {
+  if (!ride.pickup) {
     return (
       <Card>
         <Blank
@@ -20,7 +20,9 @@ export function RouteCard({ ride }) {
 
   return (
     <Card flush>
-      <TripMap label={t('rideDetails.map')} trip={ride} sharesScrolling className="h-80" />
+      {ride.routeGeometry && (
+        <TripMap label={t('rideDetails.map')} trip={ride} sharesScrolling className="h-80" />
+      )}
       <div className="flex flex-col gap-3 p-4">
         <TripEnds trip={ride} />
         {ride.pickupNote && (

@@ -1,20 +1,34 @@
-import { UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
+import { KeyRound, UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
-import { useSession } from '../../hooks/useSession.js';
+import { useUser } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatDate } from '../../utils/format.js';
 import { PhoneLink } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
 import { Table } from '../common/Table.jsx';
-import { deactivateAccountForm, reactivateAccount } from './settingsForms.js';
+import { accessForm, deactivateAccountForm, reactivateAccount } from './settingsForms.js';
+
+function AccountName({ account: { id, firstName } }) {
+  const isOwn = useUser().id === id;
+
+  return (
+    <div className="flex flex-wrap items-center gap-2 font-semibold wrap-anywhere">
+      {firstName} {isOwn && <Pill tone="primary">{t('accounts.you')}</Pill>}
+    </div>
+  );
+}
 
 function AccountMenu({ account }) {
   const openForm = useFormModal();
-  const { user } = useSession().data;
-  if (account.id === user?.id) return <Pill tone="primary">{t('accounts.you')}</Pill>;
+  const isOwn = useUser().id === account.id;
 
-  const item = account.deactivatedAt
+  const changeAccess = {
+    label: t('access.change.action'),
+    icon: KeyRound,
+    onClick: () => openForm(accessForm(account)),
+  };
+  const switchOnOrOff = account.deactivatedAt
     ? {
         label: t('common.reactivate'),
         icon: UserRoundCheck,
@@ -26,15 +40,16 @@ function AccountMenu({ account }) {
         isDanger: true,
         onClick: () => openForm(deactivateAccountForm(account)),
       };
-  return <RowMenu name={account.firstName} items={[item]} />;
+  return <RowMenu name={account.firstName} items={[changeAccess, !isOwn && switchOnOrOff]} />;
 }
 
 const COLUMNS = [
   {
     header: t('common.name'),
-    cell: ({ firstName }) => <span className="font-semibold wrap-anywhere">{firstName}</span>,
+    cell: (account) => <AccountName account={account} />,
   },
   { header: t('form.mobile.label'), cell: ({ phone }) => <PhoneLink phone={phone} /> },
+  { header: t('access.label'), cell: ({ access }) => t(`access.level.${access}`) },
   { header: t('accounts.since'), cell: ({ createdAt }) => formatDate(createdAt) },
   {
     header: t('common.status'),

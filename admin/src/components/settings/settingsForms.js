@@ -1,6 +1,7 @@
+import { ACCESS_LEVELS, DEFAULT_ACCESS } from '@tyari/common/access.js';
 import { ETA_SCALE, MAX_LENGTH, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
-import { number } from 'yup';
+import { number, string } from 'yup';
 import { postOnce, save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
@@ -79,6 +80,14 @@ export const etaScaleForm = ({ etaScale, suggestedScale }) => ({
   ...SAVES_SETTINGS,
 });
 
+const ACCESS_FIELD = {
+  name: 'access',
+  label: t('access.label'),
+  hint: t('access.hint'),
+  options: ACCESS_LEVELS.map((value) => ({ value, label: t(`access.level.${value}`) })),
+  rule: string().required(),
+};
+
 export const newAccountForm = () => ({
   title: t('accounts.add.title'),
   description: t('accounts.add.description'),
@@ -90,11 +99,22 @@ export const newAccountForm = () => ({
       rule: requiredText(MAX_LENGTH.firstName, t('accounts.add.nameMissing')),
     },
     { ...MOBILE_NUMBER_FIELD, half: true },
+    ACCESS_FIELD,
   ],
+  values: { access: DEFAULT_ACCESS },
   questions: riderNumberQuestion(t('accounts.add.convertRider')),
   submitLabel: t('accounts.add.action'),
   onSubmit: (values, sending) =>
     save(postOnce('/ops/accounts', values, sending), t('accounts.add.done')),
+});
+
+export const accessForm = ({ id, firstName, access }) => ({
+  title: t('access.change.title', { name: firstName }),
+  description: t('access.change.description'),
+  fields: [{ ...ACCESS_FIELD, refusals: ['last_manager'] }],
+  values: { access },
+  submitLabel: t('common.save'),
+  onSubmit: (values) => save(http.patch(`/ops/accounts/${id}`, values), t('access.change.done')),
 });
 
 export const deactivateAccountForm = ({ id, firstName }) => ({

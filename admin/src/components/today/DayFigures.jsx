@@ -5,6 +5,7 @@ import { Figures } from '../common/Figures.jsx';
 
 export function DayFigures({ totals }) {
   const { booked, completed, cancelled, noDriver, waitSeconds, promisedSeconds } = totals;
+  const hasMoney = 'takings' in totals;
 
   return (
     <Figures
@@ -16,7 +17,7 @@ export function DayFigures({ totals }) {
           icon: Route,
           tone: 'primary',
         },
-        {
+        hasMoney && {
           label: t('today.takings.title'),
           value: formatBalance(totals.takings),
           note: t('today.takings.note', { count: totals.charges }),
@@ -36,7 +37,7 @@ export function DayFigures({ totals }) {
         {
           label: t('today.lost.figure'),
           value: formatNumber(noDriver),
-          note: t('today.lost.note', { amount: formatMoney(totals.lostFares) }),
+          note: hasMoney && t('today.lost.note', { amount: formatMoney(totals.lostFares) }),
           icon: CircleSlash,
           tone: 'danger',
         },

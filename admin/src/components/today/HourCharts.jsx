@@ -22,6 +22,7 @@ const CHARTS = [
   {
     title: t('today.takings.title'),
     subtitle: t('today.takings.subtitle'),
+    isMoney: true,
     series: [
       { name: t('today.takings.series'), colour: success, value: (hour) => Number(hour.takings) },
     ],
@@ -45,10 +46,11 @@ const CHARTS = [
 
 export function HourCharts({ hours }) {
   const rows = hours.map((row) => ({ ...row, label: `${String(row.hour).padStart(2, '0')}:00` }));
+  const charts = CHARTS.filter(({ isMoney }) => !isMoney || 'takings' in hours[0]);
 
   return (
     <div className="grid gap-4 xl:grid-cols-2">
-      {CHARTS.map(({ as: Bars = Chart, title, subtitle, ...chart }) => (
+      {charts.map(({ as: Bars = Chart, title, subtitle, isMoney, ...chart }) => (
         <Card key={title} title={title} subtitle={subtitle}>
           <Bars title={t('today.byHour', { title })} rows={rows} {...chart} />
         </Card>

@@ -12,7 +12,7 @@ export default {
   add: {
     action: 'Add account',
     title: 'Add an ops account',
-    description: 'This person can see and change everything here.',
+    description: 'They sign in here with a code sent to this number.',
     nameMissing: 'Enter a name.',
     convertRider: 'Make it an ops account',
     done: 'Account added.',

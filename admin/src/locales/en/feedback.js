@@ -13,6 +13,11 @@ export default {
   markedHandled: 'Feedback marked as handled.',
   reopen: 'Reopen',
   reopened: 'Feedback reopened.',
+  note: 'Our note: {{note}}',
+  handle: {
+    title: 'Mark this feedback as handled',
+    noteHint: 'Optional. Say what you did, for your colleagues.',
+  },
   empty: {
     title: 'No feedback yet',
     hint: 'Riders can rate each trip once they have its receipt.',

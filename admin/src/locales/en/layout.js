@@ -21,6 +21,6 @@ export default {
     title: 'Page not found',
     message: 'There is nothing at this address',
     hint: 'Check the link.',
-    home: 'Go to Live',
+    home: 'Go to the start page',
   },
 };

@@ -1,9 +1,7 @@
 export default {
   title: 'Rides',
   subtitle: 'Newest first. Open a ride for its route, timeline and payment.',
-  searchHint: 'Phone, receipt, plate, name or place',
-  searchedDays:
-    'Searched from {{from}} to {{to}}. Choose dates to look elsewhere. A whole phone number, receipt number or plate is found on any date.',
+  searchHint: 'Name, phone, place, plate, receipt or slip',
   anyStatus: 'Any status',
   open: 'Under way',
   booked: 'Booked',

@@ -12,7 +12,7 @@ export default {
   add: {
     action: 'Account toevoegen',
     title: 'Nieuw beheeraccount',
-    description: 'Deze persoon kan hier alles zien en wijzigen.',
+    description: 'Deze persoon logt hier in met een code die naar dit nummer gaat.',
     nameMissing: 'Vul een naam in.',
     convertRider: 'Omzetten naar beheeraccount',
     done: 'Account toegevoegd.',

@@ -13,6 +13,11 @@ export default {
   markedHandled: 'Feedback afgehandeld.',
   reopen: 'Heropenen',
   reopened: 'Feedback heropend.',
+  note: 'Onze notitie: {{note}}',
+  handle: {
+    title: 'Deze feedback afhandelen',
+    noteHint: 'Niet verplicht. Schrijf voor je collega’s op wat je hebt gedaan.',
+  },
   empty: {
     title: 'Nog geen feedback',
     hint: 'Passagiers kunnen een rit beoordelen zodra ze de bon hebben.',

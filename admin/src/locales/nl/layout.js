@@ -21,6 +21,6 @@ export default {
     title: 'Pagina niet gevonden',
     message: 'Op dit adres staat niets',
     hint: 'Controleer de link.',
-    home: 'Naar Live',
+    home: 'Naar de startpagina',
   },
 };

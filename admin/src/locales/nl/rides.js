@@ -1,9 +1,7 @@
 export default {
   title: 'Ritten',
   subtitle: 'Nieuwste eerst. Open een rit voor de route, de tijdlijn en de betaling.',
-  searchHint: 'Telefoon, bon, kenteken, naam of plaats',
-  searchedDays:
-    'Gezocht van {{from}} tot en met {{to}}. Kies datums om in een andere periode te zoeken. Een volledig telefoonnummer, bonnummer of kenteken wordt op elke datum gevonden.',
+  searchHint: 'Naam, nummer, plaats, kenteken of bon',
   anyStatus: 'Elke status',
   open: 'Lopend',
   booked: 'Geboekt',

@@ -1,0 +1,12 @@
+export default {
+  title: 'Interne notities',
+  subtitle: 'Passagiers en chauffeurs zien deze nooit.',
+  label: 'Notitie',
+  missing: 'Schrijf een notitie.',
+  aboutFeedback: 'over de feedback',
+  add: {
+    action: 'Notitie toevoegen',
+    title: 'Notitie bij deze rit',
+    done: 'Notitie toegevoegd.',
+  },
+};
