@@ -21,7 +21,7 @@ test("two servers send each push once, in the rider's language", async () => {
   expect(world.pushes.sent).toMatchObject([
     { title: 'Je chauffeur is onderweg', data: { event: 'driver_en_route', rideId } },
     {
-      body: expect.stringContaining(driver.vehicle.plate),
+      body: `Kijk uit naar de BYD Dolphin (wit) met kenteken ${driver.vehicle.plate}.`,
       data: { event: 'driver_arrived', rideId },
     },
   ]);

@@ -1,3 +1,4 @@
+import { describeColour } from '@tyari/common/i18n.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
@@ -39,7 +40,11 @@ export function createPushService({ db, bus, clock, background, pushSender }) {
     return devices.map(({ token, userId, user }) => {
       const { role, event } = pushes.find((push) => push.userId === userId);
       const t = translatorFor(user.language);
-      const facts = { driverName, ...vehicle };
+      const facts = {
+        driverName,
+        ...vehicle,
+        colour: vehicle && describeColour(vehicle.colour, t).toLowerCase(),
+      };
       return {
         token,
         role,

@@ -10,7 +10,7 @@ export default {
       },
       driver_arrived: {
         title: 'Your driver has arrived',
-        body: 'Look for the {{model}} with plate {{plate}}.',
+        body: 'Look for the {{colour}} {{model}} with plate {{plate}}.',
       },
       no_driver: {
         title: 'No drivers available',

@@ -10,7 +10,7 @@ export default {
       },
       driver_arrived: {
         title: 'Je chauffeur is er',
-        body: 'Kijk uit naar de {{model}} met kenteken {{plate}}.',
+        body: 'Kijk uit naar de {{model}} ({{colour}}) met kenteken {{plate}}.',
       },
       no_driver: {
         title: 'Geen chauffeurs beschikbaar',
