@@ -37,6 +37,9 @@ export const RIDE_STEPS = {
   },
   charge_after_cancel: { by: { driver: ['cancelled'], ops: ['cancelled'] } },
   not_charged: { by: { driver: ['cancelled'] } },
+  // Whoever pays or cancels second changes no outcome, but what they typed is kept.
+  late_reference: { by: { driver: ['completed', 'cancelled'], ops: ['completed', 'cancelled'] } },
+  late_reason: { by: { ops: ['cancelled'] } },
   settle: { by: { ops: ['cancelled'] } },
   refund: { by: { ops: ['cancelled'] } },
   rate: { by: { rider: ['completed'] } },

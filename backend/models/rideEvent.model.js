@@ -50,6 +50,8 @@ export function defineRideEvent({ sequelize, sql }) {
     /** Each event is handed to one server only. */
     claimPushes: (now) => sql(CLAIM_PUSHES, { now }),
     rideIdsSince: async (since) => (await sql(RIDES_SINCE, { since })).map(({ id }) => id),
+    hasNote: async (rideId, note, transaction) =>
+      (await RideEvent.count({ where: { rideId, note }, transaction })) > 0,
     readTimeline: (rideId) => sql(TIMELINE, { rideId }),
   });
 }

@@ -9,11 +9,20 @@ export function createPaymentService({
   withLockedRide,
   moveRide,
 }) {
+  /** The driver and ops may both record one slip. A second, different reference joins the timeline. */
+  async function keepLateReference(ride, command, { payment, approvalRef }, transaction) {
+    if (!approvalRef || approvalRef === payment.approvalRef) return;
+    if (await db.RideEvent.hasNote(ride.id, approvalRef, transaction)) return;
+    await moveRide(ride, command, { step: 'late_reference', note: approvalRef }, transaction);
+    if (!payment.approvalRef) await payment.update({ approvalRef }, { transaction });
+  }
+
   /** If the ride was cancelled meanwhile, the card was still charged, so the charge is kept for ops. */
   const confirm = (command, { amount, approvalRef }) =>
     withLockedRide(command, async (ride, transaction) => {
       if (!Big(amount).eq(ride.fare)) throw new Refusal('wrong_amount');
-      if (await db.Payment.findByPk(ride.id, { transaction })) return;
+      const payment = await db.Payment.findByPk(ride.id, { transaction });
+      if (payment) return keepLateReference(ride, command, { payment, approvalRef }, transaction);
       if (!ride.driverId) throw new Refusal('step_not_allowed');
 
       const wasCancelled = ride.status === 'cancelled';

@@ -65,15 +65,25 @@ export function createRideStepService({
     }
   }
 
-  /** `reason` is one of the codes that apps translate, or else typed text, which erasure removes. */
-  const cancel = (command, { reason = null } = {}) =>
+  async function keepLateReason(ride, command, note, transaction) {
+    if (command.actor.role !== 'ops' || !note) return;
+    if (await db.RideEvent.hasNote(ride.id, note, transaction)) return;
+    await moveRide(ride, command, { step: 'late_reason', note }, transaction);
+  }
+
+  /**
+   * `reason` is one of the codes that apps translate, or else typed text, which erasure removes.
+   * `unlessStarted` is from someone who has not been warned that a begun trip would go unpaid.
+   */
+  const cancel = (command, { reason = null, unlessStarted = false } = {}) =>
     withLockedRide(command, async (ride, transaction) => {
-      if (ride.status === 'cancelled') return;
+      const [reasonCode, note] = isCancelCode(reason) ? [reason, null] : [null, reason];
+      if (ride.status === 'cancelled') return keepLateReason(ride, command, note, transaction);
       const { role } = command.actor;
       checkStep(ride, 'cancel', role);
       checkCancelReason(ride, role, reason, clock.now());
+      if (unlessStarted && ride.startedAt) throw new Refusal('trip_started');
 
-      const [reasonCode, note] = isCancelCode(reason) ? [reason, null] : [null, reason];
       const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
       if (ride.startedAt) await chargeQuestions.open(ride, transaction);

@@ -22,7 +22,7 @@ function detailsOf({ step, actorRole, actorName, driverName, reason }) {
   if (['assign', 'release', 'give_up'].includes(step)) {
     return [driverName, t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
   }
-  if (actorRole !== 'ops' && step !== 'cancel') return [];
+  if (actorRole !== 'ops' && !['cancel', 'late_reference'].includes(step)) return [];
   return [t(`timeline.by.${actorRole}`, { name: actorName }), formatCancelReason(reason)];
 }
 

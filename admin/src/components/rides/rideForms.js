@@ -1,18 +1,30 @@
 import { localDay, momentAt } from '@tyari/common/cityTime.js';
 import { APPROVAL_REF_DIGITS, MAX_LENGTH } from '@tyari/common/limits.js';
+import { lettersAndDigits } from '@tyari/common/text.js';
 import { startOfMinute } from 'date-fns';
 import { string } from 'yup';
-import { save } from '../../services/changes.js';
+import { save, toastDone, toastWarning } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { serverNow, today } from '../../services/serverClock.js';
 import { formatDateTime, formatMoney, formatTime } from '../../utils/format.js';
 import { blankAsNull, requiredText, typedDay, typedTime } from '../../utils/rules.js';
 
+async function cancelRide({ id, startedAt }, values) {
+  const { ride } = await save(
+    http.post(`/rides/${id}/cancel`, { unlessStarted: !startedAt, ...values }),
+  );
+  const isOurs =
+    ride.cancelledBy === 'ops' &&
+    lettersAndDigits(ride.cancelReason ?? '') === lettersAndDigits(values.reason);
+  if (isOurs) toastDone(t('rideDetails.cancel.done'));
+  else toastWarning(t('rideDetails.cancel.already'));
+}
+
 export const cancelRideForm = (ride) => ({
   title: t('rideDetails.cancel.title'),
   description: ride.startedAt
-    ? t('rideDetails.cancel.unpaid')
+    ? `${t('errors.trip_started')} ${t('rideDetails.cancel.unpaid')}`
     : t('rideDetails.cancel.description'),
   fields: [
     {
@@ -26,8 +38,15 @@ export const cancelRideForm = (ride) => ({
   submitLabel: t('rideDetails.cancel.action'),
   cancelLabel: t('rideDetails.cancel.keep'),
   isDanger: true,
-  onSubmit: (values) =>
-    save(http.post(`/rides/${ride.id}/cancel`, values), t('rideDetails.cancel.done')),
+  questions: {
+    trip_started: {
+      consequence: t('rideDetails.cancel.unpaid'),
+      accept: t('rideDetails.cancel.asUnpaid'),
+      decline: t('rideDetails.cancel.keep'),
+      adds: { unlessStarted: false },
+    },
+  },
+  onSubmit: (values) => cancelRide(ride, values),
 });
 
 const slipFields = (ride) => [
@@ -73,6 +92,16 @@ const slipFields = (ride) => [
 
 const dayAndTimeOf = (moment) => ({ day: localDay(moment), time: formatTime(moment) });
 
+/** The driver may have been first, so the message comes from the payment that the server holds. */
+async function recordPayment({ id, fare }, { approvalRef: typed, day, time }) {
+  const slip = { amount: fare, approvalRef: typed, ageMs: serverNow() - momentAt(day, time) };
+  const { ride } = await save(http.post(`/rides/${id}/payment`, slip));
+  const { approvalRef: stored, confirmedAt } = ride.payment;
+  if (typed && typed !== stored)
+    toastWarning(t('payment.record.otherReference', { typed, stored }));
+  else toastDone(t('payment.record.done', { moment: formatDateTime(confirmedAt) }));
+}
+
 export const recordPaymentForm = (ride) => ({
   title: t('payment.record.title', { amount: formatMoney(ride.fare) }),
   description:
@@ -82,15 +111,7 @@ export const recordPaymentForm = (ride) => ({
   fields: slipFields(ride),
   values: dayAndTimeOf(ride.endedAt ?? serverNow()),
   submitLabel: t('payment.record.action'),
-  onSubmit: ({ approvalRef, day, time }) =>
-    save(
-      http.post(`/rides/${ride.id}/payment`, {
-        amount: ride.fare,
-        approvalRef: approvalRef ?? undefined,
-        ageMs: serverNow() - momentAt(day, time),
-      }),
-      t('payment.record.done'),
-    ),
+  onSubmit: (slip) => recordPayment(ride, slip),
 });
 
 export const settleForm = ({ id, payment }) => ({

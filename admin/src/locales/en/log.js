@@ -29,6 +29,8 @@ export default {
       cancel: 'Cancelled a ride',
       pay: 'Recorded a payment',
       charge_after_cancel: 'Recorded a charge on a cancelled ride',
+      late_reference: 'Added an approval reference',
+      late_reason: 'Added a reason to a cancelled ride',
       settle: 'Settled a charge',
       refund: 'Marked a charge refunded',
     },

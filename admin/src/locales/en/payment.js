@@ -28,11 +28,8 @@ export default {
     time: 'Time on the slip',
     inFuture: 'That time has not come yet.',
     beforeBooking: 'The ride was only booked on {{moment}}.',
-    done: 'Payment recorded.',
-    already: 'This payment was already recorded, at {{moment}}.',
-    alreadyWithYours:
-      'This payment was already recorded, at {{moment}}. It has your reference {{typed}}.',
-    alreadyWithAnother:
+    done: 'The payment is recorded, dated {{moment}}.',
+    otherReference:
       'This payment was already recorded, with reference {{stored}}. Your {{typed}} is in the timeline. Check the terminal for a double charge.',
   },
   settle: {

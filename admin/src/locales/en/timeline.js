@@ -19,6 +19,8 @@ export default {
     cancel: 'Cancelled',
     charge_after_cancel: 'Card charged on the cancelled ride',
     not_charged: 'Driver says the card was not charged',
+    late_reference: 'Approval reference added',
+    late_reason: 'Reason added after the cancellation',
     settle: 'Charge settled',
     refund: 'Charge refunded',
     rate: 'Rated',

@@ -29,6 +29,8 @@ export default {
       cancel: 'Rit geannuleerd',
       pay: 'Betaling vastgelegd',
       charge_after_cancel: 'Betaling voor een geannuleerde rit vastgelegd',
+      late_reference: 'Autorisatiecode toegevoegd',
+      late_reason: 'Reden toegevoegd aan een geannuleerde rit',
       settle: 'Betaling behouden',
       refund: 'Betaling gemarkeerd als terugbetaald',
     },

@@ -28,11 +28,8 @@ export default {
     time: 'Tijd op de terminalbon',
     inFuture: 'Dat tijdstip ligt in de toekomst.',
     beforeBooking: 'De rit is pas geboekt op {{moment}}.',
-    done: 'Betaling vastgelegd.',
-    already: 'Deze betaling was al vastgelegd, op {{moment}}.',
-    alreadyWithYours:
-      'Deze betaling was al vastgelegd, op {{moment}}. Je code {{typed}} staat erbij.',
-    alreadyWithAnother:
+    done: 'De betaling is vastgelegd op {{moment}}.',
+    otherReference:
       'Deze betaling was al vastgelegd, met code {{stored}}. Je code {{typed}} staat in de tijdlijn. Controleer op de terminal of er dubbel is afgerekend.',
   },
   settle: {

@@ -19,6 +19,8 @@ export default {
     cancel: 'Geannuleerd',
     charge_after_cancel: 'Afgerekend voor de geannuleerde rit',
     not_charged: 'Volgens de chauffeur is er niet afgerekend',
+    late_reference: 'Autorisatiecode toegevoegd',
+    late_reason: 'Reden toegevoegd na het annuleren',
     settle: 'Betaling behouden',
     refund: 'Terugbetaald',
     rate: 'Beoordeeld',
