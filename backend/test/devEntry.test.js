@@ -168,18 +168,24 @@ describe('DEV_CLOCK', () => {
     await expect(onRealTime.advance(SECOND)).rejects.toThrow('without DEV_CLOCK');
   });
 
-  test('simulated drivers outlast a long step, and take one step of a ride each time it moves', async () => {
-    const server = await startDev({ SIMULATED_DRIVERS: '2' });
+  test('a simulated driver outlasts a long step, moves a ride on with each step, and recharges', async () => {
+    const server = await startDev({ SIMULATED_DRIVERS: '1' });
     await server.advance(20 * HOUR);
-    const status = await server.book();
 
-    const states = [];
-    for (const ms of [0, ...Array(5).fill(40 * SECOND)]) {
-      await server.advance(ms);
-      states.push(await status());
+    async function takeRide() {
+      const status = await server.book();
+      const states = [];
+      for (const ms of [0, ...Array(5).fill(40 * SECOND)]) {
+        await server.advance(ms);
+        states.push(await status());
+      }
+      expect(states.join(' ')).toBe(
+        'assigned en_route arrived in_progress awaiting_payment completed',
+      );
     }
-    expect(states.join(' ')).toBe(
-      'assigned en_route arrived in_progress awaiting_payment completed',
-    );
+
+    await takeRide();
+    await sql('UPDATE vehicles SET battery_reading = 5');
+    await takeRide();
   });
 });
