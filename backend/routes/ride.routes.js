@@ -12,6 +12,7 @@ const page = {
 };
 
 const cancellation = { reason: line(MAX_LENGTH.cancelReason) };
+const note = { pickupNote: line(MAX_LENGTH.pickupNote) };
 
 const step = {
   status: Joi.string()
@@ -22,6 +23,7 @@ const step = {
 
 export function addRideRoutes(router, allow, rides) {
   const travellers = allow.roles('rider', 'driver');
+  const riders = allow.roles('rider');
   const drivers = allow.roles('driver');
   const readers = allow.ops('read', { or: ['rider', 'driver'] });
   const cancellers = allow.ops('dispatch', { or: ['rider', 'driver'] });
@@ -30,6 +32,7 @@ export function addRideRoutes(router, allow, rides) {
   router.get('/rides/current', travellers, rides.showCurrent);
   router.get('/rides/:id', readers, validateById(), rides.show);
   router.post('/rides/:id/cancel', cancellers, validateCommand(cancellation), rides.cancel);
+  router.put('/rides/:id/pickup-note', riders, validateCommand(note), rides.editNote);
   router.post('/rides/:id/decline', drivers, validateCommand(), rides.decline);
   router.post('/rides/:id/status', drivers, validateCommand(step), rides.advance);
 }

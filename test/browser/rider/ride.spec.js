@@ -36,6 +36,14 @@ test('checks 6, 7 and 8: a ride from booking to receipt, on two phones', async (
 
   const { page: inCar } = await openPhone({ ...SMALL_PHONE, as: driver, position: TORARICA });
 
+  await test.step('a note written after booking reaches the driver', async () => {
+    await tap(page, 'Add a note for your driver');
+    await page.getByRole('textbox').fill('By the fountain');
+    await tap(page, 'Save');
+    await expect(button(page, 'Edit your note: By the fountain')).toBeVisible();
+    await expectText(inCar, 'By the fountain');
+  });
+
   await test.step('7: "On my way" and "Arrived" each send the rider a push', async () => {
     const { token } = (await registered).request().postDataJSON();
     await tap(inCar, 'On my way');

@@ -1,10 +1,11 @@
-import { isDriven, isOpen } from '@tyari/common/rideStates.js';
+import { isDriven, isOpen, mayTakeStep } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../../components/ActionDialog.js';
 import { Button } from '../../../components/Button.js';
 import { InlineError } from '../../../components/Notice.js';
 import { useFollowedRide } from '../hooks/useFollowedRide.js';
 import { Outcome, OutcomeActions } from './components/Outcome.js';
+import { PickupNote } from './components/PickupNote.js';
 import { RideMap } from './components/RideMap.js';
 import { Searching } from './components/Searching.js';
 import { SharedLive } from './components/SharedLive.js';
@@ -60,6 +61,7 @@ function FollowedRide({ ride }) {
       }
     >
       {driven ? <Tracking ride={ride} /> : <Searching ride={ride} />}
+      {mayTakeStep('rider', 'edit_note', ride.status) && <PickupNote ride={ride} />}
     </RideMap>
   );
 }
