@@ -44,6 +44,8 @@ BEGIN
     ride_ids := ARRAY(SELECT id FROM rides WHERE rider_id = NEW.id AND NOT is_open);
   END IF;
   FOREACH ride IN ARRAY ride_ids LOOP
+    -- Locked before reading, or a refresh that raced an erasure could write the old words back.
+    PERFORM FROM ride_search WHERE id = ride FOR UPDATE;
     INSERT INTO ride_search SELECT * FROM ride_search_source WHERE id = ride
     ON CONFLICT (id) DO UPDATE
     SET (created_at, status, driver_id, vehicle_id, rider_phone, words) =
