@@ -32,6 +32,7 @@ const FIELDS = {
   companyName: { name: t('settings.company.name') },
   companyAddress: { name: t('settings.company.address') },
   companyTaxNumber: { name: t('settings.company.taxNumber') },
+  access: { name: t('access.label'), format: (level) => t(`access.level.${level}`) },
   etaScale: { name: t('settings.scale.title'), format: formatNumber },
 };
 

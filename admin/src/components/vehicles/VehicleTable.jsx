@@ -1,5 +1,6 @@
 import { Archive, ArchiveRestore, CarFront, CircleCheck, Pencil, Wrench } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatColour, formatDate } from '../../utils/format.js';
 import { Age } from '../common/Age.jsx';
@@ -50,33 +51,39 @@ function VehicleMenu({ vehicle }) {
         {
           label: t('common.edit'),
           icon: Pencil,
+          needs: 'manage',
           onClick: () => openForm(editVehicleForm(vehicle)),
         },
         vehicle.outOfService && {
           label: t('vehicles.putBack.action'),
           icon: CircleCheck,
+          needs: 'dispatch',
           onClick: () => putBackInService(vehicle),
         },
         vehicle.problem && {
           label: t('vehicles.takeOut.keep'),
           icon: Wrench,
+          needs: 'dispatch',
           onClick: () => keepOutOfService(vehicle),
         },
         !vehicle.outOfService &&
           !vehicle.retiredAt && {
             label: t('vehicles.takeOut.action'),
             icon: Wrench,
+            needs: 'dispatch',
             onClick: () => openForm(takeOutOfServiceForm(vehicle)),
           },
         vehicle.retiredAt
           ? {
               label: t('vehicles.restore.action'),
               icon: ArchiveRestore,
+              needs: 'manage',
               onClick: () => restoreVehicle(vehicle),
             }
           : {
               label: t('vehicles.retire.action'),
               icon: Archive,
+              needs: 'manage',
               isDanger: true,
               onClick: () => openForm(retireVehicleForm(vehicle)),
             },
@@ -109,12 +116,14 @@ const BLANK = {
 
 export function VehicleTable(props) {
   const openForm = useFormModal();
+  const mayEdit = useMay('manage');
+
   return (
     <Table
       label={t('vehicles.title')}
       columns={COLUMNS}
       blank={BLANK}
-      onOpen={(vehicle) => openForm(editVehicleForm(vehicle))}
+      onOpen={mayEdit ? (vehicle) => openForm(editVehicleForm(vehicle)) : undefined}
       {...props}
     />
   );

@@ -32,6 +32,7 @@ export default {
       late_reference: 'Added an approval reference',
       late_reason: 'Added a reason to a cancelled ride',
       settle: 'Settled a charge',
+      noted: 'Wrote a note on a ride',
       refund: 'Marked a charge refunded',
     },
     feedback: {
@@ -64,6 +65,7 @@ export default {
       updated: 'Changed the settings',
     },
     account: {
+      updated: 'Changed the access of an ops account',
       created: 'Added an ops account',
       deactivated: 'Deactivated an ops account',
       reactivated: 'Reactivated an ops account',

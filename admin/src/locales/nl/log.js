@@ -32,6 +32,7 @@ export default {
       late_reference: 'Autorisatiecode toegevoegd',
       late_reason: 'Reden toegevoegd aan een geannuleerde rit',
       settle: 'Betaling behouden',
+      noted: 'Notitie bij een rit geschreven',
       refund: 'Betaling gemarkeerd als terugbetaald',
     },
     feedback: {
@@ -64,6 +65,7 @@ export default {
       updated: 'Instellingen gewijzigd',
     },
     account: {
+      updated: 'Toegang van beheeraccount gewijzigd',
       created: 'Beheeraccount toegevoegd',
       deactivated: 'Beheeraccount gedeactiveerd',
       reactivated: 'Beheeraccount opnieuw geactiveerd',
