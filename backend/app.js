@@ -54,16 +54,19 @@ export function createBackend({
     geocoder,
   });
   const { assignments, carWarnings, dispatch, erasure, pushes, roads, sessions, shifts } = services;
+  const { demand, planningLease, waitingPlaces } = services;
   const jobs = createJobs({
     background,
     logger,
     assignments,
     carWarnings,
+    demand,
     dispatch,
     erasure,
     pushes,
     roads,
     shifts,
+    waitingPlaces,
   });
 
   const app = createHttpApp({ services, settings, clock, logger, baseMap, adminDir, extraRoutes });
@@ -77,6 +80,7 @@ export function createBackend({
     await once(server.listen(settings.port, settings.host), 'listening').catch((error) => {
       throw new SetupError(`Cannot serve: ${error.message}. Set another PORT or HOST.`);
     });
+    await planningLease.keepClaiming(dispatch.serveWaitingRides);
     return server.address().port;
   }
 
@@ -94,6 +98,7 @@ export function createBackend({
     hub.close();
     await Promise.all([jobs.stop(), drainRequests()]);
     await bus.stop();
+    await planningLease.handOver();
     await background.idle();
     await db.close();
   }

@@ -17,6 +17,8 @@ export const FARTHEST_FROM_ROAD_METRES = 300;
 
 export const DRIVER_SEARCH_MS = 3 * MINUTE;
 export const DRIVER_ANSWER_MS = MINUTE;
+/** How long after its drop-off a car is expected to be free. */
+export const PAYING_MS = MINUTE;
 export const DRIVER_SILENT_AFTER_MS = 90 * SECOND;
 export const NO_SHOW_AFTER_MS = 5 * MINUTE;
 export const AT_PICKUP_WITHIN_METRES = 150;

@@ -16,6 +16,8 @@ const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
  * A step with no `to` leaves the state as it is. `stamp` names the time that the step records.
  */
 export const RIDE_STEPS = {
+  await_car: { by: { system: ['requested'] } },
+  stop_awaiting: { by: { system: ['requested'] } },
   assign: { to: 'assigned', stamp: 'assignedAt', by: { system: ['requested'] } },
   release: { to: 'requested', by: { driver: ['assigned'], system: ['assigned'] } },
   give_up: { to: 'no_driver', by: { driver: ['assigned'], system: ['requested', 'assigned'] } },

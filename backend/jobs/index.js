@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
+import { ADVISE_EVERY_MS } from '../services/dispatch/waitingPlaces.js';
 
 // A schedule starts a job, and gives a function that stops it.
 
@@ -26,18 +27,21 @@ export function createJobs({
   logger,
   assignments,
   carWarnings,
+  demand,
   dispatch,
   erasure,
   pushes,
   roads,
   shifts,
+  waitingPlaces,
 }) {
   const jobs = [
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
-    [EVERY_SECOND, 'giving up on unserved rides', assignments.giveUpOnUnserved],
     // These two also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
     [EVERY_SECOND, 'sending pushes', pushes.sendDue],
+    [EVERY_MINUTE, 'counting bookings', demand.countNewBookings],
+    [every(ADVISE_EVERY_MS), 'advising free drivers', waitingPlaces.adviseFreeDrivers],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],
     [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
     [EVERY_MINUTE, 'warning drivers about their cars', carWarnings.sendDue],

@@ -22,6 +22,8 @@ export function defineDriver({ sequelize, sql }) {
     pause: DataTypes.TEXT,
     lostRide: DataTypes.JSONB,
     lastWarning: DataTypes.TEXT,
+    waitAt: DataTypes.JSONB,
+    waitAdvisedAt: DataTypes.DATE,
     lastLat: DataTypes.DOUBLE,
     lastLng: DataTypes.DOUBLE,
     lastHeading: DataTypes.INTEGER,

@@ -5,8 +5,10 @@ import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
 import { dayCloseQueries } from './queries/dayClose.queries.js';
+import { demandQueries } from './queries/demand.queries.js';
 import { figureQueries } from './queries/figure.queries.js';
 import { liveQueries } from './queries/live.queries.js';
+import { planningQueries } from './queries/planning.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -57,9 +59,11 @@ export function defineModels(connection) {
   return {
     ...models,
     ...connection,
-    // Reports read across many tables, so their queries belong to no one model.
+    // Reports and dispatch read across many tables, so their queries belong to no one model.
     dayClose: dayCloseQueries(connection.sql),
+    demand: demandQueries(connection.sql),
     figures: figureQueries(connection.sql),
     live: liveQueries(connection.sql),
+    planning: planningQueries(connection.sql),
   };
 }

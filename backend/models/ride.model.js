@@ -31,6 +31,7 @@ export function defineRide({ sequelize, sql }) {
     cancelledBy: DataTypes.TEXT,
     cancelCode: DataTypes.TEXT,
     cancelNote: DataTypes.TEXT,
+    awaitedDriverId: DataTypes.UUID,
     lostDriverId: DataTypes.UUID,
     promisedPickupSeconds: DataTypes.INTEGER,
     etaSeconds: DataTypes.INTEGER,

@@ -61,6 +61,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     live,
     opsLog,
     payments,
+    pickupTimes,
     places,
     pushes,
     quotes,
@@ -69,7 +70,6 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     rideReader,
     rideSearch,
     rideSteps,
-    roads,
     sessions,
     shares,
     shifts,
@@ -80,7 +80,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   // Express tries routes in order, so the busiest come first.
   addShiftRoutes(app, allow, createShiftController({ driverPhones, rideReader, shifts }));
   addAccountRoutes(app, allow, createAccountController({ accounts, deletions, pushes }));
-  addBookingRoutes(app, allow, createBookingController({ bookings, quotes, rideReader, roads }));
+  addBookingRoutes(
+    app,
+    allow,
+    createBookingController({ bookings, quotes, rideReader, pickupTimes }),
+  );
   addPlaceRoutes(app, allow, createPlaceController({ places }));
   addRideRoutes(app, allow, createRideController({ assignments, rideReader, rideSteps }));
   addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));

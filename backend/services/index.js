@@ -13,8 +13,12 @@ import { createAreaService } from './company/area.service.js';
 import { createCompanySettingsService } from './company/companySettings.service.js';
 import { createOpsLogService } from './company/opsLog.service.js';
 import { createAssignmentService } from './dispatch/assignment.service.js';
+import { createDemandService } from './dispatch/demand.service.js';
 import { createDispatchService } from './dispatch/dispatch.service.js';
+import { createPickupTimeService } from './dispatch/pickupTime.service.js';
+import { createPlanningLease } from './dispatch/planningLease.js';
 import { createRoadService } from './dispatch/road.service.js';
+import { createWaitingPlaceService } from './dispatch/waitingPlace.service.js';
 import { createCarUseService } from './fleet/carUse.service.js';
 import { createCarWarningService } from './fleet/carWarning.service.js';
 import { createDriverService } from './fleet/driver.service.js';
@@ -91,11 +95,24 @@ export function createServices({
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, companySettings });
   const assignments = createAssignmentService({ db, bus, clock, withLockedRide, moveRide });
-  const dispatch = createDispatchService({ db, bus, clock, background, roads, assignments });
+  const planningLease = createPlanningLease({ db, background });
+  const dispatch = createDispatchService({
+    db,
+    bus,
+    clock,
+    logger,
+    background,
+    planningLease,
+    roads,
+    assignments,
+  });
+  const pickupTimes = createPickupTimeService({ db, clock, roads });
+  const demand = createDemandService({ db, clock, geocoder, routeEngine, areas });
+  const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
 
   // Booking
   const places = createPlaceService({ db, geocoder, areas });
-  const quotes = createQuoteService({ db, clock, areas, roads });
+  const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
   const bookings = createBookingService({ db, bus, clock, quotes });
 
   // Money
@@ -145,6 +162,7 @@ export function createServices({
     dayClose,
     deletionByCode,
     deletions,
+    demand,
     dispatch,
     driverPhones,
     drivers,
@@ -155,7 +173,9 @@ export function createServices({
     live,
     opsLog,
     payments,
+    pickupTimes,
     places,
+    planningLease,
     pushes,
     quotes,
     receipts,
@@ -170,5 +190,6 @@ export function createServices({
     staff,
     tracking,
     vehicles,
+    waitingPlaces,
   };
 }

@@ -68,10 +68,10 @@ async function expectNothingOverdue(world) {
   const offShiftOnRide = await world.sql(
     'SELECT r.id FROM rides r JOIN drivers d ON d.user_id = r.driver_id WHERE r.is_open AND NOT d.on_shift',
   );
-  const freeCars = await world.services.roads.freeCars();
-  const leftWaiting = (await world.db.Ride.findAll({ where: { status: 'requested' } })).filter(
-    (ride) => freeCars.some(({ driverId }) => driverId !== ride.lostDriverId),
-  );
+  const freeCars = await world.db.Driver.findFree(world.clock.now());
+  const leftWaiting = (
+    await world.db.Ride.findAll({ where: { status: 'requested', awaitedDriverId: null } })
+  ).filter((ride) => freeCars.some(({ driverId }) => driverId !== ride.lostDriverId));
   expect({ overdue, offShiftOnRide, leftWaiting }).toEqual({
     overdue: [],
     offShiftOnRide: [],

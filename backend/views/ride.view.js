@@ -69,6 +69,7 @@ const DETAILS_FOR = {
     car: carOf(row),
     approachGeometry: row.approachGeometry,
     workPhone: isDriven(row.status) ? row.workPhone : null,
+    awaitsFinishingCar: row.status === 'requested' && row.awaitedDriverId !== null,
     reassigned: row.lostDriverId !== null,
     shared: row.shared,
   }),

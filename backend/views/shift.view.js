@@ -18,6 +18,7 @@ export const shiftView = (driver, summary) => ({
   endedAt: driver.shiftEndedAt,
   endedBy: driver.shiftEndedBy,
   pause: driver.pause,
+  waitAt: driver.waitAt,
   lostRide: driver.lostRide,
   summary,
 });

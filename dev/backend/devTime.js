@@ -1,5 +1,7 @@
 // How time passes on a dev server. Each kind gives the `clock`, and a `start` that puts the jobs and
 // the simulated drivers on it and resolves `{ advance, stop }`.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { coalesce } from '@tyari/common/coalesce.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { systemClock } from '../../backend/utils/clock.js';
@@ -29,12 +31,33 @@ export const realTime = {
 export function standingTime(startsAt) {
   const clock = createStandingClock(startsAt);
 
-  async function start({ bus, background, jobs }, moveFleet) {
+  async function start({ bus, background, jobs, services: { planningLease } }, moveFleet) {
     const settle = createSettle({ bus, background });
     // Each server adds up its own advances and follows the one furthest ahead. A server left behind
     // would set deadlines that have already passed on the other.
     let ownTime = clock.now().getTime();
     bus.on('dev.clock', (time) => clock.advance(Math.max(0, time - clock.now())));
+
+    async function runJobs() {
+      await jobs.runOnce();
+      await settle();
+    }
+
+    bus.on('dev.runJobs', async (answerTopic) => {
+      if (!(await planningLease.isOurs())) return;
+      await runJobs();
+      await bus.publish(answerTopic);
+    });
+
+    /** Dispatch falls due only on the server that plans. If that one is gone, this one takes over. */
+    async function runJobsOnPlanningServer() {
+      const answerTopic = randomUUID();
+      const answered = new Promise((resolve) => bus.on(answerTopic, () => resolve(true)));
+      while (!(await planningLease.isOurs())) {
+        await bus.publish('dev.runJobs', answerTopic);
+        if (await Promise.race([answered, sleep(SECOND)])) return;
+      }
+    }
 
     async function advance(ms) {
       await settle();
@@ -42,8 +65,8 @@ export function standingTime(startsAt) {
       await settle();
       // Before the jobs, or a long step would count as the drivers' silence.
       await moveFleet();
-      await jobs.runOnce();
-      await settle();
+      await runJobsOnPlanningServer();
+      await runJobs();
     }
 
     await moveFleet();

@@ -23,8 +23,7 @@ const pick = (list, index) => list[index % list.length];
 
 /** Plays out the last few days through the real services, by moving their clock. */
 export async function driveSampleRides({ services, clock, until, ops, drivers, riders }) {
-  const { assignments, bookings, dispatch, feedback, payments, quotes, rideSteps, shifts } =
-    services;
+  const { bookings, dispatch, feedback, payments, quotes, rideSteps, shifts } = services;
   const areas = await services.areas.active();
   const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
     ({ lat, lng, name }) => ({ lat, lng, label: name }),
@@ -55,7 +54,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
 
     if (!hasCar) {
       wait(DRIVER_SEARCH_MS);
-      return assignments.giveUpOnUnserved();
+      return dispatch.serveWaitingRides();
     }
     await dispatch.serveWaitingRides();
     await after(12 * SECOND, 'en_route');

@@ -23,7 +23,8 @@ const BREACHES = {
     SELECT r.id FROM rides r LEFT JOIN ride_events e ON e.ride_id = r.id GROUP BY r.id
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
   'a step was taken twice': `
-    SELECT ride_id, step FROM ride_events GROUP BY ride_id, step
+    SELECT ride_id, step FROM ride_events WHERE step NOT IN ('await_car', 'stop_awaiting')
+    GROUP BY ride_id, step
     HAVING count(*) > CASE step WHEN 'assign' THEN 2 ELSE 1 END`,
   'a ride left a final state': `
     SELECT e.ride_id FROM ride_events e JOIN rides r ON r.id = e.ride_id

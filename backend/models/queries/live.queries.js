@@ -5,7 +5,7 @@ const MOST_ALERTS_OF_A_KIND = 25;
 const SHIFTS = `
   SELECT d.user_id AS "driverId", d.full_name AS "fullName", d.photo_url AS "photoUrl",
          json_build_object('model', v.model, 'plate', v.plate, 'colour', v.colour) AS vehicle,
-         d.shift_started_at AS "startedAt", d.pause, ${CONDITION_COLUMNS}
+         d.shift_started_at AS "startedAt", d.pause, d.wait_at AS "waitAt", ${CONDITION_COLUMNS}
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id WHERE d.on_shift`;
 
 const POSITIONS = `

@@ -1,4 +1,3 @@
-import { TRIP_COLUMNS } from '../quote.model.js';
 import { IS_SILENT } from './position.queries.js';
 
 // Holding the rider's row keeps a deletion from slipping in beside the booking.
@@ -18,14 +17,6 @@ const BOOK = `
     SELECT id, version, 'book', status, 'rider', "riderId", $now, $now FROM ride
   )
   SELECT * FROM ride`;
-
-const WAITING = `
-  SELECT r.id, r.version, r.lost_driver_id AS "lostDriverId", q.pickup, ${TRIP_COLUMNS}
-  FROM rides r JOIN quotes q ON q.id = r.quote_id
-  WHERE r.deadline_at > $now AND r.status = 'requested'
-  ORDER BY r.serial`;
-
-const UNSERVED = `SELECT id, version FROM rides WHERE deadline_at <= $now AND status = 'requested'`;
 
 const ABANDONED = `
   SELECT r.id, r.version,
@@ -70,8 +61,6 @@ export const rideDispatchQueries = (sql) => ({
   book: async ({ quoteId, riderId, pickupNote = null, now, deadlineAt }) =>
     (await sql(BOOK, { quoteId, riderId, pickupNote, now, deadlineAt }))[0],
 
-  findWaiting: (now) => sql(WAITING, { now }),
-  findUnserved: (now) => sql(UNSERVED, { now }),
   findAbandoned: (now) => sql(ABANDONED, { now }),
 
   /** Of all servers that ask, one gets the ride's target, and only that one routes to it. */

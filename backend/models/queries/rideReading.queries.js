@@ -29,6 +29,7 @@ const wholeRides = (condition) => `
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
          r.card_declined_at AS "cardDeclinedAt", r.charge_question AS "chargeQuestion",
          r.lost_driver_id AS "lostDriverId",
+         r.awaited_driver_id AS "awaitedDriverId",
          r.eta_seconds AS "etaSeconds", q.route_geometry AS "routeGeometry",
          nullif(r.approach_geometry, '') AS "approachGeometry",
          u.first_name AS "riderName", u.phone AS "riderPhone",

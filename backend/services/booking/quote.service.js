@@ -5,7 +5,7 @@ import { Refusal } from '../../utils/refusal.js';
 import { isServed } from '../company/area.service.js';
 import { fareFor } from '../money/fare.js';
 
-export function createQuoteService({ db, clock, areas, roads }) {
+export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
   async function create(riderId, { pickup, dropoff }) {
     if (!isServed({ pickup, dropoff }, await areas.active())) {
       throw new Refusal('outside_service_area');
@@ -14,10 +14,12 @@ export function createQuoteService({ db, clock, areas, roads }) {
       throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
     }
 
-    const trip = await roads.trip(pickup, dropoff);
+    const routing = roads.trip(pickup, dropoff);
+    const [trip, pickupSeconds] = await Promise.all([
+      routing,
+      pickupTimes.estimate(pickup, routing),
+    ]);
     if (!trip) throw new Refusal('no_route');
-    const length = { tripMetres: trip.metres, tripSeconds: trip.seconds };
-    const pickupSeconds = await roads.pickupSeconds(pickup, length);
 
     const quote = await db.Quote.create({
       riderId,

@@ -3,6 +3,7 @@ import { Refusal } from '../../utils/refusal.js';
 import { vehicleView } from '../../views/shift.view.js';
 import { SYSTEM } from '../rides/moveRide.js';
 import { canDoRide } from './eligibility.js';
+import { NO_ADVICE } from './waitingPlace.service.js';
 
 const WITHOUT_DRIVER = {
   driverId: null,
@@ -29,22 +30,23 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
   }
 
   /** Answers `assigned`, `ride_changed` or `car_taken`. Routing held no lock, so both are checked again. */
-  function assign({ id: rideId, version }, { car: { driverId }, metres, seconds }) {
-    const command = { rideId, actor: SYSTEM };
-    return withLockedRide(command, async (ride, transaction) => {
-      if (ride.version !== version) return 'ride_changed';
+  function assign({ ride: planned, car: { driverId }, drive }) {
+    return ifUnchanged(planned, async (ride, command, transaction) => {
       const driver = await db.Driver.findByPk(driverId, locked(transaction));
-      if (!(await canStillDo(ride, driverId, { metres, seconds }, transaction))) return 'car_taken';
+      if (!(await canStillDo(ride, driverId, drive, transaction))) return 'car_taken';
 
       const changes = {
         driverId,
         vehicleId: driver.vehicleId,
         vehicle: vehicleView(await driver.getVehicle({ transaction })),
-        promisedPickupSeconds: seconds,
-        etaSeconds: seconds,
+        promisedPickupSeconds: drive.seconds,
+        etaSeconds: drive.seconds,
         etaRoutedAt: clock.now(),
+        awaitedDriverId: null,
       };
-      if (driver.lostRide) await updateDriver(driver, { lostRide: null }, transaction);
+      if (driver.lostRide || driver.waitAt) {
+        await updateDriver(driver, { lostRide: null, ...NO_ADVICE }, transaction);
+      }
       await moveRide(ride, command, { step: 'assign', changes }, transaction);
       return 'assigned';
     });
@@ -76,25 +78,34 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
     }
   }
 
+  /** Runs `work(ride, command, transaction)` unless the ride has changed since it was read. */
+  function ifUnchanged({ id: rideId, version }, work) {
+    const command = { rideId, actor: SYSTEM };
+    return withLockedRide(command, (ride, transaction) =>
+      ride.version === version ? work(ride, command, transaction) : 'ride_changed',
+    );
+  }
+
   /** Takes rides from drivers who left their shift, went silent or did not answer. */
   async function releaseAbandoned() {
-    for (const { id: rideId, version, reason } of await db.Ride.findAbandoned(clock.now())) {
-      const command = { rideId, actor: SYSTEM };
-      await withLockedRide(command, async (ride, transaction) => {
-        if (ride.version === version) await loseDriver(ride, command, reason, transaction);
-      });
+    for (const found of await db.Ride.findAbandoned(clock.now())) {
+      await ifUnchanged(found, (ride, command, transaction) =>
+        loseDriver(ride, command, found.reason, transaction),
+      );
     }
   }
 
-  async function giveUpOnUnserved() {
-    for (const { id: rideId, version } of await db.Ride.findUnserved(clock.now())) {
-      const command = { rideId, actor: SYSTEM };
-      await withLockedRide(command, async (ride, transaction) => {
-        if (ride.version !== version) return;
-        await moveRide(ride, command, { step: 'give_up' }, transaction);
-      });
-    }
+  const moveIfUnchanged = (found, move) =>
+    ifUnchanged(found, (ride, command, transaction) => moveRide(ride, command, move, transaction));
+
+  /** Notes whose finishing car a ride waits for, or with null that it waits for none. */
+  async function awaitDriver(ride, awaitedDriverId) {
+    if (ride.awaitedDriverId === awaitedDriverId) return;
+    const step = awaitedDriverId ? 'await_car' : 'stop_awaiting';
+    await moveIfUnchanged(ride, { step, changes: { awaitedDriverId } });
   }
 
-  return { assign, decline, releaseAbandoned, giveUpOnUnserved };
+  const giveUp = (ride) => moveIfUnchanged(ride, { step: 'give_up' });
+
+  return { assign, awaitDriver, decline, giveUp, releaseAbandoned };
 }

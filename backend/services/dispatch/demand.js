@@ -88,9 +88,9 @@ export function expectedDemand({ survey, counts, areas }) {
     .sort((a, b) => a.zone.localeCompare(b.zone));
 }
 
-/** Adds to each zone its `secondsFrom` every zone, out of `drives[to][from]`. */
+/** Adds to each zone its `secondsTo` every zone, out of `drives[to][from]`. */
 export const withDrives = (zones, drives) =>
-  zones.map((zone, to) => ({
+  zones.map((zone, from) => ({
     ...zone,
-    secondsFrom: drives[to].map((drive) => drive?.seconds ?? UNREACHABLE_SECONDS),
+    secondsTo: drives.map((toOne) => toOne[from]?.seconds ?? UNREACHABLE_SECONDS),
   }));

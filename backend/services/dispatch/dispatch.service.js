@@ -1,30 +1,61 @@
-import { isDriven } from '@tyari/common/rideStates.js';
+import pLimit from 'p-limit';
+import { describeError } from '../../utils/logger.js';
+import { createRoadPlanner } from './roadPlanner.js';
 
-/** Gives each waiting ride, oldest first, the nearest free car. Every server may do so at once. */
-export function createDispatchService({ db, bus, clock, background, roads, assignments }) {
-  async function serve(ride, freeCars) {
-    let outcome;
-    do {
-      const nearest = await roads.nearestOf([...freeCars], ride);
-      if (!nearest) return;
-      outcome = await assignments.assign(ride, nearest);
-      if (outcome !== 'ride_changed') freeCars.delete(nearest.car);
-    } while (outcome === 'car_taken');
-  }
+// These two leave the event loop and the database's connections free for requests.
+const MOST_RIDES_IN_A_PLAN = 200;
+const RIDES_MOVED_AT_ONCE = 4;
+
+/** Plans the waiting rides together, and carries the plan out. */
+export function createDispatchService({
+  db,
+  bus,
+  clock,
+  logger,
+  background,
+  planningLease,
+  roads,
+  assignments,
+}) {
+  const plan = createRoadPlanner(roads);
+  const limit = pLimit(RIDES_MOVED_AT_ONCE);
+
+  /** A step that fails holds up no other, and lets no ride search for ever. */
+  const orElse = (fallback) => (error) => {
+    logger.error('dispatch failed', describeError(error));
+    return fallback;
+  };
+  const forEach = (items, move) =>
+    Promise.all(items.map((item) => limit(move, item).catch(orElse('failed'))));
 
   const serveWaitingRides = background.coalesced('dispatch', async () => {
-    const freeCars = new Set(await roads.freeCars());
-    if (freeCars.size === 0) return;
-    for (const ride of await db.Ride.findWaiting(clock.now())) {
-      // Run apart, so that a ride that fails holds up no other.
-      await background.run('dispatch of a ride', () => serve(ride, freeCars));
-      if (freeCars.size === 0) return;
+    if (!(await planningLease.isOurs())) return;
+    const rides = await db.planning.findWaitingRides(MOST_RIDES_IN_A_PLAN);
+    if (rides.length === 0) return;
+
+    const now = clock.now();
+    const cars = await db.planning.findCars(now);
+    const matches = await plan({ rides, cars, now }).catch(orElse([]));
+
+    const toSend = matches.filter(({ car }) => !car.freeAt);
+    const outcomes = await forEach(toSend, assignments.assign);
+    if (outcomes.includes('ride_changed') || outcomes.includes('car_taken')) {
+      // The plan is out of date, and a new one may have a car for a ride that is due to end.
+      serveWaitingRides();
+      return;
     }
+
+    const unserved = rides.filter(
+      (ride) => outcomes[toSend.findIndex((match) => match.ride === ride)] !== 'assigned',
+    );
+    await forEach(unserved, (ride) => {
+      if (ride.deadlineAt <= now) return assignments.giveUp(ride);
+      const awaited = matches.find((match) => match.ride === ride && match.car.freeAt);
+      return assignments.awaitDriver(ride, awaited?.car.driverId ?? null);
+    });
   });
 
-  // A ride outside the driven states either waits for a car or has just freed one.
-  bus.on('ride', ({ status }) => isDriven(status) || serveWaitingRides());
-  bus.on('shift', serveWaitingRides);
+  for (const topic of ['ride', 'shift', 'resync']) bus.on(topic, serveWaitingRides);
 
   return { serveWaitingRides };
 }

@@ -1,50 +1,46 @@
-import { canDoRide, SHORTEST_RIDE } from './eligibility.js';
-import { nearestByRoad } from './nearestByRoad.js';
+import { flatMetres } from '../../maps/shapes.js';
+
+/** No drive through town averages more than these 40 km/h as the crow flies. */
+const TOP_METRES_PER_SECOND = 11;
+const FARTHEST_PICKUP_METRES = 50_000;
+
+const scaledBy = (etaScale, drive) =>
+  drive && { ...drive, seconds: Math.round(drive.seconds * etaScale) };
 
 /** Trips and pickups by road, with their times scaled as ops have set. */
 export function createRoadService({ db, clock, routeEngine, companySettings }) {
-  async function scaled(drive) {
-    if (!drive) return null;
+  const scaled = async (drive) => scaledBy((await companySettings.current()).etaScale, drive);
+
+  async function drivesToEach(cars, pins) {
     const { etaScale } = await companySettings.current();
-    return { ...drive, seconds: Math.round(drive.seconds * etaScale) };
+    const drives = await routeEngine.drivesToEach(cars, pins);
+    return drives.map((row) => row.map((drive) => scaledBy(etaScale, drive)));
   }
 
-  async function flagOffRoad(tried) {
-    for (const { car, drive } of tried) {
-      if (car.offRoad === !drive) continue;
-      const where = { userId: car.driverId, lastLat: car.lat, lastLng: car.lng };
-      await db.Driver.update({ offRoad: !drive }, { where });
-    }
-  }
-
-  async function nearestOf(cars, ride) {
-    const now = clock.now();
+  /** Gives a function that guesses a drive without routing. The real one is never shorter or quicker. */
+  async function bestCaseGuesser() {
     const { etaScale } = await companySettings.current();
-    const accepts = (car, { metres, seconds }) =>
-      canDoRide({ car, ride, drive: { metres, seconds: Math.round(seconds * etaScale) }, now });
-    const able = cars.filter((car) => accepts(car, { metres: 0, seconds: 0 }));
-    const { nearest, tried } = await nearestByRoad(routeEngine, able, ride.pickup, accepts);
-    // If no car could get there, the fault may be the pickup's.
-    if (nearest) await flagOffRoad(tried);
-    return scaled(nearest);
+    return (car, pin) => {
+      const metres = flatMetres(car, pin);
+      if (metres > FARTHEST_PICKUP_METRES) return null;
+      return { metres, seconds: (metres / TOP_METRES_PER_SECOND) * etaScale, isGuess: true };
+    };
   }
 
-  const freeCars = () => db.Driver.findFree(clock.now());
-
-  /** Dispatch routes only the nearest cars, so it would never come across one that is far out. */
+  /** Marks the free cars that report a spot far from any road, until they report another. */
   async function findStrayCars() {
-    for (const car of await freeCars()) {
-      if (!(await routeEngine.route(car, car))) await flagOffRoad([{ car, drive: null }]);
+    for (const { driverId, lat, lng, offRoad } of await db.Driver.findFree(clock.now())) {
+      if (offRoad || (await routeEngine.route({ lat, lng }, { lat, lng }))) continue;
+      const where = { userId: driverId, lastLat: lat, lastLng: lng };
+      await db.Driver.update({ offRoad: true }, { where });
     }
   }
 
   return {
     findStrayCars,
-    freeCars,
-    nearestOf,
+    drivesToEach,
+    bestCaseGuesser,
     trip: async (from, to) => scaled(await routeEngine.route(from, to)),
     drive: async (from, to) => scaled((await routeEngine.drivesTo([from], to))[0]),
-    pickupSeconds: async (pickup, trip = SHORTEST_RIDE) =>
-      (await nearestOf(await freeCars(), { pickup, ...trip }))?.seconds ?? null,
   };
 }

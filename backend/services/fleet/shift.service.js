@@ -4,6 +4,7 @@ import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView, shiftView } from '../../views/shift.view.js';
+import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
 import { isAccurate, isNullIsland } from './tracking.service.js';
 
 const OVERTIME_MS = HOUR;
@@ -94,7 +95,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
       change(driverId, transaction, async (driver) => {
         if (!driver.onShift) throw new Refusal('not_on_shift');
         await carUse.noteBattery(driver, { pause, batteryPercent }, transaction);
-        return { pause };
+        return { pause, ...(pause && NO_ADVICE) };
       }),
     );
 
@@ -109,7 +110,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
       if (!driver.onShift) return null;
       if (ride) transaction.afterCommit(assignments.releaseAbandoned);
       const ending = { shiftEndedAt: clock.now(), shiftEndedBy: by };
-      return { onShift: false, pause: null, ...ending, ...NO_POSITION };
+      return { onShift: false, pause: null, ...ending, ...NO_POSITION, ...NO_ADVICE };
     });
 
   const end = (driverId, how) =>

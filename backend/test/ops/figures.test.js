@@ -12,7 +12,8 @@ beforeEach(async () => {
     seconds: 700,
     points: [from, to],
   });
-  world.routeEngine.drivesTo = async (cars) => cars.map(() => ({ metres: 900, seconds: 200 }));
+  world.routeEngine.drivesToEach = async (cars, pins) =>
+    pins.map(() => cars.map(() => ({ metres: 900, seconds: 200 })));
   [rider, driver] = await Promise.all([world.addRider(), world.addDriver({ onShift: false })]);
 });
 

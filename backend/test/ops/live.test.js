@@ -58,7 +58,8 @@ describe('with a car on shift', () => {
       seconds: 1200,
       points: [from, to],
     });
-    world.routeEngine.drivesTo = async () => [{ metres: 900, seconds: 240 }];
+    world.routeEngine.drivesToEach = async (cars, pins) =>
+      pins.map(() => cars.map(() => ({ metres: 900, seconds: 240 })));
     await rideTo('assigned', { driver });
 
     for (const [status, minutes] of Object.entries({

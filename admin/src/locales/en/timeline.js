@@ -7,6 +7,8 @@ export default {
   },
   step: {
     book: 'Booked',
+    await_car: 'Waiting for a car that is finishing a trip',
+    stop_awaiting: 'No longer waiting for that car',
     assign: 'Driver assigned',
     release: 'Driver lost the ride',
     give_up: 'No driver found',

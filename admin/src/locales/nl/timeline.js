@@ -7,6 +7,8 @@ export default {
   },
   step: {
     book: 'Geboekt',
+    await_car: 'Wacht op een auto die een rit afrondt',
+    stop_awaiting: 'Wacht niet meer op die auto',
     assign: 'Chauffeur toegewezen',
     release: 'Rit bij chauffeur ingetrokken',
     give_up: 'Geen chauffeur gevonden',

@@ -1,0 +1,66 @@
+import { DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
+import { later } from '../../utils/clock.js';
+import { TRIP_COLUMNS } from '../quote.model.js';
+import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
+import { IS_AVAILABLE } from './position.queries.js';
+
+const IS_WAITING = `deadline_at IS NOT NULL AND status = 'requested'`;
+
+const WAITING_RIDES = `
+  SELECT r.id, r.version, r.deadline_at AS "deadlineAt", r.lost_driver_id AS "lostDriverId",
+         r.awaited_driver_id AS "awaitedDriverId", q.pickup, ${TRIP_COLUMNS}
+  FROM rides r JOIN quotes q ON q.id = r.quote_id
+  WHERE ${IS_WAITING} ORDER BY r.deadline_at, r.serial LIMIT $most`;
+
+// Until the first ETA of a trip is routed, `eta_seconds` counts from its start.
+const DROP_OFF_AT = `CASE
+  WHEN r.status = 'in_progress'
+    THEN greatest(r.started_at, r.eta_routed_at) + r.eta_seconds * interval '1 s'
+  WHEN r.status = 'awaiting_payment' AND r.card_declined_at IS NULL THEN r.ended_at
+END`;
+
+const CARS = `
+  SELECT d.user_id AS "driverId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
+         d.off_road AS "offRoad", d.wait_at AS "waitAt", d.wait_advised_at AS "waitAdvisedAt",
+         ${ELIGIBILITY_COLUMNS}, finish.free_at AS "freeAt",
+         CASE WHEN r.id IS NOT NULL THEN (
+           SELECT json_build_object(
+             'lat', dropoff -> 'lat', 'lng', dropoff -> 'lng',
+             'metresLeft', round(distance_km * 1000 * r.eta_seconds / greatest(trip_seconds, 1)),
+             'isAwaited', d.user_id IN (SELECT awaited_driver_id FROM rides WHERE ${IS_WAITING})
+           ) FROM quotes WHERE id = r.quote_id
+         ) END AS "tripEnd"
+  FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
+  LEFT JOIN rides r ON r.is_open AND r.driver_id IS NOT NULL AND r.driver_id = d.user_id,
+  LATERAL (SELECT ${DROP_OFF_AT} + interval '${PAYING_MS} ms' AS free_at) finish
+  WHERE ${IS_AVAILABLE} AND (r.id IS NULL OR finish.free_at < $freeBy)`;
+
+/** A finishing car is planned with as it will be at its drop-off. */
+function asWhenFree({ tripEnd, ...car }) {
+  if (!tripEnd) return car;
+  const { lat, lng, metresLeft, isAwaited } = tripEnd;
+  const spareMetres = car.spareMetres && car.spareMetres - metresLeft;
+  return { ...car, lat, lng, heading: null, spareMetres, isAwaited };
+}
+
+const CLAIM_LEASE = `
+  INSERT INTO planning_lease (holder, expires_at) VALUES ($holder, now() + $ms * interval '1 ms')
+  ON CONFLICT (only_row) DO UPDATE SET holder = excluded.holder, expires_at = excluded.expires_at
+  WHERE planning_lease.holder = excluded.holder OR planning_lease.expires_at < now()
+  RETURNING holder`;
+
+const FREE_LEASE = 'DELETE FROM planning_lease WHERE holder = $holder';
+
+/** What the planner is given, and which server runs it. */
+export const planningQueries = (sql) => ({
+  findWaitingRides: (most) => sql(WAITING_RIDES, { most }),
+
+  /** The idle cars, and those that should be free within the given time. */
+  async findCars(now, withinMs = DRIVER_SEARCH_MS) {
+    const cars = await sql(CARS, { now, freeBy: later(now, withinMs) });
+    return cars.map((car) => asWhenFree(withHandover(car, now)));
+  },
+
+  claimLease: async (holder, ms) => (await sql(CLAIM_LEASE, { holder, ms })).length > 0,
+  freeLease: (holder) => sql(FREE_LEASE, { holder }),
+});

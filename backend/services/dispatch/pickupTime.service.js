@@ -1,0 +1,25 @@
+import { DRIVER_SEARCH_MS } from '@tyari/common/limits.js';
+import { later } from '../../utils/clock.js';
+import { SHORTEST_RIDE } from './eligibility.js';
+import { createRoadPlanner } from './roadPlanner.js';
+
+export function createPickupTimeService({ db, clock, roads }) {
+  /**
+   * The seconds until pickup that the planner would give a ride booked now, from the cars that no
+   * other ride waits for. Null with no such car. `routing` is the trip's route, if there is one yet.
+   */
+  async function estimate(pickup, routing) {
+    const now = clock.now();
+    const cars = (await db.planning.findCars(now)).filter(({ isAwaited }) => !isAwaited);
+    const plan = createRoadPlanner(roads);
+    const ride = { pickup, deadlineAt: later(now, DRIVER_SEARCH_MS), ...SHORTEST_RIDE };
+
+    // The nearest cars are routed while the trip is. Its length may then rule some of them out.
+    const [trip] = await Promise.all([routing, plan({ rides: [ride], cars, now })]);
+    const length = trip && { tripMetres: trip.metres, tripSeconds: trip.seconds };
+    const [match] = await plan({ rides: [{ ...ride, ...length }], cars, now });
+    return match?.pickupSeconds ?? null;
+  }
+
+  return { estimate };
+}

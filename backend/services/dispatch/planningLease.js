@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@tyari/common/limits.js';
+
+const CLAIM_EVERY_MS = SECOND / 2;
+const LEASE_MS = 3 * SECOND;
+
+/**
+ * Picks the one server that plans. The lease runs on the database's clock, so it also passes on from
+ * a server that froze. It only saves work: if two servers overlap, the locks keep each ride right.
+ */
+export function createPlanningLease({ db, background }) {
+  const holder = randomUUID();
+  let isHeld = null;
+  let timer;
+
+  async function claim() {
+    isHeld = await db.planning.claimLease(holder, LEASE_MS);
+    return isHeld;
+  }
+
+  return {
+    isOurs: async () => isHeld ?? claim(),
+
+    /** Renews the lease, or stands by for it. Calls `onTakeOver` each time that it comes here. */
+    keepClaiming(onTakeOver) {
+      const renew = background.coalesced('claiming the planning lease', async () => {
+        const wasHeld = isHeld;
+        if ((await claim()) && !wasHeld) onTakeOver();
+      });
+      timer = setInterval(renew, CLAIM_EVERY_MS);
+      return renew();
+    },
+
+    /** Lets this server's work finish, and then frees the lease for the next. */
+    async handOver() {
+      clearInterval(timer);
+      await background.idle();
+      if (isHeld) await background.run('freeing the lease', () => db.planning.freeLease(holder));
+    },
+  };
+}
