@@ -23,12 +23,20 @@ const details = Joi.object({
 
 const newVehicle = details.fork(['model', 'plate', 'colour'], (field) => field.required());
 
+const service = { outOfService: Joi.boolean().required() };
+
 export function addVehicleRoutes(router, allow, vehicles) {
   const managers = allow.ops('manage');
 
   router.get('/ops/vehicles', allow.ops('read'), validate({ query: filters }), vehicles.list);
   router.post('/ops/vehicles', managers, validateCreate(newVehicle), vehicles.create);
   router.patch('/ops/vehicles/:id', managers, validateById(details), vehicles.update);
+  router.put(
+    '/ops/vehicles/:id/service',
+    allow.ops('dispatch'),
+    validateById(service),
+    vehicles.update,
+  );
   router.post('/ops/vehicles/:id/retire', managers, validateById(), vehicles.retire);
   router.post('/ops/vehicles/:id/restore', managers, validateById(), vehicles.restore);
 }

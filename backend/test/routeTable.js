@@ -104,6 +104,7 @@ const ROUTES = {
   'GET /ops/vehicles': [OPS, list],
   'POST /ops/vehicles': ['manager', car],
   'PATCH /ops/vehicles/:id': ['manager', car],
+  'PUT /ops/vehicles/:id/service': [DESK, { outOfService: false }],
   'POST /ops/areas': ['manager', area],
   'PATCH /ops/areas/:id': ['manager', area],
   'PATCH /ops/settings': [

@@ -2,7 +2,8 @@ import { save, saveAtOnce } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 
-const setOutOfService = (id, outOfService) => http.patch(`/ops/vehicles/${id}`, { outOfService });
+const setOutOfService = (id, outOfService) =>
+  http.put(`/ops/vehicles/${id}/service`, { outOfService });
 
 export const takeOutOfServiceForm = ({ id, plate }) => ({
   title: t('vehicles.takeOut.title', { plate }),
