@@ -59,6 +59,7 @@ export const OPS_MAX_LENGTH = {
   companyName: 100,
   companyAddress: 200,
   companyTaxNumber: 40,
+  note: 1000,
 };
 export const ETA_SCALE = { least: 0.5, most: 3 };
 /** On a full battery. A car with none set is taken for a small one that runs its air conditioning. */
@@ -66,4 +67,3 @@ export const RANGE_KM = { least: 10, most: 1500, assumed: 200 };
 export const LARGEST_UPLOAD_MB = 10;
 export const MOST_AREA_CORNERS = 2000;
 export const LONGEST_REPORT_DAYS = 62;
-export const RIDE_WORDS_SEARCHED_DAYS = 7;

@@ -1,4 +1,4 @@
-import { MAX_LENGTH, MOST_STARS } from '@tyari/common/limits.js';
+import { MAX_LENGTH, MOST_STARS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
 import { validate, validateById, validateCommand } from '../middlewares/validate.middleware.js';
 import { cursor, days, optionalId, paragraph } from './fields.js';
@@ -6,7 +6,7 @@ import { cursor, days, optionalId, paragraph } from './fields.js';
 const stars = Joi.number().integer().min(1).max(MOST_STARS);
 
 const rating = { stars: stars.required(), feedback: paragraph(MAX_LENGTH.feedback) };
-const noteText = paragraph(MAX_LENGTH.feedback);
+const noteText = paragraph(OPS_MAX_LENGTH.note);
 const handling = { handled: Joi.boolean().required(), note: noteText };
 const note = { text: noteText.required() };
 

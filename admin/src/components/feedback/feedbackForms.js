@@ -1,4 +1,4 @@
-import { MAX_LENGTH } from '@tyari/common/limits.js';
+import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
@@ -19,7 +19,7 @@ export const handleFeedbackForm = (rideId) => ({
       ...NOTE_BOX,
       name: 'note',
       hint: t('feedback.handle.noteHint'),
-      rule: optionalText(MAX_LENGTH.feedback),
+      rule: optionalText(OPS_MAX_LENGTH.note),
     },
   ],
   submitLabel: t('feedback.markHandled'),
@@ -30,7 +30,7 @@ export const noteForm = (rideId) => ({
   title: t('notes.add.title'),
   description: t('notes.subtitle'),
   fields: [
-    { ...NOTE_BOX, name: 'text', rule: requiredText(MAX_LENGTH.feedback, t('notes.missing')) },
+    { ...NOTE_BOX, name: 'text', rule: requiredText(OPS_MAX_LENGTH.note, t('notes.missing')) },
   ],
   submitLabel: t('notes.add.action'),
   onSubmit: (values) => save(http.post(`/ops/rides/${rideId}/notes`, values), t('notes.add.done')),
