@@ -96,9 +96,8 @@ export function createBackend({
   /** Takes no new work, and finishes what it has. */
   async function stop() {
     hub.close();
-    await Promise.all([jobs.stop(), drainRequests()]);
+    await Promise.all([jobs.stop(), planningLease.handOver(), drainRequests()]);
     await bus.stop();
-    await planningLease.handOver();
     await background.idle();
     await db.close();
   }

@@ -11,7 +11,7 @@ const LEASE_MS = 3 * SECOND;
 export function createPlanningLease({ db, background }) {
   const holder = randomUUID();
   let isHeld = null;
-  let timer;
+  let timer, renewing;
 
   async function claim() {
     isHeld = await db.planning.claimLease(holder, LEASE_MS);
@@ -27,15 +27,17 @@ export function createPlanningLease({ db, background }) {
         const wasHeld = isHeld;
         if ((await claim()) && !wasHeld) onTakeOver();
       });
-      timer = setInterval(renew, CLAIM_EVERY_MS);
+      timer = setInterval(() => (renewing = renew()), CLAIM_EVERY_MS);
       return renew();
     },
 
-    /** Lets this server's work finish, and then frees the lease for the next. */
+    /** Frees the lease at once, so that a server that is shutting down keeps no ride waiting. */
     async handOver() {
       clearInterval(timer);
-      await background.idle();
-      if (isHeld) await background.run('freeing the lease', () => db.planning.freeLease(holder));
+      await renewing;
+      if (!isHeld) return;
+      isHeld = false;
+      await background.run('freeing the planning lease', () => db.planning.freeLease(holder));
     },
   };
 }
