@@ -45,6 +45,7 @@ export function CarCard({ car, onClose }) {
       <Facts
         facts={{
           [t('common.status')]: <CarState car={car} />,
+          [t('live.car.waitAt')]: car.waitAt?.label,
           [t('live.car.phone')]: driver && <PhoneLink phone={driver.phone} />,
           [t('live.car.battery')]: batteryAt ? (
             <>

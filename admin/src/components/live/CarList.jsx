@@ -50,6 +50,11 @@ export function CarList({ cars, onChoose }) {
                 <span className="flex gap-3 text-text-muted">
                   {car.vehicle.plate} <Battery car={car} />
                 </span>
+                {car.waitAt && (
+                  <span className="block truncate text-text-muted">
+                    {t('live.car.waitAt')} {car.waitAt.label}
+                  </span>
+                )}
               </span>
               <CarState car={car} />
             </button>

@@ -6,7 +6,7 @@ import { useNavigate } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
 import { CAR_STATES } from '../../utils/carStates.js';
 import { MapView, Overlay, useMap } from '../map/MapView.jsx';
-import { dotsOverlay } from '../map/overlays.js';
+import { dotsOverlay, movesOverlay } from '../map/overlays.js';
 
 const colours = PALETTE.light;
 // Beyond this many, labels would only bury the map, so just the cars that need a look keep theirs.
@@ -60,10 +60,14 @@ export function FleetMap({ cars, waiting, areas, chosenId, onChoose, ...map }) {
   const carDots = cars
     .filter((car) => car.position)
     .map((car) => carDot(car, { isChosen: car.driverId === chosenId, isCrowded }));
+  const advisedMoves = cars
+    .filter((car) => car.position && car.waitAt)
+    .map((car) => ({ from: car.position, to: car.waitAt }));
 
   return (
     <MapView label={t('live.map')} {...map}>
       <Overlay overlay={area} />
+      <Overlay overlay={movesOverlay('advised-moves', advisedMoves, CAR_STATES.free.colour)} />
       <Overlay
         overlay={dotsOverlay(
           'riders',

@@ -50,3 +50,19 @@ export const dotsOverlay = (id, dots) => ({
     },
   ],
 });
+
+/** A dotted line for each `{ from, to }`. */
+export const movesOverlay = (id, moves, colour) => ({
+  id,
+  data: {
+    type: 'MultiLineString',
+    coordinates: moves.map(({ from, to }) => [from, to].map(toLngLat)),
+  },
+  layers: [
+    {
+      id,
+      type: 'line',
+      paint: { 'line-color': colour, 'line-width': 2, 'line-dasharray': [1, 1.5] },
+    },
+  ],
+});

@@ -36,6 +36,7 @@ export default {
     phone: 'Phone',
     battery: 'Battery',
     batteryWas: 'Was {{percent}}%',
+    waitAt: 'Advised to wait at',
     lastPosition: 'Last position',
     onShiftSince: 'On shift since',
   },

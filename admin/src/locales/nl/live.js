@@ -36,6 +36,7 @@ export default {
     phone: 'Telefoon',
     battery: 'Accu',
     batteryWas: 'Was {{percent}}%',
+    waitAt: 'Advies: wachten bij',
     lastPosition: 'Laatste positie',
     onShiftSince: 'In dienst sinds',
   },
