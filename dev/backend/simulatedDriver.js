@@ -1,6 +1,7 @@
 import { isBatteryKnown } from '@tyari/common/battery.js';
 import { headingBetween, metresBetween } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
+import { later } from '../../backend/utils/clock.js';
 import { ok, takeNextStep } from '../apiClient.js';
 
 /**
@@ -34,7 +35,7 @@ function pointAlong(points, share) {
 
 /**
  * Gives a function that makes the driver do, through the public API, what is due by `clock`.
- * It resolves to their `position` and `ride`. `satnav` finds the way to a pickup or a waiting place.
+ * It resolves to their `{ position, ride, nextStepAt }`. `satnav` finds their way.
  */
 export function createSimulatedDriver({
   name,
@@ -55,9 +56,11 @@ export function createSimulatedDriver({
   async function follow({ key, to, since, seconds }) {
     if (leg?.key !== key) {
       const route = to && (await satnav.route(position, to));
-      leg = { key, since, way: route?.points ?? [position], seconds: seconds ?? route?.seconds };
+      const until = later(since, (seconds ?? route?.seconds ?? 0) * SECOND);
+      leg = { key, since, until, way: route?.points ?? [position] };
     }
-    const progress = leg.seconds ? (clock.now() - leg.since) / (leg.seconds * SECOND) : 1;
+    const now = clock.now();
+    const progress = now < leg.until ? (now - leg.since) / (leg.until - leg.since) : 1;
     position = { heading: position.heading, ...pointAlong(leg.way, progress) };
     return progress >= 1;
   }
@@ -94,7 +97,7 @@ export function createSimulatedDriver({
     }
     await api.post('/driver/location', position);
     trouble = null;
-    return { position, ride };
+    return { position, ride, nextStepAt: ride && leg.until };
   }
 
   // They carry on after a database restart or a laptop's sleep, and tell each trouble once.

@@ -1,0 +1,58 @@
+import { randomLcg } from 'd3-random';
+import { runCommand } from '../../backend/utils/setupError.js';
+import { devDatabaseUrl } from '../backend/database.js';
+import { openRealMapOrSketch } from '../backend/devMap.js';
+import { figuresOf, printFigures } from './figures.js';
+import { LOADS, SHAPES } from './inventedDemand.js';
+import { readOptions } from './options.js';
+import { withProgress } from './progress.js';
+import { RULES } from './rules.js';
+import { inventedScenario, pastScenario } from './scenarios.js';
+import { playDayOnServer } from './serverDay.js';
+import { playDay, scriptDay } from './virtualDay.js';
+
+function openScenario(map, { day, load, shape, scale, ...flags }) {
+  if (day) return pastScenario(map, { day, databaseUrl: devDatabaseUrl(process.env) });
+  return inventedScenario(map, {
+    perHour: LOADS[load].map((rate) => rate * scale),
+    shape: SHAPES[shape],
+    // The server starts on a new database, so the planner beside it gets no history either.
+    hasHistory: !flags['no-history'] && !flags['on-server'],
+  });
+}
+
+runCommand(async () => {
+  const options = readOptions(process.argv.slice(2));
+  const { cars: fleetSizes, day, load, shape, runs, seed } = options;
+  const map = await openRealMapOrSketch(process.env);
+  const { town, bookingsOf, demandAt } = await openScenario(map, options);
+
+  const random = randomLcg(seed);
+  const mostCars = Math.max(...fleetSizes);
+  const scripts = Array.from({ length: runs }, () =>
+    scriptDay({ town, bookings: bookingsOf(random), mostCars, random }),
+  );
+  const booked = scripts.flatMap(({ bookings }) => bookings).length;
+  const source = day ?? `invented demand (${load}, ${shape})`;
+  console.log(`${Math.round(booked / runs)} bookings a run, from ${source}`);
+
+  const players = Object.entries(RULES).map(([name, createRule]) => ({
+    name,
+    play: (run) => playDay({ ...run, town, rule: createRule(town, demandAt) }),
+  }));
+  if (options['on-server']) {
+    players.push({ name: 'Real server', play: (run) => playDayOnServer({ ...run, map }) });
+  }
+
+  for (const fleetSize of fleetSizes) {
+    const rows = [];
+    for (const { name, play } of players) {
+      const days = [];
+      await withProgress(name, booked, async (onBooking) => {
+        for (const script of scripts) days.push(await play({ script, fleetSize, onBooking }));
+      });
+      rows.push([name, figuresOf(days)]);
+    }
+    printFigures(`Cars: ${fleetSize}`, rows);
+  }
+});
