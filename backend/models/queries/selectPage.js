@@ -36,8 +36,7 @@ export async function selectPage(sql, list, { cursor, q, ...values }) {
     },
   ).catch((error) => {
     if (!cursor || !error.parent?.code?.startsWith(DATA_EXCEPTION)) throw error;
-    const problem = 'cursor must be the nextCursor of an earlier page';
-    throw new Refusal('invalid_input', { field: 'cursor', problem });
+    throw new Refusal('invalid_input', { field: 'cursor', problem: 'unknown_cursor' });
   });
 
   const page = found.slice(0, PAGE_SIZE);
