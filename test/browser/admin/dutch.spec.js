@@ -27,7 +27,7 @@ test('on a phone, Dutch is chosen at sign-in and remembered, and every page fits
   await page.getByLabel('Code').fill(world.sms.lastCode(ops.phone));
   await tap(page, 'Inloggen');
 
-  for (const text of ['Geboekt op 10 mrt. 2027', 'Starttarief', 'US$ 1,50']) {
+  for (const text of ['Geboekt op 10 mrt. 2027', 'Starttarief', 'US$ 1,50', 'BYD Dolphin, Wit']) {
     await expectText(page, text);
   }
   expect(await sidewaysScrollers(page)).toEqual([]);

@@ -1,5 +1,5 @@
 import { t } from '../../services/i18n.js';
-import { orErased } from '../../utils/format.js';
+import { formatColour, orErased } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
 import { PhoneLink } from '../common/cells.jsx';
@@ -41,7 +41,7 @@ export function PeopleCard({ ride: { rider, pickup, driver, vehicle }, driverPho
           photoUrl={driver?.photoUrl}
         >
           <p className="text-text-muted">
-            <Plate plate={vehicle.plate} /> {vehicle.model}, {vehicle.colour}
+            <Plate plate={vehicle.plate} /> {vehicle.model}, {formatColour(vehicle.colour)}
           </p>
         </Person>
       )}
