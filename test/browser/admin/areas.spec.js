@@ -1,5 +1,6 @@
 import { ok } from '../../../dev/apiClient.js';
 import { expect } from '../../support/fixtures.js';
+import { openNetwork } from '../../support/network.js';
 import {
   button,
   chooseAction,
@@ -58,7 +59,7 @@ test('an area is drawn on the map, refused while it crosses itself, and saved on
   expect(centre.polygon.coordinates[0]).toHaveLength(5);
 });
 
-test('a GeoJSON file keeps its parts and holes, and its area is switched off and deleted', async ({
+test('a GeoJSON file keeps its parts and holes, and its area is added once despite a lost reply, switched off and deleted', async ({
   world,
   desk,
 }) => {
@@ -66,7 +67,9 @@ test('a GeoJSON file keeps its parts and holes, and its area is switched off and
     [boxAround([-55, 5.75], 0.125), boxAround([-55, 5.75], 0.0625)],
     [boxAround([-55.5, 5.75], 0.125)],
   ];
-  const page = await desk('areas', NARROW_DESK);
+  const network = await openNetwork(world.url);
+  const page = await desk('log', NARROW_DESK);
+  await page.goto(`${network.url}/admin/areas`);
 
   async function load(geometry) {
     const file = {
@@ -92,6 +95,13 @@ test('a GeoJSON file keeps its parts and holes, and its area is switched off and
   await expect(modal(page)).toContainText('Latitude and longitude are swapped');
   await load({ type: 'MultiPolygon', coordinates });
   await expect(page.getByLabel('Name')).toHaveValue('Districts');
+  network.dropReplies(/ops\/areas/);
+  await tap(page, 'Save area');
+  await expect(page.locator('form')).toContainText('No connection');
+  network.restore();
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expectText(page, 'That got no answer');
+  await expect(page.getByText('No connection')).toHaveCount(0);
   await tap(page, 'Save area');
 
   await page.getByRole('switch', { name: 'Districts' }).click();
@@ -107,4 +117,5 @@ test('a GeoJSON file keeps its parts and holes, and its area is switched off and
   await page.getByRole('link', { name: 'Change log' }).click();
   await tap(page, 'Discard');
   await expectText(page, 'Deleted a service area');
+  network.close();
 });
