@@ -13,6 +13,7 @@ const IDS_NEWEST_FIRST = {
 const LISTED_RIDES = `
   SELECT r.id, r.status, r.fare, q.distance_km AS "distanceKm", r.created_at AS "createdAt",
          q.pickup ->> 'label' AS "pickupLabel", q.dropoff ->> 'label' AS "dropoffLabel",
+    q.pickup ->> 'detail' AS "pickupDetail", q.dropoff ->> 'detail' AS "dropoffDetail",
          u.first_name AS "riderName", u.phone AS "riderPhone",
          d.full_name AS "driverName", r.vehicle ->> 'plate' AS plate
   FROM rides r

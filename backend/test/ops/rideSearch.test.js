@@ -34,7 +34,7 @@ beforeEach(async () => {
     workPhone: '+597471234',
     car: { plate: 'PX 90-09' },
   });
-  const dropoff = { ...HERMITAGE_MALL, label: '’t Vat 鑫鹏超市, Keizerstraat 12' };
+  const dropoff = { ...HERMITAGE_MALL, label: '’t Vat 鑫鹏超市', detail: 'Keizerstraat 12' };
   ride = await rideTo('awaiting_payment', { rider, driver, dropoff });
 });
 

@@ -1,4 +1,5 @@
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { HERMITAGE_MALL } from '../../support/places.js';
 import { expectText, sidewaysScrollers, tap, test } from './desk.js';
 
 test('on a phone, Dutch is chosen at sign-in and remembered, and every page fits', async ({
@@ -7,7 +8,9 @@ test('on a phone, Dutch is chosen at sign-in and remembered, and every page fits
   openAdmin,
   rideIn,
 }) => {
-  const { ride } = await rideIn('completed');
+  const { ride } = await rideIn('completed', {
+    dropoff: { ...HERMITAGE_MALL, detail: 'Lalla Rookhweg' },
+  });
   const { page } = await openAdmin({
     path: `rides/${ride.id}`,
     viewport: { width: 390, height: 844 },
@@ -45,7 +48,7 @@ test('on a phone, Dutch is chosen at sign-in and remembered, and every page fits
     expect(await sidewaysScrollers(page), page.url()).toEqual([]);
   }
 
-  await page.goto(`${world.url}/admin/drivers`);
-  await expectText(page, 'Niet getraind');
+  await page.goto(`${world.url}/admin/rides`);
+  await expectText(page, 'Hermitage Mall, Lalla Rookhweg');
   await expectAccessible(page);
 });

@@ -1,4 +1,5 @@
 import { formatPhone } from '@tyari/common/phone.js';
+import { placeLine } from '@tyari/common/places.js';
 import { Route } from 'lucide-react';
 import { useNavigate } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
@@ -7,15 +8,21 @@ import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
 import { RideStatus } from './RideStatus.jsx';
 
+function tripCell({ pickupLabel, pickupDetail, dropoffLabel, dropoffDetail }) {
+  const place = placeLine({ label: pickupLabel, detail: pickupDetail });
+  return (
+    <TwoLines second={place && t('rides.from', { place })}>
+      {placeLine({ label: orErased(dropoffLabel), detail: dropoffDetail })}
+    </TwoLines>
+  );
+}
+
 const COLUMNS = [
   { header: t('rides.booked'), cell: (ride) => <Moment at={ride.createdAt} rideId={ride.id} /> },
   {
     header: t('rides.trip'),
-    cell: ({ pickupLabel, dropoffLabel }) => (
-      <TwoLines second={pickupLabel && t('rides.from', { place: pickupLabel })}>
-        {orErased(dropoffLabel)}
-      </TwoLines>
-    ),
+    isLong: true,
+    cell: tripCell,
   },
   {
     header: t('common.rider'),
