@@ -11,7 +11,7 @@ const page = {
     .message('cursor must be the nextCursor of an earlier page'),
 };
 
-const cancellation = { reason: line(MAX_LENGTH.cancelReason) };
+const cancellation = { reason: line(MAX_LENGTH.cancelReason), unlessStarted: Joi.boolean() };
 const note = { pickupNote: line(MAX_LENGTH.pickupNote) };
 
 const step = {

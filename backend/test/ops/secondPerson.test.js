@@ -1,4 +1,5 @@
 import { ok } from '../../../dev/apiClient.js';
+import { refusal } from '../../../test/support/jestWorld.js';
 import { deskPerTest } from './desk.js';
 
 const { world, ops, rideTo } = deskPerTest();
@@ -53,4 +54,12 @@ test("if the rider cancelled first, ops' reason joins the timeline once", async 
 
   expect((await cancel()).ride).toMatchObject({ cancelledBy: 'rider', cancelReason: null });
   expect(await lateEvents({ id })).toMatchObject([{ actorName: 'Marlies', reason: 'Flooded' }]);
+});
+
+test('a trip that began meanwhile is not cancelled unawares', async () => {
+  const { id } = await rideTo('in_progress', { rider, driver });
+  const reply = await ops.post(`/rides/${id}/cancel`, { reason: 'Flooded', unlessStarted: true });
+
+  expect(reply).toMatchObject(refusal(409, 'trip_started'));
+  expect((await rider.ride()).status).toBe('in_progress');
 });

@@ -6,6 +6,7 @@ import {
   expectText,
   modal,
   openPageNamed,
+  submit,
   submitAndClose,
   tableRow,
   tap,
@@ -43,6 +44,27 @@ test("an edit keeps a colleague's changes, and Back closes its dialog without lo
   });
   await page.goBack();
   await expectText(page, 'Trained on: none → 2 Mar 2027');
+});
+
+test('a ride that moves on under an open dialog is never misreported', async ({ desk, rideIn }) => {
+  const { driver, rider, ride } = await rideIn('arrived');
+  const page = await desk(`rides/${ride.id}`);
+
+  await tap(page, 'Cancel ride');
+  await driver.driveTo('in_progress');
+  await submit(page, 'Cancel ride', { Reason: 'The street is flooded' });
+  await expect(modal(page)).toContainText(
+    'The trip has begun. If you cancel, it will show as unpaid',
+  );
+  expect((await rider.ride()).status).toBe('in_progress');
+  await button(page, 'Cancel as unpaid').press('Enter');
+  await expectText(page, 'Ride cancelled.');
+
+  await tap(page, 'Record payment');
+  await ok(driver.post(`/rides/${ride.id}/payment`, { amount: ride.fare, approvalRef: '0041' }));
+  await submitAndClose(page, 'Record payment', { 'Approval reference': '0042' });
+  await expectText(page, 'already recorded, with reference 0041');
+  await expectText(page, 'By Marlies (ops) · 0042');
 });
 
 test('a double click handles one complaint, and each end of a range is typed alone', async ({
