@@ -15,6 +15,7 @@ SELECT r.id, r.created_at, r.serial, r.status, r.is_open, r.rider_id, r.driver_i
        search_key(u.phone) AS rider_phone,
        concat_ws(' ', search_key(u.first_name), search_key(q.pickup ->> 'label'),
                  search_key(q.dropoff ->> 'label'), search_key(r.vehicle ->> 'plate'),
+                 search_key(q.pickup ->> 'detail'), search_key(q.dropoff ->> 'detail'),
                  p.approval_ref) AS words
 FROM rides r
 JOIN users u ON u.id = r.rider_id
