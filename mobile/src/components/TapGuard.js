@@ -60,12 +60,15 @@ export function FingerShield() {
   const layer = useRef(null);
   const [origin, setOrigin] = useState({ x: 0, y: 0 });
 
-  useEffect(() => {
-    layer.current.measureInWindow((x, y) => setOrigin({ x, y }));
-  }, [finger]);
+  // A banner that comes or goes moves this layer, while the finger stays where it is.
+  function measure() {
+    layer.current?.measureInWindow((x, y) => setOrigin({ x, y }));
+  }
+
+  useEffect(measure, [finger]);
 
   return (
-    <View ref={layer} collapsable={false} style={styles.layer}>
+    <View ref={layer} collapsable={false} style={styles.layer} onLayout={measure}>
       {finger && (
         <TapShield
           meaning={finger}

@@ -137,3 +137,22 @@ test('with no signal, an expired offer can be closed and the shift ended', async
   const { shift } = (await driver.get('/driver/shift')).body;
   expect(shift).toMatchObject({ onShift: false, endedBy: 'driver' });
 });
+
+test('a double tap stays shielded when the screen moves up between the taps', async ({
+  world,
+  openPhone,
+}) => {
+  const { page, network } = await openPhone({ as: await world.addDriver() });
+  await expectText(page, 'Ready for rides');
+  network.hang(/^PATCH/);
+  // As when a banner above the screen goes away.
+  await page.evaluate(() => {
+    const banner = Object.assign(document.createElement('div'), { style: 'flex: 0 0 64px' });
+    document.body.prepend(banner);
+    document.addEventListener('click', () => setTimeout(() => banner.remove(), 150), true);
+  });
+
+  await doubleTap(page, 'Break', 450);
+  await openTab(page, 'Today');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
