@@ -4,7 +4,13 @@ import { installScriptedTransport } from '../scriptedTransport.js';
 /** Just enough of a driver's API. */
 export function createScriptedServer() {
   const server = Object.assign(installScriptedTransport(answer), {
-    shift: { onShift: true, startedAt: '2027-01-15T07:00:00Z', lostRide: null },
+    shift: {
+      onShift: true,
+      startedAt: '2027-01-15T07:00:00Z',
+      batteryPercent: null,
+      batteryAt: null,
+      lostRide: null,
+    },
     ride: null,
     /** Answers by the last part of a path, such as `{ payment: [503, 'unavailable'] }`. */
     refusals: {},
