@@ -53,7 +53,8 @@ export function createBackend({
     routeEngine,
     geocoder,
   });
-  const { assignments, carWarnings, dispatch, erasure, pushes, roads, sessions, shifts } = services;
+  const { assignments, carWarnings, dispatch, erasure, notifier, pushes, roads, sessions, shifts } =
+    services;
   const { demand, planningLease, waitingPlaces } = services;
   const jobs = createJobs({
     background,
@@ -63,6 +64,7 @@ export function createBackend({
     demand,
     dispatch,
     erasure,
+    notifier,
     pushes,
     roads,
     shifts,

@@ -73,6 +73,8 @@ export function readServerSettings(env = process.env) {
       SMS_PER_FOREIGN_COUNTRY_PER_DAY: count.default(100),
       SMS_ABROAD_PER_DAY: count.default(300),
       SMS_TIMEOUT_MS: count.max(12_000).default(8000),
+      RIDE_SMS_PER_DAY: count.default(2000),
+      RIDE_SMS_ABROAD_PER_DAY: count.default(200),
     },
     env,
   );
@@ -89,6 +91,10 @@ export function readServerSettings(env = process.env) {
       perForeignCountryPerDay: settings.SMS_PER_FOREIGN_COUNTRY_PER_DAY,
       abroadPerDay: settings.SMS_ABROAD_PER_DAY,
       timeoutMs: settings.SMS_TIMEOUT_MS,
+      rideTexts: {
+        perDay: settings.RIDE_SMS_PER_DAY,
+        abroadPerDay: settings.RIDE_SMS_ABROAD_PER_DAY,
+      },
     },
   };
 }

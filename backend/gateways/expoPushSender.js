@@ -20,18 +20,20 @@ const toExpoMessage = ({ token, role, title, body, data, lifeMs }) => ({
   body,
   data,
   priority: 'high',
-  ttl: lifeMs / SECOND,
+  ttl: Math.ceil(lifeMs / SECOND),
   ...ALERT_BY_ROLE[role],
 });
 
 const UNKNOWN_DEVICE = 'DeviceNotRegistered';
 const failure = (error) => ({ status: 'error', details: { error } });
+const tokensOf = (outcomes) => outcomes.map(({ token }) => token);
 
 /**
  * A PushSender has two methods. `send(messages)` takes `{ token, role, title, body, data, lifeMs }`
- * for each device, and gives `tickets`, an `{ id, token }` for each message that was accepted, and
- * `deadTokens`, which will never work again. One bad token does not fail the others. Some time
- * later, `findDeadTokens(tickets)` gives the tokens that delivery has shown to be dead.
+ * for each device. It gives `tickets`, an `{ id, token }` for each message that was accepted,
+ * `deadTokens`, which will never work again, and any `failedTokens`, which are worth another try. One
+ * bad token does not fail the others. Some time later, `findDeadTokens(tickets)` gives the tokens that
+ * delivery has shown to be dead.
  *
  * This one uses Expo's push service.
  */
@@ -50,12 +52,14 @@ export function createExpoPushSender({ accessToken, logger }) {
   }
 
   // Only the cause is logged: Expo's own messages quote the token.
-  function deadTokensAmong(outcomes) {
+  function sortFailures(outcomes) {
     const failed = outcomes.filter(({ status }) => status === 'error');
     for (const { details } of failed) logger.warn('a push failed', { cause: details?.error });
-    return failed
-      .filter(({ details }) => details?.error === UNKNOWN_DEVICE)
-      .map(({ token }) => token);
+    const isDead = ({ details }) => details?.error === UNKNOWN_DEVICE;
+    return {
+      deadTokens: tokensOf(failed.filter(isDead)),
+      failedTokens: tokensOf(failed.filter((outcome) => !isDead(outcome))),
+    };
   }
 
   return {
@@ -66,7 +70,7 @@ export function createExpoPushSender({ accessToken, logger }) {
       const accepted = outcomes.filter(({ status }) => status === 'ok');
       return {
         tickets: accepted.map(({ id, token }) => ({ id, token })),
-        deadTokens: deadTokensAmong(outcomes),
+        ...sortFailures(outcomes),
       };
     },
 
@@ -75,7 +79,7 @@ export function createExpoPushSender({ accessToken, logger }) {
       for (const ids of expo.chunkPushNotificationReceiptIds(tickets.map(({ id }) => id))) {
         Object.assign(receipts, await expo.getPushNotificationReceiptsAsync(ids));
       }
-      return deadTokensAmong(tickets.map(({ id, token }) => ({ ...receipts[id], token })));
+      return sortFailures(tickets.map(({ id, token }) => ({ ...receipts[id], token }))).deadTokens;
     },
   };
 }

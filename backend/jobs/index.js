@@ -30,6 +30,7 @@ export function createJobs({
   demand,
   dispatch,
   erasure,
+  notifier,
   pushes,
   roads,
   shifts,
@@ -39,7 +40,7 @@ export function createJobs({
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
     // These two also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
-    [EVERY_SECOND, 'sending pushes', pushes.sendDue],
+    [EVERY_SECOND, 'sending pushes and texts', notifier.sendDue],
     [EVERY_MINUTE, 'counting bookings', demand.countNewBookings],
     [every(ADVISE_EVERY_MS), 'advising free drivers', waitingPlaces.adviseFreeDrivers],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],

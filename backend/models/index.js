@@ -1,10 +1,12 @@
 import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
+import { defineNotification } from './notification.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
 import { dayCloseQueries } from './queries/dayClose.queries.js';
+import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
 import { demandQueries } from './queries/demand.queries.js';
 import { figureQueries } from './queries/figure.queries.js';
 import { liveQueries } from './queries/live.queries.js';
@@ -16,6 +18,7 @@ import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
 import { defineRideNote } from './rideNote.model.js';
 import { defineSavedPlace } from './savedPlace.model.js';
+import { defineSentText } from './sentText.model.js';
 import { defineServiceArea } from './serviceArea.model.js';
 import { defineSession } from './session.model.js';
 import { defineSettings } from './settings.model.js';
@@ -26,7 +29,6 @@ import { defineVehicle } from './vehicle.model.js';
 
 function associate({ DeviceToken, Driver, Session, User, Vehicle }) {
   DeviceToken.belongsTo(Session, { as: 'session', foreignKey: 'sessionId' });
-  DeviceToken.belongsTo(User, { as: 'user', foreignKey: 'userId' });
   Driver.belongsTo(User, { as: 'user', foreignKey: 'userId' });
   Driver.belongsTo(Vehicle, { as: 'vehicle', foreignKey: 'vehicleId' });
 }
@@ -37,6 +39,7 @@ export function defineModels(connection) {
     DeviceToken: defineDeviceToken(connection),
     Driver: defineDriver(connection),
     DriverPhoto: defineDriverPhoto(connection),
+    Notification: defineNotification(connection),
     OpsLog: defineOpsLog(connection),
     Payment: definePayment(connection),
     PushTicket: definePushTicket(connection),
@@ -47,6 +50,7 @@ export function defineModels(connection) {
     RideEvent: defineRideEvent(connection),
     RideNote: defineRideNote(connection),
     SavedPlace: defineSavedPlace(connection),
+    SentText: defineSentText(connection),
     ServiceArea: defineServiceArea(connection),
     Session: defineSession(connection),
     Settings: defineSettings(connection),
@@ -59,6 +63,7 @@ export function defineModels(connection) {
   return {
     ...models,
     ...connection,
+    deliveryFaults: deliveryFaultQueries(connection.sql),
     // Reports and dispatch read across many tables, so their queries belong to no one model.
     dayClose: dayCloseQueries(connection.sql),
     demand: demandQueries(connection.sql),

@@ -11,12 +11,13 @@ const RETRY_AFTER_MS = SECOND / 2;
 /**
  * Events between servers, over LISTEN/NOTIFY. The topics are:
  *
- *   ride      { id, version, status, riderId, driverId, pushDue }
+ *   ride      { id, version, status, riderId, driverId }
  *   location  { riderId, driverId, offRoad, position }
  *   approach  { rideId, riderId, driverId }: the car's way to the pickup was routed again
  *   shift     { driverId }
  *   sessions  { userId }, some of whose sessions ended, or whose access level changed
  *   service   the areas or the settings changed
+ *   notify    a push or a text was stored
  *   resync    { since }, local only: events sent after that time may have been missed
  */
 export function createEventBus({ databaseUrl, db, clock, logger }) {

@@ -30,7 +30,10 @@ import { createChargeQuestionService } from './money/chargeQuestion.service.js';
 import { createDayCloseService } from './money/dayClose.service.js';
 import { createPaymentService } from './money/payment.service.js';
 import { createReceiptService } from './money/receipt.service.js';
+import { createNotifier } from './notify/notifier.service.js';
 import { createPushService } from './notify/push.service.js';
+import { createRideNotificationService } from './notify/rideNotification.service.js';
+import { createSmsService } from './notify/sms.service.js';
 import { createAlertService } from './reports/alert.service.js';
 import { createFigureService } from './reports/figure.service.js';
 import { createHealthService } from './reports/health.service.js';
@@ -61,14 +64,26 @@ export function createServices({
   const companySettings = createCompanySettingsService({ db, bus, opsLog });
   const areas = createAreaService({ db, bus, clock, opsLog });
 
+  // Pushes and texts
+  const sms = createSmsService({ db, clock, logger, smsLimits, smsSender });
+  const pushes = createPushService({ db, clock, pushSender });
+  const notifier = createNotifier({ db, bus, clock, background, pushes, sms });
+  const rideNotifications = createRideNotificationService({ notifier });
+
   // Signing in
   const sessions = createSessionService({ db, bus, clock });
-  const signInCodes = createSignInCodeService({ db, clock, logger, smsLimits, smsSender });
+  const signInCodes = createSignInCodeService({ db, clock, logger, smsLimits, sms });
   const auth = createAuthService({ db, clock, sessions, signInCodes });
   const staff = createStaffService({ db, clock, opsLog, sessions });
 
   // Rides
-  const { withLockedRide, moveRide } = createRideMover({ db, bus, clock, opsLog });
+  const { withLockedRide, moveRide } = createRideMover({
+    db,
+    bus,
+    clock,
+    opsLog,
+    rideNotifications,
+  });
   const carUse = createCarUseService({ db, bus, clock });
   const chargeQuestions = createChargeQuestionService({ db, bus });
   const rideSteps = createRideStepService({
@@ -133,10 +148,7 @@ export function createServices({
   const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
   const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
   const drivers = createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts });
-
-  // Notifications
-  const pushes = createPushService({ db, bus, clock, background, pushSender });
-  const carWarnings = createCarWarningService({ db, bus, clock, background, pushes });
+  const carWarnings = createCarWarningService({ db, bus, clock, notifier });
 
   // Closing accounts
   const accounts = createAccountService({ db, clock, sessions, shifts });
@@ -171,6 +183,7 @@ export function createServices({
     figures,
     health,
     live,
+    notifier,
     opsLog,
     payments,
     pickupTimes,

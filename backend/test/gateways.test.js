@@ -29,14 +29,28 @@ describe('the Kannel sender', () => {
   const account = { username: 'tyari', password: 'p&ss word', from: 'Tyari' };
   const sms = { to: '+5977412345', text: '123456 is één code & meer' };
   const send = (signal) =>
-    createKannelSmsSender({ ...account, url: `${url}/cgi-bin/sendsms?smsc=main` }).send(sms, {
-      signal,
-    });
+    createKannelSmsSender({ ...account, url: `${url}/cgi-bin/sendsms?smsc=main` }).send(
+      { ...sms, lifeMs: 270_000 },
+      {
+        signal,
+      },
+    );
 
   test("encodes every field, and keeps the address's own", async () => {
     answer = (req, res) => res.status(202).send('0: Accepted for delivery');
-    await send();
-    expect(requests[0].query).toEqual({ ...account, ...sms, smsc: 'main', charset: 'UTF-8' });
+    expect(await send()).toEqual({ isQueued: false });
+    expect(requests[0].query).toEqual({
+      ...account,
+      ...sms,
+      smsc: 'main',
+      charset: 'UTF-8',
+      validity: '5',
+    });
+  });
+
+  test('tells when the gateway could only queue the text', async () => {
+    answer = (req, res) => res.status(202).send('3: Queued for later delivery');
+    expect(await send()).toEqual({ isQueued: true });
   });
 
   test.each([400, 403, 503])('fails on %i without repeating the gateway', async (status) => {
@@ -91,11 +105,21 @@ describe('the Expo sender', () => {
     expect(await createExpoPushSender({ logger }).send(tokens.map(message))).toEqual({
       tickets: [{ id: 'ticket', token: tokenOf('good') }],
       deadTokens: ['malformed', tokenOf('gone')],
+      failedTokens: [tokenOf('foreign')],
     });
     expect(requests[0].body).toMatchObject([
       { priority: 'high', ttl: 300, channelId: 'driver-alerts' },
     ]);
     expect(JSON.stringify(logger.warn.mock.calls)).not.toContain('ExponentPushToken');
+  });
+
+  test('hands a push back when Expo is down', async () => {
+    answer = (req, res) => res.sendStatus(503);
+    expect(await createExpoPushSender({ logger }).send([message(tokenOf('good'))])).toEqual({
+      tickets: [],
+      deadTokens: [],
+      failedTokens: [tokenOf('good')],
+    });
   });
 
   test('finds dead tokens in receipts, 300 at a time', async () => {

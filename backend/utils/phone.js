@@ -23,9 +23,11 @@ export function parsePhone(text) {
   return phone;
 }
 
+// Satellite phones count as mobile, but belong to no country and cost a fortune to reach.
+export const isMobile = (phone) => Boolean(phone.country) && RECEIVES_SMS.includes(phone.getType());
+
 export function parseMobile(text) {
   const phone = parsePhone(text);
-  // Satellite phones count as mobile, but belong to no country and cost a fortune to reach.
-  if (!phone.country || !RECEIVES_SMS.includes(phone.getType())) throw new Refusal('not_a_mobile');
+  if (!isMobile(phone)) throw new Refusal('not_a_mobile');
   return phone;
 }

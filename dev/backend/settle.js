@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
  */
 export function createSettle({ bus, background }) {
   let eventsHeard = 0;
-  for (const topic of ['ride', 'shift', 'location']) bus.on(topic, () => eventsHeard++);
+  for (const topic of ['ride', 'shift', 'location', 'notify']) bus.on(topic, () => eventsHeard++);
 
   // Events arrive in order, so once this marker is back, all that went before it has been heard.
   async function hearAllEvents() {

@@ -62,6 +62,7 @@ export function createErasureService({ db, clock }) {
     );
     await db.SavedPlace.destroy(matching({ userId }));
     await db.Session.destroy(matching({ userId }));
+    await db.Notification.destroy(matching({ userId }));
     await db.DriverPhoto.destroy(matching({ driverId: userId }));
     await db.Driver.update(ERASED_DRIVER, matching({ userId }));
     // Later codes belong to whoever has signed up with the number since.
@@ -84,6 +85,7 @@ export function createErasureService({ db, clock }) {
     const yesterday = earlier(clock.now(), LEFTOVERS_KEPT_MS);
     const dayOld = { where: { createdAt: { [Op.lt]: yesterday } } };
     await db.SignInCode.destroy(dayOld);
+    await db.SentText.destroy(dayOld);
     await db.PushTicket.destroy(dayOld);
     await db.Session.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
     await db.TripShare.destroyDead();

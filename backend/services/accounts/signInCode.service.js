@@ -1,11 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { HOME_COUNTRY } from '@tyari/common/city.js';
 import { HOUR, MINUTE, SECOND, SIGN_IN_CODE } from '@tyari/common/limits.js';
-import pTimeout from 'p-timeout';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
 import { earlier, later } from '../../utils/clock.js';
-import { describeError } from '../../utils/logger.js';
 import { Refusal } from '../../utils/refusal.js';
 import { hashSecret } from '../../utils/secrets.js';
 import { translatorFor } from '../../utils/translate.js';
@@ -16,7 +14,7 @@ const newCode = () => String(randomInt(10 ** digits)).padStart(digits, '0');
 const hashCode = (phone, code) => hashSecret(`${phone} ${code}`);
 const isStaff = (user) => user !== null && user.role !== 'rider' && !user.deactivatedAt;
 
-export function createSignInCodeService({ db, clock, logger, smsLimits, smsSender }) {
+export function createSignInCodeService({ db, clock, logger, smsLimits, sms }) {
   async function checkLimitsOfNumber(phone, now, transaction) {
     const recent = await db.SignInCode.findAll({
       where: { phone, createdAt: { [Op.gt]: earlier(now, HOUR) } },
@@ -75,16 +73,11 @@ export function createSignInCodeService({ db, clock, logger, smsLimits, smsSende
     const code = newCode();
     const stored = await record({ phone, country, address, code, user });
     const t = translatorFor(language ?? user?.language);
-    const sms = { to: phone, text: t('sms.code', { code, minutes: lifeMs / MINUTE }) };
-    const milliseconds = smsLimits.timeoutMs;
+    const text = t('sms.code', { code, minutes: lifeMs / MINUTE });
 
-    try {
-      const signal = AbortSignal.timeout(milliseconds);
-      await pTimeout(smsSender.send(sms, { signal }), { milliseconds });
-    } catch (error) {
+    if ((await sms.send({ to: phone, text, lifeMs })) === 'failed') {
       // The code stays good, since a gateway that hung may yet deliver it.
       await stored.update({ sendFailed: true });
-      logger.error('could not send an SMS', describeError(error));
       throw new Refusal('sms_failed');
     }
     await expire({ phone, id: { [Op.lt]: stored.id }, sendFailed: false });

@@ -12,7 +12,7 @@ function warningFor(car, now) {
 }
 
 /** Tells drivers that rides have stopped or soon will, since their phone may be locked. */
-export function createCarWarningService({ db, bus, clock, background, pushes }) {
+export function createCarWarningService({ db, bus, clock, notifier }) {
   async function sendDue() {
     const now = clock.now();
     for (const { driverId, lastWarning, ...car } of await db.Driver.readWaitingCars(now)) {
@@ -23,7 +23,8 @@ export function createCarWarningService({ db, bus, clock, background, pushes }) 
       const [changed] = await db.Driver.update({ lastWarning: warning }, { where });
       if (!changed) continue;
       await bus.publish('shift', { driverId });
-      if (warning) background.run('push', () => pushes.warnDriver(driverId, `car_${warning}`));
+      await notifier.withdraw({ userId: driverId, event: `car_${lastWarning}` });
+      if (warning) await notifier.send({ userId: driverId, event: `car_${warning}` });
     }
   }
 

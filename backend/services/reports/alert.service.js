@@ -6,6 +6,8 @@ import { isLongDoubted } from '../fleet/carWarning.service.js';
 const MOST_STARS_OF_A_LOW_RATING = 2;
 const SHIFT_GRACE_MS = 10 * MINUTE;
 const SLOW_DRIVE_FACTOR = 1.5;
+// A retry fixes a single failure, but a capped text is lost.
+const FAILURES_BEFORE_ALERT = { push_failing: 3, sms_failing: 3, sms_capped: 1 };
 
 /** How long a state may last, on top of a slow run of any drive in it. */
 const PATIENCE_MS = {
@@ -66,17 +68,23 @@ const runChecks = (checks, rows, now) =>
       .sort((one, other) => one.since - other.since || one.driverId.localeCompare(other.driverId)),
   );
 
+const deliveryAlerts = (faults) =>
+  faults
+    .filter(({ kind, count }) => count >= FAILURES_BEFORE_ALERT[kind])
+    .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
+
 /** Alerts are worked out from the present state, so each one goes away when its cause does. */
 export function createAlertService({ db, clock }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
-    const [rides, problems, charges, staff, ratings] = await Promise.all([
+    const [rides, problems, charges, staff, ratings, faults] = await Promise.all([
       db.live.readDrivenRides(),
       db.live.readCarProblems(),
       db.live.readUnresolvedCharges(),
       db.live.readActiveDrivers(now),
       db.live.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING),
+      db.deliveryFaults.readRecent(now),
     ]);
     const busy = new Set(rides.map((ride) => ride.driverId));
     const drivers = staff.map((driver) => ({
@@ -87,6 +95,7 @@ export function createAlertService({ db, clock }) {
 
     return [
       ...runChecks(RIDE_CHECKS, rides, now),
+      ...deliveryAlerts(faults),
       ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
       ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),
       ...runChecks(DRIVER_CHECKS, drivers, now),

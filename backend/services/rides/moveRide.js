@@ -4,7 +4,6 @@ import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { maySeeRide } from '../../views/ride.view.js';
-import { pushesFor } from '../notify/ridePushes.js';
 
 export const SYSTEM = { id: null, role: 'system' };
 
@@ -41,7 +40,7 @@ function enterState(ride, { to, stamp }, { happenedAt, recordedAt }) {
  * A "command" says who asks for a change to which ride: `{ rideId, actor, ageMs?, idempotencyKey? }`.
  * A service locks the ride, decides what to do, and moves it.
  */
-export function createRideMover({ db, bus, clock, opsLog }) {
+export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
   /** Gives what `work(ride, transaction)` gives. A command that the ride has seen is skipped. */
   const withLockedRide = ({ rideId, actor, idempotencyKey }, work) =>
     db.transaction(async (transaction) => {
@@ -68,7 +67,6 @@ export function createRideMover({ db, bus, clock, opsLog }) {
     await ride.set({ ...changes, version: ride.version + 1 }).save({ transaction });
 
     const { id, version, status, riderId } = ride;
-    const pushDue = pushesFor({ step, actorRole: actor.role, riderId, driverId }).length > 0;
     const event = {
       rideId: id,
       version,
@@ -82,11 +80,11 @@ export function createRideMover({ db, bus, clock, opsLog }) {
       idempotencyKey,
       happenedAt,
       recordedAt,
-      pushDue,
     };
     await db.RideEvent.create(event, { transaction, returning: false });
     if (actor.role === 'ops') await opsLog.record(actor, `ride.${step}`, { id }, transaction);
-    await bus.publish('ride', { id, version, status, riderId, driverId, pushDue }, transaction);
+    await bus.publish('ride', { id, version, status, riderId, driverId }, transaction);
+    await rideNotifications.announce(ride, event, transaction);
     return event;
   }
 

@@ -12,7 +12,7 @@ import {
 } from '../../services/accounts/erasure.service.js';
 import { IDLE_LIFE_MS } from '../../services/accounts/session.service.js';
 import { fareFor, HAILING_FEE, MINIMUM_FARE, PER_KM } from '../../services/money/fare.js';
-import { PUSH_LIFE_MS } from '../../services/notify/push.service.js';
+import { NOTIFICATION_LIFE_MS } from '../../services/notify/notifier.service.js';
 import { translatorFor } from '../../utils/translate.js';
 import { areaDrawing } from './areaDrawing.js';
 
@@ -28,7 +28,7 @@ const FIGURES = {
   leftoverDays: LEFTOVERS_KEPT_MS / DAY + 1,
   riderSessionDays: IDLE_LIFE_MS.rider / DAY,
   driverSessionDays: IDLE_LIFE_MS.driver / DAY,
-  pushMinutes: PUSH_LIFE_MS / MINUTE,
+  pushMinutes: NOTIFICATION_LIFE_MS / MINUTE,
 };
 
 // After these, a code may be on its way all the same.

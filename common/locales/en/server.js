@@ -1,6 +1,7 @@
 export default {
   sms: {
     code: '{{code}} is your Tyari code. It is valid for {{minutes}} minutes. Never share it.',
+    driver_arrived: 'Tyari: your car has arrived. Look for the {{colour}} {{model}}, {{plate}}.',
   },
   push: {
     rider: {

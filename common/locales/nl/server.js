@@ -1,6 +1,7 @@
 export default {
   sms: {
     code: '{{code}} is je Tyari-code. Hij is {{minutes}} minuten geldig. Deel hem met niemand.',
+    driver_arrived: 'Tyari: je auto is er. Kijk uit naar de {{model}} ({{colour}}), {{plate}}.',
   },
   push: {
     rider: {

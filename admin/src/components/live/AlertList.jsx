@@ -2,10 +2,12 @@ import classNames from 'classnames';
 import {
   AlarmClock,
   BatteryLow,
+  BellOff,
   CircleCheck,
   CreditCard,
   Hourglass,
   MapPinOff,
+  MessageSquareOff,
   Star,
   WifiOff,
   Wrench,
@@ -31,6 +33,17 @@ const KINDS = {
     icon: Hourglass,
     tone: 'danger',
     title: ({ status }) => t('live.alert.stuck_ride', { status: RIDE_STATUS[status].label }),
+  },
+  push_failing: { icon: BellOff, tone: 'danger', title: () => t('delivery.push_failing.title') },
+  sms_failing: {
+    icon: MessageSquareOff,
+    tone: 'danger',
+    title: () => t('delivery.sms_failing.title'),
+  },
+  sms_capped: {
+    icon: MessageSquareOff,
+    tone: 'warning',
+    title: () => t('delivery.sms_capped.title'),
   },
   car_problem: {
     icon: Wrench,
@@ -75,11 +88,12 @@ function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
   if (kind === 'car_problem') return `/vehicles?${new URLSearchParams({ q: plate })}`;
   if (kind === 'low_rating') return `/feedback?stars=${stars}&handled=false`;
   if (kind === 'driver_missing') return `/drivers?${new URLSearchParams({ q: driverName })}`;
-  return rideId ? `/rides/${rideId}` : `/?car=${driverId}`;
+  return rideId ? `/rides/${rideId}` : driverId && `/?car=${driverId}`;
 }
 
 function Alert({ alert }) {
   const { icon: Icon, tone, title } = KINDS[alert.kind];
+  const page = pageFor(alert);
 
   return (
     <li className="relative flex items-start gap-3 px-4 py-3 hover:bg-background">
@@ -87,11 +101,15 @@ function Alert({ alert }) {
         <Icon size={18} />
       </span>
       <div className="min-w-0 flex-1 wrap-anywhere">
-        <Link to={pageFor(alert)} className="font-semibold after:absolute after:inset-0">
-          {title(alert)}
-        </Link>
+        {page ? (
+          <Link to={page} className="font-semibold after:absolute after:inset-0">
+            {title(alert)}
+          </Link>
+        ) : (
+          <p className="font-semibold">{title(alert)}</p>
+        )}
         <p className="flex flex-wrap gap-x-2 text-text-muted">
-          {orErased(alert.driverName)}
+          {page ? orErased(alert.driverName) : t(`delivery.${alert.kind}.advice`)}
           {alert.driverPhone && (
             <span className="relative">
               <PhoneLink phone={alert.driverPhone} />

@@ -1,0 +1,14 @@
+export default {
+  push_failing: {
+    title: 'Pushmeldingen komen niet aan',
+    advice: 'Vraag chauffeurs de app open te houden en waarschuw de beheerder van de server.',
+  },
+  sms_failing: {
+    title: 'Sms-berichten komen niet aan',
+    advice: 'Niemand kan inloggen. Bel klanten over hun auto en laat de sms-gateway nakijken.',
+  },
+  sms_capped: {
+    title: 'De daglimiet voor sms over ritten is bereikt',
+    advice: 'Bel klanten over hun auto. Inlogcodes worden nog wel verstuurd.',
+  },
+};

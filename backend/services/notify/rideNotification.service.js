@@ -1,0 +1,44 @@
+import { SECOND } from '@tyari/common/limits.js';
+
+const EVENTS_BY_STEP = {
+  assign: { driver: 'ride_assigned' },
+  release: { driver: 'ride_lost' },
+  give_up: { driver: 'ride_lost', rider: 'no_driver' },
+  accept: { rider: 'driver_en_route' },
+  arrive: { rider: 'driver_arrived' },
+  cancel: { driver: 'ride_cancelled', rider: 'ride_cancelled' },
+};
+
+// A tap that arrives late comes out of a driver's outbox, and the next may be right behind it.
+const LATE_AFTER_MS = 30 * SECOND;
+const OUTBOX_EMPTY_AFTER_MS = 5 * SECOND;
+
+/** How an event differs from a push that holds while the ride keeps its state and its driver. */
+const OPTIONS_BY_EVENT = {
+  ride_assigned: ({ deadlineAt, statusAt }) => ({ lifeMs: deadlineAt - statusAt }),
+  ride_lost: () => ({ whileRide: {} }),
+  driver_arrived: () => ({ channel: 'push_or_sms' }),
+};
+
+export function createRideNotificationService({ notifier }) {
+  /** Tells the rider and the driver of a step. No one is told of what they did themselves. */
+  async function announce(ride, rideEvent, transaction) {
+    const { step, actorRole, driverId, happenedAt, recordedAt } = rideEvent;
+    const userIds = { rider: ride.riderId, driver: driverId };
+
+    for (const [role, event] of Object.entries(EVENTS_BY_STEP[step] ?? {})) {
+      if (role === actorRole || !userIds[role]) continue;
+      const notification = {
+        userId: userIds[role],
+        event,
+        rideId: ride.id,
+        whileRide: { status: ride.status, driverId: ride.driverId },
+        delayMs: recordedAt - happenedAt > LATE_AFTER_MS ? OUTBOX_EMPTY_AFTER_MS : 0,
+        ...OPTIONS_BY_EVENT[event]?.(ride),
+      };
+      await notifier.send(notification, transaction);
+    }
+  }
+
+  return { announce };
+}
