@@ -47,6 +47,7 @@ export function createHttpApp({
     requestsPerMinute: settings.requestsPerMinute,
   });
   const app = express();
+  app.locals.publicOrigin = settings.publicOrigin;
   app.set('trust proxy', settings.trustedProxies);
   app.disable('x-powered-by');
   app.disable('etag');

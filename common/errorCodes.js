@@ -43,6 +43,7 @@ export const ERROR_STATUS = {
 
   already_added: 409,
   phone_is_rider: 409,
+  phone_is_staff: 409,
   phone_taken: 409,
   phone_deactivated: 409,
   rider_on_ride: 409,

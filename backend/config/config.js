@@ -64,6 +64,11 @@ export function readServerSettings(env = process.env) {
     {
       HOST: Joi.string().hostname().default('127.0.0.1'),
       PORT: Joi.number().port().default(4000),
+      PUBLIC_URL: Joi.string()
+        .lowercase()
+        .pattern(/^https?:\/\/[^/?#@]+\/?$/)
+        .custom((url) => new URL(url).origin)
+        .messages({ '*': '{#label} must look like https://tyari.example, with no path' }),
       TRUST_PROXY: listOf(proxy, 'loopback, 10.0.0.0/24'),
       CORS_ORIGINS: listOf(Joi.string().uri(), 'https://app.example.com'),
       LOG_LEVEL: Joi.string().lowercase().valid('error', 'warn', 'info', 'http').default('http'),
@@ -81,6 +86,7 @@ export function readServerSettings(env = process.env) {
   return {
     host: settings.HOST,
     port: settings.PORT,
+    publicOrigin: settings.PUBLIC_URL,
     trustedProxies: splitList(settings.TRUST_PROXY),
     corsOrigins: splitList(settings.CORS_ORIGINS),
     logLevel: settings.LOG_LEVEL,

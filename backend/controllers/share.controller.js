@@ -1,7 +1,9 @@
+import { publicOriginOf } from './publicOrigin.js';
+
 export const createShareController = ({ shares }) => ({
   async start(req, res) {
     const token = await shares.start(req.user, req.input.id);
-    res.json({ url: `${req.protocol}://${req.host}/share/${token}` });
+    res.json({ url: `${publicOriginOf(req)}/share/${token}` });
   },
 
   async stop(req, res) {

@@ -2,12 +2,25 @@ import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
 import { pickLanguage } from '@tyari/common/i18n.js';
 import { Refusal } from '../utils/refusal.js';
 import { SITE_ASSETS } from '../views/site/assets.js';
-import { deletionPage, homePage, privacyPage, refusedDeletionPage } from '../views/site/pages.js';
+import {
+  deletionPage,
+  expiredReceiptPage,
+  homePage,
+  privacyPage,
+  refusedDeletionPage,
+} from '../views/site/pages.js';
 
 const languageOf = (req) =>
   pickLanguage([String(req.query.lang), ...req.acceptsLanguages()].map((tag) => tag.toLowerCase()));
 
-export function createSiteController({ areas, auth, companySettings, deletionByCode }) {
+export function createSiteController({
+  areas,
+  auth,
+  companySettings,
+  deletionByCode,
+  receipts,
+  rideLinks,
+}) {
   const visitOf = async (req) => ({
     language: languageOf(req),
     company: await companySettings.current(),
@@ -42,6 +55,17 @@ export function createSiteController({ areas, auth, companySettings, deletionByC
       if (!(error instanceof Refusal)) return next(error);
       const page = await refusedDeletionPage(await visitOf(req), error, req.body ?? {});
       res.status(ERROR_STATUS[error.code]).send(page);
+    },
+
+    async showReceipt(req, res) {
+      const linked = await rideLinks.findReceipt(req.params.token);
+      if (!linked) return res.status(404).send(await expiredReceiptPage(await visitOf(req)));
+      const { number, pdf } = await receipts.print(linked.rider, linked.rideId);
+      res.set({
+        'Content-Disposition': `inline; filename="Tyari-${number}.pdf"`,
+        'X-Robots-Tag': 'noindex',
+      });
+      res.type('pdf').send(pdf);
     },
 
     sendAsset(req, res) {

@@ -5,6 +5,7 @@ import { defineNotification } from './notification.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
+import { callerQueries } from './queries/caller.queries.js';
 import { dayCloseQueries } from './queries/dayClose.queries.js';
 import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
 import { demandQueries } from './queries/demand.queries.js';
@@ -14,6 +15,7 @@ import { planningQueries } from './queries/planning.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
+import { defineReceiptLink } from './receiptLink.model.js';
 import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
 import { defineRideNote } from './rideNote.model.js';
@@ -46,6 +48,7 @@ export function defineModels(connection) {
     Quote: defineQuote(connection),
     Rating: defineRating(connection),
     Receipt: defineReceipt(connection),
+    ReceiptLink: defineReceiptLink(connection),
     Ride: defineRide(connection),
     RideEvent: defineRideEvent(connection),
     RideNote: defineRideNote(connection),
@@ -63,6 +66,7 @@ export function defineModels(connection) {
   return {
     ...models,
     ...connection,
+    callers: callerQueries(connection.sql),
     deliveryFaults: deliveryFaultQueries(connection.sql),
     // Reports and dispatch read across many tables, so their queries belong to no one model.
     dayClose: dayCloseQueries(connection.sql),

@@ -6,7 +6,8 @@ const CLAIM_DUE = `
   FROM users u
   WHERE u.id = n.user_id
     AND n.id IN (SELECT id FROM notifications WHERE due_at <= $now FOR UPDATE SKIP LOCKED)
-  RETURNING n.id, n.event, n.channel, n.facts, n.ride_id AS "rideId", n.while_ride AS "whileRide",
+  RETURNING n.id, n.event, n.channel, n.facts, n.link,
+            n.ride_id AS "rideId", n.while_ride AS "whileRide",
             n.reached_tokens AS "reachedTokens", n.created_at AS "createdAt",
             n.expires_at AS "expiresAt",
             json_build_object('id', u.id, 'role', u.role, 'phone', u.phone, 'language', u.language)
@@ -24,6 +25,7 @@ export function defineNotification({ sequelize, sql }) {
     event: DataTypes.TEXT,
     channel: DataTypes.TEXT,
     facts: DataTypes.JSONB,
+    link: DataTypes.TEXT,
     rideId: DataTypes.UUID,
     whileRide: DataTypes.JSONB,
     reachedTokens: DataTypes.ARRAY(DataTypes.TEXT),

@@ -18,6 +18,7 @@ export function defineRide({ sequelize, sql }) {
     version: DataTypes.INTEGER,
     fare: DataTypes.DECIMAL,
     pickupNote: DataTypes.TEXT,
+    linkOrigin: DataTypes.TEXT,
     createdAt: DataTypes.DATE,
     assignedAt: DataTypes.DATE,
     acceptedAt: DataTypes.DATE,

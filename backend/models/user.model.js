@@ -31,6 +31,8 @@ export function defineUser({ sequelize, sql }) {
     role: DataTypes.TEXT,
     access: DataTypes.TEXT,
     language: DataTypes.TEXT,
+    isGuest: DataTypes.BOOLEAN,
+    isDeskOnly: DataTypes.BOOLEAN,
     createdAt: DataTypes.DATE,
     deactivatedAt: DataTypes.DATE,
     deletionRequestedAt: DataTypes.DATE,
@@ -40,7 +42,7 @@ export function defineUser({ sequelize, sql }) {
   return Object.assign(User, {
     /** The account that a number signs in to. One that awaits erasure has given its number up. */
     findByPhone: (phone, options) =>
-      User.findOne({ where: { phone, deletionRequestedAt: null }, ...options }),
+      User.findOne({ where: { phone, isGuest: false, deletionRequestedAt: null }, ...options }),
 
     readOpsPage: (page) => selectPage(sql, OPS_ACCOUNTS, page),
     readOpsChoices: () => sql(OPS_CHOICES),

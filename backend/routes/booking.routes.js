@@ -2,8 +2,8 @@ import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { validate } from '../middlewares/validate.middleware.js';
 import { id, line, place, point } from './fields.js';
 
-const trip = { pickup: place.required(), dropoff: place.required() };
-const booking = { quoteId: id.required(), pickupNote: line(MAX_LENGTH.pickupNote) };
+export const trip = { pickup: place.required(), dropoff: place.required() };
+export const booking = { quoteId: id.required(), pickupNote: line(MAX_LENGTH.pickupNote) };
 
 export function addBookingRoutes(router, allow, bookings) {
   const riders = allow.roles('rider');

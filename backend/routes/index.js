@@ -2,6 +2,7 @@ import { createAccountController } from '../controllers/account.controller.js';
 import { createAreaController } from '../controllers/area.controller.js';
 import { createAuthController } from '../controllers/auth.controller.js';
 import { createBookingController } from '../controllers/booking.controller.js';
+import { createCallerController } from '../controllers/caller.controller.js';
 import { createCompanyController } from '../controllers/company.controller.js';
 import { createDayCloseController } from '../controllers/dayClose.controller.js';
 import { createDriverController } from '../controllers/driver.controller.js';
@@ -22,6 +23,7 @@ import { addAccountRoutes } from './account.routes.js';
 import { addAreaRoutes } from './area.routes.js';
 import { addAuthRoutes } from './auth.routes.js';
 import { addBookingRoutes } from './booking.routes.js';
+import { addCallerRoutes } from './caller.routes.js';
 import { addCompanyRoutes } from './company.routes.js';
 import { addDayCloseRoutes } from './dayClose.routes.js';
 import { addDriverRoutes } from './driver.routes.js';
@@ -49,6 +51,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     assignments,
     auth,
     bookings,
+    callers,
     companySettings,
     dayClose,
     deletionByCode,
@@ -66,6 +69,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     pushes,
     quotes,
     receipts,
+    rideLinks,
     rideNotes,
     rideReader,
     rideSearch,
@@ -93,6 +97,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
   addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));
   addReportRoutes(app, allow, createReportController({ alerts, figures, live }));
+  addCallerRoutes(app, allow, createCallerController({ bookings, callers, quotes, rideReader }));
   addRideSearchRoutes(app, allow, createRideSearchController({ rideSearch }));
   addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
   addDriverRoutes(app, allow, createDriverController({ drivers }));
@@ -105,6 +110,10 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     createCompanyController({ companySettings, opsLog, drivers, vehicles, staff }),
   );
   addMapRoutes(app, allow, createMapController({ baseMap }));
-  addSiteRoutes(app, allow, createSiteController({ areas, auth, companySettings, deletionByCode }));
+  addSiteRoutes(
+    app,
+    allow,
+    createSiteController({ areas, auth, companySettings, deletionByCode, receipts, rideLinks }),
+  );
   addPageRoutes(app, allow, adminDir);
 }

@@ -12,7 +12,7 @@ function fromOurOwnPage(req, res, next) {
   next();
 }
 
-/** The public pages that the app stores link to. They need no JavaScript and set no cookies. */
+/** The public pages that the app stores and texts link to. They need no JavaScript and set no cookies. */
 export function addSiteRoutes(router, allow, site) {
   router.get('/', allow.anyone, site.showHome);
   router.get('/privacy', allow.anyone, site.showPrivacy);
@@ -26,5 +26,6 @@ export function addSiteRoutes(router, allow, site) {
     site.submitDeletionForm,
     site.showDeletionRefusal,
   );
+  router.get('/receipt/:token', allow.anyone, site.showReceipt);
   router.get('/site/:file', allow.anyone, site.sendAsset);
 }

@@ -7,6 +7,7 @@ import { createSessionService } from './accounts/session.service.js';
 import { createSignInCodeService } from './accounts/signInCode.service.js';
 import { createStaffService } from './accounts/staff.service.js';
 import { createBookingService } from './booking/booking.service.js';
+import { createCallerService } from './booking/caller.service.js';
 import { createPlaceService } from './booking/place.service.js';
 import { createQuoteService } from './booking/quote.service.js';
 import { createAreaService } from './company/area.service.js';
@@ -32,6 +33,7 @@ import { createPaymentService } from './money/payment.service.js';
 import { createReceiptService } from './money/receipt.service.js';
 import { createNotifier } from './notify/notifier.service.js';
 import { createPushService } from './notify/push.service.js';
+import { createRideLinkService } from './notify/rideLink.service.js';
 import { createRideNotificationService } from './notify/rideNotification.service.js';
 import { createSmsService } from './notify/sms.service.js';
 import { createAlertService } from './reports/alert.service.js';
@@ -67,7 +69,8 @@ export function createServices({
   // Pushes and texts
   const sms = createSmsService({ db, clock, logger, smsLimits, smsSender });
   const pushes = createPushService({ db, clock, pushSender });
-  const notifier = createNotifier({ db, bus, clock, background, pushes, sms });
+  const rideLinks = createRideLinkService({ db, clock });
+  const notifier = createNotifier({ db, bus, clock, background, pushes, sms, rideLinks });
   const rideNotifications = createRideNotificationService({ notifier });
 
   // Signing in
@@ -129,6 +132,7 @@ export function createServices({
   const places = createPlaceService({ db, geocoder, areas });
   const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
   const bookings = createBookingService({ db, bus, clock, quotes });
+  const callers = createCallerService({ db, clock });
 
   // Money
   const receipts = createReceiptService({ db, companySettings, rideReader });
@@ -169,6 +173,7 @@ export function createServices({
     assignments,
     auth,
     bookings,
+    callers,
     carWarnings,
     companySettings,
     dayClose,
@@ -192,6 +197,7 @@ export function createServices({
     pushes,
     quotes,
     receipts,
+    rideLinks,
     rideNotes,
     rideReader,
     rideSearch,

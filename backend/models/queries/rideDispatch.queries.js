@@ -3,8 +3,9 @@ import { IS_SILENT } from './position.queries.js';
 // Holding the rider's row keeps a deletion from slipping in beside the booking.
 const BOOK = `
   WITH ride AS (
-    INSERT INTO rides (quote_id, rider_id, fare, pickup_note, created_at, status_at, deadline_at)
-    SELECT q.id, q.rider_id, q.total, $pickupNote, $now, $now, $deadlineAt
+    INSERT INTO rides
+      (quote_id, rider_id, fare, pickup_note, link_origin, created_at, status_at, deadline_at)
+    SELECT q.id, q.rider_id, q.total, $pickupNote, $linkOrigin, $now, $now, $deadlineAt
     FROM quotes q JOIN users u ON u.id = q.rider_id
     WHERE q.id = $quoteId AND q.rider_id = $riderId AND q.expires_at > $now
       AND u.role = 'rider' AND u.deletion_requested_at IS NULL
@@ -14,7 +15,12 @@ const BOOK = `
   ), event AS (
     INSERT INTO ride_events
       (ride_id, version, step, status, actor_role, actor_id, happened_at, recorded_at)
-    SELECT id, version, 'book', status, 'rider', "riderId", $now, $now FROM ride
+    SELECT id, version, 'book', status, CASE WHEN $actorId::uuid IS NULL THEN 'rider' ELSE 'ops' END,
+           coalesce($actorId, "riderId"), $now, $now
+    FROM ride
+  ), logged AS (
+    INSERT INTO ops_log (actor_id, action, subject_type, subject_id, created_at)
+    SELECT $actorId, 'ride.book', 'ride', id, $now FROM ride WHERE $actorId IS NOT NULL
   )
   SELECT * FROM ride`;
 
@@ -58,8 +64,8 @@ const SAVE_APPROACH = `
 /** The statements behind booking, dispatch, deadlines and ETAs. */
 export const rideDispatchQueries = (sql) => ({
   /** Gives the new ride, or nothing if the quote can't be booked or a constraint stood in the way. */
-  book: async ({ quoteId, riderId, pickupNote = null, now, deadlineAt }) =>
-    (await sql(BOOK, { quoteId, riderId, pickupNote, now, deadlineAt }))[0],
+  book: async ({ pickupNote = null, actorId = null, linkOrigin = null, ...booking }) =>
+    (await sql(BOOK, { ...booking, pickupNote, actorId, linkOrigin }))[0],
 
   findAbandoned: (now) => sql(ABANDONED, { now }),
 

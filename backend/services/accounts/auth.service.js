@@ -19,7 +19,7 @@ export function createAuthService({ db, clock, signInCodes, sessions }) {
   async function signIn({ phone: typed, code, language }) {
     const { phone, user: known } = await proveNumber(typed, code);
     const user = known
-      ? await known.update({ language })
+      ? await known.update({ language, isDeskOnly: false })
       : await db.User.create({ phone, language, createdAt: clock.now() });
     return { token: await sessions.open(user), user };
   }

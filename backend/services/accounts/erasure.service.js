@@ -89,7 +89,9 @@ export function createErasureService({ db, clock }) {
     await db.PushTicket.destroy(dayOld);
     await db.Session.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
     await db.TripShare.destroyDead();
+    await db.ReceiptLink.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
     await db.Quote.destroyUnbooked(yesterday);
+    await db.callers.destroyUnbooked(yesterday);
   }
 
   return { eraseWithin, eraseDueAccounts, sweepLeftovers };

@@ -13,10 +13,17 @@ export function createBookingService({ db, bus, clock, quotes }) {
   }
 
   /** Gives the id of the quote's ride, whether this call or an earlier one booked it. */
-  async function book(rider, { quoteId, pickupNote }) {
+  async function book(rider, { quoteId, pickupNote }, desk) {
     const now = clock.now();
     const deadlineAt = later(now, DRIVER_SEARCH_MS);
-    const ride = await db.Ride.book({ quoteId, riderId: rider.id, pickupNote, now, deadlineAt });
+    const ride = await db.Ride.book({
+      quoteId,
+      riderId: rider.id,
+      pickupNote,
+      now,
+      deadlineAt,
+      ...desk,
+    });
     if (ride) {
       await bus.publish('ride', ride);
       return ride.id;
@@ -27,5 +34,13 @@ export function createBookingService({ db, bus, clock, quotes }) {
     throw await whyNotBooked(rider, quoteId, now);
   }
 
-  return { book };
+  /** `desk` is `{ actorId, linkOrigin }`: who took the call, and where the caller's links lead. */
+  async function bookForCaller(desk, booking) {
+    const quote = await db.Quote.findByPk(booking.quoteId);
+    const rider = quote && (await db.User.findByPk(quote.riderId));
+    if (rider?.role !== 'rider' || rider.deletionRequestedAt) throw new Refusal('not_found');
+    return book(rider, booking, desk);
+  }
+
+  return { book, bookForCaller };
 }

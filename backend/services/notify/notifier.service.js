@@ -23,13 +23,14 @@ function isStillTrue({ whileRide, hasLeft, hasOtherRide, createdAt, expiresAt },
 }
 
 /** Stores pushes and texts, and tries each until it is sent, has expired or is no longer true. */
-export function createNotifier({ db, bus, clock, background, pushes, sms }) {
+export function createNotifier({ db, bus, clock, background, pushes, sms, rideLinks }) {
   /**
    * Notifies one user, in their language. In a transaction, it is sent only if that commits.
    *
    *   event      names the words: `push.<role>.<event>.title` and `.body`, and `sms.<event>`
    *   channel    `push`, `sms`, or `push_or_sms`, which texts if no phone takes the push
    *   facts      fill in the words. With a `rideId`, so do the ride's driver and car
+   *   link       `tracking` or `receipt`: a text's `{{link}}`, for a ride that the desk booked
    *   whileRide  fields such as `{ status }`. It is dropped once the ride differs, or the user has
    *              another ride
    */
@@ -50,12 +51,14 @@ export function createNotifier({ db, bus, clock, background, pushes, sms }) {
 
   /** Tells whether another attempt is needed, and which phones have the push by now. */
   async function attempt(notification, ride) {
-    const { user, event, channel, rideId, expiresAt } = notification;
+    const { user, event, channel, link, rideId, expiresAt } = notification;
     const t = translatorFor(user.language);
-    const word = (key) =>
-      t(key, { replace: { ...(ride && factsOf(ride, t)), ...notification.facts } });
+    const facts = { ...(ride && factsOf(ride, t)), ...notification.facts };
+    const word = (key, more) => t(key, { replace: { ...facts, ...more } });
     const lifeMs = expiresAt - clock.now();
-    const sendText = () => sms.sendTo(user, { compose: () => word(`sms.${event}`), lifeMs });
+    const compose = async () =>
+      word(`sms.${event}`, link && (await rideLinks.create(link, rideId)));
+    const sendText = () => sms.sendTo(user, { compose, lifeMs });
     if (channel === 'sms') return { mustRetry: (await sendText()) === 'failed' };
 
     const push = {

@@ -1,4 +1,4 @@
-import { SECOND } from '@tyari/common/limits.js';
+import { HOUR, SECOND } from '@tyari/common/limits.js';
 
 const EVENTS_BY_STEP = {
   assign: { driver: 'ride_assigned' },
@@ -17,16 +17,26 @@ const OUTBOX_EMPTY_AFTER_MS = 5 * SECOND;
 const OPTIONS_BY_EVENT = {
   ride_assigned: ({ deadlineAt, statusAt }) => ({ lifeMs: deadlineAt - statusAt }),
   ride_lost: () => ({ whileRide: {} }),
+  receipt_ready: () => ({ whileRide: null, lifeMs: 6 * HOUR }),
   driver_arrived: () => ({ channel: 'push_or_sms' }),
 };
+
+/** A ride that the desk booked may have a rider with no app, who then gets each event as a text. */
+const CALLER_EVENTS_BY_STEP = {
+  pay: { rider: 'receipt_ready' },
+  settle: { rider: 'receipt_ready' },
+};
+const CALLER_LINKS = { driver_en_route: 'tracking', receipt_ready: 'receipt' };
 
 export function createRideNotificationService({ notifier }) {
   /** Tells the rider and the driver of a step. No one is told of what they did themselves. */
   async function announce(ride, rideEvent, transaction) {
     const { step, actorRole, driverId, happenedAt, recordedAt } = rideEvent;
     const userIds = { rider: ride.riderId, driver: driverId };
+    const isForCaller = ride.linkOrigin !== null;
+    const events = { ...EVENTS_BY_STEP[step], ...(isForCaller && CALLER_EVENTS_BY_STEP[step]) };
 
-    for (const [role, event] of Object.entries(EVENTS_BY_STEP[step] ?? {})) {
+    for (const [role, event] of Object.entries(events)) {
       if (role === actorRole || !userIds[role]) continue;
       const notification = {
         userId: userIds[role],
@@ -35,6 +45,8 @@ export function createRideNotificationService({ notifier }) {
         whileRide: { status: ride.status, driverId: ride.driverId },
         delayMs: recordedAt - happenedAt > LATE_AFTER_MS ? OUTBOX_EMPTY_AFTER_MS : 0,
         ...OPTIONS_BY_EVENT[event]?.(ride),
+        ...(isForCaller &&
+          role === 'rider' && { channel: 'push_or_sms', link: CALLER_LINKS[event] }),
       };
       await notifier.send(notification, transaction);
     }

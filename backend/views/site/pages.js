@@ -13,6 +13,7 @@ import {
 import { IDLE_LIFE_MS } from '../../services/accounts/session.service.js';
 import { fareFor, HAILING_FEE, MINIMUM_FARE, PER_KM } from '../../services/money/fare.js';
 import { NOTIFICATION_LIFE_MS } from '../../services/notify/notifier.service.js';
+import { RECEIPT_LINK_DAYS } from '../../services/notify/rideLink.service.js';
 import { translatorFor } from '../../utils/translate.js';
 import { areaDrawing } from './areaDrawing.js';
 
@@ -28,6 +29,7 @@ const FIGURES = {
   leftoverDays: LEFTOVERS_KEPT_MS / DAY + 1,
   riderSessionDays: IDLE_LIFE_MS.rider / DAY,
   driverSessionDays: IDLE_LIFE_MS.driver / DAY,
+  receiptLinkDays: RECEIPT_LINK_DAYS,
   pushMinutes: NOTIFICATION_LIFE_MS / MINUTE,
 };
 
@@ -60,6 +62,7 @@ export function homePage(visit, areas) {
 }
 
 export const privacyPage = (visit) => render('privacy', visit);
+export const expiredReceiptPage = (visit) => render('expiredReceipt', visit);
 
 /** `step` is `phone` or `code`, which ask for that field, or the outcome: `deleted` or `noAccount`. */
 export const deletionPage = (visit, { step, phone = '', code = '', error = null }) =>

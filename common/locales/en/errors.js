@@ -61,6 +61,7 @@ export default {
   already_added:
     'Your earlier try did add {{name}}, without the changes that you made since. Close this form and edit it from the list.',
   phone_is_rider: "This number already has a rider's account.",
+  phone_is_staff: "This is a staff member's number. Book on the passenger's own, or on a landline.",
   phone_taken: 'This number already belongs to {{name}}, a driver.',
   phone_taken_ops: 'This number already belongs to {{name}}, in operations.',
   phone_deactivated:

@@ -1,6 +1,12 @@
 export default {
   sms: {
     code: '{{code}} is your Tyari code. It is valid for {{minutes}} minutes. Never share it.',
+    driver_en_route:
+      'Tyari: your {{colour}} {{model}}, {{plate}}, is on its way. Follow it: {{link}}',
+    no_driver:
+      'Tyari: sorry, no car was free for your ride. You pay nothing. Call us to try again.',
+    ride_cancelled: 'Tyari: your ride was cancelled. Call us if you still need a car.',
+    receipt_ready: 'Tyari: thank you for riding. Your receipt is here for {{days}} days: {{link}}',
     driver_arrived: 'Tyari: your car has arrived. Look for the {{colour}} {{model}}, {{plate}}.',
   },
   push: {
@@ -13,6 +19,7 @@ export default {
         title: 'Your driver has arrived',
         body: 'Look for the {{colour}} {{model}} with plate {{plate}}.',
       },
+      receipt_ready: { title: 'Thank you for riding', body: 'Tap to see your receipt.' },
       no_driver: {
         title: 'No drivers available',
         body: 'No car is coming, and you pay nothing. Tap to try again.',

@@ -67,6 +67,12 @@ export default {
       ],
     },
   },
+  expiredReceipt: {
+    title: 'This link has expired',
+    intro:
+      'A link to a receipt works for {{receiptLinkDays}} days. Sign in to the Tyari app with the same number to see all your receipts.',
+    call: 'To ask for a copy of your receipt.',
+  },
   privacy: {
     title: 'Privacy notice',
     intro:
@@ -88,6 +94,11 @@ export default {
             name: 'Your rides',
             text: 'The pickup, destination, route, times and fare, your note to the driver, why a ride was cancelled, and your rating and feedback. We need them to drive you and to handle complaints.',
             kept: 'until you delete your account. A fare that you asked for but did not book is gone within {{leftoverDays}} days.',
+          },
+          {
+            name: 'Booking by phone',
+            text: 'When you or a reception phone for a car, we make an account with your name and the number that called. Without the app you get texts, and whoever has their links can follow the ride, or read its receipt for {{receiptLinkDays}} days.',
+            kept: 'until you ask us to delete it. If no ride was booked, for up to {{leftoverDays}} days.',
           },
           {
             name: 'Payments and receipts',

@@ -62,6 +62,8 @@ export default {
   already_added:
     'Je eerdere poging heeft {{name}} al toegevoegd, zonder je latere wijzigingen. Sluit dit formulier en bewerk het vanuit de lijst.',
   phone_is_rider: 'Dit nummer heeft al een passagiersaccount.',
+  phone_is_staff:
+    'Dit is het nummer van een medewerker. Boek op dat van de passagier, of op een vast nummer.',
   phone_taken: 'Dit nummer is al van chauffeur {{name}}.',
   phone_taken_ops: 'Dit nummer is al van {{name}} van de centrale.',
   phone_deactivated:

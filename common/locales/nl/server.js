@@ -1,6 +1,12 @@
 export default {
   sms: {
     code: '{{code}} is je Tyari-code. Hij is {{minutes}} minuten geldig. Deel hem met niemand.',
+    driver_en_route:
+      'Tyari: je {{model}} ({{colour}}), {{plate}}, is onderweg. Volg de auto: {{link}}',
+    no_driver:
+      'Tyari: er was helaas geen auto vrij voor je rit. Je betaalt niets. Bel ons om het opnieuw te proberen.',
+    ride_cancelled: 'Tyari: je rit is geannuleerd. Bel ons als je nog een auto nodig hebt.',
+    receipt_ready: 'Tyari: bedankt voor je rit. Je bon staat hier {{days}} dagen klaar: {{link}}',
     driver_arrived: 'Tyari: je auto is er. Kijk uit naar de {{model}} ({{colour}}), {{plate}}.',
   },
   push: {
@@ -13,6 +19,7 @@ export default {
         title: 'Je chauffeur is er',
         body: 'Kijk uit naar de {{model}} ({{colour}}) met kenteken {{plate}}.',
       },
+      receipt_ready: { title: 'Bedankt voor je rit', body: 'Tik om je bon te bekijken.' },
       no_driver: {
         title: 'Geen chauffeurs beschikbaar',
         body: 'Er komt geen auto en je betaalt niets. Tik om het opnieuw te proberen.',

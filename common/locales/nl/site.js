@@ -67,6 +67,12 @@ export default {
       ],
     },
   },
+  expiredReceipt: {
+    title: 'Deze link is verlopen',
+    intro:
+      'Een link naar een bon werkt {{receiptLinkDays}} dagen. Log met hetzelfde nummer in op de Tyari-app om al je bonnen te zien.',
+    call: 'Om een kopie van je bon te vragen.',
+  },
   privacy: {
     title: 'Privacyverklaring',
     intro:
@@ -88,6 +94,11 @@ export default {
             name: 'Je ritten',
             text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie voor de chauffeur, waarom een rit is geannuleerd, en je beoordeling en opmerkingen. Die hebben we nodig om je te vervoeren en klachten te behandelen.',
             kept: 'tot je je account verwijdert. Een prijs die je opvroeg maar niet boekte, is binnen {{leftoverDays}} dagen weg.',
+          },
+          {
+            name: 'Telefonisch boeken',
+            text: 'Als jij of een receptie om een auto belt, maken we een account met je naam en het nummer dat belde. Zonder de app krijg je sms-berichten. Wie de links daarin heeft, kan de rit volgen of {{receiptLinkDays}} dagen de bon lezen.',
+            kept: 'tot je ons vraagt het te verwijderen. Is er geen rit geboekt, dan hoogstens {{leftoverDays}} dagen.',
           },
           {
             name: 'Betalingen en bonnen',

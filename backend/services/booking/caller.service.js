@@ -1,0 +1,58 @@
+import { placeLine } from '@tyari/common/places.js';
+import { isOpen } from '@tyari/common/rideStates.js';
+import { groupBy } from '../../maps/groupBy.js';
+import { isMobile, parsePhone } from '../../utils/phone.js';
+import { Refusal } from '../../utils/refusal.js';
+
+const USUAL_PLACES = 6;
+
+/** The places most used as this end of a trip, then those of the other end, for the way back. */
+function usualPlaces(rides, end, otherEnd) {
+  const byUse = (name) =>
+    [...groupBy(rides, (ride) => placeLine(ride[name])).values()]
+      .sort((one, other) => other.length - one.length)
+      .map(([latest]) => latest[name]);
+  const places = groupBy([...byUse(end), ...byUse(otherEnd)], placeLine);
+  return [...places.values()].map(([first]) => first).slice(0, USUAL_PLACES);
+}
+
+/** People who phone the desk. A mobile number is one rider's account, and a landline has guests. */
+export function createCallerService({ db, clock }) {
+  async function findRider(phone, firstName) {
+    const [user] = await db.callers.find(phone, firstName);
+    if (user && user.role !== 'rider') throw new Refusal('phone_is_staff');
+    return user;
+  }
+
+  async function lookUp(typed) {
+    const parsed = parsePhone(typed);
+    const [account, rides] = await Promise.all([
+      isMobile(parsed) ? findRider(parsed.number) : null,
+      db.callers.readRecentRides(parsed.number),
+    ]);
+    return {
+      phone: parsed.number,
+      isLandline: !isMobile(parsed),
+      hasApp: account?.isDeskOnly === false,
+      firstName: account?.firstName ?? null,
+      language: account?.language ?? null,
+      guests: isMobile(parsed) ? [] : [...new Set(rides.map(({ firstName }) => firstName))],
+      pickups: usualPlaces(rides, 'pickup', 'dropoff'),
+      dropoffs: usualPlaces(rides, 'dropoff', 'pickup'),
+      openRides: rides.filter(({ status }) => isOpen(status)),
+    };
+  }
+
+  /** Gives the rider's id. A name and a language that were chosen in the app are left alone. */
+  async function findOrAdd({ phone: typed, firstName, language }) {
+    const parsed = parsePhone(typed);
+    const phone = parsed.number;
+    await db.callers.addIfNew({ phone, firstName, isGuest: !isMobile(parsed), now: clock.now() });
+    const rider = await db.User.findByPk((await findRider(phone, firstName)).id);
+    if (rider.isDeskOnly) await rider.update({ firstName, language });
+    else if (!rider.firstName) await rider.update({ firstName });
+    return rider.id;
+  }
+
+  return { lookUp, findOrAdd };
+}
