@@ -82,8 +82,9 @@ export function createRouteEngine(actor, kerbs) {
     const { distances, durations } = reply.sources_to_targets;
     return (start, end) => {
       const [row, column] = [starts.indexOf(start), ends.indexOf(end)];
-      const seconds = durations[row]?.[column] ?? null;
-      return seconds === null ? null : driveOf(distances[row][column], seconds);
+      const seconds = durations[row]?.[column] ?? Infinity;
+      // For a few short hops, Valhalla's time is below zero and wraps round to 2^64.
+      return seconds > Number.MAX_SAFE_INTEGER ? null : driveOf(distances[row][column], seconds);
     };
   }
 

@@ -2,7 +2,7 @@ import { at, gridOf } from '../../../test/town/townPlan.js';
 import { readJson } from '../../maps/mapFolder.js';
 import { locateMap } from '../../maps/openMap.js';
 import { loadEngine } from '../../maps/routing/engine.js';
-import { routeRequest } from '../../maps/routing/routeEngine.js';
+import { createRouteEngine, routeRequest } from '../../maps/routing/routeEngine.js';
 import { describeWithEngine, townMap } from './townMap.js';
 
 describeWithEngine('routes through the test town', () => {
@@ -118,6 +118,27 @@ describeWithEngine('routes through the test town', () => {
     const car = { ...spot, heading };
     const [drives] = await town.routeEngine.drivesToEach([car, at(0, 0)], [pickup]);
     expect([drives[0], await route(car, pickup)].map(hectometres)).toEqual([length, length]);
+  });
+
+  test('a time that has wrapped round in the matrix is routed again', async () => {
+    const { files } = await locateMap(town.dir);
+    const actor = (await loadEngine()).openGraph(files.graph);
+    const cells = { durations: [[2 ** 64], [150]], distances: [[0.1], [0.8]] };
+    const { drivesToEach } = createRouteEngine(
+      {
+        route: (request) => actor.route(request),
+        matrix: async () => ({ sources_to_targets: cells }),
+      },
+      await readJson(files.kerbs),
+    );
+
+    const { metres, seconds } = await route(at(1100, 0), at(1200, 0));
+    expect(await drivesToEach([at(1100, 0), at(400, 0)], [at(1200, 0)])).toEqual([
+      [
+        { metres, seconds },
+        { metres: 800, seconds: 150 },
+      ],
+    ]);
   });
 
   test('one car, no cars and a pickup off the map are all answered', async () => {
