@@ -1,7 +1,8 @@
-/** Every row of every table as text, by table. */
+/** Every row as text, by table. The planning lease changes by itself, so it is left out. */
 export async function dumpTables({ db }) {
   const tables = await db.sql(
-    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
+    `SELECT tablename AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'planning_lease'`,
   );
   const dumps = await db.sql(
     tables
