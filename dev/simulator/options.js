@@ -14,6 +14,7 @@ const USAGE = `Usage: npm run simulate -- [options]
   --load day        Invented demand: ${Object.keys(LOADS).join(', ')}
   --shape mixed     Where it comes from: ${Object.keys(SHAPES).join(', ')}
   --scale 1         Multiplies the invented bookings
+  --hours 24        Stops inventing them after so many hours
   --no-history      The planner knows only the map, as on day one
   --on-server       Also play the bookings on a real server; slow, and needs PostgreSQL
   --runs 1          How many days to play and add up
@@ -46,12 +47,13 @@ const OPTIONS = {
   load: keyOf(LOADS).default('day'),
   shape: keyOf(SHAPES).default('mixed'),
   scale: Joi.number().min(0.1).max(20).default(1),
+  hours: Joi.number().integer().min(1),
   'no-history': Joi.boolean(),
   'on-server': Joi.boolean(),
   runs: Joi.number().integer().min(1).max(1000).default(1),
   seed: Joi.number().integer().min(1).default(1),
 };
-const ONLY_FOR_INVENTED = ['load', 'shape', 'scale', 'no-history', 'on-server'];
+const ONLY_FOR_INVENTED = ['load', 'shape', 'scale', 'hours', 'no-history', 'on-server'];
 
 export function readOptions(args) {
   const options = Object.fromEntries(

@@ -1,5 +1,5 @@
 import { randomLcg } from 'd3-random';
-import { runCommand } from '../../backend/utils/setupError.js';
+import { runCommand, SetupError } from '../../backend/utils/setupError.js';
 import { devDatabaseUrl } from '../backend/database.js';
 import { openRealMapOrSketch } from '../backend/devMap.js';
 import { figuresOf, printFigures } from './figures.js';
@@ -11,10 +11,10 @@ import { inventedScenario, pastScenario } from './scenarios.js';
 import { playDayOnServer } from './serverDay.js';
 import { playDay, scriptDay } from './virtualDay.js';
 
-function openScenario(map, { day, load, shape, scale, ...flags }) {
+function openScenario(map, { day, load, shape, scale, hours, ...flags }) {
   if (day) return pastScenario(map, { day, databaseUrl: devDatabaseUrl(process.env) });
   return inventedScenario(map, {
-    perHour: LOADS[load].map((rate) => rate * scale),
+    perHour: LOADS[load].slice(0, hours).map((rate) => rate * scale),
     shape: SHAPES[shape],
     // The server starts on a new database, so the planner beside it gets no history either.
     hasHistory: !flags['no-history'] && !flags['on-server'],
@@ -33,6 +33,7 @@ runCommand(async () => {
     scriptDay({ town, bookings: bookingsOf(random), mostCars, random }),
   );
   const booked = scripts.flatMap(({ bookings }) => bookings).length;
+  if (booked === 0) throw new SetupError('No one booked. Raise --scale, --hours or --runs.');
   const source = day ?? `invented demand (${load}, ${shape})`;
   console.log(`${Math.round(booked / runs)} bookings a run, from ${source}`);
 
