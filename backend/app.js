@@ -55,12 +55,13 @@ export function createBackend({
   });
   const { assignments, carWarnings, dispatch, erasure, notifier, pushes, roads, sessions, shifts } =
     services;
-  const { demand, planningLease, waitingPlaces } = services;
+  const { deactivations, demand, planningLease, waitingPlaces } = services;
   const jobs = createJobs({
     background,
     logger,
     assignments,
     carWarnings,
+    deactivations,
     demand,
     dispatch,
     erasure,

@@ -40,6 +40,10 @@ export const ERROR_STATUS = {
   no_vehicle: 409,
   vehicle_in_use: 409,
   not_on_shift: 409,
+  not_vetted: 409,
+  end_shift_first: 409,
+  car_not_free: 409,
+  driver_changed: 409,
 
   already_added: 409,
   phone_is_rider: 409,

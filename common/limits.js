@@ -16,6 +16,8 @@ export const SHORTEST_TRIP_METRES = 100;
 export const FARTHEST_FROM_ROAD_METRES = 300;
 
 export const DRIVER_SEARCH_MS = 3 * MINUTE;
+/** The search for a rider whose car was replaced with them aboard. */
+export const RESCUE_SEARCH_MS = 30 * MINUTE;
 export const DRIVER_ANSWER_MS = MINUTE;
 /** How long after its drop-off a car is expected to be free. */
 export const PAYING_MS = MINUTE;

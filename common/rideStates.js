@@ -10,6 +10,7 @@ const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
 export const RIDE_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'no_driver'];
 
 const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
+const UNDER_WAY_STATUSES = ['en_route', 'arrived', 'in_progress'];
 
 /**
  * Everything that can happen to a booked ride: who may take each step, and from which states.
@@ -18,9 +19,18 @@ const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
 export const RIDE_STEPS = {
   await_car: { by: { system: ['requested'] } },
   stop_awaiting: { by: { system: ['requested'] } },
-  assign: { to: 'assigned', stamp: 'assignedAt', by: { system: ['requested'] } },
+  assign: {
+    to: 'assigned',
+    stamp: 'assignedAt',
+    by: { system: ['requested'], ops: ['requested'] },
+  },
   release: { to: 'requested', by: { driver: ['assigned'], system: ['assigned'] } },
   give_up: { to: 'no_driver', by: { driver: ['assigned'], system: ['requested', 'assigned'] } },
+  replace_car: {
+    to: 'requested',
+    by: { driver: UNDER_WAY_STATUSES, ops: ['assigned', ...UNDER_WAY_STATUSES] },
+  },
+  book_again: { by: { ops: ['no_driver'] } },
   accept: { to: 'en_route', stamp: 'acceptedAt', by: { driver: ['assigned'] } },
   arrive: { to: 'arrived', stamp: 'arrivedAt', by: { driver: ['en_route'] } },
   start: { to: 'in_progress', stamp: 'startedAt', by: { driver: ['arrived'] } },
@@ -54,7 +64,11 @@ export const TRIP_STEPS = Object.fromEntries(
 
 export const NO_SHOW_REASON = 'rider_no_show';
 export const CAR_PROBLEM_REASON = 'car_problem';
-export const DRIVER_GONE_REASON = 'driver_unavailable';
+export const UNSAFE_REASON = 'felt_unsafe';
+/** Why a driver lost a ride that ops gave to another car. */
+export const REPLACED_REASON = 'replaced';
+// Only rides cancelled under 1.0.0 have this one.
+const DRIVER_GONE_REASON = 'driver_unavailable';
 
 /** The reasons that a driver chooses from. */
 export const DRIVER_CANCEL_REASONS = [
@@ -63,7 +77,7 @@ export const DRIVER_CANCEL_REASONS = [
   'cannot_reach_pickup',
   'too_many_passengers',
   CAR_PROBLEM_REASON,
-  'felt_unsafe',
+  UNSAFE_REASON,
 ];
 
 /** A `cancelReason` is either a code, which has words in every language, or text that someone typed. */

@@ -1,6 +1,6 @@
 export const createBookingController = ({ bookings, quotes, rideReader, pickupTimes }) => ({
   async showNearestCar(req, res) {
-    res.json({ pickupSeconds: await pickupTimes.estimate(req.input) });
+    res.json({ pickupSeconds: await pickupTimes.estimate(req.user.id, req.input) });
   },
 
   async quote(req, res) {

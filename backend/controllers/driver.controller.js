@@ -9,6 +9,8 @@ export function createDriverController({ drivers }) {
     create: createAndShow(drivers.create),
     update: changeAndShow(drivers.update),
     setPhoto: changeAndShow(drivers.setPhoto),
+    setPaused: changeAndShow(drivers.setPaused),
+    moveToCar: changeAndShow(drivers.moveToCar),
     endShift: changeAndShow(drivers.endShift),
     deactivate: changeAndShow(drivers.deactivate),
     reactivate: changeAndShow(drivers.reactivate),

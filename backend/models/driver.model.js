@@ -20,6 +20,7 @@ export function defineDriver({ sequelize, sql }) {
     shiftEndedAt: DataTypes.DATE,
     shiftEndedBy: DataTypes.TEXT,
     pause: DataTypes.TEXT,
+    pausedByOps: DataTypes.BOOLEAN,
     lostRide: DataTypes.JSONB,
     lastWarning: DataTypes.TEXT,
     waitAt: DataTypes.JSONB,

@@ -16,11 +16,13 @@ import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
 import { defineReceiptLink } from './receiptLink.model.js';
+import { defineReplacedCar } from './replacedCar.model.js';
 import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
 import { defineRideNote } from './rideNote.model.js';
 import { defineSavedPlace } from './savedPlace.model.js';
 import { defineSentText } from './sentText.model.js';
+import { defineSeparatedPair } from './separatedPair.model.js';
 import { defineServiceArea } from './serviceArea.model.js';
 import { defineSession } from './session.model.js';
 import { defineSettings } from './settings.model.js';
@@ -49,11 +51,13 @@ export function defineModels(connection) {
     Rating: defineRating(connection),
     Receipt: defineReceipt(connection),
     ReceiptLink: defineReceiptLink(connection),
+    ReplacedCar: defineReplacedCar(connection),
     Ride: defineRide(connection),
     RideEvent: defineRideEvent(connection),
     RideNote: defineRideNote(connection),
     SavedPlace: defineSavedPlace(connection),
     SentText: defineSentText(connection),
+    SeparatedPair: defineSeparatedPair(connection),
     ServiceArea: defineServiceArea(connection),
     Session: defineSession(connection),
     Settings: defineSettings(connection),

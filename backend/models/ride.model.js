@@ -3,6 +3,8 @@ import { uuidKey } from './columns.js';
 import { rideDispatchQueries } from './queries/rideDispatch.queries.js';
 import { rideReadingQueries } from './queries/rideReading.queries.js';
 import { rideSearchQueries } from './queries/rideSearch.queries.js';
+import { tripQueries } from './queries/trip.queries.js';
+import { unservedRideQueries } from './queries/unservedRide.queries.js';
 
 export function defineRide({ sequelize, sql }) {
   const Ride = sequelize.define('Ride', {
@@ -39,6 +41,14 @@ export function defineRide({ sequelize, sql }) {
     etaRoutedAt: DataTypes.DATE,
     approachGeometry: DataTypes.TEXT,
     acceptedOdometerMetres: DataTypes.DOUBLE,
+    rescuePickup: DataTypes.JSONB,
+    rescueGeometry: DataTypes.TEXT,
+    rescueMetres: DataTypes.INTEGER,
+    rescueSeconds: DataTypes.INTEGER,
+    firstPromisedAt: DataTypes.DATE,
+    firstArrivedAt: DataTypes.DATE,
+    firstStartedAt: DataTypes.DATE,
+    rebookedRideId: DataTypes.UUID,
   });
 
   return Object.assign(
@@ -46,5 +56,7 @@ export function defineRide({ sequelize, sql }) {
     rideReadingQueries(sql),
     rideDispatchQueries(sql),
     rideSearchQueries(sql),
+    tripQueries(sql),
+    unservedRideQueries(sql),
   );
 }

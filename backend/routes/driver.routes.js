@@ -53,8 +53,12 @@ const details = Joi.object({
 
 const newDriver = details.fork(['phone', 'fullName'], (field) => field.required());
 
+const pause = { paused: Joi.boolean().required() };
+const car = { vehicleId: id.required() };
+
 export function addDriverRoutes(router, allow, drivers) {
   const managers = allow.ops('manage');
+  const desk = allow.ops('dispatch');
 
   router.get('/photos/:id', allow.anyone, validateById(), drivers.showPhoto);
   router.get('/ops/drivers', allow.ops('read'), validate({ query: filters }), drivers.list);
@@ -63,12 +67,9 @@ export function addDriverRoutes(router, allow, drivers) {
   router.patch('/ops/drivers/:id', managers, validateById(details), drivers.update);
   router.post('/ops/drivers/:id/photo', managers, validateById(), upload, drivers.setPhoto);
   router.delete('/ops/drivers/:id/photo', managers, validateById(), drivers.setPhoto);
-  router.post(
-    '/ops/drivers/:id/end-shift',
-    allow.ops('dispatch'),
-    validateById(),
-    drivers.endShift,
-  );
+  router.put('/ops/drivers/:id/pause', desk, validateById(pause), drivers.setPaused);
+  router.put('/ops/drivers/:id/car', desk, validateById(car), drivers.moveToCar);
+  router.post('/ops/drivers/:id/end-shift', desk, validateById(), drivers.endShift);
   router.post(
     '/ops/drivers/:id/deactivate',
     managers,

@@ -5,6 +5,7 @@ import { createBookingController } from '../controllers/booking.controller.js';
 import { createCallerController } from '../controllers/caller.controller.js';
 import { createCompanyController } from '../controllers/company.controller.js';
 import { createDayCloseController } from '../controllers/dayClose.controller.js';
+import { createDispatchController } from '../controllers/dispatch.controller.js';
 import { createDriverController } from '../controllers/driver.controller.js';
 import { createFeedbackController } from '../controllers/feedback.controller.js';
 import { createMapController } from '../controllers/map.controller.js';
@@ -26,6 +27,7 @@ import { addBookingRoutes } from './booking.routes.js';
 import { addCallerRoutes } from './caller.routes.js';
 import { addCompanyRoutes } from './company.routes.js';
 import { addDayCloseRoutes } from './dayClose.routes.js';
+import { addDispatchRoutes } from './dispatch.routes.js';
 import { addDriverRoutes } from './driver.routes.js';
 import { addFeedbackRoutes } from './feedback.routes.js';
 import { addMapRoutes } from './map.routes.js';
@@ -52,6 +54,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     auth,
     bookings,
     callers,
+    carReplacements,
     companySettings,
     dayClose,
     deletionByCode,
@@ -68,12 +71,14 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     places,
     pushes,
     quotes,
+    rebookings,
     receipts,
     rideLinks,
     rideNotes,
     rideReader,
     rideSearch,
     rideSteps,
+    separations,
     sessions,
     shares,
     shifts,
@@ -90,7 +95,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     createBookingController({ bookings, quotes, rideReader, pickupTimes }),
   );
   addPlaceRoutes(app, allow, createPlaceController({ places }));
-  addRideRoutes(app, allow, createRideController({ assignments, rideReader, rideSteps }));
+  addRideRoutes(
+    app,
+    allow,
+    createRideController({ assignments, carReplacements, rideReader, rideSteps }),
+  );
   addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));
   addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideNotes, rideReader }));
   addShareRoutes(app, allow, createShareController({ shares }));
@@ -99,6 +108,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addReportRoutes(app, allow, createReportController({ alerts, figures, live }));
   addCallerRoutes(app, allow, createCallerController({ bookings, callers, quotes, rideReader }));
   addRideSearchRoutes(app, allow, createRideSearchController({ rideSearch }));
+  addDispatchRoutes(
+    app,
+    allow,
+    createDispatchController({ carReplacements, rebookings, rideReader, separations }),
+  );
   addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
   addDriverRoutes(app, allow, createDriverController({ drivers }));
   addVehicleRoutes(app, allow, createVehicleController({ vehicles }));

@@ -31,7 +31,13 @@ export function addRideRoutes(router, allow, rides) {
   router.get('/rides', travellers, validate({ query: page }), rides.list);
   router.get('/rides/current', travellers, rides.showCurrent);
   router.get('/rides/:id', readers, validateById(), rides.show);
-  router.post('/rides/:id/cancel', cancellers, validateCommand(cancellation), rides.cancel);
+  router.post(
+    '/rides/:id/cancel',
+    cancellers,
+    validateCommand(cancellation),
+    rides.reportCarProblem,
+    rides.cancel,
+  );
   router.put('/rides/:id/pickup-note', riders, validateCommand(note), rides.editNote);
   router.post('/rides/:id/decline', drivers, validateCommand(), rides.decline);
   router.post('/rides/:id/status', drivers, validateCommand(step), rides.advance);

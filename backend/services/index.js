@@ -10,18 +10,23 @@ import { createBookingService } from './booking/booking.service.js';
 import { createCallerService } from './booking/caller.service.js';
 import { createPlaceService } from './booking/place.service.js';
 import { createQuoteService } from './booking/quote.service.js';
+import { createRebookingService } from './booking/rebooking.service.js';
 import { createAreaService } from './company/area.service.js';
 import { createCompanySettingsService } from './company/companySettings.service.js';
 import { createOpsLogService } from './company/opsLog.service.js';
 import { createAssignmentService } from './dispatch/assignment.service.js';
+import { createCarChoiceService } from './dispatch/carChoice.service.js';
+import { createCarReplacementService } from './dispatch/carReplacement.service.js';
 import { createDemandService } from './dispatch/demand.service.js';
 import { createDispatchService } from './dispatch/dispatch.service.js';
 import { createPickupTimeService } from './dispatch/pickupTime.service.js';
 import { createPlanningLease } from './dispatch/planningLease.js';
 import { createRoadService } from './dispatch/road.service.js';
+import { createSeparationService } from './dispatch/separation.service.js';
 import { createWaitingPlaceService } from './dispatch/waitingPlace.service.js';
 import { createCarUseService } from './fleet/carUse.service.js';
 import { createCarWarningService } from './fleet/carWarning.service.js';
+import { createDeactivationService } from './fleet/deactivation.service.js';
 import { createDriverService } from './fleet/driver.service.js';
 import { createDriverPhoneService } from './fleet/driverPhone.service.js';
 import { createShiftService } from './fleet/shift.service.js';
@@ -40,6 +45,7 @@ import { createAlertService } from './reports/alert.service.js';
 import { createFigureService } from './reports/figure.service.js';
 import { createHealthService } from './reports/health.service.js';
 import { createLiveService } from './reports/live.service.js';
+import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
 import { createRideNoteService } from './rides/rideNote.service.js';
@@ -89,11 +95,13 @@ export function createServices({
   });
   const carUse = createCarUseService({ db, bus, clock });
   const chargeQuestions = createChargeQuestionService({ db, bus });
+  const separations = createSeparationService({ db, bus, clock, opsLog });
   const rideSteps = createRideStepService({
     db,
     clock,
     chargeQuestions,
     carUse,
+    separations,
     withLockedRide,
     moveRide,
   });
@@ -106,6 +114,7 @@ export function createServices({
     clock,
     opsLog,
     rideNotes,
+    separations,
     withLockedRide,
     moveRide,
   });
@@ -124,6 +133,15 @@ export function createServices({
     roads,
     assignments,
   });
+  const carChoices = createCarChoiceService({ db, clock, geocoder, roads });
+  const carReplacements = createCarReplacementService({
+    db,
+    clock,
+    assignments,
+    carChoices,
+    carUse,
+    withLockedRide,
+  });
   const pickupTimes = createPickupTimeService({ db, clock, roads });
   const demand = createDemandService({ db, clock, geocoder, routeEngine, areas });
   const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
@@ -133,6 +151,7 @@ export function createServices({
   const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
   const bookings = createBookingService({ db, bus, clock, quotes });
   const callers = createCallerService({ db, clock });
+  const rebookings = createRebookingService({ db, quotes, bookings, withLockedRide, moveRide });
 
   // Money
   const receipts = createReceiptService({ db, companySettings, rideReader });
@@ -151,18 +170,20 @@ export function createServices({
   const shifts = createShiftService({ db, bus, clock, assignments, carUse });
   const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
   const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
-  const drivers = createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts });
+  const deactivations = createDeactivationService({ db, bus, clock, background, sessions, shifts });
+  const drivers = createDriverService({ db, bus, clock, opsLog, staff, shifts, deactivations });
   const carWarnings = createCarWarningService({ db, bus, clock, notifier });
 
   // Closing accounts
-  const accounts = createAccountService({ db, clock, sessions, shifts });
+  const accounts = createAccountService({ db, clock, sessions });
   const deletionByCode = createDeletionByCodeService({ db, accounts, signInCodes });
   const erasure = createErasureService({ db, clock });
   const deletions = createDeletionService({ db, clock, opsLog, erasure });
 
   // Reports
   const live = createLiveService({ db, clock });
-  const alerts = createAlertService({ db, clock });
+  const unservedAlerts = createUnservedAlertService({ db });
+  const alerts = createAlertService({ db, clock, unservedAlerts });
   const figures = createFigureService({ db, clock, companySettings });
   const health = createHealthService({ db, bus, routeEngine });
 
@@ -174,9 +195,11 @@ export function createServices({
     auth,
     bookings,
     callers,
+    carReplacements,
     carWarnings,
     companySettings,
     dayClose,
+    deactivations,
     deletionByCode,
     deletions,
     demand,
@@ -196,6 +219,7 @@ export function createServices({
     planningLease,
     pushes,
     quotes,
+    rebookings,
     receipts,
     rideLinks,
     rideNotes,
@@ -203,6 +227,7 @@ export function createServices({
     rideSearch,
     rideSteps,
     roads,
+    separations,
     sessions,
     shares,
     shifts,

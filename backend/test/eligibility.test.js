@@ -193,6 +193,7 @@ describe('a car out of service', () => {
     await driver.driveTo('en_route');
     const cancel = () => settled(driver.post(`/rides/${rideId}/cancel`, { reason: 'car_problem' }));
     await cancel();
+    await ok((await world.addOps()).post(`/rides/${rideId}/cancel`, { reason: 'No other car' }));
 
     const next = await book();
     expect([next.status, await pickupSecondsFor(2000)]).toEqual(['requested', null]);
@@ -312,7 +313,7 @@ describe('a doubtful fix', () => {
     await report(driver, -3000, { accuracy: 1500 });
     expect([(await book()).status, await alerts()]).toEqual(['requested', []]);
     await report(driver, -3000, { accuracy: 1500, after: 2 * MINUTE });
-    expect(await alerts()).toMatchObject([{ kind: 'unsure_position' }]);
+    expect(await alerts()).toMatchObject([{ kind: 'rider_waiting' }, { kind: 'unsure_position' }]);
 
     await report(driver, -3000, { accuracy: 12.5 });
     expect([(await driver.ride()).status, await alerts()]).toEqual(['assigned', []]);

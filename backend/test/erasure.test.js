@@ -111,6 +111,7 @@ test.each([
   const totals = await dayTotals();
   expect(await tracesAmong(secrets)).toEqual(secrets);
 
+  await ok(driver.put('/driver/shift', { onShift: false }));
   await ok(driver.delete('/me'));
   await world.advance(HOUR);
   expect((await world.stranger.get(paid.driver.photoUrl)).status).toBe(200);

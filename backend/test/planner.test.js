@@ -25,7 +25,8 @@ const anyFleet = fc.record({
     {
       pickup: fc.record(position),
       deadlineAt: moment(-5, 180),
-      lostDriverId: fc.option(fc.nat(3)),
+      barredDriverIds: fc.array(fc.nat(3), { maxLength: 2 }),
+      isStranded: fc.boolean(),
     },
     8,
   ).map((rides) => rides.map((ride) => ({ ...ride, ...TRIP }))),
@@ -50,7 +51,7 @@ function holdsForEveryRide(check) {
     const leftIdle = cars.filter((car) => !car.freeAt && matches.every((m) => m.car !== car));
     for (const ride of rides) {
       const drives = leftIdle
-        .filter(({ driverId }) => driverId !== ride.lostDriverId)
+        .filter(({ driverId }) => !ride.barredDriverIds.includes(driverId))
         .map((car) => driveOf(car, ride.pickup)?.seconds ?? Infinity);
       check({ match: matches.find((m) => m.ride === ride), idleSeconds: Math.min(...drives) });
     }
@@ -67,11 +68,11 @@ describe('in every plan', () => {
     fc.assert(property, SEARCH);
   });
 
-  test('the car can get there, and is not the one that lost the ride', () =>
+  test('the car can get there, and is not barred from the ride', () =>
     holdsForEveryRide(({ match }) => {
       if (!match) return;
       expect(driveOf(match.car, match.ride.pickup)).not.toBeNull();
-      expect(match.car.driverId).not.toBe(match.ride.lostDriverId);
+      expect(match.ride.barredDriverIds).not.toContain(match.car.driverId);
     }));
 
   test('no car left idle is nearer, and no ride goes without while one is left idle', () =>

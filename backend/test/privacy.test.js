@@ -4,7 +4,7 @@ import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 const WORK_PHONE = '+5978550000';
 const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff
   createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt`;
-const WHOLE = `${SUMMARY} routeGeometry approachGeometry pickupNote statusAt deadlineAt`;
+const WHOLE = `${SUMMARY} routeGeometry approachGeometry rescuePickup pickupNote statusAt deadlineAt`;
 const FOR_RIDER = 'rating car workPhone awaitsFinishingCar reassigned shared';
 const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion';
 
@@ -26,7 +26,7 @@ test('each role gets exactly its own fields of a ride', async () => {
   const ops = await world.addOps();
   expectKeys(await rider.ride(), `${WHOLE} ${FOR_RIDER}`);
   expectKeys(await driver.ride(), `${WHOLE} ${FOR_DRIVER}`);
-  expectKeys(await ops.ride(ride.id), `${WHOLE} ${FOR_RIDER} ${FOR_DRIVER}`);
+  expectKeys(await ops.ride(ride.id), `${WHOLE} ${FOR_RIDER} ${FOR_DRIVER} rebookedRideId`);
   expectKeys((await ok(rider.get('/rides'))).rides[0], `${SUMMARY} rating`);
   expectKeys((await ok(driver.get('/rides'))).rides[0], `${SUMMARY} payment`);
   expectKeys((await ok(rider.get('/me'))).user, 'id phone firstName role language createdAt');

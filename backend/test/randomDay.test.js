@@ -33,7 +33,11 @@ const ACTIONS = {
   anyStep: [2, ({ driver, dice }) => step(driver, choose(Object.keys(TRIP_STEPS), dice))],
   pay: [2, ({ driver }) => pay(driver)],
   decline: [3, ({ driver }) => onLatestRide(driver, 'decline')],
-  driverCancels: [1, ({ driver }) => cancel(driver)],
+  driverCancels: [
+    1,
+    ({ driver, dice }) =>
+      onLatestRide(driver, 'cancel', () => ({ reason: choose(['Rain', 'felt_unsafe'], dice) })),
+  ],
   report: [3, ({ driver }) => driver.post('/driver/location', TORARICA)],
   startShift: [4, ({ driver }) => driver.put('/driver/shift', { onShift: true, ...TORARICA })],
   endShift: [2, ({ driver }) => driver.put('/driver/shift', { onShift: false })],
@@ -43,6 +47,27 @@ const ACTIONS = {
       driver.patch('/driver/shift', { pause: choose([null, null, 'break'], dice) }),
   ],
   opsCancel: [1, ({ rider, ops }) => cancel(rider, ops)],
+  carBreaksDown: [
+    1,
+    ({ driver }) => onLatestRide(driver, 'cancel', () => ({ reason: 'car_problem' })),
+  ],
+  carIsRepaired: [
+    3,
+    ({ driver, ops }) =>
+      ops.put(`/ops/vehicles/${driver.vehicle.id}/service`, { outOfService: false }),
+  ],
+  opsSendCar: [
+    3,
+    async ({ rider, drivers, ops, dice }) => {
+      const [ride] = (await rider.get('/rides')).body.rides;
+      const driverId = choose([...drivers, null], dice)?.id;
+      return ride && ops.post(`/ops/rides/${ride.id}/assign`, { driverId });
+    },
+  ],
+  opsPause: [
+    1,
+    ({ driver, ops, dice }) => ops.put(`/ops/drivers/${driver.id}/pause`, { paused: dice < 3 }),
+  ],
   opsRecordSlip: [1, ({ driver, ops }) => pay(driver, ops)],
   timePasses: [3, ({ world, dice }) => world.advance(choose([20, 61, 95, 181], dice) * SECOND)],
 };
@@ -69,9 +94,10 @@ async function expectNothingOverdue(world) {
     'SELECT r.id FROM rides r JOIN drivers d ON d.user_id = r.driver_id WHERE r.is_open AND NOT d.on_shift',
   );
   const freeCars = await world.db.Driver.findFree(world.clock.now());
-  const leftWaiting = (
-    await world.db.Ride.findAll({ where: { status: 'requested', awaitedDriverId: null } })
-  ).filter((ride) => freeCars.some(({ driverId }) => driverId !== ride.lostDriverId));
+  const leftWaiting = (await world.db.planning.findWaitingRides(PEOPLE_PER_ROLE)).filter(
+    ({ awaitedDriverId, barredDriverIds }) =>
+      !awaitedDriverId && freeCars.some(({ driverId }) => !barredDriverIds.includes(driverId)),
+  );
   expect({ overdue, offShiftOnRide, leftWaiting }).toEqual({
     overdue: [],
     offShiftOnRide: [],
@@ -90,7 +116,7 @@ async function playDay(world, day) {
   for (const actions of day) {
     await Promise.all(
       actions.map(({ name, who, dice }) =>
-        ACTIONS[name][1]({ world, ops, rider: riders[who], driver: drivers[who], dice }),
+        ACTIONS[name][1]({ world, ops, drivers, rider: riders[who], driver: drivers[who], dice }),
       ),
     );
     if (actions.some(({ name }) => name === 'timePasses')) await expectNothingOverdue(world);

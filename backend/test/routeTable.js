@@ -7,6 +7,7 @@ const OPS = 'manager dispatcher bookkeeper';
 const SIGNED_IN = `rider driver ${OPS}`;
 const ANYONE = `stranger ${SIGNED_IN}`;
 
+const NO_ONES_ID = '00000000-0000-4000-8000-000000000000';
 const point = { lat: TORARICA.lat, lng: TORARICA.lng };
 const login = { phone: '7412345', code: '123456', language: 'nl' };
 const days = { from: '2027-01-01', to: '2027-01-02' };
@@ -65,7 +66,7 @@ const ROUTES = {
   'DELETE /me/places/:id': ['rider'],
   'GET /cars/nearest': ['rider', point],
   'POST /quotes': ['rider', { pickup: TORARICA, dropoff: HERMITAGE_MALL }],
-  'POST /rides': ['rider', { quoteId: '00000000-0000-4000-8000-000000000000', pickupNote: 'Gate' }],
+  'POST /rides': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
   'POST /rides/:id/rating': ['rider', { stars: 4, feedback: 'Fine' }],
   'PUT /rides/:id/pickup-note': ['rider', { pickupNote: 'Gate' }],
   'POST /rides/:id/share': ['rider'],
@@ -109,10 +110,16 @@ const ROUTES = {
   ],
   'GET /ops/rides/:id': [OPS],
   'POST /ops/rides/:id/notes': [DESK, { text: 'Lost phone' }],
+  'GET /ops/rides/:id/cars': [DESK],
+  'POST /ops/rides/:id/assign': [DESK, { driverId: null }],
+  'POST /ops/rides/:id/book-again': [DESK],
+  'PUT /ops/rides/:id/kept-apart': [DESK, { keptApart: true }],
   'GET /ops/feedback': [DESK, { ...days, stars: 1, handled: false, driverId: '', cursor: '' }],
   'PATCH /ops/feedback/:id': [DESK, { handled: true, note: 'Called' }],
   'GET /ops/drivers': [OPS, list],
   'GET /ops/drivers/:id': [OPS],
+  'PUT /ops/drivers/:id/pause': [DESK, { paused: false }],
+  'PUT /ops/drivers/:id/car': [DESK, { vehicleId: NO_ONES_ID }],
   'POST /ops/drivers/:id/end-shift': [DESK],
   'POST /ops/drivers': ['manager', driver],
   'PATCH /ops/drivers/:id': ['manager', driver],

@@ -1,5 +1,5 @@
 import { may } from '@tyari/common/access.js';
-import { isDriven } from '@tyari/common/rideStates.js';
+import { isDriven, isOpen } from '@tyari/common/rideStates.js';
 
 // Every reply that holds a ride is built here, from a row of models/queries/rideReading.queries.js.
 // A field reaches a rider, a driver or the holder of a link only if it is listed for them below.
@@ -51,6 +51,12 @@ function carOf(row) {
   };
 }
 
+/** Until it ends, a ride whose car was replaced with the rider aboard shows the trip that is left. */
+const tripOf = (row) =>
+  row.rescuePickup && isOpen(row.status)
+    ? { pickup: row.rescuePickup, routeGeometry: row.rescueGeometry }
+    : { pickup: row.pickup, routeGeometry: row.routeGeometry };
+
 const SUMMARY_FIELDS_FOR = {
   rider: (row) => ({ rating: ratingOf(row) }),
   driver: (row) => ({ payment: paymentOf(row) }),
@@ -70,7 +76,7 @@ const DETAILS_FOR = {
     approachGeometry: row.approachGeometry,
     workPhone: isDriven(row.status) ? row.workPhone : null,
     awaitsFinishingCar: row.status === 'requested' && row.awaitedDriverId !== null,
-    reassigned: row.lostDriverId !== null,
+    reassigned: row.reassigned,
     shared: row.shared,
   }),
   driver: (row) => ({
@@ -83,10 +89,13 @@ const DETAILS_FOR = {
     ...DETAILS_FOR.rider(row),
     ...DETAILS_FOR.driver(row),
     rider: { firstName: row.riderName, phone: row.riderPhone },
+    rebookedRideId: row.rebookedRideId,
   }),
   books: (row) => ({
     rider: { firstName: row.riderName },
     cardDeclinedAt: row.cardDeclinedAt,
+    pickup: nameOf(row.pickup),
+    rescuePickup: nameOf(row.rescuePickup),
     routeGeometry: null,
     pickupNote: null,
   }),
@@ -108,7 +117,7 @@ export const rideSummaryView = (row, audience) => ({
   createdAt: row.createdAt,
   assignedAt: row.assignedAt,
   arrivedAt: row.arrivedAt,
-  startedAt: row.startedAt,
+  startedAt: row.startedAt && (row.firstStartedAt ?? row.startedAt),
   endedAt: row.endedAt,
   cancelledBy: row.cancelledBy,
   cancelReason: row.cancelCode ?? row.cancelNote,
@@ -120,20 +129,28 @@ export const rideSummaryView = (row, audience) => ({
 
 export const rideView = (row, audience) => ({
   ...rideSummaryView(row, audience),
-  routeGeometry: row.routeGeometry,
+  ...tripOf(row),
+  rescuePickup: row.rescuePickup,
   pickupNote: row.pickupNote,
   statusAt: row.statusAt,
   deadlineAt: row.deadlineAt,
   ...DETAILS_FOR[audience](row),
 });
 
+/** All that a driver still gets of a ride: the event that took it from them. */
+export const lostRideView = ({ rideId, status, version }) => ({
+  id: rideId,
+  status,
+  version,
+  driverId: null,
+});
+
 /** What anyone who holds a "Share trip" link sees: no ids, fare or phone numbers. */
 export const sharedTripView = (row) => ({
   status: row.status,
   riderFirstName: row.riderName,
-  pickup: row.pickup,
+  ...tripOf(row),
   dropoff: row.dropoff,
-  routeGeometry: row.routeGeometry,
   approachGeometry: row.approachGeometry,
   driver: driverOf(row),
   vehicle: row.vehicle,

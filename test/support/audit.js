@@ -22,10 +22,20 @@ const BREACHES = {
   "a ride's log does not lead to its state": `
     SELECT r.id FROM rides r LEFT JOIN ride_events e ON e.ride_id = r.id GROUP BY r.id
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
-  'a step was taken twice': `
+  'a step was taken twice for one driver': `
     SELECT ride_id, step FROM ride_events WHERE step NOT IN ('await_car', 'stop_awaiting')
-    GROUP BY ride_id, step
-    HAVING count(*) > CASE step WHEN 'assign' THEN 2 ELSE 1 END`,
+    GROUP BY ride_id, step, driver_id HAVING count(*) > 1`,
+  'a ride was reassigned twice in one search': `
+    SELECT r.id FROM rides r JOIN ride_events e ON e.ride_id = r.id
+    WHERE r.first_started_at IS NULL GROUP BY r.id
+    HAVING count(*) FILTER (WHERE step = 'release') > 1 + count(*) FILTER (WHERE step = 'replace_car')`,
+  'a replaced driver changed the ride afterwards': `
+    SELECT e.ride_id, e.step FROM ride_events gone JOIN ride_events e USING (ride_id)
+    WHERE gone.step = 'replace_car' AND e.version > gone.version
+      AND gone.driver_id IN (e.actor_id, e.driver_id)`,
+  "a payment is not that of the ride's last driver": `
+    SELECT r.id FROM payments p JOIN rides r ON r.id = p.ride_id
+    WHERE p.confirmed_by_driver_id IS DISTINCT FROM r.driver_id`,
   'a ride left a final state': `
     SELECT e.ride_id FROM ride_events e JOIN rides r ON r.id = e.ride_id
     WHERE e.status IN ('completed', 'cancelled', 'no_driver') AND r.status <> e.status`,

@@ -17,8 +17,8 @@ export async function addCrowd(database, role, count) {
        INSERT INTO vehicles (id, model, plate, colour)
        SELECT id, 'BYD Dolphin', 'PE ' || n, 'White' FROM crowd WHERE $3 = 'driver'
      ), new_drivers AS (
-       INSERT INTO drivers (user_id, full_name, vehicle_id)
-       SELECT id, 'Driver ' || n, id FROM crowd WHERE $3 = 'driver'
+       INSERT INTO drivers (user_id, full_name, vehicle_id, vetted_on, trained_on)
+       SELECT id, 'Driver ' || n, id, current_date, current_date FROM crowd WHERE $3 = 'driver'
      )
      INSERT INTO sessions (token_hash, user_id, expires_at)
      SELECT token_hash, id, now() + interval '1 year' FROM crowd`,

@@ -69,7 +69,14 @@ export function createPeople({ url, db, services, clock, settle }) {
       colour: 'White',
       ...car,
     });
-    await db.Driver.create({ userId: driver.id, fullName, vehicleId: vehicle.id, ...record });
+    await db.Driver.create({
+      userId: driver.id,
+      fullName,
+      vehicleId: vehicle.id,
+      vettedOn: '2026-01-05',
+      trainedOn: '2026-01-19',
+      ...record,
+    });
 
     async function startShift() {
       await ok(driver.put('/driver/shift', { onShift: true, ...at }));

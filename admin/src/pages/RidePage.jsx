@@ -3,6 +3,7 @@ import { useLocation, useNavigate } from 'react-router-dom';
 import { Card } from '../components/common/Card.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { CarChangeNotices } from '../components/rides/CarChangeNotices.jsx';
 import { FeedbackCard } from '../components/rides/FeedbackCard.jsx';
 import { NotesCard } from '../components/rides/NotesCard.jsx';
 import { PaymentCard } from '../components/rides/PaymentCard.jsx';
@@ -58,12 +59,18 @@ export default function RidePage() {
       actions={ride && mayAct && <RideActions ride={ride} />}
     >
       <Loaded query={query}>
-        {({ events, driverPhone, feedback, notes }) => (
+        {({ events, driverPhone, feedback, notes, replacedCars, keptApart }) => (
           <>
             <MoneyTrouble ride={ride} />
+            <CarChangeNotices ride={ride} replacedCars={replacedCars} />
             <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
               <div className="grid gap-4 sm:max-lg:grid-cols-2 lg:order-last">
-                <PeopleCard ride={ride} driverPhone={driverPhone} />
+                <PeopleCard
+                  ride={ride}
+                  driverPhone={driverPhone}
+                  replacedCars={replacedCars}
+                  keptApart={keptApart}
+                />
                 <PaymentCard ride={ride} />
               </div>
               <div className="grid gap-4">

@@ -46,7 +46,7 @@ export const withHandover = ({ roster, ...car }, now) => ({
 /** All that can keep rides from a car whose driver is ready for them. */
 export const CONDITION_COLUMNS = `
   ${BATTERY_COLUMNS}, ${ELIGIBILITY_COLUMNS}, v.out_of_service AS "outOfService",
-  d.off_road AS "offRoad", d.doubted_since AS "doubtedSince"`;
+  d.off_road AS "offRoad", d.doubted_since AS "doubtedSince", d.paused_by_ops AS "pausedByOps"`;
 
 const CONDITION = `
   SELECT ${CONDITION_COLUMNS} FROM drivers d LEFT JOIN vehicles v ON v.id = d.vehicle_id

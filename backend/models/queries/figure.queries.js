@@ -7,11 +7,15 @@ const median = (sql) => `percentile_cont(0.5) WITHIN GROUP (ORDER BY ${sql})`;
 
 const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at < $until';
 
+// A rider who changed cars on the way waited for the first.
+const ARRIVED_AT = 'coalesce(first_arrived_at, arrived_at)';
+const PROMISED_AT = `coalesce(first_promised_at, assigned_at + promised_pickup_seconds * interval '1 s')`;
+
 // Both run from the booking. The promise is the ETA that the rider saw when a driver was assigned.
 const WAITS = `
-  ${median(secondsBetween('created_at', 'arrived_at'))}::int AS "waitSeconds",
-  ${median(`${secondsBetween('created_at', 'assigned_at')} + promised_pickup_seconds`)}
-    FILTER (WHERE arrived_at IS NOT NULL)::int AS "promisedSeconds"`;
+  ${median(secondsBetween('created_at', ARRIVED_AT))}::int AS "waitSeconds",
+  ${median(secondsBetween('created_at', PROMISED_AT))}
+    FILTER (WHERE ${ARRIVED_AT} IS NOT NULL)::int AS "promisedSeconds"`;
 
 // In both, the row with a null hour is the whole day.
 const RIDES_BY_HOUR = `

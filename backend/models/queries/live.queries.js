@@ -1,4 +1,5 @@
 import { BATTERY_COLUMNS, CONDITION_COLUMNS, withHandover } from './carCondition.queries.js';
+import { PICKUP, TRIP_SECONDS } from './trip.queries.js';
 
 const MOST_ALERTS_OF_A_KIND = 25;
 
@@ -14,7 +15,7 @@ const POSITIONS = `
 
 const OPEN_RIDES = `
   SELECT r.id, r.version, r.status, r.driver_id AS "driverId", r.arrived_at AS "arrivedAt",
-         (SELECT pickup FROM quotes WHERE id = r.quote_id),
+         (SELECT ${PICKUP} FROM quotes q WHERE q.id = r.quote_id) AS pickup,
          (SELECT json_build_object('firstName', first_name) FROM users WHERE id = r.rider_id) AS rider
   FROM rides r WHERE r.is_open`;
 
@@ -27,7 +28,7 @@ const DRIVEN_RIDES = `
          r.card_declined_at AS "cardDeclinedAt",
          CASE r.status
            WHEN 'en_route' THEN r.promised_pickup_seconds
-           WHEN 'in_progress' THEN (SELECT trip_seconds FROM quotes WHERE id = r.quote_id)
+           WHEN 'in_progress' THEN (SELECT ${TRIP_SECONDS} FROM quotes q WHERE q.id = r.quote_id)
          END AS "driveSeconds"
   FROM rides r JOIN drivers d ON d.user_id = r.driver_id
   WHERE r.is_open`;

@@ -1,16 +1,16 @@
 import { DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
 import { later } from '../../utils/clock.js';
-import { TRIP_COLUMNS } from '../quote.model.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
 import { IS_AVAILABLE } from './position.queries.js';
+import { TRIP_COLUMNS } from './trip.queries.js';
 
 const IS_WAITING = `deadline_at IS NOT NULL AND status = 'requested'`;
 
 const WAITING_RIDES = `
-  SELECT r.id, r.version, r.deadline_at AS "deadlineAt", r.lost_driver_id AS "lostDriverId",
-         r.awaited_driver_id AS "awaitedDriverId", q.pickup, ${TRIP_COLUMNS}
+  SELECT r.id, r.version, r.deadline_at AS "deadlineAt",
+         r.awaited_driver_id AS "awaitedDriverId", ${TRIP_COLUMNS}
   FROM rides r JOIN quotes q ON q.id = r.quote_id
-  WHERE ${IS_WAITING} ORDER BY r.deadline_at, r.serial LIMIT $most`;
+  WHERE ${IS_WAITING} ORDER BY "isStranded" DESC, r.deadline_at, r.serial LIMIT $most`;
 
 // Until the first ETA of a trip is routed, `eta_seconds` counts from its start.
 const DROP_OFF_AT = `CASE

@@ -7,7 +7,7 @@ export const IS_SILENT = `(d.last_seen_at < $now::timestamptz - interval '${DRIV
 /** A condition on `drivers d` and `vehicles v`: the car may be given a ride once it has none. */
 export const IS_AVAILABLE = `(
   d.on_shift AND d.pause IS NULL AND NOT ${IS_SILENT} AND d.doubted_since IS NULL
-  AND NOT v.out_of_service
+  AND NOT d.paused_by_ops AND NOT v.out_of_service
 )`;
 
 const FREE_CARS = `

@@ -1,4 +1,6 @@
+import { REPLACED_REASON } from '@tyari/common/rideStates.js';
 import { IS_SILENT } from './position.queries.js';
+import { PICKUP } from './trip.queries.js';
 
 // Holding the rider's row keeps a deletion from slipping in beside the booking.
 const BOOK = `
@@ -28,11 +30,14 @@ const ABANDONED = `
   SELECT r.id, r.version,
          CASE WHEN NOT d.on_shift THEN 'shift_ended'
               WHEN v.out_of_service THEN 'out_of_service'
+              WHEN apart IS NOT NULL THEN '${REPLACED_REASON}'
               WHEN r.deadline_at <= $now THEN 'unanswered'
               ELSE 'silent' END AS reason
   FROM rides r JOIN drivers d ON d.user_id = r.driver_id JOIN vehicles v ON v.id = r.vehicle_id
+  LEFT JOIN separated_pairs apart USING (rider_id, driver_id)
   WHERE r.is_open AND r.driver_id IS NOT NULL AND r.status = 'assigned'
-    AND (NOT d.on_shift OR v.out_of_service OR r.deadline_at <= $now OR ${IS_SILENT})`;
+    AND (NOT d.on_shift OR v.out_of_service OR apart IS NOT NULL
+         OR r.deadline_at <= $now OR ${IS_SILENT})`;
 
 const CAR_IS_COMING = `r.status IN ('assigned', 'en_route')`;
 
@@ -41,7 +46,7 @@ const CLAIM_ETA = `
   WHERE r.id = $rideId AND r.driver_id = $driverId AND q.id = r.quote_id
     AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $routedBefore
   RETURNING r.version, ${CAR_IS_COMING} AS "isApproach",
-            CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE q.pickup END AS target`;
+            CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE ${PICKUP} END AS target`;
 
 const SAVE_ETA = `
   UPDATE rides r SET eta_seconds = $seconds FROM drivers d
@@ -55,7 +60,7 @@ const CLAIM_FIRST_APPROACH = `
   WHERE r.id = $rideId AND r.driver_id = $driverId AND ${CAR_IS_COMING}
     AND r.approach_geometry IS NULL AND q.id = r.quote_id
     AND d.user_id = r.driver_id AND d.last_lat IS NOT NULL
-  RETURNING q.pickup, d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading`;
+  RETURNING ${PICKUP} AS pickup, d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading`;
 
 const SAVE_APPROACH = `
   UPDATE rides r SET approach_geometry = $geometry

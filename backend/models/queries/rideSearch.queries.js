@@ -35,20 +35,38 @@ const TERM_COLUMNS = {
 };
 
 const TERM_OF_KEYS = `
-  WITH holder AS (SELECT id FROM users WHERE phone = $phone AND deletion_requested_at IS NULL)
+  WITH holder AS (SELECT id FROM users WHERE phone = $phone AND deletion_requested_at IS NULL),
+       driver AS (SELECT user_id FROM drivers WHERE user_id IN (TABLE holder) OR work_phone = $phone)
   SELECT ARRAY(SELECT id FROM rides WHERE id = $rideId
-               UNION SELECT ride_id FROM receipts WHERE number = $receiptNumber) AS id,
+               UNION SELECT ride_id FROM receipts WHERE number = $receiptNumber
+               UNION SELECT ride_id FROM replaced_cars WHERE driver_id IN (TABLE driver)) AS id,
          ARRAY(SELECT id FROM holder WHERE $byRiderPhone) AS rider_id,
-         ARRAY(SELECT user_id FROM drivers
-               WHERE user_id IN (TABLE holder) OR work_phone = $phone) AS driver_id`;
+         ARRAY(TABLE driver) AS driver_id`;
 
 const TERMS_OF_WORDS = `
   SELECT ARRAY[pattern] AS words,
          ARRAY(SELECT pattern WHERE $byRiderPhone AND key ~ '^[0-9]') AS rider_phone,
-         ARRAY(SELECT d.user_id FROM drivers d JOIN users u ON u.id = d.user_id AND u.role = 'driver'
-               WHERE concat(search_key(d.full_name), u.phone, d.work_phone) LIKE pattern) AS driver_id,
-         ARRAY(SELECT id FROM vehicles WHERE lower(plate_key) LIKE pattern) AS vehicle_id
-  FROM unnest($words::text[]) word, search_key(word) key, concat('%', key, '%') pattern`;
+         fleet.driver_id, fleet.vehicle_id,
+         ARRAY(SELECT ride_id FROM replaced_cars c
+               WHERE c.driver_id = ANY (fleet.driver_id) OR c.vehicle_id = ANY (fleet.vehicle_id)
+                  OR c.plate_key LIKE pattern) AS id
+  FROM unnest($words::text[]) word, search_key(word) key, concat('%', key, '%') pattern,
+  LATERAL (
+    SELECT ARRAY(SELECT d.user_id FROM drivers d JOIN users u ON u.id = d.user_id AND u.role = 'driver'
+                 WHERE concat(search_key(d.full_name), u.phone, d.work_phone) LIKE pattern) AS driver_id,
+           ARRAY(SELECT id FROM vehicles WHERE lower(plate_key) LIKE pattern) AS vehicle_id
+    OFFSET 0
+  ) fleet`;
+
+const TAKEN_FROM_DRIVER = 'ARRAY(SELECT ride_id FROM replaced_cars WHERE driver_id = $driverId)';
+const WAS_DRIVERS = `(driver_id = $driverId OR id = ANY (${TAKEN_FROM_DRIVER}))`;
+
+// The same rides as `WAS_DRIVERS`, in a form that is read in the order of the driver's index.
+const RIDES_OF_DRIVER = `(
+  SELECT id, created_at, serial, status, is_open, driver_id FROM rides
+  UNION ALL
+  SELECT id, created_at, serial, status, is_open, $driverId FROM rides
+  WHERE id = ANY (${TAKEN_FROM_DRIVER}))`;
 
 /** The condition that the terms stand for, and its values. */
 function matching(terms) {
@@ -65,10 +83,10 @@ function matching(terms) {
   return { condition: allOf(conditions), values };
 }
 
-const filtering = ({ status, driverId, since, until }) =>
+const filtering = ({ status, driverId, since, until }, isDrivers = WAS_DRIVERS) =>
   allOf([
     status && (status === 'open' ? 'is_open' : 'status = $status'),
-    driverId && 'driver_id = $driverId',
+    driverId && isDrivers,
     // The planner cannot know this, and would look through all of a driver's rides.
     status === 'no_driver' && driverId && 'false',
     since && 'created_at >= $since',
@@ -104,8 +122,10 @@ export function rideSearchQueries(sql) {
     termsOfWords: (values) => sql(TERMS_OF_WORDS, values),
 
     async readOpsPage(filters) {
-      const from = wantsOnlyOpen(filters) ? allWhere('rides', 'is_open') : 'rides';
-      return withDetails(await pageOfIds(from, [filtering(filters)], filters));
+      const rides = filters.driverId ? RIDES_OF_DRIVER : 'rides';
+      const from = wantsOnlyOpen(filters) ? allWhere(`${rides} r`, 'is_open') : rides;
+      const where = [filtering(filters, 'driver_id = $driverId')];
+      return withDetails(await pageOfIds(from, where, filters));
     },
 
     /**

@@ -33,8 +33,30 @@ const CHOICES = `
   SELECT user_id AS value, full_name AS label FROM drivers
   WHERE full_name IS NOT NULL ORDER BY label`;
 
+/** A condition on `users u`: the driver has a ride to finish, or a card payment to account for. */
+export const HAS_UNFINISHED_RIDE = `(
+  EXISTS (SELECT FROM rides WHERE driver_id = u.id AND is_open)
+  OR EXISTS (SELECT FROM rides WHERE driver_id = u.id AND charge_question = 'open')
+)`;
+
+const UNFINISHED = `SELECT FROM users u WHERE u.id = $id AND ${HAS_UNFINISHED_RIDE}`;
+
+const DUE_TO_LEAVE = `
+  SELECT u.id FROM users u JOIN drivers d ON d.user_id = u.id
+  WHERE d.paused_by_ops AND u.deactivated_at IS NOT NULL
+    AND (d.on_shift OR EXISTS (SELECT FROM sessions WHERE user_id = u.id))
+    AND (NOT ${HAS_UNFINISHED_RIDE} OR NOT EXISTS (
+      SELECT FROM rides WHERE driver_id = u.id AND (is_open OR status_at > $endedBefore)
+    ))`;
+
 /** Drivers as the admin lists them. */
 export const rosterQueries = (sql) => ({
+  hasUnfinishedRide: async (id, transaction) =>
+    (await sql(UNFINISHED, { id }, transaction)).length > 0,
+
+  /** Drivers who were deactivated during a ride that is now finished, or ended long enough ago. */
+  findDueToLeave: (endedBefore) => sql(DUE_TO_LEAVE, { endedBefore }),
+
   readChoices: () => sql(CHOICES),
   readRosterEntry: async (id, now) =>
     (await sql(ONE_DRIVER, { id, now })).map((row) => withHandover(row, now))[0],

@@ -1,7 +1,7 @@
 import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 
-export function createAccountService({ db, clock, sessions, shifts }) {
+export function createAccountService({ db, clock, sessions }) {
   async function update({ id }, { firstName, language }) {
     const user = await db.User.findByPk(id);
     return user.update({ firstName, language });
@@ -11,11 +11,12 @@ export function createAccountService({ db, clock, sessions, shifts }) {
   const requestDeletion = ({ id, role }) =>
     db.transaction(async (transaction) => {
       const user = await db.User.findByPk(id, locked(transaction));
-      // First, because it locks the driver, so that dispatch cannot slip a ride in after the check.
-      if (role === 'driver') await shifts.endWithin(transaction, id, { by: 'driver' });
+      // Locked, so that no shift starts after the check.
+      const driver = await db.Driver.findByPk(id, locked(transaction));
       if (await db.Ride.count({ where: { [`${role}Id`]: id, isOpen: true }, transaction })) {
         throw new Refusal('ride_in_progress');
       }
+      if (driver?.onShift) throw new Refusal('end_shift_first');
       await user.update({ deletionRequestedAt: clock.now() }, { transaction });
       await sessions.revokeAll(id, transaction);
     });

@@ -26,6 +26,8 @@ export function createDeletionService({ db, clock, erasure, opsLog }) {
       const hasLeft = user.deletionRequestedAt || user.deactivatedAt;
       if (user.role !== 'driver' || !hasLeft) throw new Refusal('not_found');
       if (user.erasedAt) return;
+      const { onShift, fullName } = await db.Driver.findByPk(id, { transaction });
+      if (onShift) throw new Refusal('driver_on_ride', { driverName: fullName });
       user.deletionRequestedAt ??= clock.now();
       await user.save({ transaction });
       await erasure.eraseWithin(transaction, id);

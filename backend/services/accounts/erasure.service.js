@@ -27,7 +27,10 @@ export const erasureDueAt = ({ role, deletionRequestedAt }) =>
 export function createErasureService({ db, clock }) {
   /** Anything typed about a ride may name either of the people on it. */
   async function eraseTypedText(userId, transaction) {
-    const theirs = { [Op.or]: { riderId: userId, driverId: userId } };
+    const replaced = await db.ReplacedCar.findAll({ where: { driverId: userId }, transaction });
+    const theirs = {
+      [Op.or]: { riderId: userId, driverId: userId, id: replaced.map((car) => car.rideId) },
+    };
     const rides = await db.Ride.findAll({
       attributes: ['id'],
       where: theirs,
@@ -60,6 +63,11 @@ export function createErasureService({ db, clock }) {
       { pickup: null, dropoff: null, routeGeometry: null },
       matching({ riderId: userId }),
     );
+    await db.Ride.update(
+      { rescuePickup: null, rescueGeometry: null },
+      matching({ riderId: userId, rescueGeometry: { [Op.not]: null } }),
+    );
+    await db.SeparatedPair.destroy(matching({ [Op.or]: { riderId: userId, driverId: userId } }));
     await db.SavedPlace.destroy(matching({ userId }));
     await db.Session.destroy(matching({ userId }));
     await db.Notification.destroy(matching({ userId }));

@@ -49,15 +49,9 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     const rider = await takeFromRider(phone, convertRider, transaction);
     await rider?.update({ deletionRequestedAt: clock.now() }, { transaction });
     await user.update({ phone }, { transaction });
+    // Signing a driver out now would drop their car from the map, and their payment with it.
+    if (await db.Driver.hasUnfinishedRide(user.id, transaction)) return;
     await sessions.revokeAll(user.id, transaction);
-  }
-
-  /** Tells whether anything changed. */
-  async function setActive(user, active, transaction) {
-    if (active === !user.deactivatedAt) return false;
-    await user.update({ deactivatedAt: active ? null : clock.now() }, { transaction });
-    await sessions.revokeAll(user.id, transaction);
-    return true;
   }
 
   function log(actor, action, { user, changes }, transaction) {
@@ -98,7 +92,9 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
   const setOpsActive = (actor, id, active) =>
     changeOps(actor, id, async (user, transaction) => {
       if (id === actor.id && !active) throw new Refusal('own_account');
-      if (!(await setActive(user, active, transaction))) return;
+      if (active === !user.deactivatedAt) return;
+      await user.update({ deactivatedAt: active ? null : clock.now() }, { transaction });
+      await sessions.revokeAll(id, transaction);
       await log(actor, active ? 'reactivated' : 'deactivated', { user }, transaction);
     });
 
@@ -115,7 +111,6 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     claimingNumber,
     enrol,
     changeNumber,
-    setActive,
     addOps,
     setOpsActive,
     setAccess,

@@ -17,7 +17,7 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
     const routing = roads.trip(pickup, dropoff);
     const [trip, pickupSeconds] = await Promise.all([
       routing,
-      pickupTimes.estimate(pickup, routing),
+      pickupTimes.estimate(riderId, pickup, routing),
     ]);
     if (!trip) throw new Refusal('no_route');
 

@@ -1,4 +1,7 @@
+import { DRIVER_ANSWER_MS, RESCUE_SEARCH_MS } from '@tyari/common/limits.js';
+import { REPLACED_REASON } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
+import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { vehicleView } from '../../views/shift.view.js';
 import { SYSTEM } from '../rides/moveRide.js';
@@ -14,55 +17,79 @@ const WITHOUT_DRIVER = {
   promisedPickupSeconds: null,
 };
 
-/** How a ride gets a driver, and how it loses one before they have accepted. */
+/** The next offer can follow within a second, and the driver must see that it is another ride. */
+const isStillToBeRead = (lostRide, now) =>
+  lostRide?.reason === REPLACED_REASON && now - new Date(lostRide.at) < DRIVER_ANSWER_MS;
+
+/** How a ride gets a driver, and how it loses one. */
 export function createAssignmentService({ db, bus, clock, withLockedRide, moveRide }) {
   async function updateDriver(driver, changes, transaction) {
     await driver.update(changes, { transaction });
     await bus.publish('shift', { driverId: driver.userId }, transaction);
   }
 
-  async function canStillDo({ quoteId, lostDriverId }, driverId, drive, transaction) {
+  async function canStillDo(ride, driverId, drive, transaction) {
     const now = clock.now();
     const car = await db.Driver.findIfFree(driverId, now, transaction);
-    if (!car) return false;
-    const trip = await db.Quote.readTrip(quoteId, transaction);
-    return canDoRide({ car, ride: { ...trip, lostDriverId }, drive, now });
+    return (
+      car && canDoRide({ car, ride: await db.Ride.readTrip(ride.id, transaction), drive, now })
+    );
   }
 
-  /** Answers `assigned`, `ride_changed` or `car_taken`. Routing held no lock, so both are checked again. */
-  function assign({ ride: planned, car: { driverId }, drive }) {
-    return ifUnchanged(planned, async (ride, command, transaction) => {
-      const driver = await db.Driver.findByPk(driverId, locked(transaction));
-      if (!(await canStillDo(ride, driverId, drive, transaction))) return 'car_taken';
+  /** Tells whether it did. Routing held no lock, so the car is checked again. */
+  async function giveToDriver(ride, command, { car: { driverId }, drive }, transaction) {
+    const driver = await db.Driver.findByPk(driverId, locked(transaction));
+    if (!(await canStillDo(ride, driverId, drive, transaction))) return false;
 
-      const changes = {
-        driverId,
-        vehicleId: driver.vehicleId,
-        vehicle: vehicleView(await driver.getVehicle({ transaction })),
-        promisedPickupSeconds: drive.seconds,
-        etaSeconds: drive.seconds,
-        etaRoutedAt: clock.now(),
-        awaitedDriverId: null,
-      };
-      if (driver.lostRide || driver.waitAt) {
-        await updateDriver(driver, { lostRide: null, ...NO_ADVICE }, transaction);
-      }
-      await moveRide(ride, command, { step: 'assign', changes }, transaction);
-      return 'assigned';
-    });
+    const changes = {
+      driverId,
+      vehicleId: driver.vehicleId,
+      vehicle: vehicleView(await driver.getVehicle({ transaction })),
+      promisedPickupSeconds: drive.seconds,
+      etaSeconds: drive.seconds,
+      etaRoutedAt: clock.now(),
+      awaitedDriverId: null,
+    };
+    if (driver.lostRide || driver.waitAt) {
+      const lostRide = isStillToBeRead(driver.lostRide, clock.now()) ? driver.lostRide : null;
+      await updateDriver(driver, { lostRide, ...NO_ADVICE }, transaction);
+    }
+    await moveRide(ride, command, { step: 'assign', changes }, transaction);
+    return true;
   }
 
-  /** A ride is reassigned once. Its second loss ends it. */
-  async function loseDriver(ride, command, reason, transaction) {
+  /** Answers `assigned`, `ride_changed` or `car_taken`. */
+  const assign = (match) =>
+    ifUnchanged(match.ride, async (ride, command, transaction) =>
+      (await giveToDriver(ride, command, match, transaction)) ? 'assigned' : 'car_taken',
+    );
+
+  /** Tells the driver the `reason`, and gives them the `pause` unless they have one. */
+  async function takeFromDriver(ride, command, { step, reason, pause, changes }, transaction) {
     const driver = await db.Driver.findByPk(ride.driverId, locked(transaction));
-    const mustPause = reason === 'unanswered' && driver.onShift;
-    const pause = driver.pause ?? (mustPause ? 'unanswered' : null);
     const lostRide = { rideId: ride.id, reason, at: clock.now() };
-    await updateDriver(driver, { lostRide, pause }, transaction);
+    const paused = pause && driver.onShift && !driver.pause && { pause };
+    await updateDriver(driver, { lostRide, ...paused }, transaction);
 
-    const step = ride.lostDriverId ? 'give_up' : 'release';
-    const changes = { ...WITHOUT_DRIVER, lostDriverId: ride.driverId };
-    await moveRide(ride, command, { step, changes, reasonCode: reason }, transaction);
+    const isStranded = ride.startedAt || ride.firstStartedAt;
+    const search = isStranded && { deadlineAt: later(clock.now(), RESCUE_SEARCH_MS) };
+    const move = {
+      step,
+      changes: { ...WITHOUT_DRIVER, ...search, ...changes },
+      reasonCode: reason,
+    };
+    await moveRide(ride, command, move, transaction);
+  }
+
+  /** A ride is reassigned once. Its second loss ends it, unless its rider is stranded on the way. */
+  function loseDriver(ride, command, reason, transaction) {
+    const loss = {
+      step: ride.lostDriverId && !ride.firstStartedAt ? 'give_up' : 'release',
+      reason,
+      pause: reason === 'unanswered' && 'unanswered',
+      changes: { lostDriverId: ride.driverId },
+    };
+    return takeFromDriver(ride, command, loss, transaction);
   }
 
   async function decline(command) {
@@ -107,5 +134,5 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
 
   const giveUp = (ride) => moveIfUnchanged(ride, { step: 'give_up' });
 
-  return { assign, awaitDriver, decline, giveUp, releaseAbandoned };
+  return { assign, awaitDriver, decline, giveUp, releaseAbandoned, giveToDriver, takeFromDriver };
 }

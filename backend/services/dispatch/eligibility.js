@@ -17,7 +17,7 @@ const hasTimeFor = ({ handoverAt, freeAt }, seconds, now) =>
  * barred for one drive is barred for every longer one.
  */
 export const canDoRide = ({ car, ride, drive, now }) =>
-  car.driverId !== ride.lostDriverId &&
+  !ride.barredDriverIds?.includes(car.driverId) &&
   hasRangeFor(car, drive.metres + ride.tripMetres) &&
   hasTimeFor(car, drive.seconds + ride.tripSeconds, now);
 
@@ -26,6 +26,7 @@ export const SHORTEST_RIDE = { tripMetres: SHORTEST_TRIP_METRES, tripSeconds: 0 
 
 /** Why a car can do no ride at all, or null. */
 export function obstacleOf(car, now) {
+  if (car.pausedByOps) return 'paused_by_ops';
   if (car.outOfService) return 'out_of_service';
   if (!hasRangeFor(car, SHORTEST_RIDE.tripMetres)) return 'battery';
   if (!hasTimeFor(car, SHORTEST_RIDE.tripSeconds, now)) return 'handover';

@@ -8,11 +8,20 @@ export function createPickupTimeService({ db, clock, roads }) {
    * The seconds until pickup that the planner would give a ride booked now, from the cars that no
    * other ride waits for. Null with no such car. `routing` is the trip's route, if there is one yet.
    */
-  async function estimate(pickup, routing) {
+  async function estimate(riderId, pickup, routing) {
     const now = clock.now();
-    const cars = (await db.planning.findCars(now)).filter(({ isAwaited }) => !isAwaited);
+    const [fleet, pairs] = await Promise.all([
+      db.planning.findCars(now),
+      db.SeparatedPair.readOf(riderId),
+    ]);
+    const cars = fleet.filter(({ isAwaited }) => !isAwaited);
     const plan = createRoadPlanner(roads);
-    const ride = { pickup, deadlineAt: later(now, DRIVER_SEARCH_MS), ...SHORTEST_RIDE };
+    const ride = {
+      pickup,
+      deadlineAt: later(now, DRIVER_SEARCH_MS),
+      barredDriverIds: pairs.map(({ driverId }) => driverId),
+      ...SHORTEST_RIDE,
+    };
 
     // The nearest cars are routed while the trip is. Its length may then rule some of them out.
     const [trip] = await Promise.all([routing, plan({ rides: [ride], cars, now })]);

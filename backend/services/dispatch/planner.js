@@ -14,8 +14,11 @@ const FINISH_MARGIN_SECONDS = 60;
 const HALF_WORTH_SECONDS = 240;
 /** Few cars come free on the outskirts. Without a head start, riders there would always lose. */
 const HEAD_START = { secondsPerKm: 60, mostSeconds: 600 };
+/** A rider whose car broke down on the way goes before those who have yet to set out. */
+const STRANDED_HEAD_START_SECONDS = 1800;
 
-function headStartOf({ pickup }) {
+function headStartOf({ pickup, isStranded }) {
+  if (isStranded) return STRANDED_HEAD_START_SECONDS;
   const kmOut = flatMetres(CITY_CENTRE, pickup) / 1000;
   return Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds);
 }

@@ -30,7 +30,7 @@ export function createCarUseService({ db, bus, clock }) {
   async function countTrip(ride, transaction) {
     const driver = await db.Driver.findByPk(ride.driverId, locked(transaction));
     const car = await lockCar(ride, transaction);
-    const { tripMetres } = await db.Quote.readTrip(ride.quoteId, transaction);
+    const { tripMetres } = await db.Ride.readTrip(ride.id, transaction);
     const odometerMetres = ride.acceptedOdometerMetres + tripMetres;
     if (odometerMetres > car.odometerMetres) {
       await car.update({ odometerMetres }, { transaction });

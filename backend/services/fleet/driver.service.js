@@ -1,14 +1,14 @@
 import { localDay } from '@tyari/common/cityTime.js';
-import { DRIVER_GONE_REASON } from '@tyari/common/rideStates.js';
 import { locked, lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView } from '../../views/shift.view.js';
 import { changesBetween } from '../company/opsLog.service.js';
+import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
 import { portraitOf } from './portrait.js';
 
 const firstNameOf = (fullName) => fullName.split(' ')[0];
 
-export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, shifts }) {
+export function createDriverService({ db, bus, clock, opsLog, staff, shifts, deactivations }) {
   async function list(filters) {
     const page = await db.Driver.readRosterPage(filters, clock.now());
     return { ...page, rows: page.rows.map((driver) => conditionView(driver, clock.now())) };
@@ -46,10 +46,21 @@ export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, 
 
     const { vehicleId } = fields;
     if (vehicleId === undefined || vehicleId === driver?.vehicleId) return;
-    if (driver?.onShift) throw new Refusal('shift_running', { driverName: driver.fullName });
-    if (vehicleId === null) return;
-    const vehicle = await db.Vehicle.findByPk(vehicleId, locked(transaction));
-    if (!vehicle || vehicle.retiredAt) throw new Refusal('vehicle_unavailable');
+    const vehicle = vehicleId && (await db.Vehicle.findByPk(vehicleId, locked(transaction)));
+    if (vehicleId && (!vehicle || vehicle.retiredAt)) throw new Refusal('vehicle_unavailable');
+    if (driver?.onShift) await checkMoveWithinShift(driver, vehicle, transaction);
+  }
+
+  async function checkMoveWithinShift(driver, vehicle, transaction) {
+    const onShift = ({ fullName }) => new Refusal('shift_running', { driverName: fullName });
+    if (!vehicle) throw onShift(driver);
+    const ride = await openRideOf(driver.userId, transaction);
+    if (ride) throw onRide(driver, ride);
+    if (vehicle.outOfService)
+      throw new Refusal('vehicle_unavailable', { problem: 'out_of_service' });
+    const where = { vehicleId: vehicle.id, onShift: true };
+    const occupant = await db.Driver.findOne({ where, transaction });
+    if (occupant) throw onShift(occupant);
   }
 
   const create = (actor, { phone, convertRider, ...fields }) =>
@@ -79,6 +90,21 @@ export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, 
       if (changes.fullName)
         await user.update({ firstName: firstNameOf(driver.fullName) }, { transaction });
       await announce(actor, 'updated', { driver, changes }, transaction);
+    });
+
+  /** The one edit that a dispatcher may make, and only during the driver's shift. */
+  async function moveToCar(actor, { id, vehicleId }) {
+    if (!(await read(id)).onShift) throw new Refusal('not_on_shift', { problem: 'driver' });
+    await update(actor, { id, vehicleId });
+  }
+
+  const setPaused = (actor, { id, paused }) =>
+    db.transaction(async (transaction) => {
+      const { user, driver } = await lockDriver(id, transaction);
+      if (paused === driver.pausedByOps) return;
+      if (user.deactivatedAt) throw new Refusal('account_deactivated');
+      await driver.update({ pausedByOps: paused, ...NO_ADVICE }, { transaction });
+      await announce(actor, paused ? 'paused' : 'resumed', { driver }, transaction);
     });
 
   /** With no `file`, the photo is removed. Each photo has a new address, so it can be cached. */
@@ -116,28 +142,22 @@ export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, 
       await announce(actor, 'shift_ended', { driver }, transaction);
     });
 
-  /** Ending the shift hands an assigned ride on. An accepted one has no one left to drive it. */
-  async function deactivate(actor, { id, despiteRide }) {
-    const stranded = await db.transaction(async (transaction) => {
+  const deactivate = (actor, { id, despiteRide }) =>
+    db.transaction(async (transaction) => {
       const { user, driver } = await lockDriver(id, transaction);
+      if (user.deactivatedAt) return;
       const ride = await openRideOf(id, transaction);
       if (ride && !despiteRide) throw onRide(driver, ride);
-      await shifts.endWithin(transaction, id, { by: 'ops', despiteRide });
-      if (await staff.setActive(user, false, transaction)) {
-        await announce(actor, 'deactivated', { driver }, transaction);
-      }
-      return ride?.acceptedAt && ride;
+      await deactivations.begin({ user, driver, ride }, transaction);
+      await announce(actor, 'deactivated', { driver }, transaction);
     });
-    if (!stranded) return;
-    await rideSteps.cancel({ rideId: stranded.id, actor }, { reason: DRIVER_GONE_REASON });
-  }
 
   const reactivate = (actor, { id }) =>
     db.transaction(async (transaction) => {
       const { user, driver } = await lockDriver(id, transaction);
-      if (await staff.setActive(user, true, transaction)) {
-        await announce(actor, 'reactivated', { driver }, transaction);
-      }
+      if (!user.deactivatedAt) return;
+      await deactivations.undo({ user, driver }, transaction);
+      await announce(actor, 'reactivated', { driver }, transaction);
     });
 
   return {
@@ -146,6 +166,8 @@ export function createDriverService({ db, bus, clock, opsLog, staff, rideSteps, 
     read,
     create: opsLog.once(create),
     update,
+    moveToCar,
+    setPaused,
     setPhoto,
     readPhoto,
     endShift,

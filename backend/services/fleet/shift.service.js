@@ -70,6 +70,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
     // A dismissal may have landed since this request's session was checked.
     const user = await driver.getUser({ transaction });
     if (user.deactivatedAt || user.deletionRequestedAt) throw new Refusal('signed_out');
+    if (!driver.vettedOn || !driver.trainedOn) throw new Refusal('not_vetted');
     await claimCar(driver, transaction);
     return {
       onShift: true,

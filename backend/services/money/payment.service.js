@@ -18,7 +18,7 @@ export function createPaymentService({
   }
 
   /** If the ride was cancelled meanwhile, the card was still charged, so the charge is kept for ops. */
-  const confirm = (command, { amount, approvalRef }) =>
+  const record = (command, { amount, approvalRef }) =>
     withLockedRide(command, async (ride, transaction) => {
       if (!Big(amount).eq(ride.fare)) throw new Refusal('wrong_amount');
       const payment = await db.Payment.findByPk(ride.id, { transaction });
@@ -43,6 +43,20 @@ export function createPaymentService({
       if (wasCancelled) await chargeQuestions.close(ride, transaction);
       else await receipts.issue(ride, recordedAt, transaction);
     });
+
+  /** A driver who was replaced cannot pay for the ride, but ops must learn that a card was charged. */
+  async function confirm(command, slip) {
+    try {
+      await record(command, slip);
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+      await db.ReplacedCar.update(
+        { chargeReportedAt: clock.now(), approvalRef: slip.approvalRef },
+        { where: { rideId: command.rideId, driverId: command.actor.id, chargeReportedAt: null } },
+      );
+      throw error;
+    }
+  }
 
   const reportDeclinedCard = (command) =>
     withLockedRide(command, async (ride, transaction) => {

@@ -1,9 +1,10 @@
-import { HOUR, SECOND } from '@tyari/common/limits.js';
+import { DRIVER_ANSWER_MS, HOUR, SECOND } from '@tyari/common/limits.js';
 
 const EVENTS_BY_STEP = {
   assign: { driver: 'ride_assigned' },
   release: { driver: 'ride_lost' },
   give_up: { driver: 'ride_lost', rider: 'no_driver' },
+  replace_car: { driver: 'ride_lost', rider: 'car_replaced' },
   accept: { rider: 'driver_en_route' },
   arrive: { rider: 'driver_arrived' },
   cancel: { driver: 'ride_cancelled', rider: 'ride_cancelled' },
@@ -17,6 +18,8 @@ const OUTBOX_EMPTY_AFTER_MS = 5 * SECOND;
 const OPTIONS_BY_EVENT = {
   ride_assigned: ({ deadlineAt, statusAt }) => ({ lifeMs: deadlineAt - statusAt }),
   ride_lost: () => ({ whileRide: {} }),
+  // The next car may be assigned in the same moment.
+  car_replaced: () => ({ whileRide: {}, lifeMs: DRIVER_ANSWER_MS }),
   receipt_ready: () => ({ whileRide: null, lifeMs: 6 * HOUR }),
   driver_arrived: () => ({ channel: 'push_or_sms' }),
 };

@@ -74,7 +74,7 @@ const deliveryAlerts = (faults) =>
     .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
 
 /** Alerts are worked out from the present state, so each one goes away when its cause does. */
-export function createAlertService({ db, clock }) {
+export function createAlertService({ db, clock, unservedAlerts }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
@@ -95,6 +95,7 @@ export function createAlertService({ db, clock }) {
 
     return [
       ...runChecks(RIDE_CHECKS, rides, now),
+      ...(await unservedAlerts.list(now)),
       ...deliveryAlerts(faults),
       ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
       ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),

@@ -5,7 +5,15 @@ import { Refusal } from '../../utils/refusal.js';
 const NOT_HANDLED = { handledAt: null, handledById: null };
 
 /** Riders rate their rides, and ops follow the ratings up. */
-export function createFeedbackService({ db, clock, opsLog, rideNotes, withLockedRide, moveRide }) {
+export function createFeedbackService({
+  db,
+  clock,
+  opsLog,
+  rideNotes,
+  separations,
+  withLockedRide,
+  moveRide,
+}) {
   const rate = (command, { stars, feedback }) =>
     withLockedRide(command, async (ride, transaction) => {
       if (await db.Rating.findByPk(ride.id, { transaction })) throw new Refusal('already_rated');
@@ -14,6 +22,7 @@ export function createFeedbackService({ db, clock, opsLog, rideNotes, withLocked
         { rideId: ride.id, driverId: ride.driverId, stars, feedback, createdAt: recordedAt },
         { transaction },
       );
+      if (stars === 1) await separations.keepApart(ride, 'one_star', transaction);
     });
 
   const list = (filters) => db.Rating.readPage({ ...filters, ...spanOf(filters) });

@@ -46,25 +46,33 @@ export function createRideSearchService({ db, rideReader }) {
     return { rides: rows.map((row) => listedRideView(row, user)), nextCursor, searchedDays: null };
   }
 
-  async function followUpOf(rideId) {
-    const [feedback, notes] = await Promise.all([
+  async function followUpOf({ id: rideId, riderId, driverId }, replacedCars) {
+    const driverIds = [driverId, ...replacedCars.map((car) => car.driverId)];
+    const [feedback, notes, pairs] = await Promise.all([
       db.Rating.readOf(rideId),
       db.RideNote.readOf(rideId),
+      db.SeparatedPair.readOf(riderId),
     ]);
-    return { feedback, notes };
+    return {
+      feedback,
+      notes,
+      keptApart: pairs.filter((pair) => driverIds.includes(pair.driverId)),
+    };
   }
 
   async function read(user, rideId) {
     const ride = await rideReader.read(user, rideId);
-    const [events, driver] = await Promise.all([
+    const [events, driver, replacedCars] = await Promise.all([
       db.RideEvent.readTimeline(rideId),
       db.User.findByPk(ride.driverId),
+      db.ReplacedCar.readOf(rideId),
     ]);
     return {
       ride,
       events: events.map((event) => timelineEventView(event, user)),
       driverPhone: driver?.phone ?? null,
-      ...(may(user, 'dispatch') && (await followUpOf(rideId))),
+      replacedCars,
+      ...(may(user, 'dispatch') && (await followUpOf(ride, replacedCars))),
     };
   }
 

@@ -1,10 +1,10 @@
 import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
 import {
-  CAR_PROBLEM_REASON,
   isCancelCode,
   NO_SHOW_REASON,
   RIDE_STEPS,
   TRIP_STEPS,
+  UNSAFE_REASON,
 } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
@@ -25,6 +25,7 @@ export function createRideStepService({
   clock,
   chargeQuestions,
   carUse,
+  separations,
   withLockedRide,
   moveRide,
 }) {
@@ -37,7 +38,7 @@ export function createRideStepService({
   async function etaAfter(step, ride, transaction) {
     if (step === 'accept') return ride.etaSeconds;
     if (step !== 'start') return null;
-    return (await db.Quote.findByPk(ride.quoteId, { transaction })).tripSeconds;
+    return (await db.Ride.readTrip(ride.id, transaction)).tripSeconds;
   }
 
   const takeStep = (command, step) =>
@@ -87,8 +88,8 @@ export function createRideStepService({
       const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
       if (ride.startedAt) await chargeQuestions.open(ride, transaction);
-      if (role === 'driver' && reason === CAR_PROBLEM_REASON) {
-        await carUse.reportProblem(ride, transaction);
+      if (role === 'driver' && reason === UNSAFE_REASON) {
+        await separations.keepApart(ride, reason, transaction);
       }
     });
 

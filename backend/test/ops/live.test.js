@@ -113,8 +113,8 @@ describe('with a car on shift', () => {
   });
 
   test('a rating of 1 or 2 is an alert until it is handled', async () => {
-    const rider = await world.addRider();
     for (const stars of [1, 2, 3]) {
+      const rider = await world.addRider();
       await ok(
         rider.post(`/rides/${(await rideTo('completed', { rider, driver })).id}/rating`, { stars }),
       );

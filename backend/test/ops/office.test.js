@@ -81,6 +81,7 @@ describe('deletion requests', () => {
   test('are listed with their due dates, and no rider or working driver can be released', async () => {
     const [rider, driver] = await Promise.all([world.addRider(), world.addDriver()]);
     expect(await release(driver)).toMatchObject(refusal(404, 'not_found'));
+    await ok(driver.put('/driver/shift', { onShift: false }));
     await ok(driver.delete('/me'));
     world.clock.advance(MINUTE);
     await ok(rider.delete('/me'));
@@ -112,6 +113,7 @@ describe('deletion requests', () => {
       ops.patch(`/ops/drivers/${driver.id}`, { fullName: 'Ravi Pinas', workPhone: '7412345' }),
     );
     const { totals } = await ops.read('day-close');
+    await ok(driver.put('/driver/shift', { onShift: false }));
     await ok(driver.delete('/me'));
 
     await ok(release(driver));

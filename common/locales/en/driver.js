@@ -49,6 +49,10 @@ export default {
     break: { title: 'On a break', message: 'No new rides until you are back.' },
     charging: { title: 'Charging the car', message: 'No new rides until you are done.' },
     unanswered: { title: 'Rides paused', message: 'No new rides until you are back.' },
+    paused_by_ops: {
+      title: 'Paused by dispatch',
+      message: 'No new rides until dispatch lifts the pause.',
+    },
     out_of_service: {
       title: 'Car out of service',
       message: 'No new rides until dispatch puts it back in service.',
@@ -159,6 +163,7 @@ export default {
     declineConfirm: 'Decline ride',
     keep: 'Keep ride',
     expired: 'The time to answer ran out while you had no connection.',
+    rescue: 'This rider is changing cars halfway. Charge the whole fare at the end.',
     differentRide: 'Below is a different ride.',
     far: {
       pickup: {
@@ -181,8 +186,15 @@ export default {
     title: 'Why cancel this ride?',
     opensIn: 'Possible in {{time}}',
     opensLater: '{{minutes}} min after the rider hears you are there',
-    stopsRides: 'Stops its rides and alerts dispatch',
+    stopsRides: 'The rider gets another car, and this one no more rides',
     needsSignal: 'You need a connection to cancel. Call dispatch if it cannot wait.',
+  },
+  carProblem: {
+    title: 'Is the car unable to go on?',
+    message:
+      'Another car comes here for the rider, and its driver takes the payment. This car gets no rides until dispatch puts it back in service.',
+    confirm: 'Ask for another car',
+    needsSignal: 'You need a connection for this. Call dispatch, who can send a car too.',
   },
   payment: {
     title: 'Payment',
@@ -236,6 +248,9 @@ export default {
     title: 'You lost a ride at {{time}}',
     unanswered: 'It was not accepted in time.',
     silent: 'Your phone had stopped sending its location.',
+    replaced: 'Dispatch gave your ride to another car. Do not charge that rider.',
+    car_problem:
+      'Another car takes it over. Do not charge the rider. If they are with you, wait with them.',
     shift_ended: 'Your shift ended before you accepted it.',
     out_of_service: 'Dispatch took the car out of service.',
   },
@@ -260,7 +275,6 @@ export default {
     charge: { unresolved: 'Charged, with dispatch', settled: 'Charge kept', refunded: 'Refunded' },
   },
   account: {
-    endShiftFirst: 'End your shift first, so that the car is free for the next driver.',
     managed: 'Operations keep your name, photo, car and hours. Ask them to change any of these.',
     deletion:
       'You are signed out everywhere and can no longer drive for Tyari. Your personal data is removed within {{days}} days. This cannot be undone.',

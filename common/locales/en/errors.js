@@ -56,6 +56,12 @@ export default {
 
   no_vehicle: 'You have no car yet. Ask dispatch to assign one.',
   vehicle_in_use: '{{driverName}} is still on shift in this car. Ask dispatch to end that shift.',
+  not_vetted: 'Your vetting and training are not both on record yet. Ask operations to enter them.',
+  end_shift_first: 'End your shift first, so that the car is free for the next driver.',
+  car_not_free: 'That car cannot take this ride now. Choose another.',
+  driver_changed: 'This ride has just been given to another driver. Close this to see who.',
+  vehicle_unavailable_out_of_service: 'That car is out of service. Choose another.',
+  not_on_shift_driver: 'This driver is not on shift.',
   not_on_shift: 'Start your shift first.',
 
   already_added:

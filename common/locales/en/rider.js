@@ -81,6 +81,10 @@ export default {
     searchingAgain: 'Your driver could not come after all. We are finding you another.',
     awaiting: 'The car that can reach you soonest is just finishing a trip.',
     awaitingAgain: 'Your driver could not come after all. Another car is just finishing a trip.',
+    rescue: {
+      searching: 'We are finding another car to take you on from here. Your fare stays the same.',
+      coming: 'Another car is coming to where you are. Your fare stays the same.',
+    },
     newDriver: 'You have a new driver. Check the plate below.',
     hint: {
       assigned: 'Your driver is about to set off.',

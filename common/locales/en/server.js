@@ -5,6 +5,7 @@ export default {
       'Tyari: your {{colour}} {{model}}, {{plate}}, is on its way. Follow it: {{link}}',
     no_driver:
       'Tyari: sorry, no car was free for your ride. You pay nothing. Call us to try again.',
+    car_replaced: 'Tyari: we are finding you another car. Your fare stays the same.',
     ride_cancelled: 'Tyari: your ride was cancelled. Call us if you still need a car.',
     receipt_ready: 'Tyari: thank you for riding. Your receipt is here for {{days}} days: {{link}}',
     driver_arrived: 'Tyari: your car has arrived. Look for the {{colour}} {{model}}, {{plate}}.',
@@ -20,6 +21,10 @@ export default {
         body: 'Look for the {{colour}} {{model}} with plate {{plate}}.',
       },
       receipt_ready: { title: 'Thank you for riding', body: 'Tap to see your receipt.' },
+      car_replaced: {
+        title: 'You are getting another car',
+        body: 'Your fare stays the same. Tap to follow it.',
+      },
       no_driver: {
         title: 'No drivers available',
         body: 'No car is coming, and you pay nothing. Tap to try again.',
@@ -40,6 +45,10 @@ export default {
       car_battery: {
         title: 'Battery too low for rides',
         body: 'Charge the car, or correct the level in Tyari.',
+      },
+      car_paused_by_ops: {
+        title: 'Paused by dispatch',
+        body: 'No new rides until dispatch lifts the pause.',
       },
       car_out_of_service: {
         title: 'Car out of service',

@@ -49,6 +49,10 @@ export default {
     break: { title: 'Met pauze', message: 'Geen nieuwe ritten tot je terug bent.' },
     charging: { title: 'Auto laadt op', message: 'Geen nieuwe ritten tot je klaar bent.' },
     unanswered: { title: 'Ritten gepauzeerd', message: 'Geen nieuwe ritten tot je terug bent.' },
+    paused_by_ops: {
+      title: 'Gepauzeerd door de centrale',
+      message: 'Geen nieuwe ritten tot de centrale de pauze opheft.',
+    },
     out_of_service: {
       title: 'Auto buiten gebruik',
       message: 'Geen nieuwe ritten tot de centrale hem weer vrijgeeft.',
@@ -162,6 +166,7 @@ export default {
     declineConfirm: 'Rit weigeren',
     keep: 'Rit houden',
     expired: 'De tijd om te reageren verstreek terwijl je geen verbinding had.',
+    rescue: 'Deze passagier stapt onderweg over. Reken aan het eind de hele ritprijs af.',
     differentRide: 'Hieronder staat een andere rit.',
     far: {
       pickup: {
@@ -185,9 +190,16 @@ export default {
     title: 'Waarom annuleer je?',
     opensIn: 'Kan over {{time}}',
     opensLater: '{{minutes}} min nadat je aankomst is gemeld',
-    stopsRides: 'Stopt de ritten en waarschuwt de centrale',
+    stopsRides: 'De passagier krijgt een andere auto, en deze geen ritten meer',
     needsSignal:
       'Je hebt verbinding nodig om te annuleren. Bel de centrale als het niet kan wachten.',
+  },
+  carProblem: {
+    title: 'Kan de auto niet verder?',
+    message:
+      'Een andere auto haalt de passagier hier op, en die chauffeur rekent af. Deze auto krijgt geen ritten tot de centrale hem weer vrijgeeft.',
+    confirm: 'Andere auto vragen',
+    needsSignal: 'Hiervoor heb je verbinding nodig. Bel de centrale, die ook een auto kan sturen.',
   },
   payment: {
     title: 'Betaling',
@@ -241,6 +253,9 @@ export default {
     title: 'Je hebt om {{time}} een rit gemist',
     unanswered: 'De rit is niet op tijd geaccepteerd.',
     silent: 'Je telefoon stuurde geen locatie meer.',
+    replaced: 'De centrale gaf je rit aan een andere auto. Reken niet af met die passagier.',
+    car_problem:
+      'Een andere auto neemt hem over. Reken niet af. Is de passagier bij je, wacht dan samen.',
     shift_ended: 'Je dienst stopte voordat je de rit accepteerde.',
     out_of_service: 'De centrale heeft de auto buiten gebruik gesteld.',
   },
@@ -269,7 +284,6 @@ export default {
     },
   },
   account: {
-    endShiftFirst: 'Stop eerst je dienst, zodat de auto vrij is voor de volgende chauffeur.',
     managed: 'De centrale beheert je naam, foto, auto en werktijd. Vraag daar om een wijziging.',
     deletion:
       'Je wordt overal uitgelogd en kunt niet meer voor Tyari rijden. Je persoonsgegevens worden binnen {{days}} dagen verwijderd. Dit kan niet ongedaan worden gemaakt.',

@@ -57,6 +57,13 @@ export default {
   no_vehicle: 'Je hebt nog geen auto. Vraag de centrale er een toe te wijzen.',
   vehicle_in_use:
     '{{driverName}} heeft nog dienst in deze auto. Vraag de centrale die dienst te beëindigen.',
+  not_vetted:
+    'Je screening en training zijn nog niet allebei vastgelegd. Vraag de centrale om ze in te voeren.',
+  end_shift_first: 'Stop eerst je dienst, zodat de auto vrij is voor de volgende chauffeur.',
+  car_not_free: 'Die auto kan deze rit nu niet doen. Kies een andere.',
+  driver_changed: 'Deze rit is net aan een andere chauffeur gegeven. Sluit dit om te zien aan wie.',
+  vehicle_unavailable_out_of_service: 'Die auto is buiten gebruik. Kies een andere.',
+  not_on_shift_driver: 'Deze chauffeur heeft geen dienst.',
   not_on_shift: 'Start eerst je dienst.',
 
   already_added:

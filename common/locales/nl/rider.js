@@ -81,6 +81,11 @@ export default {
     searchingAgain: 'Je chauffeur kan toch niet komen. We zoeken een andere voor je.',
     awaiting: 'De auto die het snelst bij je kan zijn, rondt net een rit af.',
     awaitingAgain: 'Je chauffeur kan toch niet komen. Een andere auto rondt net een rit af.',
+    rescue: {
+      searching:
+        'We zoeken een andere auto die je vanaf hier verder brengt. Je ritprijs blijft gelijk.',
+      coming: 'Er komt een andere auto naar waar je nu bent. Je ritprijs blijft gelijk.',
+    },
     newDriver: 'Je hebt een andere chauffeur. Let op het kenteken.',
     hint: {
       assigned: 'Je chauffeur vertrekt zo.',

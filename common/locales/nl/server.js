@@ -5,6 +5,7 @@ export default {
       'Tyari: je {{model}} ({{colour}}), {{plate}}, is onderweg. Volg de auto: {{link}}',
     no_driver:
       'Tyari: er was helaas geen auto vrij voor je rit. Je betaalt niets. Bel ons om het opnieuw te proberen.',
+    car_replaced: 'Tyari: we zoeken een andere auto voor je. Je ritprijs blijft gelijk.',
     ride_cancelled: 'Tyari: je rit is geannuleerd. Bel ons als je nog een auto nodig hebt.',
     receipt_ready: 'Tyari: bedankt voor je rit. Je bon staat hier {{days}} dagen klaar: {{link}}',
     driver_arrived: 'Tyari: je auto is er. Kijk uit naar de {{model}} ({{colour}}), {{plate}}.',
@@ -20,6 +21,10 @@ export default {
         body: 'Kijk uit naar de {{model}} ({{colour}}) met kenteken {{plate}}.',
       },
       receipt_ready: { title: 'Bedankt voor je rit', body: 'Tik om je bon te bekijken.' },
+      car_replaced: {
+        title: 'Je krijgt een andere auto',
+        body: 'Je ritprijs blijft gelijk. Tik om de rit te volgen.',
+      },
       no_driver: {
         title: 'Geen chauffeurs beschikbaar',
         body: 'Er komt geen auto en je betaalt niets. Tik om het opnieuw te proberen.',
@@ -40,6 +45,10 @@ export default {
       car_battery: {
         title: 'Accu te leeg voor ritten',
         body: 'Laad de auto op, of verbeter de accustand in Tyari.',
+      },
+      car_paused_by_ops: {
+        title: 'Gepauzeerd door de centrale',
+        body: 'Geen nieuwe ritten tot de centrale de pauze opheft.',
       },
       car_out_of_service: {
         title: 'Auto buiten gebruik',

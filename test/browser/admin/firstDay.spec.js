@@ -55,6 +55,10 @@ test('from an empty database, ops put a driver on the road and cancel their ride
     'Mobile number': '741 2345',
   });
   await expect(tableRow(page, 'Priya Ramdin')).toContainText('Not vetted');
+  await page.getByText('Not vetted').click();
+  await button(page, 'Today').first().click();
+  await tap(page, 'Today');
+  await submitAndClose(page, 'Save');
 
   await ok(world.stranger.post('/auth/code', { phone: DRIVER_PHONE }));
   const code = world.sms.lastCode(DRIVER_PHONE);

@@ -43,7 +43,7 @@ test("an edit keeps a colleague's changes, and Back closes its dialog without lo
     trainedOn: '2027-03-02',
   });
   await page.goBack();
-  await expectText(page, 'Trained on: none → 2 Mar 2027');
+  await expectText(page, 'Trained on: 19 Jan 2026 → 2 Mar 2027');
 });
 
 test('a ride that moves on under an open dialog is never misreported', async ({ desk, rideIn }) => {

@@ -26,7 +26,7 @@ test('every page shows its data, fits 768 px, and has nothing serious for axe', 
   const { rider, ride } = await rideIn('completed');
   await ok(rider.post(`/rides/${ride.id}/rating`, { stars: 2, feedback: 'Too cold' }));
   await ok(ops.patch('/ops/settings', { dispatchPhone: '471234' }));
-  await ok((await world.addDriver()).delete('/me'));
+  await ok((await world.addDriver({ onShift: false })).delete('/me'));
   const page = await desk('', NARROW_DESK);
 
   async function expectFinished(text) {

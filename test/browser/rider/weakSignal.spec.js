@@ -35,13 +35,13 @@ test('Tracking outlasts a restart with no signal, and then shows what was missed
     .toContain('routeGeometry');
 
   await loseSignal(phone);
-  await driver.post(`/rides/${id}/cancel`, { reason: 'car_problem' });
+  await driver.post(`/rides/${id}/cancel`, { reason: 'cannot_reach_pickup' });
   await page.reload();
   await expectScreen(page, 'Driver on the way');
   await expect(page.getByRole('img', { name: 'The car' })).toBeVisible();
 
   await regainSignal(phone);
-  await expectText(page, 'Your driver cancelled this ride. Reason: Problem with the car');
+  await expectText(page, 'Your driver cancelled this ride. Reason: Pickup cannot be reached');
   await tap(page, 'Close');
   await expectScreen(page, 'Hello, Anjali');
 });

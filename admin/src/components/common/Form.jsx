@@ -18,7 +18,8 @@ const shown = (value, type) => (type === 'date' ? formatTypedDay(value) : value)
 
 /**
  * The admin's one form. A field is `{ name, label, rule, half? }` plus the props of its input, and
- * `rule` is its yup schema. A refusal that names a field shows beside it.
+ * `rule` is its yup schema. `as` gives it an input of its own. A refusal that names a field shows
+ * beside it.
  *
  * `questions` turn refusals into questions. Keyed by the refusal's code, each has the
  * `consequence` of going on, the wording to `accept` or `decline`, and the values that accepting
@@ -92,8 +93,8 @@ export function Form({
     >
       {fields.length > 0 && (
         <div className="grid grid-cols-2 gap-4">
-          {fields.map(({ name, rule, refusals, half, ...input }) => {
-            const Input = input.type === 'checkbox' ? CheckboxGroup : Control;
+          {fields.map(({ name, rule, refusals, half, as, ...input }) => {
+            const Input = as ?? (input.type === 'checkbox' ? CheckboxGroup : Control);
             return (
               <Input
                 key={name}

@@ -1,7 +1,10 @@
 import {
   Camera,
   CameraOff,
+  CarFront,
+  Pause,
   Pencil,
+  Play,
   PowerOff,
   Route,
   Trash2,
@@ -21,12 +24,13 @@ import {
   reactivateDriver,
   removePhotoForm,
 } from './driverForms.js';
+import { changeCarForm, pauseLabel, togglePause } from './shiftActions.js';
 
 export function DriverMenu({ driver, cars }) {
   const openForm = useFormModal();
   const navigate = useNavigate();
   const opens = (form) => () => openForm(form(driver, cars));
-  const { userId, fullName, photoUrl, onShift, deactivatedAt } = driver;
+  const { userId, fullName, photoUrl, onShift, pausedByOps, deactivatedAt } = driver;
 
   return (
     <RowMenu
@@ -49,6 +53,19 @@ export function DriverMenu({ driver, cars }) {
           label: t('drivers.seeRides'),
           icon: Route,
           onClick: () => navigate(`/rides?driverId=${userId}`),
+        },
+        (onShift || pausedByOps) &&
+          !deactivatedAt && {
+            label: pauseLabel(driver),
+            icon: pausedByOps ? Play : Pause,
+            needs: 'dispatch',
+            onClick: () => togglePause(driver),
+          },
+        onShift && {
+          label: t('shiftActions.changeCar.action'),
+          icon: CarFront,
+          needs: 'dispatch',
+          onClick: opens(changeCarForm),
         },
         onShift && {
           label: t('drivers.endShift.action'),

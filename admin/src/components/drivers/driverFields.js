@@ -25,6 +25,8 @@ const checkDate = (name, label) => ({
   type: 'date',
   half: true,
   max: today(),
+  offersToday: true,
+  hint: t('drivers.field.checkHint'),
   rule: blankAsNull(typedDay()),
 });
 

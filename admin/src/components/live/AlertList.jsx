@@ -3,6 +3,7 @@ import {
   AlarmClock,
   BatteryLow,
   BellOff,
+  CarFront,
   CircleCheck,
   CreditCard,
   Hourglass,
@@ -21,6 +22,7 @@ import { Age } from '../common/Age.jsx';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
 import { TONES } from '../common/tones.js';
+import { BookAgainButton } from '../rides/BookAgainButton.jsx';
 
 const KINDS = {
   silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => t('live.alert.silent_on_ride') },
@@ -44,6 +46,26 @@ const KINDS = {
     icon: MessageSquareOff,
     tone: 'warning',
     title: () => t('delivery.sms_capped.title'),
+  },
+  rider_stranded: {
+    icon: CarFront,
+    tone: 'danger',
+    title: ({ status }) =>
+      status === 'no_driver'
+        ? t('sendCar.alert.rider_left_stranded')
+        : t('sendCar.alert.rider_stranded'),
+  },
+  rider_waiting: {
+    icon: Hourglass,
+    tone: 'warning',
+    title: () => t('sendCar.alert.rider_waiting'),
+  },
+  ride_declined: { icon: CarFront, tone: 'danger', title: () => t('sendCar.alert.ride_declined') },
+  charged_after_replacement: {
+    icon: CreditCard,
+    tone: 'danger',
+    title: ({ amount }) =>
+      t('sendCar.alert.charged_after_replacement', { amount: formatMoney(amount) }),
   },
   car_problem: {
     icon: Wrench,
@@ -91,9 +113,16 @@ function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
   return rideId ? `/rides/${rideId}` : driverId && `/?car=${driverId}`;
 }
 
+/** Whom to call about it. */
+const contactFor = (alert) =>
+  'riderName' in alert && !alert.driverId
+    ? { name: alert.riderName ?? t('common.noName'), phone: alert.riderPhone }
+    : { name: orErased(alert.driverName), phone: alert.driverPhone };
+
 function Alert({ alert }) {
   const { icon: Icon, tone, title } = KINDS[alert.kind];
   const page = pageFor(alert);
+  const { name, phone } = contactFor(alert);
 
   return (
     <li className="relative flex items-start gap-3 px-4 py-3 hover:bg-background">
@@ -109,13 +138,16 @@ function Alert({ alert }) {
           <p className="font-semibold">{title(alert)}</p>
         )}
         <p className="flex flex-wrap gap-x-2 text-text-muted">
-          {page ? orErased(alert.driverName) : t(`delivery.${alert.kind}.advice`)}
-          {alert.driverPhone && (
+          {page ? name : t(`delivery.${alert.kind}.advice`)}
+          {phone && (
             <span className="relative">
-              <PhoneLink phone={alert.driverPhone} />
+              <PhoneLink phone={phone} />
             </span>
           )}
         </p>
+        {alert.status === 'no_driver' && (
+          <BookAgainButton small rideId={alert.rideId} className="relative mt-2" />
+        )}
       </div>
       <span className="pt-0.5 text-xs text-text-muted">
         <Age since={alert.since} />

@@ -1,6 +1,7 @@
 import { X } from 'lucide-react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
+import { useChoices } from '../../hooks/useChoices.js';
 import { useReturnFocus } from '../../hooks/useReturnFocus.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { t } from '../../services/i18n.js';
@@ -12,11 +13,13 @@ import { PhoneLink } from '../common/cells.jsx';
 import { Facts } from '../common/Facts.jsx';
 import { CarState } from '../drivers/CarState.jsx';
 import { endShiftForm } from '../drivers/driverForms.js';
+import { changeCarForm, pauseLabel, togglePause } from '../drivers/shiftActions.js';
 import { Battery } from './Battery.jsx';
 
 export function CarCard({ car, onClose }) {
   const { driverId, fullName, vehicle, position, batteryAt, rideId } = car;
   const driver = useServerData(`/ops/drivers/${driverId}`).data?.driver;
+  const cars = useChoices('vehicles');
   const openForm = useFormModal();
   useReturnFocus();
 
@@ -58,6 +61,20 @@ export function CarCard({ car, onClose }) {
           [t('live.car.onShiftSince')]: formatTime(car.startedAt),
         }}
       />
+      <div className="flex gap-2 *:flex-1">
+        <Button small onClick={() => togglePause({ ...car, userId: driverId })}>
+          {pauseLabel(car)}
+        </Button>
+        {!rideId && (
+          <Button
+            small
+            disabled={!driver || !cars}
+            onClick={() => openForm(changeCarForm(driver, cars))}
+          >
+            {t('shiftActions.changeCar.action')}
+          </Button>
+        )}
+      </div>
       {rideId ? (
         <Button as={Link} to={`/rides/${rideId}`} variant="primary">
           {t('common.openRide')}

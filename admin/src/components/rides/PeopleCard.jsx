@@ -1,9 +1,10 @@
 import { t } from '../../services/i18n.js';
-import { formatColour, orErased } from '../../utils/format.js';
+import { formatColour, formatTime, orErased } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
 import { PhoneLink } from '../common/cells.jsx';
 import { Plate } from '../common/Plate.jsx';
+import { KeptApart } from './KeptApart.jsx';
 
 function Person({ part, name, phone, photoUrl, children }) {
   return (
@@ -23,8 +24,17 @@ function Person({ part, name, phone, photoUrl, children }) {
   );
 }
 
-export function PeopleCard({ ride: { rider, pickup, driver, vehicle }, driverPhone }) {
+export function PeopleCard({ ride, driverPhone, replacedCars, keptApart }) {
+  const { rider, pickup, driverId, driver, vehicle } = ride;
   const isRiderErased = !pickup;
+  const present = {
+    driverId,
+    driverName: driver?.fullName,
+    photoUrl: driver?.photoUrl,
+    driverPhone,
+    vehicle,
+  };
+  const cars = vehicle ? [present, ...replacedCars] : replacedCars;
 
   return (
     <Card flush className="divide-y">
@@ -33,18 +43,31 @@ export function PeopleCard({ ride: { rider, pickup, driver, vehicle }, driverPho
         name={isRiderErased ? t('common.erased') : (rider.firstName ?? t('common.noName'))}
         phone={rider.phone}
       />
-      {vehicle && (
+      {cars.map(({ vehicle: { plate, model, colour }, ...car }) => (
         <Person
-          part={t('common.driver')}
-          name={orErased(driver?.fullName)}
-          phone={driverPhone}
-          photoUrl={driver?.photoUrl}
+          key={car.driverId}
+          part={
+            car.replacedAt
+              ? t('rideDetails.driverUntil', { time: formatTime(car.replacedAt) })
+              : t('common.driver')
+          }
+          name={orErased(car.driverName)}
+          phone={car.driverPhone}
+          photoUrl={car.photoUrl}
         >
           <p className="text-text-muted">
-            <Plate plate={vehicle.plate} /> {vehicle.model}, {formatColour(vehicle.colour)}
+            <Plate plate={plate} /> {model}, {formatColour(colour)}
           </p>
+          {keptApart && !isRiderErased && car.driverName && (
+            <KeptApart
+              pairs={keptApart}
+              rideId={ride.id}
+              driverId={car.driverId}
+              name={car.driverName}
+            />
+          )}
         </Person>
-      )}
+      ))}
     </Card>
   );
 }

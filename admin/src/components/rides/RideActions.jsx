@@ -1,12 +1,15 @@
 import { mayTakeStep } from '@tyari/common/rideStates.js';
-import { Ban, CreditCard } from 'lucide-react';
+import { Ban, CarFront, CreditCard } from 'lucide-react';
+import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
 import { formatMoney, formatTime } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Notice } from '../common/Notice.jsx';
+import { BookAgainButton } from './BookAgainButton.jsx';
 import { cancelRideForm, recordPaymentForm, refundForm, settleForm } from './rideForms.js';
+import { sendCarForm, sendCarLabel } from './sendCarForm.js';
 
 export function RideActions({ ride }) {
   const openForm = useFormModal();
@@ -15,6 +18,18 @@ export function RideActions({ ride }) {
 
   return (
     <>
+      {(may('replace_car') || may('assign')) && (
+        <Button icon={CarFront} onClick={() => openForm(sendCarForm(ride))}>
+          {sendCarLabel(ride)}
+        </Button>
+      )}
+      {ride.rebookedRideId ? (
+        <Button as={Link} to={`/rides/${ride.rebookedRideId}`}>
+          {t('sendCar.bookAgain.open')}
+        </Button>
+      ) : (
+        may('book_again') && ride.pickup && <BookAgainButton rideId={ride.id} variant="primary" />
+      )}
       {mayRecord && (
         <Button icon={CreditCard} onClick={() => openForm(recordPaymentForm(ride))}>
           {t('payment.record.action')}

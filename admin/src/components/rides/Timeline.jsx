@@ -7,6 +7,7 @@ import { TONES } from '../common/tones.js';
 /** Every other step is in the primary colour. */
 const STEP_TONES = {
   release: 'warning',
+  replace_car: 'warning',
   give_up: 'danger',
   card_declined: 'danger',
   pay: 'success',
@@ -19,8 +20,9 @@ const STEP_TONES = {
 };
 
 function detailsOf({ step, actorRole, actorName, driverName, reason }) {
-  if (['assign', 'release', 'give_up'].includes(step)) {
-    return [driverName, t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
+  if (['assign', 'release', 'give_up', 'replace_car'].includes(step)) {
+    const byOps = actorRole === 'ops' && t('timeline.by.ops', { name: actorName });
+    return [driverName, byOps || t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
   }
   if (actorRole !== 'ops' && !['cancel', 'late_reference'].includes(step)) return [];
   return [t(`timeline.by.${actorRole}`, { name: actorName }), formatCancelReason(reason)];

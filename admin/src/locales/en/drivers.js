@@ -28,6 +28,7 @@ export default {
     phoneHint: 'For signing in. Riders never see it.',
     workPhone: 'Work number',
     workPhoneHint: 'Riders call this, or else dispatch.',
+    checkHint: 'No shift starts without it.',
     vettedOn: 'Vetted on',
     trainedOn: 'Trained on',
     start: 'Shift starts',
@@ -41,12 +42,13 @@ export default {
   add: {
     action: 'Add driver',
     title: 'Add a driver',
-    description: 'A name and a mobile number will do. A shift also needs a car.',
+    description:
+      'A name and a mobile number will do for now. A shift also needs a car and both dates.',
     convertRider: 'Make it a driver account',
     done: 'Driver added. They can sign in now.',
   },
   edit: {
-    description: 'A new mobile number signs the driver out.',
+    description: 'A new mobile number signs the driver out, except during a ride.',
     deletesRider:
       "That also happens when a driver tries a new number in the app. Giving it to {{name}} deletes the rider's account.",
     deleteRider: "Delete the rider's account",
@@ -77,7 +79,8 @@ export default {
   },
   deactivate: {
     description: 'Their shift ends and they are signed out at once. You can reactivate them later.',
-    onRide: 'If you go on, it is cancelled, or given to another driver if not yet accepted.',
+    onRide:
+      'If you go on, they get no new rides. They finish a ride that they have accepted, unless you send another car, and are then signed out.',
     anyway: 'Deactivate anyway',
     wait: 'Wait for the ride to end',
     done: 'Driver deactivated.',

@@ -6,6 +6,7 @@ export default {
   tooLong: 'Use at most {{most}} characters.',
   fileTooLarge: 'Choose a file of at most {{most}} MB.',
   date: {
+    today: 'Today',
     placeholder: 'dd-mm-yyyy',
     invalid: 'Enter a date with the day first, such as 31-01-2027.',
   },

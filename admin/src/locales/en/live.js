@@ -17,6 +17,7 @@ export default {
     unanswered: 'Not answering',
   },
   obstacle: {
+    paused_by_ops: 'Paused by ops',
     out_of_service: 'Out of service',
     battery: 'Battery too low',
     handover: 'Handing over',

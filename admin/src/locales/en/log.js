@@ -26,6 +26,11 @@ export default {
   },
   action: {
     ride: {
+      assign: 'Chose a car for a ride',
+      replace_car: 'Took a car off a ride',
+      book_again: 'Booked a ride again',
+      kept_apart: 'Kept a rider and a driver apart',
+      pairing_allowed: 'Let a rider and a driver be paired again',
       cancel: 'Cancelled a ride',
       pay: 'Recorded a payment',
       charge_after_cancel: 'Recorded a charge on a cancelled ride',
@@ -44,6 +49,8 @@ export default {
       updated: 'Edited a driver',
       photo_changed: "Changed a driver's photo",
       photo_removed: "Removed a driver's photo",
+      paused: 'Paused a driver',
+      resumed: "Resumed a driver's rides",
       shift_ended: 'Ended a shift',
       deactivated: 'Deactivated a driver',
       reactivated: 'Reactivated a driver',

@@ -2,6 +2,7 @@ export default {
   title: 'Ride to {{place}}',
   untitled: 'Ride',
   subtitle: 'Booked {{moment}} · {{distance}}',
+  driverUntil: 'Driver until {{time}}',
   map: 'Map of the route',
   pickupNote: 'Note for the driver:',
   erased: {

@@ -11,6 +11,8 @@ export default {
     stop_awaiting: 'No longer waiting for that car',
     assign: 'Driver assigned',
     release: 'Driver lost the ride',
+    replace_car: 'Car taken off the ride',
+    book_again: 'Booked again',
     give_up: 'No driver found',
     accept: 'On the way',
     arrive: 'Arrived at the pickup',
@@ -29,6 +31,8 @@ export default {
     edit_note: 'Pickup note changed',
   },
   lostBecause: {
+    car_problem: 'problem with the car',
+    replaced: 'kept apart from this rider',
     declined: 'declined',
     shift_ended: 'shift ended',
     out_of_service: 'car out of service',

@@ -28,6 +28,7 @@ export default {
     phoneHint: 'Om in te loggen. Passagiers zien het nooit.',
     workPhone: 'Werknummer',
     workPhoneHint: 'Passagiers bellen dit, of anders de centrale.',
+    checkHint: 'Zonder deze datum start geen dienst.',
     vettedOn: 'Gescreend op',
     trainedOn: 'Getraind op',
     start: 'Dienst begint',
@@ -42,12 +43,13 @@ export default {
     action: 'Chauffeur toevoegen',
     title: 'Nieuwe chauffeur',
     description:
-      'Een naam en een mobiel nummer zijn genoeg. Voor een dienst is ook een auto nodig.',
+      'Een naam en een mobiel nummer zijn voor nu genoeg. Voor een dienst zijn ook een auto en beide datums nodig.',
     convertRider: 'Omzetten naar chauffeur',
     done: 'Chauffeur toegevoegd. Inloggen kan nu.',
   },
   edit: {
-    description: 'Bij een nieuw mobiel nummer wordt de chauffeur uitgelogd.',
+    description:
+      'Bij een nieuw mobiel nummer wordt de chauffeur uitgelogd, behalve tijdens een rit.',
     deletesRider:
       'Dat gebeurt ook als een chauffeur een nieuw nummer in de app probeert. Geef je het aan {{name}}, dan wordt het passagiersaccount verwijderd.',
     deleteRider: 'Passagiersaccount verwijderen',
@@ -80,7 +82,7 @@ export default {
     description:
       'De dienst stopt en de chauffeur wordt meteen uitgelogd. Je kunt het account later opnieuw activeren.',
     onRide:
-      'Als je doorgaat, wordt die geannuleerd. Een rit die nog niet is geaccepteerd, gaat naar een andere chauffeur.',
+      'Als je doorgaat, komen er geen nieuwe ritten. De chauffeur maakt een aangenomen rit af, tenzij je een andere auto stuurt, en wordt dan uitgelogd.',
     anyway: 'Toch deactiveren',
     wait: 'Wachten tot na de rit',
     done: 'Chauffeur gedeactiveerd.',

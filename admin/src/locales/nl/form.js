@@ -6,6 +6,7 @@ export default {
   tooLong: 'Gebruik maximaal {{most}} tekens.',
   fileTooLarge: 'Kies een bestand van maximaal {{most}} MB.',
   date: {
+    today: 'Vandaag',
     placeholder: 'dd-mm-jjjj',
     invalid: 'Vul een datum in met de dag eerst, zoals 31-01-2027.',
   },

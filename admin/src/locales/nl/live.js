@@ -17,6 +17,7 @@ export default {
     unanswered: 'Reageert niet',
   },
   obstacle: {
+    paused_by_ops: 'Gepauzeerd door centrale',
     out_of_service: 'Buiten gebruik',
     battery: 'Accu te leeg',
     handover: 'Draagt over',

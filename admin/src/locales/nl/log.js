@@ -26,6 +26,11 @@ export default {
   },
   action: {
     ride: {
+      assign: 'Auto voor een rit gekozen',
+      replace_car: 'Auto van een rit gehaald',
+      book_again: 'Rit opnieuw geboekt',
+      kept_apart: 'Koppeling van passagier en chauffeur geblokkeerd',
+      pairing_allowed: 'Koppeling van passagier en chauffeur weer toegestaan',
       cancel: 'Rit geannuleerd',
       pay: 'Betaling vastgelegd',
       charge_after_cancel: 'Betaling voor een geannuleerde rit vastgelegd',
@@ -44,6 +49,8 @@ export default {
       updated: 'Chauffeur bewerkt',
       photo_changed: 'Foto van chauffeur gewijzigd',
       photo_removed: 'Foto van chauffeur verwijderd',
+      paused: 'Chauffeur gepauzeerd',
+      resumed: 'Ritten van een chauffeur hervat',
       shift_ended: 'Dienst gestopt',
       deactivated: 'Chauffeur gedeactiveerd',
       reactivated: 'Chauffeur opnieuw geactiveerd',

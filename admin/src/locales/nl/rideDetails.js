@@ -2,6 +2,7 @@ export default {
   title: 'Rit naar {{place}}',
   untitled: 'Rit',
   subtitle: 'Geboekt op {{moment}} · {{distance}}',
+  driverUntil: 'Chauffeur tot {{time}}',
   map: 'Kaart van de route',
   pickupNote: 'Bericht voor de chauffeur:',
   erased: {

@@ -11,6 +11,8 @@ export default {
     stop_awaiting: 'Wacht niet meer op die auto',
     assign: 'Chauffeur toegewezen',
     release: 'Rit bij chauffeur ingetrokken',
+    replace_car: 'Auto van de rit gehaald',
+    book_again: 'Opnieuw geboekt',
     give_up: 'Geen chauffeur gevonden',
     accept: 'Onderweg',
     arrive: 'Aangekomen bij het ophaalpunt',
@@ -29,6 +31,8 @@ export default {
     edit_note: 'Bericht voor de chauffeur gewijzigd',
   },
   lostBecause: {
+    car_problem: 'probleem met de auto',
+    replaced: 'niet meer gekoppeld aan deze passagier',
     declined: 'geweigerd',
     shift_ended: 'dienst gestopt',
     out_of_service: 'auto buiten gebruik',

@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { isOpen } from '@tyari/common/rideStates.js';
+import { CAR_PROBLEM_REASON, isOpen } from '@tyari/common/rideStates.js';
 import { selectActiveJob } from '../../store/driverJobs.js';
 import { selectEndingShift, shiftEndCleared, shiftEndQueued } from '../../store/driverSlice.js';
 import { watchStore } from '../../store/watchStore.js';
@@ -41,7 +41,7 @@ export function createShift({
     const lost = shift.lostRide;
     if (!lost || lost.rideId === before?.lostRide?.rideId) return;
     rideSync.finish(lost.rideId);
-    if (before && lost.reason !== 'declined') ring();
+    if (before && !['declined', CAR_PROBLEM_REASON].includes(lost.reason)) ring();
   }
 
   const sendEnd = async () => receive(await api.put('/driver/shift', { onShift: false }));

@@ -18,8 +18,7 @@ export function DriverAccountScreen() {
   const shift = useShift().data;
   const hasUnsent = useSelector(selectOutbox).length > 0;
   const blockedBy =
-    (hasUnsent && t('driver.outbox.sendFirst')) ||
-    (shift?.onShift && t('driver.account.endShiftFirst'));
+    (hasUnsent && t('driver.outbox.sendFirst')) || (shift?.onShift && t('errors.end_shift_first'));
 
   return (
     <DriverScreen inTabs title={t('account.title')}>

@@ -52,7 +52,7 @@ function FollowedRide({ ride }) {
           )}
           <InlineError error={cancel.refusal} />
           {ride.shared && <SharedLive ride={ride} />}
-          {driven ? (
+          {driven || ride.rescuePickup ? (
             <TrackingActions ride={ride} cancelButton={cancel.button} />
           ) : (
             <Button label={t('app.cancel')} variant="dangerSoft" {...cancel.button} />

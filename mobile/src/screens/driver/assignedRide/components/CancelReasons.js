@@ -43,7 +43,9 @@ export function CancelReasons({ ride, onClose }) {
       </Stack>
       <Confirmation
         destructive
-        confirmLabel={t('driver.cancel.action')}
+        confirmLabel={t(
+          chosen === CAR_PROBLEM_REASON ? 'driver.carProblem.confirm' : 'driver.cancel.action',
+        )}
         dismissLabel={t('driver.ride.keep')}
         disabled={!chosen || !online}
         action={() => trip.cancel(ride.id, chosen)}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { Amount } from '../../../../components/Amount.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Notice } from '../../../../components/Notice.js';
@@ -7,6 +8,7 @@ import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
 /** Until the rider is on board the note comes first, since a small phone scrolls. */
 export function RideDetails({ job: { ride, status }, beforePickup }) {
+  const { t } = useTranslation();
   const nameLines = useShortPhone() ? 1 : 2;
   const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
   return (
@@ -22,6 +24,9 @@ export function RideDetails({ job: { ride, status }, beforePickup }) {
       {beforePickup && note}
       <RouteEnds pickup={ride.pickup} dropoff={ride.dropoff} />
       {status === 'assigned' && note}
+      {ride.rescuePickup && status !== 'in_progress' && (
+        <Notice icon="car-repair" message={t('driver.ride.rescue')} />
+      )}
     </Stack>
   );
 }

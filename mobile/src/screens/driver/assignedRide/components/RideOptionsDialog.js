@@ -11,13 +11,16 @@ import { useServices } from '../../../../hooks/useServices.js';
 import { useShift } from '../../hooks/useShift.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { CancelReasons } from './CancelReasons.js';
+import { CarProblemDialog } from './CarProblemDialog.js';
 
 export function RideOptionsDialog({ job, onClose }) {
   const { t } = useTranslation();
   const pause = useShift().data?.pause;
   const { mutate, error } = useMutation({ mutationFn: useServices().driver.shift.update });
   const [cancelling, setCancelling] = useState(false);
+  const mayCancel = mayTakeStep('driver', 'cancel', job.status);
 
+  if (cancelling && !mayCancel) return <CarProblemDialog ride={job.ride} onClose={onClose} />;
   if (cancelling) {
     return (
       <Dialog title={t('driver.cancel.title')} onDismiss={onClose}>
@@ -31,13 +34,11 @@ export function RideOptionsDialog({ job, onClose }) {
       onDismiss={onClose}
       actions={
         <>
-          {mayTakeStep('driver', 'cancel', job.status) && (
-            <Button
-              label={t('driver.cancel.action')}
-              variant="dangerSoft"
-              onPress={() => setCancelling(true)}
-            />
-          )}
+          <Button
+            label={t(mayCancel ? 'driver.cancel.action' : 'ride.cancelReason.car_problem')}
+            variant="dangerSoft"
+            onPress={() => setCancelling(true)}
+          />
           <Button label={t('app.done')} variant="text" onPress={onClose} />
         </>
       }

@@ -1,4 +1,5 @@
 import { CAR_STALE_AFTER_MS, DRIVER_ANSWER_MS, SECOND } from '@tyari/common/limits.js';
+import { REPLACED_REASON } from '@tyari/common/rideStates.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -11,6 +12,7 @@ import { useClock, useSecondsUntil } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { selectEndedJob } from '../../../../store/driverJobs.js';
+import { useShift } from '../../hooks/useShift.js';
 
 const RING_AGAIN_AFTER_MS = 12 * SECOND;
 
@@ -38,6 +40,7 @@ function Answering({ ride }) {
   const inTime = seconds > 0;
   const { ring } = useServices().driver;
   const previous = useSelector(selectEndedJob);
+  const wasReplaced = useShift().data?.lostRide?.reason === REPLACED_REASON;
 
   useEffect(() => {
     if (!inTime) return;
@@ -55,6 +58,13 @@ function Answering({ ride }) {
           tone="danger"
           icon="cancel"
           title={t(`driver.ended.cancelledBy.${previous.ride.cancelledBy}`)}
+          message={t('driver.ride.differentRide')}
+        />
+      )}
+      {wasReplaced && (
+        <Notice
+          tone="warning"
+          title={t('driver.lost.replaced')}
           message={t('driver.ride.differentRide')}
         />
       )}

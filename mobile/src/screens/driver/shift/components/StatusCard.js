@@ -26,6 +26,7 @@ const LOOKS = {
   break: { icon: PAUSE_ICONS.break, tone: 'warning' },
   charging: { icon: PAUSE_ICONS.charging, tone: 'primary' },
   unanswered: { icon: 'pause', tone: 'danger' },
+  paused_by_ops: { icon: 'pause', tone: 'warning' },
   out_of_service: { icon: 'car-repair', tone: 'danger' },
   battery: { icon: 'battery-alert', tone: 'danger' },
   handover: { icon: 'swap-horiz', tone: 'warning' },

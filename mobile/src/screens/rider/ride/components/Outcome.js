@@ -27,7 +27,7 @@ export function Outcome({ ride }) {
 export function OutcomeActions({ ride }) {
   const { t } = useTranslation();
   const { finish } = useServices().rider.rides;
-  const rebook = useRebook(ride, ride.pickupNote);
+  const rebook = useRebook({ ...ride, pickup: ride.rescuePickup ?? ride.pickup }, ride.pickupNote);
   useHardwareBack(finish);
 
   if (ride.cancelledBy === 'rider') {

@@ -6,7 +6,8 @@ import { useSecondsUntil } from '../../../../hooks/useClock.js';
 import { Headline } from './Headline.js';
 import { TripSummary } from './TripSummary.js';
 
-function messageFor({ awaitsFinishingCar, reassigned }) {
+function messageFor({ awaitsFinishingCar, reassigned, rescuePickup }) {
+  if (rescuePickup) return 'rider.ride.rescue.searching';
   if (awaitsFinishingCar) return reassigned ? 'rider.ride.awaitingAgain' : 'rider.ride.awaiting';
   return reassigned ? 'rider.ride.searchingAgain' : 'rider.ride.searching';
 }
@@ -22,12 +23,13 @@ export function Searching({ ride }) {
         })}
         right={<Spinner size="large" />}
       />
-      <TimeSpent deadlineAt={ride.deadlineAt} />
+      <TimeSpent ride={ride} />
       <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />
     </>
   );
 }
 
-function TimeSpent({ deadlineAt }) {
-  return <TimeBar share={1 - (useSecondsUntil(deadlineAt) * SECOND) / DRIVER_SEARCH_MS} />;
+function TimeSpent({ ride: { deadlineAt, statusAt } }) {
+  const searchMs = Date.parse(deadlineAt) - Date.parse(statusAt);
+  return <TimeBar share={1 - (useSecondsUntil(deadlineAt) * SECOND) / searchMs} />;
 }

@@ -8,16 +8,20 @@ import { Eta } from './Eta.js';
 import { Headline } from './Headline.js';
 import { TripSummary } from './TripSummary.js';
 
+function messageFor({ status, reassigned, rescuePickup, arrivedAt }) {
+  if (!reassigned || arrivedAt) return `rider.ride.hint.${status}`;
+  return rescuePickup ? 'rider.ride.rescue.coming' : 'rider.ride.newDriver';
+}
+
 export function Tracking({ ride }) {
   const { t } = useTranslation();
   const roomy = !useShortPhone();
   const paying = ride.status === 'awaiting_payment';
-  const driverIsNew = ride.reassigned && !ride.arrivedAt;
   return (
     <>
       <Headline
         status={ride.status}
-        message={t(driverIsNew ? 'rider.ride.newDriver' : `rider.ride.hint.${ride.status}`, {
+        message={t(messageFor(ride), {
           destination: placeLine(ride.dropoff),
         })}
         right={!paying && ride.status !== 'arrived' && <Eta />}

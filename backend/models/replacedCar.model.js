@@ -1,0 +1,23 @@
+import { DataTypes } from 'sequelize';
+import { primaryKey } from './columns.js';
+
+const OF_RIDE = `
+  SELECT c.driver_id AS "driverId", d.full_name AS "driverName", u.phone AS "driverPhone",
+         d.photo_url AS "photoUrl", c.vehicle, c.replaced_at AS "replacedAt",
+         c.charge_reported_at AS "chargeReportedAt", c.approval_ref AS "approvalRef"
+  FROM replaced_cars c JOIN drivers d ON d.user_id = c.driver_id JOIN users u ON u.id = c.driver_id
+  WHERE c.ride_id = $rideId ORDER BY c.replaced_at DESC`;
+
+export function defineReplacedCar({ sequelize, sql }) {
+  const ReplacedCar = sequelize.define('ReplacedCar', {
+    rideId: primaryKey(DataTypes.UUID),
+    driverId: primaryKey(DataTypes.UUID),
+    vehicleId: DataTypes.UUID,
+    vehicle: DataTypes.JSONB,
+    replacedAt: DataTypes.DATE,
+    chargeReportedAt: DataTypes.DATE,
+    approvalRef: DataTypes.TEXT,
+  });
+
+  return Object.assign(ReplacedCar, { readOf: (rideId) => sql(OF_RIDE, { rideId }) });
+}
