@@ -50,6 +50,13 @@ export const SAMPLE_RIDERS = ['Anjali', 'Dwight', 'Mei', 'Soraya', 'Jerrel', 'Na
   (firstName, index) => ({ phone: `+597899002${index}`, firstName }),
 );
 
+/** Who phones the desk: someone with no app, and two guests of a hotel. */
+export const SAMPLE_CALLERS = [
+  { phone: '+5978990030', firstName: 'Wilma', language: 'nl' },
+  { phone: '+597400100', firstName: 'Mr Jansen' },
+  { phone: '+597400100', firstName: 'Ms Okafor' },
+];
+
 // These two are not seeded. They are added when a setting calls for a rush.
 
 export const RESERVE_DRIVERS = Array.from({ length: 21 }, (_, index) =>
@@ -66,6 +73,7 @@ export const SIMULATED_RIDERS = Array.from({ length: 1000 }, (_, index) => ({
 }));
 
 export const SEEDED_PHONES = [
+  ...SAMPLE_CALLERS,
   OPS_LOGIN,
   ...LIMITED_OPS_LOGINS,
   DRIVER_LOGIN,

@@ -3,6 +3,7 @@ import { isInsideAreas, metresBetween } from '@tyari/common/geo.js';
 import { DRIVER_SEARCH_MS, HOUR, MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { LANDMARKS } from '../../backend/data/landmarks.js';
+import { SAMPLE_CALLERS } from './accounts.js';
 
 export const SAMPLE_DAYS = 3;
 const FEEDBACK_READ_AFTER_MS = 12 * HOUR;
@@ -23,7 +24,7 @@ const pick = (list, index) => list[index % list.length];
 
 /** Plays out the last few days through the real services, by moving their clock. */
 export async function driveSampleRides({ services, clock, until, ops, drivers, riders }) {
-  const { bookings, dispatch, feedback, payments, quotes, rideSteps, shifts } = services;
+  const { bookings, callers, dispatch, feedback, payments, quotes, rideSteps, shifts } = services;
   const areas = await services.areas.active();
   const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
     ({ lat, lng, name }) => ({ lat, lng, label: name }),
@@ -35,7 +36,11 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
   const wait = clock.advance;
 
   async function playRide(number) {
-    const [rider, driver] = [pick(riders, number), pick(drivers, number)];
+    const caller = number % 10 === 4 && pick(SAMPLE_CALLERS, number);
+    const rider = caller
+      ? { id: await callers.findOrAdd(caller), role: 'rider' }
+      : pick(riders, number);
+    const driver = pick(drivers, number);
     const pickup = pick(places, number * 7);
     const dropoff = pick(placesAround(pickup, 1000, 8000), number * 11);
     const isEvery = (count) => number % count === count - 1;
@@ -44,7 +49,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     if (hasCar)
       await shifts.start(driver.id, pick(placesAround(pickup, 400, 2500), number) ?? dropoff);
     const quote = await quotes.create(rider.id, { pickup, dropoff });
-    const rideId = await bookings.book(rider, { quoteId: quote.id });
+    const rideId = await bookings.book(rider, { quoteId: quote.id }, caller && { actorId: ops.id });
     const by = (actor) => ({ rideId, actor });
 
     async function after(ms, status) {
@@ -76,7 +81,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       amount: quote.total,
       approvalRef: String(1000 + number * 37),
     });
-    const rating = !isEvery(22) && pick(RATINGS, number);
+    const rating = !caller && !isEvery(22) && pick(RATINGS, number);
     if (!rating) return;
     await feedback.rate(by(rider), rating);
     if (until - clock.now() > FEEDBACK_READ_AFTER_MS) {
