@@ -4,7 +4,7 @@ import { CalendarDays, ChevronDown } from 'lucide-react';
 import { t } from '../../services/i18n.js';
 import { formatTypedDay } from '../../utils/format.js';
 
-const BOX =
+export const BOX =
   'w-full min-w-0 rounded-lg border border-outline bg-surface px-3 text-sm -outline-offset-1 placeholder:text-text-muted data-invalid:border-danger data-invalid:outline-danger';
 
 /**
@@ -66,12 +66,12 @@ function Box({ type = 'text', options, ...props }) {
   );
 }
 
-/** A labelled input, text area or (given `options`) drop-down, for forms and filters alike. */
-export function Control({ label, hint, error, className, ...props }) {
+/** The label above an input, and its error or hint below. */
+export function Labelled({ label, hint, error, className, children }) {
   return (
     <Field className={classNames('flex min-w-0 flex-col gap-1', className)}>
       <Label className="text-sm font-medium">{label}</Label>
-      <Box invalid={Boolean(error)} {...props} />
+      {children}
       {error && (
         <Description role="alert" className="text-sm text-danger-text">
           {error}
@@ -79,5 +79,14 @@ export function Control({ label, hint, error, className, ...props }) {
       )}
       {hint && !error && <Description className="text-xs text-text-muted">{hint}</Description>}
     </Field>
+  );
+}
+
+/** A labelled input, text area or (given `options`) drop-down, for forms and filters alike. */
+export function Control({ label, hint, error, className, ...props }) {
+  return (
+    <Labelled label={label} hint={hint} error={error} className={className}>
+      <Box invalid={Boolean(error)} {...props} />
+    </Labelled>
   );
 }

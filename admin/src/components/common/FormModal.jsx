@@ -1,4 +1,5 @@
 import { Description, Dialog, DialogBackdrop, DialogPanel, DialogTitle } from '@headlessui/react';
+import classNames from 'classnames';
 import { X } from 'lucide-react';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { t } from '../../services/i18n.js';
@@ -8,12 +9,15 @@ import { Form } from './Form.jsx';
 
 /**
  * The admin's one modal: a `Form` that closes once it is sent. With no fields it asks yes or no. The
- * browser's Back leads to `onBack`, or to `onStay` if it cannot close yet.
+ * browser's Back leads to `onBack`, or to `onStay` if it cannot close yet. A form that is more
+ * than a list of fields gives its own `body`.
  */
 export function FormModal({
   title,
   description,
   fields = [],
+  body: Body = Form,
+  isWide = false,
   onSubmit,
   onClose,
   onBack,
@@ -52,7 +56,10 @@ export function FormModal({
       <DialogBackdrop className="fixed inset-0 bg-scrim" />
       <DialogPanel
         ref={panel}
-        className="relative m-auto flex w-full max-w-xl flex-col gap-4 rounded-xl bg-surface p-4 shadow-raised sm:p-6"
+        className={classNames(
+          'relative m-auto flex w-full flex-col gap-4 rounded-xl bg-surface p-4 shadow-raised sm:p-6',
+          isWide ? 'max-w-5xl' : 'max-w-xl',
+        )}
       >
         <div className="flex items-start justify-between gap-4">
           <div className="min-w-0 wrap-anywhere">
@@ -64,7 +71,7 @@ export function FormModal({
           <Button small variant="quiet" icon={X} label={t('common.close')} onClick={leave} />
         </div>
         {isAsking && !isSubmitting && <DiscardQuestion onKeep={keepEditing} onDiscard={onClose} />}
-        <Form
+        <Body
           {...form}
           fields={fields.map((field, index) => ({ ...field, autoFocus: index === 0 }))}
           onStateChange={setFormState}

@@ -28,6 +28,21 @@ function CarMarker({ car }) {
   return null;
 }
 
+export function EndDots({ pickup, dropoff }) {
+  const overlay = useMemo(() => {
+    const ends = [
+      { point: pickup, label: t('ride.pickup'), colour: colours.success },
+      { point: dropoff, label: t('ride.destination'), colour: colours.danger },
+    ];
+    return dotsOverlay(
+      'ends',
+      ends.filter(({ point }) => point),
+    );
+  }, [pickup, dropoff]);
+
+  return <Overlay overlay={overlay} />;
+}
+
 const holds = ([west, south, east, north], { lat, lng }) =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 
@@ -43,20 +58,12 @@ export function TripMap({ trip, ...map }) {
   const { pickup, dropoff, routeGeometry, approachGeometry, car } = trip;
   const route = useMemo(() => routeOverlay(routeGeometry, colours), [routeGeometry]);
   const approach = useMemo(() => approachOverlay(approachGeometry, colours), [approachGeometry]);
-  const ends = useMemo(
-    () =>
-      dotsOverlay('ends', [
-        { point: pickup, label: t('ride.pickup'), colour: colours.success },
-        { point: dropoff, label: t('ride.destination'), colour: colours.danger },
-      ]),
-    [pickup, dropoff],
-  );
 
   return (
     <MapView camera={useTripCamera(trip)} {...map}>
       <Overlay overlay={route} />
       <Overlay overlay={approach} />
-      <Overlay overlay={ends} />
+      <EndDots pickup={pickup} dropoff={dropoff} />
       {car && <CarMarker car={car} />}
     </MapView>
   );
