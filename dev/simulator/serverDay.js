@@ -1,8 +1,9 @@
 import { metresBetween } from '@tyari/common/geo.js';
 import { DRIVER_SEARCH_MS, ETA_ROUTED_EVERY_MS } from '@tyari/common/limits.js';
 import { addCrowd } from '../../test/support/crowd.js';
+import { borrowDatabase } from '../../test/support/database.js';
 import { createApiClient, ok } from '../apiClient.js';
-import { connect, emptyDatabase } from '../backend/database.js';
+import { connect } from '../backend/database.js';
 import { startDevBackend } from '../backend/devBackend.js';
 import { createSimulatedDriver, PACES } from '../backend/simulatedDriver.js';
 import { bookTrip } from '../backend/simulatedRiders.js';
@@ -40,8 +41,9 @@ async function outcomeOf({ rider, id }) {
 /** Like `playDay`, but on the dev server, whose clock it moves. Everyone acts through the public API. */
 export async function playDayOnServer({ map, script: { bookings, starts }, fleetSize, onBooking }) {
   const clock = createStandingClock(new Date());
+  const { databaseUrl, release } = await borrowDatabase();
   const env = {
-    DATABASE_URL: await emptyDatabase('tyari_simulator'),
+    DATABASE_URL: databaseUrl,
     DEV_CLOCK: clock.now().toISOString(),
     SIMULATED_DRIVERS: '0',
     PORT: '0',
@@ -49,7 +51,7 @@ export async function playDayOnServer({ map, script: { bookings, starts }, fleet
     REQUESTS_PER_MINUTE: '10000000',
   };
   const { serverUrl, stop } = await startDevBackend({ env, openMap: () => map });
-  const database = await connect(env.DATABASE_URL);
+  const database = await connect(databaseUrl);
   const signUp = async (role, count) =>
     (await addCrowd(database, role, count)).map(({ id, token }) => ({
       id,
@@ -81,5 +83,6 @@ export async function playDayOnServer({ map, script: { bookings, starts }, fleet
     return { rides: await Promise.all(booked.map(outcomeOf)), cars };
   } finally {
     await Promise.all([stop(), database.end()]);
+    await release();
   }
 }
