@@ -1,6 +1,8 @@
 -- The finishing car that a ride waits for. It is a plan, not a promise: the car is not held.
 ALTER TABLE rides ADD awaited_driver_id uuid REFERENCES drivers;
 
+ALTER TABLE rides ADD drop_off_due_at timestamptz;
+
 ALTER TABLE drivers ADD wait_at jsonb, ADD wait_advised_at timestamptz;
 
 -- Rewritten twice a second and worthless after a crash, so it is kept out of the write-ahead log.

@@ -14,8 +14,9 @@ const WAITING_RIDES = `
 
 // Until the first ETA of a trip is routed, `eta_seconds` counts from its start.
 const DROP_OFF_AT = `CASE
-  WHEN r.status = 'in_progress'
-    THEN greatest(r.started_at, r.eta_routed_at) + r.eta_seconds * interval '1 s'
+  WHEN r.status = 'in_progress' THEN coalesce(
+    r.drop_off_due_at, greatest(r.started_at, r.eta_routed_at) + r.eta_seconds * interval '1 s'
+  )
   WHEN r.status = 'awaiting_payment' AND r.card_declined_at IS NULL THEN r.ended_at
 END`;
 

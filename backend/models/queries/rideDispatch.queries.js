@@ -48,8 +48,13 @@ const CLAIM_ETA = `
   RETURNING r.version, ${CAR_IS_COMING} AS "isApproach",
             CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE ${PICKUP} END AS target`;
 
+// In a trip's last two minutes, its drop-off is never put off. So a car that stands still just short
+// of it becomes overdue, and dispatch stops counting on it.
 const SAVE_ETA = `
-  UPDATE rides r SET eta_seconds = $seconds FROM drivers d
+  UPDATE rides r SET eta_seconds = $seconds,
+    drop_off_due_at = CASE WHEN r.status = 'in_progress' AND $seconds::int <= 120
+      THEN least(r.drop_off_due_at, r.eta_routed_at + $seconds::int * interval '1 s') END
+  FROM drivers d
   WHERE r.id = $rideId AND r.version = $version AND r.is_open
     AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
   RETURNING r.id AS "rideId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,

@@ -25,7 +25,7 @@ export function createDispatchService({
     logger.error('dispatch failed', describeError(error));
     return fallback;
   };
-  const forEach = (items, move) =>
+  const moveEach = (items, move) =>
     Promise.all(items.map((item) => limit(move, item).catch(orElse('failed'))));
 
   const serveWaitingRides = background.coalesced('dispatch', async () => {
@@ -38,17 +38,16 @@ export function createDispatchService({
     const matches = await plan({ rides, cars, now }).catch(orElse([]));
 
     const toSend = matches.filter(({ car }) => !car.freeAt);
-    const outcomes = await forEach(toSend, assignments.assign);
+    const outcomes = await moveEach(toSend, assignments.assign);
     if (outcomes.includes('ride_changed') || outcomes.includes('car_taken')) {
       // The plan is out of date, and a new one may have a car for a ride that is due to end.
       serveWaitingRides();
       return;
     }
 
-    const unserved = rides.filter(
-      (ride) => outcomes[toSend.findIndex((match) => match.ride === ride)] !== 'assigned',
-    );
-    await forEach(unserved, (ride) => {
+    const sent = toSend.filter((_, index) => outcomes[index] === 'assigned');
+    const unserved = rides.filter((ride) => sent.every((match) => match.ride !== ride));
+    await moveEach(unserved, (ride) => {
       if (ride.deadlineAt <= now) return assignments.giveUp(ride);
       const awaited = matches.find((match) => match.ride === ride && match.car.freeAt);
       return assignments.awaitDriver(ride, awaited?.car.driverId ?? null);
