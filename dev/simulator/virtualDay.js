@@ -6,12 +6,9 @@ export const TICK_MS = 5 * SECOND;
 /** Boarding and paying each take about a minute. Dispatch can't know just how long. */
 const STOP = { medianMs: 55 * SECOND, spread: 0.4 };
 
-export const stopTimer = (random) =>
-  randomLogNormal.source(random)(Math.log(STOP.medianMs), STOP.spread);
-
 /** Fixes all that is left to chance, so that every rule meets the same day. */
 export function scriptDay({ town, bookings, mostCars, random }) {
-  const stopMs = stopTimer(random);
+  const stopMs = randomLogNormal.source(random)(Math.log(STOP.medianMs), STOP.spread);
   return {
     bookings: bookings.map((booking) => ({ ...booking, boardMs: stopMs(), payMs: stopMs() })),
     starts: Array.from({ length: mostCars }, () => anyOf(town.places, random)),
@@ -38,7 +35,6 @@ function createCar(driverId, start, town) {
     waitAt: null,
     emptyMetres: 0,
     paidMetres: 0,
-    moves: 0,
 
     advanceTo(now) {
       if (car.trip?.paidAt <= now) car.trip = null;
@@ -49,7 +45,6 @@ function createCar(driverId, start, town) {
       const drive = town.drive(car.spot, stand);
       way = { from: car.spot, to: stand, drive, leftAt: now, metresBefore: car.emptyMetres };
       car.waitAt = stand;
-      car.moves++;
     },
 
     /** Gives the time at which it reaches the rider. From now on, its spot is the drop-off. */
