@@ -2,6 +2,7 @@ import { Description, Field, Input, Label, Select, Textarea } from '@headlessui/
 import classNames from 'classnames';
 import { CalendarDays, ChevronDown } from 'lucide-react';
 import { t } from '../../services/i18n.js';
+import { today } from '../../services/serverClock.js';
 import { formatTypedDay } from '../../utils/format.js';
 
 export const BOX =
@@ -11,7 +12,7 @@ export const BOX =
  * A browser's own date field puts the month first if the browser's language does. So the date is
  * typed as text, and the browser's field lies unseen over the icon, only to open its calendar.
  */
-function DateBox({ day, max, onPick, ...props }) {
+function DateBox({ day, max, onPick, offersToday, ...props }) {
   return (
     <div className="relative">
       <Input
@@ -20,6 +21,15 @@ function DateBox({ day, max, onPick, ...props }) {
         className={classNames(BOX, 'h-11 pr-10')}
         {...props}
       />
+      {offersToday && !day && (
+        <button
+          type="button"
+          className="link absolute top-0 right-11 h-11 px-1 text-sm"
+          onClick={() => onPick(formatTypedDay(today()))}
+        >
+          {t('form.date.today')}
+        </button>
+      )}
       <CalendarDays size={18} className="absolute top-3.25 right-3 text-text-muted" />
       <input
         type="date"
