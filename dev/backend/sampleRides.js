@@ -24,7 +24,17 @@ const pick = (list, index) => list[index % list.length];
 
 /** Plays out the last few days through the real services, by moving their clock. */
 export async function driveSampleRides({ services, clock, until, ops, drivers, riders }) {
-  const { bookings, callers, dispatch, feedback, payments, quotes, rideSteps, shifts } = services;
+  const {
+    bookings,
+    callers,
+    carReplacements,
+    dispatch,
+    feedback,
+    payments,
+    quotes,
+    rideSteps,
+    shifts,
+  } = services;
   const areas = await services.areas.active();
   const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
     ({ lat, lng, name }) => ({ lat, lng, label: name }),
@@ -40,7 +50,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     const rider = caller
       ? { id: await callers.findOrAdd(caller), role: 'rider' }
       : pick(riders, number);
-    const driver = pick(drivers, number);
+    let driver = pick(drivers, number);
     const pickup = pick(places, number * 7);
     const dropoff = pick(placesAround(pickup, 1000, 8000), number * 11);
     const isEvery = (count) => number % count === count - 1;
@@ -57,6 +67,18 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await rideSteps.advance(by(driver), { status });
     }
 
+    async function changeCars() {
+      const [first, second] = [driver, pick(drivers, number + 1)];
+      wait(MINUTE);
+      await shifts.start(first.id, pickup);
+      await shifts.start(second.id, dropoff);
+      await carReplacements.sendCar(by(ops), { driverId: second.id });
+      driver = second;
+      await after(12 * SECOND, 'en_route');
+      await after(quote.tripSeconds * SECOND, 'arrived');
+      await after(MINUTE, 'in_progress');
+    }
+
     if (!hasCar) {
       wait(DRIVER_SEARCH_MS);
       return dispatch.serveWaitingRides();
@@ -70,6 +92,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       return rideSteps.cancel(by(driver), { reason: NO_SHOW_REASON });
     }
     await after(MINUTE, 'in_progress');
+    if (isEvery(23)) await changeCars();
     await after(quote.tripSeconds * SECOND, 'awaiting_payment');
     wait(40 * SECOND);
     if (isEvery(22)) {
@@ -91,7 +114,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
 
   for (let number = 0; until - clock.now() > HOUR; wait(20 * MINUTE)) {
     if (formatTime(clock.now()) < '07:00') continue;
-    await playRide(number);
-    await shifts.end(pick(drivers, number++).id, { by: 'driver' });
+    await playRide(number++);
+    for (const { id } of drivers) await shifts.end(id, { by: 'driver' });
   }
 }
