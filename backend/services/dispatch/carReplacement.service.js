@@ -111,8 +111,10 @@ export function createCarReplacementService({
   /** Gives the event that took the ride from its driver, whether this call or an earlier one did. */
   async function reportProblem(command) {
     const { rideId, actor } = command;
-    const findReplacement = () =>
-      db.RideEvent.findOne({ where: { rideId, driverId: actor.id, step: 'replace_car' } });
+    const findReport = () =>
+      db.RideEvent.findOne({
+        where: { rideId, driverId: actor.id, reasonCode: CAR_PROBLEM_REASON },
+      });
     try {
       await withRoutedRide(command, null, async (ride, { trip }, transaction) => {
         const broken = { ...ride.get() };
@@ -120,9 +122,9 @@ export function createCarReplacementService({
         await carUse.reportProblem(broken, transaction);
       });
     } catch (error) {
-      if (error.code !== 'not_found' || !(await findReplacement())) throw error;
+      if (error.code !== 'not_found' || !(await findReport())) throw error;
     }
-    return findReplacement();
+    return findReport();
   }
 
   const listCars = async (command) => carChoices.list(await readReplaceable(command));

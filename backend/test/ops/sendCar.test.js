@@ -168,6 +168,7 @@ describe('a replaced driver', () => {
       ['card-declined'],
       ['payment', { amount: ride.fare, approvalRef: '4711' }],
       ['cancel', { reason: 'rider_asked' }],
+      ['cancel', { reason: 'car_problem' }],
     ]) {
       expect(await first.post(`/rides/${ride.id}/${call}`, body)).toMatchObject(
         refusal(404, 'not_found'),
