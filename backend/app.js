@@ -59,6 +59,7 @@ export function createBackend({
   const jobs = createJobs({
     background,
     logger,
+    alarmResponses: services.alarmResponses,
     assignments,
     carWarnings,
     deactivations,

@@ -29,6 +29,8 @@ export const ERROR_STATUS = {
   quote_expired: 409,
   ride_in_progress: 409,
   step_not_allowed: 409,
+  too_many_messages: 429,
+  not_on_ride: 409,
   too_late_to_cancel: 409,
   ride_closed: 409,
   trip_started: 409,

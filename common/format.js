@@ -29,3 +29,6 @@ const inParamaribo = (pattern) => (moment, language) =>
 export const formatTime = inParamaribo('HH:mm');
 export const formatDate = inParamaribo('d MMM yyyy');
 export const formatDateTime = inParamaribo('d MMM yyyy, HH:mm');
+
+/** To about a metre, as the police or any map app takes it. */
+export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -36,6 +36,7 @@ export const RIDE_STEPS = {
   start: { to: 'in_progress', stamp: 'startedAt', by: { driver: ['arrived'] } },
   end: { to: 'awaiting_payment', stamp: 'endedAt', by: { driver: ['in_progress'] } },
   edit_note: { by: { rider: ['requested', 'assigned', 'en_route', 'arrived'] } },
+  message: { by: { rider: ['en_route', 'arrived'], driver: ['en_route', 'arrived'] } },
   card_declined: { by: { driver: ['awaiting_payment'] } },
   // A driver's phone can die at any point of the trip, so ops may record the slip from any of them.
   pay: { to: 'completed', by: { driver: ['awaiting_payment'], ops: ACCEPTED_STATUSES } },

@@ -23,6 +23,14 @@ export function latestWorkPeriod({ start, end, days }, moment) {
   }
 }
 
+/** The first start of a driver's fixed hours after a moment. */
+export function nextWorkStart(hours, moment) {
+  for (let daysAhead = 1; daysAhead <= 7; daysAhead++) {
+    const { startsAt } = latestWorkPeriod(hours, new Date(+moment + daysAhead * DAY));
+    if (startsAt > moment) return startsAt;
+  }
+}
+
 /** The end of the fixed hours that a running shift falls in, or null for a shift outside them. */
 export function endOfHours(hours, startedAt, now) {
   const period = hours && latestWorkPeriod(hours, now);

@@ -25,6 +25,7 @@ const EVERY_NIGHT = at('47 6 * * *');
 export function createJobs({
   background,
   logger,
+  alarmResponses,
   assignments,
   carWarnings,
   deactivations,
@@ -38,6 +39,7 @@ export function createJobs({
   waitingPlaces,
 }) {
   const jobs = [
+    [EVERY_SECOND, 'escalating alarms', alarmResponses.escalateUntaken],
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
     // These two also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],

@@ -1,3 +1,5 @@
+import { defineAlarm } from './alarm.model.js';
+import { defineAnnouncement } from './announcement.model.js';
 import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
@@ -40,6 +42,8 @@ function associate({ DeviceToken, Driver, Session, User, Vehicle }) {
 /** The models on one connection. Their constraints and defaults live in migrations/. */
 export function defineModels(connection) {
   const models = {
+    Alarm: defineAlarm(connection),
+    Announcement: defineAnnouncement(connection),
     DeviceToken: defineDeviceToken(connection),
     Driver: defineDriver(connection),
     DriverPhoto: defineDriverPhoto(connection),

@@ -16,7 +16,8 @@ const RETRY_AFTER_MS = SECOND / 2;
  *   approach  { rideId, riderId, driverId }: the car's way to the pickup was routed again
  *   shift     { driverId }
  *   sessions  { userId }, some of whose sessions ended, or whose access level changed
- *   service   the areas or the settings changed
+ *   service   the areas, the settings or an announcement changed
+ *   alarm     one was raised, moved, taken or closed
  *   notify    a push or a text was stored
  *   resync    { since }, local only: events sent after that time may have been missed
  */

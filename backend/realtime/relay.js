@@ -91,5 +91,6 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
   bus.on('shift', ({ driverId }) => relayInOrder(driverId, () => sendShift(driverId)));
   bus.on('sessions', ({ userId }) => relayInOrder(userId, () => hub.checkSessionsOf(userId)));
   bus.on('service', sendServiceChanged);
+  bus.on('alarm', () => hub.sendToOps('dispatch', () => ({ type: 'alarm.changed' })));
   bus.on('resync', (gap) => relayInOrder('resync', () => resync(gap)));
 }

@@ -13,7 +13,17 @@ const settings = {
 
 const logFilters = {
   actorId: optionalId,
-  subjectType: oneOf('ride', 'feedback', 'driver', 'vehicle', 'area', 'settings', 'account'),
+  subjectType: oneOf(
+    'ride',
+    'feedback',
+    'alarm',
+    'announcement',
+    'driver',
+    'vehicle',
+    'area',
+    'settings',
+    'account',
+  ),
   cursor,
 };
 

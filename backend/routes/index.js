@@ -1,4 +1,5 @@
 import { createAccountController } from '../controllers/account.controller.js';
+import { createAlarmController } from '../controllers/alarm.controller.js';
 import { createAreaController } from '../controllers/area.controller.js';
 import { createAuthController } from '../controllers/auth.controller.js';
 import { createBookingController } from '../controllers/booking.controller.js';
@@ -9,6 +10,7 @@ import { createDispatchController } from '../controllers/dispatch.controller.js'
 import { createDriverController } from '../controllers/driver.controller.js';
 import { createFeedbackController } from '../controllers/feedback.controller.js';
 import { createMapController } from '../controllers/map.controller.js';
+import { createMessageController } from '../controllers/message.controller.js';
 import { createPaymentController } from '../controllers/payment.controller.js';
 import { createPlaceController } from '../controllers/place.controller.js';
 import { createReportController } from '../controllers/report.controller.js';
@@ -21,6 +23,7 @@ import { createStaffController } from '../controllers/staff.controller.js';
 import { createStatusController } from '../controllers/status.controller.js';
 import { createVehicleController } from '../controllers/vehicle.controller.js';
 import { addAccountRoutes } from './account.routes.js';
+import { addAlarmRoutes } from './alarm.routes.js';
 import { addAreaRoutes } from './area.routes.js';
 import { addAuthRoutes } from './auth.routes.js';
 import { addBookingRoutes } from './booking.routes.js';
@@ -31,6 +34,7 @@ import { addDispatchRoutes } from './dispatch.routes.js';
 import { addDriverRoutes } from './driver.routes.js';
 import { addFeedbackRoutes } from './feedback.routes.js';
 import { addMapRoutes } from './map.routes.js';
+import { addMessageRoutes } from './message.routes.js';
 import { addPageRoutes } from './page.routes.js';
 import { addPaymentRoutes } from './payment.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
@@ -48,7 +52,10 @@ import { addVehicleRoutes } from './vehicle.routes.js';
 export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   const {
     accounts,
+    alarmResponses,
+    alarms,
     alerts,
+    announcements,
     areas,
     assignments,
     auth,
@@ -65,6 +72,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     figures,
     health,
     live,
+    nextShift,
     opsLog,
     payments,
     pickupTimes,
@@ -74,6 +82,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     rebookings,
     receipts,
     rideLinks,
+    rideMessages,
     rideNotes,
     rideReader,
     rideSearch,
@@ -102,6 +111,12 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   );
   addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));
   addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideNotes, rideReader }));
+  addMessageRoutes(
+    app,
+    allow,
+    createMessageController({ announcements, nextShift, rideMessages, rideReader }),
+  );
+  addAlarmRoutes(app, allow, createAlarmController({ alarms, alarmResponses }));
   addShareRoutes(app, allow, createShareController({ shares }));
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
   addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));

@@ -11,6 +11,7 @@ import { createCallerService } from './booking/caller.service.js';
 import { createPlaceService } from './booking/place.service.js';
 import { createQuoteService } from './booking/quote.service.js';
 import { createRebookingService } from './booking/rebooking.service.js';
+import { createAnnouncementService } from './company/announcement.service.js';
 import { createAreaService } from './company/area.service.js';
 import { createCompanySettingsService } from './company/companySettings.service.js';
 import { createOpsLogService } from './company/opsLog.service.js';
@@ -29,6 +30,7 @@ import { createCarWarningService } from './fleet/carWarning.service.js';
 import { createDeactivationService } from './fleet/deactivation.service.js';
 import { createDriverService } from './fleet/driver.service.js';
 import { createDriverPhoneService } from './fleet/driverPhone.service.js';
+import { createNextShiftService } from './fleet/nextShift.service.js';
 import { createShiftService } from './fleet/shift.service.js';
 import { createTrackingService } from './fleet/tracking.service.js';
 import { createVehicleService } from './fleet/vehicle.service.js';
@@ -48,11 +50,14 @@ import { createLiveService } from './reports/live.service.js';
 import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
+import { createRideMessageService } from './rides/rideMessage.service.js';
 import { createRideNoteService } from './rides/rideNote.service.js';
 import { createRideReaderService } from './rides/rideReader.service.js';
 import { createRideSearchService } from './rides/rideSearch.service.js';
 import { createRideStepService } from './rides/rideStep.service.js';
 import { createShareService } from './rides/share.service.js';
+import { createAlarmService } from './safety/alarm.service.js';
+import { createAlarmResponseService } from './safety/alarmResponse.service.js';
 
 /** Every service is handed what it uses by name, and can use only those above it. */
 export function createServices({
@@ -78,6 +83,11 @@ export function createServices({
   const rideLinks = createRideLinkService({ db, clock });
   const notifier = createNotifier({ db, bus, clock, background, pushes, sms, rideLinks });
   const rideNotifications = createRideNotificationService({ notifier });
+  const announcements = createAnnouncementService({ db, bus, clock, opsLog, notifier });
+
+  // Alarms
+  const alarms = createAlarmService({ db, bus, clock, geocoder });
+  const alarmResponses = createAlarmResponseService({ db, bus, clock, opsLog, notifier });
 
   // Signing in
   const sessions = createSessionService({ db, bus, clock });
@@ -99,12 +109,14 @@ export function createServices({
   const rideSteps = createRideStepService({
     db,
     clock,
+    alarms,
     chargeQuestions,
     carUse,
     separations,
     withLockedRide,
     moveRide,
   });
+  const rideMessages = createRideMessageService({ db, clock, notifier, withLockedRide, moveRide });
   const rideReader = createRideReaderService({ db, clock });
   const rideSearch = createRideSearchService({ db, rideReader });
   const shares = createShareService({ db, rideReader });
@@ -168,6 +180,7 @@ export function createServices({
   // The fleet
   const tracking = createTrackingService({ db, bus, clock, background, roads });
   const shifts = createShiftService({ db, bus, clock, assignments, carUse });
+  const nextShift = createNextShiftService({ db, clock });
   const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
   const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
   const deactivations = createDeactivationService({ db, bus, clock, background, sessions, shifts });
@@ -189,7 +202,10 @@ export function createServices({
 
   return {
     accounts,
+    alarmResponses,
+    alarms,
     alerts,
+    announcements,
     areas,
     assignments,
     auth,
@@ -211,6 +227,7 @@ export function createServices({
     figures,
     health,
     live,
+    nextShift,
     notifier,
     opsLog,
     payments,
@@ -222,6 +239,7 @@ export function createServices({
     rebookings,
     receipts,
     rideLinks,
+    rideMessages,
     rideNotes,
     rideReader,
     rideSearch,

@@ -4,8 +4,8 @@ import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 const WORK_PHONE = '+5978550000';
 const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff
   createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt`;
-const WHOLE = `${SUMMARY} routeGeometry approachGeometry rescuePickup pickupNote statusAt deadlineAt`;
-const FOR_RIDER = 'rating car workPhone awaitsFinishingCar reassigned shared';
+const WHOLE = `${SUMMARY} routeGeometry approachGeometry rescuePickup pickupNote statusAt deadlineAt workPhone messages`;
+const FOR_RIDER = 'rating car awaitsFinishingCar reassigned shared';
 const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion';
 
 const world = worldPerTest();

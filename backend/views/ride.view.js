@@ -40,6 +40,10 @@ const receiptOf = (row) =>
     paidAt: row.paidAt,
   };
 
+const messagesOf = (row) => row.messages.map((each) => ({ ...each, at: new Date(each.at) }));
+
+const workPhoneOf = (row) => (isDriven(row.status) ? row.workPhone : null);
+
 function carOf(row) {
   if (!isDriven(row.status) || !row.lastSeenAt || row.offRoad) return null;
   return {
@@ -74,7 +78,8 @@ const DETAILS_FOR = {
   rider: (row) => ({
     car: carOf(row),
     approachGeometry: row.approachGeometry,
-    workPhone: isDriven(row.status) ? row.workPhone : null,
+    workPhone: workPhoneOf(row),
+    messages: messagesOf(row),
     awaitsFinishingCar: row.status === 'requested' && row.awaitedDriverId !== null,
     reassigned: row.reassigned,
     shared: row.shared,
@@ -84,6 +89,8 @@ const DETAILS_FOR = {
     approachGeometry: row.approachGeometry,
     cardDeclinedAt: row.cardDeclinedAt,
     chargeQuestion: row.chargeQuestion,
+    workPhone: workPhoneOf(row),
+    messages: messagesOf(row),
   }),
   ops: (row) => ({
     ...DETAILS_FOR.rider(row),

@@ -1,5 +1,6 @@
 import { DAY } from '@tyari/common/limits.js';
 import { createBackend } from '../../backend/app.js';
+import { SYSTEM } from '../../backend/services/rides/moveRide.js';
 import { earlier } from '../../backend/utils/clock.js';
 import {
   DRIVER_LOGIN,
@@ -14,6 +15,13 @@ import { peopleAdder } from './people.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
 import { UNFINISHED_SEED } from './seedCheck.js';
 import { createStandingClock } from './standingClock.js';
+
+const SAMPLE_NOTICE = {
+  audience: 'drivers',
+  en: 'Kwattaweg is flooded. Take another way.',
+  nl: 'De Kwattaweg staat blank. Neem een andere route.',
+  minutes: 120,
+};
 
 async function addPeople(db, createdAt) {
   const { addUser, addDriver } = peopleAdder(db, createdAt);
@@ -44,6 +52,7 @@ export async function seed(parts) {
       { where: {} },
     );
     await driveSampleRides({ services, clock, until, ...(await addPeople(db, clock.now())) });
+    await services.announcements.publish(SYSTEM, SAMPLE_NOTICE);
     await db.sequelize.query(`DROP TABLE ${UNFINISHED_SEED}`);
   } finally {
     await stop();

@@ -24,6 +24,14 @@ const SUMMARY_JOINS = `
   LEFT JOIN receipts c ON c.ride_id = r.id
   LEFT JOIN ratings g ON g.ride_id = r.id`;
 
+// Those with the present driver, for as long as the two are trying to meet.
+const MESSAGES = `ARRAY(
+  SELECT json_build_object('from', e.actor_role, 'code', e.reason_code, 'at', e.recorded_at)
+  FROM ride_events e
+  WHERE r.status IN ('en_route', 'arrived')
+    AND e.ride_id = r.id AND e.driver_id = r.driver_id AND e.step = 'message'
+  ORDER BY e.version)`;
+
 const wholeRides = (condition) => `
   SELECT ${SUMMARY_COLUMNS},
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
@@ -35,6 +43,7 @@ const wholeRides = (condition) => `
          r.awaited_driver_id AS "awaitedDriverId",
          r.eta_seconds AS "etaSeconds", q.route_geometry AS "routeGeometry",
          nullif(r.approach_geometry, '') AS "approachGeometry",
+         ${MESSAGES} AS messages,
          u.first_name AS "riderName", u.phone AS "riderPhone",
          d.work_phone AS "workPhone", d.last_lat AS "lastLat", d.last_lng AS "lastLng",
          d.last_heading AS "lastHeading", d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",

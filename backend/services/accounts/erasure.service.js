@@ -48,6 +48,11 @@ export function createErasureService({ db, clock }) {
     await clear(db.Ride, 'cancelNote', { id: rideId });
     await clear(db.RideEvent, 'note', { rideId });
     await clear(db.Rating, 'feedback', { rideId });
+    const [, alarms] = await db.Alarm.update(
+      { position: null, note: null },
+      { where: { [Op.or]: { userId, driverId: userId, rideId } }, returning: true, transaction },
+    );
+    await clear(db.OpsLog, 'details', { subjectId: alarms.map(({ id }) => id) });
     await db.RideNote.destroy({ where: { rideId }, transaction });
     await clear(db.OpsLog, 'details', { subjectId: [userId, ...rideId] });
   }
@@ -95,9 +100,11 @@ export function createErasureService({ db, clock }) {
     await db.SignInCode.destroy(dayOld);
     await db.SentText.destroy(dayOld);
     await db.PushTicket.destroy(dayOld);
-    await db.Session.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
+    const expired = { where: { expiresAt: { [Op.lte]: clock.now() } } };
+    await db.Session.destroy(expired);
+    await db.Announcement.destroy(expired);
     await db.TripShare.destroyDead();
-    await db.ReceiptLink.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
+    await db.ReceiptLink.destroy(expired);
     await db.Quote.destroyUnbooked(yesterday);
     await db.callers.destroyUnbooked(yesterday);
   }

@@ -34,14 +34,21 @@ export function createNotifier({ db, bus, clock, background, pushes, sms, rideLi
    *   whileRide  fields such as `{ status }`. It is dropped once the ride differs, or the user has
    *              another ride
    */
-  async function send(notification, transaction) {
-    const { channel = 'push', lifeMs = NOTIFICATION_LIFE_MS, delayMs = 0, ...rest } = notification;
+  const send = (notification, transaction) => sendAll([notification], transaction);
+
+  async function sendAll(notifications, transaction) {
     const createdAt = clock.now();
-    const [dueAt, expiresAt] = [delayMs, lifeMs].map((ms) => later(createdAt, ms));
-    await db.Notification.create(
-      { ...rest, channel, createdAt, dueAt, expiresAt },
-      { transaction, returning: false },
-    );
+    const rows = notifications.map((notification) => {
+      const {
+        channel = 'push',
+        lifeMs = NOTIFICATION_LIFE_MS,
+        delayMs = 0,
+        ...rest
+      } = notification;
+      const [dueAt, expiresAt] = [delayMs, lifeMs].map((ms) => later(createdAt, ms));
+      return { ...rest, channel, createdAt, dueAt, expiresAt };
+    });
+    await db.Notification.bulkCreate(rows, { transaction, returning: false });
     await bus.publish('notify', {}, transaction);
   }
 
@@ -101,5 +108,5 @@ export function createNotifier({ db, bus, clock, background, pushes, sms, rideLi
 
   bus.on('notify', sendDue);
 
-  return { send, withdraw, sendDue };
+  return { send, sendAll, withdraw, sendDue };
 }

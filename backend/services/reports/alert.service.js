@@ -94,6 +94,7 @@ export function createAlertService({ db, clock, unservedAlerts }) {
     }));
 
     return [
+      ...(await db.Alarm.readOpen()),
       ...runChecks(RIDE_CHECKS, rides, now),
       ...(await unservedAlerts.list(now)),
       ...deliveryAlerts(faults),

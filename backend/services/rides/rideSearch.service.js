@@ -48,14 +48,16 @@ export function createRideSearchService({ db, rideReader }) {
 
   async function followUpOf({ id: rideId, riderId, driverId }, replacedCars) {
     const driverIds = [driverId, ...replacedCars.map((car) => car.driverId)];
-    const [feedback, notes, pairs] = await Promise.all([
+    const [feedback, notes, alarms, pairs] = await Promise.all([
       db.Rating.readOf(rideId),
       db.RideNote.readOf(rideId),
+      db.Alarm.readOf(rideId),
       db.SeparatedPair.readOf(riderId),
     ]);
     return {
       feedback,
       notes,
+      alarms,
       keptApart: pairs.filter((pair) => driverIds.includes(pair.driverId)),
     };
   }

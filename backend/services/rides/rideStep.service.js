@@ -23,6 +23,7 @@ function checkCancelReason(ride, role, reason, now) {
 export function createRideStepService({
   db,
   clock,
+  alarms,
   chargeQuestions,
   carUse,
   separations,
@@ -89,6 +90,7 @@ export function createRideStepService({
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
       if (ride.startedAt) await chargeQuestions.open(ride, transaction);
       if (role === 'driver' && reason === UNSAFE_REASON) {
+        await alarms.reportConcern(ride, transaction);
         await separations.keepApart(ride, reason, transaction);
       }
     });

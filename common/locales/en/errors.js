@@ -46,6 +46,8 @@ export default {
   quote_expired: 'That quote expired, so here is a fresh one. Confirm to book it.',
   ride_in_progress: 'You have a ride in progress. It has to end first.',
   step_not_allowed: 'That is not possible at this point of the ride.',
+  too_many_messages: 'You can send {{most}} messages on a ride. Call dispatch if you need help.',
+  not_on_ride: 'You have no ride in progress. Call dispatch if you need help.',
   too_late_to_cancel: 'This ride can no longer be cancelled. Call dispatch if you need help.',
   ride_closed: 'This ride has already ended.',
   trip_started: 'The trip has begun.',

@@ -10,6 +10,15 @@ export default {
     cancelled: 'Cancelled',
     no_driver: 'No drivers available',
   },
+  message: {
+    coming_out: 'Coming out now',
+    at_pickup: "I'm at the pickup",
+    please_wait: 'Please wait a moment',
+    cannot_find_car: "I can't find the car",
+    running_late: "I'm running a little late",
+    cannot_find_you: "I'm here but can't find you",
+    call_me: 'Please call me',
+  },
   cancelReason: {
     rider_no_show: "Rider didn't show",
     rider_asked: 'Rider asked to cancel',

@@ -9,6 +9,10 @@ export default {
     ride_cancelled: 'Tyari: your ride was cancelled. Call us if you still need a car.',
     receipt_ready: 'Tyari: thank you for riding. Your receipt is here for {{days}} days: {{link}}',
     driver_arrived: 'Tyari: your car has arrived. Look for the {{colour}} {{model}}, {{plate}}.',
+    ride_message: 'Tyari: your driver says "{{message}}"',
+    call_request: 'Tyari: your driver asks you to call them on {{phone}}.',
+    rider_alarm: 'Tyari ALARM from a rider, not taken in time: {{details}}',
+    driver_alarm: 'Tyari ALARM from a driver, not taken in time: {{details}}',
   },
   push: {
     rider: {
@@ -33,11 +37,15 @@ export default {
         title: 'Your ride was cancelled',
         body: 'Tap to see why, or to book again.',
       },
+      ride_message: { title: 'Message from your driver', body: '{{message}}' },
+      call_request: { title: 'Please call your driver', body: 'Their number is {{phone}}.' },
     },
     driver: {
       ride_assigned: { title: 'New ride', body: 'Open Tyari and tap "On my way" to accept.' },
       ride_lost: { title: 'Ride withdrawn', body: 'This ride is no longer yours.' },
       ride_cancelled: { title: 'Ride cancelled', body: 'Your current ride has been cancelled.' },
+      ride_message: { title: 'Message from the rider', body: '{{message}}' },
+      announcement: { title: 'From dispatch', body: '{{text}}' },
       car_battery_low: {
         title: 'Battery low',
         body: 'Plan a charge. Longer rides will go to other cars.',

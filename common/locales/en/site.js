@@ -92,7 +92,7 @@ export default {
           },
           {
             name: 'Your rides',
-            text: 'The pickup, destination, route, times and fare, your note to the driver, why a ride was cancelled, and your rating and feedback. We need them to drive you and to handle complaints.',
+            text: 'The pickup, destination, route, times and fare, your note and preset messages to the driver, why a ride was cancelled, and your rating and feedback. We need them to drive you and to handle complaints.',
             kept: 'until you delete your account. A fare that you asked for but did not book is gone within {{leftoverDays}} days.',
           },
           {
@@ -108,7 +108,7 @@ export default {
           {
             name: 'A rider’s location',
             text: 'If you allow it, the app uses your location while it is open, to suggest a pickup, nearby places and the wait for a car. You can book without it.',
-            kept: 'only as the pickup of a ride or fare, or as a place that you save. Searches are not stored.',
+            kept: 'only as the pickup of a ride or fare, as a place that you save, or with an alarm. Searches are not stored.',
           },
           {
             name: 'A driver’s location',
@@ -119,6 +119,11 @@ export default {
             name: 'A driver’s staff details',
             text: 'Your full name, photo, work number, car, hours, latest shift, and vetting and training dates.',
             kept: 'until your account is deleted.',
+          },
+          {
+            name: 'Alarms',
+            text: 'When a rider presses Emergency, or a driver raises an alarm or a safety concern, our operations staff see who, when and where, and note what was done. If no one takes an alarm, our managers get the name, number and position by text.',
+            kept: 'the position and the note until the rider’s or the driver’s account is deleted.',
           },
           {
             name: 'Signing in',

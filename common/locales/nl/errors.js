@@ -46,6 +46,8 @@ export default {
   quote_expired: 'De prijsopgave was verlopen. Dit is een nieuwe; bevestig om te boeken.',
   ride_in_progress: 'Je hebt een lopende rit. Die moet eerst afgelopen zijn.',
   step_not_allowed: 'Dat kan op dit moment van de rit niet.',
+  too_many_messages: 'Je kunt {{most}} berichten per rit sturen. Bel de centrale voor hulp.',
+  not_on_ride: 'Je hebt geen lopende rit. Bel de centrale voor hulp.',
   too_late_to_cancel: 'Deze rit kan niet meer worden geannuleerd. Bel de centrale voor hulp.',
   ride_closed: 'Deze rit is al afgelopen.',
   trip_started: 'De rit is al begonnen.',

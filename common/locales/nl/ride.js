@@ -10,6 +10,15 @@ export default {
     cancelled: 'Geannuleerd',
     no_driver: 'Geen chauffeurs beschikbaar',
   },
+  message: {
+    coming_out: 'Ik kom nu naar buiten',
+    at_pickup: 'Ik sta bij het ophaalpunt',
+    please_wait: 'Wacht even, alsjeblieft',
+    cannot_find_car: 'Ik kan de auto niet vinden',
+    running_late: 'Ik ben iets later',
+    cannot_find_you: 'Ik ben er, maar kan je niet vinden',
+    call_me: 'Bel me alsjeblieft',
+  },
   cancelReason: {
     rider_no_show: 'Passagier kwam niet',
     rider_asked: 'Passagier wilde annuleren',

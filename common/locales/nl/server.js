@@ -9,6 +9,10 @@ export default {
     ride_cancelled: 'Tyari: je rit is geannuleerd. Bel ons als je nog een auto nodig hebt.',
     receipt_ready: 'Tyari: bedankt voor je rit. Je bon staat hier {{days}} dagen klaar: {{link}}',
     driver_arrived: 'Tyari: je auto is er. Kijk uit naar de {{model}} ({{colour}}), {{plate}}.',
+    ride_message: 'Tyari: je chauffeur zegt "{{message}}"',
+    call_request: 'Tyari: je chauffeur vraagt je te bellen op {{phone}}.',
+    rider_alarm: 'Tyari ALARM van een passagier, niet op tijd opgepakt: {{details}}',
+    driver_alarm: 'Tyari ALARM van een chauffeur, niet op tijd opgepakt: {{details}}',
   },
   push: {
     rider: {
@@ -33,11 +37,15 @@ export default {
         title: 'Je rit is geannuleerd',
         body: 'Tik om te zien waarom, of om opnieuw te boeken.',
       },
+      ride_message: { title: 'Bericht van je chauffeur', body: '{{message}}' },
+      call_request: { title: 'Bel je chauffeur even', body: 'Het nummer is {{phone}}.' },
     },
     driver: {
       ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit aan te nemen.' },
       ride_lost: { title: 'Rit ingetrokken', body: 'Deze rit is niet meer voor jou.' },
       ride_cancelled: { title: 'Rit geannuleerd', body: 'Je huidige rit is geannuleerd.' },
+      ride_message: { title: 'Bericht van de passagier', body: '{{message}}' },
+      announcement: { title: 'Van de centrale', body: '{{text}}' },
       car_battery_low: {
         title: 'Accu bijna leeg',
         body: "Plan een laadbeurt. Langere ritten gaan straks naar andere auto's.",

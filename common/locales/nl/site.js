@@ -92,7 +92,7 @@ export default {
           },
           {
             name: 'Je ritten',
-            text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie voor de chauffeur, waarom een rit is geannuleerd, en je beoordeling en opmerkingen. Die hebben we nodig om je te vervoeren en klachten te behandelen.',
+            text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie en standaardberichten voor de chauffeur, waarom een rit is geannuleerd, en je beoordeling en opmerkingen. Die hebben we nodig om je te vervoeren en klachten te behandelen.',
             kept: 'tot je je account verwijdert. Een prijs die je opvroeg maar niet boekte, is binnen {{leftoverDays}} dagen weg.',
           },
           {
@@ -108,7 +108,7 @@ export default {
           {
             name: 'De locatie van een passagier',
             text: 'Als je het toestaat, gebruikt de app je locatie zolang hij open is, voor een ophaalpunt, plekken in de buurt en de wachttijd. Boeken kan ook zonder.',
-            kept: 'alleen als ophaalpunt van een rit of prijs, of als adres dat je opslaat. Zoekopdrachten bewaren we niet.',
+            kept: 'alleen als ophaalpunt van een rit of prijs, als adres dat je opslaat, of bij een alarm. Zoekopdrachten bewaren we niet.',
           },
           {
             name: 'De locatie van een chauffeur',
@@ -119,6 +119,11 @@ export default {
             name: 'De personeelsgegevens van een chauffeur',
             text: 'Je volledige naam, foto, werknummer, auto, werktijden, laatste dienst en de data van je screening en training.',
             kept: 'tot je account is verwijderd.',
+          },
+          {
+            name: 'Alarmen',
+            text: 'Drukt een passagier op de noodknop, of meldt een chauffeur een alarm of een onveilige situatie, dan ziet onze centrale wie, wanneer en waar, en noteert ze wat er is gedaan. Pakt niemand een alarm op, dan krijgen onze managers de naam, het nummer en de positie per sms.',
+            kept: 'de positie en de notitie tot het account van de passagier of de chauffeur is verwijderd.',
           },
           {
             name: 'Inloggen',
