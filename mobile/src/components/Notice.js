@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useErrorText } from '../hooks/useErrorText.js';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -13,7 +15,8 @@ const ICONS = {
 };
 
 /** A tinted box with a stripe. Children go under the text. */
-export function Notice({ tone = 'primary', icon, title, message, children }) {
+export function Notice({ tone = 'primary', icon, title, message, onClose, children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { accent, text, tint } = useTheme().tones[tone];
   return (
@@ -37,6 +40,9 @@ export function Notice({ tone = 'primary', icon, title, message, children }) {
         )}
         {children}
       </Stack>
+      {onClose && (
+        <IconButton icon="close" label={t('app.close')} style={styles.close} onPress={onClose} />
+      )}
     </Row>
   );
 }
@@ -60,4 +66,5 @@ const useStyles = makeStyles(({ radius, size, spacing }) => ({
     borderRadius: radius.control,
     borderLeftWidth: size.stripe,
   },
+  close: { margin: -spacing.md, marginLeft: -spacing.sm },
 }));

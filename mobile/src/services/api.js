@@ -15,6 +15,11 @@ export class ApiError extends Error {
   }
 }
 
+const TEMPORARY_ERRORS = ['signed_out', 'too_many_requests'];
+
+/** Whether the server has answered for good, so that trying again would change nothing. */
+export const isRefusal = (error) => error.status < 500 && !TEMPORARY_ERRORS.includes(error.code);
+
 /** Any error in the user's words. A code newer than this app comes with the server's wording. */
 export const describeError = (error, t) =>
   describeRefusal(error, t, error.body?.error?.message ?? t('app.unexpectedError'));

@@ -62,7 +62,18 @@ export function createServices({
     notifications,
     crashReporter,
   });
-  const rider = createRiderServices({ api, session, store, i18n, queryClient, realtime, sharing });
+  const rider = createRiderServices({
+    api,
+    session,
+    store,
+    i18n,
+    queryClient,
+    realtime,
+    sharing,
+    clock,
+    location,
+    crashReporter,
+  });
   const driver = createDriverServices({
     api,
     session,

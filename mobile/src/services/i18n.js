@@ -1,21 +1,41 @@
 import { createI18n, pickLanguage } from '@tyari/common/i18n.js';
 import enAccount from '@tyari/common/locales/en/account.js';
+import enAlarm from '@tyari/common/locales/en/alarm.js';
 import enApp from '@tyari/common/locales/en/app.js';
 import enAuth from '@tyari/common/locales/en/auth.js';
 import enDriver from '@tyari/common/locales/en/driver.js';
+import enMessages from '@tyari/common/locales/en/messages.js';
 import enRider from '@tyari/common/locales/en/rider.js';
 import nlAccount from '@tyari/common/locales/nl/account.js';
+import nlAlarm from '@tyari/common/locales/nl/alarm.js';
 import nlApp from '@tyari/common/locales/nl/app.js';
 import nlAuth from '@tyari/common/locales/nl/auth.js';
 import nlDriver from '@tyari/common/locales/nl/driver.js';
+import nlMessages from '@tyari/common/locales/nl/messages.js';
 import nlRider from '@tyari/common/locales/nl/rider.js';
 import { getLocales } from 'expo-localization';
 import { selectChosenLanguage } from '../store/deviceSlice.js';
 import { watchStore } from '../store/watchStore.js';
 
 const WORDS = {
-  en: { app: enApp, auth: enAuth, account: enAccount, rider: enRider, driver: enDriver },
-  nl: { app: nlApp, auth: nlAuth, account: nlAccount, rider: nlRider, driver: nlDriver },
+  en: {
+    app: enApp,
+    auth: enAuth,
+    account: enAccount,
+    rider: enRider,
+    driver: enDriver,
+    messages: enMessages,
+    alarm: enAlarm,
+  },
+  nl: {
+    app: nlApp,
+    auth: nlAuth,
+    account: nlAccount,
+    rider: nlRider,
+    driver: nlDriver,
+    messages: nlMessages,
+    alarm: nlAlarm,
+  },
 };
 
 const phoneLanguage = () => pickLanguage(getLocales().map((locale) => locale.languageTag));

@@ -1,11 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { announcementQuery } from './announcement.js';
 import { followApproaches } from './approach.js';
 import { serviceInfoQuery } from './serviceInfo.js';
 
 /** Starts what only an app with a screen needs: the socket, and catching up after every gap. */
 export function stayConnected({ api, session, realtime, connectivity, account, queryClient }) {
-  const refreshServiceInfo = () => queryClient.invalidateQueries(serviceInfoQuery(api));
+  function refreshServiceInfo() {
+    queryClient.invalidateQueries(serviceInfoQuery(api));
+    queryClient.invalidateQueries(announcementQuery(api));
+  }
 
   session.whileSignedIn(realtime.connect);
   realtime.on('ready', account.refresh);

@@ -3,6 +3,8 @@ import { newerRide } from '@tyari/common/rideStates.js';
 
 const FINISHED_IDS_KEPT = 10;
 
+export const isAlarm = ({ call }) => call === 'alarm';
+
 const NOTHING_STORED = {
   // The server's copy of each ride that the driver is not done with, oldest first.
   rides: [],
@@ -18,7 +20,13 @@ const NOTHING_STORED = {
   endingShift: null,
 };
 
-const initialState = { stored: null, storageFailed: false, position: null, locationSilent: false };
+const initialState = {
+  stored: null,
+  storageFailed: false,
+  position: null,
+  locationSilent: false,
+  alarmSentAt: null,
+};
 
 /**
  * The driver's rides live here and not in the query cache, because they must be saved in the same
@@ -54,7 +62,13 @@ export const driverSlice = createSlice({
 
     entryAdded({ stored }, { payload: entry }) {
       if (entry.body.status === 'in_progress') stored.startedRideId = entry.rideId;
-      stored.outbox.push(entry);
+      // An alarm must not wait behind a tap that keeps failing.
+      if (isAlarm(entry)) stored.outbox.unshift(entry);
+      else stored.outbox.push(entry);
+    },
+
+    alarmSent(driver, { payload: sentAt }) {
+      driver.alarmSentAt = sentAt;
     },
 
     entryRemoved({ stored }, { payload: entryId }) {
@@ -100,6 +114,8 @@ export const driverSlice = createSlice({
     selectRides: (driver) => (driver.stored ?? NOTHING_STORED).rides,
     selectOutbox: (driver) => (driver.stored ?? NOTHING_STORED).outbox,
     selectEndingShift: (driver) => (driver.stored ?? NOTHING_STORED).endingShift,
+    selectAlarmWaiting: (driver) => (driver.stored ?? NOTHING_STORED).outbox.some(isAlarm),
+    selectAlarmSentAt: (driver) => driver.alarmSentAt,
     selectStorageFailed: (driver) => driver.storageFailed,
     selectPosition: (driver) => driver.position,
     selectLocationSilent: (driver) => driver.locationSilent,
@@ -113,6 +129,7 @@ export const {
   rideFinished,
   offerClosed,
   entryAdded,
+  alarmSent,
   entryRemoved,
   entryRefused,
   paymentHandedOver,
@@ -129,6 +146,8 @@ export const {
   selectRides,
   selectOutbox,
   selectEndingShift,
+  selectAlarmWaiting,
+  selectAlarmSentAt,
   selectStorageFailed,
   selectPosition,
   selectLocationSilent,

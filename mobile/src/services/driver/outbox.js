@@ -1,12 +1,16 @@
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as uuid } from 'uuid';
-import { entryAdded, entryRefused, entryRemoved, selectOutbox } from '../../store/driverSlice.js';
+import {
+  alarmSent,
+  entryAdded,
+  entryRefused,
+  entryRemoved,
+  isAlarm,
+  selectAlarmWaiting,
+  selectOutbox,
+  selectPosition,
+} from '../../store/driverSlice.js';
+import { isRefusal } from '../api.js';
 import { keepTrying } from '../keepTrying.js';
-
-const UUID_BYTES = 16;
-const TEMPORARY_ERRORS = ['signed_out', 'too_many_requests'];
-
-const isRefusal = (error) => error.status < 500 && !TEMPORARY_ERRORS.includes(error.code);
+import { newKey } from '../newKey.js';
 
 /**
  * Taps that must reach the server whatever the signal does. Each is saved, then sent in order, one
@@ -16,7 +20,8 @@ export function createOutbox({ api, store, clock, crashReporter, storage, rideSy
   const entries = () => selectOutbox(store.getState());
   let justTappedId = null;
 
-  async function deliver({ id, rideId, call, body, tappedAt }) {
+  async function deliver(entry) {
+    const { id, rideId, call, body, tappedAt } = entry;
     const hasWaited = id !== justTappedId;
     justTappedId = null;
     // The phone's clock may have been reset during the wait, and any reply corrects the offset.
@@ -24,8 +29,10 @@ export function createOutbox({ api, store, clock, crashReporter, storage, rideSy
 
     const ageMs = Math.max(0, Math.round(clock.now() - tappedAt));
     const headers = { 'Idempotency-Key': id };
-    const { ride } = await api.post(`/rides/${rideId}/${call}`, { ...body, ageMs }, { headers });
-    rideSync.receive(ride);
+    const path = isAlarm(entry) ? '/alarms' : `/rides/${rideId}/${call}`;
+    const { ride } = await api.post(path, { ...body, ageMs }, { headers });
+    if (isAlarm(entry)) store.dispatch(alarmSent(clock.now()));
+    else rideSync.receive(ride);
     store.dispatch(entryRemoved(id));
   }
 
@@ -54,14 +61,17 @@ export function createOutbox({ api, store, clock, crashReporter, storage, rideSy
     if (refusedPayment) throw refusedPayment;
   }, crashReporter);
 
-  return {
-    send,
+  function add(rideId, call, body = {}) {
+    justTappedId = newKey();
+    store.dispatch(entryAdded({ id: justTappedId, rideId, call, body, tappedAt: clock.now() }));
+    send();
+  }
 
-    add(rideId, call, body = {}) {
-      // Hermes has no `crypto` of its own.
-      justTappedId = uuid({ random: getRandomBytes(UUID_BYTES) });
-      store.dispatch(entryAdded({ id: justTappedId, rideId, call, body, tappedAt: clock.now() }));
-      send();
-    },
-  };
+  function raiseAlarm() {
+    const { lat, lng } = selectPosition(store.getState()) ?? {};
+    if (selectAlarmWaiting(store.getState())) send();
+    else add(null, 'alarm', { lat, lng });
+  }
+
+  return { send, add, raiseAlarm };
 }

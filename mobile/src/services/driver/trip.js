@@ -6,7 +6,7 @@ import { offerClosed, paymentHandedOver } from '../../store/driverSlice.js';
 export function createTrip({ api, store, outbox, rideSync }) {
   const jobFor = (rideId) => selectJobs(store.getState()).find(({ ride }) => ride.id === rideId);
 
-  // These decide whose ride it is, so they can't wait in the outbox.
+  // These decide whose ride it is or go stale, so they can't wait in the outbox.
   async function sendNow(rideId, call, body) {
     try {
       return await api.post(`/rides/${rideId}/${call}`, body);
@@ -33,6 +33,10 @@ export function createTrip({ api, store, outbox, rideSync }) {
 
     async cancel(rideId, reason) {
       rideSync.receive((await sendNow(rideId, 'cancel', { reason })).ride);
+    },
+
+    async sendMessage(rideId, code) {
+      rideSync.receive((await sendNow(rideId, 'messages', { code })).ride);
     },
 
     reportDeclinedCard(rideId) {

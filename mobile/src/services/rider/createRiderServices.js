@@ -1,16 +1,30 @@
+import { createAlarm } from './alarm.js';
 import { createFollowedRide } from './followedRide.js';
 import { createHistory } from './history.js';
 import { createPlaces } from './places.js';
 import { createRides } from './rides.js';
 
-export function createRiderServices({ api, session, store, i18n, queryClient, realtime, sharing }) {
+export function createRiderServices({
+  api,
+  session,
+  store,
+  i18n,
+  queryClient,
+  realtime,
+  sharing,
+  clock,
+  location,
+  crashReporter,
+}) {
   const places = createPlaces({ api, queryClient, i18n });
   const history = createHistory({ api, queryClient });
   const followed = createFollowedRide({ queryClient });
   const rides = createRides({ api, queryClient, store, places, history, followed });
+  const alarm = createAlarm({ api, clock, queryClient, location, crashReporter });
 
   const listen = (type, listener) =>
     realtime.on(type, (message) => session.user()?.role === 'rider' && listener(message));
+  listen('ready', alarm.send);
   listen('ready', rides.catchUp);
   listen('ready', history.keepForOffline);
   listen('ride.state', ({ ride }) => rides.remember(ride));
@@ -18,5 +32,5 @@ export function createRiderServices({ api, session, store, i18n, queryClient, re
   // A receipt's PDF holds the rider's name and places.
   session.whileSignedIn(() => sharing.removeFiles);
 
-  return { places, history, followed, rides };
+  return { places, history, followed, rides, alarm };
 }

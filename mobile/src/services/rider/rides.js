@@ -76,6 +76,9 @@ export function createRides({ api, queryClient, store, places, history, followed
     editPickupNote: (id, pickupNote) =>
       api.put(`/rides/${id}/pickup-note`, { pickupNote }).then(rememberReply, catchUpAndFail),
 
+    sendMessage: (id, code) =>
+      api.post(`/rides/${id}/messages`, { code }).then(rememberReply, catchUpAndFail),
+
     open: (id) => fetchRide(id).then(followed.follow, catchUp),
     cancel: (id) => api.post(`/rides/${id}/cancel`, {}).then(rememberReply, catchUpAndFail),
 

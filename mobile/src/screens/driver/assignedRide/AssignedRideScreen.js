@@ -2,14 +2,17 @@ import { decodeRoute } from '@tyari/common/geo.js';
 import { pointsOfTrip } from '@tyari/common/mapLayers.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useSelector } from 'react-redux';
+import { Announcement } from '../../../components/Announcement.js';
 import { CarMarker } from '../../../components/map/CarMarker.js';
 import { MapScreen } from '../../../components/map/MapScreen.js';
 import { useWithApproach } from '../../../components/map/useWithApproach.js';
+import { LatestMessages } from '../../../components/messages/LatestMessages.js';
 import { selectPosition } from '../../../store/driverSlice.js';
 import { CallDispatchButton } from '../components/CallDispatchButton.js';
 import { LocationNotice } from '../components/LocationNotice.js';
 import { OutboxNotice } from '../components/OutboxNotice.js';
 import { NavigateButton } from '../components/NavigateButton.js';
+import { SilentAlarmButton } from '../components/SilentAlarm.js';
 import { useStyles } from './AssignedRideScreen.styles.js';
 import { RideActions } from './components/RideActions.js';
 import { RideDetails } from './components/RideDetails.js';
@@ -37,6 +40,7 @@ export function AssignedRideScreen({ job }) {
       top={
         <>
           <CallDispatchButton style={styles.onMap} />
+          <SilentAlarmButton floating color="textMuted" style={styles.alarm} />
           {status !== 'assigned' && <NavigateButton to={stop} style={styles.onMap} />}
         </>
       }
@@ -44,8 +48,10 @@ export function AssignedRideScreen({ job }) {
     >
       <RideStage job={job} />
       <LocationNotice />
+      <LatestMessages ride={ride} reader="driver" />
       <RideDetails job={job} beforePickup={beforePickup} />
       <OutboxNotice />
+      {status !== 'assigned' && <Announcement closable />}
     </MapScreen>
   );
 }

@@ -7,6 +7,7 @@ export const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  alarm: { marginRight: 'auto' },
   sideAction: { minWidth: 72, alignSelf: 'stretch' },
   mainAction: { flex: 1 },
 }));

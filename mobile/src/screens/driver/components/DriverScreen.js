@@ -1,7 +1,16 @@
 import { Screen } from '../../../components/Screen.js';
 import { CallDispatchButton } from './CallDispatchButton.js';
+import { SilentAlarmButton } from './SilentAlarm.js';
 
 /** A screen with dispatch at hand. */
 export const DriverScreen = (props) => (
-  <Screen headerRight={<CallDispatchButton style={{ maxWidth: '60%' }} />} {...props} />
+  <Screen
+    headerRight={
+      <>
+        <SilentAlarmButton color="onHeader" />
+        <CallDispatchButton style={{ maxWidth: '60%' }} />
+      </>
+    }
+    {...props}
+  />
 );

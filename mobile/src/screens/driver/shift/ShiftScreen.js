@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { Announcement } from '../../../components/Announcement.js';
 import { QueryState } from '../../../components/States.js';
 import { DriverScreen } from '../components/DriverScreen.js';
+import { SilentAlarmHint } from '../components/SilentAlarm.js';
 import { useShift } from '../hooks/useShift.js';
 import { CarCard } from './components/CarCard.js';
 import { ShiftNotices } from './components/ShiftNotices.js';
@@ -15,12 +17,14 @@ export function ShiftScreen() {
   return (
     <DriverScreen inTabs title={t('driver.tabs.shift')}>
       <ShiftNotices shift={shift} />
+      <Announcement />
       {shift ? (
         <>
           <WaitingPlaceCard shift={shift} />
           <StatusCard shift={shift} />
           {shift.onShift && <SummaryCard shift={shift} />}
           <CarCard shift={shift} />
+          {shift.onShift && <SilentAlarmHint />}
           {shift.endedAt && <SummaryCard shift={shift} />}
         </>
       ) : (

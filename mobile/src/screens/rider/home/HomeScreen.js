@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { Announcement } from '../../../components/Announcement.js';
 import { IconButton } from '../../../components/IconButton.js';
-import { Stack } from '../../../components/Layout.js';
+import { Row, Stack } from '../../../components/Layout.js';
 import { PositionMarker } from '../../../components/map/markers.js';
 import { PinMapScreen } from '../../../components/map/PinMapScreen.js';
+import { useShortPhone } from '../../../hooks/useShortPhone.js';
 import { pickupChosen, selectPickup, selectPosition } from '../../../store/pickupSlice.js';
 import { MenuButtons } from '../components/MenuButtons.js';
 import { useSpot } from '../hooks/useSpot.js';
@@ -19,6 +21,8 @@ export function HomeScreen({ navigation }) {
   const pickup = useSelector(selectPickup);
   const { label, outside } = useSpot(pickup);
   const locate = useDevicePosition();
+  // Above a tall card, a column of buttons would reach those at the top.
+  const Controls = useShortPhone() ? Row : Stack;
 
   return (
     <PinMapScreen
@@ -28,7 +32,7 @@ export function HomeScreen({ navigation }) {
       markers={position && <PositionMarker point={position} />}
       top={<MenuButtons />}
       control={
-        <Stack gap="sm">
+        <Controls gap="sm">
           <IconButton
             floating
             icon="map"
@@ -42,9 +46,10 @@ export function HomeScreen({ navigation }) {
             label={t('rider.home.useMyLocation')}
             onPress={position ? () => dispatch(pickupChosen(null)) : locate}
           />
-        </Stack>
+        </Controls>
       }
     >
+      <Announcement closable />
       <PickupStatus pickup={pickup} outside={outside} />
       <TripFields pickupLabel={pickup && label} />
       <Shortcuts />

@@ -2,13 +2,16 @@ import { isDriven, isOpen, mayTakeStep } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../../components/ActionDialog.js';
 import { Button } from '../../../components/Button.js';
+import { LatestMessages } from '../../../components/messages/LatestMessages.js';
 import { InlineError } from '../../../components/Notice.js';
 import { useFollowedRide } from '../hooks/useFollowedRide.js';
+import { AlarmState } from './components/AlarmState.js';
+import { CarsExpected } from './components/CarsExpected.js';
 import { Outcome, OutcomeActions } from './components/Outcome.js';
-import { PickupNote } from './components/PickupNote.js';
 import { RideMap } from './components/RideMap.js';
 import { Searching } from './components/Searching.js';
 import { SharedLive } from './components/SharedLive.js';
+import { TellDriver } from './components/TellDriver.js';
 import { Tracking } from './components/Tracking.js';
 import { TrackingActions } from './components/TrackingActions.js';
 import { useCancel } from './hooks/useCancel.js';
@@ -29,6 +32,7 @@ function FollowedRide({ ride }) {
     return (
       <RideMap ride={ride} footer={<OutcomeActions ride={ride} />}>
         <Outcome ride={ride} />
+        <CarsExpected ride={ride} />
       </RideMap>
     );
   }
@@ -51,6 +55,7 @@ function FollowedRide({ ride }) {
             />
           )}
           <InlineError error={cancel.refusal} />
+          <AlarmState ride={ride} />
           {ride.shared && <SharedLive ride={ride} />}
           {driven || ride.rescuePickup ? (
             <TrackingActions ride={ride} cancelButton={cancel.button} />
@@ -61,7 +66,8 @@ function FollowedRide({ ride }) {
       }
     >
       {driven ? <Tracking ride={ride} /> : <Searching ride={ride} />}
-      {mayTakeStep('rider', 'edit_note', ride.status) && <PickupNote ride={ride} />}
+      <LatestMessages ride={ride} reader="rider" />
+      {mayTakeStep('rider', 'edit_note', ride.status) && <TellDriver ride={ride} />}
     </RideMap>
   );
 }

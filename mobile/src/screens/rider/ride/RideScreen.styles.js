@@ -7,10 +7,10 @@ export const useStyles = makeStyles(({ colors, radius, size, spacing }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.background,
   },
+  tellDriver: { marginVertical: -spacing.sm },
   note: {
     minHeight: size.touch,
     justifyContent: 'center',
-    marginVertical: -spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,

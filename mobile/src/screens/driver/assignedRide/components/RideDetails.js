@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../../../components/Amount.js';
 import { Row, Stack } from '../../../../components/Layout.js';
+import { MessageButton } from '../../../../components/messages/MessageButton.js';
 import { Notice } from '../../../../components/Notice.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
+import { useServices } from '../../../../hooks/useServices.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
 /** Until the rider is on board the note comes first, since a small phone scrolls. */
 export function RideDetails({ job: { ride, status }, beforePickup }) {
   const { t } = useTranslation();
+  const { sendMessage } = useServices().driver.trip;
   const nameLines = useShortPhone() ? 1 : 2;
   const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
   return (
@@ -19,6 +22,7 @@ export function RideDetails({ job: { ride, status }, beforePickup }) {
             {ride.rider.firstName}
           </Text>
         </Stack>
+        <MessageButton ride={ride} sender="driver" send={sendMessage} />
         <Amount value={ride.fare} variant="h3" />
       </Row>
       {beforePickup && note}

@@ -7,6 +7,7 @@ import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
+import { useCarsExpected } from '../../hooks/useCarsExpected.js';
 
 export function NearestCar({ pickup }) {
   const { t } = useTranslation();
@@ -19,11 +20,12 @@ export function NearestCar({ pickup }) {
     enabled: focused && Boolean(pickup),
     placeholderData: keepPreviousData,
   });
+  const carsExpected = useCarsExpected(seconds === null);
 
   function describe() {
     if (!online) return { words: t('rider.offlineBooking') };
     if (seconds === undefined || isError) return { words: t('rider.home.tagline') };
-    if (seconds === null) return { words: t('rider.noCarFree') };
+    if (seconds === null) return { words: carsExpected ?? t('rider.noCarFree') };
     return { words: t('rider.home.nearestCar', { wait: minutes(seconds) }), color: 'successText' };
   }
   const { words, color = 'textMuted' } = describe();

@@ -12,6 +12,7 @@ import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { FareLines } from '../../components/FareLines.js';
+import { useCarsExpected } from '../../hooks/useCarsExpected.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
 const FARE_PARTS = ['hailingFee', 'distanceCharge', 'minimumAdjustment'];
@@ -25,8 +26,9 @@ function usePickupTime(quote) {
     ...rider.places.quotedPickupQuery(quote),
     enabled: useIsFocused(),
   });
+  const carsExpected = useCarsExpected(seconds === null);
   if (!online || isError) return { words: t('rider.quote.pickupUnknown'), tone: 'neutral' };
-  if (seconds === null) return { words: t('rider.noCarFree'), tone: 'warning' };
+  if (seconds === null) return { words: carsExpected ?? t('rider.noCarFree'), tone: 'warning' };
   return { words: t('rider.quote.pickupIn', { wait: minutes(seconds) }), tone: 'success' };
 }
 

@@ -25,6 +25,11 @@ export function TrackingActions({ ride, cancelButton }) {
   });
   const phone = ride.workPhone ?? dispatchPhone;
 
+  function callForHelp() {
+    dial(EMERGENCY_NUMBER);
+    rider.alarm.raise(ride.id);
+  }
+
   return (
     <>
       <InlineError error={problem ?? share.error} />
@@ -49,7 +54,7 @@ export function TrackingActions({ ride, cancelButton }) {
             tone="danger"
             label={t('rider.ride.emergency')}
             aria-label={t('rider.ride.callEmergency', { number: EMERGENCY_NUMBER })}
-            onPress={() => dial(EMERGENCY_NUMBER)}
+            onPress={callForHelp}
           />
           {!ride.startedAt && (
             <RoundAction icon="close" tone="neutral" label={t('app.cancel')} {...cancelButton} />
