@@ -7,16 +7,19 @@ import { PAGE_DATA, queryClient } from '../services/queryClient.js';
 import { forgetSession, refreshSession } from '../services/session.js';
 
 const REFRESH_EVERY_MS = 2 * SECOND;
-const CHANGES = ['ride.state', 'shift.state', 'service.changed'];
+const CHANGES = ['ride.state', 'shift.state', 'service.changed', 'alarm.changed'];
 
 const SocketContext = createContext(null);
 
 /** Gives `{ isDown, listen }`. `listen` takes a listener for every message and returns its stop. */
 export const useSocket = () => use(SocketContext);
 
+// Whatever else a hidden tab shows catches up when it is looked at again.
+const isKeptFresh = ({ meta }) => meta?.keptFresh && (meta.evenWhenHidden || !document.hidden);
+
 // The pause is part of the run, so a burst of changes costs one refresh now and one after it.
 const refreshKeptFresh = coalesce(async () => {
-  await queryClient.invalidateQueries({ predicate: (query) => query.meta?.keptFresh });
+  await queryClient.invalidateQueries({ predicate: isKeptFresh });
   await new Promise((resolve) => setTimeout(resolve, REFRESH_EVERY_MS));
 });
 
@@ -41,8 +44,7 @@ export function SocketProvider({ children }) {
       },
       onMessage(message) {
         listeners.forEach((listener) => listener(message));
-        // A tab in the background catches up when it is looked at again.
-        if (CHANGES.includes(message.type) && !document.hidden) refreshKeptFresh();
+        if (CHANGES.includes(message.type)) refreshKeptFresh();
       },
       onDown() {
         setIsDown(true);

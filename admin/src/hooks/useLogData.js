@@ -6,6 +6,8 @@ import { useFilteredList } from './useFilteredList.js';
 const SUBJECT_OPTIONS = optionsOf({
   ride: t('rides.title'),
   feedback: t('feedback.title'),
+  alarm: t('alarms.name'),
+  announcement: t('announcements.name'),
   driver: t('drivers.title'),
   vehicle: t('vehicles.title'),
   area: t('areas.title'),

@@ -1,5 +1,8 @@
+import { OpenAlarms } from '../components/alarms/OpenAlarms.jsx';
+import { BookButton } from '../components/booking/BookButton.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { AnnounceButton, Announcements } from '../components/live/Announcements.jsx';
 import { FleetBoard } from '../components/live/FleetBoard.jsx';
 import { useFleetData } from '../hooks/useFleetData.js';
 import { t } from '../services/i18n.js';
@@ -11,8 +14,16 @@ export default function LivePage() {
     <Page
       title={t('live.title')}
       subtitle={t('live.subtitle')}
+      actions={
+        <>
+          <AnnounceButton />
+          <BookButton />
+        </>
+      }
       className="h-full min-h-220 lg:min-h-150"
     >
+      <OpenAlarms />
+      <Announcements />
       <Loaded query={fleetQuery}>{(fleet) => <FleetBoard {...fleet} areas={areas} />}</Loaded>
     </Page>
   );

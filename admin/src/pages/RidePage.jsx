@@ -1,5 +1,6 @@
 import { ChevronLeft } from 'lucide-react';
 import { useLocation, useNavigate } from 'react-router-dom';
+import { AlarmCard } from '../components/alarms/AlarmCard.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
@@ -59,8 +60,11 @@ export default function RidePage() {
       actions={ride && mayAct && <RideActions ride={ride} />}
     >
       <Loaded query={query}>
-        {({ events, driverPhone, feedback, notes, replacedCars, keptApart }) => (
+        {({ events, driverPhone, feedback, notes, alarms, replacedCars, keptApart }) => (
           <>
+            {alarms?.map((alarm) => (
+              <AlarmCard key={alarm.id} alarm={alarm} />
+            ))}
             <MoneyTrouble ride={ride} />
             <CarChangeNotices ride={ride} replacedCars={replacedCars} />
             <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">

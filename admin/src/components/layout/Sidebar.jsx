@@ -3,14 +3,18 @@ import { LogOut, Menu, X } from 'lucide-react';
 import { useState } from 'react';
 import { NavLink } from 'react-router-dom';
 import { useAlerts } from '../../hooks/useAlerts.js';
-import { usePermitted } from '../../hooks/useMay.js';
+import { useMay, usePermitted } from '../../hooks/useMay.js';
 import { PAGES } from '../../pageList.js';
 import { toastFailure } from '../../services/changes.js';
 import { t } from '../../services/i18n.js';
 import { signOut } from '../../services/session.js';
 import { Button } from '../common/Button.jsx';
+import { SoundTest } from './DeskSound.jsx';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Logo } from './Logo.jsx';
+
+const FOOT_BUTTON =
+  'mx-1.5 rail:flex-col rail:gap-0 rail:px-0 rail:text-[11px] lg:mx-3 lg:justify-start';
 
 function AlertCount({ className }) {
   const count = useAlerts().data?.alerts.length;
@@ -54,6 +58,7 @@ function PageLink({ to, label, icon: Icon, onClick }) {
 /** It shrinks to a rail on a tablet and to a menu on a phone. The alert count stays in sight. */
 export function Sidebar({ user }) {
   const [isOpen, setIsOpen] = useState(false);
+  const getsAlerts = useMay('dispatch');
   const links = usePermitted(PAGES).flatMap(({ path, link }) =>
     link ? { to: path, ...link } : [],
   );
@@ -99,7 +104,8 @@ export function Sidebar({ user }) {
           </div>
         ))}
       </nav>
-      <LanguageSwitch className="mx-1.5 rail:flex-col rail:gap-0 rail:px-0 rail:text-[11px] lg:mx-3 lg:justify-start" />
+      {getsAlerts && <SoundTest className={FOOT_BUTTON} />}
+      <LanguageSwitch className={FOOT_BUTTON} />
       <div className="flex items-center justify-center gap-2 border-t p-3 lg:pl-6">
         <div className="min-w-0 flex-1 rail:hidden">
           <p className="truncate text-sm font-semibold">{user.firstName}</p>

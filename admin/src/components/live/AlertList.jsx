@@ -9,6 +9,8 @@ import {
   Hourglass,
   MapPinOff,
   MessageSquareOff,
+  ShieldAlert,
+  Siren,
   Star,
   WifiOff,
   Wrench,
@@ -18,6 +20,7 @@ import { Link } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
 import { formatMoney, formatTime, orErased } from '../../utils/format.js';
 import { RIDE_STATUS } from '../../utils/rideStatuses.js';
+import { alarmTitle } from '../alarms/AlarmCard.jsx';
 import { Age } from '../common/Age.jsx';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
@@ -25,6 +28,8 @@ import { TONES } from '../common/tones.js';
 import { BookAgainButton } from '../rides/BookAgainButton.jsx';
 
 const KINDS = {
+  alarm: { icon: Siren, tone: 'danger', title: alarmTitle },
+  safety_concern: { icon: ShieldAlert, tone: 'danger', title: alarmTitle },
   silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => t('live.alert.silent_on_ride') },
   card_declined: {
     icon: CreditCard,
@@ -105,6 +110,11 @@ const KINDS = {
   },
 };
 
+/** An urgent alert makes a sound when it appears. */
+export const isUrgent = ({ kind }) => KINDS[kind].tone === 'danger';
+
+export const keyOf = ({ kind, id, rideId, driverId }) => `${kind} ${id ?? rideId ?? driverId}`;
+
 /** The page on which the trouble can be put right. */
 function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
   if (kind === 'car_problem') return `/vehicles?${new URLSearchParams({ q: plate })}`;
@@ -115,7 +125,7 @@ function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
 
 /** Whom to call about it. */
 const contactFor = (alert) =>
-  'riderName' in alert && !alert.driverId
+  alert.role === 'rider' || ('riderName' in alert && !alert.driverId)
     ? { name: alert.riderName ?? t('common.noName'), phone: alert.riderPhone }
     : { name: orErased(alert.driverName), phone: alert.driverPhone };
 
@@ -170,7 +180,7 @@ export const AlertList = memo(function AlertList({ alerts }) {
   return (
     <ul className="divide-y text-sm">
       {alerts.map((alert) => (
-        <Alert key={`${alert.kind} ${alert.rideId ?? alert.driverId}`} alert={alert} />
+        <Alert key={keyOf(alert)} alert={alert} />
       ))}
     </ul>
   );

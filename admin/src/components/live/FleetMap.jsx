@@ -3,6 +3,7 @@ import { serviceAreaOverlay } from '@tyari/common/mapLayers.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useNavigate } from 'react-router-dom';
+import { useAlarms } from '../../hooks/useAlerts.js';
 import { t } from '../../services/i18n.js';
 import { CAR_STATES } from '../../utils/carStates.js';
 import { MapView, Overlay, useMap } from '../map/MapView.jsx';
@@ -36,6 +37,15 @@ const riderDot = ({ id, pickup, rider }, isCrowded) => ({
   radius: 4,
 });
 
+// A ring, so that the car inside it stays in sight.
+const alarmDot = ({ position }) => ({
+  point: position,
+  label: '',
+  colour: colours.dangerTint,
+  ring: colours.danger,
+  radius: 18,
+});
+
 function Clickable({ layer, onClick }) {
   const map = useMap();
   const click = useEffectEvent((event) => onClick(event.features[0].properties.id));
@@ -60,6 +70,9 @@ export function FleetMap({ cars, waiting, areas, chosenId, onChoose, ...map }) {
   const carDots = cars
     .filter((car) => car.position)
     .map((car) => carDot(car, { isChosen: car.driverId === chosenId, isCrowded }));
+  const alarmDots = useAlarms()
+    .filter(({ position }) => position)
+    .map(alarmDot);
   const advisedMoves = cars
     .filter((car) => car.position && car.waitAt)
     .map((car) => ({ from: car.position, to: car.waitAt }));
@@ -67,6 +80,7 @@ export function FleetMap({ cars, waiting, areas, chosenId, onChoose, ...map }) {
   return (
     <MapView label={t('live.map')} {...map}>
       <Overlay overlay={area} />
+      <Overlay overlay={dotsOverlay('alarms', alarmDots)} />
       <Overlay overlay={movesOverlay('advised-moves', advisedMoves, CAR_STATES.free.colour)} />
       <Overlay
         overlay={dotsOverlay(

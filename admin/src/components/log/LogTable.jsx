@@ -7,7 +7,7 @@ import { Table } from '../common/Table.jsx';
 import { fieldName, valueText } from './wording.js';
 
 function subjectOf({ subjectType, subjectId, label }) {
-  if (subjectType === 'settings') return null;
+  if (['settings', 'alarm', 'announcement'].includes(subjectType)) return null;
   if (!['ride', 'feedback'].includes(subjectType)) return orErased(label);
   return (
     <Link to={`/rides/${subjectId}`} className="link">

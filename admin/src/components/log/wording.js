@@ -33,6 +33,7 @@ const FIELDS = {
   companyAddress: { name: t('settings.company.address') },
   companyTaxNumber: { name: t('settings.company.taxNumber') },
   access: { name: t('access.label'), format: (level) => t(`access.level.${level}`) },
+  note: { name: t('notes.label') },
   etaScale: { name: t('settings.scale.title'), format: formatNumber },
 };
 

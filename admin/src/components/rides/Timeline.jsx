@@ -24,6 +24,8 @@ function detailsOf({ step, actorRole, actorName, driverName, reason }) {
     const byOps = actorRole === 'ops' && t('timeline.by.ops', { name: actorName });
     return [driverName, byOps || t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
   }
+  if (step === 'message')
+    return [t(`timeline.by.${actorRole}`), reason && t(`ride.message.${reason}`)];
   if (actorRole !== 'ops' && !['cancel', 'late_reference'].includes(step)) return [];
   return [t(`timeline.by.${actorRole}`, { name: actorName }), formatCancelReason(reason)];
 }

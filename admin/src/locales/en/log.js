@@ -40,6 +40,15 @@ export default {
       noted: 'Wrote a note on a ride',
       refund: 'Marked a charge refunded',
     },
+    alarm: {
+      taken: 'Took an alarm',
+      closed: 'Closed an alarm or a safety concern',
+    },
+    announcement: {
+      to_drivers: 'Sent a notice to drivers',
+      to_riders: 'Set a banner for riders',
+      ended: 'Ended a notice',
+    },
     feedback: {
       handled: 'Marked feedback handled',
       reopened: 'Reopened feedback',

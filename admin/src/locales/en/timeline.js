@@ -28,6 +28,7 @@ export default {
     settle: 'Charge settled',
     refund: 'Charge refunded',
     rate: 'Rated',
+    message: 'Message sent',
     edit_note: 'Pickup note changed',
   },
   lostBecause: {

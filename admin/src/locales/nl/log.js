@@ -40,6 +40,15 @@ export default {
       noted: 'Notitie bij een rit geschreven',
       refund: 'Betaling gemarkeerd als terugbetaald',
     },
+    alarm: {
+      taken: 'Alarm opgepakt',
+      closed: 'Alarm of onveilige situatie afgesloten',
+    },
+    announcement: {
+      to_drivers: 'Mededeling aan chauffeurs gestuurd',
+      to_riders: 'Mededeling voor passagiers geplaatst',
+      ended: 'Mededeling beëindigd',
+    },
     feedback: {
       handled: 'Feedback afgehandeld',
       reopened: 'Feedback heropend',

@@ -28,6 +28,7 @@ export default {
     settle: 'Betaling behouden',
     refund: 'Terugbetaald',
     rate: 'Beoordeeld',
+    message: 'Bericht gestuurd',
     edit_note: 'Bericht voor de chauffeur gewijzigd',
   },
   lostBecause: {
