@@ -52,7 +52,7 @@ test('the home page states the fare, and follows what ops set', async () => {
 
 describe('deleting an account by code', () => {
   test('only the right code closes it, and a repeat gets the same answer', async () => {
-    for (const user of [await world.addRider(), await world.addDriver()]) {
+    for (const user of [await world.addRider(), await world.addDriver({ onShift: false })]) {
       const form = await formWithCode(user);
       const wrong = form.code === '000000' ? '111111' : '000000';
       expect(await submit({ ...form, code: wrong })).toEqual(showing(400, 'Tries left: 4'));
