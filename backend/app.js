@@ -12,6 +12,7 @@ import { relayToSockets } from './realtime/relay.js';
 import { createSocketHub } from './realtime/socketHub.js';
 import { createServices } from './services/index.js';
 import { createBackground } from './utils/background.js';
+import { createDocuments } from './utils/documents.js';
 import { SetupError } from './utils/setupError.js';
 
 const ADMIN_DIR = path.join(PROJECT_ROOT, 'admin/dist');
@@ -39,6 +40,7 @@ export function createBackend({
 }) {
   const db = defineModels(connectDatabase(databaseUrl));
   const background = createBackground(logger);
+  const documents = createDocuments();
   const bus = createEventBus({ databaseUrl, db, clock, logger });
 
   const services = createServices({
@@ -47,6 +49,7 @@ export function createBackend({
     clock,
     logger,
     background,
+    documents,
     smsLimits: settings.sms,
     smsSender,
     pushSender,
@@ -102,7 +105,7 @@ export function createBackend({
     hub.close();
     await Promise.all([jobs.stop(), planningLease.handOver(), drainRequests()]);
     await bus.stop();
-    await background.idle();
+    await Promise.all([background.idle(), documents.stop()]);
     await db.close();
   }
 

@@ -37,6 +37,8 @@ export const ERROR_STATUS = {
   reason_required: 400,
   no_show_too_soon: 409,
   wrong_amount: 422,
+  refund_too_large: 409,
+  already_refunded: 409,
   already_rated: 409,
 
   no_vehicle: 409,

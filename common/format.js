@@ -14,8 +14,10 @@ function formatDecimal(decimal, language) {
 }
 
 /** To a reader of Dutch in Suriname, a bare "$" means Surinamese dollars. */
-export const formatMoney = (amount, language) =>
-  `${language === 'nl' ? `US$${NO_BREAK_SPACE}` : '$'}${formatDecimal(amount, language)}`;
+export function formatMoney(amount, language) {
+  if (amount.startsWith('-')) return `−${formatMoney(amount.slice(1), language)}`;
+  return `${language === 'nl' ? `US$${NO_BREAK_SPACE}` : '$'}${formatDecimal(amount, language)}`;
+}
 
 export const formatKm = (distanceKm, language) =>
   `${formatDecimal(distanceKm, language)}${NO_BREAK_SPACE}km`;

@@ -61,6 +61,7 @@ export const OPS_MAX_LENGTH = {
   companyName: 100,
   companyAddress: 200,
   companyTaxNumber: 40,
+  correctionReason: 200,
   note: 1000,
 };
 export const ETA_SCALE = { least: 0.5, most: 3 };

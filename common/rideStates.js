@@ -54,7 +54,11 @@ export const RIDE_STEPS = {
   late_reference: { by: { driver: ['completed', 'cancelled'], ops: ['completed', 'cancelled'] } },
   late_reason: { by: { ops: ['cancelled'] } },
   settle: { by: { ops: ['cancelled'] } },
-  refund: { by: { ops: ['cancelled'] } },
+  refund: { by: { ops: ['completed', 'cancelled'] } },
+  reverse: { by: { ops: ['completed', 'cancelled'] } },
+  pay_again: { by: { ops: ['completed'] } },
+  slip_amount: { by: { ops: ['completed', 'cancelled'] } },
+  waive: { by: { ops: ['completed', 'cancelled'] } },
   rate: { by: { rider: ['completed'] } },
 };
 

@@ -1,6 +1,7 @@
 import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
 import { pickLanguage } from '@tyari/common/i18n.js';
 import { Refusal } from '../utils/refusal.js';
+import { downloadLanguageOf } from '../utils/translate.js';
 import { SITE_ASSETS } from '../views/site/assets.js';
 import {
   deletionPage,
@@ -60,7 +61,11 @@ export function createSiteController({
     async showReceipt(req, res) {
       const linked = await rideLinks.findReceipt(req.params.token);
       if (!linked) return res.status(404).send(await expiredReceiptPage(await visitOf(req)));
-      const { number, pdf } = await receipts.print(linked.rider, linked.rideId);
+      const { number, pdf } = await receipts.printReceipt({
+        asker: linked.rider.id,
+        rideId: linked.rideId,
+        language: downloadLanguageOf(req, linked.rider),
+      });
       res.set({
         'Content-Disposition': `inline; filename="Tyari-${number}.pdf"`,
         'X-Robots-Tag': 'noindex',

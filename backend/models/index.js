@@ -4,6 +4,7 @@ import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
 import { defineNotification } from './notification.model.js';
+import { defineLedgerEntry } from './ledgerEntry.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
@@ -12,6 +13,7 @@ import { dayCloseQueries } from './queries/dayClose.queries.js';
 import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
 import { demandQueries } from './queries/demand.queries.js';
 import { figureQueries } from './queries/figure.queries.js';
+import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
 import { planningQueries } from './queries/planning.queries.js';
 import { defineQuote } from './quote.model.js';
@@ -48,6 +50,7 @@ export function defineModels(connection) {
     Driver: defineDriver(connection),
     DriverPhoto: defineDriverPhoto(connection),
     Notification: defineNotification(connection),
+    LedgerEntry: defineLedgerEntry(connection),
     OpsLog: defineOpsLog(connection),
     Payment: definePayment(connection),
     PushTicket: definePushTicket(connection),
@@ -80,6 +83,7 @@ export function defineModels(connection) {
     dayClose: dayCloseQueries(connection.sql),
     demand: demandQueries(connection.sql),
     figures: figureQueries(connection.sql),
+    ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),
     planning: planningQueries(connection.sql),
   };

@@ -1,8 +1,9 @@
+import { ENTRY_KINDS } from '@tyari/common/ledger.js';
 import { validate } from '../middlewares/validate.middleware.js';
 import { cursor, days, oneOf, optionalId } from './fields.js';
 
 const page = { ...days, cursor };
-const filters = { ...page, driverId: optionalId, kind: oneOf('charge', 'refund', 'unpaid') };
+const filters = { ...page, driverId: optionalId, kind: oneOf(...ENTRY_KINDS) };
 
 export function addDayCloseRoutes(router, allow, dayClose) {
   const books = allow.ops('books');

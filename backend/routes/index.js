@@ -63,6 +63,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     callers,
     carReplacements,
     companySettings,
+    corrections,
     dayClose,
     deletionByCode,
     deletions,
@@ -109,7 +110,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     allow,
     createRideController({ assignments, carReplacements, rideReader, rideSteps }),
   );
-  addPaymentRoutes(app, allow, createPaymentController({ payments, receipts, rideReader }));
+  addPaymentRoutes(
+    app,
+    allow,
+    createPaymentController({ corrections, payments, receipts, rideReader }),
+  );
   addFeedbackRoutes(app, allow, createFeedbackController({ feedback, rideNotes, rideReader }));
   addMessageRoutes(
     app,

@@ -1,8 +1,39 @@
-import { APPROVAL_REF_DIGITS } from '@tyari/common/limits.js';
-import { validateById, validateCommand } from '../middlewares/validate.middleware.js';
-import { ageMs, digits, money } from './fields.js';
+import { parseAmount } from '@tyari/common/ledger.js';
+import { APPROVAL_REF_DIGITS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
+import { validate, validateCommand } from '../middlewares/validate.middleware.js';
+import { ageMs, digits, id, language, line, money } from './fields.js';
 
-const payment = { amount: money.required(), approvalRef: digits(APPROVAL_REF_DIGITS), ageMs };
+// A time with no zone would be read in the server's.
+const slipAt = Joi.string()
+  .empty(['', null])
+  .pattern(/T.*(Z|[+-]\d\d:\d\d)$/)
+  .custom((text) => Joi.attempt(text, Joi.date().iso()));
+
+const amount = Joi.any()
+  .empty(null)
+  .custom(
+    (typed, helpers) =>
+      parseAmount(typed) ??
+      helpers.message('{#label} must be an amount such as 12.06', { name: 'not_an_amount' }),
+  );
+
+const reason = line(OPS_MAX_LENGTH.correctionReason);
+const number = Joi.string()
+  .uppercase()
+  .pattern(/^[A-Z]{2}-\d{1,12}$/);
+
+const payment = {
+  amount: money.required(),
+  approvalRef: digits(APPROVAL_REF_DIGITS),
+  ageMs,
+  slipAt,
+};
+const refund = validateCommand({ amount, reason, slipAt });
+const slipAmount = validateCommand({ amount: amount.required(), reason: reason.required() });
+const withReason = validateCommand({ reason: reason.required() });
+const receipt = validate({ params: { id }, query: { number, language } });
+const creditNote = validate({ params: { id }, query: { number: number.required(), language } });
 
 export function addPaymentRoutes(router, allow, payments) {
   const managers = allow.ops('manage');
@@ -13,7 +44,11 @@ export function addPaymentRoutes(router, allow, payments) {
   router.post('/rides/:id/payment', driversAndOps, validateCommand(payment), payments.confirm);
   router.post('/rides/:id/card-declined', drivers, validateCommand(), payments.reportDeclinedCard);
   router.post('/rides/:id/not-charged', drivers, validateCommand(), payments.reportNotCharged);
-  router.get('/rides/:id/receipt.pdf', ridersAndOps, validateById(), payments.printReceipt);
+  router.get('/rides/:id/receipt.pdf', ridersAndOps, receipt, payments.printReceipt);
+  router.get('/rides/:id/credit-note.pdf', ridersAndOps, creditNote, payments.printCreditNote);
   router.post('/ops/rides/:id/settle', managers, validateCommand(), payments.settle);
-  router.post('/ops/rides/:id/refund', managers, validateCommand(), payments.markRefunded);
+  router.post('/ops/rides/:id/refund', managers, refund, payments.refund);
+  router.post('/ops/rides/:id/reverse', managers, withReason, payments.reverse);
+  router.post('/ops/rides/:id/slip-amount', managers, slipAmount, payments.noteSlipAmount);
+  router.post('/ops/rides/:id/waive', allow.ops('dispatch'), withReason, payments.waive);
 }

@@ -35,7 +35,9 @@ import { createShiftService } from './fleet/shift.service.js';
 import { createTrackingService } from './fleet/tracking.service.js';
 import { createVehicleService } from './fleet/vehicle.service.js';
 import { createChargeQuestionService } from './money/chargeQuestion.service.js';
+import { createCorrectionService } from './money/correction.service.js';
 import { createDayCloseService } from './money/dayClose.service.js';
+import { createLedgerService } from './money/ledger.service.js';
 import { createPaymentService } from './money/payment.service.js';
 import { createReceiptService } from './money/receipt.service.js';
 import { createNotifier } from './notify/notifier.service.js';
@@ -66,6 +68,7 @@ export function createServices({
   clock,
   logger,
   background,
+  documents,
   smsLimits,
   smsSender,
   pushSender,
@@ -166,16 +169,19 @@ export function createServices({
   const rebookings = createRebookingService({ db, quotes, bookings, withLockedRide, moveRide });
 
   // Money
-  const receipts = createReceiptService({ db, companySettings, rideReader });
+  const ledger = createLedgerService({ db, clock });
+  const receipts = createReceiptService({ db, documents });
   const payments = createPaymentService({
     db,
     clock,
+    ledger,
     receipts,
     chargeQuestions,
     withLockedRide,
     moveRide,
   });
-  const dayClose = createDayCloseService({ db, clock });
+  const corrections = createCorrectionService({ db, clock, ledger, withLockedRide, moveRide });
+  const dayClose = createDayCloseService({ db, clock, documents });
 
   // The fleet
   const tracking = createTrackingService({ db, bus, clock, background, roads });
@@ -214,6 +220,7 @@ export function createServices({
     carReplacements,
     carWarnings,
     companySettings,
+    corrections,
     dayClose,
     deactivations,
     deletionByCode,

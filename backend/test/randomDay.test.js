@@ -17,6 +17,16 @@ const pay = (driver, actor) =>
   onLatestRide(driver, 'payment', ({ fare }) => ({ amount: fare }), actor);
 const cancel = (user, actor) => onLatestRide(user, 'cancel', () => ({ reason: 'Rain' }), actor);
 const step = (driver, status) => onLatestRide(driver, 'status', () => ({ status }));
+
+/** Picks from the day's entries, as a manager would, so a ride is often corrected twice at once. */
+const correct =
+  (how) =>
+  async ({ ops, dice }) => {
+    const entry = choose((await ops.get('/ops/day-close/entries')).body.entries, dice);
+    const body = { reason: 'Mistake', amount: choose(['0.01', '4.00', '20.00', undefined], dice) };
+    return entry && ops.post(`/ops/rides/${entry.rideId}/${how}`, body);
+  };
+
 const choose = (options, dice) => options[dice % options.length];
 
 // Each is [weight, action]. The weights let a good share of rides get all the way.
@@ -69,6 +79,11 @@ const ACTIONS = {
     ({ driver, ops, dice }) => ops.put(`/ops/drivers/${driver.id}/pause`, { paused: dice < 3 }),
   ],
   opsRecordSlip: [1, ({ driver, ops }) => pay(driver, ops)],
+  refund: [4, correct('refund')],
+  reverse: [2, correct('reverse')],
+  noteSlipAmount: [3, correct('slip-amount')],
+  settle: [1, correct('settle')],
+  waive: [2, correct('waive')],
   timePasses: [3, ({ world, dice }) => world.advance(choose([20, 61, 95, 181], dice) * SECOND)],
 };
 
@@ -105,6 +120,32 @@ async function expectNothingOverdue(world) {
   });
 }
 
+const centsIn = (rows, field) => rows.reduce((sum, row) => sum + Math.round(row[field] * 100), 0);
+
+async function expectOneTotalEverywhere({ ops, drivers }) {
+  const { totals, takings } = (await ops.get('/ops/day-close')).body;
+  const days = await Promise.all(
+    drivers.map(async (each) => (await each.get('/driver/today')).body),
+  );
+  const csv = `${(await ops.get('/ops/day-close.csv')).body}`.trim().split('\r\n').slice(1);
+  const cells = csv.map((row) => row.split(','));
+  const sums = {
+    byDriver: centsIn(takings, 'net'),
+    cardTotals: centsIn(
+      days.map((day) => day.summary),
+      'cardTotal',
+    ),
+    rides: centsIn(
+      days.flatMap((day) => day.rides.flatMap((ride) => ride.charge ?? [])),
+      'net',
+    ),
+    csv: centsIn(cells, 7) - centsIn(cells, 8),
+  };
+  for (const [source, sum] of Object.entries(sums)) {
+    expect([source, sum]).toEqual([source, centsIn([totals], 'net')]);
+  }
+}
+
 async function playDay(world, day) {
   const crowd = (add) => Promise.all(Array.from({ length: PEOPLE_PER_ROLE }, () => add()));
   const [riders, drivers, ops] = await Promise.all([
@@ -112,6 +153,10 @@ async function playDay(world, day) {
     crowd(world.addDriver),
     world.addOps(),
   ]);
+
+  // So that there is a payment to correct from the start.
+  const { driverId } = await riders[0].book();
+  await drivers.find(({ id }) => id === driverId).driveTo('completed');
 
   for (const actions of day) {
     await Promise.all(
@@ -124,16 +169,19 @@ async function playDay(world, day) {
 
   await expectNothingOverdue(world);
   expect(await auditRides(world.sql)).toEqual([]);
+  await expectOneTotalEverywhere({ ops, drivers });
   expect(world.logs.filter(({ level }) => level === 'error')).toEqual([]);
 }
 
 test('no run of steps by riders, drivers, ops and the clock breaks a ride or its money', async () => {
   const statusesReached = new Set();
+  const kindsEntered = new Set();
   const holds = fc.asyncProperty(anyDay, async (day) => {
     const world = await startWorld();
     try {
       await playDay(world, day);
       for (const { status } of await world.db.RideEvent.findAll()) statusesReached.add(status);
+      for (const { kind } of await world.db.LedgerEntry.findAll()) kindsEntered.add(kind);
     } finally {
       await world.stop();
     }
@@ -145,4 +193,5 @@ test('no run of steps by riders, drivers, ops and the clock breaks a ride or its
     endOnFailure: true,
   });
   expect([...statusesReached].sort()).toEqual([...RIDE_STATUSES].sort());
+  expect([...kindsEntered]).toEqual(expect.arrayContaining(['refund', 'reversal', 'undercharge']));
 }, 600_000);

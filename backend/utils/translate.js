@@ -1,4 +1,4 @@
-import { createI18n } from '@tyari/common/i18n.js';
+import { createI18n, LANGUAGES } from '@tyari/common/i18n.js';
 import en from '@tyari/common/locales/en/server.js';
 import enSite from '@tyari/common/locales/en/site.js';
 import nl from '@tyari/common/locales/nl/server.js';
@@ -7,3 +7,7 @@ import nlSite from '@tyari/common/locales/nl/site.js';
 const i18n = createI18n({ en: { ...en, site: enSite }, nl: { ...nl, site: nlSite } });
 
 export const translatorFor = (language) => i18n.getFixedT(language);
+
+/** For a download: `?language=`, since a link can set no header, then the header, then the user's. */
+export const downloadLanguageOf = (req, user) =>
+  req.input?.language ?? (req.acceptsLanguages(user.language, ...LANGUAGES) || user.language);

@@ -1,44 +1,54 @@
 import { localDay } from '@tyari/common/cityTime.js';
 import { formatTime } from '@tyari/common/format.js';
-import { stringify } from 'csv-stringify';
+import Big from 'big.js';
+import { stringify } from 'csv-stringify/sync';
 
-const CHARGES = {
-  taken: 'Card payment',
+const ON_CANCELLED_RIDES = {
   unresolved: 'Charged on a cancelled ride',
   settled: 'Charged on a cancelled ride and settled',
   refunded: 'Charged on a cancelled ride and refunded',
 };
-const OTHER_ENTRIES = { refund: 'Refund', unpaid: 'Unpaid ride' };
+const KINDS = {
+  charge: 'Card payment',
+  overcharge: 'Terminal charged more',
+  undercharge: 'Terminal charged less',
+  refund: 'Refund',
+  reversal: 'Payment reversed',
+  unpaid: 'Unpaid ride',
+  waived: 'Waived fare',
+};
 
-const amountIf = (kind) => (entry) => (entry.kind === kind ? entry.amount : null);
+const unlessZero = (amount) => (Big(amount).eq(0) ? null : Big(amount));
 
 const COLUMNS = {
   Date: ({ at }) => localDay(at),
   Time: ({ at }) => formatTime(at),
   Driver: ({ driverName }) => driverName ?? 'Erased',
   Plate: ({ plate }) => plate,
-  Entry: ({ kind, state }) => OTHER_ENTRIES[kind] ?? CHARGES[state],
+  Entry: ({ kind, state, rideStatus }) =>
+    (kind === 'charge' && rideStatus === 'cancelled' && ON_CANCELLED_RIDES[state]) || KINDS[kind],
   Receipt: ({ receiptNumber }) => receiptNumber,
   // Without the sign, a spreadsheet would turn 0042 into 42.
   'Approval reference': ({ approvalRef }) => approvalRef && `#${approvalRef}`,
-  'Charged (USD)': amountIf('charge'),
-  'Refunded (USD)': amountIf('refund'),
-  'Unpaid (USD)': amountIf('unpaid'),
+  'Charged (USD)': ({ charged }) => unlessZero(charged),
+  'Refunded (USD)': ({ refunded }) => unlessZero(refunded),
+  'Unpaid (USD)': ({ kind, amount }) => (kind === 'unpaid' ? Big(amount) : null),
   Ride: ({ rideId }) => rideId,
 };
 
-async function* toRows(entries) {
-  for await (const entry of entries) yield Object.values(COLUMNS).map((cell) => cell(entry));
-}
+const FORMAT = {
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // An amount's minus sign starts no formula.
+  cast: { object: (amount) => ({ value: amount.toFixed(2), escape_formulas: false }) },
+};
 
-/** The pipeline stages that turn entries into CSV. The BOM makes Excel read accents rightly. */
-export const dayCloseCsv = () => [
-  toRows,
-  stringify({
-    header: true,
-    columns: Object.keys(COLUMNS),
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-  }),
-];
+const toRow = (entry) => Object.values(COLUMNS).map((cell) => cell(entry));
+const toBytes = (rows, more) => Buffer.from(stringify(rows, { ...FORMAT, ...more }));
+
+/** Each of `days` is its entries as JSON text. The BOM makes Excel read accents rightly. */
+export const dayCloseCsv = ({ days }) =>
+  Buffer.concat([
+    toBytes([Object.keys(COLUMNS)], { bom: true }),
+    ...days.map((day) => toBytes(JSON.parse(day).map(toRow))),
+  ]);

@@ -1,92 +1,67 @@
-import { createRequire } from 'node:module';
-import { buffer } from 'node:stream/consumers';
 import { formatDateTime, formatKm, formatMoney } from '@tyari/common/format.js';
-import { PALETTE } from '@tyari/common/palette.js';
 import { placeLine } from '@tyari/common/places.js';
-import PDFDocument from 'pdfkit';
 import { translatorFor } from '../utils/translate.js';
+import { openSheet } from './pdf/sheet.js';
 
-const { resolve } = createRequire(import.meta.url);
-const REGULAR = resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-const BOLD = resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+const TOTAL = { size: 15, weight: 'bold' };
 
-const colours = PALETTE.light;
-const MARGIN = 32;
-const HEADER_HEIGHT = 68;
-const LABEL_WIDTH = 130;
-
-function drawHeader(pdf, title) {
-  pdf.rect(0, 0, pdf.page.width, HEADER_HEIGHT).fill(colours.header);
-  pdf.fillColor(colours.onHeader).font(BOLD, 24).text('Tyari', MARGIN, 20);
-  pdf.font(REGULAR, 14).text(title, MARGIN, 28, { align: 'right' });
-  pdf.y = HEADER_HEIGHT + 20;
-}
-
-function drawRow(pdf, label, value, { font = REGULAR, size = 10 } = {}) {
-  const top = pdf.y;
-  pdf
-    .font(font, size)
-    .fillColor(colours.textMuted)
-    .text(label, MARGIN, top, { width: LABEL_WIDTH });
-  pdf.fillColor(colours.text).text(value, MARGIN + LABEL_WIDTH, top, { align: 'right' });
-  pdf.moveDown(0.45);
-}
-
-function drawRule(pdf) {
-  const y = pdf.y + 6;
-  pdf.moveTo(MARGIN, y).lineTo(pdf.page.width - MARGIN, y);
-  pdf.stroke(colours.border);
-  pdf.y = y + 12;
-}
-
-function drawNote(pdf, text, colour = colours.textMuted) {
-  pdf.font(REGULAR, 9).fillColor(colour).text(text, MARGIN).moveDown(0.3);
-}
-
-/** Whatever erasure has removed is left out. */
-export function receiptPdf({ ride, riderName, company }, language) {
+/** The issuer, the document's own facts and the trip. Whatever erasure has removed is left out. */
+function openDocument(content, title, ownFacts) {
+  const { number, issuer, issuedAt, pickup, dropoff, vehicle, language } = content;
   const t = translatorFor(language);
-  const { receipt, vehicle } = ride;
-  const pdf = new PDFDocument({
-    size: 'A5',
-    margin: MARGIN,
-    font: REGULAR,
-    lang: language,
-    info: { Title: `${t('receipt.title')} ${receipt.number}`, Author: company.companyName },
-  });
+  // Dated by its issue, so that every print is the same file.
+  const info = { Title: `${title} ${number}`, Author: issuer.name, CreationDate: issuedAt };
+  const sheet = openSheet({ title, language, info });
 
-  drawHeader(pdf, t('receipt.title'));
-  pdf.font(BOLD, 11).fillColor(colours.text).text(company.companyName, MARGIN).moveDown(0.2);
-  if (company.companyAddress) drawNote(pdf, company.companyAddress);
-  if (company.companyTaxNumber) {
-    drawNote(pdf, t('receipt.taxNumber', { number: company.companyTaxNumber }));
-  }
+  sheet.line(issuer.name, { size: 11, weight: 'bold', colour: 'text' });
+  if (issuer.address) sheet.line(issuer.address);
+  if (issuer.taxNumber) sheet.line(t('receipt.taxNumber', { number: issuer.taxNumber }));
 
-  drawRule(pdf);
+  sheet.rule();
   const facts = {
-    'receipt.number': receipt.number,
-    'receipt.paidAt': formatDateTime(receipt.paidAt, language),
-    'receipt.rider': riderName,
-    'ride.pickup': ride.pickup && placeLine(ride.pickup),
-    'ride.destination': ride.dropoff && placeLine(ride.dropoff),
-    'receipt.distance': formatKm(ride.distanceKm, language),
-    'receipt.driver': ride.driver?.fullName,
+    ...ownFacts,
+    'receipt.rider': content.riderName,
+    'ride.pickup': pickup && placeLine(pickup),
+    'ride.destination': dropoff && placeLine(dropoff),
+    'receipt.distance': formatKm(content.distanceKm, language),
+    'receipt.driver': content.driverName,
     'receipt.car': `${vehicle.model}, ${vehicle.plate}`,
   };
-  for (const [key, value] of Object.entries(facts)) if (value) drawRow(pdf, t(key), value);
+  for (const [key, value] of Object.entries(facts)) if (value) sheet.row(t(key), value);
+  sheet.rule();
+  return sheet;
+}
 
-  drawRule(pdf);
-  for (const { code, amount } of receipt.lines) {
-    drawRow(pdf, t(`ride.fare.${code}`), formatMoney(amount, language));
-  }
-  drawRule(pdf);
-  drawRow(pdf, t('ride.fare.total'), formatMoney(receipt.total, language), {
-    font: BOLD,
-    size: 15,
+export function receiptPdf(receipt) {
+  const { language } = receipt;
+  const t = translatorFor(language);
+  const sheet = openDocument(receipt, t('receipt.title'), {
+    'receipt.number': receipt.number,
+    'receipt.paidAt': formatDateTime(receipt.paidAt, language),
   });
-  drawNote(pdf, t('ride.paidByCard'), colours.successText);
-  drawNote(pdf, t('receipt.footer'));
 
-  pdf.end();
-  return buffer(pdf);
+  for (const { code, amount } of receipt.lines) {
+    sheet.row(t(`ride.fare.${code}`), formatMoney(amount, language));
+  }
+  sheet.rule();
+  sheet.row(t('ride.fare.total'), formatMoney(receipt.total, language), TOTAL);
+  sheet.line(t('ride.paidByCard'), { colour: 'successText' });
+  sheet.line(t('receipt.footer'));
+  return sheet.finish();
+}
+
+export function creditNotePdf(note) {
+  const { language } = note;
+  const t = translatorFor(language);
+  const sheet = openDocument(note, t('ride.creditNote.title'), {
+    'ride.creditNote.number': note.number,
+    'ride.creditNote.issuedAt': formatDateTime(note.issuedAt, language),
+    'receipt.number': note.receiptNumber,
+    'ride.creditNote.reason': note.reason,
+  });
+
+  sheet.row(t('ride.creditNote.credited'), formatMoney(note.amount, language), TOTAL);
+  sheet.line(t(`ride.creditNote.kind.${note.kind}`), { colour: 'text' });
+  sheet.line(t('receipt.footer'));
+  return sheet.finish();
 }

@@ -20,6 +20,19 @@ const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl
 
 const ratingOf = (row) => row.stars && { stars: row.stars, feedback: row.feedback };
 
+/** What the terminal took from the card, and what became of it. */
+const chargeOf = (row) =>
+  row.paymentState && {
+    state: row.paymentState,
+    at: row.paidAt,
+    charged: row.charged,
+    refunded: row.refunded,
+    net: row.net,
+  };
+
+const creditNotesOf = ({ creditNotes }) =>
+  creditNotes?.map((note) => ({ ...note, issuedAt: new Date(note.issuedAt) })) ?? [];
+
 // Constraints hold a payment's amount and a receipt's total to the fare.
 const paymentOf = (row) =>
   row.paymentState && {
@@ -130,7 +143,9 @@ export const rideSummaryView = (row, audience) => ({
   cancelReason: row.cancelCode ?? row.cancelNote,
   driver: driverOf(row),
   vehicle: row.vehicle,
+  charge: chargeOf(row),
   receipt: receiptOf(row),
+  creditNotes: creditNotesOf(row),
   ...SUMMARY_FIELDS_FOR[audience](row),
 });
 

@@ -46,7 +46,7 @@ export async function seed(parts) {
     await db.sequelize.query(`
       CREATE TABLE IF NOT EXISTS ${UNFINISHED_SEED} ();
       TRUNCATE users, vehicles CASCADE;
-      UPDATE receipt_counter SET last_number = 0`);
+      UPDATE receipt_counter SET last_number = 0, last_credit_note = 0`);
     await db.Settings.update(
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
       { where: {} },

@@ -1,9 +1,17 @@
+import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isOpen, nextTripStatus } from '@tyari/common/rideStates.js';
 import { HERMITAGE_MALL, TORARICA } from '../support/places.js';
 
 const SHARE_CANCELLED = 0.08;
 const SHARE_DECLINED = 0.05;
+const CORRECTIONS = [
+  ['refund', '2.50'],
+  ['refund', '7.00'],
+  ['slip-amount', '15.00'],
+  ['reverse'],
+  ['waive'],
+];
 
 const pause = () => sleep(Math.random() * 400);
 
@@ -23,6 +31,23 @@ export async function rideAllDay(phone, { takeTurn, acknowledged }) {
       await phone.callOnRide(id, 'post', '/cancel');
     }
     await phone.until(() => !isOpen(phone.rides.get(id).status));
+  }
+}
+
+/**
+ * Corrects the newest payment, as another manager may be doing too. Each correction's reason is its
+ * key, by which the audit finds it in the ledger.
+ */
+export async function correctAllDay(phone, { acknowledged, isOver }) {
+  while (!isOver()) {
+    await pause();
+    const id = [...acknowledged.payments].at(-1);
+    if (!id) continue;
+    const [how, amount] = CORRECTIONS[randomInt(CORRECTIONS.length)];
+    const reason = randomUUID();
+    const headers = { 'idempotency-key': reason };
+    const reply = await phone.call('post', `/ops/rides/${id}/${how}`, { amount, reason }, headers);
+    if (how === 'refund' && reply.status === 200) acknowledged.refunds.add(reason);
   }
 }
 

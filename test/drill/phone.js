@@ -24,10 +24,10 @@ export function openPhone({ token, serverUrls, tally }) {
   }
 
   /** Tries one server or the other until a reply gets through. */
-  async function call(method, path, body) {
+  async function call(method, path, body, headers) {
     for (;;) {
       const api = createApiClient(anyOf(serverUrls), token);
-      const reply = await api[method](path, body).catch(() => null);
+      const reply = await api[method](path, body, headers).catch(() => null);
       if (!reply || reply.status >= 500) {
         tally.failedRequests += 1;
       } else if (Math.random() < SHARE_OF_REPLIES_DROPPED) {

@@ -5,11 +5,12 @@ import { connect, emptyDatabase } from '../../dev/backend/database.js';
 import { auditRides } from '../support/audit.js';
 import { addCrowd } from '../support/crowd.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { driveAllDay, rideAllDay } from './people.js';
+import { correctAllDay, driveAllDay, rideAllDay } from './people.js';
 import { openPhone } from './phone.js';
 
 const RIDERS = 16;
 const DRIVERS = 12;
+const MANAGERS = 2;
 const CATCH_UP_WITHIN_MS = MINUTE;
 
 const startServer = (databaseUrl, name, port) =>
@@ -50,6 +51,7 @@ async function findBreaches({ database, phones, acknowledged, servers }) {
   const rides = await sql('SELECT id, quote_id, status, is_open FROM rides');
   const statusOf = new Map(rides.map(({ id, status }) => [id, status]));
   const paid = new Set((await sql('SELECT ride_id FROM payments')).map((row) => row.ride_id));
+  const refunds = await sql(`SELECT reason FROM ledger_entries WHERE kind = 'refund'`);
   const known = phones.flatMap((phone) => [...phone.rides.values()]);
   const health = await Promise.all(
     servers.map(({ url }) => fetch(`${url}/health`).catch(() => null)),
@@ -61,6 +63,9 @@ async function findBreaches({ database, phones, acknowledged, servers }) {
     ),
     'a ride is doubled': rides.filter((ride) => acknowledged.rides.get(ride.quote_id) !== ride.id),
     'an acknowledged payment is lost': [...acknowledged.payments].filter((id) => !paid.has(id)),
+    'an acknowledged refund is lost or doubled': [...acknowledged.refunds].filter(
+      (key) => refunds.filter(({ reason }) => reason === key).length !== 1,
+    ),
     'a ride is stuck': rides.filter((ride) => ride.is_open),
     'a client is on a wrong state': known.filter(
       ({ id, status }) => status !== 'lost' && status !== statusOf.get(id),
@@ -84,7 +89,9 @@ runCommand(async () => {
   ];
   const database = await connect(databaseUrl);
   // Every ride must be one that a phone of the drill booked, so the seed's go.
-  await database.query('TRUNCATE quotes CASCADE; UPDATE receipt_counter SET last_number = 0');
+  await database.query(
+    'TRUNCATE quotes CASCADE; UPDATE receipt_counter SET last_number = 0, last_credit_note = 0',
+  );
   const people = [
     await addCrowd(database, 'rider', RIDERS),
     await addCrowd(database, 'driver', DRIVERS),
@@ -92,7 +99,7 @@ runCommand(async () => {
   console.log(`Driving ${rideCount} rides through two failing servers…`);
 
   const tally = { kills: 0, cutConnections: 0, droppedReplies: 0, failedRequests: 0 };
-  const acknowledged = { rides: new Map(), payments: new Set() };
+  const acknowledged = { rides: new Map(), payments: new Set(), refunds: new Set() };
   const serverUrls = servers.map(({ url }) => url);
   const [riders, drivers] = people.map((users) =>
     users.map(({ token }) => openPhone({ token, serverUrls, tally })),
@@ -101,6 +108,12 @@ runCommand(async () => {
   let isOver = false;
 
   for (const phone of drivers) driveAllDay(phone, { acknowledged });
+  for (const { token } of await addCrowd(database, 'ops', MANAGERS)) {
+    const desk = openPhone({ token, serverUrls, tally });
+    // A manager follows no ride, and so needs no socket.
+    desk.close();
+    correctAllDay(desk, { acknowledged, isOver: () => isOver });
+  }
   const faults = causeFaults({ servers, database, databaseUrl, tally, isOver: () => isOver });
   const day = Promise.all(
     riders.map((phone) => rideAllDay(phone, { acknowledged, takeTurn: () => turnsLeft-- > 0 })),
@@ -121,6 +134,7 @@ runCommand(async () => {
   const { rows } = await database.query('SELECT status, count(*)::int FROM rides GROUP BY status');
   console.table({
     ...Object.fromEntries(rows.map(({ status, count }) => [status, count])),
+    refunds: acknowledged.refunds.size,
     ...tally,
   });
   console.log(

@@ -1,3 +1,5 @@
+import { MONEY_BREACHES } from './moneyAudit.js';
+
 /** What must hold whatever happened, each as a query for the rows that break it. */
 const BREACHES = {
   'a rider holds two rides': `
@@ -6,24 +8,13 @@ const BREACHES = {
   'a driver holds two rides': `
     SELECT driver_id FROM rides WHERE status NOT IN ('completed', 'cancelled', 'no_driver')
     GROUP BY driver_id HAVING count(driver_id) > 1`,
-  'a completed ride lacks one payment and one receipt equal to its quote': `
-    SELECT r.id FROM rides r JOIN quotes q ON q.id = r.quote_id
-    WHERE r.status = 'completed' AND (
-      SELECT count(*) FROM payments p JOIN receipts c USING (ride_id)
-      WHERE p.ride_id = r.id AND p.amount = q.total AND c.total = q.total
-        AND q.total = (SELECT sum((line ->> 'amount')::numeric) FROM jsonb_array_elements(c.lines) line)
-    ) <> 1`,
-  "a payment does not fit its ride's state": `
-    SELECT r.id FROM payments p JOIN rides r ON r.id = p.ride_id
-    WHERE r.status <> CASE p.state WHEN 'taken' THEN 'completed' ELSE 'cancelled' END`,
-  'the receipt numbers have a gap or a repeat': `
-    SELECT number FROM (SELECT number, row_number() OVER (ORDER BY number) AS place FROM receipts) c
-    WHERE substring(number FROM '[0-9]+')::int <> place`,
+  ...MONEY_BREACHES,
   "a ride's log does not lead to its state": `
     SELECT r.id FROM rides r LEFT JOIN ride_events e ON e.ride_id = r.id GROUP BY r.id
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
   'a step was taken twice for one driver': `
-    SELECT ride_id, step FROM ride_events WHERE step NOT IN ('await_car', 'stop_awaiting')
+    SELECT ride_id, step FROM ride_events WHERE step NOT IN ('refund', 'reverse', 'pay_again', 'slip_amount', 'settle', 'charge_after_cancel',
+      'await_car', 'stop_awaiting')
     GROUP BY ride_id, step, driver_id HAVING count(*) > 1`,
   'a ride was reassigned twice in one search': `
     SELECT r.id FROM rides r JOIN ride_events e ON e.ride_id = r.id

@@ -1,6 +1,7 @@
+import { ENTRY_KINDS } from '@tyari/common/ledger.js';
 import { t } from '../services/i18n.js';
 import { today } from '../services/serverClock.js';
-import { driverFilter, optionsOf } from '../utils/filterFields.js';
+import { driverFilter } from '../utils/filterFields.js';
 import { useChoices } from './useChoices.js';
 import { usePagedList } from './usePagedList.js';
 import { KEPT_FRESH } from './useServerData.js';
@@ -10,11 +11,7 @@ const KIND_FILTER = {
   name: 'kind',
   label: t('common.show'),
   any: t('dayClose.entries.filter.all'),
-  options: optionsOf({
-    charge: t('dayClose.entries.filter.charge'),
-    refund: t('dayClose.entries.filter.refund'),
-    unpaid: t('dayClose.entries.filter.unpaid'),
-  }),
+  options: ENTRY_KINDS.map((value) => ({ value, label: t(`payment.kind.${value}`) })),
 };
 
 export function useDayCloseData() {

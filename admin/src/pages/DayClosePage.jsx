@@ -36,7 +36,7 @@ export default function DayClosePage() {
       <DayRange days={days} onChange={setDays} />
       {totals ? (
         <>
-          <TakingsFigures totals={totals} />
+          <TakingsFigures totals={totals} lastDay={days.to} />
           <Card flush title={t('dayClose.takings.title')}>
             <TakingsTable list={takings} />
           </Card>

@@ -6,10 +6,11 @@ import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { CarChangeNotices } from '../components/rides/CarChangeNotices.jsx';
 import { FeedbackCard } from '../components/rides/FeedbackCard.jsx';
+import { MoneyTrouble } from '../components/rides/MoneyTrouble.jsx';
 import { NotesCard } from '../components/rides/NotesCard.jsx';
 import { PaymentCard } from '../components/rides/PaymentCard.jsx';
 import { PeopleCard } from '../components/rides/PeopleCard.jsx';
-import { MoneyTrouble, RideActions } from '../components/rides/RideActions.jsx';
+import { RideActions } from '../components/rides/RideActions.jsx';
 import { RideStatus } from '../components/rides/RideStatus.jsx';
 import { RouteCard } from '../components/rides/RouteCard.jsx';
 import { Timeline } from '../components/rides/Timeline.jsx';
@@ -60,12 +61,12 @@ export default function RidePage() {
       actions={ride && mayAct && <RideActions ride={ride} />}
     >
       <Loaded query={query}>
-        {({ events, driverPhone, feedback, notes, alarms, replacedCars, keptApart }) => (
+        {({ events, entries, driverPhone, feedback, notes, alarms, replacedCars, keptApart }) => (
           <>
             {alarms?.map((alarm) => (
               <AlarmCard key={alarm.id} alarm={alarm} />
             ))}
-            <MoneyTrouble ride={ride} />
+            <MoneyTrouble ride={ride} entries={entries} />
             <CarChangeNotices ride={ride} replacedCars={replacedCars} />
             <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
               <div className="grid gap-4 sm:max-lg:grid-cols-2 lg:order-last">
@@ -75,7 +76,7 @@ export default function RidePage() {
                   replacedCars={replacedCars}
                   keptApart={keptApart}
                 />
-                <PaymentCard ride={ride} />
+                <PaymentCard ride={ride} entries={entries} />
               </div>
               <div className="grid gap-4">
                 {feedback && <FeedbackCard rating={feedback} />}

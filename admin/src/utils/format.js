@@ -11,6 +11,8 @@ const locale = { en: enGB, nl }[language];
 const localised = (formatIn) => (value) => formatIn(value, language);
 
 export const formatMoney = localised(shared.formatMoney);
+export const formatTypedAmount = (amount) =>
+  language === 'nl' ? amount.replace('.', ',') : amount;
 export const formatKm = localised(shared.formatKm);
 export const formatTime = localised(shared.formatTime);
 export const formatDate = localised(shared.formatDate);

@@ -18,4 +18,5 @@ export const PAYMENT_STATE = {
   unresolved: { label: t('payment.state.unresolved'), tone: 'danger' },
   settled: { label: t('payment.state.settled'), tone: 'success' },
   refunded: { label: t('payment.state.refunded'), tone: 'neutral' },
+  reversed: { label: t('payment.state.reversed'), tone: 'neutral' },
 };

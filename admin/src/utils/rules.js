@@ -1,3 +1,4 @@
+import { parseAmount } from '@tyari/common/ledger.js';
 import { LARGEST_UPLOAD_MB, MAX_LENGTH } from '@tyari/common/limits.js';
 import { mixed, string } from 'yup';
 import { t } from '../services/i18n.js';
@@ -18,6 +19,9 @@ const readable = (parse, invalid) =>
 
 export const typedDay = () => readable(parseDay, t('form.date.invalid'));
 export const typedTime = () => readable(parseTime, t('form.time.invalid'));
+
+const NOT_AN_AMOUNT = t('errors.invalid_input_not_an_amount');
+export const typedAmount = () => readable(parseAmount, NOT_AN_AMOUNT).required(NOT_AN_AMOUNT);
 
 export const upload = (missing) =>
   mixed()

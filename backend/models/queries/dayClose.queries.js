@@ -1,74 +1,43 @@
+import { ENTRY_COLUMNS, ENTRY_ORDER, MONEY_ENTRIES, MONEY_SUMS } from './ledger.queries.js';
 import { selectPage } from './selectPage.js';
 
-/**
- * What happened to money from `$since` until `$until`. A charge counts on the day that the card was
- * taken, whatever became of it, and a refund on the day that it was made, as on a terminal's roll.
- */
-export const MONEY_ENTRIES = `(
-  SELECT 'charge' AS kind, confirmed_at AS at, ride_id, amount, state, approval_ref
-  FROM payments WHERE confirmed_at >= $since AND confirmed_at < $until
-  UNION ALL
-  SELECT 'refund', resolved_at, ride_id, amount, state, approval_ref
-  FROM payments WHERE state = 'refunded' AND resolved_at >= $since AND resolved_at < $until
-  UNION ALL
-  SELECT 'unpaid', status_at, id, fare, NULL, NULL
-  FROM rides
-  WHERE status = 'cancelled' AND started_at IS NOT NULL
-    AND status_at >= $since AND status_at < $until
-    AND NOT EXISTS (SELECT FROM payments WHERE ride_id = rides.id)
-) e`;
-
-const sumOf = (kind) => `coalesce(sum(e.amount) FILTER (WHERE e.kind = '${kind}'), 0.00)`;
-export const countOf = (kind) => `count(*) FILTER (WHERE e.kind = '${kind}')::int`;
-export const NET_TAKINGS = `${sumOf('charge')} - ${sumOf('refund')}`;
-
-const SUMS = `
-  ${countOf('charge')} AS charges, ${sumOf('charge')} AS charged,
-  ${countOf('refund')} AS refunds, ${sumOf('refund')} AS refunded,
-  ${countOf('unpaid')} AS "unpaidRides", ${sumOf('unpaid')} AS unpaid,
-  ${NET_TAKINGS} AS net`;
+const inSpan = (moment) => `${moment} >= $since AND ${moment} < $until`;
 
 const TOTALS = `
-  SELECT ${SUMS}, count(*) FILTER (WHERE e.state = 'unresolved')::int AS unresolved,
-         (SELECT count(*)::int FROM rides
-          WHERE is_open AND status = 'awaiting_payment' AND ended_at >= $since AND ended_at < $until
-         ) AS "awaitingPayment"
-  FROM ${MONEY_ENTRIES}`;
-
-// The LIMIT keeps this a look-up per entry. For a month, the planner would read every ride ever.
-const WITH_RIDES = `${MONEY_ENTRIES}, LATERAL (
-  SELECT driver_id, vehicle ->> 'plate' AS plate FROM rides WHERE id = e.ride_id LIMIT 1
-) r`;
+  SELECT * FROM (SELECT ${MONEY_SUMS} FROM ${MONEY_ENTRIES}) sums, (
+    SELECT count(*)::int AS unresolved
+    FROM payments WHERE state = 'unresolved' AND ${inSpan('confirmed_at')}
+  ) charges, (
+    SELECT count(*)::int AS "openRides",
+           count(*) FILTER (WHERE status = 'awaiting_payment' AND ${inSpan('ended_at')})::int
+             AS "awaitingPayment"
+    FROM rides WHERE is_open AND created_at < $until AND $since <= $now::timestamptz
+  ) open_rides`;
 
 const TAKINGS = {
   columns: 't.*, d.full_name AS "driverName"',
   from: `(
-    SELECT r.driver_id AS "driverId", r.plate, ${SUMS} FROM ${WITH_RIDES} GROUP BY 1, 2
+    SELECT e.driver_id AS "driverId", e.plate, ${MONEY_SUMS} FROM ${MONEY_ENTRIES} GROUP BY 1, 2
   ) t JOIN drivers d ON d.user_id = t."driverId"`,
   order: { "lower(coalesce(d.full_name, ''))": 'text', 't."driverId"': 'uuid', 't.plate': 'text' },
 };
 
-const ENTRIES = {
-  columns: `
-    e.kind, e.at, e.ride_id AS "rideId", e.amount, e.state, e.approval_ref AS "approvalRef", r.plate,
-    (SELECT full_name FROM drivers WHERE user_id = r.driver_id) AS "driverName",
-    (SELECT number FROM receipts WHERE ride_id = e.ride_id) AS "receiptNumber"`,
-  from: WITH_RIDES,
-  order: { 'e.at': 'timestamptz', 'e.ride_id': 'uuid', 'e.kind': 'text' },
-};
+const ENTRIES = { columns: ENTRY_COLUMNS, from: MONEY_ENTRIES, order: ENTRY_ORDER };
+
+const ENTRIES_AS_JSON = `
+  SELECT coalesce(json_agg(entry), '[]')::text AS json
+  FROM (SELECT ${ENTRY_COLUMNS} FROM ${MONEY_ENTRIES} ORDER BY ${Object.keys(ENTRY_ORDER)}) entry`;
 
 export const dayCloseQueries = (sql) => ({
-  readMoneyTotals: async (span) => (await sql(TOTALS, span))[0],
+  /** `openRides` were under way during the span and still are, so its takings may yet change. */
+  readMoneyTotals: async (span, now) => (await sql(TOTALS, { ...span, now }))[0],
   pageOfTakings: (filters) => selectPage(sql, TAKINGS, filters),
 
-  readEntries: (span) =>
-    sql(
-      `SELECT ${ENTRIES.columns} FROM ${ENTRIES.from} ORDER BY ${Object.keys(ENTRIES.order)}`,
-      span,
-    ),
+  /** As one text, which a worker thread parses so that the event loop need not. */
+  readEntriesAsJson: async (span) => (await sql(ENTRIES_AS_JSON, span))[0].json,
 
   pageOfEntries(filters) {
-    const where = [filters.driverId && 'r.driver_id = $driverId', filters.kind && 'e.kind = $kind'];
+    const where = [filters.driverId && 'e.driver_id = $driverId', filters.kind && 'e.kind = $kind'];
     return selectPage(sql, { ...ENTRIES, where }, filters);
   },
 });

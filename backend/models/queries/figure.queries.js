@@ -1,5 +1,5 @@
 import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
-import { countOf, MONEY_ENTRIES, NET_TAKINGS } from './dayClose.queries.js';
+import { CHARGES, MONEY_ENTRIES, NET_TAKINGS } from './ledger.queries.js';
 
 const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
 const secondsBetween = (from, to) => `date_part('epoch', ${to} - ${from})`;
@@ -29,7 +29,7 @@ const RIDES_BY_HOUR = `
 
 const TAKINGS_BY_HOUR = `
   SELECT date_part('hour', ${local('e.at')}) AS hour,
-         ${countOf('charge')} AS charges, ${NET_TAKINGS} AS takings
+         ${CHARGES} AS charges, ${NET_TAKINGS} AS takings
   FROM ${MONEY_ENTRIES} GROUP BY ROLLUP (1)`;
 
 const WAITS_BY_DAY = `

@@ -47,6 +47,7 @@ export function createErasureService({ db, clock }) {
     await clear(db.Ride, 'pickupNote', { riderId: userId });
     await clear(db.Ride, 'cancelNote', { id: rideId });
     await clear(db.RideEvent, 'note', { rideId });
+    await clear(db.LedgerEntry, 'reason', { rideId });
     await clear(db.Rating, 'feedback', { rideId });
     const [, alarms] = await db.Alarm.update(
       { position: null, note: null },
@@ -73,6 +74,7 @@ export function createErasureService({ db, clock }) {
       matching({ riderId: userId, rescueGeometry: { [Op.not]: null } }),
     );
     await db.SeparatedPair.destroy(matching({ [Op.or]: { riderId: userId, driverId: userId } }));
+    await db.Receipt.eraseNamesOf(userId, transaction);
     await db.SavedPlace.destroy(matching({ userId }));
     await db.Session.destroy(matching({ userId }));
     await db.Notification.destroy(matching({ userId }));

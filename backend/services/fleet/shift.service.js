@@ -44,7 +44,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
     const now = clock.now();
     const [car, summary] = await Promise.all([
       db.Driver.readCarCondition(driverId, now),
-      db.Payment.totalsSince(driverId, driver.shiftStartedAt),
+      db.ledger.totalsOf({ driverId, since: driver.shiftStartedAt }),
     ]);
     return { ...shiftView(driver, summary), ...conditionView(car, now) };
   }

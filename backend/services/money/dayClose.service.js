@@ -2,7 +2,7 @@ import { localDay } from '@tyari/common/cityTime.js';
 import { LONGEST_REPORT_DAYS } from '@tyari/common/limits.js';
 import { eachDay, spanOf } from '../../utils/dayRange.js';
 
-export function createDayCloseService({ db, clock }) {
+export function createDayCloseService({ db, clock, documents }) {
   /** One date alone means that day, and none means today. */
   function periodOf({ from, to = from ?? localDay(clock.now()) }) {
     const days = { from: from ?? to, to };
@@ -12,7 +12,7 @@ export function createDayCloseService({ db, clock }) {
   async function takings({ cursor, ...range }) {
     const { days, span } = periodOf(range);
     const [totals, page] = await Promise.all([
-      db.dayClose.readMoneyTotals(span),
+      db.dayClose.readMoneyTotals(span, clock.now()),
       db.dayClose.pageOfTakings({ ...span, cursor }),
     ]);
     return { ...days, totals, ...page };
@@ -20,16 +20,21 @@ export function createDayCloseService({ db, clock }) {
 
   const entries = (filters) => db.dayClose.pageOfEntries({ ...filters, ...periodOf(filters).span });
 
-  async function* entriesByDay(days) {
-    for (const day of eachDay(days))
-      yield* await db.dayClose.readEntries(spanOf({ from: day, to: day }));
+  /** A day at a time, so that no one reply is large. */
+  async function readEntriesByDay(range) {
+    const days = [];
+    for (const day of eachDay(range)) {
+      days.push(await db.dayClose.readEntriesAsJson(spanOf({ from: day, to: day })));
+    }
+    return days;
   }
 
-  /** Every entry of a range, read a day at a time so that a long one never sits in memory. */
-  function allEntries(range) {
+  /** Every entry of a range, as the `file` that the documents worker makes under the name `kind`. */
+  async function exportEntries(user, range, { kind, language }) {
     const { days } = periodOf(range);
-    return { ...days, entries: entriesByDay(days) };
+    const load = async () => ({ days: await readEntriesByDay(days), language });
+    return { ...days, file: await documents.render({ asker: user.id, kind, load }) };
   }
 
-  return { takings, entries, allEntries };
+  return { takings, entries, exportEntries };
 }

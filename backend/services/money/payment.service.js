@@ -1,9 +1,15 @@
+import { paymentStands } from '@tyari/common/ledger.js';
 import Big from 'big.js';
+import { earlier } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
+import { checkSlipTime } from './slipTime.js';
+
+const LATE_PAYMENT_STEPS = { cancelled: 'charge_after_cancel', completed: 'pay_again' };
 
 export function createPaymentService({
   db,
   clock,
+  ledger,
   receipts,
   chargeQuestions,
   withLockedRide,
@@ -14,23 +20,42 @@ export function createPaymentService({
     if (!approvalRef || approvalRef === payment.approvalRef) return;
     if (await db.RideEvent.hasNote(ride.id, approvalRef, transaction)) return;
     await moveRide(ride, command, { step: 'late_reference', note: approvalRef }, transaction);
-    if (!payment.approvalRef) await payment.update({ approvalRef }, { transaction });
+    if (payment.approvalRef) return;
+    await ledger.addReference(await payment.update({ approvalRef }, { transaction }), transaction);
+  }
+
+  /** A driver's tap is timed like any other. Ops copy the time from the slip. */
+  function timed(command, ride, slipAt) {
+    if (command.actor.role !== 'ops') return command;
+    const now = clock.now();
+    const bounds = { now, earliest: ride.createdAt, tooEarly: 'slip_before_booking' };
+    const happenedAt = checkSlipTime(slipAt ?? earlier(now, command.ageMs ?? 0), bounds);
+    return { ...command, happenedAt };
   }
 
   /** If the ride was cancelled meanwhile, the card was still charged, so the charge is kept for ops. */
-  const record = (command, { amount, approvalRef }) =>
+  const record = (command, { amount, approvalRef = null, slipAt }) =>
     withLockedRide(command, async (ride, transaction) => {
       if (!Big(amount).eq(ride.fare)) throw new Refusal('wrong_amount');
-      const payment = await db.Payment.findByPk(ride.id, { transaction });
-      if (payment) return keepLateReference(ride, command, { payment, approvalRef }, transaction);
+      const last = await db.Payment.findByPk(ride.id, { transaction });
+      // Only ops pay again after a reversal, since a driver's phone may be repeating the mistake.
+      if (command.actor.role === 'ops' ? paymentStands(last) : last) {
+        return keepLateReference(ride, command, { payment: last, approvalRef }, transaction);
+      }
       if (!ride.driverId) throw new Refusal('step_not_allowed');
 
       const wasCancelled = ride.status === 'cancelled';
-      const step = wasCancelled ? 'charge_after_cancel' : 'pay';
-      const { happenedAt, recordedAt } = await moveRide(ride, command, { step }, transaction);
-      await db.Payment.create(
+      const step = LATE_PAYMENT_STEPS[ride.status] ?? 'pay';
+      const { happenedAt, recordedAt } = await moveRide(
+        ride,
+        timed(command, ride, slipAt),
+        { step },
+        transaction,
+      );
+      const [payment] = await db.Payment.upsert(
         {
           rideId: ride.id,
+          attempt: (last?.attempt ?? 0) + 1,
           amount: ride.fare,
           approvalRef,
           confirmedByDriverId: ride.driverId,
@@ -40,8 +65,11 @@ export function createPaymentService({
         },
         { transaction },
       );
+      const charge = { kind: 'charge', payment, amount: ride.fare, at: happenedAt };
+      await ledger.record(ride, charge, transaction);
       if (wasCancelled) await chargeQuestions.close(ride, transaction);
-      else await receipts.issue(ride, recordedAt, transaction);
+      else
+        await receipts.issue(ride, { attempt: payment.attempt, issuedAt: recordedAt }, transaction);
     });
 
   /** A driver who was replaced cannot pay for the ride, but ops must learn that a card was charged. */
@@ -72,23 +100,17 @@ export function createPaymentService({
       await chargeQuestions.close(ride, transaction);
     });
 
-  const resolveCharge = (command, { step, state }) =>
+  /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
+  const settle = (command) =>
     withLockedRide(command, async (ride, transaction) => {
       const payment = await db.Payment.findByPk(ride.id, { transaction });
-      if (payment?.state === state) return;
+      if (payment?.state === 'settled') return;
       if (payment?.state !== 'unresolved') throw new Refusal('step_not_allowed');
 
-      const { recordedAt } = await moveRide(ride, command, { step }, transaction);
-      await payment.update({ state, resolvedAt: recordedAt }, { transaction });
-      if (state === 'settled') await receipts.issue(ride, recordedAt, transaction);
+      const { recordedAt } = await moveRide(ride, command, { step: 'settle' }, transaction);
+      await payment.update({ state: 'settled' }, { transaction });
+      await receipts.issue(ride, { attempt: payment.attempt, issuedAt: recordedAt }, transaction);
     });
 
-  return {
-    confirm,
-    reportDeclinedCard,
-    reportNotCharged,
-    /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
-    settle: (command) => resolveCharge(command, { step: 'settle', state: 'settled' }),
-    markRefunded: (command) => resolveCharge(command, { step: 'refund', state: 'refunded' }),
-  };
+  return { confirm, reportDeclinedCard, reportNotCharged, settle };
 }

@@ -38,7 +38,7 @@ function enterState(ride, { to, stamp }, { happenedAt, recordedAt }) {
 
 /**
  * A "command" says who asks for a change to which ride: `{ rideId, actor, ageMs?, idempotencyKey? }`.
- * A service locks the ride, decides what to do, and moves it.
+ * With `happenedAt`, that time is logged as it is. A service locks the ride, decides what to do, and moves it.
  */
 export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
   /** Gives what `work(ride, transaction)` gives. A command that the ride has seen is skipped. */
@@ -60,7 +60,7 @@ export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
     checkStep(ride, step, actor.role);
 
     const recordedAt = clock.now();
-    const happenedAt = timeOfTap(ride, recordedAt, ageMs);
+    const happenedAt = command.happenedAt ?? timeOfTap(ride, recordedAt, ageMs);
     // A step that takes the ride from its driver still concerns that driver.
     const driverId = changes.driverId ?? ride.driverId;
     enterState(ride, RIDE_STEPS[step], { happenedAt, recordedAt });

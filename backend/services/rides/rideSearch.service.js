@@ -72,6 +72,7 @@ export function createRideSearchService({ db, rideReader }) {
     return {
       ride,
       events: events.map((event) => timelineEventView(event, user)),
+      entries: await db.ledger.entriesOf(rideId),
       driverPhone: driver?.phone ?? null,
       replacedCars,
       ...(may(user, 'dispatch') && (await followUpOf(ride, replacedCars))),

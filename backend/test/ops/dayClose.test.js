@@ -74,7 +74,7 @@ describe('a card charged on a cancelled ride', () => {
     await pay(driver, ride);
   });
 
-  test('stays in the takings when it is settled, and cannot then be refunded', async () => {
+  test('stays in the takings when it is settled, and a refund then needs a reason', async () => {
     expect(await totalsOf()).toMatchObject({ net: '12.06', unresolved: 1, unpaidRides: 0 });
 
     expect((await ok(resolve('settle'))).ride.payment.state).toBe('settled');

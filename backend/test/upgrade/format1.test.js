@@ -22,6 +22,8 @@ test('everything reads as it did before the upgrade', async () => {
     if (body.ride?.id === rides.requested) {
       body.events.push({ step: 'await_car', version: ++body.ride.version });
     }
+    // A card total now leaves out what was refunded, as the terminal's slip does.
+    if (body.shift) body.shift.summary.cardTotal = '41.87';
     expect({ [path]: (await phoneOf(as).get(path)).body }).toMatchObject({ [path]: body });
   }
   const { driver } = await rideAsOps(rides.rated);
@@ -47,6 +49,22 @@ test('its open rides are driven to their receipts, with pushes to a phone that i
   expect((await rideAsOps(rides.requested)).receipt.number).toBe('TY-0000009');
   expect(await auditRides(world.sql)).toEqual([]);
   expect(world.pushes.eventsTo('phone-of-naomi')).toEqual(['driver_arrived']);
+});
+
+test("its refund has the first credit note, and its receipts keep the company's details", async () => {
+  const ops = phoneOf('Marlies');
+  const { companyName } = await world.db.Settings.findOne();
+  await ok(ops.patch('/ops/settings', { companyName: 'Renamed NV' }));
+  await ok(ops.post(`/ops/rides/${rides.rated}/refund`, { reason: 'Late' }));
+
+  expect((await rideAsOps(rides.refunded)).creditNotes).toMatchObject([
+    { number: 'CN-0000001', amount: '12.29' },
+  ]);
+  expect((await rideAsOps(rides.rated)).creditNotes).toMatchObject([{ number: 'CN-0000002' }]);
+  expect(await world.sql(`SELECT DISTINCT issuer ->> 'name' AS name FROM receipts`)).toEqual([
+    { name: companyName },
+  ]);
+  await ok(ops.get(`/rides/${rides.refunded}/credit-note.pdf?number=CN-0000001`));
 });
 
 test('a code, a quote and a push ticket from before the upgrade still count', async () => {

@@ -100,6 +100,7 @@ export default {
     check: "Compare the card total with the terminal's slip. If they differ, tell dispatch.",
     rides_one: '{{count}} ride',
     rides_other: '{{count}} rides',
+    afterRefunds: 'after {{refunded}} refunded',
     cardTotal: 'Card total',
   },
   location: {
@@ -272,7 +273,13 @@ export default {
     emptyMessage: 'Each ride shows here with its payment.',
     reference: 'Ref. {{reference}}',
     notCharged: 'Not charged',
-    charge: { unresolved: 'Charged, with dispatch', settled: 'Charge kept', refunded: 'Refunded' },
+    charge: {
+      partlyRefunded: '{{refunded}} refunded',
+      reversed: 'Payment reversed',
+      unresolved: 'Charged, with dispatch',
+      settled: 'Charge kept',
+      refunded: 'Refunded',
+    },
   },
   account: {
     managed: 'Operations keep your name, photo, car and hours. Ask them to change any of these.',

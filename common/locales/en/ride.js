@@ -46,6 +46,17 @@ export default {
     minimumAdjustment: 'Minimum adjustment',
     total: 'Total',
   },
+  creditNote: {
+    title: 'Credit note',
+    number: 'Credit note number',
+    issuedAt: 'Issued on',
+    reason: 'Reason',
+    credited: 'Credited',
+    kind: {
+      refund: 'Refunded to the card',
+      reversal: 'Cancels the receipt: its payment was recorded by mistake',
+    },
+  },
   pickup: 'Pickup',
   destination: 'Destination',
   paidByCard: 'Paid by card in car',

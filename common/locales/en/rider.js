@@ -127,6 +127,14 @@ export default {
     number: 'Receipt number',
     pdf: 'PDF',
     sharePdf: 'Save or share as PDF',
+    shareCreditNote: 'Save or share credit note {{number}}',
+    charged: 'Your card was charged {{amount}}',
+    about: {
+      unresolved:
+        'The ride was cancelled, so we are checking this charge. You will see a receipt or a refund here.',
+      refunded: 'The ride was cancelled, so we refunded this charge.',
+      otherAmount: 'The terminal took another amount than the fare. Any refund shows here.',
+    },
     booked: 'Booked',
     trip: 'Trip',
     distance: 'Distance',
@@ -153,6 +161,13 @@ export default {
   history: {
     title: 'History',
     rebook: 'Rebook',
+    charge: {
+      unresolved: 'Card charged. We are checking it.',
+      settled: 'Card charged for the trip that you made',
+      refunded: 'Card charged, and refunded in full',
+      partlyRefunded: '{{refunded}} refunded',
+      reversed: 'Payment recorded by mistake, and reversed',
+    },
     refreshFailed: 'History could not be refreshed',
     mayBeOld: 'These are the rides saved on this phone.',
     older: 'Show older rides',

@@ -102,6 +102,7 @@ export default {
       'Vergelijk het kaarttotaal met de bon van de terminal. Meld een verschil bij de centrale.',
     rides_one: '{{count}} rit',
     rides_other: '{{count}} ritten',
+    afterRefunds: 'na {{refunded}} terugbetaald',
     cardTotal: 'Kaarttotaal',
   },
   location: {
@@ -278,6 +279,8 @@ export default {
     reference: 'Code {{reference}}',
     notCharged: 'Niet afgerekend',
     charge: {
+      partlyRefunded: '{{refunded}} terugbetaald',
+      reversed: 'Betaling teruggedraaid',
       unresolved: 'Ligt bij de centrale',
       settled: 'Betaling behouden',
       refunded: 'Terugbetaald',

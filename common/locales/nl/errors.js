@@ -13,6 +13,10 @@ export default {
   invalid_input_not_a_date: 'Deze datum bestaat niet.',
   invalid_input_not_a_plate: 'Een kenteken heeft letters of cijfers.',
   invalid_input_in_future: 'Deze datum ligt in de toekomst.',
+  invalid_input_not_an_amount: 'Vul een bedrag boven nul in, zoals 12,06.',
+  invalid_input_slip_in_future: 'De tijd op de terminalbon ligt in de toekomst.',
+  invalid_input_slip_before_booking: 'De tijd op de terminalbon ligt vóór de boeking van de rit.',
+  invalid_input_slip_before_charge: 'De tijd op de terminalbon ligt vóór de betaling.',
   invalid_input_range_reversed: 'De laatste dag ligt vóór de eerste.',
   invalid_input_range_too_long: 'Kies maximaal {{limit}} dagen.',
   invalid_input_unknown_cursor: 'Deze pagina van de lijst bestaat niet. Ga terug naar de eerste.',
@@ -54,6 +58,10 @@ export default {
   reason_required: 'Geef een reden voor het annuleren.',
   no_show_too_soon: 'Geef de passagier {{minutes}} minuten na je aankomst.',
   wrong_amount: 'Het bedrag moet gelijk zijn aan de ritprijs.',
+  refund_too_large:
+    'Dat is meer dan er van deze betaling over is. Bekijk de eerdere terugbetalingen.',
+  already_refunded: 'Op deze betaling is al terugbetaald, dus terugdraaien kan niet.',
+  already_refunded_more: 'Er is al meer terugbetaald dan dat.',
   already_rated: 'Je hebt deze rit al beoordeeld.',
 
   no_vehicle: 'Je hebt nog geen auto. Vraag de centrale er een toe te wijzen.',

@@ -46,6 +46,17 @@ export default {
     minimumAdjustment: 'Aanvulling tot minimum',
     total: 'Totaal',
   },
+  creditNote: {
+    title: 'Creditnota',
+    number: 'Creditnotanummer',
+    issuedAt: 'Uitgegeven op',
+    reason: 'Reden',
+    credited: 'Gecrediteerd',
+    kind: {
+      refund: 'Terugbetaald op de kaart',
+      reversal: 'De bon vervalt: de betaling was per vergissing vastgelegd',
+    },
+  },
   pickup: 'Ophaalpunt',
   destination: 'Bestemming',
   paidByCard: 'Met kaart betaald in de auto',

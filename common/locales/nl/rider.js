@@ -127,6 +127,15 @@ export default {
     summaryTitle: 'Ritoverzicht',
     number: 'Bonnummer',
     pdf: 'PDF',
+    shareCreditNote: 'Creditnota {{number}} opslaan of delen',
+    charged: 'Er is {{amount}} met je kaart afgerekend',
+    about: {
+      unresolved:
+        'De rit is geannuleerd, dus we kijken deze betaling na. Je ziet hier straks een bon of een terugbetaling.',
+      refunded: 'De rit is geannuleerd, dus we hebben dit terugbetaald.',
+      otherAmount:
+        'De terminal rekende een ander bedrag af dan de ritprijs. Een terugbetaling zie je hier.',
+    },
     sharePdf: 'Opslaan of delen als PDF',
     booked: 'Geboekt',
     trip: 'Rit',
@@ -161,6 +170,13 @@ export default {
   history: {
     title: 'Mijn ritten',
     rebook: 'Boek weer',
+    charge: {
+      unresolved: 'Afgerekend. We kijken het na.',
+      settled: 'Afgerekend voor de rit die je maakte',
+      refunded: 'Afgerekend en volledig terugbetaald',
+      partlyRefunded: '{{refunded}} terugbetaald',
+      reversed: 'Betaling per vergissing vastgelegd en teruggedraaid',
+    },
     refreshFailed: 'Je ritten zijn niet bijgewerkt',
     mayBeOld: 'Dit zijn de ritten die op deze telefoon staan.',
     older: 'Oudere ritten tonen',

@@ -61,15 +61,16 @@ test('a slip is recorded on a cancelled ride and refunded, and the day closes wi
   await submit(page, 'Record payment', { 'Approval reference': '42' });
   await expectText(page, 'Enter 4 digits, or nothing.');
   await expect(page.getByLabel('Date on the slip')).toHaveValue('10-03-2027');
-  await expect(page.getByLabel('Time on the slip')).toHaveValue('12:00');
+  await expect(page.getByLabel('Time on the slip')).toHaveValue('');
   await submit(page, 'Record payment', {
     'Approval reference': '00 42',
     'Date on the slip': '9/3/27',
+    'Time on the slip': '1200',
   });
   await expectText(page, 'The ride was only booked on 10 Mar 2027, 12:00.');
   await submitAndClose(page, 'Record payment', { 'Date on the slip': '10 maart 2027' });
-  await tap(page, 'Mark refunded');
-  await submitAndClose(page, 'Mark refunded');
+  await tap(page, 'Record refund');
+  await submitAndClose(page, 'Record refund', { Reason: 'The trip was cut short' });
 
   await openPageNamed(page, 'Day close');
   await expect(page.getByRole('group', { name: 'Charged' })).toContainText(`$${ride.fare}`);

@@ -2,7 +2,7 @@ import { CircleAlert, CreditCard, Undo2, Wallet } from 'lucide-react';
 import { Link } from 'react-router-dom';
 import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
-import { formatBalance, formatMoney } from '../../utils/format.js';
+import { formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Figures } from '../common/Figures.jsx';
 import { Notice } from '../common/Notice.jsx';
@@ -24,8 +24,10 @@ function Unfinished({ to, children }) {
   );
 }
 
-export function TakingsFigures({ totals }) {
+export function TakingsFigures({ totals, lastDay }) {
   const { net, charged, charges, refunded, refunds, unpaid, unpaidRides } = totals;
+  const waivedNote =
+    totals.waivedRides > 0 && t('dayClose.alsoWaived', { amount: formatMoney(totals.waived) });
   const livePage = useMay('dispatch') && '/';
 
   return (
@@ -34,7 +36,7 @@ export function TakingsFigures({ totals }) {
         figures={[
           {
             label: t('dayClose.net'),
-            value: formatBalance(net),
+            value: formatMoney(net),
             note: t('dayClose.netNote'),
             icon: Wallet,
             tone: 'success',
@@ -56,7 +58,9 @@ export function TakingsFigures({ totals }) {
           {
             label: t('payment.unpaid'),
             value: formatMoney(unpaid),
-            note: t('dayClose.rides', { count: unpaidRides }),
+            note: [t('dayClose.rides', { count: unpaidRides }), waivedNote]
+              .filter(Boolean)
+              .join(' · '),
             icon: CircleAlert,
             tone: 'warning',
           },
@@ -67,9 +71,9 @@ export function TakingsFigures({ totals }) {
           {t('dayClose.unresolved', { count: totals.unresolved })}
         </Unfinished>
       )}
-      {totals.awaitingPayment > 0 && (
-        <Unfinished to="/rides?status=awaiting_payment">
-          {t('dayClose.awaiting', { count: totals.awaitingPayment })}
+      {totals.openRides > 0 && (
+        <Unfinished to={`/rides?status=open&to=${lastDay}`}>
+          {t('dayClose.open', { count: totals.openRides })}
         </Unfinished>
       )}
     </>

@@ -1,6 +1,6 @@
 import { ReceiptText } from 'lucide-react';
 import { t } from '../../services/i18n.js';
-import { formatBalance, formatMoney, orErased } from '../../utils/format.js';
+import { formatMoney, orErased } from '../../utils/format.js';
 import { Plate } from '../common/Plate.jsx';
 import { Table } from '../common/Table.jsx';
 
@@ -17,12 +17,17 @@ const COLUMNS = [
   {
     header: t('dayClose.takings.net'),
     alignEnd: true,
-    cell: (row) => <strong>{formatBalance(row.net)}</strong>,
+    cell: (row) => <strong>{formatMoney(row.net)}</strong>,
   },
   {
     header: t('payment.unpaid'),
     alignEnd: true,
     cell: (row) => (row.unpaidRides ? formatMoney(row.unpaid) : null),
+  },
+  {
+    header: t('payment.kind.waived'),
+    alignEnd: true,
+    cell: (row) => (row.waivedRides ? formatMoney(row.waived) : null),
   },
 ];
 

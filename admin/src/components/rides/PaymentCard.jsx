@@ -1,44 +1,124 @@
-import { FileDown } from 'lucide-react';
+import { paymentStands } from '@tyari/common/ledger.js';
+import { Ban, FileDown, PencilLine, Undo2 } from 'lucide-react';
+import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
+import { language } from '../../services/language.js';
 import { formatDateTime, formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { Facts } from '../common/Facts.jsx';
 import { Pill } from '../common/Pill.jsx';
+import { RowMenu } from '../common/RowMenu.jsx';
+import { EntryAmount, EntryKind, isUncollected } from '../dayClose/entryCells.jsx';
+import { refundForm, reverseForm, slipAmountForm } from './paymentForms.js';
 import { PaymentState } from './RideStatus.jsx';
 
-function State({ ride: { payment, status, startedAt } }) {
-  if (payment) return <PaymentState state={payment.state} />;
-  return status === 'cancelled' && startedAt ? (
-    <Pill tone="warning">{t('payment.unpaid')}</Pill>
-  ) : (
-    <Pill>{t('payment.notCharged')}</Pill>
+const pdfLink = (rideId, file, number) => ({
+  href: `/rides/${rideId}/${file}.pdf?${new URLSearchParams({ number, language })}`,
+  download: true,
+});
+
+function State({ payment, entries }) {
+  const uncollected = entries.find(isUncollected);
+  if (uncollected) return <EntryKind entry={uncollected} />;
+  return payment ? <PaymentState state={payment.state} /> : <Pill>{t('payment.notCharged')}</Pill>;
+}
+
+function Corrections({ ride }) {
+  const openForm = useFormModal();
+  const item = (label, icon, form) => ({
+    label,
+    icon,
+    needs: 'manage',
+    onClick: () => openForm(form(ride)),
+  });
+  const items = [
+    Number(ride.charge.net) > 0 && item(t('payment.refund.action'), Undo2, refundForm),
+    item(t('payment.slipAmount.action'), PencilLine, slipAmountForm),
+    Number(ride.charge.refunded) === 0 && {
+      ...item(t('payment.reverse.action'), Ban, reverseForm),
+      isDanger: true,
+    },
+  ];
+  return <RowMenu name={t('payment.thisPayment')} items={items} />;
+}
+
+function Entry({ entry }) {
+  const { kind, at, reason, rideId } = entry;
+  const [file, number] =
+    kind === 'charge' ? ['receipt', entry.receiptNumber] : ['credit-note', entry.creditNoteNumber];
+
+  return (
+    <li className="flex flex-col items-start gap-1 py-3">
+      <p className="flex w-full justify-between gap-4 font-medium">
+        {t(`payment.kind.${kind}`)}
+        <span className="shrink-0">
+          <EntryAmount entry={entry} />
+        </span>
+      </p>
+      <p className="wrap-anywhere text-text-muted">
+        {[formatDateTime(at), reason].filter(Boolean).join(' · ')}
+      </p>
+      {number && (
+        <Button
+          as="a"
+          small
+          icon={FileDown}
+          label={t('payment.downloadNumber', { number })}
+          {...pdfLink(rideId, file, number)}
+        >
+          {number}
+        </Button>
+      )}
+    </li>
   );
 }
 
-export function PaymentCard({ ride }) {
-  const { id, fare, payment, receipt } = ride;
+export function PaymentCard({ ride, entries }) {
+  const { id, fare, payment, charge, receipt } = ride;
+  const isPaid = paymentStands(payment);
+  const history = entries.filter(({ kind }) => kind !== 'unpaid');
+  const isCorrected = history.some(({ kind }) => kind !== 'charge');
   const lines =
     receipt?.lines.map(({ code, amount }) => [t(`ride.fare.${code}`), formatMoney(amount)]) ?? [];
 
   return (
-    <Card title={t('payment.title')} action={<State ride={ride} />}>
+    <Card
+      title={t('payment.title')}
+      action={
+        <div className="flex h-6 items-center gap-1">
+          <State payment={payment} entries={entries} />
+          {isPaid && <Corrections ride={ride} />}
+        </div>
+      }
+    >
       <Facts
         facts={{
           ...Object.fromEntries(lines),
           [t('common.fare')]: <strong className="text-base">{formatMoney(fare)}</strong>,
-          [t('payment.chargedAt')]: payment && formatDateTime(payment.confirmedAt),
-          [t('payment.reference')]: payment && (payment.approvalRef ?? t('common.notGiven')),
-          [t('common.receipt')]: receipt?.number,
+          [t('payment.chargedAt')]: isPaid && formatDateTime(payment.confirmedAt),
+          [t('payment.reference')]: isPaid && (payment.approvalRef ?? t('common.notGiven')),
+          [t('common.receipt')]: !isCorrected && receipt?.number,
         }}
       />
-      {receipt && (
+      {isCorrected && (
+        <>
+          <ol className="mt-4 mb-3 divide-y border-y text-sm">
+            {history.map((entry) => (
+              <Entry key={entry.id ?? entry.kind} entry={entry} />
+            ))}
+          </ol>
+          <Facts
+            facts={{ [t('payment.net')]: <strong>{formatMoney(charge?.net ?? '0.00')}</strong> }}
+          />
+        </>
+      )}
+      {receipt && !isCorrected && (
         <Button
           as="a"
-          href={`/rides/${id}/receipt.pdf`}
-          download
           icon={FileDown}
           className="mt-4 w-full"
+          {...pdfLink(id, 'receipt', receipt.number)}
         >
           {t('payment.download')}
         </Button>

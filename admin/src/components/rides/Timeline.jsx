@@ -16,6 +16,10 @@ const STEP_TONES = {
   not_charged: 'neutral',
   settle: 'success',
   refund: 'neutral',
+  reverse: 'danger',
+  pay_again: 'success',
+  slip_amount: 'warning',
+  waive: 'neutral',
   rate: 'success',
 };
 

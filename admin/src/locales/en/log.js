@@ -38,7 +38,11 @@ export default {
       late_reason: 'Added a reason to a cancelled ride',
       settle: 'Settled a charge',
       noted: 'Wrote a note on a ride',
-      refund: 'Marked a charge refunded',
+      reverse: 'Reversed a payment',
+      pay_again: 'Recorded a payment after a reversal',
+      slip_amount: 'Noted the amount on a slip',
+      waive: 'Waived a fare',
+      refund: 'Recorded a refund',
     },
     alarm: {
       taken: 'Took an alarm',

@@ -17,12 +17,13 @@ export default {
   refunds_other: '{{count, number}} terugbetalingen',
   rides_one: '{{count, number}} rit',
   rides_other: '{{count, number}} ritten',
+  alsoWaived: 'naast {{amount}} kwijtgescholden',
   unresolved_one:
     'Nog te behouden of terug te betalen: {{count}} betaling voor een geannuleerde rit.',
   unresolved_other:
     'Nog te behouden of terug te betalen: {{count}} betalingen voor geannuleerde ritten.',
-  awaiting_one: 'Nog niet meegeteld: {{count}} rit wacht op betaling.',
-  awaiting_other: 'Nog niet meegeteld: {{count}} ritten wachten op betaling.',
+  open_one: 'Nog niet meegeteld: {{count}} rit staat nog open.',
+  open_other: 'Nog niet meegeteld: {{count}} ritten staan nog open.',
   takings: {
     title: 'Per chauffeur en auto',
     label: 'Omzet',
@@ -40,14 +41,8 @@ export default {
     kind: 'Soort',
     reference: 'Autorisatiecode',
     amount: 'Bedrag',
-    refund: 'Terugbetaling',
-    laterRefunded: 'Betaald, later terugbetaald',
-    filter: {
-      all: 'Alle transacties',
-      charge: 'Kaartbetalingen',
-      refund: 'Terugbetalingen',
-      unpaid: 'Onbetaalde ritten',
-    },
+    document: 'Document',
+    filter: { all: 'Alle transacties' },
     empty: {
       title: 'Geen transacties',
       hint: 'Kies hierboven andere datums.',

@@ -38,6 +38,10 @@ export default {
       late_reason: 'Reden toegevoegd aan een geannuleerde rit',
       settle: 'Betaling behouden',
       noted: 'Notitie bij een rit geschreven',
+      reverse: 'Betaling teruggedraaid',
+      pay_again: 'Betaling vastgelegd na terugdraaien',
+      slip_amount: 'Bedrag op een terminalbon genoteerd',
+      waive: 'Ritprijs kwijtgescholden',
       refund: 'Betaling gemarkeerd als terugbetaald',
     },
     alarm: {

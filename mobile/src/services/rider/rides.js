@@ -101,5 +101,7 @@ export function createRides({ api, queryClient, store, places, history, followed
     },
 
     receiptPdf: (id) => api.get(`/rides/${id}/receipt.pdf`, { responseType: 'arraybuffer' }),
+    creditNotePdf: (id, number) =>
+      api.get(`/rides/${id}/credit-note.pdf`, { params: { number }, responseType: 'arraybuffer' }),
   };
 }

@@ -16,6 +16,11 @@ export function Figures({ summary }) {
           {t('driver.summary.cardTotal')}
         </Text>
         <Amount value={summary.cardTotal} variant="h2" color="primary" />
+        {Number(summary.refunded) > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('driver.summary.afterRefunds', { refunded: format.money(summary.refunded) })}
+          </Text>
+        )}
       </Stack>
       <Stack gap="xs">
         <Figure icon="local-taxi" value={t('driver.summary.rides', { count: summary.rides })} />

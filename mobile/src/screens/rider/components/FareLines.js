@@ -24,11 +24,11 @@ export function FareLines({ lines, children }) {
   );
 }
 
-export function FareTotal({ total, style }) {
+export function FareTotal({ label, total, style }) {
   const { t } = useTranslation();
   return (
     <Row accessible spread style={style}>
-      <Text variant="bodyStrong">{t('ride.fare.total')}</Text>
+      <Text variant="bodyStrong">{label ?? t('ride.fare.total')}</Text>
       <Amount variant="h2" value={total} style={AT_RIGHT} />
     </Row>
   );

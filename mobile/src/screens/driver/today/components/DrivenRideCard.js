@@ -1,3 +1,5 @@
+import { outcomeOfCharge, paymentStands } from '@tyari/common/ledger.js';
+import { isOpen } from '@tyari/common/rideStates.js';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
@@ -10,12 +12,13 @@ import { useFormat } from '../../../../hooks/useFormat.js';
 export function DrivenRideCard({ ride }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { payment } = ride;
-  const free = ride.status === 'cancelled' && !payment;
+  const { payment, charge } = ride;
+  const free = !isOpen(ride.status) && !paymentStands(payment);
+  const outcome = outcomeOfCharge(ride);
   const facts = [
     format.km(ride.distanceKm),
     payment?.approvalRef && t('driver.today.reference', { reference: payment.approvalRef }),
-    payment && payment.state !== 'taken' && t(`driver.today.charge.${payment.state}`),
+    outcome && t(`driver.today.charge.${outcome}`, { refunded: format.money(charge.refunded) }),
   ];
 
   return (
@@ -29,7 +32,7 @@ export function DrivenRideCard({ ride }) {
               {t('driver.today.notCharged')}
             </Text>
           ) : (
-            <Amount value={ride.fare} variant="bodyStrong" />
+            <Amount value={charge?.charged ?? ride.fare} variant="bodyStrong" />
           )}
         </Row>
         {/* The places go when the rider's account is erased. */}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { outcomeOfCharge, paymentStands } from '@tyari/common/ledger.js';
 import { isOpen } from '@tyari/common/rideStates.js';
 import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
@@ -16,10 +18,14 @@ import { useStyles } from '../HistoryScreen.styles.js';
 export const RideCard = memo(function RideCard({ ride }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { dateTime } = useFormat();
+  const { t } = useTranslation();
+  const { dateTime, money } = useFormat();
   const [{ width, height }, setButtonSize] = useState({});
   const open = isOpen(ride.status);
-  const neverCharged = !open && !ride.receipt;
+  const { charge } = ride;
+  const isCharged = charge ? paymentStands(charge) : Boolean(ride.receipt);
+  const neverCharged = !open && !isCharged;
+  const outcome = outcomeOfCharge(ride);
 
   return (
     <Card flush tone={statusTone(ride.status)}>
@@ -36,9 +42,14 @@ export const RideCard = memo(function RideCard({ ride }) {
             <StatusPill status={ride.status} />
           </Row>
           <RouteEnds compact pickup={ride.pickup} dropoff={ride.dropoff} />
+          {outcome && (
+            <Text variant="small" color="textMuted">
+              {t(`rider.history.charge.${outcome}`, { refunded: money(charge.refunded) })}
+            </Text>
+          )}
           <Row spread style={styles.fare}>
             <Amount
-              value={ride.fare}
+              value={paymentStands(charge) ? charge.charged : ride.fare}
               variant="h3"
               color={neverCharged ? 'textMuted' : 'text'}
               style={neverCharged && styles.struck}

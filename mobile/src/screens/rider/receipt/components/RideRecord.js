@@ -4,6 +4,8 @@ import { statusTone } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { RatingCard } from '../../components/RatingCard.js';
 import { describeEnding } from '../../describeEnding.js';
+import { ChargeCard } from './ChargeCard.js';
+import { CreditNoteCard } from './CreditNoteCard.js';
 import { ReceiptCard } from './ReceiptCard.js';
 import { TripCard } from './TripCard.js';
 
@@ -13,6 +15,10 @@ export function RideRecord({ ride }) {
   return (
     <>
       {ride.receipt && <ReceiptCard receipt={ride.receipt} />}
+      <ChargeCard ride={ride} />
+      {ride.creditNotes?.map((note) => (
+        <CreditNoteCard key={note.number} rideId={ride.id} note={note} />
+      ))}
       {ride.status !== 'completed' && (
         <Card tone={statusTone(ride.status)}>
           <Text variant="h3">{t(`ride.status.${ride.status}`)}</Text>

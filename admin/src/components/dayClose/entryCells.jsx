@@ -1,0 +1,26 @@
+import { t } from '../../services/i18n.js';
+import { formatMoney } from '../../utils/format.js';
+import { Pill } from '../common/Pill.jsx';
+import { PaymentState } from '../rides/RideStatus.jsx';
+
+const TAKEN_OFF = ['refund', 'reversal', 'undercharge'];
+
+export const isUncollected = ({ kind }) => kind === 'unpaid' || kind === 'waived';
+
+export function EntryKind({ entry: { kind, state } }) {
+  if (kind !== 'charge') {
+    return (
+      <Pill tone={kind === 'unpaid' ? 'warning' : 'neutral'}>{t(`payment.kind.${kind}`)}</Pill>
+    );
+  }
+  return ['refunded', 'reversed'].includes(state) ? (
+    <Pill>{t(`payment.later.${state}`)}</Pill>
+  ) : (
+    <PaymentState state={state} />
+  );
+}
+
+export function EntryAmount({ entry }) {
+  if (isUncollected(entry)) return <s className="text-text-muted">{formatMoney(entry.amount)}</s>;
+  return formatMoney(`${TAKEN_OFF.includes(entry.kind) ? '-' : ''}${entry.amount}`);
+}
