@@ -72,7 +72,8 @@ export function createNotifier({ db, bus, clock, background, pushes, sms, rideLi
       title: word(`push.${user.role}.${event}.title`),
       body: word(`push.${user.role}.${event}.body`),
       data: { event, ...(rideId && { rideId }) },
-      lifeMs,
+      // The privacy notice promises that Apple and Google keep no push for longer.
+      lifeMs: Math.min(lifeMs, NOTIFICATION_LIFE_MS),
     };
     const { reachedTokens, hasFailed } = await pushes.sendTo(
       user,

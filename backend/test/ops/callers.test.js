@@ -1,4 +1,4 @@
-import { DAY, DRIVER_SEARCH_MS, HOUR, QUOTE_LIFE_MS } from '@tyari/common/limits.js';
+import { DAY, DRIVER_SEARCH_MS, HOUR, MINUTE, QUOTE_LIFE_MS } from '@tyari/common/limits.js';
 import { createApiClient, ok } from '../../../dev/apiClient.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { refusal } from '../../../test/support/jestWorld.js';
@@ -90,6 +90,7 @@ test('a rider with the app sees the ride there, keeps their name and language, a
     'driver_arrived',
     'receipt_ready',
   ]);
+  expect(world.pushes.sent.at(-1).lifeMs).toBe(5 * MINUTE);
   expect(world.sms.textsTo(MOBILE)).toEqual([]);
 });
 
