@@ -1,9 +1,18 @@
 import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
 import { validateById, validateCreate } from '../middlewares/validate.middleware.js';
 import { ageMs, lat, lng, paragraph } from './fields.js';
 
-// A bad position is no reason to turn a call for help away.
-const press = { lat: lat.failover(null), lng: lng.failover(null), ageMs };
+// An impossible position is no reason to turn a call for help away.
+const orIgnored = (coordinate) =>
+  Joi.alternatives(
+    coordinate,
+    null,
+    Joi.number()
+      .unsafe()
+      .custom(() => null),
+  );
+const press = { lat: orIgnored(lat), lng: orIgnored(lng), ageMs };
 const closing = { note: paragraph(OPS_MAX_LENGTH.note).required() };
 
 export function addAlarmRoutes(router, allow, alarms) {
