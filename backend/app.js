@@ -58,7 +58,7 @@ export function createBackend({
   });
   const { assignments, carWarnings, dispatch, erasure, notifier, pushes, roads, sessions, shifts } =
     services;
-  const { deactivations, demand, planningLease, waitingPlaces } = services;
+  const { deactivations, demand, planningLease, trackAlerts, tracks, waitingPlaces } = services;
   const jobs = createJobs({
     background,
     logger,
@@ -73,6 +73,8 @@ export function createBackend({
     pushes,
     roads,
     shifts,
+    trackAlerts,
+    tracks,
     waitingPlaces,
   });
 

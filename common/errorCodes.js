@@ -36,6 +36,7 @@ export const ERROR_STATUS = {
   trip_started: 409,
   reason_required: 400,
   no_show_too_soon: 409,
+  not_at_pickup: 409,
   wrong_amount: 422,
   refund_too_large: 409,
   already_refunded: 409,

@@ -29,6 +29,9 @@ export const AT_DESTINATION_WITHIN_METRES = 500;
 export const FIX_EVERY_MS = { onRide: 5 * SECOND, idle: 30 * SECOND };
 export const ETA_ROUTED_EVERY_MS = 30 * SECOND;
 export const CAR_STALE_AFTER_MS = MINUTE;
+export const TRACK_KEPT_DAYS = 21;
+/** Of the fixes that a phone kept while it had no signal. */
+export const MOST_FIXES_AT_ONCE = 100;
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 export const PAGE_SIZE = 20;

@@ -9,7 +9,7 @@ export const DRIVEN_STATUSES = [
 const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
 export const RIDE_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'no_driver'];
 
-const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
+export const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
 const UNDER_WAY_STATUSES = ['en_route', 'arrived', 'in_progress'];
 
 /**

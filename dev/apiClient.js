@@ -36,10 +36,12 @@ export async function ok(request) {
   return body;
 }
 
-/** Taps a driver's main button: the trip's next step or, after the last, the payment. */
-export function takeNextStep(driver, { id, status, fare }) {
+/** Taps a driver's main button where it belongs: the trip's next step, or else the payment. */
+export function takeNextStep(driver, { id, status, fare, pickup, dropoff }) {
   const next = nextTripStatus(status);
+  const { lat, lng } =
+    { arrived: pickup, in_progress: pickup, awaiting_payment: dropoff }[next] ?? {};
   return next
-    ? driver.post(`/rides/${id}/status`, { status: next })
+    ? driver.post(`/rides/${id}/status`, { status: next, lat, lng })
     : driver.post(`/rides/${id}/payment`, { amount: fare });
 }

@@ -28,11 +28,15 @@ export function recordReplies(name, read) {
   return { show, createAndShow, changeAndShow };
 }
 
+const positionOf = ({ lat, lng, accuracy }) =>
+  [lat, lng].every(Number.isFinite) ? { lat, lng, accuracy } : undefined;
+
 /** The command, as services/rides/moveRide.js describes it, that a request stands for. */
 export const commandOf = ({ user, input }) => ({
   rideId: input.id,
   actor: user,
   ageMs: input.ageMs,
+  position: positionOf(input),
   idempotencyKey: input['idempotency-key'],
 });
 

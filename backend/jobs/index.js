@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
 import { ADVISE_EVERY_MS } from '../services/dispatch/waitingPlaces.js';
+import { REVIEW_EVERY_MS } from '../services/tracks/trackAlert.service.js';
 
 // A schedule starts a job, and gives a function that stops it.
 
@@ -36,6 +37,8 @@ export function createJobs({
   pushes,
   roads,
   shifts,
+  trackAlerts,
+  tracks,
   waitingPlaces,
 }) {
   const jobs = [
@@ -46,12 +49,14 @@ export function createJobs({
     [EVERY_SECOND, 'sending pushes and texts', notifier.sendDue],
     [EVERY_MINUTE, 'counting bookings', demand.countNewBookings],
     [every(ADVISE_EVERY_MS), 'advising free drivers', waitingPlaces.adviseFreeDrivers],
+    [every(REVIEW_EVERY_MS), 'reviewing tracks', trackAlerts.reviewTripsUnderWay],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],
     [EVERY_MINUTE, 'signing deactivated drivers out', deactivations.finishDue],
     [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
     [EVERY_MINUTE, 'warning drivers about their cars', carWarnings.sendDue],
     [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],
     [EVERY_HOUR, 'erasing accounts', erasure.eraseDueAccounts],
+    [EVERY_HOUR, 'erasing old tracks', tracks.sweep],
     [EVERY_NIGHT, 'sweeping leftovers', erasure.sweepLeftovers],
   ].map(([schedule, name, task]) => ({ schedule, run: background.coalesced(name, task) }));
   let stops = [];

@@ -1,7 +1,7 @@
 import { LARGEST_UPLOAD_MB } from '@tyari/common/limits.js';
 import express from 'express';
 import Joi from 'joi';
-import { id } from '../routes/fields.js';
+import { id, tapPosition } from '../routes/fields.js';
 import { Refusal } from '../utils/refusal.js';
 
 const PREFERENCES = { stripUnknown: true, errors: { wrap: { label: false } } };
@@ -55,7 +55,11 @@ export const validateCreate = (body) => validate({ headers: { 'idempotency-key':
 
 /** For a call that changes the ride that `:id` names, and that may be repeated with the same key. */
 export const validateCommand = (body = {}) =>
-  validate({ params: { id }, headers: { 'idempotency-key': id }, body });
+  validate({
+    params: { id },
+    headers: { 'idempotency-key': id },
+    body: Joi.object(tapPosition).concat(Joi.compile(body)),
+  });
 
 /** Takes the body as a file, and leaves its bytes in `req.input.file`. */
 export const upload = [

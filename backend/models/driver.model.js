@@ -22,6 +22,7 @@ export function defineDriver({ sequelize, sql }) {
     pause: DataTypes.TEXT,
     pausedByOps: DataTypes.BOOLEAN,
     lostRide: DataTypes.JSONB,
+    cancelledTrip: DataTypes.JSONB,
     lastWarning: DataTypes.TEXT,
     waitAt: DataTypes.JSONB,
     waitAdvisedAt: DataTypes.DATE,

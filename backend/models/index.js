@@ -16,6 +16,7 @@ import { figureQueries } from './queries/figure.queries.js';
 import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
 import { planningQueries } from './queries/planning.queries.js';
+import { trackQueries } from './queries/track.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -31,6 +32,7 @@ import { defineServiceArea } from './serviceArea.model.js';
 import { defineSession } from './session.model.js';
 import { defineSettings } from './settings.model.js';
 import { defineSignInCode } from './signInCode.model.js';
+import { defineTrackAlert } from './trackAlert.model.js';
 import { defineTripShare } from './tripShare.model.js';
 import { defineUser } from './user.model.js';
 import { defineVehicle } from './vehicle.model.js';
@@ -69,6 +71,7 @@ export function defineModels(connection) {
     Session: defineSession(connection),
     Settings: defineSettings(connection),
     SignInCode: defineSignInCode(connection),
+    TrackAlert: defineTrackAlert(connection),
     TripShare: defineTripShare(connection),
     User: defineUser(connection),
     Vehicle: defineVehicle(connection),
@@ -86,5 +89,6 @@ export function defineModels(connection) {
     ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),
     planning: planningQueries(connection.sql),
+    tracks: trackQueries(connection.sql),
   };
 }

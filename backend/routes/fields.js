@@ -52,6 +52,12 @@ export const place = point.keys({
   detail: line(MAX_LENGTH.placeLabel),
 });
 
+/** In metres. Older apps send none, and a phone that does not know it may report -1. */
+export const accuracy = Joi.number().unsafe().min(0).failover(0);
+
+/** Where a driver's tap was made. A bad position is dropped, so that it can't cost the tap. */
+export const tapPosition = { lat: lat.failover(null), lng: lng.failover(null), accuracy };
+
 /** However wrong a phone's clock is, its request is taken. The services bound the age. */
 export const ageMs = Joi.number().unsafe().empty(null);
 

@@ -21,6 +21,7 @@ import { createShiftController } from '../controllers/shift.controller.js';
 import { createSiteController } from '../controllers/site.controller.js';
 import { createStaffController } from '../controllers/staff.controller.js';
 import { createStatusController } from '../controllers/status.controller.js';
+import { createTrackController } from '../controllers/track.controller.js';
 import { createVehicleController } from '../controllers/vehicle.controller.js';
 import { addAccountRoutes } from './account.routes.js';
 import { addAlarmRoutes } from './alarm.routes.js';
@@ -46,6 +47,7 @@ import { addShiftRoutes } from './shift.routes.js';
 import { addSiteRoutes } from './site.routes.js';
 import { addStaffRoutes } from './staff.routes.js';
 import { addStatusRoutes } from './status.routes.js';
+import { addTrackRoutes } from './track.routes.js';
 import { addVehicleRoutes } from './vehicle.routes.js';
 
 /** Gives each group of routes its controller, and each controller its services. */
@@ -93,6 +95,8 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     shares,
     shifts,
     staff,
+    trackAlerts,
+    tracks,
     vehicles,
   } = services;
 
@@ -133,6 +137,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     allow,
     createDispatchController({ carReplacements, rebookings, rideReader, separations }),
   );
+  addTrackRoutes(app, allow, createTrackController({ trackAlerts, tracks }));
   addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
   addDriverRoutes(app, allow, createDriverController({ drivers }));
   addVehicleRoutes(app, allow, createVehicleController({ vehicles }));

@@ -1,10 +1,8 @@
 import Joi from 'joi';
 import { validate } from '../middlewares/validate.middleware.js';
-import { ageMs, lat, lng, point } from './fields.js';
+import { accuracy, ageMs, lat, lng, point } from './fields.js';
 
 const batteryPercent = Joi.number().integer().min(0).max(100).empty(null);
-// In metres. Older apps send none, and a phone that does not know it may report -1.
-const accuracy = Joi.number().unsafe().min(0).failover(0);
 const neededToStart = (field) => field.when('onShift', { is: true, then: Joi.required() });
 
 const shiftSwitch = {

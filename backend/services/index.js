@@ -60,6 +60,10 @@ import { createRideStepService } from './rides/rideStep.service.js';
 import { createShareService } from './rides/share.service.js';
 import { createAlarmService } from './safety/alarm.service.js';
 import { createAlarmResponseService } from './safety/alarmResponse.service.js';
+import { createCancelledTripService } from './tracks/cancelledTrip.service.js';
+import { createTapService } from './tracks/tap.service.js';
+import { createTrackService } from './tracks/track.service.js';
+import { createTrackAlertService } from './tracks/trackAlert.service.js';
 
 /** Every service is handed what it uses by name, and can use only those above it. */
 export function createServices({
@@ -75,6 +79,8 @@ export function createServices({
   routeEngine,
   geocoder,
 }) {
+  const planningLease = createPlanningLease({ db, background });
+
   // The company
   const opsLog = createOpsLogService({ db, clock });
   const companySettings = createCompanySettingsService({ db, bus, opsLog });
@@ -98,12 +104,19 @@ export function createServices({
   const auth = createAuthService({ db, clock, sessions, signInCodes });
   const staff = createStaffService({ db, clock, opsLog, sessions });
 
+  // Tracks
+  const trackAlerts = createTrackAlertService({ db, clock, areas, opsLog, planningLease });
+  const tracks = createTrackService({ db, clock, opsLog, trackAlerts });
+  const cancelledTrips = createCancelledTripService({ db, clock });
+  const taps = createTapService({ db, clock, background, cancelledTrips, trackAlerts });
+
   // Rides
   const { withLockedRide, moveRide } = createRideMover({
     db,
     bus,
     clock,
     opsLog,
+    taps,
     rideNotifications,
   });
   const carUse = createCarUseService({ db, bus, clock });
@@ -115,6 +128,7 @@ export function createServices({
     alarms,
     chargeQuestions,
     carUse,
+    taps,
     separations,
     withLockedRide,
     moveRide,
@@ -137,7 +151,6 @@ export function createServices({
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, companySettings });
   const assignments = createAssignmentService({ db, bus, clock, withLockedRide, moveRide });
-  const planningLease = createPlanningLease({ db, background });
   const dispatch = createDispatchService({
     db,
     bus,
@@ -184,7 +197,7 @@ export function createServices({
   const dayClose = createDayCloseService({ db, clock, documents });
 
   // The fleet
-  const tracking = createTrackingService({ db, bus, clock, background, roads });
+  const tracking = createTrackingService({ db, bus, clock, background, roads, cancelledTrips });
   const shifts = createShiftService({ db, bus, clock, assignments, carUse });
   const nextShift = createNextShiftService({ db, clock });
   const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
@@ -257,7 +270,9 @@ export function createServices({
     shares,
     shifts,
     staff,
+    trackAlerts,
     tracking,
+    tracks,
     vehicles,
     waitingPlaces,
   };

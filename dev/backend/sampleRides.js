@@ -3,10 +3,11 @@ import { isInsideAreas, metresBetween } from '@tyari/common/geo.js';
 import { DRIVER_SEARCH_MS, HOUR, MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { LANDMARKS } from '../../backend/data/landmarks.js';
+import { sampleDrive } from './sampleDrive.js';
 import { SAMPLE_CALLERS } from './accounts.js';
 
 export const SAMPLE_DAYS = 3;
-const FEEDBACK_READ_AFTER_MS = 12 * HOUR;
+const DEALT_WITH_AFTER_MS = 12 * HOUR;
 
 const RATINGS = [
   { stars: 5, feedback: 'Quiet, clean and on time.' },
@@ -33,7 +34,10 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     payments,
     quotes,
     rideSteps,
+    roads,
     shifts,
+    trackAlerts,
+    tracks,
   } = services;
   const areas = await services.areas.active();
   const places = LANDMARKS.filter((landmark) => isInsideAreas(landmark, areas)).map(
@@ -56,15 +60,21 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     const isEvery = (count) => number % count === count - 1;
     const hasCar = !isEvery(8);
 
-    if (hasCar)
-      await shifts.start(driver.id, pick(placesAround(pickup, 400, 2500), number) ?? dropoff);
+    const start = pick(placesAround(pickup, 400, 2500), number) ?? dropoff;
+    const detour = isEvery(11)
+      ? placesAround(pickup, 5000, Infinity)
+          .filter((place) => metresBetween(place, dropoff) > 5000)
+          .slice(0, 1)
+      : [];
+
+    if (hasCar) await shifts.start(driver.id, start);
     const quote = await quotes.create(rider.id, { pickup, dropoff });
     const rideId = await bookings.book(rider, { quoteId: quote.id }, caller && { actorId: ops.id });
     const by = (actor) => ({ rideId, actor });
 
-    async function after(ms, status) {
+    async function after(ms, status, position) {
       wait(ms);
-      await rideSteps.advance(by(driver), { status });
+      await rideSteps.advance({ ...by(driver), position }, { status });
     }
 
     async function changeCars() {
@@ -75,8 +85,16 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await carReplacements.sendCar(by(ops), { driverId: second.id });
       driver = second;
       await after(12 * SECOND, 'en_route');
-      await after(quote.tripSeconds * SECOND, 'arrived');
-      await after(MINUTE, 'in_progress');
+      await driveUntil('arrived', [dropoff, pickup], quote.tripSeconds * SECOND);
+      await after(MINUTE, 'in_progress', pickup);
+    }
+
+    async function driveUntil(status, stops, ms) {
+      const fixes = await sampleDrive({ roads, clock }, stops, ms);
+      // The phone had no position for a while.
+      if (isEvery(3)) fixes.splice(fixes.length / 3, fixes.length / 5);
+      await tracks.addLateFixes(driver, { id: rideId, fixes });
+      await after(0, status);
     }
 
     if (!hasCar) {
@@ -86,14 +104,20 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     await dispatch.serveWaitingRides();
     await after(12 * SECOND, 'en_route');
     if (isEvery(13)) return rideSteps.cancel(by(rider));
-    await after(quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number), 'arrived');
+    const approachMs = quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number);
+    await driveUntil('arrived', [start, pickup], approachMs);
     if (isEvery(19)) {
       wait(NO_SHOW_AFTER_MS);
       return rideSteps.cancel(by(driver), { reason: NO_SHOW_REASON });
     }
-    await after(MINUTE, 'in_progress');
+    await after(MINUTE, 'in_progress', pickup);
     if (isEvery(23)) await changeCars();
-    await after(quote.tripSeconds * SECOND, 'awaiting_payment');
+    const tripMs = quote.tripSeconds * SECOND + detour.length * 20 * MINUTE;
+    await driveUntil('awaiting_payment', [pickup, ...detour, dropoff], tripMs);
+    const isDealtWith = until - clock.now() > DEALT_WITH_AFTER_MS;
+    for (const alert of isDealtWith ? await trackAlerts.listOf(rideId) : []) {
+      await trackAlerts.markChecked(ops, alert);
+    }
     wait(40 * SECOND);
     if (isEvery(22)) {
       await payments.reportDeclinedCard(by(driver));
@@ -107,7 +131,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     const rating = !caller && !isEvery(22) && pick(RATINGS, number);
     if (!rating) return;
     await feedback.rate(by(rider), rating);
-    if (until - clock.now() > FEEDBACK_READ_AFTER_MS) {
+    if (isDealtWith) {
       await feedback.setHandled(ops, { id: rideId, handled: true });
     }
   }

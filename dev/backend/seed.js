@@ -45,7 +45,7 @@ export async function seed(parts) {
     console.log('Adding test logins and a few days of rides…');
     await db.sequelize.query(`
       CREATE TABLE IF NOT EXISTS ${UNFINISHED_SEED} ();
-      TRUNCATE users, vehicles CASCADE;
+      TRUNCATE users, vehicles, track_points CASCADE;
       UPDATE receipt_counter SET last_number = 0, last_credit_note = 0`);
     await db.Settings.update(
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },

@@ -1,4 +1,5 @@
 import { BATTERY_STALE_AFTER_MS } from './carCondition.queries.js';
+import { TRACK_FIX } from './track.queries.js';
 
 const SAME_SPOT_DEGREES = 0.0005;
 // A parked car's position wanders, which must not count as driving.
@@ -59,9 +60,10 @@ const USE_CAR = `
 // One statement, since no call is answered more often.
 const RECORD_FIX = `
   WITH ride AS (SELECT * FROM rides WHERE driver_id = $driverId AND is_open),
-       fix AS (${JUDGE}), moved AS (${MOVE_DRIVER}), used AS (${USE_CAR})
+       fix AS (${JUDGE}), moved AS (${MOVE_DRIVER}), used AS (${USE_CAR}), tracked AS (${TRACK_FIX})
   SELECT d.on_shift AS "onShift", moved IS NOT NULL AS moved, moved.off_road AS "offRoad",
          NOT is_trusted AS "isDoubted", was_doubted AS "wasDoubted",
+         d.cancelled_trip AS "cancelledTrip",
          ride.id AS "rideId", ride.rider_id AS "riderId",
          ride.eta_seconds AS "etaSeconds", ride.eta_routed_at AS "etaRoutedAt"
   FROM drivers d LEFT JOIN ride ON true LEFT JOIN fix ON true LEFT JOIN moved ON true
@@ -69,8 +71,8 @@ const RECORD_FIX = `
 
 export const fixQueries = (sql) => ({
   /**
-   * Moves the car and its odometer, unless it is off shift or a newer fix is known. Tells whether
-   * the fix is doubted, and of the car's ride.
+   * Moves the car and its odometer, unless it is off shift or a newer fix is known, and adds to
+   * its ride's track. Tells whether the fix is doubted, and of the car's ride.
    */
   recordFix: async (driverId, fix) => (await sql(RECORD_FIX, { driverId, ...fix }))[0],
 });

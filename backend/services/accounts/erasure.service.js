@@ -65,6 +65,7 @@ export function createErasureService({ db, clock }) {
     const matching = (where) => ({ where, transaction });
 
     await eraseTypedText(userId, transaction);
+    await db.tracks.destroyOfUser(userId, transaction);
     await db.Quote.update(
       { pickup: null, dropoff: null, routeGeometry: null },
       matching({ riderId: userId }),

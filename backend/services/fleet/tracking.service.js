@@ -1,5 +1,5 @@
 import { encodeRoute } from '@tyari/common/geo.js';
-import { ETA_ROUTED_EVERY_MS, SECOND } from '@tyari/common/limits.js';
+import { DAY, ETA_ROUTED_EVERY_MS, SECOND } from '@tyari/common/limits.js';
 import pLimit from 'p-limit';
 import { earlier } from '../../utils/clock.js';
 
@@ -18,7 +18,7 @@ const ACCURATE_WITHIN_METRES = 200;
 export const isAccurate = ({ accuracy = 0, ...point }) =>
   accuracy <= ACCURATE_WITHIN_METRES && !isNullIsland(point);
 
-export function createTrackingService({ db, bus, clock, background, roads }) {
+export function createTrackingService({ db, bus, clock, background, roads, cancelledTrips }) {
   const limitRouting = pLimit(ETAS_ROUTED_AT_ONCE);
   const etaDueBefore = () => earlier(clock.now(), ETA_ROUTED_EVERY_MS);
 
@@ -59,8 +59,8 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
 
   /** Passes a driver's position on at once. A fresh ETA, when one is due, follows it. */
   async function recordFix(driverId, { lat, lng, heading = null, accuracy = 0, ageMs = 0 }) {
-    const recordedAt = earlier(clock.now(), Math.min(Math.max(ageMs, 0), OLDEST_FIX_MS));
-    const fix = { lat, lng, heading, recordedAt };
+    const agedAtMost = (ms) => earlier(clock.now(), Math.min(Math.max(ageMs, 0), ms));
+    const fix = { lat, lng, heading, recordedAt: agedAtMost(OLDEST_FIX_MS) };
     const quality = {
       accuracy,
       isAccurate: isAccurate({ lat, lng, accuracy }),
@@ -68,9 +68,9 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
     };
     const { onShift, moved, offRoad, isDoubted, wasDoubted, ...ride } = await db.Driver.recordFix(
       driverId,
-      { ...fix, ...quality },
+      { ...fix, ...quality, takenAt: agedAtMost(DAY) },
     );
-    const { rideId, riderId, etaSeconds, etaRoutedAt } = ride;
+    const { rideId, riderId, etaSeconds, etaRoutedAt, cancelledTrip } = ride;
 
     if (moved) {
       const event = { riderId, driverId, offRoad, position: { rideId, ...fix, etaSeconds } };
@@ -78,6 +78,9 @@ export function createTrackingService({ db, bus, clock, background, roads }) {
       if (etaSeconds !== null && !offRoad && etaRoutedAt <= etaDueBefore()) {
         background.run('ETA', () => refreshEta(event));
       }
+    }
+    if (cancelledTrip && moved && quality.isAccurate) {
+      background.run('cancelled trip', () => cancelledTrips.follow(driverId, cancelledTrip, fix));
     }
     if (isDoubted !== wasDoubted) await bus.publish('shift', { driverId });
     return { onShift, onRide: rideId !== null, ...(isDoubted && { doubted: true }) };

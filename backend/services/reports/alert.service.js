@@ -73,12 +73,13 @@ const deliveryAlerts = (faults) =>
     .filter(({ kind, count }) => count >= FAILURES_BEFORE_ALERT[kind])
     .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
 
-/** Alerts are worked out from the present state, so each one goes away when its cause does. */
+/** Most alerts are worked out from the present state, and go away when their cause does. */
 export function createAlertService({ db, clock, unservedAlerts }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
-    const [rides, problems, charges, staff, ratings, faults] = await Promise.all([
+    const [trackAlerts, rides, problems, charges, staff, ratings, faults] = await Promise.all([
+      db.TrackAlert.readUnchecked(),
       db.live.readDrivenRides(),
       db.live.readCarProblems(),
       db.live.readUnresolvedCharges(),
@@ -95,6 +96,7 @@ export function createAlertService({ db, clock, unservedAlerts }) {
 
     return [
       ...(await db.Alarm.readOpen()),
+      ...trackAlerts,
       ...runChecks(RIDE_CHECKS, rides, now),
       ...(await unservedAlerts.list(now)),
       ...deliveryAlerts(faults),

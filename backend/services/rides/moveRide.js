@@ -19,7 +19,7 @@ export function checkStep({ status }, step, role) {
 }
 
 /** When the tap happened: never before the ride's last step, and never in the future. */
-function timeOfTap(ride, now, ageMs = 0) {
+export function timeOfTap(ride, now, ageMs = 0) {
   const lastStepAt = Math.max(...STAMPS.map((stamp) => ride[stamp] ?? 0));
   return new Date(Math.min(now, Math.max(now - ageMs, lastStepAt)));
 }
@@ -37,10 +37,11 @@ function enterState(ride, { to, stamp }, { happenedAt, recordedAt }) {
 }
 
 /**
- * A "command" says who asks for a change to which ride: `{ rideId, actor, ageMs?, idempotencyKey? }`.
- * With `happenedAt`, that time is logged as it is. A service locks the ride, decides what to do, and moves it.
+ * A "command" says who asks for a change to which ride:
+ * `{ rideId, actor, ageMs?, position?, idempotencyKey? }`. With `happenedAt`, that time is logged as it is.
+ * A service locks the ride, decides what to do, and moves it.
  */
-export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
+export function createRideMover({ db, bus, clock, opsLog, taps, rideNotifications }) {
   /** Gives what `work(ride, transaction)` gives. A command that the ride has seen is skipped. */
   const withLockedRide = ({ rideId, actor, idempotencyKey }, work) =>
     db.transaction(async (transaction) => {
@@ -56,7 +57,8 @@ export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
    * raises the version, logs the event and tells every server. Gives the event.
    */
   async function moveRide(ride, command, { step, changes = {}, reasonCode, note }, transaction) {
-    const { actor, ageMs, idempotencyKey } = command;
+    const { actor, ageMs, position, idempotencyKey } = command;
+    const before = ride.status;
     checkStep(ride, step, actor.role);
 
     const recordedAt = clock.now();
@@ -82,6 +84,7 @@ export function createRideMover({ db, bus, clock, opsLog, rideNotifications }) {
       recordedAt,
     };
     await db.RideEvent.create(event, { transaction, returning: false });
+    await taps.noteMove(ride, { before, event, position }, transaction);
     if (actor.role === 'ops') await opsLog.record(actor, `ride.${step}`, { id }, transaction);
     await bus.publish('ride', { id, version, status, riderId, driverId }, transaction);
     await rideNotifications.announce(ride, event, transaction);

@@ -8,7 +8,7 @@ import {
 } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
-import { checkStep } from './moveRide.js';
+import { checkStep, timeOfTap } from './moveRide.js';
 
 function checkCancelReason(ride, role, reason, now) {
   if (role !== 'rider' && !reason) throw new Refusal('reason_required');
@@ -26,6 +26,7 @@ export function createRideStepService({
   alarms,
   chargeQuestions,
   carUse,
+  taps,
   separations,
   withLockedRide,
   moveRide,
@@ -54,15 +55,20 @@ export function createRideStepService({
       if (step === 'accept') await checkOnShift(ride.driverId, transaction);
     });
 
+  /** The driver took this step before their phone heard of the cancellation. */
+  const noteOvertakenStep = (command, step) =>
+    withLockedRide(command, async (ride, transaction) => {
+      const at = timeOfTap(ride, clock.now(), command.ageMs);
+      await taps.noteOvertaken(ride, { step, at, position: command.position }, transaction);
+      if (step === 'start') await chargeQuestions.open(ride, transaction);
+    });
+
   async function advance(command, { status }) {
     const step = TRIP_STEPS[status];
     try {
       await takeStep(command, step);
     } catch (error) {
-      // The trip began before the phone heard of the cancellation.
-      if (step === 'start' && error.code === 'ride_closed') {
-        await withLockedRide(command, chargeQuestions.open);
-      }
+      if (error.code === 'ride_closed') await noteOvertakenStep(command, step);
       throw error;
     }
   }
@@ -88,6 +94,10 @@ export function createRideStepService({
 
       const changes = { cancelledBy: role, cancelCode: reasonCode, cancelNote: note };
       await moveRide(ride, command, { step: 'cancel', changes, reasonCode, note }, transaction);
+      // After the move, so that the place of this very tap counts.
+      if (role === 'driver' && reason === NO_SHOW_REASON) {
+        await taps.checkWasAtPickup(ride, transaction);
+      }
       if (ride.startedAt) await chargeQuestions.open(ride, transaction);
       if (role === 'driver' && reason === UNSAFE_REASON) {
         await alarms.reportConcern(ride, transaction);

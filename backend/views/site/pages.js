@@ -2,7 +2,14 @@ import { fileURLToPath } from 'node:url';
 import { SEATS } from '@tyari/common/city.js';
 import { formatMoney } from '@tyari/common/format.js';
 import { LANGUAGES } from '@tyari/common/i18n.js';
-import { DAY, ERASED_WITHIN_DAYS, MAX_LENGTH, MINUTE, SIGN_IN_CODE } from '@tyari/common/limits.js';
+import {
+  DAY,
+  ERASED_WITHIN_DAYS,
+  MAX_LENGTH,
+  MINUTE,
+  SIGN_IN_CODE,
+  TRACK_KEPT_DAYS,
+} from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import ejs from 'ejs';
 import {
@@ -23,6 +30,7 @@ const FIGURES = {
   exampleKm: 5,
   digits: SIGN_IN_CODE.digits,
   erasedWithinDays: ERASED_WITHIN_DAYS,
+  trackDays: TRACK_KEPT_DAYS,
   backupDays: BACKUPS_KEPT_DAYS,
   driverRecordDays: DRIVER_RECORD_HELD_MS / DAY,
   // Their sweep runs once a night.

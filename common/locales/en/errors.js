@@ -57,6 +57,8 @@ export default {
   trip_started: 'The trip has begun.',
   reason_required: 'Give a reason for cancelling.',
   no_show_too_soon: 'Give the rider {{minutes}} minutes after your arrival.',
+  not_at_pickup:
+    'Your car has not been at the pickup. Drive there first, or choose another reason.',
   wrong_amount: 'The amount must equal the fare.',
   refund_too_large: 'That is more than is left of this payment. Check the refunds already made.',
   already_refunded: 'Money was refunded on this payment, so it cannot be reversed.',

@@ -113,7 +113,12 @@ export default {
           {
             name: 'A driver’s location',
             text: 'During a shift the app sends your position, also in the background and with the phone locked, so that we can give you nearby rides and show riders their car. It stops when the shift ends.',
-            kept: 'only the latest position, until the shift ends, and your way to a pickup, until you arrive.',
+            kept: 'between rides only the latest position, until the shift ends. No track is kept between rides.',
+          },
+          {
+            name: 'Where the car went on a ride',
+            text: 'The car’s track from “On my way” until the ride is over, and where the driver tapped each step. We use it for safety and complaints. A large detour, a long stop, leaving the service area, or an arrival or end far from its pin alerts our staff. So does a car that drives from the pickup to the destination of a ride that was just cancelled; of that drive we keep only the alert. Only our operations staff can read a track, and each reading is logged.',
+            kept: '{{trackDays}} days, or until the rider’s or the driver’s data is erased, if that is sooner. A part driven without signal stays on the driver’s phone until it is sent.',
           },
           {
             name: 'A driver’s staff details',

@@ -57,6 +57,8 @@ export default {
   trip_started: 'De rit is al begonnen.',
   reason_required: 'Geef een reden voor het annuleren.',
   no_show_too_soon: 'Geef de passagier {{minutes}} minuten na je aankomst.',
+  not_at_pickup:
+    'Je auto is niet bij het ophaalpunt geweest. Rijd er eerst heen, of kies een andere reden.',
   wrong_amount: 'Het bedrag moet gelijk zijn aan de ritprijs.',
   refund_too_large:
     'Dat is meer dan er van deze betaling over is. Bekijk de eerdere terugbetalingen.',

@@ -113,7 +113,12 @@ export default {
           {
             name: 'De locatie van een chauffeur',
             text: 'Tijdens een dienst stuurt de app je positie door, ook op de achtergrond en met de telefoon vergrendeld. Zo geven we je ritten in de buurt en zien passagiers hun auto. Het stopt als de dienst eindigt.',
-            kept: 'alleen de laatste positie, tot de dienst eindigt, en je route naar een ophaalpunt, tot je er bent.',
+            kept: 'tussen ritten alleen de laatste positie, tot de dienst eindigt. Tussen ritten bewaren we geen gereden route.',
+          },
+          {
+            name: 'Waar de auto tijdens een rit reed',
+            text: 'De gereden route, vanaf dat de chauffeur onderweg is tot de rit voorbij is, en waar de chauffeur op elke stap tikte. We gebruiken die voor de veiligheid en bij klachten. Onze medewerkers krijgen een melding bij een grote omweg, een lange stop, het verlaten van het servicegebied, of een aankomst of einde ver van de opgegeven plek. Ook als een auto van het ophaalpunt naar de bestemming van een net geannuleerde rit rijdt; daarvan bewaren we alleen de melding. Alleen onze centrale kan een gereden route inzien, en elke inzage wordt vastgelegd.',
+            kept: '{{trackDays}} dagen, of tot de gegevens van de passagier of de chauffeur zijn gewist, als dat eerder is. Een deel dat zonder bereik is gereden, blijft op de telefoon van de chauffeur tot het is verstuurd.',
           },
           {
             name: 'De personeelsgegevens van een chauffeur',

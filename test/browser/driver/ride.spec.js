@@ -23,7 +23,7 @@ test('a declined ride goes back, and an unanswered one pauses the driver', async
   await expectText(page, 'Ready for rides');
 });
 
-test('arriving far away asks first, and a no-show needs five minutes', async ({
+test('arriving far away asks first, and a no-show needs five minutes and a visit', async ({
   world,
   phoneOnRide,
 }) => {
@@ -46,6 +46,10 @@ test('arriving far away asks first, and a no-show needs five minutes', async ({
   await regainSignal(phone);
   await noShow.click();
   await expectAccessible(page);
+  await tap(page, 'Cancel ride');
+  await expectText(page, 'Your car has not been at the pickup');
+
+  await phone.driver.post('/driver/location', TORARICA);
   await tap(page, 'Cancel ride');
   await expectText(page, 'You cancelled the ride');
   expect(await rider.ride(ride.id)).toMatchObject({
