@@ -120,7 +120,8 @@ export default {
   disclosure: {
     title: 'Who sees your location',
     message: 'Tyari collects your location during your shift, to give you the nearest rides.',
-    dispatch: 'Dispatch sees where your car is for the whole shift.',
+    dispatch:
+      'Dispatch sees where your car is for the whole shift, and can look back at the way that you drove on a ride.',
     rider: 'Your rider, and anyone they share the trip with, sees it until the ride ends.',
     locked:
       'Sharing goes on with the phone locked or the app closed. It stops when your shift ends.',

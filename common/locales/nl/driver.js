@@ -122,7 +122,8 @@ export default {
   disclosure: {
     title: 'Wie je locatie ziet',
     message: 'Tyari verzamelt tijdens je dienst je locatie, om je de ritten dichtbij te geven.',
-    dispatch: 'De centrale ziet de hele dienst waar je auto is.',
+    dispatch:
+      'De centrale ziet de hele dienst waar je auto is, en kan terugkijken hoe je tijdens een rit reed.',
     rider: 'Je passagier, en iedereen met wie die de rit deelt, ziet dat tot het einde van de rit.',
     locked:
       'Het delen gaat door als je telefoon vergrendeld of de app dicht is. Het stopt na je dienst.',

@@ -2,6 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { newerRide } from '@tyari/common/rideStates.js';
 
 const FINISHED_IDS_KEPT = 10;
+// Over two hours of driving. A longer backlog is thinned, since it is saved again with every fix.
+const MOST_FIXES_KEPT = 1500;
 
 export const isAlarm = ({ call }) => call === 'alarm';
 
@@ -10,6 +12,8 @@ const NOTHING_STORED = {
   rides: [],
   // Taps that the server has yet to accept: `{ id, rideId, call, body, tappedAt, refusal? }`.
   outbox: [],
+  // The parts of rides' tracks that are yet to be sent: `{ rideId, lat, lng, accuracy, at }`.
+  keptFixes: [],
   // The last trip started here. If it was cancelled first, the server never learns that it began.
   startedRideId: null,
   // So that a late reply can't bring a ride back.
@@ -80,6 +84,18 @@ export const driverSlice = createSlice({
       if (entry) entry.refusal = code;
     },
 
+    fixKept({ stored }, { payload: fix }) {
+      if (stored.keptFixes.length >= MOST_FIXES_KEPT) {
+        stored.keptFixes = stored.keptFixes.filter((_, index) => index % 2 === 0);
+      }
+      stored.keptFixes.push(fix);
+    },
+
+    fixesSent({ stored }, { payload: fixes }) {
+      const sent = new Set(fixes.map(({ at }) => at));
+      stored.keptFixes = stored.keptFixes.filter(({ at }) => !sent.has(at));
+    },
+
     paymentHandedOver({ stored }, { payload: entry }) {
       stored.outbox = stored.outbox.filter(({ id }) => id !== entry.id);
       stored.handedOverIds.push(entry.rideId);
@@ -113,6 +129,7 @@ export const driverSlice = createSlice({
     selectStorageLoaded: (driver) => driver.stored !== null,
     selectRides: (driver) => (driver.stored ?? NOTHING_STORED).rides,
     selectOutbox: (driver) => (driver.stored ?? NOTHING_STORED).outbox,
+    selectKeptFixes: (driver) => (driver.stored ?? NOTHING_STORED).keptFixes,
     selectEndingShift: (driver) => (driver.stored ?? NOTHING_STORED).endingShift,
     selectAlarmWaiting: (driver) => (driver.stored ?? NOTHING_STORED).outbox.some(isAlarm),
     selectAlarmSentAt: (driver) => driver.alarmSentAt,
@@ -132,6 +149,8 @@ export const {
   alarmSent,
   entryRemoved,
   entryRefused,
+  fixKept,
+  fixesSent,
   paymentHandedOver,
   shiftEndQueued,
   shiftEndCleared,
@@ -145,6 +164,7 @@ export const {
   selectStorageLoaded,
   selectRides,
   selectOutbox,
+  selectKeptFixes,
   selectEndingShift,
   selectAlarmWaiting,
   selectAlarmSentAt,

@@ -7,6 +7,8 @@ import { DRIVER_QUERIES, permissionsQuery, shiftQuery } from './queries.js';
 import { createRideSync } from './rideSync.js';
 import { createShift } from './shift.js';
 import { createDriverStorage } from './storage.js';
+import { createTapPosition } from './tapPosition.js';
+import { createTrackBacklog } from './trackBacklog.js';
 import { createTracking } from './tracking.js';
 import { createTrip } from './trip.js';
 
@@ -41,8 +43,10 @@ export function createDriverServices({
     ring,
   });
   const outbox = createOutbox({ api, store, clock, crashReporter, storage, rideSync });
-  const trip = createTrip({ api, store, outbox, rideSync });
-  const sendIfDue = createPositionSender({ api, store });
+  const tapPosition = createTapPosition();
+  const trip = createTrip({ api, store, outbox, rideSync, tapPosition });
+  const backlog = createTrackBacklog({ api, store, crashReporter });
+  const sendIfDue = createPositionSender({ api, store, clock, backlog });
   const watchdog = createLocationWatchdog({ store, notifications, i18n, crashReporter });
   const tracking = createTracking({
     location,
@@ -55,6 +59,8 @@ export function createDriverServices({
     storage,
     rideSync,
     outbox,
+    backlog,
+    tapPosition,
     sendIfDue,
     watchdog,
   });

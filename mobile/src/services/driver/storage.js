@@ -3,6 +3,7 @@ import { selectActiveJob, selectHasOpenRide } from '../../store/driverJobs.js';
 import {
   driverSignedOut,
   storageLoaded,
+  selectKeptFixes,
   selectStored,
   selectStorageLoaded,
   selectOutbox,
@@ -18,7 +19,10 @@ function selectStorageKey(state) {
 }
 
 const hasWorkLeft = (state) =>
-  selectOutbox(state).length > 0 || selectActiveJob(state) || selectHasOpenRide(state);
+  selectOutbox(state).length > 0 ||
+  selectKeptFixes(state).length > 0 ||
+  selectActiveJob(state) ||
+  selectHasOpenRide(state);
 
 /**
  * Keeps a driver's rides and outbox on the phone. Each driver has their own record, and one with

@@ -21,6 +21,8 @@ export function createTracking({
   storage,
   rideSync,
   outbox,
+  backlog,
+  tapPosition,
   sendIfDue,
   watchdog,
 }) {
@@ -79,6 +81,7 @@ export function createTracking({
     }
     await outbox.send();
     if (reply.onRide !== selectHasOpenRide(store.getState())) await rideSync.refresh();
+    await backlog.send();
   }
 
   location.shift.onFixes(async (fixes) => {
@@ -90,6 +93,7 @@ export function createTracking({
     const fix = pickFix(fixes);
     if (!fix) return;
     store.dispatch(positionReceived(fix));
+    tapPosition.note(fix);
     markSharing();
     const switchesBefore = switches;
     const reply = await sendIfDue(fix);

@@ -3,13 +3,16 @@ import { selectJobs } from '../../store/driverJobs.js';
 import { offerClosed, paymentHandedOver } from '../../store/driverSlice.js';
 
 /** What a driver does with a ride. */
-export function createTrip({ api, store, outbox, rideSync }) {
+export function createTrip({ api, store, outbox, rideSync, tapPosition }) {
   const jobFor = (rideId) => selectJobs(store.getState()).find(({ ride }) => ride.id === rideId);
+
+  const withPosition = (body) => ({ ...body, ...tapPosition.read() });
+  const queue = (rideId, call, body) => outbox.add(rideId, call, withPosition(body));
 
   // These decide whose ride it is or go stale, so they can't wait in the outbox.
   async function sendNow(rideId, call, body) {
     try {
-      return await api.post(`/rides/${rideId}/${call}`, body);
+      return await api.post(`/rides/${rideId}/${call}`, withPosition(body));
     } catch (error) {
       // The ride may have moved on, or only the reply may have been lost.
       rideSync.refresh();
@@ -23,7 +26,7 @@ export function createTrip({ api, store, outbox, rideSync }) {
       if (nextTripStatus(jobFor(rideId)?.status) !== status) return;
       if (status === 'en_route')
         rideSync.receive((await sendNow(rideId, 'status', { status })).ride);
-      else outbox.add(rideId, 'status', { status });
+      else queue(rideId, 'status', { status });
     },
 
     async decline(rideId) {
@@ -40,13 +43,13 @@ export function createTrip({ api, store, outbox, rideSync }) {
     },
 
     reportDeclinedCard(rideId) {
-      if (jobFor(rideId)?.cardDeclined === false) outbox.add(rideId, 'card-declined');
+      if (jobFor(rideId)?.cardDeclined === false) queue(rideId, 'card-declined');
     },
 
     confirmPayment(rideId, approvalRef) {
       const job = jobFor(rideId);
       if (!job || job.paid) return;
-      outbox.add(rideId, 'payment', { amount: job.ride.fare, ...(approvalRef && { approvalRef }) });
+      queue(rideId, 'payment', { amount: job.ride.fare, ...(approvalRef && { approvalRef }) });
     },
 
     reportNotCharged(rideId) {
