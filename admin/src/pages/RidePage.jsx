@@ -14,6 +14,7 @@ import { RideActions } from '../components/rides/RideActions.jsx';
 import { RideStatus } from '../components/rides/RideStatus.jsx';
 import { RouteCard } from '../components/rides/RouteCard.jsx';
 import { Timeline } from '../components/rides/Timeline.jsx';
+import { TrackAlerts } from '../components/tracks/TrackAlerts.jsx';
 import { useMay } from '../hooks/useMay.js';
 import { useRideData } from '../hooks/useRideData.js';
 import { t } from '../services/i18n.js';
@@ -67,6 +68,7 @@ export default function RidePage() {
               <AlarmCard key={alarm.id} alarm={alarm} />
             ))}
             <MoneyTrouble ride={ride} entries={entries} />
+            {mayAct && <TrackAlerts rideId={ride.id} />}
             <CarChangeNotices ride={ride} replacedCars={replacedCars} />
             <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[1fr_22rem] xl:grid-cols-[1fr_24rem]">
               <div className="grid gap-4 sm:max-lg:grid-cols-2 lg:order-last">
@@ -80,7 +82,7 @@ export default function RidePage() {
               </div>
               <div className="grid gap-4">
                 {feedback && <FeedbackCard rating={feedback} />}
-                <RouteCard ride={ride} />
+                <RouteCard key={ride.id} ride={ride} />
                 {notes && <NotesCard rideId={ride.id} notes={notes} />}
                 <Card title={t('timeline.title')}>
                   <Timeline events={events} />

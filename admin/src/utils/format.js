@@ -20,6 +20,9 @@ export const formatDateTime = localised(shared.formatDateTime);
 export const formatColour = (typed) => describeColour(typed, t);
 export const formatNumber = new Intl.NumberFormat(language).format;
 
+export const formatMetres = (metres) =>
+  metres < 1000 ? `${metres}\u00a0m` : formatKm((metres / 1000).toFixed(1));
+
 /** A day such as `2027-01-31`. Anything else, as an address may hold, comes back as it is. */
 export const formatDay = (day, pattern = 'd MMM yyyy') =>
   isValid(parseISO(day)) ? format(parseISO(day), pattern, { locale }) : day;

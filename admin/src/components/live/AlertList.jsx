@@ -25,11 +25,13 @@ import { Age } from '../common/Age.jsx';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
 import { TONES } from '../common/tones.js';
+import { TRACK_ALERT_KINDS } from '../tracks/trackAlertKinds.js';
 import { BookAgainButton } from '../rides/BookAgainButton.jsx';
 
 const KINDS = {
   alarm: { icon: Siren, tone: 'danger', title: alarmTitle },
   safety_concern: { icon: ShieldAlert, tone: 'danger', title: alarmTitle },
+  ...TRACK_ALERT_KINDS,
   silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => t('live.alert.silent_on_ride') },
   card_declined: {
     icon: CreditCard,

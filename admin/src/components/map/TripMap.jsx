@@ -46,23 +46,24 @@ export function EndDots({ pickup, dropoff }) {
 const holds = ([west, south, east, north], { lat, lng }) =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 
-/** The whole trip and its car. The view only moves again when the car drives out of it. */
-function useTripCamera(trip) {
-  const frame = () => ({ bounds: boundsAround([...pointsOfTrip(trip), trip.car].filter(Boolean)) });
+/** The whole trip and the other points. The view only moves again when one of those is out of it. */
+function useTripCamera(trip, others) {
+  const frame = () => ({ bounds: boundsAround([...pointsOfTrip(trip), ...others]) });
   const [camera, setCamera] = useState(frame);
-  if (trip.car && !holds(camera.bounds, trip.car)) setCamera(frame());
+  if (!others.every((point) => holds(camera.bounds, point))) setCamera(frame());
   return camera;
 }
 
-export function TripMap({ trip, ...map }) {
+export function TripMap({ trip, alsoInView = [], children, ...map }) {
   const { pickup, dropoff, routeGeometry, approachGeometry, car } = trip;
   const route = useMemo(() => routeOverlay(routeGeometry, colours), [routeGeometry]);
   const approach = useMemo(() => approachOverlay(approachGeometry, colours), [approachGeometry]);
 
   return (
-    <MapView camera={useTripCamera(trip)} {...map}>
+    <MapView camera={useTripCamera(trip, [car, ...alsoInView].filter(Boolean))} {...map}>
       <Overlay overlay={route} />
       <Overlay overlay={approach} />
+      {children}
       <EndDots pickup={pickup} dropoff={dropoff} />
       {car && <CarMarker car={car} />}
     </MapView>

@@ -1,11 +1,19 @@
 import { MapPinOff } from 'lucide-react';
+import { useTrackData } from '../../hooks/useTrackData.js';
 import { t } from '../../services/i18n.js';
 import { Blank } from '../common/Blank.jsx';
 import { Card } from '../common/Card.jsx';
 import { TripEnds } from '../map/TripEnds.jsx';
 import { TripMap } from '../map/TripMap.jsx';
+import { TrackDetails } from '../tracks/TrackDetails.jsx';
+import { drawnPointsOf, TrackOverlays } from '../tracks/TrackOverlays.jsx';
+
+const NO_TRACK = { track: [], taps: [] };
 
 export function RouteCard({ ride }) {
+  const trackQuery = useTrackData(ride);
+  const driven = trackQuery.data ?? NO_TRACK;
+
   if (!ride.pickup) {
     return (
       <Card>
@@ -21,7 +29,18 @@ export function RouteCard({ ride }) {
   return (
     <Card flush>
       {ride.routeGeometry && (
-        <TripMap label={t('rideDetails.map')} trip={ride} sharesScrolling className="h-80" />
+        <>
+          <TripMap
+            label={t('rideDetails.map')}
+            trip={ride}
+            alsoInView={drawnPointsOf(driven)}
+            sharesScrolling
+            className="h-96"
+          >
+            <TrackOverlays {...driven} />
+          </TripMap>
+          <TrackDetails rideId={ride.id} query={trackQuery} {...driven} />
+        </>
       )}
       <div className="flex flex-col gap-3 p-4">
         <TripEnds trip={ride} />

@@ -1,0 +1,31 @@
+export default {
+  legend: 'Lines on the map',
+  quoted: 'Quoted route',
+  driven: 'Driven, {{from}}–{{to}}',
+  gaps: 'No positions, {{times}}',
+  manyGaps: 'No positions, {{gaps}} times',
+  kept: 'A track is kept for {{days}} days. Each reading is logged.',
+  none: 'There is no driven track. One begins at “On my way”, and is kept for {{days}} days.',
+  failed: 'The driven track did not load. {{reason}}',
+  reload: 'Reload track',
+  export: 'Download GPX',
+  tap: {
+    arrive: 'Arrived {{distance}} from the pickup.',
+    start: 'Started {{distance}} from the pickup.',
+    end: 'Ended {{distance}} from the destination.',
+  },
+  alert: {
+    left_area: 'A trip left the service area',
+    detour: 'Detour of at least {{distance}}',
+    long_stop: 'Stood still for {{minutes}} min on a trip',
+    far_arrival: '“Arrived” {{distance}} from the pickup',
+    far_end: 'Trip ended {{distance}} from the destination',
+    cancel_overtook_trip: 'A cancelled trip had begun without signal',
+    cancelled_trip_driven: 'A car drove the trip of a cancelled ride',
+  },
+  check: {
+    action: 'Mark as checked',
+    done: 'Alert marked as checked.',
+    by: 'Checked by {{name}} on {{moment}}.',
+  },
+};

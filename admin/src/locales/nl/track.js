@@ -1,0 +1,31 @@
+export default {
+  legend: 'Lijnen op de kaart',
+  quoted: 'Berekende route',
+  driven: 'Gereden, {{from}}–{{to}}',
+  gaps: 'Geen posities, {{times}}',
+  manyGaps: 'Geen posities, {{gaps}} keer',
+  kept: 'Een gereden route blijft {{days}} dagen bewaard. Elke inzage komt in het logboek.',
+  none: 'Er is geen gereden route. Die begint zodra de chauffeur onderweg is, en blijft {{days}} dagen bewaard.',
+  failed: 'De gereden route is niet geladen. {{reason}}',
+  reload: 'Route verversen',
+  export: 'GPX downloaden',
+  tap: {
+    arrive: 'Aangekomen op {{distance}} van het ophaalpunt.',
+    start: 'Gestart op {{distance}} van het ophaalpunt.',
+    end: 'Beëindigd op {{distance}} van de bestemming.',
+  },
+  alert: {
+    left_area: 'Een rit ging het servicegebied uit',
+    detour: 'Omweg van minstens {{distance}}',
+    long_stop: '{{minutes}} min stilgestaan tijdens een rit',
+    far_arrival: 'Aankomst gemeld op {{distance}} van het ophaalpunt',
+    far_end: 'Rit beëindigd op {{distance}} van de bestemming',
+    cancel_overtook_trip: 'Een geannuleerde rit was zonder bereik al gestart',
+    cancelled_trip_driven: 'Een auto reed een geannuleerde rit toch',
+  },
+  check: {
+    action: 'Markeren als nagekeken',
+    done: 'Melding gemarkeerd als nagekeken.',
+    by: 'Nagekeken door {{name}} op {{moment}}.',
+  },
+};
