@@ -189,3 +189,11 @@ describe('DEV_CLOCK', () => {
     await takeRide();
   });
 });
+
+test('a rush brings more drivers than were seeded, and riders for all of them', async () => {
+  const server = await startDev({ SIMULATED_DRIVERS: '6', SIMULATED_BOOKINGS: '200' });
+  await server.advance(5 * SECOND);
+
+  expect(await sql(`SELECT FROM rides WHERE status = 'en_route'`)).toHaveLength(6);
+  expect(await auditRides(sql)).toEqual([]);
+});
