@@ -56,7 +56,7 @@ export const RIDE_STEPS = {
   settle: { by: { ops: ['cancelled'] } },
   refund: { by: { ops: ['completed', 'cancelled'] } },
   reverse: { by: { ops: ['completed', 'cancelled'] } },
-  pay_again: { by: { ops: ['completed'] } },
+  pay_again: { by: { driver: ['completed'], ops: ['completed'] } },
   slip_amount: { by: { ops: ['completed', 'cancelled'] } },
   waive: { by: { ops: ['completed', 'cancelled'] } },
   rate: { by: { rider: ['completed'] } },

@@ -6,6 +6,13 @@ import { checkSlipTime } from './slipTime.js';
 
 const LATE_PAYMENT_STEPS = { cancelled: 'charge_after_cancel', completed: 'pay_again' };
 
+/** After a reversal a ride can be paid again, but not by a phone that may be resending the mistake. */
+function isRepeat(last, { role }) {
+  if (!last) return false;
+  const onlyOpsRecordedIt = last.attempt === 1 && last.recordedByOpsId !== null;
+  return paymentStands(last) || (role === 'driver' && !onlyOpsRecordedIt);
+}
+
 export function createPaymentService({
   db,
   clock,
@@ -38,8 +45,7 @@ export function createPaymentService({
     withLockedRide(command, async (ride, transaction) => {
       if (!Big(amount).eq(ride.fare)) throw new Refusal('wrong_amount');
       const last = await db.Payment.findByPk(ride.id, { transaction });
-      // Only ops pay again after a reversal, since a driver's phone may be repeating the mistake.
-      if (command.actor.role === 'ops' ? paymentStands(last) : last) {
+      if (isRepeat(last, command.actor)) {
         return keepLateReference(ride, command, { payment: last, approvalRef }, transaction);
       }
       if (!ride.driverId) throw new Refusal('step_not_allowed');

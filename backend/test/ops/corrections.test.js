@@ -182,6 +182,15 @@ describe('on a trip that was cancelled', () => {
   });
 });
 
+test("a slip that ops put on the wrong ride and reversed does not shut out the driver's own", async () => {
+  await ok(pay(ops, { approvalRef: '1111' }));
+  await ok(correct('reverse', {}));
+
+  expect((await ok(pay(driver))).ride.payment).toMatchObject({ state: 'taken', approvalRef: null });
+  expect(await totalsOf()).toMatchObject({ charges: 1, net: '12.06', unpaid: '0.00' });
+  await expectSoundBooks();
+});
+
 test('a slip of 23:57 stays on its day, though the driver ended the trip at 00:02', async () => {
   world.clock.advance(12 * HOUR + 2 * MINUTE);
   expect(await totalsOf(WEDNESDAY)).toMatchObject({ openRides: 1, awaitingPayment: 0 });
