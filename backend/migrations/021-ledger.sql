@@ -2,9 +2,12 @@
 -- its payment, and the row in `payments` is the latest.
 ALTER TABLE payments
   ADD COLUMN attempt integer NOT NULL DEFAULT 1,
+  -- Whether the ride has entries beyond its charge. Reading any other ride skips the ledger.
+  ADD COLUMN is_corrected boolean NOT NULL DEFAULT false,
   DROP CONSTRAINT payments_state_check,
   ADD CONSTRAINT payments_state_check
     CHECK (state IN ('taken', 'unresolved', 'settled', 'refunded', 'reversed'));
+UPDATE payments SET is_corrected = true WHERE state = 'refunded';
 CREATE INDEX payments_reversed ON payments (ride_id) WHERE state = 'reversed';
 
 CREATE VIEW current_issuer AS
@@ -113,6 +116,20 @@ SELECT id, kind, at, recorded_at, ride_id, attempt, amount, driver_id, vehicle_i
             WHEN kind IN ('reversal', 'undercharge') THEN -amount ELSE 0.00 END AS charged,
        CASE kind WHEN 'refund' THEN amount ELSE 0.00 END AS refunded
 FROM ledger_entries WHERE kind <> 'waived';
+
+-- A function, so that the queries that read rides are planned without it.
+CREATE FUNCTION money_of_ride(ride uuid) RETURNS jsonb STABLE
+RETURN (
+  SELECT jsonb_build_object(
+    'charged', sum(charged)::text,
+    'refunded', sum(refunded)::text,
+    'net', sum(charged - refunded)::text,
+    'creditNotes', jsonb_agg(jsonb_build_object(
+      'number', credit_note, 'kind', kind, 'amount', amount::text, 'reason', reason,
+      'issuedAt', recorded_at
+    ) ORDER BY id) FILTER (WHERE credit_note IS NOT NULL)
+  ) FROM card_entries WHERE ride_id = ride
+);
 
 CREATE VIEW ledger AS
 TABLE card_entries

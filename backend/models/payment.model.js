@@ -12,4 +12,5 @@ export const definePayment = ({ sequelize }) =>
     approvalRef: DataTypes.TEXT,
     confirmedAt: DataTypes.DATE,
     state: DataTypes.TEXT,
+    isCorrected: DataTypes.BOOLEAN,
   });

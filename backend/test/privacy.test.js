@@ -3,9 +3,9 @@ import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 
 const WORK_PHONE = '+5978550000';
 const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff
-  createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt`;
+  createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt charge`;
 const WHOLE = `${SUMMARY} routeGeometry approachGeometry rescuePickup pickupNote statusAt deadlineAt workPhone messages`;
-const FOR_RIDER = 'rating car awaitsFinishingCar reassigned shared';
+const FOR_RIDER = 'rating creditNotes car awaitsFinishingCar reassigned shared';
 const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion';
 
 const world = worldPerTest();
@@ -27,7 +27,7 @@ test('each role gets exactly its own fields of a ride', async () => {
   expectKeys(await rider.ride(), `${WHOLE} ${FOR_RIDER}`);
   expectKeys(await driver.ride(), `${WHOLE} ${FOR_DRIVER}`);
   expectKeys(await ops.ride(ride.id), `${WHOLE} ${FOR_RIDER} ${FOR_DRIVER} rebookedRideId`);
-  expectKeys((await ok(rider.get('/rides'))).rides[0], `${SUMMARY} rating`);
+  expectKeys((await ok(rider.get('/rides'))).rides[0], `${SUMMARY} rating creditNotes`);
   expectKeys((await ok(driver.get('/rides'))).rides[0], `${SUMMARY} payment`);
   expectKeys((await ok(rider.get('/me'))).user, 'id phone firstName role language createdAt');
   expectKeys(ride.driver, 'fullName photoUrl');

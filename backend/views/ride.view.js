@@ -25,13 +25,13 @@ const chargeOf = (row) =>
   row.paymentState && {
     state: row.paymentState,
     at: row.paidAt,
-    charged: row.charged,
-    refunded: row.refunded,
-    net: row.net,
+    charged: row.corrected?.charged ?? row.fare,
+    refunded: row.corrected?.refunded ?? '0.00',
+    net: row.corrected?.net ?? row.fare,
   };
 
-const creditNotesOf = ({ creditNotes }) =>
-  creditNotes?.map((note) => ({ ...note, issuedAt: new Date(note.issuedAt) })) ?? [];
+const creditNotesOf = ({ corrected }) =>
+  corrected?.creditNotes?.map((note) => ({ ...note, issuedAt: new Date(note.issuedAt) })) ?? [];
 
 // Constraints hold a payment's amount and a receipt's total to the fare.
 const paymentOf = (row) =>
@@ -75,12 +75,13 @@ const tripOf = (row) =>
     : { pickup: row.pickup, routeGeometry: row.routeGeometry };
 
 const SUMMARY_FIELDS_FOR = {
-  rider: (row) => ({ rating: ratingOf(row) }),
+  rider: (row) => ({ rating: ratingOf(row), creditNotes: creditNotesOf(row) }),
   driver: (row) => ({ payment: paymentOf(row) }),
-  ops: (row) => ({ rating: ratingOf(row), payment: paymentOf(row) }),
-  // The books get no position, and no typed text, which may hold a number.
+  ops: (row) => ({ ...SUMMARY_FIELDS_FOR.rider(row), payment: paymentOf(row) }),
+  // The books get no position, and no typed text but a correction's reason, which is written for them.
   books: (row) => ({
     payment: paymentOf(row),
+    creditNotes: creditNotesOf(row),
     pickup: nameOf(row.pickup),
     dropoff: nameOf(row.dropoff),
     cancelReason: row.cancelCode,
@@ -145,7 +146,6 @@ export const rideSummaryView = (row, audience) => ({
   vehicle: row.vehicle,
   charge: chargeOf(row),
   receipt: receiptOf(row),
-  creditNotes: creditNotesOf(row),
   ...SUMMARY_FIELDS_FOR[audience](row),
 });
 

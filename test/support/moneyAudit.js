@@ -34,6 +34,9 @@ export const MONEY_BREACHES = {
   'the entries do not sum to the takings': `
     SELECT ${LEFT} FROM ledger_entries e
     HAVING ${LEFT} <> (SELECT coalesce(sum(charged - refunded), 0) FROM ledger)`,
+  'a ride hides its corrections': `
+    SELECT ride_id FROM payments JOIN ledger_entries USING (ride_id)
+    WHERE kind NOT IN ('charge', 'waived') AND NOT is_corrected`,
   'a reversed receipt has no credit note': `
     SELECT c.number FROM receipts c JOIN ledger_entries e USING (ride_id, attempt)
     WHERE e.kind = 'reversal' AND e.credit_note IS NULL`,

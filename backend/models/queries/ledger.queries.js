@@ -1,4 +1,4 @@
-// Every sum of money is made here, over the view `ledger`, or its part `card_entries`, as `e`.
+// Totals are summed here, over the view `ledger`, or its part `card_entries`, as `e`.
 
 const sum = (column, only = 'true') => `coalesce(sum(${column}) FILTER (WHERE ${only}), 0.00)`;
 const sumOf = (kind) => sum('e.amount', `e.kind = '${kind}'`);
@@ -46,16 +46,6 @@ const DRIVER_TOTALS = driverTotals('$driverId', '$since', '$until');
 const OWED = `
   SELECT ride_id AS "rideId", amount, at FROM uncollected_fares
   WHERE rider_id = $riderId AND kind = 'unpaid' ORDER BY at`;
-
-/** For a ride `r`: what the terminal charged and refunded, and its credit notes. */
-export const MONEY_OF_RIDE = `LATERAL (
-  SELECT ${sum('e.charged')} AS charged, ${sum('e.refunded')} AS refunded, ${NET_TAKINGS} AS net,
-         jsonb_agg(jsonb_build_object(
-           'number', e.credit_note, 'kind', e.kind, 'amount', e.amount::text, 'reason', e.reason,
-           'issuedAt', e.recorded_at
-         ) ORDER BY e.id) FILTER (WHERE e.credit_note IS NOT NULL) AS credit_notes
-  FROM card_entries e WHERE e.ride_id = r.id
-)`;
 
 export const ledgerQueries = (sql) => ({
   entriesOf: (rideId) => sql(`SELECT ${ENTRY_COLUMNS} FROM ${OF_RIDE} ORDER BY e.id`, { rideId }),

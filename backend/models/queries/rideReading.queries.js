@@ -1,5 +1,4 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
-import { MONEY_OF_RIDE } from './ledger.queries.js';
 
 const PAST_EVERY_SERIAL = '9223372036854775807';
 const MOST_RIDES_IN_A_DAY = 200;
@@ -14,7 +13,7 @@ const SUMMARY_COLUMNS = `
   q.currency, q.distance_km AS "distanceKm", q.pickup, q.dropoff,
   d.full_name AS "driverName", d.photo_url AS "photoUrl",
   p.state AS "paymentState", p.method AS "paymentMethod", p.approval_ref AS "approvalRef",
-  p.confirmed_at AS "paidAt", m.charged, m.refunded, m.net, m.credit_notes AS "creditNotes",
+  p.confirmed_at AS "paidAt", CASE WHEN p.is_corrected THEN money_of_ride(r.id) END AS corrected,
   c.number AS "receiptNumber", c.lines AS "receiptLines", c.issued_at AS "receiptIssuedAt",
   g.stars, g.feedback`;
 
@@ -23,7 +22,6 @@ const SUMMARY_JOINS = `
   LEFT JOIN drivers d ON d.user_id = r.driver_id
   LEFT JOIN payments p ON p.ride_id = r.id
   LEFT JOIN receipts c ON c.ride_id = r.id AND c.attempt = p.attempt
-  CROSS JOIN ${MONEY_OF_RIDE} m
   LEFT JOIN ratings g ON g.ride_id = r.id`;
 
 // Those with the present driver, for as long as the two are trying to meet.

@@ -1,8 +1,9 @@
 /** Writes the ledger. Whoever calls it holds the ride's lock. */
 export function createLedgerService({ db, clock }) {
   /** An entry counts for the ride's driver and car, whose terminal it concerns. */
-  const record = (ride, { payment, ...entry }, transaction) =>
-    db.LedgerEntry.create(
+  async function record(ride, { payment, ...entry }, transaction) {
+    if (entry.kind !== 'charge') await payment?.update({ isCorrected: true }, { transaction });
+    await db.LedgerEntry.create(
       {
         rideId: ride.id,
         driverId: ride.driverId,
@@ -15,6 +16,7 @@ export function createLedgerService({ db, clock }) {
       },
       { transaction, returning: false },
     );
+  }
 
   async function recordWithCreditNote(ride, entry, transaction) {
     const { number, issuer } = await db.Receipt.nextCreditNote(transaction);
