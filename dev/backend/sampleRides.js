@@ -29,6 +29,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     bookings,
     callers,
     carReplacements,
+    corrections,
     dispatch,
     feedback,
     payments,
@@ -97,6 +98,17 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await after(0, status);
     }
 
+    async function correctPayment() {
+      if (isEvery(15)) {
+        await corrections.refund(by(ops), { amount: '2.50', reason: 'The car came late' });
+      } else if (isEvery(37)) {
+        await corrections.noteSlipAmount(by(ops), { amount: '4.00', reason: 'Mistyped' });
+      } else if (isEvery(29)) {
+        await corrections.reverse(by(ops), { reason: 'The slip says declined' });
+        await payments.confirm(by(ops), { amount: quote.total });
+      }
+    }
+
     if (!hasCar) {
       wait(DRIVER_SEARCH_MS);
       return dispatch.serveWaitingRides();
@@ -122,12 +134,14 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     if (isEvery(22)) {
       await payments.reportDeclinedCard(by(driver));
       await rideSteps.cancel(by(ops), { reason: 'Card declined twice' });
+      if (isEvery(66)) await corrections.waive(by(ops), { reason: 'Our terminal had no signal' });
       if (!isEvery(44)) return;
     }
     await payments.confirm(by(driver), {
       amount: quote.total,
       approvalRef: String(1000 + number * 37),
     });
+    if (!isEvery(22)) await correctPayment();
     const rating = !caller && !isEvery(22) && pick(RATINGS, number);
     if (!rating) return;
     await feedback.rate(by(rider), rating);

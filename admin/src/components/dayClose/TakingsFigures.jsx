@@ -56,7 +56,7 @@ export function TakingsFigures({ totals, lastDay }) {
             tone: 'neutral',
           },
           {
-            label: t('payment.unpaid'),
+            label: t('payment.kind.unpaid'),
             value: formatMoney(unpaid),
             note: [t('dayClose.rides', { count: unpaidRides }), waivedNote]
               .filter(Boolean)

@@ -20,7 +20,7 @@ const COLUMNS = [
     cell: (row) => <strong>{formatMoney(row.net)}</strong>,
   },
   {
-    header: t('payment.unpaid'),
+    header: t('payment.kind.unpaid'),
     alignEnd: true,
     cell: (row) => (row.unpaidRides ? formatMoney(row.unpaid) : null),
   },

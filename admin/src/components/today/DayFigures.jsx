@@ -1,6 +1,6 @@
 import { CircleSlash, CreditCard, Route, Timer } from 'lucide-react';
 import { t } from '../../services/i18n.js';
-import { formatBalance, formatMoney, formatNumber, formatWait } from '../../utils/format.js';
+import { formatMoney, formatNumber, formatWait } from '../../utils/format.js';
 import { Figures } from '../common/Figures.jsx';
 
 export function DayFigures({ totals }) {
@@ -19,7 +19,7 @@ export function DayFigures({ totals }) {
         },
         hasMoney && {
           label: t('today.takings.title'),
-          value: formatBalance(totals.takings),
+          value: formatMoney(totals.takings),
           note: t('today.takings.note', { count: totals.charges }),
           icon: CreditCard,
           tone: 'success',

@@ -1,6 +1,6 @@
 import { PALETTE } from '@tyari/common/palette.js';
 import { t } from '../../services/i18n.js';
-import { formatBalance } from '../../utils/format.js';
+import { formatMoney } from '../../utils/format.js';
 import { Card } from '../common/Card.jsx';
 import { Chart } from '../common/Chart.jsx';
 import { WaitChart } from './WaitChart.jsx';
@@ -26,8 +26,8 @@ const CHARTS = [
     series: [
       { name: t('today.takings.series'), colour: success, value: (hour) => Number(hour.takings) },
     ],
-    formatValue: (amount) => formatBalance(amount.toFixed(2)),
-    formatTick: (amount) => formatBalance(amount.toFixed(2)).replace(/[.,]00$/, ''),
+    formatValue: (amount) => formatMoney(amount.toFixed(2)),
+    formatTick: (amount) => formatMoney(amount.toFixed(2)).replace(/[.,]00$/, ''),
     whenEmpty: t('today.takings.empty'),
   },
   {

@@ -6,7 +6,6 @@ export default {
   downloadNumber: 'Download {{number}}',
   thisPayment: 'this payment',
   net: 'Paid in all',
-  unpaid: 'Unpaid',
   owed: 'The rider owes {{amount}} for this trip. If the fault was ours, waive the fare.',
   notCharged: 'Not charged',
   declined:

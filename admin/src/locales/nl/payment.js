@@ -6,7 +6,6 @@ export default {
   downloadNumber: '{{number}} downloaden',
   thisPayment: 'deze betaling',
   net: 'Per saldo betaald',
-  unpaid: 'Onbetaald',
   owed: 'De passagier moet nog {{amount}} betalen voor deze rit. Lag het aan ons, scheld de ritprijs dan kwijt.',
   notCharged: 'Niet afgerekend',
   declined:
