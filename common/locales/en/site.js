@@ -102,7 +102,7 @@ export default {
           },
           {
             name: 'Payments and receipts',
-            text: 'You pay on the card terminal in the car. We record the amount, the time and the short approval reference on the slip.',
+            text: 'You pay on the card terminal in the car. We record the amount, the time and the short approval reference on the slip, and any refund with its reason. A receipt keeps your first name as it was that day.',
             kept: 'for our books, with no end date. After you delete your account they hold no name, number or places.',
           },
           {

@@ -102,7 +102,7 @@ export default {
           },
           {
             name: 'Betalingen en bonnen',
-            text: 'Je betaalt op de betaalautomaat in de auto. We noteren het bedrag, het tijdstip en de korte goedkeuringscode op de slip.',
+            text: 'Je betaalt op de betaalautomaat in de auto. We noteren het bedrag, het tijdstip en de korte goedkeuringscode op de slip, en elke terugbetaling met de reden. Op een bon blijft je voornaam van die dag staan.',
             kept: 'voor onze boekhouding, zonder einddatum. Na het verwijderen van je account staan er geen naam, nummer of adressen meer in.',
           },
           {
