@@ -165,7 +165,7 @@ export default {
     declineConfirm: 'Decline ride',
     keep: 'Keep ride',
     expired: 'The time to answer ran out while you had no connection.',
-    rescue: 'This rider is changing cars halfway. Charge the whole fare at the end.',
+    rescue: 'This rider is changing cars mid-trip. Charge the whole fare at the end.',
     differentRide: 'Below is a different ride.',
     far: {
       pickup: {

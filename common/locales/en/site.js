@@ -92,7 +92,7 @@ export default {
           },
           {
             name: 'Your rides',
-            text: 'The pickup, destination, route, times and fare, your note and preset messages to the driver, why a ride was cancelled, and your rating and feedback. We need them to drive you and to handle complaints.',
+            text: 'The pickup, destination, route, times and fare, your note and preset messages to the driver, why a ride was cancelled, where you changed cars, your rating and feedback, and which driver and rider we no longer pair. We need them to drive you, to keep people safe and to handle complaints.',
             kept: 'until you delete your account. A fare that you asked for but did not book is gone within {{leftoverDays}} days.',
           },
           {

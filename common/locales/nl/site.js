@@ -92,7 +92,7 @@ export default {
           },
           {
             name: 'Je ritten',
-            text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie en standaardberichten voor de chauffeur, waarom een rit is geannuleerd, en je beoordeling en opmerkingen. Die hebben we nodig om je te vervoeren en klachten te behandelen.',
+            text: 'Het ophaalpunt, de bestemming, de route, de tijden en de prijs, je notitie en standaardberichten voor de chauffeur, waarom een rit is geannuleerd, waar je bent overgestapt, je beoordeling en opmerkingen, en welke chauffeur en passagier we niet meer koppelen. Die hebben we nodig om je te vervoeren, mensen te beschermen en klachten te behandelen.',
             kept: 'tot je je account verwijdert. Een prijs die je opvroeg maar niet boekte, is binnen {{leftoverDays}} dagen weg.',
           },
           {
