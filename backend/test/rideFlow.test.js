@@ -123,7 +123,7 @@ describe('cancelling', () => {
   test("a no-show counts from when the rider was told, not from the driver's tap", async () => {
     await driver.driveTo('en_route');
     world.clock.advance(10 * MINUTE);
-    await ok(step('arrived', { ageMs: 9 * MINUTE }));
+    await ok(step('arrived', { ...ride.pickup, ageMs: 9 * MINUTE }));
 
     world.clock.advance(5 * MINUTE - SECOND);
     expect(await cancel(driver, 'rider_no_show')).toMatchObject(refusal(409, 'no_show_too_soon'));
