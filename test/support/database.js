@@ -1,9 +1,33 @@
 import { devNull } from 'node:os';
 import { migrate } from '../../backend/config/migrator.js';
-import { connect, emptyDatabase, runOn, siblingDatabaseUrl } from '../../dev/backend/database.js';
+import {
+  connect,
+  createDatabaseIfMissing,
+  emptyDatabase,
+  siblingDatabaseUrl,
+} from '../../dev/backend/database.js';
+import { restoreSnapshot, takeSnapshot } from './snapshot.js';
 
 // Production's file could point a command that a test runs at another database server.
 process.env.ENV_FILE = devNull;
+
+const snapshots = new Map();
+
+async function reset(name, dump) {
+  const databaseUrl = siblingDatabaseUrl(name);
+  if (!snapshots.has(name)) await createDatabaseIfMissing(databaseUrl);
+  const client = await connect(databaseUrl);
+  try {
+    if (!dump && (await restoreSnapshot(client, snapshots.get(name)))) return databaseUrl;
+    await emptyDatabase(name);
+    if (dump) await client.query(dump);
+    await migrate(databaseUrl);
+    if (!dump) snapshots.set(name, await takeSnapshot(client));
+    return databaseUrl;
+  } finally {
+    await client.end();
+  }
+}
 
 /**
  * A migrated database, empty but for `dump`, that nothing else uses until `release()`. The few that
@@ -16,8 +40,6 @@ export async function borrowDatabase(dump) {
 
   let slot = 0;
   while (!(await claim(`tyari_testing_${slot}`))) slot += 1;
-  const databaseUrl = await emptyDatabase(`tyari_testing_${slot}`);
-  if (dump) await runOn(databaseUrl, dump);
-  await migrate(databaseUrl);
+  const databaseUrl = await reset(`tyari_testing_${slot}`, dump);
   return { databaseUrl, release: () => holder.end() };
 }
