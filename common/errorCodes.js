@@ -20,6 +20,13 @@ export const ERROR_STATUS = {
   too_many_attempts: 429,
   account_deactivated: 403,
   ops_only: 403,
+  name_needed: 409,
+  wrong_name: 400,
+  too_many_names: 429,
+  same_number: 409,
+  number_not_for_riders: 409,
+  rider_blocked: 403,
+  too_many_cancellations: 429,
 
   saved_place_exists: 409,
   too_many_saved_places: 409,

@@ -11,6 +11,11 @@ export const SIGN_IN_CODE = {
   sendsPerHour: 5,
 };
 
+/** Unused for this long, a rider's number may have a new holder. */
+export const DORMANT_AFTER_MS = 180 * DAY;
+/** Booking waits while a rider has cancelled this many rides that had a driver. */
+export const CANCEL_LIMIT = { rides: 5, withinMs: 30 * MINUTE };
+
 export const QUOTE_LIFE_MS = 5 * MINUTE;
 export const SHORTEST_TRIP_METRES = 100;
 export const FARTHEST_FROM_ROAD_METRES = 300;
@@ -37,6 +42,7 @@ export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 export const PAGE_SIZE = 20;
 export const MOST_SAVED_PLACES = 20;
 export const MOST_STARS = 5;
+export const MOST_STARS_OF_A_LOW_RATING = 2;
 export const LOW_BATTERY_PERCENT = 20;
 export const BATTERY_RESERVE_PERCENT = 10;
 export const ERASED_WITHIN_DAYS = 30;

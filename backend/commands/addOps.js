@@ -5,6 +5,7 @@ import { assertMigrated } from '../config/migrator.js';
 import { defineModels } from '../models/index.js';
 import { createEventBus } from '../realtime/eventBus.js';
 import { newAccount } from '../routes/staff.routes.js';
+import { createDormancyService } from '../services/accounts/dormancy.service.js';
 import { createSessionService } from '../services/accounts/session.service.js';
 import { createStaffService } from '../services/accounts/staff.service.js';
 import { createOpsLogService } from '../services/company/opsLog.service.js';
@@ -49,7 +50,8 @@ runCommand(async () => {
   const bus = createEventBus({ databaseUrl, db, clock, logger: createLogger('warn') });
   const opsLog = createOpsLogService({ db, clock });
   const sessions = createSessionService({ db, bus, clock });
-  const staff = createStaffService({ db, clock, opsLog, sessions });
+  const dormancy = createDormancyService({ db, clock, sessions });
+  const staff = createStaffService({ db, clock, opsLog, sessions, dormancy });
 
   try {
     const { firstName, phone } = await staff.addOps(THE_COMMAND_LINE, person);

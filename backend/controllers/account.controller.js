@@ -3,7 +3,7 @@ import { changeOnly, pageOf } from './replies.js';
 
 export const createAccountController = ({ accounts, deletions, pushes }) => ({
   listDeletions: pageOf('deletions', deletions.list),
-  releaseDriver: changeOnly(deletions.releaseDriver),
+  release: changeOnly(deletions.release),
   requestDeletion: changeOnly(accounts.requestDeletion),
   registerDevice: changeOnly(pushes.registerDevice),
 

@@ -17,7 +17,7 @@ function sessionToken(req) {
 }
 
 /** One IPv6 subscriber holds a whole /64, so that counts as one address. */
-function addressOf({ ip }) {
+export function addressOf({ ip }) {
   if (!ipaddr.isValid(ip)) return 'unknown';
   const address = ipaddr.process(ip);
   return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();

@@ -5,6 +5,8 @@ import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
 import { defineNotification } from './notification.model.js';
 import { defineLedgerEntry } from './ledgerEntry.model.js';
+import { defineEarlierNumber } from './earlierNumber.model.js';
+import { defineKnownDevice } from './knownDevice.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePushTicket } from './pushTicket.model.js';
@@ -17,6 +19,7 @@ import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
 import { planningQueries } from './queries/planning.queries.js';
 import { trackQueries } from './queries/track.queries.js';
+import { riderQueries } from './queries/rider.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -25,6 +28,7 @@ import { defineReplacedCar } from './replacedCar.model.js';
 import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
 import { defineRideNote } from './rideNote.model.js';
+import { defineRiderNote } from './riderNote.model.js';
 import { defineSavedPlace } from './savedPlace.model.js';
 import { defineSentText } from './sentText.model.js';
 import { defineSeparatedPair } from './separatedPair.model.js';
@@ -53,6 +57,8 @@ export function defineModels(connection) {
     DriverPhoto: defineDriverPhoto(connection),
     Notification: defineNotification(connection),
     LedgerEntry: defineLedgerEntry(connection),
+    EarlierNumber: defineEarlierNumber(connection),
+    KnownDevice: defineKnownDevice(connection),
     OpsLog: defineOpsLog(connection),
     Payment: definePayment(connection),
     PushTicket: definePushTicket(connection),
@@ -64,6 +70,7 @@ export function defineModels(connection) {
     Ride: defineRide(connection),
     RideEvent: defineRideEvent(connection),
     RideNote: defineRideNote(connection),
+    RiderNote: defineRiderNote(connection),
     SavedPlace: defineSavedPlace(connection),
     SentText: defineSentText(connection),
     SeparatedPair: defineSeparatedPair(connection),
@@ -89,6 +96,7 @@ export function defineModels(connection) {
     ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),
     planning: planningQueries(connection.sql),
+    riders: riderQueries(connection.sql),
     tracks: trackQueries(connection.sql),
   };
 }

@@ -4,7 +4,8 @@ import { selectPage } from './queries/selectPage.js';
 
 const ENTRIES = {
   columns: `
-    l.id, l.created_at AS "createdAt", l.action, l.subject_type AS "subjectType",
+    l.id, l.created_at AS "createdAt", l.action, l.actor_id AS "actorId",
+    l.subject_type AS "subjectType",
     l.subject_id AS "subjectId", l.details ->> 'label' AS label, l.details -> 'changes' AS changes,
     (SELECT first_name FROM users WHERE id = l.actor_id) AS "actorName"`,
   from: 'ops_log l',

@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
+import { HELD_FOR } from './queries/rider.queries.js';
 import { selectPage } from './queries/selectPage.js';
 
 const OPS_ACCOUNTS = {
@@ -7,17 +8,19 @@ const OPS_ACCOUNTS = {
     id, first_name AS "firstName", phone, access, created_at AS "createdAt",
     deactivated_at AS "deactivatedAt"`,
   from: 'users',
-  where: ["role = 'ops'"],
+  where: ["role = 'ops'", 'erased_at IS NULL'],
   order: { 'lower(first_name)': 'text', id: 'uuid' },
 };
 
 const OPS_CHOICES = `
-  SELECT id AS value, first_name AS label FROM users WHERE role = 'ops' ORDER BY label`;
+  SELECT id AS value, first_name AS label FROM users
+  WHERE role = 'ops' AND erased_at IS NULL ORDER BY label`;
 
 const DELETIONS = {
   columns: `
     u.id AS "userId", u.role, coalesce(d.full_name, u.first_name) AS name,
-    u.deletion_requested_at AS "requestedAt"`,
+    u.deletion_requested_at AS "requestedAt",
+    ${HELD_FOR} AS "heldFor", u.is_held OR ${HELD_FOR} <> '{}' AS "isHeld"`,
   from: 'users u LEFT JOIN drivers d ON d.user_id = u.id',
   where: ['u.deletion_requested_at IS NOT NULL', 'u.erased_at IS NULL'],
   order: { 'u.deletion_requested_at': 'timestamptz', 'u.id': 'uuid' },
@@ -34,6 +37,11 @@ export function defineUser({ sequelize, sql }) {
     isGuest: DataTypes.BOOLEAN,
     isDeskOnly: DataTypes.BOOLEAN,
     createdAt: DataTypes.DATE,
+    lastSessionAt: DataTypes.DATE,
+    nameGuesses: DataTypes.INTEGER,
+    numberLostAt: DataTypes.DATE,
+    blockedAt: DataTypes.DATE,
+    isHeld: DataTypes.BOOLEAN,
     deactivatedAt: DataTypes.DATE,
     deletionRequestedAt: DataTypes.DATE,
     erasedAt: DataTypes.DATE,

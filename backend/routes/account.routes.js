@@ -28,5 +28,5 @@ export function addAccountRoutes(router, allow, account) {
   );
 
   router.get('/ops/deletions', managers, validate({ query: { cursor } }), account.listDeletions);
-  router.post('/ops/deletions/:id/release', managers, validateById(), account.releaseDriver);
+  router.post('/ops/deletions/:id/release', managers, validateById(), account.release);
 }

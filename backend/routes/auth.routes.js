@@ -1,13 +1,15 @@
-import { SIGN_IN_CODE } from '@tyari/common/limits.js';
+import { MAX_LENGTH, SIGN_IN_CODE } from '@tyari/common/limits.js';
+import Joi from 'joi';
 import { validate } from '../middlewares/validate.middleware.js';
-import { digits, language, phone } from './fields.js';
+import { digits, language, line, phone } from './fields.js';
 
-const number = { phone: phone.required(), language };
+const number = { phone: phone.required(), language, deviceKey: line(100) };
 const numberAndCode = { ...number, code: digits(SIGN_IN_CODE.digits).required() };
+const signIn = { ...numberAndCode, firstName: line(MAX_LENGTH.firstName), isNew: Joi.boolean() };
 
 export function addAuthRoutes(router, allow, auth) {
   router.post('/auth/code', allow.anyone, validate({ body: number }), auth.sendCode);
-  router.post('/auth/verify', allow.anyone, validate({ body: numberAndCode }), auth.verify);
+  router.post('/auth/verify', allow.anyone, validate({ body: signIn }), auth.verify);
   router.post('/auth/ops-verify', allow.anyone, validate({ body: numberAndCode }), auth.verifyOps);
   router.post('/auth/sign-out', allow.signedIn, auth.signOut);
 }

@@ -16,6 +16,7 @@ const logFilters = {
   subjectType: oneOf(
     'ride',
     'feedback',
+    'rider',
     'alarm',
     'announcement',
     'driver',

@@ -15,6 +15,7 @@ import { createPaymentController } from '../controllers/payment.controller.js';
 import { createPlaceController } from '../controllers/place.controller.js';
 import { createReportController } from '../controllers/report.controller.js';
 import { createRideController } from '../controllers/ride.controller.js';
+import { createRiderController } from '../controllers/rider.controller.js';
 import { createRideSearchController } from '../controllers/rideSearch.controller.js';
 import { createShareController } from '../controllers/share.controller.js';
 import { createShiftController } from '../controllers/shift.controller.js';
@@ -41,6 +42,7 @@ import { addPaymentRoutes } from './payment.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
 import { addReportRoutes } from './report.routes.js';
 import { addRideRoutes } from './ride.routes.js';
+import { addRiderRoutes } from './rider.routes.js';
 import { addRideSearchRoutes } from './rideSearch.routes.js';
 import { addShareRoutes } from './share.routes.js';
 import { addShiftRoutes } from './shift.routes.js';
@@ -76,6 +78,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     health,
     live,
     nextShift,
+    numberChanges,
     opsLog,
     payments,
     pickupTimes,
@@ -91,6 +94,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     rideSearch,
     rideSteps,
     separations,
+    riders,
     sessions,
     shares,
     shifts,
@@ -139,6 +143,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   );
   addTrackRoutes(app, allow, createTrackController({ trackAlerts, tracks }));
   addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
+  addRiderRoutes(app, allow, createRiderController({ numberChanges, riders }));
   addDriverRoutes(app, allow, createDriverController({ drivers }));
   addVehicleRoutes(app, allow, createVehicleController({ vehicles }));
   addAreaRoutes(app, allow, createAreaController({ areas }));

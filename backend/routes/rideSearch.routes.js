@@ -5,6 +5,7 @@ import { cursor, days, oneOf, optionalId, searchWords } from './fields.js';
 const filters = {
   q: searchWords,
   status: oneOf('open', ...RIDE_STATUSES),
+  riderId: optionalId,
   driverId: optionalId,
   ...days,
   cursor,

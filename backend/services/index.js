@@ -1,11 +1,17 @@
 import { createAccountService } from './accounts/account.service.js';
 import { createAuthService } from './accounts/auth.service.js';
+import { createCodeLimitService } from './accounts/codeLimit.service.js';
 import { createDeletionService } from './accounts/deletion.service.js';
 import { createDeletionByCodeService } from './accounts/deletionByCode.service.js';
+import { createDormancyService } from './accounts/dormancy.service.js';
 import { createErasureService } from './accounts/erasure.service.js';
+import { createKnownDeviceService } from './accounts/knownDevice.service.js';
+import { createNumberChangeService } from './accounts/numberChange.service.js';
+import { createRiderService } from './accounts/rider.service.js';
 import { createSessionService } from './accounts/session.service.js';
 import { createSignInCodeService } from './accounts/signInCode.service.js';
 import { createStaffService } from './accounts/staff.service.js';
+import { createTextErasureService } from './accounts/textErasure.service.js';
 import { createBookingService } from './booking/booking.service.js';
 import { createCallerService } from './booking/caller.service.js';
 import { createPlaceService } from './booking/place.service.js';
@@ -49,6 +55,7 @@ import { createAlertService } from './reports/alert.service.js';
 import { createFigureService } from './reports/figure.service.js';
 import { createHealthService } from './reports/health.service.js';
 import { createLiveService } from './reports/live.service.js';
+import { createRiderAlertService } from './reports/riderAlert.service.js';
 import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
@@ -100,9 +107,21 @@ export function createServices({
 
   // Signing in
   const sessions = createSessionService({ db, bus, clock });
-  const signInCodes = createSignInCodeService({ db, clock, logger, smsLimits, sms });
-  const auth = createAuthService({ db, clock, sessions, signInCodes });
-  const staff = createStaffService({ db, clock, opsLog, sessions });
+  const knownDevices = createKnownDeviceService({ db, clock });
+  const dormancy = createDormancyService({ db, clock, sessions });
+  const codeLimits = createCodeLimitService({ db, clock, logger, smsLimits });
+  const signInCodes = createSignInCodeService({ db, clock, sms, codeLimits, dormancy });
+  const auth = createAuthService({ db, clock, sessions, knownDevices, dormancy, signInCodes });
+  const staff = createStaffService({ db, clock, opsLog, sessions, dormancy });
+  const numberChanges = createNumberChangeService({
+    db,
+    clock,
+    opsLog,
+    sessions,
+    dormancy,
+    signInCodes,
+    staff,
+  });
 
   // Tracks
   const trackAlerts = createTrackAlertService({ db, clock, areas, opsLog, planningLease });
@@ -178,7 +197,7 @@ export function createServices({
   const places = createPlaceService({ db, geocoder, areas });
   const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
   const bookings = createBookingService({ db, bus, clock, quotes });
-  const callers = createCallerService({ db, clock });
+  const callers = createCallerService({ db, clock, dormancy });
   const rebookings = createRebookingService({ db, quotes, bookings, withLockedRide, moveRide });
 
   // Money
@@ -208,14 +227,17 @@ export function createServices({
 
   // Closing accounts
   const accounts = createAccountService({ db, clock, sessions });
-  const deletionByCode = createDeletionByCodeService({ db, accounts, signInCodes });
-  const erasure = createErasureService({ db, clock });
+  const riders = createRiderService({ db, clock, opsLog, accounts });
+  const deletionByCode = createDeletionByCodeService({ db, accounts, dormancy, signInCodes });
+  const textErasure = createTextErasureService({ db });
+  const erasure = createErasureService({ db, clock, textErasure });
   const deletions = createDeletionService({ db, clock, opsLog, erasure });
 
   // Reports
   const live = createLiveService({ db, clock });
   const unservedAlerts = createUnservedAlertService({ db });
-  const alerts = createAlertService({ db, clock, unservedAlerts });
+  const riderAlerts = createRiderAlertService({ db, clock, codeLimits });
+  const alerts = createAlertService({ db, clock, riderAlerts, unservedAlerts });
   const figures = createFigureService({ db, clock, companySettings });
   const health = createHealthService({ db, bus, routeEngine });
 
@@ -249,6 +271,7 @@ export function createServices({
     live,
     nextShift,
     notifier,
+    numberChanges,
     opsLog,
     payments,
     pickupTimes,
@@ -264,6 +287,7 @@ export function createServices({
     rideReader,
     rideSearch,
     rideSteps,
+    riders,
     roads,
     separations,
     sessions,

@@ -89,7 +89,9 @@ test.each([
   await driver.allowPushes('his-push-token');
   const paid = await rider.book();
   const { receipt } = await driver.driveTo('completed');
-  await ok(rider.post(`/rides/${paid.id}/rating`, { stars: 5, feedback: 'Quincy was kind' }));
+  await ok(
+    rider.post(`/rides/${paid.id}/rating`, { stars: 5, feedback: 'Mr ZEEFUIK gave me 741-2345' }),
+  );
   await rider.book();
   await ok(
     driver.post(`/rides/${(await driver.driveTo('en_route')).id}/cancel`, {
@@ -119,7 +121,12 @@ test.each([
 
   expect(await tracesAmong(secrets)).toEqual([]);
   expect((await world.stranger.get(paid.driver.photoUrl)).status).toBe(404);
-  expect(await rider.ride(paid.id)).toMatchObject({ receipt, driver: null, pickup: paid.pickup });
+  expect(await rider.ride(paid.id)).toMatchObject({
+    receipt,
+    driver: null,
+    pickup: paid.pickup,
+    rating: { feedback: 'Mr *** gave me ***' },
+  });
   expect(await dayTotals()).toEqual(totals);
 });
 

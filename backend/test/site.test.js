@@ -31,7 +31,7 @@ test("each page is whole in the link's language, or else the browser's", async (
     }
   }
   expect((await open('/privacy')).html).toMatch(
-    /after 22 days at most. Backups last 7 days.*after 30 days/,
+    /up to 22 days if.*Backups last 7 days.*after 30 days/,
   );
 });
 

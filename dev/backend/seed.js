@@ -36,6 +36,16 @@ async function addPeople(db, createdAt) {
   };
 }
 
+async function openRiderCases(services, { ops, riders }) {
+  const [regular, leaver] = [riders[0], riders.at(-1)];
+  await services.riders.addNote(ops, {
+    id: regular.id,
+    text: 'Travels with a folding wheelchair.',
+  });
+  await services.riders.block(ops, { id: leaver.id, reason: 'Shouted at two of our drivers.' });
+  await services.accounts.requestDeletion(leaver);
+}
+
 /** Replaces all users and rides with test logins and the few days of rides that lead up to now. */
 export async function seed(parts) {
   const until = parts.clock.now();
@@ -51,7 +61,9 @@ export async function seed(parts) {
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
       { where: {} },
     );
-    await driveSampleRides({ services, clock, until, ...(await addPeople(db, clock.now())) });
+    const people = await addPeople(db, clock.now());
+    await driveSampleRides({ services, clock, until, ...people });
+    await openRiderCases(services, people);
     await services.announcements.publish(SYSTEM, SAMPLE_NOTICE);
     await db.sequelize.query(`DROP TABLE ${UNFINISHED_SEED}`);
   } finally {

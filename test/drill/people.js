@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { CANCEL_LIMIT } from '@tyari/common/limits.js';
 import { isOpen, nextTripStatus } from '@tyari/common/rideStates.js';
 import { HERMITAGE_MALL, TORARICA } from '../support/places.js';
 
@@ -17,6 +18,8 @@ const pause = () => sleep(Math.random() * 400);
 
 /** Books one ride after another. `acknowledged.rides` gets each quote's ride as the server named it. */
 export async function rideAllDay(phone, { takeTurn, acknowledged }) {
+  // One more would make the next booking wait.
+  let cancelsLeft = CANCEL_LIMIT.rides - 1;
   while (takeTurn()) {
     const { body } = await phone.call('post', '/quotes', {
       pickup: TORARICA,
@@ -26,7 +29,8 @@ export async function rideAllDay(phone, { takeTurn, acknowledged }) {
     const { id } = (await phone.call('post', '/rides', { quoteId })).body.ride;
     acknowledged.rides.set(quoteId, id);
 
-    if (Math.random() < SHARE_CANCELLED) {
+    if (cancelsLeft > 0 && Math.random() < SHARE_CANCELLED) {
+      cancelsLeft -= 1;
       await pause();
       await phone.callOnRide(id, 'post', '/cancel');
     }

@@ -1,3 +1,5 @@
+import { IS_DORMANT } from './rider.queries.js';
+
 const RIDES_SEARCHED = 50;
 
 const ADD = `
@@ -19,13 +21,13 @@ const RECENT_RIDES = `
   FROM (
     SELECT r.id, r.serial, r.status, r.quote_id, u.first_name
     FROM users u JOIN rides r ON r.rider_id = u.id
-    WHERE ${ON_NUMBER} ORDER BY r.serial DESC LIMIT ${RIDES_SEARCHED}
+    WHERE ${ON_NUMBER} AND NOT ${IS_DORMANT} ORDER BY r.serial DESC LIMIT ${RIDES_SEARCHED}
   ) r JOIN quotes q ON q.id = r.quote_id
   ORDER BY r.serial DESC`;
 
 const DELETE_UNBOOKED = `
   DELETE FROM users u
-  WHERE is_desk_only AND role = 'rider' AND created_at < $addedBefore
+  WHERE is_desk_only AND role = 'rider' AND blocked_at IS NULL AND created_at < $addedBefore
     AND NOT EXISTS (SELECT FROM quotes WHERE rider_id = u.id)`;
 
 /** The riders behind a number that phones the desk. */
@@ -33,6 +35,6 @@ export const callerQueries = (sql) => ({
   addIfNew: (caller) => sql(ADD, caller),
   /** A mobile number's one account, or a landline's guests, whom `firstName` narrows to one. */
   find: (phone, firstName = null) => sql(PEOPLE, { phone, firstName }),
-  readRecentRides: (phone) => sql(RECENT_RIDES, { phone }),
+  readRecentRides: (phone, now) => sql(RECENT_RIDES, { phone, now }),
   destroyUnbooked: (addedBefore) => sql(DELETE_UNBOOKED, { addedBefore }),
 });

@@ -83,9 +83,10 @@ function matching(terms) {
   return { condition: allOf(conditions), values };
 }
 
-const filtering = ({ status, driverId, since, until }, isDrivers = WAS_DRIVERS) =>
+const filtering = ({ status, riderId, driverId, since, until }, isDrivers = WAS_DRIVERS) =>
   allOf([
     status && (status === 'open' ? 'is_open' : 'status = $status'),
+    riderId && 'rider_id = $riderId',
     driverId && isDrivers,
     // The planner cannot know this, and would look through all of a driver's rides.
     status === 'no_driver' && driverId && 'false',
@@ -123,7 +124,8 @@ export function rideSearchQueries(sql) {
 
     async readOpsPage(filters) {
       const rides = filters.driverId ? RIDES_OF_DRIVER : 'rides';
-      const from = wantsOnlyOpen(filters) ? allWhere(`${rides} r`, 'is_open') : rides;
+      const few = wantsOnlyOpen(filters) ? 'is_open' : filters.riderId && 'rider_id = $riderId';
+      const from = few ? allWhere(`${rides} r`, few) : rides;
       const where = [filtering(filters, 'driver_id = $driverId')];
       return withDetails(await pageOfIds(from, where, filters));
     },

@@ -1,33 +1,60 @@
 import { parseMobile } from '../../utils/phone.js';
 import { Refusal } from '../../utils/refusal.js';
+import { SCOPES } from './signInCode.service.js';
 
-export function createAuthService({ db, clock, signInCodes, sessions }) {
-  async function sendCode({ phone: typed, address, language }) {
+export function createAuthService({ db, clock, sessions, knownDevices, dormancy, signInCodes }) {
+  const scopeOf = async (phone, deviceKey) =>
+    (await knownDevices.isKnown(phone, deviceKey)) ? SCOPES.knownDevice : SCOPES.anyDevice;
+
+  async function sendCode({ phone: typed, address, language, deviceKey }) {
     const { number: phone, country } = parseMobile(typed);
-    return { phone, resendAt: await signInCodes.send({ phone, country, address, language }) };
+    const scope = await scopeOf(phone, deviceKey);
+    return {
+      phone,
+      resendAt: await signInCodes.send({ phone, country, address, scope, language }),
+    };
   }
 
-  async function proveNumber(typed, code) {
+  async function proofOf({ phone: typed, code, deviceKey }) {
     const phone = parseMobile(typed).number;
-    await signInCodes.redeem(phone, code);
-    const user = await db.User.findByPhone(phone);
-    if (user?.deactivatedAt) throw new Refusal('account_deactivated');
-    return { phone, user };
+    return { phone, code, scope: await scopeOf(phone, deviceKey) };
   }
+
+  /** Spends the code, and gives the number's account if it has one. */
+  async function redeem(proof) {
+    await signInCodes.redeem(proof);
+    const user = await db.User.findByPhone(proof.phone);
+    if (user?.deactivatedAt) throw new Refusal('account_deactivated');
+    return user;
+  }
+
+  const admit = async (user, { deviceKey }) => ({
+    user,
+    token: await sessions.open(user),
+    deviceKey: user.role === 'rider' ? undefined : await knownDevices.remember(user, deviceKey),
+  });
 
   /** Any number signs in, and an unknown one becomes a rider. */
-  async function signIn({ phone: typed, code, language }) {
-    const { phone, user: known } = await proveNumber(typed, code);
+  async function signIn(attempt) {
+    const proof = await proofOf(attempt);
+    const { phone } = proof;
+    const { language } = attempt;
+    if (await dormancy.isDormant(await db.User.findByPhone(phone))) {
+      // Not spent yet, since the answer comes with the same code.
+      await signInCodes.check(proof);
+      await dormancy.challenge(phone, attempt);
+    }
+    const known = await redeem(proof);
     const user = known
       ? await known.update({ language, isDeskOnly: false })
       : await db.User.create({ phone, language, createdAt: clock.now() });
-    return { token: await sessions.open(user), user };
+    return admit(user, attempt);
   }
 
-  async function signInToAdmin({ phone, code }) {
-    const { user } = await proveNumber(phone, code);
+  async function signInToAdmin(attempt) {
+    const user = await redeem(await proofOf(attempt));
     if (user?.role !== 'ops') throw new Refusal('ops_only');
-    return { token: await sessions.open(user), user };
+    return admit(user, attempt);
   }
 
   return { sendCode, signIn, signInToAdmin };

@@ -4,13 +4,12 @@ import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { erasureDueAt } from './erasure.service.js';
 
+const LOGGED_AS = { rider: 'rider', driver: 'driver', ops: 'account' };
+
 // The sweep runs every hour, so an account that is due is gone by then.
 const withDueDate = (request) => ({
   ...request,
-  dueAt: later(
-    erasureDueAt({ role: request.role, deletionRequestedAt: request.requestedAt }),
-    HOUR,
-  ),
+  dueAt: later(erasureDueAt({ ...request, deletionRequestedAt: request.requestedAt }), HOUR),
 });
 
 export function createDeletionService({ db, clock, erasure, opsLog }) {
@@ -19,20 +18,22 @@ export function createDeletionService({ db, clock, erasure, opsLog }) {
     return { rows: rows.map(withDueDate), nextCursor };
   }
 
-  /** A deactivated driver cannot sign in to ask, so ops may do it for them. */
-  const releaseDriver = (actor, { id }) =>
-    db.transaction(async (transaction) => {
+  /** Erases a held account now. Deactivated staff cannot sign in to ask, so it goes for them too. */
+  async function release(actor, { id }) {
+    await db.riders.holdOpenCases();
+    await db.transaction(async (transaction) => {
       const user = await lockRecord(db.User, id, transaction);
       const hasLeft = user.deletionRequestedAt || user.deactivatedAt;
-      if (user.role !== 'driver' || !hasLeft) throw new Refusal('not_found');
+      if (!(user.role === 'rider' ? user.isHeld : hasLeft)) throw new Refusal('not_found');
       if (user.erasedAt) return;
-      const { onShift, fullName } = await db.Driver.findByPk(id, { transaction });
-      if (onShift) throw new Refusal('driver_on_ride', { driverName: fullName });
+      const driver = await db.Driver.findByPk(id, { transaction });
+      if (driver?.onShift) throw new Refusal('driver_on_ride', { driverName: driver.fullName });
       user.deletionRequestedAt ??= clock.now();
       await user.save({ transaction });
       await erasure.eraseWithin(transaction, id);
-      await opsLog.record(actor, 'driver.released', { id }, transaction);
+      await opsLog.record(actor, `${LOGGED_AS[user.role]}.released`, { id }, transaction);
     });
+  }
 
-  return { list, releaseDriver };
+  return { list, release };
 }

@@ -2,10 +2,12 @@ import { DAY, ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
 import { earlier, later } from '../../utils/clock.js';
+import { DEVICE_KNOWN_FOR_MS } from './knownDevice.service.js';
+import { SCOPES } from './signInCode.service.js';
 
 // A backup made just before an erasure must itself be gone within the promised time.
 export const BACKUPS_KEPT_DAYS = 7;
-export const DRIVER_RECORD_HELD_MS = (ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1) * DAY;
+export const RECORD_HELD_MS = (ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1) * DAY;
 export const LEFTOVERS_KEPT_MS = DAY;
 
 const ERASED_DRIVER = {
@@ -19,43 +21,21 @@ const ERASED_DRIVER = {
   lostRide: null,
 };
 
-/** From when the sweep erases an account. Ops may need a driver's record a while longer. */
-export const erasureDueAt = ({ role, deletionRequestedAt }) =>
-  later(deletionRequestedAt, role === 'driver' ? DRIVER_RECORD_HELD_MS : 0);
+/** From when the sweep erases an account. Ops may need a driver's record, or an open case, longer. */
+export const erasureDueAt = ({ role, isHeld, deletionRequestedAt }) =>
+  later(deletionRequestedAt, role === 'driver' || isHeld ? RECORD_HELD_MS : 0);
 
 /** Removes personal data: of those who asked, and whatever has outlived its use. */
-export function createErasureService({ db, clock }) {
-  /** Anything typed about a ride may name either of the people on it. */
-  async function eraseTypedText(userId, transaction) {
-    const replaced = await db.ReplacedCar.findAll({ where: { driverId: userId }, transaction });
-    const theirs = {
-      [Op.or]: { riderId: userId, driverId: userId, id: replaced.map((car) => car.rideId) },
-    };
-    const rides = await db.Ride.findAll({
-      attributes: ['id'],
-      where: theirs,
-      raw: true,
-      transaction,
-    });
-    const rideId = rides.map(({ id }) => id);
-    const clear = (model, column, where) =>
-      model.update(
-        { [column]: null },
-        { where: { [column]: { [Op.not]: null }, ...where }, transaction },
-      );
-
-    await clear(db.Ride, 'pickupNote', { riderId: userId });
-    await clear(db.Ride, 'cancelNote', { id: rideId });
-    await clear(db.RideEvent, 'note', { rideId });
-    await clear(db.LedgerEntry, 'reason', { rideId });
-    await clear(db.Rating, 'feedback', { rideId });
-    const [, alarms] = await db.Alarm.update(
-      { position: null, note: null },
-      { where: { [Op.or]: { userId, driverId: userId, rideId } }, returning: true, transaction },
-    );
-    await clear(db.OpsLog, 'details', { subjectId: alarms.map(({ id }) => id) });
-    await db.RideNote.destroy({ where: { rideId }, transaction });
-    await clear(db.OpsLog, 'details', { subjectId: [userId, ...rideId] });
+export function createErasureService({ db, clock, textErasure }) {
+  /** Later codes belong to whoever has signed up with one of the numbers since. */
+  async function eraseCodes({ id: userId, phone, deletionRequestedAt }, transaction) {
+    const numbers = await db.EarlierNumber.findAll({ where: { userId }, transaction });
+    const theirs = [
+      { phone, createdAt: { [Op.lte]: deletionRequestedAt } },
+      { scope: SCOPES.numberChange(userId) },
+      ...numbers.map((old) => ({ phone: old.phone, id: { [Op.lte]: old.lastCodeId } })),
+    ];
+    await db.SignInCode.destroy({ where: { [Op.or]: theirs }, transaction });
   }
 
   /** Receipts, payments and fares stay, so no day's totals change. */
@@ -64,7 +44,8 @@ export function createErasureService({ db, clock }) {
     if (!user.deletionRequestedAt || user.erasedAt) return;
     const matching = (where) => ({ where, transaction });
 
-    await eraseTypedText(userId, transaction);
+    await textErasure.eraseWithin(transaction, user);
+    await eraseCodes(user, transaction);
     await db.tracks.destroyOfUser(userId, transaction);
     await db.Quote.update(
       { pickup: null, dropoff: null, routeGeometry: null },
@@ -81,14 +62,16 @@ export function createErasureService({ db, clock }) {
     await db.Notification.destroy(matching({ userId }));
     await db.DriverPhoto.destroy(matching({ driverId: userId }));
     await db.Driver.update(ERASED_DRIVER, matching({ userId }));
-    // Later codes belong to whoever has signed up with the number since.
-    await db.SignInCode.destroy(
-      matching({ phone: user.phone, createdAt: { [Op.lte]: user.deletionRequestedAt } }),
+    await db.EarlierNumber.destroy(matching({ userId }));
+    await db.KnownDevice.destroy(matching({ userId }));
+    await user.update(
+      { phone: null, firstName: null, blockedAt: null, erasedAt: clock.now() },
+      { transaction },
     );
-    await user.update({ phone: null, firstName: null, erasedAt: clock.now() }, { transaction });
   }
 
   async function eraseDueAccounts() {
+    await db.riders.holdOpenCases();
     const where = { deletionRequestedAt: { [Op.not]: null }, erasedAt: null };
     for (const user of await db.User.findAll({ where })) {
       if (erasureDueAt(user) > clock.now()) continue;
@@ -106,6 +89,8 @@ export function createErasureService({ db, clock }) {
     const expired = { where: { expiresAt: { [Op.lte]: clock.now() } } };
     await db.Session.destroy(expired);
     await db.Announcement.destroy(expired);
+    const forgotten = { signedInAt: { [Op.lt]: earlier(clock.now(), DEVICE_KNOWN_FOR_MS) } };
+    await db.KnownDevice.destroy({ where: forgotten });
     await db.TripShare.destroyDead();
     await db.ReceiptLink.destroy(expired);
     await db.Quote.destroyUnbooked(yesterday);

@@ -1,13 +1,15 @@
-import { DAY, HOUR } from '@tyari/common/limits.js';
+import { DAY, DORMANT_AFTER_MS, HOUR } from '@tyari/common/limits.js';
+import { Op } from 'sequelize';
 import { later } from '../../utils/clock.js';
 import { hashSecret, newToken } from '../../utils/secrets.js';
 
 /** How long a session lasts unused. */
-export const IDLE_LIFE_MS = { rider: 180 * DAY, driver: 30 * DAY, ops: DAY };
+export const IDLE_LIFE_MS = { rider: DORMANT_AFTER_MS, driver: 30 * DAY, ops: DAY };
 const RENEW_EVERY_MS = HOUR;
 
 export function createSessionService({ db, bus, clock }) {
   const expiryFor = (role) => later(clock.now(), IDLE_LIFE_MS[role]);
+  const noteUse = ({ id }) => db.User.update({ lastSessionAt: clock.now() }, { where: { id } });
 
   async function open(user) {
     const token = newToken();
@@ -16,6 +18,7 @@ export function createSessionService({ db, bus, clock }) {
       userId: user.id,
       expiresAt: expiryFor(user.role),
     });
+    await noteUse(user);
     return token;
   }
 
@@ -26,6 +29,7 @@ export function createSessionService({ db, bus, clock }) {
     const expiresAt = expiryFor(user.role);
     if (expiresAt - user.sessionExpiresAt >= RENEW_EVERY_MS) {
       await db.Session.update({ expiresAt }, { where: { id: user.sessionId } });
+      await noteUse(user);
     }
     return user;
   }
@@ -51,6 +55,13 @@ export function createSessionService({ db, bus, clock }) {
     recheck,
     signOut: (user) =>
       db.transaction((transaction) => revoke({ userId: user.id, id: user.sessionId }, transaction)),
-    revokeAll: (userId, transaction) => revoke({ userId }, transaction),
+    revokeOthers: (userId, keptSessionId, transaction) =>
+      revoke({ userId, id: { [Op.ne]: keptSessionId } }, transaction),
+
+    /** Also forgets the user's devices, one of which may be lost. */
+    async revokeAll(userId, transaction) {
+      await db.KnownDevice.destroy({ where: { userId }, transaction });
+      await revoke({ userId }, transaction);
+    },
   };
 }

@@ -8,7 +8,7 @@ import { changesBetween } from '../company/opsLog.service.js';
 const isActiveManager = (user) => may(user, 'manage') && !user.deactivatedAt;
 
 /** The accounts of drivers and ops, which exist only because someone here made them. */
-export function createStaffService({ db, clock, sessions, opsLog }) {
+export function createStaffService({ db, clock, sessions, opsLog, dormancy }) {
   /** A transaction that gives someone a number. If another takes it first, a second run says who. */
   const claimingNumber = (work) =>
     db.transaction(work).catch((error) => {
@@ -18,7 +18,7 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
 
   /** Refuses a number that is in use. With `convertRider`, gives its rider, signed out, instead. */
   async function takeFromRider(phone, convertRider, transaction) {
-    const holder = await db.User.findByPhone(phone, locked(transaction));
+    const holder = await dormancy.lockHolder(phone, transaction);
     if (!holder) return null;
     if (holder.role !== 'rider') {
       const driver = await db.Driver.findByPk(holder.id, { transaction });
@@ -75,14 +75,14 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
     db.transaction(async (transaction) => {
       // All are locked, so that two managers who step down or remove each other go in turn.
       const everyone = await db.User.findAll({
-        where: { role: 'ops' },
+        where: { role: 'ops', erasedAt: null },
         order: ['id'],
         ...locked(transaction),
       });
       const [self, user] = [actor.id, id].map((wanted) =>
         everyone.find((each) => each.id === wanted),
       );
-      if (self.deactivatedAt) throw new Refusal('signed_out');
+      if (!self || self.deactivatedAt) throw new Refusal('signed_out');
       if (!may(self, 'manage')) throw new Refusal('forbidden');
       if (!user) throw new Refusal('not_found');
       await change(user, transaction);
@@ -109,6 +109,7 @@ export function createStaffService({ db, clock, sessions, opsLog }) {
 
   return {
     claimingNumber,
+    takeFromRider,
     enrol,
     changeNumber,
     addOps,

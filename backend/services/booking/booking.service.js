@@ -1,8 +1,18 @@
-import { DRIVER_SEARCH_MS } from '@tyari/common/limits.js';
+import { DRIVER_SEARCH_MS, MINUTE } from '@tyari/common/limits.js';
 import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 
 export function createBookingService({ db, bus, clock, quotes }) {
+  /** The desk has the rider on the line, so it may book through a wait, though not through a block. */
+  async function whyBarred(rider, { isAtDesk }) {
+    const now = clock.now();
+    const { blockedAt, waitsUntil } = await db.riders.readStanding(rider.id, now);
+    if (blockedAt) return new Refusal('rider_blocked', isAtDesk ? { problem: 'desk' } : undefined);
+    if (!waitsUntil || isAtDesk) return null;
+    const retryAfterMinutes = Math.ceil((waitsUntil - now) / MINUTE);
+    return new Refusal('too_many_cancellations', { retryAfterMinutes });
+  }
+
   async function whyNotBooked(rider, quoteId, now) {
     const quote = await db.Quote.findOne({ where: { id: quoteId, riderId: rider.id } });
     if (!quote) return new Refusal('not_found');
@@ -16,14 +26,17 @@ export function createBookingService({ db, bus, clock, quotes }) {
   async function book(rider, { quoteId, pickupNote }, desk) {
     const now = clock.now();
     const deadlineAt = later(now, DRIVER_SEARCH_MS);
-    const ride = await db.Ride.book({
-      quoteId,
-      riderId: rider.id,
-      pickupNote,
-      now,
-      deadlineAt,
-      ...desk,
-    });
+    const bar = await whyBarred(rider, { isAtDesk: Boolean(desk) });
+    const ride =
+      !bar &&
+      (await db.Ride.book({
+        quoteId,
+        riderId: rider.id,
+        pickupNote,
+        now,
+        deadlineAt,
+        ...desk,
+      }));
     if (ride) {
       await bus.publish('ride', ride);
       return ride.id;
@@ -31,7 +44,7 @@ export function createBookingService({ db, bus, clock, quotes }) {
 
     const bookedBefore = await db.Ride.findOne({ where: { quoteId, riderId: rider.id } });
     if (bookedBefore) return bookedBefore.id;
-    throw await whyNotBooked(rider, quoteId, now);
+    throw bar ?? (await whyNotBooked(rider, quoteId, now));
   }
 
   /** `desk` is `{ actorId, linkOrigin }`: who took the call, and where the caller's links lead. */

@@ -17,7 +17,7 @@ function usualPlaces(rides, end, otherEnd) {
 }
 
 /** People who phone the desk. A mobile number is one rider's account, and a landline has guests. */
-export function createCallerService({ db, clock }) {
+export function createCallerService({ db, clock, dormancy }) {
   async function findRider(phone, firstName) {
     const [user] = await db.callers.find(phone, firstName);
     if (user && user.role !== 'rider') throw new Refusal('phone_is_staff');
@@ -26,10 +26,11 @@ export function createCallerService({ db, clock }) {
 
   async function lookUp(typed) {
     const parsed = parsePhone(typed);
-    const [account, rides] = await Promise.all([
+    const [holder, rides] = await Promise.all([
       isMobile(parsed) ? findRider(parsed.number) : null,
-      db.callers.readRecentRides(parsed.number),
+      db.callers.readRecentRides(parsed.number, clock.now()),
     ]);
+    const account = (await dormancy.isDormant(holder)) ? null : holder;
     return {
       phone: parsed.number,
       isLandline: !isMobile(parsed),
@@ -47,6 +48,7 @@ export function createCallerService({ db, clock }) {
   async function findOrAdd({ phone: typed, firstName, language }) {
     const parsed = parsePhone(typed);
     const phone = parsed.number;
+    await dormancy.resolve(phone, firstName);
     await db.callers.addIfNew({ phone, firstName, isGuest: !isMobile(parsed), now: clock.now() });
     const rider = await db.User.findByPk((await findRider(phone, firstName)).id);
     if (rider.isDeskOnly) await rider.update({ firstName, language });

@@ -1,9 +1,14 @@
 import { isBatteryLow } from '@tyari/common/battery.js';
-import { DRIVER_ANSWER_MS, DRIVER_SILENT_AFTER_MS, MINUTE, SECOND } from '@tyari/common/limits.js';
+import {
+  DRIVER_ANSWER_MS,
+  DRIVER_SILENT_AFTER_MS,
+  MINUTE,
+  MOST_STARS_OF_A_LOW_RATING,
+  SECOND,
+} from '@tyari/common/limits.js';
 import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
 import { isLongDoubted } from '../fleet/carWarning.service.js';
 
-const MOST_STARS_OF_A_LOW_RATING = 2;
 const SHIFT_GRACE_MS = 10 * MINUTE;
 const SLOW_DRIVE_FACTOR = 1.5;
 // A retry fixes a single failure, but a capped text is lost.
@@ -74,7 +79,7 @@ const deliveryAlerts = (faults) =>
     .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
 
 /** Most alerts are worked out from the present state, and go away when their cause does. */
-export function createAlertService({ db, clock, unservedAlerts }) {
+export function createAlertService({ db, clock, riderAlerts, unservedAlerts }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
@@ -103,6 +108,7 @@ export function createAlertService({ db, clock, unservedAlerts }) {
       ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
       ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),
       ...runChecks(DRIVER_CHECKS, drivers, now),
+      ...(await riderAlerts.list()),
       ...ratings.map((rating) => ({ kind: 'low_rating', ...rating })),
     ];
   }

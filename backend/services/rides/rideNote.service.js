@@ -6,15 +6,20 @@ import { earlier } from '../../utils/clock.js';
 // The same words from the same person within this time are a double click, or a retry.
 const REPEAT_WITHIN_MS = 5 * MINUTE;
 
+/** Tells whether the note was added. */
+export async function addUnlessRepeated(model, note, now, transaction) {
+  const lately = { createdAt: { [Op.gt]: earlier(now, REPEAT_WITHIN_MS) } };
+  if (await model.count({ where: { ...note, ...lately }, transaction })) return false;
+  await model.create({ ...note, createdAt: now }, { transaction });
+  return true;
+}
+
 /** What ops write down about a ride, for each other. */
 export function createRideNoteService({ db, clock, opsLog }) {
   async function addWithin(transaction, actor, { id, text, aboutFeedback = false }) {
     await lockRecord(db.Ride, id, transaction);
     const note = { rideId: id, authorId: actor.id, text, aboutFeedback };
-    const lately = { createdAt: { [Op.gt]: earlier(clock.now(), REPEAT_WITHIN_MS) } };
-    if (await db.RideNote.count({ where: { ...note, ...lately }, transaction })) return;
-
-    await db.RideNote.create({ ...note, createdAt: clock.now() }, { transaction });
+    if (!(await addUnlessRepeated(db.RideNote, note, clock.now(), transaction))) return;
     await opsLog.record(actor, 'ride.noted', { id }, transaction);
   }
 

@@ -62,8 +62,11 @@ test('two people who handle feedback at once each keep their note', async () => 
   ]);
 });
 
-test.each(['rider', 'driver'])("erasing the ride's %s deletes its notes", async (role) => {
-  await ok(addNote('Lost phone'));
+test.each([
+  ['rider', null],
+  ['driver', ['Lost phone, says ***', 'Apologised']],
+])("erasing the ride's %s leaves of its notes: %j", async (role, left) => {
+  await ok(addNote('Lost phone, says Ravi'));
   await handle(ops, 'Apologised');
 
   await ok(people.driver.put('/driver/shift', { onShift: false }));
@@ -71,5 +74,7 @@ test.each(['rider', 'driver'])("erasing the ride's %s deletes its notes", async 
   await ops.post(`/ops/deletions/${people[role].id}/release`);
   await world.advance(HOUR);
 
-  expect(JSON.stringify(await dumpTables(world))).not.toMatch(/Lost phone|Apologised/);
+  expect(JSON.stringify(await dumpTables(world)).match(/Lost phone[\w ,*]*|Apologised/g)).toEqual(
+    left,
+  );
 });

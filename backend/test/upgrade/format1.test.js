@@ -80,6 +80,9 @@ test('a code, a quote and a push ticket from before the upgrade still count', as
 test('erasure takes its typed cancel reasons and its waiting driver, and leaves the coded reasons', async () => {
   await ok(phoneOf('Anjali').delete('/me'));
   await world.advance(HOUR);
+  const { deletions } = await ok(phoneOf('Marlies').get('/ops/deletions'));
+  const held = deletions.find(({ isHeld }) => isHeld);
+  await ok(phoneOf('Marlies').post(`/ops/deletions/${held.userId}/release`));
   expect((await rideAsOps(rides.typedReason)).cancelReason).toBeNull();
   expect((await rideAsOps(rides.codedReason)).cancelReason).toBe('rider_no_show');
   expect((await rideAsOps(rides.refunded)).cancelReason).toBe('car_problem');

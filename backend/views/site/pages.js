@@ -14,9 +14,10 @@ import { formatPhone } from '@tyari/common/phone.js';
 import ejs from 'ejs';
 import {
   BACKUPS_KEPT_DAYS,
-  DRIVER_RECORD_HELD_MS,
   LEFTOVERS_KEPT_MS,
+  RECORD_HELD_MS,
 } from '../../services/accounts/erasure.service.js';
+import { DEVICE_KNOWN_FOR_MS } from '../../services/accounts/knownDevice.service.js';
 import { IDLE_LIFE_MS } from '../../services/accounts/session.service.js';
 import { fareFor, HAILING_FEE, MINIMUM_FARE, PER_KM } from '../../services/money/fare.js';
 import { NOTIFICATION_LIFE_MS } from '../../services/notify/notifier.service.js';
@@ -32,7 +33,8 @@ const FIGURES = {
   erasedWithinDays: ERASED_WITHIN_DAYS,
   trackDays: TRACK_KEPT_DAYS,
   backupDays: BACKUPS_KEPT_DAYS,
-  driverRecordDays: DRIVER_RECORD_HELD_MS / DAY,
+  heldDays: RECORD_HELD_MS / DAY,
+  knownDeviceDays: DEVICE_KNOWN_FOR_MS / DAY,
   // Their sweep runs once a night.
   leftoverDays: LEFTOVERS_KEPT_MS / DAY + 1,
   riderSessionDays: IDLE_LIFE_MS.rider / DAY,

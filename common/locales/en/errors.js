@@ -40,6 +40,16 @@ export default {
   too_many_attempts: 'Too many wrong tries. Ask for a new code.',
   account_deactivated: 'This account has been deactivated. Please contact operations.',
   ops_only: 'This number has no operations account.',
+  name_needed: 'This number has not been used for a long time. Update the app to sign in with it.',
+  wrong_name: 'That is not the name on the account. Tries left: {{attemptsLeft}}.',
+  too_many_names:
+    'Too many wrong names. Start a new account. If the old one is yours, call dispatch soon after to get it back.',
+  same_number: 'The account already has this number.',
+  number_not_for_riders: "This number belongs to Tyari's staff. Use another.",
+  rider_blocked: 'This number cannot book rides with Tyari. Call dispatch to ask why.',
+  rider_blocked_desk: 'This rider is blocked. Search their number under Rides to see why.',
+  too_many_cancellations:
+    'You cancelled several rides in a short time. Book again in {{retryAfterMinutes}} min, or call dispatch.',
 
   saved_place_exists:
     'You already have a place with this name. Choose another name, or edit that place.',

@@ -1,6 +1,8 @@
 export default {
   sms: {
     code: '{{code}} is your Tyari code. It is valid for {{minutes}} minutes. Never share it.',
+    numberChange:
+      '{{code}} moves a Tyari account to this number. It is valid for {{minutes}} minutes. Did you not ask for that? Then give it to no one.',
     driver_en_route:
       'Tyari: your {{colour}} {{model}}, {{plate}}, is on its way. Follow it: {{link}}',
     no_driver:

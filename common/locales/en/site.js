@@ -55,7 +55,7 @@ export default {
     },
     noAccount: {
       title: 'There is nothing to delete',
-      text: '{{phone}} has no Tyari account.',
+      text: '{{phone}} has no Tyari account. If it had one that went unused for {{riderSessionDays}} days, that one is now closed, and its personal data will be removed within {{erasedWithinDays}} days.',
     },
     effects: {
       title: 'What deleting does',
@@ -63,6 +63,7 @@ export default {
         'You are signed out on every phone at once. A ride in progress has to end first.',
         'Your name, number, places, routes, notes and feedback are removed within {{erasedWithinDays}} days, from backups too. So are a driver’s photo and staff details.',
         'Receipts stay in our books with their amount, distance and time, but without your name or places.',
+        'With an open case, such as an unpaid fare, a complaint or a block, we hold your data for up to {{heldDays}} of those days. A block lasts that long too.',
         'If you sign in again, you get a new, empty account.',
       ],
     },
@@ -87,8 +88,8 @@ export default {
         items: [
           {
             name: 'Your account',
-            text: 'Your mobile number, first name, language and saved places, so that you can sign in and book.',
-            kept: 'until you delete your account.',
+            text: 'Your mobile number, first name, language and saved places, so that you can sign in and book. Also your earlier numbers, our staff’s notes about you, and a block with its reason.',
+            kept: 'until you delete your account. After {{riderSessionDays}} days unused, it opens only with your first name, and it is deleted if someone else starts to use the number.',
           },
           {
             name: 'Your rides',
@@ -128,12 +129,12 @@ export default {
           {
             name: 'Alarms',
             text: 'When a rider presses Emergency, or a driver raises an alarm or a safety concern, our operations staff see who, when and where, and note what was done. If no one takes an alarm, our managers get the name, number and position by text.',
-            kept: 'the position and the note until the rider’s or the driver’s account is deleted.',
+            kept: 'the position and the note until the rider’s or the driver’s account is deleted. The note on a rider’s alarm outlasts the driver’s account, without the driver’s name.',
           },
           {
             name: 'Signing in',
-            text: 'For each code we note the number and the IP address that asked for it, to stop abuse. For each signed-in phone we keep a session and its address for notifications.',
-            kept: 'code requests for up to {{leftoverDays}} days. A session until you sign out, or leave it unused for {{riderSessionDays}} days ({{driverSessionDays}} for a driver).',
+            text: 'For each code we note the number and the IP address that asked for it, to stop abuse. For each signed-in phone we keep a session and its address for notifications. A phone or browser on which our staff sign in gets a random key, so that strangers cannot lock them out.',
+            kept: 'code requests for up to {{leftoverDays}} days. A session until you sign out, or leave it unused for {{riderSessionDays}} days ({{driverSessionDays}} for a driver). A staff key for {{knownDeviceDays}} days after its last sign-in.',
           },
           {
             name: 'On your phone',
@@ -193,11 +194,11 @@ export default {
         items: [
           {
             name: 'Changing your data',
-            text: 'Change your name, language and saved places under Account in the app. Switch location or notifications off in your phone’s settings.',
+            text: 'Change your name, number, language and saved places under Account in the app. Switch location or notifications off in your phone’s settings.',
           },
           {
             name: 'Deleting your account',
-            text: 'Delete it under Account in the app, or with the button below. A rider’s personal data is erased within the hour, and a driver’s after {{driverRecordDays}} days at most. Backups last {{backupDays}} days, so no copy of ours is left after {{erasedWithinDays}} days. A ride’s times, distance, fare and stars stay, without your name.',
+            text: 'Delete it under Account in the app, or with the button below. A rider’s personal data is erased within the hour. We hold it for up to {{heldDays}} days if there is an unpaid fare, an unresolved charge, an open alarm, a low rating that we have not followed up or a block, or if the account went unused for {{riderSessionDays}} days. A driver’s is held as long, and what riders and staff wrote about a driver stays, with the driver’s names and numbers blanked. Backups last {{backupDays}} days, so no copy of ours is left after {{erasedWithinDays}} days. A ride’s times, distance, fare and stars stay, without your name.',
           },
         ],
       },

@@ -41,6 +41,18 @@ export default {
   too_many_attempts: 'Te veel foute pogingen. Vraag een nieuwe code aan.',
   account_deactivated: 'Dit account is gedeactiveerd. Neem contact op met de centrale.',
   ops_only: 'Dit nummer heeft geen beheeraccount.',
+  name_needed: 'Dit nummer is lang niet gebruikt. Werk de app bij om ermee in te loggen.',
+  wrong_name: 'Dat is niet de naam op het account. Pogingen over: {{attemptsLeft}}.',
+  too_many_names:
+    'Te vaak een verkeerde naam. Begin een nieuw account. Is het oude van jou? Bel daarna snel de centrale om het terug te krijgen.',
+  same_number: 'Het account heeft dit nummer al.',
+  number_not_for_riders: 'Dit nummer is van een medewerker van Tyari. Gebruik een ander nummer.',
+  rider_blocked:
+    'Met dit nummer kun je geen ritten boeken bij Tyari. Bel de centrale om te vragen waarom.',
+  rider_blocked_desk:
+    'Deze passagier is geblokkeerd. Zoek het nummer onder Ritten om te zien waarom.',
+  too_many_cancellations:
+    'Je hebt kort na elkaar meerdere ritten geannuleerd. Boek opnieuw over {{retryAfterMinutes}} min, of bel de centrale.',
 
   saved_place_exists: 'Je hebt al een plek met deze naam. Kies een andere naam of wijzig die plek.',
   too_many_saved_places: 'Je kunt maximaal {{most}} plekken opslaan. Verwijder er eerst een.',

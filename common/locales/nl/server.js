@@ -1,6 +1,8 @@
 export default {
   sms: {
     code: '{{code}} is je Tyari-code. Hij is {{minutes}} minuten geldig. Deel hem met niemand.',
+    numberChange:
+      '{{code}} verhuist een Tyari-account naar dit nummer. De code is {{minutes}} minuten geldig. Niet om gevraagd? Geef hem dan aan niemand.',
     driver_en_route:
       'Tyari: je {{model}} ({{colour}}), {{plate}}, is onderweg. Volg de auto: {{link}}',
     no_driver:

@@ -55,7 +55,7 @@ export default {
     },
     noAccount: {
       title: 'Er is niets te verwijderen',
-      text: '{{phone}} heeft geen Tyari-account.',
+      text: '{{phone}} heeft geen Tyari-account. Was er een account dat {{riderSessionDays}} dagen niet is gebruikt, dan is dat nu gesloten en worden de persoonsgegevens binnen {{erasedWithinDays}} dagen gewist.',
     },
     effects: {
       title: 'Wat verwijderen doet',
@@ -63,6 +63,7 @@ export default {
         'Je wordt meteen op elke telefoon uitgelogd. Een lopende rit moet eerst afgelopen zijn.',
         'Je naam, nummer, adressen, routes, notities en opmerkingen worden binnen {{erasedWithinDays}} dagen gewist, ook uit back-ups. Dat geldt ook voor de foto en personeelsgegevens van een chauffeur.',
         'Bonnen blijven in onze boekhouding met bedrag, afstand en tijd, maar zonder je naam of adressen.',
+        'Loopt er nog iets, zoals een onbetaalde rit, een klacht of een blokkade, dan houden we je gegevens hoogstens {{heldDays}} van die dagen vast. Zo lang geldt ook een blokkade.',
         'Log je opnieuw in, dan krijg je een nieuw, leeg account.',
       ],
     },
@@ -87,8 +88,8 @@ export default {
         items: [
           {
             name: 'Je account',
-            text: 'Je mobiele nummer, voornaam, taal en opgeslagen adressen, zodat je kunt inloggen en boeken.',
-            kept: 'tot je je account verwijdert.',
+            text: 'Je mobiele nummer, voornaam, taal en opgeslagen adressen, zodat je kunt inloggen en boeken. Ook je eerdere nummers, notities van onze medewerkers over jou, en een blokkade met de reden.',
+            kept: 'tot je je account verwijdert. Na {{riderSessionDays}} dagen zonder gebruik opent het alleen met je voornaam, en wordt het verwijderd als iemand anders het nummer gaat gebruiken.',
           },
           {
             name: 'Je ritten',
@@ -128,12 +129,12 @@ export default {
           {
             name: 'Alarmen',
             text: 'Drukt een passagier op de noodknop, of meldt een chauffeur een alarm of een onveilige situatie, dan ziet onze centrale wie, wanneer en waar, en noteert ze wat er is gedaan. Pakt niemand een alarm op, dan krijgen onze managers de naam, het nummer en de positie per sms.',
-            kept: 'de positie en de notitie tot het account van de passagier of de chauffeur is verwijderd.',
+            kept: 'de positie en de notitie tot het account van de passagier of de chauffeur is verwijderd. De notitie bij het alarm van een passagier blijft na het verwijderen van de chauffeur staan, zonder diens naam.',
           },
           {
             name: 'Inloggen',
-            text: 'Bij elke code noteren we het nummer en het IP-adres dat erom vroeg, tegen misbruik. Van elke ingelogde telefoon bewaren we een sessie en het adres voor meldingen.',
-            kept: 'codeverzoeken hoogstens {{leftoverDays}} dagen. Een sessie tot je uitlogt, of haar {{riderSessionDays}} dagen niet gebruikt ({{driverSessionDays}} voor een chauffeur).',
+            text: 'Bij elke code noteren we het nummer en het IP-adres dat erom vroeg, tegen misbruik. Van elke ingelogde telefoon bewaren we een sessie en het adres voor meldingen. Een telefoon of browser waarop een medewerker inlogt, krijgt een willekeurige sleutel, zodat vreemden die medewerker niet kunnen buitensluiten.',
+            kept: 'codeverzoeken hoogstens {{leftoverDays}} dagen. Een sessie tot je uitlogt, of haar {{riderSessionDays}} dagen niet gebruikt ({{driverSessionDays}} voor een chauffeur). De sleutel van een medewerker tot {{knownDeviceDays}} dagen na de laatste keer inloggen.',
           },
           {
             name: 'Op je telefoon',
@@ -193,11 +194,11 @@ export default {
         items: [
           {
             name: 'Je gegevens wijzigen',
-            text: 'Wijzig je naam, taal en opgeslagen adressen onder Account in de app. Locatie en meldingen zet je uit in de instellingen van je telefoon.',
+            text: 'Wijzig je naam, nummer, taal en opgeslagen adressen onder Account in de app. Locatie en meldingen zet je uit in de instellingen van je telefoon.',
           },
           {
             name: 'Je account verwijderen',
-            text: 'Verwijder het onder Account in de app, of met de knop hieronder. De persoonsgegevens van een passagier worden binnen het uur gewist, die van een chauffeur na hoogstens {{driverRecordDays}} dagen. Back-ups blijven {{backupDays}} dagen, dus na {{erasedWithinDays}} dagen hebben we geen kopie meer. Tijden, afstand, prijs en sterren van een rit blijven, zonder je naam.',
+            text: 'Verwijder het onder Account in de app, of met de knop hieronder. De persoonsgegevens van een passagier worden binnen het uur gewist. We houden ze hoogstens {{heldDays}} dagen vast bij een onbetaalde rit, een betaling die nog niet is afgehandeld, een open alarm, een lage beoordeling die we nog niet hebben opgevolgd of een blokkade, of als het account {{riderSessionDays}} dagen niet is gebruikt. Die van een chauffeur houden we even lang vast, en wat passagiers en medewerkers over een chauffeur schreven blijft staan, zonder de namen en nummers van de chauffeur. Back-ups blijven {{backupDays}} dagen, dus na {{erasedWithinDays}} dagen hebben we geen kopie meer. Tijden, afstand, prijs en sterren van een rit blijven, zonder je naam.',
           },
         ],
       },

@@ -1,0 +1,104 @@
+import { Op } from 'sequelize';
+import { blankerFor } from './blanking.js';
+
+const IS_GIVEN = { [Op.not]: null };
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** The part of erasure that deals with typed text, where a person may be named in any way. */
+export function createTextErasureService({ db }) {
+  /** Every name and number that the person has had here. Only the ops log has a driver's earlier names. */
+  async function identityOf(user, transaction) {
+    const userId = user.id;
+    const driver = await db.Driver.findByPk(userId, { transaction });
+    const earlier = await db.EarlierNumber.findAll({ where: { userId }, transaction });
+    const entries = await db.OpsLog.findAll({ where: { subjectId: userId }, transaction });
+    const logged = (field) =>
+      entries.flatMap(({ details }) => Object.values(details?.changes?.[field] ?? {}));
+
+    return {
+      names: [user.firstName, driver?.fullName, ...logged('fullName')].filter(Boolean),
+      phones: [
+        ...[user, ...earlier].map(({ phone }) => phone),
+        driver?.workPhone,
+        ...logged('phone'),
+        ...logged('workPhone'),
+      ].filter(Boolean),
+    };
+  }
+
+  /** Staff also have a part in rides that they lost, or acted on from the desk. */
+  async function ridesOf({ id, role }, transaction) {
+    const anyOf = (where) => ({ where: { [Op.or]: where }, raw: true, transaction });
+    const events =
+      role === 'rider'
+        ? []
+        : await db.RideEvent.findAll({
+            attributes: ['rideId'],
+            group: 'rideId',
+            ...anyOf({ driverId: id, actorId: id }),
+          });
+    return db.Ride.findAll({
+      attributes: ['id', 'riderId'],
+      ...anyOf({ riderId: id, driverId: id, id: events.map(({ rideId }) => rideId) }),
+    });
+  }
+
+  /**
+   * All text on a rider's own rides goes. What others wrote about a member of staff may be a
+   * complaint, so it stays, with the names and numbers blanked.
+   */
+  async function eraseWithin(transaction, user) {
+    const userId = user.id;
+    const clear = (model, column, where) =>
+      model.update({ [column]: null }, { where: { [column]: IS_GIVEN, ...where }, transaction });
+
+    const rides = await ridesOf(user, transaction);
+    const taken = idsOf(rides.filter(({ riderId }) => riderId === userId));
+    const takenOrDriven = user.role === 'ops' ? taken : idsOf(rides);
+    const alarms = idsOf(
+      await db.Alarm.findAll({
+        where: { [Op.or]: { userId, driverId: userId, rideId: takenOrDriven } },
+        transaction,
+      }),
+    );
+
+    await clear(db.Ride, 'pickupNote', { id: taken });
+    await clear(db.Ride, 'cancelNote', { id: taken });
+    await clear(db.RideEvent, 'note', { rideId: taken });
+    await clear(db.Rating, 'feedback', { rideId: taken });
+    await clear(db.Alarm, 'note', { [Op.or]: { userId, rideId: taken } });
+    await db.RideNote.destroy({ where: { rideId: taken }, transaction });
+    await db.RiderNote.destroy({ where: { riderId: userId }, transaction });
+
+    await clear(db.Ride, 'cancelNote', { driverId: userId, cancelledBy: 'driver' });
+    await clear(db.RideEvent, 'note', { rideId: takenOrDriven, actorId: userId });
+    if (user.role !== 'rider') await blankMentions(user, rides, transaction);
+
+    await clear(db.Alarm, 'position', { id: alarms });
+    await clear(db.LedgerEntry, 'reason', { rideId: takenOrDriven });
+    await clear(db.OpsLog, 'details', { subjectId: [userId, ...takenOrDriven, ...alarms] });
+  }
+
+  async function blankMentions(user, rides, transaction) {
+    const blanked = blankerFor(await identityOf(user, transaction));
+    const rideId = idsOf(rides);
+    const riderId = rides.map((ride) => ride.riderId);
+    const texts = [
+      [db.Ride, 'pickupNote', { id: rideId }],
+      [db.Ride, 'cancelNote', { id: rideId }],
+      [db.RideEvent, 'note', { rideId }],
+      [db.Rating, 'feedback', { rideId }],
+      [db.Alarm, 'note', { [Op.or]: { rideId, closedById: user.id } }],
+      [db.RideNote, 'text', { [Op.or]: { rideId, authorId: user.id } }],
+      [db.RiderNote, 'text', { [Op.or]: { riderId, authorId: user.id } }],
+    ];
+
+    for (const [model, column, where] of texts) {
+      const rows = await model.findAll({ where: { [column]: IS_GIVEN, ...where }, transaction });
+      for (const row of rows) await row.update({ [column]: blanked(row[column]) }, { transaction });
+    }
+  }
+
+  return { eraseWithin };
+}
