@@ -33,6 +33,7 @@ export const PAGES = [
     link('day', t('rides.title'), Route),
   ),
   page('/rides/:id', 'read', () => import('./pages/RidePage.jsx')),
+  page('/riders/:id', 'dispatch', () => import('./pages/RiderPage.jsx')),
   page(
     '/feedback',
     'dispatch',

@@ -18,7 +18,7 @@ export function FormModalProvider({ children }) {
 
   function open(form) {
     if (!opened) addHistoryEntry();
-    setOpened({ form, pathname });
+    setOpened({ form, pathname, step: 0 });
   }
 
   function close() {
@@ -31,7 +31,9 @@ export function FormModalProvider({ children }) {
       {children}
       {opened && (
         <FormModal
+          key={opened.step}
           {...opened.form}
+          onNext={(form) => setOpened({ form, pathname, step: opened.step + 1 })}
           onClose={close}
           onBack={() => setOpened(null)}
           onStay={addHistoryEntry}

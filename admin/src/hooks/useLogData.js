@@ -8,6 +8,7 @@ const SUBJECT_OPTIONS = optionsOf({
   feedback: t('feedback.title'),
   alarm: t('alarms.name'),
   announcement: t('announcements.name'),
+  rider: t('common.rider'),
   driver: t('drivers.title'),
   vehicle: t('vehicles.title'),
   area: t('areas.title'),

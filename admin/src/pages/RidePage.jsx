@@ -1,6 +1,5 @@
-import { ChevronLeft } from 'lucide-react';
-import { useLocation, useNavigate } from 'react-router-dom';
 import { AlarmCard } from '../components/alarms/AlarmCard.jsx';
+import { Back } from '../components/common/Back.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
@@ -20,22 +19,6 @@ import { useRideData } from '../hooks/useRideData.js';
 import { t } from '../services/i18n.js';
 import { formatDateTime, formatKm } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
-
-/** Returns to the list that led here, with its filters, or to all rides after a pasted link. */
-function Back() {
-  const navigate = useNavigate();
-  const isFirstPage = useLocation().key === 'default';
-
-  return (
-    <button
-      type="button"
-      className="link -mt-3 -ml-1 flex h-11 items-center text-sm"
-      onClick={() => navigate(isFirstPage ? '/rides' : -1)}
-    >
-      <ChevronLeft size={18} /> {t('common.back')}
-    </button>
-  );
-}
 
 export default function RidePage() {
   const query = useRideData();
@@ -83,7 +66,7 @@ export default function RidePage() {
               <div className="grid gap-4">
                 {feedback && <FeedbackCard rating={feedback} />}
                 <RouteCard key={ride.id} ride={ride} />
-                {notes && <NotesCard rideId={ride.id} notes={notes} />}
+                {notes && <NotesCard path={`/ops/rides/${ride.id}/notes`} notes={notes} />}
                 <Card title={t('timeline.title')}>
                   <Timeline events={events} />
                 </Card>

@@ -1,5 +1,5 @@
 import { parseAmount } from '@tyari/common/ledger.js';
-import { LARGEST_UPLOAD_MB, MAX_LENGTH } from '@tyari/common/limits.js';
+import { LARGEST_UPLOAD_MB, MAX_LENGTH, SIGN_IN_CODE } from '@tyari/common/limits.js';
 import { mixed, string } from 'yup';
 import { t } from '../services/i18n.js';
 import { parseDay, parseTime } from './parse.js';
@@ -40,6 +40,18 @@ export const MOBILE_NUMBER_FIELD = {
   type: 'tel',
   rule: requiredText(MAX_LENGTH.phone, t('form.mobile.missing')),
   refusals: ['invalid_phone', 'not_a_mobile', 'phone_taken', 'phone_deactivated', 'rider_on_ride'],
+};
+
+export const CODE_FIELD = {
+  name: 'code',
+  label: t('signIn.code'),
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+  autoFocus: true,
+  rule: string()
+    .transform((typed) => typed.replace(/\D/g, ''))
+    .length(SIGN_IN_CODE.digits, t('signIn.codeIncomplete', { digits: SIGN_IN_CODE.digits })),
+  refusals: ['wrong_code'],
 };
 
 /** The question that a form asks when its number already belongs to a rider. */

@@ -9,7 +9,8 @@ import { Form } from './Form.jsx';
 
 /**
  * The admin's one modal: a `Form` that closes once it is sent. With no fields it asks yes or no. The
- * browser's Back leads to `onBack`, or to `onStay` if it cannot close yet. A form that is more
+ * browser's Back leads to `onBack`, or to `onStay` if it cannot close yet. If `onSubmit` answers
+ * `{ nextForm }`, that goes to `onNext` and the modal stays. A form that is more
  * than a list of fields gives its own `body`.
  */
 export function FormModal({
@@ -19,6 +20,7 @@ export function FormModal({
   body: Body = Form,
   isWide = false,
   onSubmit,
+  onNext,
   onClose,
   onBack,
   onStay,
@@ -77,8 +79,9 @@ export function FormModal({
           onStateChange={setFormState}
           onCancel={leave}
           onSubmit={async (values, sending) => {
-            await onSubmit(values, sending);
-            onClose();
+            const outcome = await onSubmit(values, sending);
+            if (outcome?.nextForm) onNext(outcome.nextForm);
+            else onClose();
           }}
         />
       </DialogPanel>

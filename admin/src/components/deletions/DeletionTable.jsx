@@ -1,32 +1,47 @@
 import { ShieldCheck } from 'lucide-react';
+import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
 import { Button } from '../common/Button.jsx';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
-import { eraseRecordForm } from '../drivers/driverForms.js';
+import { eraseRecordForm } from './deletionForms.js';
 
-function EraseButton({ request: { userId, name, role } }) {
+function EraseButton({ request }) {
   const openForm = useFormModal();
-  if (role !== 'driver')
+  if (request.role === 'rider' && !request.isHeld)
     return <span className="whitespace-nowrap text-text-muted">{t('deletions.automatic')}</span>;
 
   return (
-    <Button small onClick={() => openForm(eraseRecordForm({ userId, fullName: name }))}>
+    <Button small onClick={() => openForm(eraseRecordForm(request))}>
       {t('drivers.erase.action')}
     </Button>
+  );
+}
+
+function heldForCell({ isHeld, heldFor }) {
+  if (!isHeld) return null;
+  return (
+    heldFor.map((reason) => t(`deletions.hold.${reason}`)).join(', ') || t('deletions.settled')
   );
 }
 
 const COLUMNS = [
   {
     header: t('deletions.person'),
-    cell: ({ name, role }) => (
+    cell: ({ userId, name, role }) => (
       <TwoLines second={role === 'driver' ? t('common.driver') : t('common.rider')}>
-        <span className="font-semibold">{name ?? t('common.noName')}</span>
+        {role === 'rider' ? (
+          <Link to={`/riders/${userId}`} className="link">
+            {name ?? t('common.noName')}
+          </Link>
+        ) : (
+          <span className="font-semibold">{name}</span>
+        )}
       </TwoLines>
     ),
   },
+  { header: t('deletions.heldFor'), cell: heldForCell },
   { header: t('deletions.asked'), cell: ({ requestedAt }) => <Moment at={requestedAt} /> },
   { header: t('deletions.due'), cell: ({ dueAt }) => <Moment at={dueAt} /> },
   {

@@ -15,12 +15,12 @@ import { useNavigate } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
 import { RowMenu } from '../common/RowMenu.jsx';
+import { eraseRecordForm } from '../deletions/deletionForms.js';
 import {
   deactivateDriverForm,
   driverPhotoForm,
   editDriverForm,
   endShiftForm,
-  eraseRecordForm,
   reactivateDriver,
   removePhotoForm,
 } from './driverForms.js';
@@ -92,7 +92,10 @@ export function DriverMenu({ driver, cars }) {
           icon: Trash2,
           needs: 'manage',
           isDanger: true,
-          onClick: opens(eraseRecordForm),
+          onClick: () =>
+            openForm(
+              eraseRecordForm({ userId: driver.userId, name: driver.fullName, role: 'driver' }),
+            ),
         },
       ]}
     />

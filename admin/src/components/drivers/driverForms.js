@@ -90,11 +90,3 @@ export const deactivateDriverForm = (driver) => ({
 
 export const reactivateDriver = (driver) =>
   saveAtOnce(http.post(`${pathOf(driver)}/reactivate`), t('drivers.reactivated'));
-
-export const eraseRecordForm = ({ userId, fullName }) => ({
-  title: t('drivers.erase.title', { name: fullName }),
-  description: t('drivers.erase.description'),
-  submitLabel: t('drivers.erase.action'),
-  isDanger: true,
-  onSubmit: () => save(http.post(`/ops/deletions/${userId}/release`), t('drivers.erase.done')),
-});

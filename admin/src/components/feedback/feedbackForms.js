@@ -26,12 +26,12 @@ export const handleFeedbackForm = (rideId) => ({
   onSubmit: ({ note }) => markFeedback(rideId, { handled: true, note }),
 });
 
-export const noteForm = (rideId) => ({
+export const noteForm = (path) => ({
   title: t('notes.add.title'),
   description: t('notes.subtitle'),
   fields: [
     { ...NOTE_BOX, name: 'text', rule: requiredText(OPS_MAX_LENGTH.note, t('notes.missing')) },
   ],
   submitLabel: t('notes.add.action'),
-  onSubmit: (values) => save(http.post(`/ops/rides/${rideId}/notes`, values), t('notes.add.done')),
+  onSubmit: (values) => save(http.post(path, values), t('notes.add.done')),
 });

@@ -5,6 +5,7 @@ import {
   BellOff,
   CarFront,
   CircleCheck,
+  CircleX,
   CreditCard,
   Hourglass,
   MapPinOff,
@@ -18,7 +19,7 @@ import {
 import { memo } from 'react';
 import { Link } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
-import { formatMoney, formatTime, orErased } from '../../utils/format.js';
+import { formatCountry, formatMoney, formatTime, orErased } from '../../utils/format.js';
 import { RIDE_STATUS } from '../../utils/rideStatuses.js';
 import { alarmTitle } from '../alarms/AlarmCard.jsx';
 import { Age } from '../common/Age.jsx';
@@ -74,6 +75,17 @@ const KINDS = {
     title: ({ amount }) =>
       t('sendCar.alert.charged_after_replacement', { amount: formatMoney(amount) }),
   },
+  codes_capped: {
+    icon: MessageSquareOff,
+    tone: 'warning',
+    title: ({ cap, country }) =>
+      t(`riders.alert.codes_capped.${cap}`, { country: country && formatCountry(country) }),
+  },
+  many_cancellations: {
+    icon: CircleX,
+    tone: 'warning',
+    title: ({ count }) => t('riders.alert.many_cancellations', { count }),
+  },
   car_problem: {
     icon: Wrench,
     tone: 'danger',
@@ -115,10 +127,12 @@ const KINDS = {
 /** An urgent alert makes a sound when it appears. */
 export const isUrgent = ({ kind }) => KINDS[kind].tone === 'danger';
 
-export const keyOf = ({ kind, id, rideId, driverId }) => `${kind} ${id ?? rideId ?? driverId}`;
+export const keyOf = ({ kind, id, rideId, driverId, riderId, country, cap }) =>
+  `${kind} ${id ?? rideId ?? driverId ?? riderId ?? country ?? cap}`;
 
 /** The page on which the trouble can be put right. */
-function pageFor({ kind, rideId, driverId, driverName, stars, plate }) {
+function pageFor({ kind, riderId, rideId, driverId, driverName, stars, plate }) {
+  if (kind === 'many_cancellations') return `/riders/${riderId}`;
   if (kind === 'car_problem') return `/vehicles?${new URLSearchParams({ q: plate })}`;
   if (kind === 'low_rating') return `/feedback?stars=${stars}&handled=false`;
   if (kind === 'driver_missing') return `/drivers?${new URLSearchParams({ q: driverName })}`;

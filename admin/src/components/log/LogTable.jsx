@@ -8,6 +8,13 @@ import { fieldName, valueText } from './wording.js';
 
 function subjectOf({ subjectType, subjectId, label }) {
   if (['settings', 'alarm', 'announcement'].includes(subjectType)) return null;
+  if (subjectType === 'rider') {
+    return (
+      <Link to={`/riders/${subjectId}`} className="link">
+        {t('riders.open')}
+      </Link>
+    );
+  }
   if (!['ride', 'feedback'].includes(subjectType)) return orErased(label);
   return (
     <Link to={`/rides/${subjectId}`} className="link">
@@ -32,7 +39,10 @@ const changesCell = ({ changes }) =>
 
 const COLUMNS = [
   { header: t('log.when'), cell: ({ createdAt }) => <Moment at={createdAt} /> },
-  { header: t('log.who'), cell: ({ actorName }) => actorName ?? t('log.commandLine') },
+  {
+    header: t('log.who'),
+    cell: ({ actorId, actorName }) => (actorId ? orErased(actorName) : t('log.commandLine')),
+  },
   {
     header: t('log.what'),
     isLong: true,

@@ -7,12 +7,18 @@ import { Card } from '../common/Card.jsx';
 import { TwoLines } from '../common/cells.jsx';
 import { noteForm } from '../feedback/feedbackForms.js';
 
-const bylineOf = ({ authorName, createdAt, aboutFeedback }) =>
-  [authorName, formatDateTime(createdAt), aboutFeedback && t('notes.aboutFeedback')]
+const bylineOf = ({ authorName, createdAt, aboutFeedback, action = 'noted' }) =>
+  [
+    action !== 'noted' && t(`log.action.rider.${action}`),
+    authorName,
+    formatDateTime(createdAt),
+    aboutFeedback && t('notes.aboutFeedback'),
+  ]
     .filter(Boolean)
     .join(' · ');
 
-export function NotesCard({ rideId, notes }) {
+/** The notes on a ride or a rider. A new one is posted to `path`. */
+export function NotesCard({ path, notes }) {
   const openForm = useFormModal();
 
   return (
@@ -21,7 +27,7 @@ export function NotesCard({ rideId, notes }) {
       title={t('notes.title')}
       subtitle={t('notes.subtitle')}
       action={
-        <Button small icon={Plus} onClick={() => openForm(noteForm(rideId))}>
+        <Button small icon={Plus} onClick={() => openForm(noteForm(path))}>
           {t('notes.add.action')}
         </Button>
       }

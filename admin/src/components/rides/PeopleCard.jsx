@@ -1,8 +1,10 @@
+import { Link } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
 import { formatColour, formatTime, orErased } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
 import { PhoneLink } from '../common/cells.jsx';
+import { Permitted } from '../common/Permitted.jsx';
 import { Plate } from '../common/Plate.jsx';
 import { KeptApart } from './KeptApart.jsx';
 
@@ -42,7 +44,18 @@ export function PeopleCard({ ride, driverPhone, replacedCars, keptApart }) {
         part={t('common.rider')}
         name={isRiderErased ? t('common.erased') : (rider.firstName ?? t('common.noName'))}
         phone={rider.phone}
-      />
+      >
+        {!isRiderErased && (
+          <Permitted to="dispatch">
+            <Link
+              to={`/riders/${ride.riderId}`}
+              className="link flex items-center pointer-coarse:min-h-11"
+            >
+              {t('riders.open')}
+            </Link>
+          </Permitted>
+        )}
+      </Person>
       {cars.map(({ vehicle: { plate, model, colour }, ...car }) => (
         <Person
           key={car.driverId}

@@ -1,7 +1,7 @@
 import { localDay } from '@tyari/common/cityTime.js';
 import classNames from 'classnames';
 import { t } from '../../services/i18n.js';
-import { formatCancelReason, formatDate, formatTime } from '../../utils/format.js';
+import { formatCancelReason, formatDate, formatTime, orErased } from '../../utils/format.js';
 import { TONES } from '../common/tones.js';
 
 /** Every other step is in the primary colour. */
@@ -25,7 +25,7 @@ const STEP_TONES = {
 
 function detailsOf({ step, actorRole, actorName, driverName, reason }) {
   if (['assign', 'release', 'give_up', 'replace_car'].includes(step)) {
-    const byOps = actorRole === 'ops' && t('timeline.by.ops', { name: actorName });
+    const byOps = actorRole === 'ops' && t('timeline.by.ops', { name: orErased(actorName) });
     return [driverName, byOps || t(`timeline.lostBecause.${reason}`, { defaultValue: '' })];
   }
   if (step === 'message')

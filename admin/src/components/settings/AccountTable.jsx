@@ -1,4 +1,4 @@
-import { KeyRound, UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
+import { KeyRound, Trash2, UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { useUser } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
@@ -7,6 +7,7 @@ import { PhoneLink } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
 import { Table } from '../common/Table.jsx';
+import { eraseRecordForm } from '../deletions/deletionForms.js';
 import { accessForm, deactivateAccountForm, reactivateAccount } from './settingsForms.js';
 
 function AccountName({ account: { id, firstName } }) {
@@ -40,7 +41,16 @@ function AccountMenu({ account }) {
         isDanger: true,
         onClick: () => openForm(deactivateAccountForm(account)),
       };
-  return <RowMenu name={account.firstName} items={[changeAccess, !isOwn && switchOnOrOff]} />;
+  const erase = account.deactivatedAt && {
+    label: t('drivers.erase.action'),
+    icon: Trash2,
+    isDanger: true,
+    onClick: () =>
+      openForm(eraseRecordForm({ userId: account.id, name: account.firstName, role: 'ops' })),
+  };
+  return (
+    <RowMenu name={account.firstName} items={[changeAccess, !isOwn && switchOnOrOff, erase]} />
+  );
 }
 
 const COLUMNS = [

@@ -1,25 +1,13 @@
-import { SECOND, SIGN_IN_CODE } from '@tyari/common/limits.js';
+import { SECOND } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
-import { string } from 'yup';
 import { useNow } from '../../hooks/useNow.js';
 import { toastFailure } from '../../services/changes.js';
 import { t } from '../../services/i18n.js';
 import { signIn } from '../../services/session.js';
+import { CODE_FIELD } from '../../utils/rules.js';
 import { Button } from '../common/Button.jsx';
 import { Form } from '../common/Form.jsx';
 import { Notice } from '../common/Notice.jsx';
-
-const CODE_FIELD = {
-  name: 'code',
-  label: t('signIn.code'),
-  inputMode: 'numeric',
-  autoComplete: 'one-time-code',
-  autoFocus: true,
-  rule: string()
-    .transform((typed) => typed.replace(/\D/g, ''))
-    .length(SIGN_IN_CODE.digits, t('signIn.codeIncomplete', { digits: SIGN_IN_CODE.digits })),
-  refusals: ['wrong_code'],
-};
 
 /** `request` is `{ phone, resendAt }`, with the refusal's code as `notSent` if no SMS went out. */
 export function CodeStep({ request, onResend, onBack }) {

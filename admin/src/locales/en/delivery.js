@@ -7,6 +7,9 @@ export default {
     title: 'Texts are not getting through',
     advice: 'No one can sign in. Phone callers about their car, and have the SMS gateway checked.',
   },
+  codes_capped: {
+    advice: 'New riders get no code, and others may not. Book for those who phone.',
+  },
   sms_capped: {
     title: 'The daily limit on ride texts is reached',
     advice: 'Phone callers about their car. Sign-in codes still go out.',

@@ -88,8 +88,6 @@ export default {
   erase: {
     action: 'Erase record',
     title: 'Erase the record of {{name}}?',
-    description:
-      'Their name, numbers and photo are erased now, also from past rides and the change log. This cannot be undone, so finish payroll and the day close first.',
     done: 'Record erased.',
   },
 };

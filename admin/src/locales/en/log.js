@@ -60,6 +60,14 @@ export default {
       handled: 'Marked feedback handled',
       reopened: 'Reopened feedback',
     },
+    rider: {
+      noted: 'Wrote a note on a rider',
+      blocked: 'Blocked a rider',
+      unblocked: 'Unblocked a rider',
+      number_changed: "Changed a rider's number",
+      closed: "Closed a rider's account",
+      released: "Erased a rider's record",
+    },
     driver: {
       created: 'Added a driver',
       updated: 'Edited a driver',
@@ -91,6 +99,7 @@ export default {
       updated: 'Changed the access of an ops account',
       created: 'Added an ops account',
       deactivated: 'Deactivated an ops account',
+      released: 'Erased an ops account',
       reactivated: 'Reactivated an ops account',
     },
   },

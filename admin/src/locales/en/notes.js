@@ -6,7 +6,7 @@ export default {
   aboutFeedback: 'on the feedback',
   add: {
     action: 'Add note',
-    title: 'Add a note to this ride',
+    title: 'Add a note',
     done: 'Note added.',
   },
 };

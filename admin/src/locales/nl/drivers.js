@@ -90,8 +90,6 @@ export default {
   erase: {
     action: 'Gegevens wissen',
     title: 'De gegevens van {{name}} wissen?',
-    description:
-      'Naam, nummers en foto worden nu gewist, ook uit eerdere ritten en het logboek. Dit kan niet ongedaan worden gemaakt, dus rond eerst de lonen en de dagafsluiting af.',
     done: 'Gegevens gewist.',
   },
 };

@@ -60,6 +60,14 @@ export default {
       handled: 'Feedback afgehandeld',
       reopened: 'Feedback heropend',
     },
+    rider: {
+      noted: 'Notitie bij een passagier geschreven',
+      blocked: 'Passagier geblokkeerd',
+      unblocked: 'Passagier gedeblokkeerd',
+      number_changed: 'Nummer van passagier gewijzigd',
+      closed: 'Account van passagier gesloten',
+      released: 'Gegevens van passagier gewist',
+    },
     driver: {
       created: 'Chauffeur toegevoegd',
       updated: 'Chauffeur bewerkt',
@@ -91,6 +99,7 @@ export default {
       updated: 'Toegang van beheeraccount gewijzigd',
       created: 'Beheeraccount toegevoegd',
       deactivated: 'Beheeraccount gedeactiveerd',
+      released: 'Beheeraccount gewist',
       reactivated: 'Beheeraccount opnieuw geactiveerd',
     },
   },

@@ -6,7 +6,7 @@ export default {
   aboutFeedback: 'over de feedback',
   add: {
     action: 'Notitie toevoegen',
-    title: 'Notitie bij deze rit',
+    title: 'Nieuwe notitie',
     done: 'Notitie toegevoegd.',
   },
 };
