@@ -3,6 +3,19 @@ export default {
   firstName: 'First name',
   firstNameMissing: 'Enter your first name.',
   editName: 'Edit name',
+  number: {
+    title: 'Change number',
+    message: 'Your places and rides move with you. Any other phone is signed out.',
+    label: 'New phone number',
+    hint: 'We will text it a code. Outside Suriname, start with + and the country code.',
+    another: 'Use another number',
+    replace: {
+      title: 'That number has an account',
+      message:
+        'If you go on, that other account is deleted, with its places and rides. The account that you are using now stays.',
+      confirm: 'Delete the other account',
+    },
+  },
   language: {
     title: 'Language',
     message: 'Also for text messages, notifications and receipts.',

@@ -30,6 +30,18 @@ export default {
     resent: 'We sent you a new code.',
     changeNumber: 'Change number',
   },
+  nameCheck: {
+    title: 'Been here before?',
+    message:
+      'This number has not been used with Tyari for a long time. If the account is yours, enter the first name that you gave it.',
+    isNew: "I'm new here",
+    startOver: 'Ask for a new code',
+    afresh: {
+      title: 'Start a new account?',
+      message: 'The old account on this number is deleted, with its places and rides.',
+      confirm: 'Start a new account',
+    },
+  },
   profile: {
     title: 'What is your name?',
     message: 'Your driver sees only your first name, to greet you at the pickup.',

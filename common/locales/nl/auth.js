@@ -30,6 +30,18 @@ export default {
     resent: 'We hebben een nieuwe code gestuurd.',
     changeNumber: 'Nummer wijzigen',
   },
+  nameCheck: {
+    title: 'Al eens met ons gereden?',
+    message:
+      'Dit nummer is lang niet gebruikt bij Tyari. Is het account van jou? Vul dan de voornaam in die je toen opgaf.',
+    isNew: 'Ik ben hier nieuw',
+    startOver: 'Nieuwe code aanvragen',
+    afresh: {
+      title: 'Een nieuw account beginnen?',
+      message: 'Het oude account op dit nummer wordt verwijderd, met de adressen en ritten.',
+      confirm: 'Nieuw account beginnen',
+    },
+  },
   profile: {
     title: 'Hoe heet je?',
     message: 'Je chauffeur ziet alleen je voornaam, om je bij het ophalen te begroeten.',

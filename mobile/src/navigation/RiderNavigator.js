@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../screens/rider/account/AccountScreen.js';
+import { ChangeNumberScreen } from '../screens/rider/changeNumber/ChangeNumberScreen.js';
 import { HistoryScreen } from '../screens/rider/history/HistoryScreen.js';
 import { HomeScreen } from '../screens/rider/home/HomeScreen.js';
 import { MapPickScreen } from '../screens/rider/mapPick/MapPickScreen.js';
@@ -39,6 +40,7 @@ export function RiderNavigator() {
         <Stack.Screen name="PastRide" component={PastRideScreen} />
         <Stack.Screen name="Rate" component={RateScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="ChangeNumber" component={ChangeNumberScreen} />
         <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
         <Stack.Screen name="SavePlace" component={SavePlaceScreen} />
       </Stack.Group>

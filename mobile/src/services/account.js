@@ -3,6 +3,8 @@ import { pushRegistrationTried, settingsChanged } from '../store/deviceSlice.js'
 import { keepTrying } from './keepTrying.js';
 
 const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
+// Proves that a driver has signed in on this phone before, so it outlasts a sign-out.
+const DEVICE_KEY = 'deviceKey';
 // A request that has not reached the server by now never will.
 const REQUEST_LOST_AFTER_MS = 2 * MINUTE;
 
@@ -73,21 +75,41 @@ export function createAccount({
 
   const finishSignOut = () => sendSignOut().catch(tryAgainLater);
 
-  return {
-    /** `sms` is `sent`, or `tooSoon` when none was, because the last is not a minute old. */
-    requestCode: (phone) =>
-      api.post('/auth/code', { phone, language: i18n.language }).then(
-        (reply) => ({ ...reply, sms: 'sent' }),
-        (error) => {
-          if (error.code !== 'resend_too_soon') throw error;
-          const resendAt = clock.now() + error.details.retryAfterSeconds * SECOND;
-          return { phone, resendAt, sms: 'tooSoon' };
-        },
-      ),
+  /** `sms` is `sent`, or `tooSoon` when none was, because the last is not a minute old. */
+  const askForCode = (path, body) =>
+    api.post(path, body).then(
+      (reply) => ({ ...reply, sms: 'sent' }),
+      (error) => {
+        if (error.code !== 'resend_too_soon') throw error;
+        const resendAt = clock.now() + error.details.retryAfterSeconds * SECOND;
+        return { phone: body.phone, resendAt, sms: 'tooSoon' };
+      },
+    );
 
-    async signIn(phone, code) {
-      await session.begin(await api.post('/auth/verify', { phone, code, language: i18n.language }));
+  const describeDevice = async () => ({
+    language: i18n.language,
+    deviceKey: await secureStorage.get(DEVICE_KEY).catch((error) => {
+      crashReporter.report(error);
+      return null;
+    }),
+  });
+
+  return {
+    requestCode: async (phone) => askForCode('/auth/code', { phone, ...(await describeDevice()) }),
+
+    /** `answer` is `{ firstName }` or `{ isNew }`, after the refusal `name_needed`. */
+    async signIn(phone, code, answer) {
+      const attempt = { phone, code, ...answer, ...(await describeDevice()) };
+      const { deviceKey, ...credentials } = await api.post('/auth/verify', attempt);
+      if (deviceKey) await secureStorage.set(DEVICE_KEY, deviceKey).catch(crashReporter.report);
+      await session.begin(credentials);
       finishSignOut();
+    },
+
+    requestNumberCode: (phone) => askForCode('/me/phone/code', { phone }),
+
+    async changeNumber(proof) {
+      await session.updateUser((await api.put('/me/phone', proof)).user);
     },
 
     rename: (firstName) => update({ firstName }),

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { AccessibilityInfo } from 'react-native';
 import { readCode } from '../../src/screens/auth/code/hooks/useCodeForm.js';
 import { findCountries, toE164 } from '../../src/services/phoneNumbers.js';
 import { createRig, pass, tap } from './riderRig.js';
+import { riderNamed } from './scriptedBackend.js';
 
 test.each([
   ['741-2345', 'SR', '+5977412345'],
@@ -72,4 +73,27 @@ test('after a failed SMS, a code that arrives late can still be entered', async 
   await tap('I have a code');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   expect(screen.queryByText(/We sent it/)).toBeNull();
+});
+
+test("a phone's key outlasts a sign-out, and goes with the next request and its code", async () => {
+  const rig = await createRig();
+  const [asked, verified] = [
+    jest.fn(() => ({})),
+    jest.fn(() => ({ token: 'Mo', user: riderNamed('Mo'), deviceKey: 'key' })),
+  ];
+  Object.assign(rig.backend.answers, {
+    'POST /auth/code': asked,
+    'POST /auth/verify': verified,
+    'POST /auth/sign-out': () => ({}),
+  });
+  await rig.launch();
+  const { requestCode, signIn, signOut } = rig.app.account;
+
+  for (const step of [signOut, signIn, signOut, requestCode, signIn]) {
+    await act(async () => {
+      step('+5977412345', '482913');
+    });
+    await pass();
+  }
+  for (const call of [asked, verified]) expect(call.mock.lastCall[0].body.deviceKey).toBe('key');
 });

@@ -1,22 +1,25 @@
-import { ERASED_WITHIN_DAYS, MAX_LENGTH } from '@tyari/common/limits.js';
+import { ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PrivacyButton } from '../../../components/account/PrivacyLink.js';
-import { Button } from '../../../components/Button.js';
-import { Field } from '../../../components/Field.js';
 import { Stack } from '../../../components/Layout.js';
 import { Notice } from '../../../components/Notice.js';
+import { useServices } from '../../../hooks/useServices.js';
 import { selectSession } from '../../../store/sessionSlice.js';
 import { AuthCard } from '../components/AuthCard.js';
 import { CountryButton } from './components/CountryButton.js';
 import { OtherLanguageButton } from './components/OtherLanguageButton.js';
+import { PhoneForm } from './components/PhoneForm.js';
 import { usePhoneForm } from './hooks/usePhoneForm.js';
 
 export function PhoneScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { account } = useServices();
   const { endedBy } = useSelector(selectSession);
   const { country } = route.params;
-  const form = usePhoneForm(country, (sent) => navigation.navigate('Code', sent));
+  const form = usePhoneForm(country, account.requestCode, (sent) =>
+    navigation.navigate('Code', sent),
+  );
 
   return (
     <AuthCard
@@ -33,31 +36,17 @@ export function PhoneScreen({ navigation, route }) {
       {endedBy === 'deletion' && (
         <Notice tone="success" message={t('auth.phone.deleted', { days: ERASED_WITHIN_DAYS })} />
       )}
-      <Field
+      <PhoneForm
+        form={form}
         label={t('auth.phone.label')}
         hint={t('auth.phone.hint')}
-        error={form.error}
         left={
           <CountryButton
             country={country}
             onPress={() => navigation.navigate('Country', { country })}
           />
         }
-        inputMode="tel"
-        autoComplete="tel"
-        maxLength={MAX_LENGTH.phone}
-        value={form.typed}
-        onChangeText={form.type}
-        onSubmitEditing={form.submit}
       />
-      <Button label={t('auth.phone.send')} loading={form.sending} onPress={form.submit} />
-      {form.enterCodeAnyway && (
-        <Button
-          label={t('auth.phone.haveCode')}
-          variant="secondary"
-          onPress={form.enterCodeAnyway}
-        />
-      )}
     </AuthCard>
   );
 }

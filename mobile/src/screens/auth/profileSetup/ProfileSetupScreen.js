@@ -1,23 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstNameField } from '../../../components/account/FirstNameField.js';
 import { Button } from '../../../components/Button.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { AuthCard } from '../components/AuthCard.js';
+import { NameForm } from '../components/NameForm.js';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const { account } = useServices();
-  const [typed, setTyped] = useState('');
-  const [tried, setTried] = useState(false);
   const save = useMutation({ mutationFn: account.rename });
-  const name = typed.trim();
-
-  function submit() {
-    setTried(true);
-    if (name) save.mutate(name);
-  }
 
   return (
     <AuthCard
@@ -32,13 +23,7 @@ export function ProfileSetupScreen() {
         />
       }
     >
-      <FirstNameField
-        value={typed}
-        error={tried && !name ? t('account.firstNameMissing') : save.error}
-        onChangeText={setTyped}
-        onSubmitEditing={submit}
-      />
-      <Button label={t('auth.profile.continue')} loading={save.isPending} onPress={submit} />
+      <NameForm save={save} />
     </AuthCard>
   );
 }

@@ -20,6 +20,13 @@ export function AccountScreen({ navigation }) {
         <EditNameRow />
         <Divider />
         <ListRow
+          icon="smartphone"
+          title={t('account.number.title')}
+          chevron
+          onPress={() => navigation.navigate('ChangeNumber')}
+        />
+        <Divider />
+        <ListRow
           icon="star"
           title={t('rider.saved.title')}
           chevron

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { SIGN_IN_CODE } from '@tyari/common/limits.js';
 import { useState } from 'react';
-import { useServices } from '../../../../hooks/useServices.js';
 
 const { digits } = SIGN_IN_CODE;
 const WHOLE_CODE = new RegExp(`\\d{${digits}}(?!\\d)`);
@@ -11,16 +10,15 @@ const CODE_IS_SPENT = ['wrong_code', 'code_expired', 'too_many_attempts'];
 export const readCode = (text) =>
   text.match(WHOLE_CODE)?.[0] ?? text.replace(/\D/g, '').slice(0, digits);
 
-export function useCodeForm(phone, onResent) {
-  const { account } = useServices();
+export function useCodeForm({ submitCode, requestCode, onResent }) {
   const [code, setCode] = useState('');
 
   const verify = useMutation({
-    mutationFn: (whole) => account.signIn(phone, whole),
+    mutationFn: (whole) => submitCode(whole),
     onError: (error) => CODE_IS_SPENT.includes(error.code) && setCode(''),
   });
   const resend = useMutation({
-    mutationFn: () => account.requestCode(phone),
+    mutationFn: requestCode,
     onMutate() {
       verify.reset();
       setCode('');
