@@ -26,6 +26,7 @@ export default {
   },
   action: {
     ride: {
+      book: 'Booked a ride for a caller',
       assign: 'Chose a car for a ride',
       replace_car: 'Took a car off a ride',
       book_again: 'Booked a ride again',

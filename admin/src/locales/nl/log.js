@@ -26,6 +26,7 @@ export default {
   },
   action: {
     ride: {
+      book: 'Rit geboekt voor een beller',
       assign: 'Auto voor een rit gekozen',
       replace_car: 'Auto van een rit gehaald',
       book_again: 'Rit opnieuw geboekt',
