@@ -43,7 +43,7 @@ export async function connect(databaseUrl) {
   return client;
 }
 
-export async function runOn(databaseUrl, sql) {
+async function runOn(databaseUrl, sql) {
   const client = await connect(databaseUrl);
   await client
     .query(sql)
