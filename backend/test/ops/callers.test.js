@@ -190,8 +190,7 @@ test('a landline books a car for each guest, and never two for one', async () =>
 });
 
 describe('erasure', () => {
-  const erase = ({ riderId }) =>
-    world.services.accounts.requestDeletion({ id: riderId, role: 'rider' });
+  const erase = ({ riderId }) => ok(ops.post(`/ops/riders/${riderId}/erase`));
   const traces = async (pattern) => [
     ...new Set(JSON.stringify(await dumpTables(world)).match(pattern)),
   ];
