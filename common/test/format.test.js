@@ -1,6 +1,10 @@
 import { localDay } from '../cityTime.js';
 import { formatDateTime, formatKm, formatMoney, wholeMinutes } from '../format.js';
 
+test('money below zero has its sign in front', () => {
+  expect(formatMoney('-1234.50', 'en')).toBe('−$1,234.50');
+});
+
 test('in Dutch a fare says US$, since a bare $ means Surinamese dollars', () => {
   expect(formatMoney('1234.50', 'en')).toBe('$1,234.50');
   expect(formatMoney('1234.50', 'nl')).toBe('US$\u00a01.234,50');

@@ -62,7 +62,10 @@ test('a ride that moves on under an open dialog is never misreported', async ({ 
 
   await tap(page, 'Record payment');
   await ok(driver.post(`/rides/${ride.id}/payment`, { amount: ride.fare, approvalRef: '0041' }));
-  await submitAndClose(page, 'Record payment', { 'Approval reference': '0042' });
+  await submitAndClose(page, 'Record payment', {
+    'Approval reference': '0042',
+    'Time on the slip': '12:00',
+  });
   await expectText(page, 'already recorded, with reference 0041');
   await expectText(page, 'By Marlies (ops) · 0042');
 });
