@@ -26,6 +26,8 @@ const pick = (list, index) => list[index % list.length];
 /** Plays out the last few days through the real services, by moving their clock. */
 export async function driveSampleRides({ services, clock, until, ops, drivers, riders }) {
   const {
+    alarmResponses,
+    alarms,
     bookings,
     callers,
     carReplacements,
@@ -34,6 +36,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     feedback,
     payments,
     quotes,
+    rideMessages,
     rideSteps,
     roads,
     shifts,
@@ -118,11 +121,20 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     if (isEvery(13)) return rideSteps.cancel(by(rider));
     const approachMs = quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number);
     await driveUntil('arrived', [start, pickup], approachMs);
+    if (isEvery(19) || isEvery(5)) {
+      await rideMessages.send(by(driver), { code: 'cannot_find_you' });
+    }
     if (isEvery(19)) {
       wait(NO_SHOW_AFTER_MS);
       return rideSteps.cancel(by(driver), { reason: NO_SHOW_REASON });
     }
+    if (isEvery(5)) await rideMessages.send(by(rider), { code: 'coming_out' });
     await after(MINUTE, 'in_progress', pickup);
+    if (isEvery(30)) {
+      const id = await alarms.raise(rider, pickup);
+      await alarmResponses.take(ops, { id });
+      await alarmResponses.close(ops, { id, note: 'Called the rider, who pressed it by mistake.' });
+    }
     if (isEvery(23)) await changeCars();
     const tripMs = quote.tripSeconds * SECOND + detour.length * 20 * MINUTE;
     await driveUntil('awaiting_payment', [pickup, ...detour, dropoff], tripMs);
