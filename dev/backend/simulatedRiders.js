@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@tyari/common/limits.js';
 import { randomPoisson } from 'd3-random';
 import { createApiClient, ok } from '../apiClient.js';
@@ -7,6 +8,10 @@ import { peopleAdder } from './people.js';
 
 /** This much demand comes in at the start, so that there is something to see, and never more at once. */
 const LONGEST_BACKLOG_MS = 10 * MINUTE;
+
+/** A rider with no push token is texted instead, and a dev server prints every text. */
+export const allowPushes = (rider) =>
+  ok(rider.put('/me/device-token', { token: randomUUID(), platform: 'android' }));
 
 export async function bookTrip(rider, trip) {
   const [pickup, dropoff] = [trip.pickup, trip.dropoff].map(({ lat, lng, label }) => ({
@@ -31,7 +36,9 @@ export async function createSimulatedRiders({ backend, clock, serverUrl, mapPlac
     const user =
       (await db.User.findOne({ where: { phone: account.phone } })) ??
       (await peopleAdder(db, clock.now()).addUser('rider', account));
-    return createApiClient(serverUrl, await services.sessions.open(user));
+    const rider = createApiClient(serverUrl, await services.sessions.open(user));
+    await allowPushes(rider);
+    return rider;
   }
 
   return async () => {

@@ -6,7 +6,7 @@ import { createApiClient, ok } from '../apiClient.js';
 import { connect } from '../backend/database.js';
 import { startDevBackend } from '../backend/devBackend.js';
 import { createSimulatedDriver, PACES } from '../backend/simulatedDriver.js';
-import { bookTrip } from '../backend/simulatedRiders.js';
+import { allowPushes, bookTrip } from '../backend/simulatedRiders.js';
 import { createStandingClock } from '../backend/standingClock.js';
 import { TICK_MS } from './virtualDay.js';
 
@@ -74,6 +74,7 @@ export async function playDayOnServer({ map, script: { bookings, starts }, fleet
       await Promise.all(due.map((car) => car.move()));
       while (bookings[booked.length]?.createdAt <= now) {
         const rider = riders[booked.length].api;
+        await allowPushes(rider);
         booked.push({ rider, id: (await bookTrip(rider, bookings[booked.length])).id });
         onBooking();
       }
