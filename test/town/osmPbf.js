@@ -5,6 +5,7 @@ import { PbfWriter } from 'pbf';
 
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const ELEMENTS_PER_BLOCK = 8000;
+const BLOB_FIELDS = { none: 1, zlib: 3, lz4: 6 };
 
 function message(write) {
   const pbf = new PbfWriter();
@@ -14,10 +15,10 @@ function message(write) {
 
 const deltas = (numbers) => numbers.map((number, at) => number - (numbers[at - 1] ?? 0));
 
-function fileBlock(type, content) {
+function fileBlock([type, content], blobField) {
   const blob = message((pbf) => {
     pbf.writeVarintField(2, content.length);
-    pbf.writeBytesField(3, deflateSync(content));
+    pbf.writeBytesField(blobField, blobField === BLOB_FIELDS.zlib ? deflateSync(content) : content);
   });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
@@ -70,7 +71,7 @@ function dataBlock(elements, groupField, write) {
     pbf.writeBytesField(1, table);
     pbf.writeBytesField(2, group);
   });
-  return fileBlock('OSMData', block);
+  return ['OSMData', block];
 }
 
 function* dataBlocks(elements, groupField, write) {
@@ -79,14 +80,13 @@ function* dataBlocks(elements, groupField, write) {
   }
 }
 
-/** The bytes of an `.osm.pbf` file. */
-export const osmPbf = ({ nodes, ways = [], relations = [] }) =>
-  Buffer.concat([
-    fileBlock(
-      'OSMHeader',
-      message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6')),
-    ),
-    ...dataBlocks(nodes, 1, writeNode),
-    ...dataBlocks(ways, 3, writeWay),
-    ...dataBlocks(relations, 4, writeRelation),
-  ]);
+/** The bytes of an `.osm.pbf` file. With `lz4`, its blocks only claim to be compressed that way. */
+export const osmPbf = ({ nodes, ways = [], relations = [], compression = 'zlib' }) =>
+  Buffer.concat(
+    [
+      ['OSMHeader', message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6'))],
+      ...dataBlocks(nodes, 1, writeNode),
+      ...dataBlocks(ways, 3, writeWay),
+      ...dataBlocks(relations, 4, writeRelation),
+    ].map((block) => fileBlock(block, BLOB_FIELDS[compression])),
+  );

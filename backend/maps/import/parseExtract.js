@@ -32,12 +32,16 @@ function readHeaderField(field, header, pbf) {
   if (field === 3) header.size = pbf.readVarint();
 }
 
+const OTHER_COMPRESSIONS = { 4: 'LZMA', 5: 'bzip2', 6: 'LZ4', 7: 'Zstandard' };
+
 function readBlobField(field, blob, pbf) {
-  if (field === 3) blob.deflated = pbf.readBytes();
+  if (field === 1) blob.content = pbf.readBytes();
+  if (field === 3) blob.content = inflateSync(pbf.readBytes());
+  blob.otherCompression ??= OTHER_COMPRESSIONS[field];
 }
 
 /** Splits the file into blocks. The parser's own stream would, but it crashes on a damaged file. */
-function* dataBlocksOf(bytes) {
+function* dataBlocksOf(bytes, source) {
   let offset = 0;
   function take(size) {
     offset += size;
@@ -48,7 +52,13 @@ function* dataBlocksOf(bytes) {
 
   while (offset < bytes.length) {
     const { type, size } = readMessage(take(4).readUInt32BE(), readHeaderField);
-    const content = inflateSync(readMessage(size, readBlobField).deflated);
+    const { content, otherCompression } = readMessage(size, readBlobField);
+    if (otherCompression && type === 'OSMHeader') {
+      throw new SetupError(
+        `${source} is compressed with ${otherCompression}. Save it again with \`osmium cat\`.`,
+      );
+    }
+    if (!content) throw new TypeError('A block is empty');
     if (type === 'OSMData') yield content;
     else if (type !== 'OSMHeader') throw new TypeError('A block is of no known type');
   }
@@ -58,7 +68,7 @@ function readElements(bytes, source) {
   const store = createNodeStore();
   const lists = { node: [], way: [], relation: [] };
   try {
-    for (const block of dataBlocksOf(bytes)) {
+    for (const block of dataBlocksOf(bytes, source)) {
       for (const element of parse(block, { withTags: true })) {
         if (element.type === 'node') store.add(element);
         if (element.tags || element.type === 'way')
@@ -66,6 +76,7 @@ function readElements(bytes, source) {
       }
     }
   } catch (cause) {
+    if (cause instanceof SetupError) throw cause;
     throw new SetupError(`${source} is cut off or damaged. Download it again.`, { cause });
   }
   return { store, lists };
