@@ -73,6 +73,7 @@ export function createBackend({
     pushes,
     roads,
     shifts,
+    timeClock: services.timeClock,
     trackAlerts,
     tracks,
     waitingPlaces,

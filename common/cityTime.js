@@ -16,6 +16,20 @@ export const momentAt = (day, time = '00:00') =>
 
 export const localDay = (moment) => wallClockAt(moment).toISOString().split('T')[0];
 
+/** A "month" is one such as `2027-01`. */
+export const localMonth = (moment) => localDay(moment).slice(0, 7);
+
+export function plusMonths(month, count) {
+  const first = new Date(month);
+  first.setUTCMonth(first.getUTCMonth() + count);
+  return first.toISOString().slice(0, 7);
+}
+
+export const daysOfMonth = (month) => ({
+  from: `${month}-01`,
+  to: plusDays(`${plusMonths(month, 1)}-01`, -1),
+});
+
 export const plusDays = (day, count) => localDay(momentAt(day).getTime() + count * DAY);
 
 /** From 1, Monday, to 7. */

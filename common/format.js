@@ -25,6 +25,12 @@ export const formatKm = (distanceKm, language) =>
 /** A wait in whole minutes. It never reads 0 while the car is still under way. */
 export const wholeMinutes = (seconds) => Math.max(1, Math.round(seconds / 60));
 
+/** Hours and minutes, as `7:05`. */
+export function formatDuration(seconds) {
+  const minutes = Math.round(seconds / 60);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
 const inParamaribo = (pattern) => (moment, language) =>
   format(wallClockAt(moment), pattern, { locale: DATE_LOCALES[language] ?? enGB });
 

@@ -79,3 +79,6 @@ export const RANGE_KM = { least: 10, most: 1500, assumed: 200 };
 export const LARGEST_UPLOAD_MB = 10;
 export const MOST_AREA_CORNERS = 2000;
 export const LONGEST_REPORT_DAYS = 62;
+export const LONGEST_ABSENCE_DAYS = 366;
+/** A corrected shift that is longer has a slip in its date. */
+export const LONGEST_SHIFT_HOURS = 24;

@@ -1,4 +1,4 @@
-import { UTC_OFFSET_HOURS, wallClockAt } from './cityTime.js';
+import { localDay, momentAt, UTC_OFFSET_HOURS, wallClockAt } from './cityTime.js';
 import { DAY, HOUR, MINUTE } from './limits.js';
 
 // Longer than any ride in town, so a colleague who is due later cannot be kept waiting.
@@ -31,6 +31,16 @@ export function nextWorkStart(hours, moment) {
   }
 }
 
+/** An absence, `{ from, to }`, covers the fixed hours that start on any of its days. */
+export const isAbsentFor = ({ startsAt }, absences) =>
+  absences.some(({ from, to }) => from <= localDay(startsAt) && localDay(startsAt) <= to);
+
+/** The fixed hours that a driver starts on a day, or null if they are off or absent then. */
+export function duePeriodOn(day, { hours, absences }) {
+  const period = latestWorkPeriod(hours, momentAt(day, hours.start));
+  return localDay(period.startsAt) === day && !isAbsentFor(period, absences) ? period : null;
+}
+
 /** The end of the fixed hours that a running shift falls in, or null for a shift outside them. */
 export function endOfHours(hours, startedAt, now) {
   const period = hours && latestWorkPeriod(hours, now);
@@ -39,7 +49,7 @@ export function endOfHours(hours, startedAt, now) {
 
 /**
  * When a driver's hours are over and one of the car's other drivers is due, or null. A colleague
- * who has already ended a shift in those hours is not expected again.
+ * who is absent, or has already ended a shift in those hours, is not expected.
  */
 export function handoverTime({ hours, startedAt, colleagues }, now) {
   const end = endOfHours(hours, startedAt, now);
@@ -47,6 +57,7 @@ export function handoverTime({ hours, startedAt, colleagues }, now) {
   if (!end || end > horizon) return null;
   const dueTimes = colleagues.flatMap((colleague) => {
     const { startsAt, endsAt } = latestWorkPeriod(colleague.hours, horizon);
+    if (isAbsentFor({ startsAt }, colleague.absences)) return [];
     return endsAt > Math.max(end, now) && new Date(colleague.endedAt) <= startsAt ? startsAt : [];
   });
   return dueTimes.length > 0 ? new Date(Math.max(end, Math.min(...dueTimes))) : null;

@@ -1,11 +1,17 @@
-import { pageOf } from './replies.js';
+import { downloadLanguageOf } from '../utils/translate.js';
+import { nameOfDays, pageOf } from './replies.js';
 
-export const createDayCloseController = ({ dayClose }) => ({
-  listTakings: pageOf('takings', dayClose.takings),
-  listEntries: pageOf('entries', dayClose.entries),
+export function createDayCloseController({ dayClose }) {
+  const exportAs = (kind, extension) => async (req, res) => {
+    const language = downloadLanguageOf(req, req.user);
+    const { file, ...days } = await dayClose.exportEntries(req.user, req.input, { kind, language });
+    res.attachment(`tyari-takings-${nameOfDays(days)}.${extension}`).send(file);
+  };
 
-  async exportEntries({ user, input }, res) {
-    const { from, to, file } = await dayClose.exportEntries(user, input, { kind: 'dayCloseCsv' });
-    res.attachment(`tyari-takings-${from === to ? from : `${from}-to-${to}`}.csv`).send(file);
-  },
-});
+  return {
+    listTakings: pageOf('takings', dayClose.takings),
+    listEntries: pageOf('entries', dayClose.entries),
+    exportCsv: exportAs('dayCloseCsv', 'csv'),
+    exportWorkbook: exportAs('dayCloseWorkbook', 'xlsx'),
+  };
+}

@@ -11,6 +11,8 @@ export function createDriverController({ drivers }) {
     setPhoto: changeAndShow(drivers.setPhoto),
     setPaused: changeAndShow(drivers.setPaused),
     moveToCar: changeAndShow(drivers.moveToCar),
+    addAbsence: changeAndShow(drivers.addAbsence),
+    removeAbsence: changeAndShow(drivers.removeAbsence),
     endShift: changeAndShow(drivers.endShift),
     deactivate: changeAndShow(drivers.deactivate),
     reactivate: changeAndShow(drivers.reactivate),

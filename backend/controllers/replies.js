@@ -4,6 +4,9 @@ export const pageOf = (name, read) => async (req, res) => {
   res.json({ [name]: rows, ...rest });
 };
 
+/** A range of days, as it stands in a file's name. */
+export const nameOfDays = ({ from, to }) => (from === to ? from : `${from}-to-${to}`);
+
 /** A handler for a change that has nothing to show. */
 export const changeOnly = (change) => async (req, res) => {
   await change(req.user, req.input);

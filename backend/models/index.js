@@ -17,9 +17,11 @@ import { demandQueries } from './queries/demand.queries.js';
 import { figureQueries } from './queries/figure.queries.js';
 import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
+import { monthQueries } from './queries/month.queries.js';
 import { planningQueries } from './queries/planning.queries.js';
 import { trackQueries } from './queries/track.queries.js';
 import { riderQueries } from './queries/rider.queries.js';
+import { weekQueries } from './queries/week.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -35,16 +37,18 @@ import { defineSeparatedPair } from './separatedPair.model.js';
 import { defineServiceArea } from './serviceArea.model.js';
 import { defineSession } from './session.model.js';
 import { defineSettings } from './settings.model.js';
+import { defineShift } from './shift.model.js';
 import { defineSignInCode } from './signInCode.model.js';
 import { defineTrackAlert } from './trackAlert.model.js';
 import { defineTripShare } from './tripShare.model.js';
 import { defineUser } from './user.model.js';
 import { defineVehicle } from './vehicle.model.js';
 
-function associate({ DeviceToken, Driver, Session, User, Vehicle }) {
+function associate({ DeviceToken, Driver, Session, Shift, User, Vehicle }) {
   DeviceToken.belongsTo(Session, { as: 'session', foreignKey: 'sessionId' });
   Driver.belongsTo(User, { as: 'user', foreignKey: 'userId' });
   Driver.belongsTo(Vehicle, { as: 'vehicle', foreignKey: 'vehicleId' });
+  Shift.belongsTo(Driver, { as: 'driver', foreignKey: 'driverId' });
 }
 
 /** The models on one connection. Their constraints and defaults live in migrations/. */
@@ -77,6 +81,7 @@ export function defineModels(connection) {
     ServiceArea: defineServiceArea(connection),
     Session: defineSession(connection),
     Settings: defineSettings(connection),
+    Shift: defineShift(connection),
     SignInCode: defineSignInCode(connection),
     TrackAlert: defineTrackAlert(connection),
     TripShare: defineTripShare(connection),
@@ -95,7 +100,9 @@ export function defineModels(connection) {
     figures: figureQueries(connection.sql),
     ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),
+    month: monthQueries(connection.sql),
     planning: planningQueries(connection.sql),
+    week: weekQueries(connection.sql),
     riders: riderQueries(connection.sql),
     tracks: trackQueries(connection.sql),
   };

@@ -52,11 +52,11 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     await hub.checkAllSessions();
     sendServiceChanged();
     for (const rideId of await db.RideEvent.rideIdsSince(from)) await sendRide(rideId);
+    const ended = await db.Shift.findAll({ where: { endedAt: { [Op.gte]: from } } });
+    const userIds = [...hub.userIds(), ...ended.map((shift) => shift.driverId)];
     const drivers = await db.Driver.findAll({
       attributes: ['userId'],
-      where: {
-        [Op.or]: { onShift: true, shiftEndedAt: { [Op.gte]: from }, userId: hub.userIds() },
-      },
+      where: { [Op.or]: { onShift: true, userId: userIds } },
     });
     for (const { userId } of drivers) await sendShift(userId);
   }

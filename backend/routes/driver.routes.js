@@ -56,6 +56,8 @@ const newDriver = details.fork(['phone', 'fullName'], (field) => field.required(
 const pause = { paused: Joi.boolean().required() };
 const car = { vehicleId: id.required() };
 
+const absence = { from: day.required(), to: day };
+
 export function addDriverRoutes(router, allow, drivers) {
   const managers = allow.ops('manage');
   const desk = allow.ops('dispatch');
@@ -70,6 +72,13 @@ export function addDriverRoutes(router, allow, drivers) {
   router.put('/ops/drivers/:id/pause', desk, validateById(pause), drivers.setPaused);
   router.put('/ops/drivers/:id/car', desk, validateById(car), drivers.moveToCar);
   router.post('/ops/drivers/:id/end-shift', desk, validateById(), drivers.endShift);
+  router.post('/ops/drivers/:id/absences', desk, validateById(absence), drivers.addAbsence);
+  router.delete(
+    '/ops/drivers/:id/absences',
+    desk,
+    validate({ params: { id }, query: absence }),
+    drivers.removeAbsence,
+  );
   router.post(
     '/ops/drivers/:id/deactivate',
     managers,

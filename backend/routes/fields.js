@@ -1,6 +1,8 @@
 import { LANGUAGES } from '@tyari/common/i18n.js';
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { isMatch } from 'date-fns/isMatch';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { parsePhone } from '../utils/phone.js';
 
@@ -92,6 +94,23 @@ export const day = Joi.string()
   );
 
 export const days = { from: day, to: day };
+
+export const month = Joi.string()
+  .trim()
+  .empty('')
+  .pattern(/^(19|20)\d\d-(0[1-9]|1[0-2])$/, 'not_a_date')
+  .message('{#label} must be a month such as 2027-01');
+
+/** An ISO time with its zone. Without one it could be Paramaribo's or the server's. */
+export const moment = Joi.string()
+  .trim()
+  .custom((text, helpers) =>
+    /^\d{4}-.+T.+(Z|[+-]\d\d:?\d\d)$/.test(text) && isValid(parseISO(text))
+      ? parseISO(text)
+      : helpers.message('{#label} must be a time such as 2027-01-31T07:30-03:00', {
+          name: 'not_a_moment',
+        }),
+  );
 
 /** A number to call, so a landline will do. */
 export const callableNumber = phone

@@ -23,6 +23,7 @@ import { createSiteController } from '../controllers/site.controller.js';
 import { createStaffController } from '../controllers/staff.controller.js';
 import { createStatusController } from '../controllers/status.controller.js';
 import { createTrackController } from '../controllers/track.controller.js';
+import { createTimesheetController } from '../controllers/timesheet.controller.js';
 import { createVehicleController } from '../controllers/vehicle.controller.js';
 import { addAccountRoutes } from './account.routes.js';
 import { addAlarmRoutes } from './alarm.routes.js';
@@ -50,6 +51,7 @@ import { addSiteRoutes } from './site.routes.js';
 import { addStaffRoutes } from './staff.routes.js';
 import { addStatusRoutes } from './status.routes.js';
 import { addTrackRoutes } from './track.routes.js';
+import { addTimesheetRoutes } from './timesheet.routes.js';
 import { addVehicleRoutes } from './vehicle.routes.js';
 
 /** Gives each group of routes its controller, and each controller its services. */
@@ -77,6 +79,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     figures,
     health,
     live,
+    months,
     nextShift,
     numberChanges,
     opsLog,
@@ -99,9 +102,11 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     shares,
     shifts,
     staff,
+    timesheets,
     trackAlerts,
     tracks,
     vehicles,
+    weeks,
   } = services;
 
   // Express tries routes in order, so the busiest come first.
@@ -133,7 +138,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addShareRoutes(app, allow, createShareController({ shares }));
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
   addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));
-  addReportRoutes(app, allow, createReportController({ alerts, figures, live }));
+  addReportRoutes(app, allow, createReportController({ alerts, figures, live, months, weeks }));
   addCallerRoutes(app, allow, createCallerController({ bookings, callers, quotes, rideReader }));
   addRideSearchRoutes(app, allow, createRideSearchController({ rideSearch }));
   addDispatchRoutes(
@@ -145,6 +150,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addDayCloseRoutes(app, allow, createDayCloseController({ dayClose }));
   addRiderRoutes(app, allow, createRiderController({ numberChanges, riders }));
   addDriverRoutes(app, allow, createDriverController({ drivers }));
+  addTimesheetRoutes(app, allow, createTimesheetController({ timesheets }));
   addVehicleRoutes(app, allow, createVehicleController({ vehicles }));
   addAreaRoutes(app, allow, createAreaController({ areas }));
   addStaffRoutes(app, allow, createStaffController({ staff }));

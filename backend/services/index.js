@@ -38,6 +38,8 @@ import { createDriverService } from './fleet/driver.service.js';
 import { createDriverPhoneService } from './fleet/driverPhone.service.js';
 import { createNextShiftService } from './fleet/nextShift.service.js';
 import { createShiftService } from './fleet/shift.service.js';
+import { createTimeClockService } from './fleet/timeClock.service.js';
+import { createTimesheetService } from './fleet/timesheet.service.js';
 import { createTrackingService } from './fleet/tracking.service.js';
 import { createVehicleService } from './fleet/vehicle.service.js';
 import { createChargeQuestionService } from './money/chargeQuestion.service.js';
@@ -55,6 +57,8 @@ import { createAlertService } from './reports/alert.service.js';
 import { createFigureService } from './reports/figure.service.js';
 import { createHealthService } from './reports/health.service.js';
 import { createLiveService } from './reports/live.service.js';
+import { createMonthService } from './reports/month.service.js';
+import { createWeekService } from './reports/week.service.js';
 import { createRiderAlertService } from './reports/riderAlert.service.js';
 import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
@@ -217,12 +221,23 @@ export function createServices({
 
   // The fleet
   const tracking = createTrackingService({ db, bus, clock, background, roads, cancelledTrips });
-  const shifts = createShiftService({ db, bus, clock, assignments, carUse });
+  const timeClock = createTimeClockService({ db, bus, clock, background });
+  const timesheets = createTimesheetService({ db, bus, clock, documents, opsLog });
+  const shifts = createShiftService({ db, bus, clock, assignments, carUse, timeClock });
   const nextShift = createNextShiftService({ db, clock });
   const driverPhones = createDriverPhoneService({ db, bus, shifts, tracking });
   const vehicles = createVehicleService({ db, bus, clock, opsLog, assignments });
   const deactivations = createDeactivationService({ db, bus, clock, background, sessions, shifts });
-  const drivers = createDriverService({ db, bus, clock, opsLog, staff, shifts, deactivations });
+  const drivers = createDriverService({
+    db,
+    bus,
+    clock,
+    opsLog,
+    staff,
+    shifts,
+    timeClock,
+    deactivations,
+  });
   const carWarnings = createCarWarningService({ db, bus, clock, notifier });
 
   // Closing accounts
@@ -239,6 +254,8 @@ export function createServices({
   const riderAlerts = createRiderAlertService({ db, clock, codeLimits });
   const alerts = createAlertService({ db, clock, riderAlerts, unservedAlerts });
   const figures = createFigureService({ db, clock, companySettings });
+  const weeks = createWeekService({ db, clock });
+  const months = createMonthService({ db, clock, documents });
   const health = createHealthService({ db, bus, routeEngine });
 
   return {
@@ -269,6 +286,7 @@ export function createServices({
     figures,
     health,
     live,
+    months,
     nextShift,
     notifier,
     numberChanges,
@@ -294,10 +312,13 @@ export function createServices({
     shares,
     shifts,
     staff,
+    timeClock,
+    timesheets,
     trackAlerts,
     tracking,
     tracks,
     vehicles,
     waitingPlaces,
+    weeks,
   };
 }

@@ -247,8 +247,15 @@ describe('a car out of service', () => {
 describe('a driver whose hours end at 12:05', () => {
   const hours = (start, end, days = [3]) => ({ start, end, days });
   let driver;
-  const addColleague = (details) =>
-    world.addDriver({ onShift: false, vehicleId: driver.vehicle.id, ...details });
+  const addColleague = async ({ endedAt, ...details }) => {
+    const { id } = await world.addDriver({
+      onShift: false,
+      vehicleId: driver.vehicle.id,
+      ...details,
+    });
+    const times = { openedAt: endedAt, startedAt: endedAt, endedAt };
+    if (endedAt) await world.db.Shift.create({ driverId: id, ...times });
+  };
 
   beforeEach(async () => {
     driver = await world.addDriver({ at: TORARICA, hours: hours('22:00', '12:05', [2]) });
@@ -271,7 +278,7 @@ describe('a driver whose hours end at 12:05', () => {
     ['has no fixed hours', {}],
     ['is due an hour later', { hours: hours('13:05', '20:00') }],
     ['has the day off', { hours: hours('12:05', '20:00', [4]) }],
-    ['has gone home', { hours: hours('09:00', '17:00'), shiftEndedAt: '2027-03-10T14:00Z' }],
+    ['has gone home', { hours: hours('09:00', '17:00'), endedAt: '2027-03-10T14:00Z' }],
     ['drives another car', { hours: hours('12:05', '20:00'), vehicleId: null }],
   ])('gets a long ride if the colleague %s', async (_, colleague) => {
     await addColleague(colleague);

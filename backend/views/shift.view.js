@@ -8,19 +8,34 @@ export function conditionView(car, now) {
   return { ...shown, obstacle: obstacleOf(car, now) };
 }
 
-export const shiftView = (driver, summary) => ({
+/** `shift` is the driver's running or last one, or null before their first. */
+export const shiftView = (driver, shift, summary) => ({
   fullName: driver.fullName,
   photoUrl: driver.photoUrl,
   vehicle: driver.vehicle && vehicleView(driver.vehicle),
   hours: driver.hours,
   onShift: driver.onShift,
-  startedAt: driver.shiftStartedAt,
-  endedAt: driver.shiftEndedAt,
-  endedBy: driver.shiftEndedBy,
+  startedAt: shift && shift.startedAt,
+  endedAt: shift && shift.endedAt,
+  endedBy: shift && shift.endedBy,
   pause: driver.pause,
   waitAt: driver.waitAt,
   lostRide: driver.lostRide,
   summary,
+});
+
+// Inside JSON, PostgreSQL spells a time in its own way.
+const momentOf = (text) => text && new Date(text);
+
+/** A shift as the timesheet lists it. */
+export const keptShiftView = (shift) => ({
+  ...shift,
+  pauses: shift.pauses.map(({ kind, startedAt, endedAt }) => ({
+    kind,
+    startedAt: momentOf(startedAt),
+    endedAt: momentOf(endedAt),
+  })),
+  lostRides: shift.lostRides.map(({ at, reason }) => ({ at: momentOf(at), reason })),
 });
 
 /** The shift as one of the driver's own phones sees it. */

@@ -1,12 +1,21 @@
-import { formatTime } from '@tyari/common/format.js';
 import { isInsideAreas, metresBetween } from '@tyari/common/geo.js';
-import { DRIVER_SEARCH_MS, HOUR, MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
+import {
+  DRIVER_SEARCH_MS,
+  DRIVER_SILENT_AFTER_MS,
+  HOUR,
+  MINUTE,
+  NO_SHOW_AFTER_MS,
+  SECOND,
+} from '@tyari/common/limits.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { LANDMARKS } from '../../backend/data/landmarks.js';
 import { sampleDrive } from './sampleDrive.js';
+import { createSampleRoster } from './sampleShifts.js';
 import { SAMPLE_CALLERS } from './accounts.js';
 
 export const SAMPLE_DAYS = 3;
+const BETWEEN_RIDES_MS = 20 * MINUTE;
+const PAUSES = [null, null, 'break', null, null, 'charging', 'break'];
 const DEALT_WITH_AFTER_MS = 12 * HOUR;
 
 const RATINGS = [
@@ -53,12 +62,12 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     );
   const wait = clock.advance;
 
-  async function playRide(number) {
+  async function playRide(number, working) {
     const caller = number % 10 === 4 && pick(SAMPLE_CALLERS, number);
     const rider = caller
       ? { id: await callers.findOrAdd(caller), role: 'rider' }
       : pick(riders, number);
-    let driver = pick(drivers, number);
+    let driver = pick(working, number);
     const pickup = pick(places, number * 7);
     const dropoff = pick(placesAround(pickup, 1000, 8000), number * 11);
     const isEvery = (count) => number % count === count - 1;
@@ -82,7 +91,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     }
 
     async function changeCars() {
-      const [first, second] = [driver, pick(drivers, number + 1)];
+      const [first, second] = [driver, pick(working, number + 1)];
       wait(MINUTE);
       await shifts.start(first.id, pickup);
       await shifts.start(second.id, dropoff);
@@ -162,9 +171,16 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     }
   }
 
-  for (let number = 0; until - clock.now() > HOUR; wait(20 * MINUTE)) {
-    if (formatTime(clock.now()) < '07:00') continue;
-    await playRide(number++);
-    for (const { id } of drivers) await shifts.end(id, { by: 'driver' });
+  const roster = createSampleRoster({ services, clock, drivers, stand: places[0] });
+  let number = 0;
+  while (until - clock.now() > 2 * HOUR) {
+    const working = await roster.follow();
+    if (working.length > 0) {
+      // Until every car is silent, so that the ride goes to the one that reports next.
+      wait(2 * DRIVER_SILENT_AFTER_MS);
+      await playRide(number++, working);
+      await roster.pauseFor(pick(working, number), pick(PAUSES, number), BETWEEN_RIDES_MS);
+    } else wait(BETWEEN_RIDES_MS);
   }
+  await roster.endAll();
 }

@@ -1,3 +1,4 @@
+import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { DAY } from '@tyari/common/limits.js';
 import { createBackend } from '../../backend/app.js';
 import { SYSTEM } from '../../backend/services/rides/moveRide.js';
@@ -26,12 +27,11 @@ const SAMPLE_NOTICE = {
 async function addPeople(db, createdAt) {
   const { addUser, addDriver } = peopleAdder(db, createdAt);
   for (const login of LIMITED_OPS_LOGINS) await addUser('ops', login);
-  await addDriver(DRIVER_LOGIN);
   await (await addDriver(LEAVER)).update({ deletionRequestedAt: createdAt });
   await db.Driver.update({ trainedOn: null }, { where: { userId: (await addDriver(TRAINEE)).id } });
   return {
     ops: await addUser('ops', OPS_LOGIN),
-    drivers: await Promise.all(SIMULATED_DRIVERS.map(addDriver)),
+    drivers: await Promise.all([...SIMULATED_DRIVERS, DRIVER_LOGIN].map(addDriver)),
     riders: await Promise.all(SAMPLE_RIDERS.map((rider) => addUser('rider', rider))),
   };
 }
@@ -64,6 +64,8 @@ export async function seed(parts) {
     const people = await addPeople(db, clock.now());
     await driveSampleRides({ services, clock, until, ...people });
     await openRiderCases(services, people);
+    const [from, to] = [3, 7].map((days) => plusDays(localDay(until), days));
+    await services.drivers.addAbsence(people.ops, { id: people.drivers[0].id, from, to });
     await services.announcements.publish(SYSTEM, SAMPLE_NOTICE);
     await db.sequelize.query(`DROP TABLE ${UNFINISHED_SEED}`);
   } finally {

@@ -1,5 +1,6 @@
 import { BATTERY_RESERVE_PERCENT, HOUR, MINUTE, RANGE_KM } from '@tyari/common/limits.js';
 import { handoverTime } from '@tyari/common/shiftHours.js';
+import { absencesOf, ofLatestShift } from './attendance.js';
 
 /** How long a car can stand before its battery level says nothing. */
 export const BATTERY_STALE_AFTER_MS = { parked: 2 * HOUR, charging: 10 * MINUTE };
@@ -29,8 +30,10 @@ export const ELIGIBILITY_COLUMNS = `
   END AS "spareMetres",
   CASE WHEN d.on_shift AND d.hours IS NOT NULL THEN (
     SELECT json_build_object(
-      'hours', d.hours, 'startedAt', d.shift_started_at,
-      'colleagues', json_agg(json_build_object('hours', c.hours, 'endedAt', c.shift_ended_at))
+      'hours', d.hours, 'startedAt', ${ofLatestShift('d', 'started_at')},
+      'colleagues', json_agg(json_build_object(
+        'hours', c.hours, 'absences', ${absencesOf('c')}, 'endedAt', ${ofLatestShift('c', 'ended_at')}
+      ))
     )
     FROM drivers c JOIN users cu ON cu.id = c.user_id
     WHERE c.vehicle_id = d.vehicle_id AND NOT c.on_shift AND c.hours IS NOT NULL

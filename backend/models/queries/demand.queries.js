@@ -25,11 +25,13 @@ const COUNTS = `
   WHERE hour_of_week = ANY ($hours) GROUP BY zone`;
 
 // A rider who books again just after getting no ride still wants only one.
+export const RETRY_WITHIN = `interval '10 minutes'`;
+
 const WANTED_TRIPS = `
   SELECT r.created_at AS "createdAt", q.pickup, q.dropoff
   FROM (
     SELECT *, lag(status) OVER by_rider <> 'completed'
-              AND created_at < lag(status_at) OVER by_rider + interval '10 minutes' AS is_retry
+              AND created_at < lag(status_at) OVER by_rider + ${RETRY_WITHIN} AS is_retry
     FROM rides WHERE created_at >= $from AND created_at < $until
     WINDOW by_rider AS (PARTITION BY rider_id ORDER BY serial)
   ) r JOIN quotes q ON q.id = r.quote_id

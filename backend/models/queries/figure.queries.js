@@ -1,21 +1,30 @@
 import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
+import { RETRY_WITHIN } from './demand.queries.js';
 import { CHARGES, MONEY_ENTRIES, NET_TAKINGS } from './ledger.queries.js';
 
-const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
+export const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
 const secondsBetween = (from, to) => `date_part('epoch', ${to} - ${from})`;
 const median = (sql) => `percentile_cont(0.5) WITHIN GROUP (ORDER BY ${sql})`;
 
-const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at < $until';
+export const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at < $until';
 
 // A rider who changed cars on the way waited for the first.
 const ARRIVED_AT = 'coalesce(first_arrived_at, arrived_at)';
 const PROMISED_AT = `coalesce(first_promised_at, assigned_at + promised_pickup_seconds * interval '1 s')`;
 
 // Both run from the booking. The promise is the ETA that the rider saw when a driver was assigned.
-const WAITS = `
+export const WAITS = `
   ${median(secondsBetween('created_at', ARRIVED_AT))}::int AS "waitSeconds",
   ${median(secondsBetween('created_at', PROMISED_AT))}
     FILTER (WHERE ${ARRIVED_AT} IS NOT NULL)::int AS "promisedSeconds"`;
+
+// Of a rider's tries at one trip only the last counts as lost, and none does once a try is served.
+export const IS_LOST_TRIP = `(status = 'no_driver' AND NOT EXISTS (
+  SELECT FROM rides retry
+  WHERE retry.rider_id = rides.rider_id AND retry.serial > rides.serial
+    AND retry.created_at >= rides.created_at AND retry.created_at < rides.status_at + ${RETRY_WITHIN}
+    AND retry.status <> 'cancelled'
+))`;
 
 // In both, the row with a null hour is the whole day.
 const RIDES_BY_HOUR = `
@@ -23,8 +32,9 @@ const RIDES_BY_HOUR = `
          count(*) FILTER (WHERE is_open)::int AS open,
          count(*) FILTER (WHERE status = 'completed')::int AS completed,
          count(*) FILTER (WHERE status = 'cancelled')::int AS cancelled,
-         count(*) FILTER (WHERE status = 'no_driver')::int AS "noDriver",
-         coalesce(sum(fare) FILTER (WHERE status = 'no_driver'), 0.00) AS "lostFares", ${WAITS}
+         count(*) FILTER (WHERE ${IS_LOST_TRIP})::int AS "noDriver",
+         count(*) FILTER (WHERE status = 'no_driver' AND NOT ${IS_LOST_TRIP})::int AS retried,
+         coalesce(sum(fare) FILTER (WHERE ${IS_LOST_TRIP}), 0.00) AS "lostFares", ${WAITS}
   FROM ${BOOKED_IN_SPAN} GROUP BY ROLLUP (1)`;
 
 const TAKINGS_BY_HOUR = `

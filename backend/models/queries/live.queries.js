@@ -1,3 +1,4 @@
+import { absencesOf, ofLatestShift } from './attendance.js';
 import { BATTERY_COLUMNS, CONDITION_COLUMNS, withHandover } from './carCondition.queries.js';
 import { PICKUP, TRIP_SECONDS } from './trip.queries.js';
 
@@ -6,7 +7,8 @@ const MOST_ALERTS_OF_A_KIND = 25;
 const SHIFTS = `
   SELECT d.user_id AS "driverId", d.full_name AS "fullName", d.photo_url AS "photoUrl",
          json_build_object('model', v.model, 'plate', v.plate, 'colour', v.colour) AS vehicle,
-         d.shift_started_at AS "startedAt", d.pause, d.wait_at AS "waitAt", ${CONDITION_COLUMNS}
+         ${ofLatestShift('d', 'started_at')} AS "startedAt",
+         d.pause, d.wait_at AS "waitAt", ${CONDITION_COLUMNS}
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id WHERE d.on_shift`;
 
 const POSITIONS = `
@@ -37,8 +39,10 @@ const ACTIVE_DRIVERS = `
   SELECT ${DRIVER}, u.phone AS "driverPhone", d.hours, d.on_shift AS "onShift", d.pause,
          d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",
          d.doubted_since AS "doubtedSince", ${BATTERY_COLUMNS},
-         d.shift_started_at AS "shiftStartedAt", d.shift_ended_at AS "shiftEndedAt",
-         d.shift_ended_by AS "shiftEndedBy"
+         ${absencesOf('d')} AS absences, ${ofLatestShift('d', 'ended_at')} AS "shiftEndedAt",
+         ${ofLatestShift('d', 'ended_by')} AS "shiftEndedBy",
+         (SELECT started_at FROM shift_periods
+          WHERE shift_id = d.shift_id AND ended_at IS NULL AND activity = 'break') AS "onBreakSince"
   FROM drivers d JOIN users u ON u.id = d.user_id LEFT JOIN vehicles v ON v.id = d.vehicle_id
   WHERE u.role = 'driver' AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL`;
 

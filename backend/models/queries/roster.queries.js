@@ -1,3 +1,4 @@
+import { absencesOf } from './attendance.js';
 import { CONDITION_COLUMNS, withHandover } from './carCondition.queries.js';
 import { IS_SILENT } from './position.queries.js';
 import { selectPage } from './selectPage.js';
@@ -8,7 +9,7 @@ const DRIVERS = {
     d.user_id AS "userId", d.full_name AS "fullName", u.phone, d.work_phone AS "workPhone",
     d.photo_url AS "photoUrl", d.vetted_on AS "vettedOn", d.trained_on AS "trainedOn", d.hours,
     d.on_shift AS "onShift", d.pause, ${IS_SILENT} IS TRUE AS "isSilent",
-    u.deactivated_at AS "deactivatedAt", d.vehicle_id AS "vehicleId",
+    u.deactivated_at AS "deactivatedAt", d.vehicle_id AS "vehicleId", ${absencesOf('d')} AS absences,
     CASE WHEN v.id IS NOT NULL THEN
       json_build_object('id', v.id, 'model', v.model, 'plate', v.plate, 'colour', v.colour)
     END AS vehicle, ${CONDITION_COLUMNS},
@@ -49,6 +50,14 @@ const DUE_TO_LEAVE = `
       SELECT FROM rides WHERE driver_id = u.id AND (is_open OR status_at > $endedBefore)
     ))`;
 
+const SET_ABSENT = `
+  UPDATE drivers
+  SET absent_days = CASE WHEN $isAbsent THEN absent_days + days ELSE absent_days - days END
+  FROM datemultirange(daterange($from, $to, '[]')) days
+  WHERE user_id = $id
+    AND CASE WHEN $isAbsent THEN NOT absent_days @> days ELSE absent_days && days END
+  RETURNING user_id`;
+
 /** Drivers as the admin lists them. */
 export const rosterQueries = (sql) => ({
   hasUnfinishedRide: async (id, transaction) =>
@@ -60,6 +69,9 @@ export const rosterQueries = (sql) => ({
   readChoices: () => sql(CHOICES),
   readRosterEntry: async (id, now) =>
     (await sql(ONE_DRIVER, { id, now })).map((row) => withHandover(row, now))[0],
+
+  /** Marks a driver absent, or no longer so, on a range of days. Tells whether that changed any. */
+  setAbsent: async (change, transaction) => (await sql(SET_ABSENT, change, transaction)).length > 0,
 
   async readRosterPage(filters, now) {
     const search = filters.q && matchesSearch('d.full_name', 'u.phone', 'v.plate', 'd.work_phone');

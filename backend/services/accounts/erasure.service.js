@@ -18,6 +18,7 @@ const ERASED_DRIVER = {
   vettedOn: null,
   trainedOn: null,
   hours: null,
+  absentDays: '{}',
   lostRide: null,
 };
 
@@ -62,6 +63,7 @@ export function createErasureService({ db, clock, textErasure }) {
     await db.Notification.destroy(matching({ userId }));
     await db.DriverPhoto.destroy(matching({ driverId: userId }));
     await db.Driver.update(ERASED_DRIVER, matching({ userId }));
+    await db.Shift.update({ driverId: null }, matching({ driverId: userId }));
     await db.EarlierNumber.destroy(matching({ userId }));
     await db.KnownDevice.destroy(matching({ userId }));
     await user.update(

@@ -1,5 +1,7 @@
 import { localDay } from '@tyari/common/cityTime.js';
+import { LONGEST_ABSENCE_DAYS } from '@tyari/common/limits.js';
 import { locked, lockRecord } from '../../models/locks.js';
+import { checkRange } from '../../utils/dayRange.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView } from '../../views/shift.view.js';
 import { changesBetween } from '../company/opsLog.service.js';
@@ -8,7 +10,16 @@ import { portraitOf } from './portrait.js';
 
 const firstNameOf = (fullName) => fullName.split(' ')[0];
 
-export function createDriverService({ db, bus, clock, opsLog, staff, shifts, deactivations }) {
+export function createDriverService({
+  db,
+  bus,
+  clock,
+  opsLog,
+  staff,
+  shifts,
+  timeClock,
+  deactivations,
+}) {
   async function list(filters) {
     const page = await db.Driver.readRosterPage(filters, clock.now());
     return { ...page, rows: page.rows.map((driver) => conditionView(driver, clock.now())) };
@@ -84,6 +95,7 @@ export function createDriverService({ db, bus, clock, opsLog, staff, shifts, dea
       if (phone) await staff.changeNumber(user, { phone, convertRider }, transaction);
       await checkFields(fields, driver, transaction);
       await driver.update(fields, { transaction });
+      await timeClock.follow(driver, transaction);
 
       const changes = changesBetween(before, await describe(user, driver, transaction));
       if (!changes) return;
@@ -125,6 +137,17 @@ export function createDriverService({ db, bus, clock, opsLog, staff, shifts, dea
     if (!photo) throw new Refusal('not_found');
     return photo.jpeg;
   }
+
+  const setAbsent =
+    (isAbsent, action) =>
+    (actor, { id, from, to = from }) =>
+      db.transaction(async (transaction) => {
+        checkRange({ from, to }, isAbsent && LONGEST_ABSENCE_DAYS);
+        const { driver } = await lockDriver(id, transaction);
+        if (!(await db.Driver.setAbsent({ id, from, to, isAbsent }, transaction))) return;
+        const changes = { absence: { to: { from, to } } };
+        await announce(actor, action, { driver, changes }, transaction);
+      });
 
   const openRideOf = (driverId, transaction) =>
     db.Ride.findOne({ where: { driverId, isOpen: true }, transaction });
@@ -170,6 +193,8 @@ export function createDriverService({ db, bus, clock, opsLog, staff, shifts, dea
     setPaused,
     setPhoto,
     readPhoto,
+    addAbsence: setAbsent(true, 'absence_added'),
+    removeAbsence: setAbsent(false, 'absence_removed'),
     endShift,
     deactivate,
     reactivate,

@@ -35,18 +35,21 @@ const firstPosition = (fix, now) => ({
 });
 
 /** The end of the fixed hours that this shift falls in or, outside any, of a full working day. */
-const plannedEnd = ({ hours, shiftStartedAt }, now) =>
-  endOfHours(hours, shiftStartedAt, now) ?? later(shiftStartedAt, UNPLANNED_SHIFT_MS);
+const plannedEnd = ({ driver, startedAt }, now) =>
+  endOfHours(driver.hours, startedAt, now) ?? later(startedAt, UNPLANNED_SHIFT_MS);
 
-export function createShiftService({ db, bus, clock, assignments, carUse }) {
+export function createShiftService({ db, bus, clock, assignments, carUse, timeClock }) {
   async function read(driverId) {
-    const driver = await db.Driver.findByPk(driverId, { include: 'vehicle' });
+    const [driver, shift] = await Promise.all([
+      db.Driver.findByPk(driverId, { include: 'vehicle' }),
+      db.Shift.findLatest(driverId),
+    ]);
     const now = clock.now();
     const [car, summary] = await Promise.all([
       db.Driver.readCarCondition(driverId, now),
-      db.ledger.totalsOf({ driverId, since: driver.shiftStartedAt }),
+      db.ledger.totalsOf({ driverId, since: shift?.openedAt ?? null }),
     ]);
-    return { ...shiftView(driver, summary), ...conditionView(car, now) };
+    return { ...shiftView(driver, shift, summary), ...conditionView(car, now) };
   }
 
   /** Locks the driver, saves what `decide` answers, and tells their phone, ops and dispatch. */
@@ -55,6 +58,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
     const changes = await decide(driver);
     if (!changes) return;
     await driver.update(changes, { transaction });
+    await timeClock.follow(driver, transaction);
     await bus.publish('shift', { driverId }, transaction);
   }
 
@@ -73,10 +77,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
     if (!driver.vettedOn || !driver.trainedOn) throw new Refusal('not_vetted');
     await claimCar(driver, transaction);
     return {
-      onShift: true,
-      shiftStartedAt: clock.now(),
-      shiftEndedAt: null,
-      shiftEndedBy: null,
+      shiftId: await timeClock.open(driver, transaction),
       lostRide: null,
       lastWarning: null,
     };
@@ -110,8 +111,8 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
       if (ride?.acceptedAt && !despiteRide) throw new Refusal('ride_in_progress');
       if (!driver.onShift) return null;
       if (ride) transaction.afterCommit(assignments.releaseAbandoned);
-      const ending = { shiftEndedAt: clock.now(), shiftEndedBy: by };
-      return { onShift: false, pause: null, ...ending, ...NO_POSITION, ...NO_ADVICE };
+      await timeClock.close(driver, by, transaction);
+      return { shiftId: null, pause: null, ...NO_POSITION, ...NO_ADVICE };
     });
 
   const end = (driverId, how) =>
@@ -134,8 +135,8 @@ export function createShiftService({ db, bus, clock, assignments, carUse }) {
   /** Ends shifts that were left on, so that no one is tracked all night. */
   async function endForgotten() {
     const now = clock.now();
-    for (const driver of await db.Driver.findAll({ where: { onShift: true }, raw: true })) {
-      if (now - plannedEnd(driver, now) >= OVERTIME_MS) await endIfIdle(driver.userId);
+    for (const shift of await db.Shift.findAll({ where: { endedAt: null }, include: 'driver' })) {
+      if (now - plannedEnd(shift, now) >= OVERTIME_MS) await endIfIdle(shift.driverId);
     }
   }
 

@@ -1,13 +1,7 @@
-import { localDay } from '@tyari/common/cityTime.js';
-import { LONGEST_REPORT_DAYS } from '@tyari/common/limits.js';
-import { eachDay, spanOf } from '../../utils/dayRange.js';
+import { eachDay, reportPeriod, spanOf } from '../../utils/dayRange.js';
 
 export function createDayCloseService({ db, clock, documents }) {
-  /** One date alone means that day, and none means today. */
-  function periodOf({ from, to = from ?? localDay(clock.now()) }) {
-    const days = { from: from ?? to, to };
-    return { days, span: spanOf(days, LONGEST_REPORT_DAYS) };
-  }
+  const periodOf = (range) => reportPeriod(range, clock.now());
 
   async function takings({ cursor, ...range }) {
     const { days, span } = periodOf(range);

@@ -6,10 +6,11 @@ import {
   MOST_STARS_OF_A_LOW_RATING,
   SECOND,
 } from '@tyari/common/limits.js';
-import { latestWorkPeriod } from '@tyari/common/shiftHours.js';
+import { isAbsentFor, latestWorkPeriod } from '@tyari/common/shiftHours.js';
 import { isLongDoubted } from '../fleet/carWarning.service.js';
 
 const SHIFT_GRACE_MS = 10 * MINUTE;
+const LONG_BREAK_MS = 60 * MINUTE;
 const SLOW_DRIVE_FACTOR = 1.5;
 // A retry fixes a single failure, but a capped text is lost.
 const FAILURES_BEFORE_ALERT = { push_failing: 3, sms_failing: 3, sms_capped: 1 };
@@ -54,8 +55,10 @@ const DRIVER_CHECKS = {
     pause !== 'charging' &&
     isBatteryLow(car) && { since: car.batteryAt, batteryPercent: car.batteryPercent },
 
-  driver_missing({ onShift, period, shiftEndedAt, shiftEndedBy }, now) {
-    if (onShift || !period) return null;
+  long_break: ({ onBreakSince: since }, now) => since && now - since > LONG_BREAK_MS && { since },
+
+  driver_missing({ onShift, period, absences, shiftEndedAt, shiftEndedBy }, now) {
+    if (onShift || !period || isAbsentFor(period, absences)) return null;
     const isDue = now - period.startsAt >= SHIFT_GRACE_MS && period.endsAt - now > SHIFT_GRACE_MS;
     const wasSentHome = shiftEndedBy === 'ops' && shiftEndedAt >= period.startsAt;
     return isDue && !wasSentHome && { since: period.startsAt };

@@ -14,6 +14,7 @@ const NOTHING_HAPPENED = {
   completed: 0,
   cancelled: 0,
   noDriver: 0,
+  retried: 0,
   lostFares: '0.00',
   charges: 0,
   takings: '0.00',

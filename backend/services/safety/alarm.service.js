@@ -26,8 +26,9 @@ export function createAlarmService({ db, bus, clock, geocoder }) {
     if (role === 'rider' && !ride?.isOpen && !isRecent(ride?.statusAt)) {
       throw new Refusal('not_on_ride');
     }
-    if (role === 'driver' && !ride && !driver.onShift && !isRecent(driver.shiftEndedAt)) {
-      throw new Refusal('not_on_shift');
+    if (role === 'driver' && !ride && !driver.onShift) {
+      const shift = await db.Shift.findLatest(id, transaction);
+      if (!isRecent(shift?.endedAt)) throw new Refusal('not_on_shift');
     }
     return { ride, driver };
   }

@@ -40,6 +40,7 @@ test("the day's figures count rides, takings, waits and lost demand by Paramarib
     completed: 3,
     cancelled: 1,
     noDriver: 1,
+    retried: 0,
     lostFares: '12.06',
     charges: 3,
     takings: '36.18',

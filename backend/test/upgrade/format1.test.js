@@ -67,6 +67,16 @@ test("its refund has the first credit note, and its receipts keep the company's 
   await ok(ops.get(`/rides/${rides.refunded}/credit-note.pdf?number=CN-0000001`));
 });
 
+test("each driver's running or last shift is kept, with its car and takings", async () => {
+  for (const name of ['Ravi', 'Shanice']) {
+    const { startedAt, endedAt, vehicle, summary } = (await ok(phoneOf(name).get('/driver/shift')))
+      .shift;
+    expect((await ok(phoneOf(name).get('/driver/shifts'))).shifts).toMatchObject([
+      { startedAt, endedAt, vehicles: [{ plate: vehicle.plate }], cardTotal: summary.cardTotal },
+    ]);
+  }
+});
+
 test('a code, a quote and a push ticket from before the upgrade still count', async () => {
   const { token, user } = await ok(world.stranger.post('/auth/verify', signIn));
   const { ride } = await ok(createApiClient(world.url, token).post('/rides', { quoteId }));

@@ -123,8 +123,13 @@ export default {
           },
           {
             name: 'A driver’s staff details',
-            text: 'Your full name, photo, work number, car, hours, latest shift, and vetting and training dates.',
+            text: 'Your full name, photo, work number, car, hours, days of absence (with no reason), and vetting and training dates.',
             kept: 'until your account is deleted.',
+          },
+          {
+            name: 'A driver’s shifts',
+            text: 'Each shift’s car, start, end, breaks, charging, distance, rides and card total, and the rides that you declined or missed. Managers and bookkeepers use them for payroll and planning. You see them under Hours in the app.',
+            kept: 'until your account is deleted. After that they count only in totals, without your name.',
           },
           {
             name: 'Alarms',

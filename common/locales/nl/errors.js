@@ -11,6 +11,13 @@ export default {
   invalid_input_too_high: 'Vul {{limit}} of minder in.',
   invalid_input_invalid_phone: 'Dit telefoonnummer bestaat niet. Controleer de cijfers.',
   invalid_input_not_a_date: 'Deze datum bestaat niet.',
+  invalid_input_not_a_moment: 'Geef een datum en tijd met tijdzone, zoals 2027-01-31T07:30-03:00.',
+  invalid_input_before_start:
+    'Een dienst kan niet eindigen voor het begin. Controleer ook de datum.',
+  invalid_input_shift_too_long: 'Een dienst duurt hooguit {{limit}} uur. Controleer de datums.',
+  invalid_input_shifts_overlap: 'Dat overlapt met een andere dienst van deze chauffeur.',
+  invalid_input_shift_not_ended: 'Deze dienst loopt nog. Alleen het begin is te corrigeren.',
+  invalid_input_longer_than_shift: 'De pauzes kunnen niet langer zijn dan de dienst.',
   invalid_input_not_a_plate: 'Een kenteken heeft letters of cijfers.',
   invalid_input_in_future: 'Deze datum ligt in de toekomst.',
   invalid_input_not_an_amount: 'Vul een bedrag boven nul in, zoals 12,06.',

@@ -123,8 +123,13 @@ export default {
           },
           {
             name: 'De personeelsgegevens van een chauffeur',
-            text: 'Je volledige naam, foto, werknummer, auto, werktijden, laatste dienst en de data van je screening en training.',
+            text: 'Je volledige naam, foto, werknummer, auto, werktijden, dagen van afwezigheid (zonder reden) en de data van je screening en training.',
             kept: 'tot je account is verwijderd.',
+          },
+          {
+            name: 'De diensten van een chauffeur',
+            text: 'Van elke dienst de auto, het begin en einde, pauzes, laden, afstand, ritten en het kaarttotaal, en de ritten die je weigerde of miste. Managers en boekhouders gebruiken ze voor het loon en de planning. Je ziet ze onder Uren in de app.',
+            kept: 'tot je account is verwijderd. Daarna tellen ze alleen mee in totalen, zonder je naam.',
           },
           {
             name: 'Alarmen',

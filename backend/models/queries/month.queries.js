@@ -1,0 +1,37 @@
+import { local } from './figure.queries.js';
+import { MONEY_ENTRIES, MONEY_SUMS } from './ledger.queries.js';
+import { DRIVEN_KM, MEASURED_SHIFTS, STARTED_IN_SPAN } from './timesheet.queries.js';
+
+// The row with a null day is the whole month.
+const TAKINGS_BY_DAY = `
+  SELECT (${local('e.at')})::date AS day, ${MONEY_SUMS} FROM ${MONEY_ENTRIES} GROUP BY ROLLUP (1)`;
+
+// All erased drivers share the row with a null id, as their shifts do.
+const TAKINGS_BY_DRIVER = `
+  SELECT d.user_id AS id, d.full_name AS "fullName", ${MONEY_SUMS}
+  FROM ${MONEY_ENTRIES} LEFT JOIN drivers d ON d.user_id = e.driver_id AND d.full_name IS NOT NULL
+  GROUP BY 1`;
+
+const HOURS_BY_DRIVER = `
+  SELECT d.user_id AS id, d.full_name AS "fullName", count(*)::int AS shifts,
+         sum(worked_seconds)::int AS "workedSeconds", sum(break_seconds)::int AS "breakSeconds",
+         sum(charging_seconds)::int AS "chargingSeconds", sum(driven_km) AS "drivenKm"
+  FROM (SELECT * FROM ${MEASURED_SHIFTS} WHERE ${STARTED_IN_SPAN}) s
+  LEFT JOIN drivers d ON d.user_id = s.driver_id GROUP BY 1`;
+
+const TAKINGS_BY_CAR = `
+  SELECT v.id, v.plate, v.model, ${MONEY_SUMS}
+  FROM ${MONEY_ENTRIES} JOIN vehicles v ON v.id = e.vehicle_id GROUP BY 1`;
+
+const DISTANCE_BY_CAR = `
+  SELECT v.id, v.plate, v.model, ${DRIVEN_KM} AS "drivenKm"
+  FROM shifts s JOIN shift_periods p ON p.shift_id = s.id JOIN vehicles v ON v.id = p.vehicle_id
+  WHERE ${STARTED_IN_SPAN} GROUP BY 1`;
+
+export const monthQueries = (sql) => ({
+  readTakingsByDay: (span) => sql(TAKINGS_BY_DAY, span),
+  readTakingsByDriver: (span) => sql(TAKINGS_BY_DRIVER, span),
+  readHoursByDriver: (span, now) => sql(HOURS_BY_DRIVER, { ...span, now }),
+  readTakingsByCar: (span) => sql(TAKINGS_BY_CAR, span),
+  readDistanceByCar: (span) => sql(DISTANCE_BY_CAR, span),
+});

@@ -1,0 +1,30 @@
+import { HAS_RIDE } from './carCondition.queries.js';
+
+// A pause that is set during a ride begins when the ride is over.
+const ACTIVITY = `
+  CASE WHEN d.pause IN ('break', 'charging') AND NOT ${HAS_RIDE} THEN d.pause ELSE 'work' END`;
+
+const NEEDING_A_NEW_PERIOD = `
+  SELECT d.user_id AS "driverId" FROM drivers d
+  LEFT JOIN shift_periods p ON p.shift_id = d.shift_id AND p.ended_at IS NULL
+  WHERE d.on_shift AND (p.vehicle_id, p.activity) IS DISTINCT FROM (d.vehicle_id, ${ACTIVITY})`;
+
+const NEEDS_A_NEW_PERIOD = `${NEEDING_A_NEW_PERIOD} AND d.user_id = $driverId`;
+
+const END_PERIOD = `
+  UPDATE shift_periods SET ended_at = $now, end_odometer_metres = v.odometer_metres
+  FROM vehicles v WHERE v.id = vehicle_id AND shift_id = $shiftId AND ended_at IS NULL`;
+
+const BEGIN_PERIOD = `
+  INSERT INTO shift_periods (shift_id, vehicle_id, activity, started_at, start_odometer_metres)
+  SELECT d.shift_id, v.id, ${ACTIVITY}, $now, v.odometer_metres
+  FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id WHERE d.user_id = $driverId`;
+
+export const shiftPeriodQueries = (sql) => ({
+  /** The drivers whose car or activity is no longer that of their running period. */
+  findNeedingNewPeriod: () => sql(NEEDING_A_NEW_PERIOD),
+  needsNewPeriod: async (driverId, transaction) =>
+    (await sql(NEEDS_A_NEW_PERIOD, { driverId }, transaction)).length > 0,
+  endPeriod: (shiftId, now, transaction) => sql(END_PERIOD, { shiftId, now }, transaction),
+  beginPeriod: (driverId, now, transaction) => sql(BEGIN_PERIOD, { driverId, now }, transaction),
+});

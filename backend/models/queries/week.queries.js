@@ -1,0 +1,33 @@
+import { absencesOf } from './attendance.js';
+import { BOOKED_IN_SPAN, IS_LOST_TRIP, WAITS } from './figure.queries.js';
+
+// An hour's `place` counts from the first hour of the span.
+const placeOf = (moment) =>
+  `floor(date_part('epoch', ${moment} - $since::timestamptz) / 3600)::int`;
+
+const RIDES_BY_HOUR = `
+  SELECT ${placeOf('created_at')} AS place, count(*)::int AS booked,
+         count(*) FILTER (WHERE ${IS_LOST_TRIP})::int AS "noDriver", ${WAITS}
+  FROM ${BOOKED_IN_SPAN} GROUP BY 1`;
+
+const WORK_BY_HOUR = `
+  SELECT ${placeOf('hour')} AS place,
+         sum(date_part('epoch', least(ends, hour + interval '1 hour') - greatest(begins, hour))) AS seconds
+  FROM shifts s JOIN shift_periods p ON p.shift_id = s.id AND p.activity = 'work',
+       greatest(p.started_at, s.started_at, $since) begins,
+       least(p.ended_at, s.ended_at, $until, $now) ends,
+       generate_series(date_trunc('hour', begins, 'UTC'), ends, interval '1 hour') hour
+  WHERE s.started_at < $until AND (s.ended_at > $since OR s.ended_at IS NULL) AND begins < ends
+  GROUP BY 1`;
+
+const ROSTER = `
+  SELECT d.vehicle_id AS "vehicleId", d.hours, ${absencesOf('d')} AS absences,
+         u.created_at AS "joinedAt", least(u.deactivated_at, u.deletion_requested_at) AS "leftAt"
+  FROM drivers d JOIN users u ON u.id = d.user_id
+  WHERE d.hours IS NOT NULL AND d.vehicle_id IS NOT NULL`;
+
+export const weekQueries = (sql) => ({
+  readRidesByHour: (span) => sql(RIDES_BY_HOUR, span),
+  readWorkByHour: (span, now) => sql(WORK_BY_HOUR, { ...span, now }),
+  readRoster: () => sql(ROSTER),
+});

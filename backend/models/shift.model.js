@@ -1,0 +1,23 @@
+import { DataTypes } from 'sequelize';
+import { uuidKey } from './columns.js';
+import { shiftPeriodQueries } from './queries/shiftPeriod.queries.js';
+import { timesheetQueries } from './queries/timesheet.queries.js';
+
+export function defineShift({ sequelize, sql }) {
+  const Shift = sequelize.define('Shift', {
+    id: uuidKey(),
+    serial: DataTypes.BIGINT,
+    driverId: DataTypes.UUID,
+    openedAt: DataTypes.DATE,
+    startedAt: DataTypes.DATE,
+    endedAt: DataTypes.DATE,
+    endedBy: DataTypes.TEXT,
+    corrected: DataTypes.BOOLEAN,
+    correctedBreakMinutes: DataTypes.INTEGER,
+  });
+
+  return Object.assign(Shift, shiftPeriodQueries(sql), timesheetQueries(sql), {
+    findLatest: (driverId, transaction) =>
+      Shift.findOne({ where: { driverId }, order: [['serial', 'DESC']], transaction }),
+  });
+}
