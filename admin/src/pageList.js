@@ -1,4 +1,6 @@
 import {
+  CalendarClock,
+  CalendarRange,
   CarFront,
   ChartColumn,
   LandPlot,
@@ -47,10 +49,22 @@ export const PAGES = [
     link('day', t('dayClose.title'), ReceiptText),
   ),
   page(
+    '/reports',
+    'read',
+    () => import('./pages/ReportsPage.jsx'),
+    link('day', t('reports.title'), CalendarRange),
+  ),
+  page(
     '/drivers',
     'read',
     () => import('./pages/DriversPage.jsx'),
     link('fleet', t('drivers.title'), UsersRound),
+  ),
+  page(
+    '/shifts',
+    'books',
+    () => import('./pages/ShiftsPage.jsx'),
+    link('fleet', t('shifts.title'), CalendarClock),
   ),
   page(
     '/vehicles',

@@ -4,6 +4,7 @@ import { Card } from '../components/common/Card.jsx';
 import { Filters } from '../components/common/Filters.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { WorkbookButton } from '../components/common/WorkbookButton.jsx';
 import { DayRange } from '../components/dayClose/DayRange.jsx';
 import { EntryTable } from '../components/dayClose/EntryTable.jsx';
 import { TakingsFigures } from '../components/dayClose/TakingsFigures.jsx';
@@ -21,15 +22,17 @@ export default function DayClosePage() {
       subtitle={t('dayClose.subtitle')}
       actions={
         totals && (
-          <Button
-            as="a"
-            href={`/ops/day-close.csv?${new URLSearchParams(days)}`}
-            download
-            variant="primary"
-            icon={Download}
-          >
-            {t('dayClose.download')}
-          </Button>
+          <>
+            <Button
+              as="a"
+              href={`/ops/day-close.csv?${new URLSearchParams(days)}`}
+              download
+              icon={Download}
+            >
+              {t('dayClose.download')}
+            </Button>
+            <WorkbookButton path="/ops/day-close.xlsx" query={days} />
+          </>
         )
       }
     >

@@ -17,6 +17,7 @@ export const formatKm = localised(shared.formatKm);
 export const formatTime = localised(shared.formatTime);
 export const formatDate = localised(shared.formatDate);
 export const formatDateTime = localised(shared.formatDateTime);
+export const { formatDuration } = shared;
 export const formatColour = (typed) => describeColour(typed, t);
 export const formatCountry = (code) => new Intl.DisplayNames(language, { type: 'region' }).of(code);
 export const formatNumber = new Intl.NumberFormat(language).format;
@@ -27,6 +28,12 @@ export const formatMetres = (metres) =>
 /** A day such as `2027-01-31`. Anything else, as an address may hold, comes back as it is. */
 export const formatDay = (day, pattern = 'd MMM yyyy') =>
   isValid(parseISO(day)) ? format(parseISO(day), pattern, { locale }) : day;
+
+/** A range of days as `3 Jan – 9 Jan`. */
+export const formatDays = ({ from, to }) =>
+  [...new Set([from, to])].map((day) => formatDay(day, 'd MMM')).join(' – ');
+
+export const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
 /** A day as it stands in a field. */
 export const formatTypedDay = (day) => formatDay(day, 'dd-MM-yyyy');

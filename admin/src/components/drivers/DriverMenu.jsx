@@ -1,4 +1,8 @@
+import { plusDays } from '@tyari/common/cityTime.js';
 import {
+  CalendarCheck,
+  CalendarClock,
+  CalendarOff,
   Camera,
   CameraOff,
   CarFront,
@@ -14,7 +18,9 @@ import {
 import { useNavigate } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
+import { today } from '../../services/serverClock.js';
 import { RowMenu } from '../common/RowMenu.jsx';
+import { addAbsenceForm, removeAbsenceForm } from './absenceForms.js';
 import { eraseRecordForm } from '../deletions/deletionForms.js';
 import {
   deactivateDriverForm,
@@ -53,6 +59,24 @@ export function DriverMenu({ driver, cars }) {
           label: t('drivers.seeRides'),
           icon: Route,
           onClick: () => navigate(`/rides?driverId=${userId}`),
+        },
+        {
+          label: t('shifts.see'),
+          icon: CalendarClock,
+          needs: 'books',
+          onClick: () => navigate(`/shifts?driverId=${userId}&from=${plusDays(today(), -30)}`),
+        },
+        {
+          label: t('absences.add.action'),
+          icon: CalendarOff,
+          needs: 'dispatch',
+          onClick: opens(addAbsenceForm),
+        },
+        driver.absences.length > 0 && {
+          label: t('absences.remove.action'),
+          icon: CalendarCheck,
+          needs: 'dispatch',
+          onClick: opens(removeAbsenceForm),
         },
         (onShift || pausedByOps) &&
           !deactivatedAt && {

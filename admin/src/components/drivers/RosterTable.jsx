@@ -2,12 +2,13 @@ import { ShieldCheck, TriangleAlert, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { useMay } from '../../hooks/useMay.js';
 import { t } from '../../services/i18n.js';
-import { formatWeekdays } from '../../utils/format.js';
+import { formatDays, formatWeekdays } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { PhoneLink, TwoLines } from '../common/cells.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { Plate } from '../common/Plate.jsx';
 import { Table } from '../common/Table.jsx';
+import { comingAbsences } from './absenceForms.js';
 import { CarState } from './CarState.jsx';
 import { editDriverForm } from './driverForms.js';
 import { DriverMenu } from './DriverMenu.jsx';
@@ -36,12 +37,25 @@ const carCell = ({ vehicle }) =>
     <Missing>{t('drivers.noCar')}</Missing>
   );
 
-const hoursCell = ({ hours }) =>
-  hours && (
-    <TwoLines second={formatWeekdays(hours.days)}>
-      <span className="whitespace-nowrap">{`${hours.start}–${hours.end}`}</span>
-    </TwoLines>
+function hoursCell(driver) {
+  const { hours } = driver;
+  const absences = comingAbsences(driver);
+  if (!hours && absences.length === 0) return null;
+  return (
+    <>
+      {hours && (
+        <TwoLines second={formatWeekdays(hours.days)}>
+          <span className="whitespace-nowrap">{`${hours.start}–${hours.end}`}</span>
+        </TwoLines>
+      )}
+      {absences.map((days) => (
+        <p key={days.from} className="mt-0.5 font-medium text-warning-text">
+          {t('absences.absent', { days: formatDays(days) })}
+        </p>
+      ))}
+    </>
   );
+}
 
 const checksCell = ({ vettedOn, trainedOn }) => (
   <div className="flex flex-wrap items-center gap-1">

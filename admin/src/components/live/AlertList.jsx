@@ -6,6 +6,7 @@ import {
   CarFront,
   CircleCheck,
   CircleX,
+  Coffee,
   CreditCard,
   Hourglass,
   MapPinOff,
@@ -111,6 +112,11 @@ const KINDS = {
     icon: BatteryLow,
     tone: 'warning',
     title: ({ batteryPercent }) => t('live.alert.low_battery', { percent: batteryPercent }),
+  },
+  long_break: {
+    icon: Coffee,
+    tone: 'warning',
+    title: ({ since }) => t('shifts.longBreak', { time: formatTime(since) }),
   },
   driver_missing: {
     icon: AlarmClock,

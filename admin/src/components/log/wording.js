@@ -1,6 +1,13 @@
 import { formatPhone } from '@tyari/common/phone.js';
 import { t } from '../../services/i18n.js';
-import { formatColour, formatDay, formatNumber, formatWeekdays } from '../../utils/format.js';
+import {
+  formatColour,
+  formatDateTime,
+  formatDay,
+  formatDays,
+  formatNumber,
+  formatWeekdays,
+} from '../../utils/format.js';
 
 /** Each logged field, under the label that its form gives it, with how its values read. */
 const FIELDS = {
@@ -14,6 +21,11 @@ const FIELDS = {
     name: t('drivers.hours'),
     format: ({ start, end, days }) => `${start}–${end}, ${formatWeekdays(days)}`,
   },
+  absence: { name: t('absences.days'), format: formatDays },
+  shift: { name: t('shifts.shift'), format: formatDateTime },
+  startedAt: { name: t('shifts.field.startedAt'), format: formatDateTime },
+  endedAt: { name: t('shifts.field.endedAt'), format: formatDateTime },
+  breakMinutes: { name: t('shifts.field.breakMinutes') },
   model: { name: t('vehicles.field.model') },
   plate: { name: t('vehicles.field.plate') },
   colour: { name: t('vehicles.field.colour'), format: formatColour },

@@ -1,11 +1,12 @@
 import { PALETTE } from '@tyari/common/palette.js';
 import { t } from '../../services/i18n.js';
-import { formatMoney } from '../../utils/format.js';
+import { formatHour } from '../../utils/format.js';
 import { Card } from '../common/Card.jsx';
 import { Chart } from '../common/Chart.jsx';
+import { TakingsChart } from './TakingsChart.jsx';
 import { WaitChart } from './WaitChart.jsx';
 
-const { primary, success, warning, outline, danger } = PALETTE.light;
+const { primary, warning, outline, danger } = PALETTE.light;
 
 const CHARTS = [
   {
@@ -23,11 +24,7 @@ const CHARTS = [
     title: t('today.takings.title'),
     subtitle: t('today.takings.subtitle'),
     isMoney: true,
-    series: [
-      { name: t('today.takings.series'), colour: success, value: (hour) => Number(hour.takings) },
-    ],
-    formatValue: (amount) => formatMoney(amount.toFixed(2)),
-    formatTick: (amount) => formatMoney(amount.toFixed(2)).replace(/[.,]00$/, ''),
+    as: TakingsChart,
     whenEmpty: t('today.takings.empty'),
   },
   {
@@ -45,7 +42,7 @@ const CHARTS = [
 ];
 
 export function HourCharts({ hours }) {
-  const rows = hours.map((row) => ({ ...row, label: `${String(row.hour).padStart(2, '0')}:00` }));
+  const rows = hours.map((row) => ({ ...row, label: formatHour(row.hour) }));
   const charts = CHARTS.filter(({ isMoney }) => !isMoney || 'takings' in hours[0]);
 
   return (

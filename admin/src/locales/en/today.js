@@ -32,7 +32,8 @@ export default {
     title: 'Demand lost',
     figure: 'Lost to no driver',
     note: '{{amount}} in fares',
-    subtitle: 'Bookings that found no driver. Put more cars on in these hours.',
-    empty: 'No booking went without a driver.',
+    subtitle:
+      'Trips that found no driver, however often the rider tried. Put more cars on in these hours.',
+    empty: 'No trip went without a driver.',
   },
 };

@@ -32,7 +32,8 @@ export default {
     title: 'Gemiste vraag',
     figure: 'Gemist: geen chauffeur',
     note: '{{amount}} aan ritten',
-    subtitle: "Boekingen zonder chauffeur. Zet in deze uren meer auto's in.",
-    empty: 'Geen boeking bleef zonder chauffeur.',
+    subtitle:
+      "Ritten zonder chauffeur, hoe vaak de passagier het ook probeerde. Zet in deze uren meer auto's in.",
+    empty: 'Geen rit bleef zonder chauffeur.',
   },
 };

@@ -1,0 +1,33 @@
+export default {
+  title: 'Shifts',
+  subtitle:
+    'Each shift, on the day that it started. Hours worked leave out breaks and include charging.',
+  see: 'See shifts',
+  shift: 'Shift',
+  worked: 'Worked',
+  breaks: 'Breaks',
+  charging: 'Charging',
+  driven: 'Driven',
+  cardTotal: 'Card total',
+  rides_one: '{{count}} ride',
+  rides_other: '{{count}} rides',
+  running: 'On shift',
+  corrected: 'Corrected',
+  forgotten: 'Check the end',
+  longBreak: 'On a break since {{time}}',
+  empty: { title: 'No shifts', hint: 'No shift started on these dates. Choose others above.' },
+  field: {
+    startedAtDay: 'Start date',
+    startedAt: 'Start time',
+    endedAtDay: 'End date',
+    endedAt: 'End time',
+    breakMinutes: 'Breaks in minutes',
+    breakInvalid: 'Enter whole minutes, such as 30.',
+  },
+  correct: {
+    action: 'Correct times',
+    title: 'Correct the shift of {{name}}',
+    description: 'The driver sees the new times, and the change log keeps the old ones.',
+    done: 'Shift corrected.',
+  },
+};

@@ -1,0 +1,36 @@
+export default {
+  title: 'Diensten',
+  subtitle:
+    'Elke dienst, op de dag waarop die begon. Gewerkte uren zijn zonder pauzes en met laden.',
+  see: 'Diensten bekijken',
+  shift: 'Dienst',
+  worked: 'Gewerkt',
+  breaks: 'Pauzes',
+  charging: 'Laden',
+  driven: 'Gereden',
+  cardTotal: 'Kaarttotaal',
+  rides_one: '{{count}} rit',
+  rides_other: '{{count}} ritten',
+  running: 'In dienst',
+  corrected: 'Gecorrigeerd',
+  forgotten: 'Einde nagaan',
+  longBreak: 'Met pauze sinds {{time}}',
+  empty: {
+    title: 'Geen diensten',
+    hint: 'Op deze dagen begon geen dienst. Kies hierboven andere.',
+  },
+  field: {
+    startedAtDay: 'Begindatum',
+    startedAt: 'Begintijd',
+    endedAtDay: 'Einddatum',
+    endedAt: 'Eindtijd',
+    breakMinutes: 'Pauzes in minuten',
+    breakInvalid: 'Vul hele minuten in, zoals 30.',
+  },
+  correct: {
+    action: 'Tijden corrigeren',
+    title: 'Dienst van {{name}} corrigeren',
+    description: 'De chauffeur ziet de nieuwe tijden. De oude blijven in het logboek staan.',
+    done: 'Dienst gecorrigeerd.',
+  },
+};
