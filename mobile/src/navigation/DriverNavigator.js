@@ -9,6 +9,7 @@ import { DriverAccountScreen } from '../screens/driver/account/DriverAccountScre
 import { AssignedRideScreen } from '../screens/driver/assignedRide/AssignedRideScreen.js';
 import { OpeningState } from '../screens/driver/components/OpeningState.js';
 import { useShift } from '../screens/driver/hooks/useShift.js';
+import { HoursScreen } from '../screens/driver/hours/HoursScreen.js';
 import { PaymentScreen } from '../screens/driver/payment/PaymentScreen.js';
 import { ShiftScreen } from '../screens/driver/shift/ShiftScreen.js';
 import { TodayScreen } from '../screens/driver/today/TodayScreen.js';
@@ -68,6 +69,11 @@ function DriverTabs() {
         name="Today"
         component={TodayScreen}
         options={tab(t('driver.tabs.today'), 'receipt-long')}
+      />
+      <Tabs.Screen
+        name="Hours"
+        component={HoursScreen}
+        options={tab(t('hours.title'), 'schedule')}
       />
       <Tabs.Screen
         name="Account"

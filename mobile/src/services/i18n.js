@@ -5,6 +5,7 @@ import enApp from '@tyari/common/locales/en/app.js';
 import enAuth from '@tyari/common/locales/en/auth.js';
 import enDriver from '@tyari/common/locales/en/driver.js';
 import enMessages from '@tyari/common/locales/en/messages.js';
+import enHours from '@tyari/common/locales/en/hours.js';
 import enRider from '@tyari/common/locales/en/rider.js';
 import nlAccount from '@tyari/common/locales/nl/account.js';
 import nlAlarm from '@tyari/common/locales/nl/alarm.js';
@@ -12,6 +13,7 @@ import nlApp from '@tyari/common/locales/nl/app.js';
 import nlAuth from '@tyari/common/locales/nl/auth.js';
 import nlDriver from '@tyari/common/locales/nl/driver.js';
 import nlMessages from '@tyari/common/locales/nl/messages.js';
+import nlHours from '@tyari/common/locales/nl/hours.js';
 import nlRider from '@tyari/common/locales/nl/rider.js';
 import { getLocales } from 'expo-localization';
 import { selectChosenLanguage } from '../store/deviceSlice.js';
@@ -24,6 +26,7 @@ const WORDS = {
     account: enAccount,
     rider: enRider,
     driver: enDriver,
+    hours: enHours,
     messages: enMessages,
     alarm: enAlarm,
   },
@@ -33,6 +36,7 @@ const WORDS = {
     account: nlAccount,
     rider: nlRider,
     driver: nlDriver,
+    hours: nlHours,
     messages: nlMessages,
     alarm: nlAlarm,
   },

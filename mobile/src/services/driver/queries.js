@@ -12,6 +12,16 @@ export const todayQuery = ({ api, clock }) => ({
   queryFn: async () => ({ ...(await api.get('/driver/today')), asOf: clock.now() }),
 });
 
+export const shiftsQuery = ({ api }) => ({
+  queryKey: keptKey('driver', 'shifts'),
+  queryFn: ({ pageParam }) => api.get('/driver/shifts', { params: { cursor: pageParam } }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  select: ({ pages }) => pages.flatMap((page) => page.shifts),
+  // A running shift grows by the minute.
+  staleTime: 0,
+});
+
 /** What the phone's settings forbid. */
 export const permissionsQuery = ({ location, notifications }) => ({
   queryKey: ['driverPermissions'],

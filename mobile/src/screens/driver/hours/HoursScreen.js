@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { InlineError } from '../../../components/Notice.js';
+import { EmptyState, QueryState } from '../../../components/States.js';
+import { Text } from '../../../components/Text.js';
+import { useOnline } from '../../../hooks/useOnline.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { shiftsQuery } from '../../../services/driver/queries.js';
+import { DriverScreen } from '../components/DriverScreen.js';
+import { WorkedShiftCard } from './components/WorkedShiftCard.js';
+
+export function HoursScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({ ...shiftsQuery(useServices()), subscribed: useIsFocused() });
+  return (
+    <DriverScreen inTabs title={t('hours.title')}>
+      {query.data ? <Shifts query={query} /> : <QueryState query={query} />}
+    </DriverScreen>
+  );
+}
+
+function Shifts({ query }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (query.data.length === 0) {
+    return (
+      <EmptyState icon="schedule" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <InlineError error={online && query.isRefetchError && query.error} />
+      <Text variant="small" color="textMuted">
+        {t('hours.explanation')}
+      </Text>
+      {query.data.map((shift) => (
+        <WorkedShiftCard key={shift.id} shift={shift} />
+      ))}
+      <InlineError error={online && query.isFetchNextPageError && query.error} />
+      {query.hasNextPage && (
+        <Button
+          label={t('hours.older')}
+          variant="text"
+          disabled={!online}
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
