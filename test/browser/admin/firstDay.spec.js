@@ -45,7 +45,9 @@ test('from an empty database, ops put a driver on the road and cancel their ride
     Plate: 'pa 12-34',
     Colour: 'White',
   });
-  expect(await page.context().cookies()).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);
+  expect(await page.context().cookies()).toMatchObject(
+    Array(2).fill({ httpOnly: true, sameSite: 'Strict' }),
+  );
 
   await openPageNamed(page, 'Drivers');
   await tap(page, 'Add driver');

@@ -27,6 +27,7 @@ test('every page shows its data, fits 768 px, and has nothing serious for axe', 
   await ok(rider.post(`/rides/${ride.id}/rating`, { stars: 2, feedback: 'Too cold' }));
   await ok(ops.patch('/ops/settings', { dispatchPhone: '471234' }));
   await ok((await world.addDriver({ onShift: false })).delete('/me'));
+  await world.addDriver({ onShift: false, trainedOn: null });
   const page = await desk('', NARROW_DESK);
 
   async function expectFinished(text) {
@@ -41,4 +42,6 @@ test('every page shows its data, fits 768 px, and has nothing serious for axe', 
   }
   await page.getByText('from Torarica').click();
   await expectFinished('Download receipt');
+  await page.getByRole('link', { name: "Open the rider's page" }).click();
+  await expectFinished('No-shows');
 });
