@@ -55,6 +55,7 @@ export function createBackend({
     pushSender,
     routeEngine,
     geocoder,
+    mapBounds: baseMap.bounds,
   });
   const { assignments, carWarnings, dispatch, erasure, notifier, pushes, roads, sessions, shifts } =
     services;

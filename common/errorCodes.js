@@ -75,6 +75,7 @@ export const ERROR_STATUS = {
   outline_bad_corner: 422,
   outline_not_in_degrees: 422,
   outline_swapped: 422,
+  outline_off_map: 422,
   outline_crosses_itself: 422,
   outline_flat: 422,
   outline_too_detailed: 422,

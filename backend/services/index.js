@@ -89,13 +89,14 @@ export function createServices({
   pushSender,
   routeEngine,
   geocoder,
+  mapBounds,
 }) {
   const planningLease = createPlanningLease({ db, background });
 
   // The company
   const opsLog = createOpsLogService({ db, clock });
   const companySettings = createCompanySettingsService({ db, bus, opsLog });
-  const areas = createAreaService({ db, bus, clock, opsLog });
+  const areas = createAreaService({ db, bus, clock, mapBounds, opsLog });
 
   // Pushes and texts
   const sms = createSmsService({ db, clock, logger, smsLimits, smsSender });

@@ -9,7 +9,7 @@ import { outlineOf, readOutlineFile } from './outline.js';
 export const isServed = ({ pickup, dropoff }, areas) =>
   isInsideAreas(pickup, areas) && isInsideAreas(dropoff, areas);
 
-export function createAreaService({ db, bus, clock, opsLog }) {
+export function createAreaService({ db, bus, clock, mapBounds, opsLog }) {
   const readActive = (transaction) =>
     db.ServiceArea.findAll({
       attributes: ['id', 'name', 'polygon'],
@@ -41,7 +41,7 @@ export function createAreaService({ db, bus, clock, opsLog }) {
   }
 
   function create(actor, { polygon, ...fields }) {
-    const outline = outlineOf(polygon);
+    const outline = outlineOf(polygon, mapBounds);
     return db.transaction(async (transaction) => {
       const area = await db.ServiceArea.create({ ...fields, polygon: outline }, { transaction });
       await announce(actor, 'created', { area }, transaction);
@@ -50,7 +50,7 @@ export function createAreaService({ db, bus, clock, opsLog }) {
   }
 
   function update(actor, { id, polygon, ...rest }) {
-    const fields = { ...rest, polygon: polygon && outlineOf(polygon) };
+    const fields = { ...rest, polygon: polygon && outlineOf(polygon, mapBounds) };
     return db.transaction(async (transaction) => {
       const area = await lockRecord(db.ServiceArea, id, transaction);
       const found = changesBetween(area, fields);
@@ -73,7 +73,7 @@ export function createAreaService({ db, bus, clock, opsLog }) {
   return {
     active: cache.read,
     list: () => db.ServiceArea.findAll({ order: ['name', 'id'] }),
-    readFile: readOutlineFile,
+    readFile: (file) => readOutlineFile(file, mapBounds),
     read: (id) => db.ServiceArea.findByPk(id, { rejectOnEmpty: new Refusal('not_found') }),
     create: opsLog.once(create),
     update,

@@ -1,16 +1,14 @@
-import { kinks } from '@turf/kinks';
-import { CITY_CENTRE } from '@tyari/common/city.js';
-import { fromLngLat, isInsideAreas, metresBetween } from '@tyari/common/geo.js';
+import { bbox } from '@turf/bbox';
+import { fromLngLat } from '@tyari/common/geo.js';
 import { MOST_AREA_CORNERS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { Refusal } from '../../utils/refusal.js';
+import { tidyPolygon } from './tidyPolygon.js';
 
 const WGS_84 = /CRS:?84|\b(4326|4979)\b/;
-const AROUND_THE_CITY_METRES = 1_000_000;
-// Six decimals of a degree are about 10 cm, and this is about a square metre.
-const DECIMALS = 6;
-const LEAST_SQUARE_DEGREES = 1e-10;
+// A degree is about 110 km. A district may reach far beyond the map, but it must come near it.
+const PART_WITHIN_DEGREES = 1;
+const CORNER_WITHIN_DEGREES = 6;
 
-const rounded = (degrees) => Number(degrees.toFixed(DECIMALS));
 const membersOf = (geoJson, list) => (Array.isArray(geoJson?.[list]) ? geoJson[list] : [geoJson]);
 
 const isListOf = (isItem) => (list) => Array.isArray(list) && list.length > 0 && list.every(isItem);
@@ -36,46 +34,26 @@ function checkCoordinates(positions, { crs }) {
   if ((crs && !WGS_84.test(JSON.stringify(crs))) || !positions.every(isDegrees)) {
     throw new Refusal('outline_not_in_degrees');
   }
-  const [lat, lng] = positions[0];
-  if (metresBetween({ lat, lng }, CITY_CENTRE) < AROUND_THE_CITY_METRES) {
-    throw new Refusal('outline_swapped');
-  }
 }
 
-/** Closed, without altitudes, and without the repeated corner that a double click leaves. */
-function tidyRing(ring) {
-  const corners = ring
-    .map(([lng, lat]) => [rounded(lng), rounded(lat)])
-    .filter((corner, index, all) => String(corner) !== String(all[(index + 1) % all.length]));
-  if (corners.length < 3) throw new Refusal('outline_flat');
-  return [...corners, corners[0]];
-}
+/** How far apart two boxes are. It is below zero if they overlap. */
+const degreesBetween = ([west, south, east, north], other) =>
+  Math.max(west - other[2], south - other[3], other[0] - east, other[1] - north);
 
-const squareDegreesOf = (ring) =>
-  Math.abs(
-    ring
-      .slice(1)
-      .reduce((sum, [x, y], index) => sum + (x - ring[index][0]) * (y + ring[index][1]), 0),
-  ) / 2;
+function checkNearMap(ring, mapBounds) {
+  const isFar = ([lng, lat]) =>
+    degreesBetween([lng, lat, lng, lat], mapBounds) > CORNER_WITHIN_DEGREES;
+  const farCorner = ring.find(isFar);
+  if (farCorner && !isFar([farCorner[1], farCorner[0]])) throw new Refusal('outline_swapped');
 
-function tidyPolygon(rings) {
-  const [shell, ...holes] = rings.map(tidyRing);
-  const [crossing] = kinks({ type: 'Polygon', coordinates: [shell, ...holes] }).features;
-  if (crossing) {
-    throw new Refusal(
-      'outline_crosses_itself',
-      fromLngLat(crossing.geometry.coordinates.map(rounded)),
-    );
+  const bounds = bbox({ type: 'LineString', coordinates: ring });
+  if (farCorner || degreesBetween(bounds, mapBounds) > PART_WITHIN_DEGREES) {
+    throw new Refusal('outline_off_map', fromLngLat(farCorner ?? ring[0]));
   }
-  if (squareDegreesOf(shell) < LEAST_SQUARE_DEGREES) throw new Refusal('outline_flat');
-
-  // A hole that reshaping has left outside would count as an area of its own.
-  const around = [{ polygon: { type: 'Polygon', coordinates: [shell] } }];
-  return [shell, ...holes.filter(([corner]) => isInsideAreas(fromLngLat(corner), around))];
 }
 
 /** Every polygon in any GeoJSON, as one Polygon or MultiPolygon that is fit to be a service area. */
-export function outlineOf(geoJson) {
+export function outlineOf(geoJson, mapBounds) {
   if (typeof geoJson?.type !== 'string' || geoJson.type === 'Topology') {
     throw new Refusal('not_geojson');
   }
@@ -90,8 +68,10 @@ export function outlineOf(geoJson) {
   if (positions.length - rings.length > MOST_AREA_CORNERS) {
     throw new Refusal('outline_too_detailed', { most: MOST_AREA_CORNERS });
   }
+  for (const ring of rings) checkNearMap(ring, mapBounds);
 
-  const polygons = found.map(tidyPolygon);
+  const polygons = found.map(tidyPolygon).filter(Boolean);
+  if (polygons.length === 0) throw new Refusal('outline_flat');
   return polygons.length === 1
     ? { type: 'Polygon', coordinates: polygons[0] }
     : { type: 'MultiPolygon', coordinates: polygons };
@@ -106,9 +86,9 @@ function parseJson(file) {
 }
 
 /** The outline in a file, with the name that the file gives it, if any. Nothing is saved. */
-export function readOutlineFile(file) {
+export function readOutlineFile(file, mapBounds) {
   const geoJson = parseJson(file);
-  const polygon = outlineOf(geoJson);
+  const polygon = outlineOf(geoJson, mapBounds);
   const features = featuresOf(geoJson);
   const name = [features.length === 1 && features[0].properties?.name, geoJson.name].find(
     (given) => typeof given === 'string' && given.trim(),

@@ -45,6 +45,15 @@ test('a shape that crosses itself is refused with the spot, and the old one stay
   expect(await ops.read('areas')).toEqual({ areas });
 });
 
+test('an outline far from the map is refused with the corner, from a file too', async () => {
+  const polygon = { type: 'Polygon', coordinates: [[NW, [55.13, 5.81], SE, SW, NW]] };
+
+  const { body } = await ops.post('/ops/areas', { name: 'Meerzorg', polygon });
+
+  expect(body.error.message).toContain('latitude 5.81, longitude 55.13 is far from our map');
+  expect(await readFile(JSON.stringify(polygon))).toMatchObject(refusal(422, 'outline_off_map'));
+});
+
 test('a file saved on Windows is read, with its name, and nothing is saved yet', async () => {
   const features = [{ type: 'Feature', properties: { name: 'Meerzorg Café' }, geometry: MEERZORG }];
   const text = JSON.stringify({ type: 'FeatureCollection', name: 'layer', features }, null, 2);

@@ -1,8 +1,11 @@
 import { MOST_AREA_CORNERS } from '@tyari/common/limits.js';
 import fc from 'fast-check';
 import { FIRST_SERVICE_AREA } from '../../migrations/006-first-service-area.js';
-import { outlineOf } from '../../services/company/outline.js';
+import { outlineOf as outlineOnMap } from '../../services/company/outline.js';
 import { Refusal } from '../../utils/refusal.js';
+
+const MAP_BOUNDS = [-55.4, 5.7, -55, 6];
+const outlineOf = (geoJson) => outlineOnMap(geoJson, MAP_BOUNDS);
 
 const [NW, NE, SE, SW] = [
   [-55.2, 5.9],
@@ -67,6 +70,33 @@ test('several polygons become one MultiPolygon, and a hole is kept only inside i
   });
 });
 
+test('slivers are dropped, as parts and as holes, and the rest is kept', () => {
+  const sliverAt = (lng, size) => [
+    [lng, 5.89],
+    [lng + size, 5.89],
+    [lng, 5.89 + size],
+    [lng, 5.89],
+  ];
+  const coordinates = [
+    [sliverAt(-55.09, 5e-6)],
+    [SQUARE, sliverAt(-55.15, 5e-6), sliverAt(-55.16, 1e-8)],
+    [sliverAt(-55.08, 1e-8)],
+  ];
+
+  expect(outlineOf({ type: 'MultiPolygon', coordinates })).toEqual(polygon(SQUARE));
+});
+
+const loopFrom = (corner) => [corner, [-55.17, 5.85], [-55.15, 5.87], corner];
+
+test.each([
+  ['a hole that touches a corner', polygon(SQUARE, loopFrom(NW))],
+  ['a hole that touches an edge', polygon(SQUARE, loopFrom([-55.18, 5.9]))],
+  ['a hole drawn as a loop of the outline', polygon([NW, NE, SE, SW, ...loopFrom(NW)])],
+  ['a district that reaches far beyond the map', polygon([NW, NE, [-56, 2], NW])],
+])('%s passes unchanged', (_, geoJson) => {
+  expect(outlineOf(geoJson)).toEqual(geoJson);
+});
+
 test('the first service area passes unchanged, and so does the most detailed one allowed', () => {
   expect(outlineOf(FIRST_SERVICE_AREA)).toEqual(FIRST_SERVICE_AREA);
   expect(outlineOf(polygon(circle(MOST_AREA_CORNERS))).coordinates[0]).toHaveLength(
@@ -77,6 +107,19 @@ test('the first service area passes unchanged, and so does the most detailed one
 test.each([
   ['a bow tie', polygon([NW, SE, NE, SW, NW]), 'outline_crosses_itself'],
   ['a hole across the edge', polygon(SQUARE, triangleAt(-55.3)), 'outline_crosses_itself'],
+  [
+    'a bow tie through a corner',
+    polygon([NW, [-55.15, 5.85], SE, NE, [-55.15, 5.85], SW, NW]),
+    'outline_crosses_itself',
+  ],
+  ['no minus signs', polygon(SQUARE.map(([lng, lat]) => [-lng, lat])), 'outline_off_map'],
+  ['one missing minus sign', polygon([NW, [55.1, 5.9], SE, SW, NW]), 'outline_off_map'],
+  ['a minus sign too many', polygon(SQUARE.map(([lng, lat]) => [lng, -lat])), 'outline_off_map'],
+  [
+    'a part in Georgetown',
+    collection(polygon(SQUARE), polygon(SQUARE.map(([lng, lat]) => [lng - 3, lat + 1]))),
+    'outline_off_map',
+  ],
   ['latitude first', polygon(SQUARE.map(([lng, lat]) => [lat, lng])), 'outline_swapped'],
   [
     'metres',
@@ -92,6 +135,23 @@ test.each([
   ['TopoJSON', { type: 'Topology', arcs: [] }, 'not_geojson'],
 ])('%s is refused with the cause', (_, geoJson, code) => {
   expect(() => outlineOf(geoJson)).toThrow(code);
+});
+
+test('any tangle of corners is kept or refused, and never crashes the reader', () => {
+  const step = fc.integer({ min: 0, max: 6 }).map((steps) => steps / 70);
+  const corner = fc.tuple(step, step).map(([east, north]) => [-55.2 + east, 5.8 + north]);
+  const rings = fc.array(fc.array(corner, { minLength: 1 }), { minLength: 1, maxLength: 3 });
+
+  fc.assert(
+    fc.property(rings, (coordinates) => {
+      try {
+        return outlineOf(polygon(...coordinates)).type === 'Polygon';
+      } catch (error) {
+        return error instanceof Refusal;
+      }
+    }),
+    { seed: 5, numRuns: 1000 },
+  );
 });
 
 test('any other JSON is refused, and never crashes the reader', () => {

@@ -117,6 +117,8 @@ export default {
     'The coordinates are not WGS 84 degrees. Save the file again with the CRS EPSG:4326.',
   outline_swapped:
     'Latitude and longitude are swapped. GeoJSON puts the longitude first, as in [-55.16, 5.83].',
+  outline_off_map:
+    'The corner at latitude {{lat}}, longitude {{lng}} is far from our map. Check the minus signs, as in [-55.16, 5.83].',
   outline_crosses_itself:
     'The outline crosses itself at latitude {{lat}}, longitude {{lng}}. Move a corner so that no edges cross.',
   outline_flat: 'The outline encloses nothing. It needs three corners that are not on one line.',

@@ -123,6 +123,8 @@ export default {
     'De coördinaten zijn geen WGS 84-graden. Sla het bestand opnieuw op met CRS EPSG:4326.',
   outline_swapped:
     'Breedte en lengte zijn verwisseld. In GeoJSON komt de lengte eerst, zoals in [-55.16, 5.83].',
+  outline_off_map:
+    'De hoek op breedte {{lat}}, lengte {{lng}} ligt ver buiten onze kaart. Controleer de mintekens, zoals in [-55.16, 5.83].',
   outline_crosses_itself:
     'De omtrek kruist zichzelf op breedte {{lat}}, lengte {{lng}}. Verplaats een hoek zodat geen randen kruisen.',
   outline_flat: 'De omtrek omsluit niets. Er zijn drie hoeken nodig die niet op één lijn liggen.',

@@ -7,6 +7,7 @@ import { PALETTE } from '@tyari/common/palette.js';
 import { useMemo } from 'react';
 import { t } from '../../services/i18n.js';
 import { MapView, Overlay } from '../map/MapView.jsx';
+import { holesOverlay } from './outlineParts.js';
 
 /** Every area but the one being edited, which `children` draw. */
 export function AreaMap({ areas, draft, children }) {
@@ -20,6 +21,7 @@ export function AreaMap({ areas, draft, children }) {
     ];
   }, [areas, editedId]);
   const polygon = draft?.polygon;
+  const holes = useMemo(() => holesOverlay(polygon), [polygon]);
   const camera = useMemo(() => {
     const framed = polygon ? [{ polygon }] : areas;
     return framed.length > 0 && { bounds: boundsOfAreas(framed) };
@@ -29,6 +31,7 @@ export function AreaMap({ areas, draft, children }) {
     <MapView label={t('areas.map')} camera={camera} className="h-full">
       <Overlay overlay={served} />
       <Overlay overlay={switchedOff} />
+      <Overlay overlay={holes} />
       {children}
     </MapView>
   );

@@ -7,6 +7,7 @@ import { Card } from '../common/Card.jsx';
 import { DiscardQuestion } from '../common/DiscardQuestion.jsx';
 import { Form } from '../common/Form.jsx';
 import { AREA_FIELDS } from './areaForms.js';
+import { holesOf } from './outlineParts.js';
 
 export function DraftCard({ draft, onSave, onRedraw, onDiscard }) {
   const [isAsking, setIsAsking] = useState(false);
@@ -36,6 +37,7 @@ export function DraftCard({ draft, onSave, onRedraw, onDiscard }) {
           <li>{t('areas.draft.howToMove')}</li>
           <li>{t('areas.draft.howToAdd')}</li>
           <li>{t('areas.draft.howToRemove')}</li>
+          {holesOf(draft.polygon).length > 0 && <li>{t('areas.draft.holes')}</li>}
         </ul>
         <Form
           fields={AREA_FIELDS}

@@ -3,6 +3,7 @@ import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { TerraDraw, TerraDrawPolygonMode, TerraDrawSelectMode } from 'terra-draw';
 import { TerraDrawMapLibreGLAdapter } from 'terra-draw-maplibre-gl-adapter';
 import { useMap } from '../map/MapView.jsx';
+import { partsOf } from './outlineParts.js';
 
 const { primary, surface } = PALETTE.light;
 // How near, in pixels, a click has to be to count as a click on a corner.
@@ -43,8 +44,6 @@ const createDraw = (map) =>
       }),
     ],
   });
-
-const partsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
 
 const isSameShape = (one, other) => JSON.stringify(partsOf(one)) === JSON.stringify(partsOf(other));
 

@@ -21,6 +21,7 @@ export default {
     howToMove: 'Drag a corner to move it.',
     howToAdd: 'Drag a dot between two corners to add one.',
     howToRemove: 'Right-click a corner to remove it.',
+    holes: 'A dark patch is a hole, where riders cannot book. To change one, load another file.',
     nameMissing: 'Give the area a name.',
     outlineMissing: 'Draw the outline on the map first, and end on its first corner.',
     save: 'Save area',

@@ -22,6 +22,8 @@ export default {
     howToMove: 'Sleep een hoek om hem te verplaatsen.',
     howToAdd: 'Sleep een stip tussen twee hoeken om er een toe te voegen.',
     howToRemove: 'Klik met rechts op een hoek om hem te verwijderen.',
+    holes:
+      'Een donker vlak is een gat, waar niemand kan boeken. Laad een ander bestand om het te wijzigen.',
     nameMissing: 'Geef het gebied een naam.',
     outlineMissing: 'Teken eerst de omtrek op de kaart en eindig op de eerste hoek.',
     save: 'Gebied opslaan',
