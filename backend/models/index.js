@@ -14,6 +14,7 @@ import { callerQueries } from './queries/caller.queries.js';
 import { dayCloseQueries } from './queries/dayClose.queries.js';
 import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
 import { demandQueries } from './queries/demand.queries.js';
+import { driveTimeQueries } from './queries/driveTime.queries.js';
 import { figureQueries } from './queries/figure.queries.js';
 import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
@@ -97,6 +98,7 @@ export function defineModels(connection) {
     // Reports and dispatch read across many tables, so their queries belong to no one model.
     dayClose: dayCloseQueries(connection.sql),
     demand: demandQueries(connection.sql),
+    driveTimes: driveTimeQueries(connection.sql),
     figures: figureQueries(connection.sql),
     ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),

@@ -17,6 +17,7 @@ const RETRY_AFTER_MS = SECOND / 2;
  *   shift     { driverId }
  *   sessions  { userId }, some of whose sessions ended, or whose access level changed
  *   service   the areas, the settings or an announcement changed
+ *   timing    a drive changed the learned travel times
  *   alarm     one was raised, moved, taken or closed
  *   notify    a push or a text was stored
  *   resync    { since }, local only: events sent after that time may have been missed

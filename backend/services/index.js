@@ -31,6 +31,7 @@ import { createPlanningLease } from './dispatch/planningLease.js';
 import { createRoadService } from './dispatch/road.service.js';
 import { createSeparationService } from './dispatch/separation.service.js';
 import { createWaitingPlaceService } from './dispatch/waitingPlace.service.js';
+import { createDriveTimeService } from './driveTimes/driveTime.service.js';
 import { createCarUseService } from './fleet/carUse.service.js';
 import { createCarWarningService } from './fleet/carWarning.service.js';
 import { createDeactivationService } from './fleet/deactivation.service.js';
@@ -128,11 +129,12 @@ export function createServices({
     staff,
   });
 
-  // Tracks
+  // Tracks, and the times learned from them
+  const driveTimes = createDriveTimeService({ db, bus, clock, routeEngine, companySettings });
   const trackAlerts = createTrackAlertService({ db, clock, areas, opsLog, planningLease });
   const tracks = createTrackService({ db, clock, opsLog, trackAlerts });
   const cancelledTrips = createCancelledTripService({ db, clock });
-  const taps = createTapService({ db, clock, background, cancelledTrips, trackAlerts });
+  const taps = createTapService({ db, clock, background, cancelledTrips, driveTimes, trackAlerts });
 
   // Rides
   const { withLockedRide, moveRide } = createRideMover({
@@ -173,7 +175,7 @@ export function createServices({
   });
 
   // Dispatch
-  const roads = createRoadService({ db, clock, routeEngine, companySettings });
+  const roads = createRoadService({ db, clock, routeEngine, driveTimes });
   const assignments = createAssignmentService({ db, bus, clock, withLockedRide, moveRide });
   const dispatch = createDispatchService({
     db,
@@ -254,7 +256,7 @@ export function createServices({
   const unservedAlerts = createUnservedAlertService({ db });
   const riderAlerts = createRiderAlertService({ db, clock, codeLimits });
   const alerts = createAlertService({ db, clock, riderAlerts, unservedAlerts });
-  const figures = createFigureService({ db, clock, companySettings });
+  const figures = createFigureService({ db, clock, companySettings, driveTimes });
   const weeks = createWeekService({ db, clock });
   const months = createMonthService({ db, clock, documents });
   const health = createHealthService({ db, bus, routeEngine });

@@ -45,6 +45,13 @@ const TAKINGS_BY_HOUR = `
 const WAITS_BY_DAY = `
   SELECT (${local('created_at')})::date AS day, ${WAITS} FROM ${BOOKED_IN_SPAN} GROUP BY 1`;
 
+// The promise is the quote's. A trip that changed cars on the way says nothing about it.
+const TRIP_TIMES_BY_DAY = `
+  SELECT (${local('created_at')})::date AS day,
+         ${median(secondsBetween('started_at', 'ended_at'))}::int AS "actualSeconds",
+         ${median('(SELECT trip_seconds FROM quotes WHERE id = quote_id)')}::int AS "promisedSeconds"
+  FROM ${BOOKED_IN_SPAN} AND ended_at > started_at AND first_started_at IS NULL GROUP BY 1`;
+
 // A promise made under an earlier scale says nothing about the present one.
 const SCALE_SET_AT = `(
   SELECT created_at FROM ops_log
@@ -62,5 +69,6 @@ export const figureQueries = (sql) => ({
   readRidesByHour: (span) => sql(RIDES_BY_HOUR, span),
   readTakingsByHour: (span) => sql(TAKINGS_BY_HOUR, span),
   readWaitsByDay: (span) => sql(WAITS_BY_DAY, span),
+  readTripTimesByDay: (span) => sql(TRIP_TIMES_BY_DAY, span),
   readLateness: async (span) => (await sql(LATENESS, span))[0],
 });

@@ -1,8 +1,8 @@
 /**
- * Keeps what `load` gives in this server's memory, until any server announces that ops changed
- * how the service is set up.
+ * Keeps what `load` gives in this server's memory, until any server announces a change on the
+ * `topic`: by default, that ops changed how the service is set up.
  */
-export function cachedUntilChanged(bus, load) {
+export function cachedUntilChanged(bus, load, topic = 'service') {
   let cached = null;
 
   function clear() {
@@ -18,10 +18,10 @@ export function cachedUntilChanged(bus, load) {
   /** Call it in the transaction that makes the change. */
   async function announceChange(transaction) {
     transaction.afterCommit(clear);
-    await bus.publish('service', {}, transaction);
+    await bus.publish(topic, {}, transaction);
   }
 
-  bus.on('service', clear);
+  bus.on(topic, clear);
   bus.on('resync', clear);
 
   return { read, announceChange };

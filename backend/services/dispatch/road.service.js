@@ -1,29 +1,46 @@
 import { flatMetres } from '../../maps/shapes.js';
 
-/** No drive through town averages more than these 40 km/h as the crow flies. */
-const TOP_METRES_PER_SECOND = 11;
 const FARTHEST_PICKUP_METRES = 50_000;
 
-const scaledBy = (etaScale, drive) =>
-  drive && { ...drive, seconds: Math.round(drive.seconds * etaScale) };
+const timed = (timer, drive, from, to) =>
+  drive && { ...drive, seconds: timer.secondsOf({ ...drive, from, to }) };
 
-/** Trips and pickups by road, with their times scaled as ops have set. */
-export function createRoadService({ db, clock, routeEngine, companySettings }) {
-  const scaled = async (drive) => scaledBy((await companySettings.current()).etaScale, drive);
+/** Trips and pickups by road, with the engine's times corrected by what the fleet has driven. */
+export function createRoadService({ db, clock, routeEngine, driveTimes }) {
+  /** It starts now, unless `startsAt` is given. */
+  async function trip(from, to, startsAt) {
+    const [timer, route] = await Promise.all([
+      driveTimes.timer(startsAt),
+      routeEngine.route(from, to),
+    ]);
+    return timed(timer, route, from, to);
+  }
+
+  async function drive(car, pin) {
+    const [timer, [found]] = await Promise.all([
+      driveTimes.timer(),
+      routeEngine.drivesTo([car], pin),
+    ]);
+    return timed(timer, found, car, pin);
+  }
 
   async function drivesToEach(cars, pins) {
-    const { etaScale } = await companySettings.current();
-    const drives = await routeEngine.drivesToEach(cars, pins);
-    return drives.map((row) => row.map((drive) => scaledBy(etaScale, drive)));
+    const [timer, rows] = await Promise.all([
+      driveTimes.timer(),
+      routeEngine.drivesToEach(cars, pins),
+    ]);
+    return pins.map((pin, row) =>
+      cars.map((car, column) => timed(timer, rows[row][column], car, pin)),
+    );
   }
 
   /** Gives a function that guesses a drive without routing. The real one is never shorter or quicker. */
   async function bestCaseGuesser() {
-    const { etaScale } = await companySettings.current();
+    const { leastSeconds } = await driveTimes.timer();
     return (car, pin) => {
       const metres = flatMetres(car, pin);
       if (metres > FARTHEST_PICKUP_METRES) return null;
-      return { metres, seconds: (metres / TOP_METRES_PER_SECOND) * etaScale, isGuess: true };
+      return { metres, seconds: leastSeconds(metres), isGuess: true };
     };
   }
 
@@ -36,11 +53,5 @@ export function createRoadService({ db, clock, routeEngine, companySettings }) {
     }
   }
 
-  return {
-    findStrayCars,
-    drivesToEach,
-    bestCaseGuesser,
-    trip: async (from, to) => scaled(await routeEngine.route(from, to)),
-    drive: async (from, to) => scaled((await routeEngine.drivesTo([from], to))[0]),
-  };
+  return { findStrayCars, drivesToEach, bestCaseGuesser, trip, drive };
 }

@@ -8,6 +8,7 @@ const FEWEST_PICKUPS_TO_JUDGE = 20;
 const CLOSE_ENOUGH = 0.05;
 
 const NO_WAITS = { waitSeconds: null, promisedSeconds: null };
+const NO_TRIPS = { actualSeconds: null, promisedSeconds: null };
 const NOTHING_HAPPENED = {
   booked: 0,
   open: 0,
@@ -21,13 +22,14 @@ const NOTHING_HAPPENED = {
   ...NO_WAITS,
 };
 
-function suggestScale(etaScale, { pickups, ratio }) {
+function suggestScale(etaScale, { pickups, ratio }, learning) {
   if (pickups < FEWEST_PICKUPS_TO_JUDGE) return null;
-  if (Math.abs(ratio - 1) < CLOSE_ENOUGH) return etaScale;
+  // Learned times have already moved by this miss, and a new scale would count it twice.
+  if (learning.isInUse || Math.abs(ratio - 1) < CLOSE_ENOUGH) return etaScale;
   return Number(Math.min(Math.max(etaScale * ratio, ETA_SCALE.least), ETA_SCALE.most).toFixed(2));
 }
 
-export function createFigureService({ db, clock, companySettings }) {
+export function createFigureService({ db, clock, companySettings, driveTimes }) {
   async function ofDay(day = localDay(clock.now())) {
     const span = spanOf({ from: day, to: day });
     const [rides, takings] = await Promise.all([
@@ -48,19 +50,23 @@ export function createFigureService({ db, clock, companySettings }) {
     const to = localDay(clock.now());
     const week = { from: plusDays(to, 1 - DAYS_OF_PICKUPS), to };
     const span = spanOf(week);
-    const [waits, lateness, { etaScale }] = await Promise.all([
+    const [waits, trips, lateness, { etaScale }, learning] = await Promise.all([
       db.figures.readWaitsByDay(span),
+      db.figures.readTripTimesByDay(span),
       db.figures.readLateness(span),
       companySettings.current(),
+      driveTimes.progress(),
     ]);
+    const everyDay = (rows, blank) =>
+      [...eachDay(week)].map((day) => rows.find((row) => row.day === day) ?? { day, ...blank });
 
     return {
-      days: [...eachDay(week)].map(
-        (day) => waits.find((row) => row.day === day) ?? { day, ...NO_WAITS },
-      ),
+      days: everyDay(waits, NO_WAITS),
+      tripDays: everyDay(trips, NO_TRIPS),
       etaScale,
       pickups: lateness.pickups,
-      suggestedScale: suggestScale(etaScale, lateness),
+      suggestedScale: suggestScale(etaScale, lateness, learning),
+      learning,
     };
   }
 

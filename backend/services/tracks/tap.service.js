@@ -8,10 +8,17 @@ const TOWN_METRES_PER_SECOND = 15;
 // So that a tap with a false age cannot wipe out a trip.
 const MOST_TRIMMED_MS = 2 * MINUTE;
 const NO_POSITION = { lat: null, lng: null, accuracy: null };
-const REVIEWED_AFTER = ['arrive', 'end'];
+const STEPS_THAT_END_A_DRIVE = ['arrive', 'end'];
 
 /** Where each of a driver's taps was made, and what follows from that. */
-export function createTapService({ db, clock, background, cancelledTrips, trackAlerts }) {
+export function createTapService({
+  db,
+  clock,
+  background,
+  cancelledTrips,
+  driveTimes,
+  trackAlerts,
+}) {
   /** A tap with no position gets the nearest fix, less accurate by what a car drives in between. */
   async function placeOf(tap, position, transaction) {
     if (position && isAccurate(position)) return { ...position, accuracy: position.accuracy ?? 0 };
@@ -44,10 +51,11 @@ export function createTapService({ db, clock, background, cancelledTrips, trackA
     if (step === 'cancel' && driverId && !ride.startedAt) {
       await cancelledTrips.watch(ride, transaction);
     }
-    if (REVIEWED_AFTER.includes(step)) {
-      transaction.afterCommit(() =>
-        background.run('track review', () => trackAlerts.review(rideId)),
-      );
+    if (STEPS_THAT_END_A_DRIVE.includes(step)) {
+      transaction.afterCommit(() => {
+        background.run('track review', () => trackAlerts.review(rideId));
+        background.run('timing a drive', () => driveTimes.learnFromTap(tap));
+      });
     }
   }
 

@@ -122,6 +122,11 @@ export default {
             kept: '{{trackDays}} days, or until the rider’s or the driver’s data is erased, if that is sooner. A part driven without signal stays on the driver’s phone until it is sent.',
           },
           {
+            name: 'Driving times',
+            text: 'The time of each drive adjusts averages by hour, distance and zone of 500 m or more, from which we estimate arrival times. They hold no name, car, address or list of rides.',
+            kept: 'with no end date, since they are about no one.',
+          },
+          {
             name: 'A driver’s staff details',
             text: 'Your full name, photo, work number, car, hours, days of absence (with no reason), and vetting and training dates.',
             kept: 'until your account is deleted.',

@@ -122,6 +122,11 @@ export default {
             kept: '{{trackDays}} dagen, of tot de gegevens van de passagier of de chauffeur zijn gewist, als dat eerder is. Een deel dat zonder bereik is gereden, blijft op de telefoon van de chauffeur tot het is verstuurd.',
           },
           {
+            name: 'Rijtijden',
+            text: 'Elke gereden tijd telt mee in gemiddelden per uur, afstand en zone van 500 m of meer, waarmee we aankomsttijden schatten. Ze bevatten geen naam, auto, adres of lijst van ritten.',
+            kept: 'zonder einddatum, omdat ze over niemand gaan.',
+          },
+          {
             name: 'De personeelsgegevens van een chauffeur',
             text: 'Je volledige naam, foto, werknummer, auto, werktijden, dagen van afwezigheid (zonder reden) en de data van je screening en training.',
             kept: 'tot je account is verwijderd.',

@@ -60,7 +60,7 @@ export const companyForm = (settings) => ({
 
 const SCALE_RANGE = t('settings.scale.range', ETA_SCALE);
 
-export const etaScaleForm = ({ etaScale, suggestedScale }) => ({
+export const etaScaleForm = ({ etaScale, suggestedScale, learning }) => ({
   title: t('settings.scale.title'),
   description: t('settings.scale.description'),
   fields: [
@@ -68,7 +68,10 @@ export const etaScaleForm = ({ etaScale, suggestedScale }) => ({
       name: 'etaScale',
       label: t('settings.scale.label'),
       inputMode: 'decimal',
-      hint: suggestedScale ? t('settings.scale.suggested', { scale: suggestedScale }) : SCALE_RANGE,
+      hint:
+        suggestedScale && !learning.isInUse
+          ? t('settings.scale.suggested', { scale: suggestedScale })
+          : SCALE_RANGE,
       rule: number()
         .transform((_, typed) => Number(String(typed).replace(',', '.')))
         .typeError(SCALE_RANGE)

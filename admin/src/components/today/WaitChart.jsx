@@ -5,20 +5,20 @@ import { Chart } from '../common/Chart.jsx';
 
 const inMinutes = (field) => (row) => (row[field] === null ? null : row[field] / 60);
 
-const SERIES = [
+const seriesOf = (actualField) => [
   {
     name: t('today.wait.promised'),
     colour: PALETTE.light.outline,
     value: inMinutes('promisedSeconds'),
   },
-  { name: t('today.wait.actual'), colour: PALETTE.light.primary, value: inMinutes('waitSeconds') },
+  { name: t('today.wait.actual'), colour: PALETTE.light.primary, value: inMinutes(actualField) },
 ];
 
-/** Promised against actual pickup times. */
-export function WaitChart(props) {
+/** Promised against actual times: of pickups, unless `actualField` names another. */
+export function WaitChart({ actualField = 'waitSeconds', ...props }) {
   return (
     <Chart
-      series={SERIES}
+      series={seriesOf(actualField)}
       formatTick={(minutes) => `${minutes}\u00a0min`}
       formatValue={(minutes) => formatWait(Math.round(minutes * 60))}
       {...props}

@@ -21,23 +21,31 @@ export default {
     taxNumber: 'Tax number',
   },
   pickups: {
-    title: 'Pickup times',
+    title: 'Arrival times',
     subtitle:
-      'The median wait that the app promised, against the wait that riders had, over the last week.',
+      'The median time that the app promised, against the time that it took, over the last week.',
+    heading: 'Wait for the car',
     chart: 'Promised and actual pickup times by day',
     empty: 'No pickups in this week yet.',
-    tooFew: 'There are too few pickups yet to suggest a scale.',
+    tooFew: 'There are too few pickups yet to learn from. Until then, this scale sets the times.',
+    learned:
+      'Times adjust by themselves, from {{drives, number}} drives so far. Change the scale only to get ahead of something, such as a flood.',
     onTime: 'In the last {{pickups, number}} pickups, cars came when promised.',
     later:
       'In the last {{pickups, number}} pickups, cars came later than promised. A scale of {{scale, number}} would fit best.',
     sooner:
       'In the last {{pickups, number}} pickups, cars came sooner than promised. A scale of {{scale, number}} would fit best.',
   },
+  trips: {
+    heading: 'Trip',
+    chart: 'Promised and actual trip times by day',
+    empty: 'No trips in this week yet.',
+  },
   scale: {
     title: 'ETA scale',
     change: 'Change scale',
     description:
-      'Every driving time that riders see is multiplied by this. At 1.2, a drive of 5 minutes shows as 6. Fares do not change.',
+      'Going from 1 to 1.2 makes every driving time 20% longer at once. Over the next 50 drives or so, real times take over again, so you need not turn it back. Fares do not change.',
     label: 'Scale',
     suggested: 'Recent pickups fit {{scale, number}}.',
     range: 'Enter a number from {{least, number}} to {{most, number}}.',
