@@ -53,7 +53,7 @@ export function createJobs({
     [every(REVIEW_EVERY_MS), 'reviewing tracks', trackAlerts.reviewTripsUnderWay],
     [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],
     [EVERY_MINUTE, 'signing deactivated drivers out', deactivations.finishDue],
-    [EVERY_MINUTE, 'beginning pauses', timeClock.beginDuePauses],
+    [EVERY_MINUTE, 'following shifts', timeClock.followAll],
     [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
     [EVERY_MINUTE, 'warning drivers about their cars', carWarnings.sendDue],
     [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],

@@ -1,11 +1,15 @@
 import { HAS_RIDE } from './carCondition.queries.js';
 
 // A pause that is set during a ride begins when the ride is over.
-const ACTIVITY = `
-  CASE WHEN d.pause IN ('break', 'charging') AND NOT ${HAS_RIDE} THEN d.pause ELSE 'work' END`;
+const ACTIVITY = `CASE
+  WHEN ${HAS_RIDE} THEN 'work'
+  WHEN d.pause IN ('break', 'charging') THEN d.pause
+  WHEN d.pause IS NOT NULL OR d.paused_by_ops OR v.out_of_service THEN 'idle'
+  ELSE 'work'
+END`;
 
 const NEEDING_A_NEW_PERIOD = `
-  SELECT d.user_id AS "driverId" FROM drivers d
+  SELECT d.user_id AS "driverId" FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
   LEFT JOIN shift_periods p ON p.shift_id = d.shift_id AND p.ended_at IS NULL
   WHERE d.on_shift AND (p.vehicle_id, p.activity) IS DISTINCT FROM (d.vehicle_id, ${ACTIVITY})`;
 

@@ -35,7 +35,7 @@ const PAUSES = `(
   SELECT coalesce(json_agg(
     json_build_object('kind', activity, 'startedAt', started_at, 'endedAt', ended_at) ORDER BY serial
   ), '[]')
-  FROM shift_periods WHERE shift_id = s.id AND activity <> 'work'
+  FROM shift_periods WHERE shift_id = s.id AND activity IN ('break', 'charging')
 )`;
 
 // What reaches the server after a shift has ended still belongs to it.

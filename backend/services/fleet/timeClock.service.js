@@ -25,8 +25,8 @@ export function createTimeClockService({ db, bus, clock, background }) {
     await db.Shift.endPeriod(shiftId, endedAt, transaction);
   }
 
-  /** Begins the breaks and charges that were asked for during a ride that is now over. */
-  const beginDuePauses = background.coalesced('beginning pauses', async () => {
+  /** Catches what no tap of the driver's marks: the end of a ride, or ops stopping the car. */
+  const followAll = background.coalesced('following shifts', async () => {
     for (const { driverId } of await db.Shift.findNeedingNewPeriod()) {
       await db.transaction(async (transaction) =>
         follow(await db.Driver.findByPk(driverId, locked(transaction)), transaction),
@@ -35,8 +35,8 @@ export function createTimeClockService({ db, bus, clock, background }) {
   });
 
   bus.on('ride', ({ driverId, status }) => {
-    if (driverId && !isDriven(status)) beginDuePauses();
+    if (driverId && !isDriven(status)) followAll();
   });
 
-  return { open, follow, close, beginDuePauses };
+  return { open, follow, close, followAll };
 }

@@ -83,6 +83,14 @@ test('a change of car stays one shift, and each car keeps its own distance', asy
   expect(vehicles.map(({ drivenKm }) => drivenKm)).toEqual([distanceKm, distanceKm]);
 });
 
+test("a car that is out of service is not working, though its driver's hours run on", async () => {
+  await ok(ops.put(`/ops/vehicles/${driver.vehicle.id}/service`, { outOfService: true }));
+  await world.advance(0);
+
+  expect(await endAfter(60)).toMatchObject({ workedSeconds: 3600, pauses: [] });
+  expect((await ops.read('reports/week')).hours.filter((hour) => hour.carsWorking)).toEqual([]);
+});
+
 test('a night shift belongs to the day on which it starts, and shows while it runs', async () => {
   world.clock.advance(13 * HOUR);
 
