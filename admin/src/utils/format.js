@@ -42,10 +42,6 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) =>
   setISODay(0, day).toLocaleDateString(language, { weekday: 'short' }),
 );
 
-/** Money that refunds can take below zero. */
-export const formatBalance = (amount) =>
-  amount.startsWith('-') ? `−${formatMoney(amount.slice(1))}` : formatMoney(amount);
-
 /** A wait to the second, as `4 min 05 s`. */
 export function formatWait(seconds) {
   if (seconds < 60) return `${seconds} s`;

@@ -62,8 +62,8 @@ export function HourCell({ figures }) {
           trouble?.look ?? 'bg-background',
         )}
       >
-        <span className="flex h-4 justify-center gap-1 whitespace-nowrap xl:justify-between">
-          <strong className="max-sm:text-[10px]">{trouble?.text ?? (booked || '')}</strong>
+        <span className="flex min-h-4 items-center justify-center gap-1 xl:justify-between">
+          <strong className="max-sm:text-[11px]/3">{trouble?.text ?? (booked || '')}</strong>
           <span className="max-xl:hidden">
             {carsWorking === null ? '–' : formatNumber(carsWorking)} / {formatNumber(carsRostered)}
           </span>
