@@ -10,7 +10,7 @@ import { assertMigrated } from './config/migrator.js';
 import { createExpoPushSender } from './gateways/expoPushSender.js';
 import { createKannelSmsSender } from './gateways/kannelSmsSender.js';
 import { openMap } from './maps/openMap.js';
-import { systemClock } from './utils/clock.js';
+import { createDatabaseClock } from './utils/databaseClock.js';
 import { createLogger } from './utils/logger.js';
 import { runCommand } from './utils/setupError.js';
 import { stopSignal } from './utils/stopSignal.js';
@@ -24,23 +24,26 @@ runCommand(async () => {
   await assertMigrated(databaseUrl);
   const { routeEngine, geocoder, baseMap } = await openMap(readMapSettings().dir);
 
+  const clock = createDatabaseClock();
   const backend = createBackend({
     settings,
     databaseUrl,
     logger,
-    clock: systemClock,
+    clock,
     smsSender: createKannelSmsSender(gateways.sms),
     pushSender: createExpoPushSender({ accessToken: gateways.push.accessToken, logger }),
     routeEngine,
     geocoder,
     baseMap,
   });
+  const stopClock = await clock.follow(backend);
   const port = await backend.listen();
   backend.jobs.start();
   logger.info('serving', { host: settings.host, port });
 
   await stopSignal();
   logger.info('draining');
+  stopClock();
   await backend.stop();
   logger.info('stopped');
   // A connection that the network dropped may never finish closing.
