@@ -1,7 +1,9 @@
 import { DataTypes } from 'sequelize';
 import { primaryKey } from './columns.js';
 
-const RIDES_SINCE = 'SELECT DISTINCT ride_id AS id FROM ride_events WHERE recorded_at >= $since';
+const RIDES_SINCE = `
+  SELECT id, rider_id AS "riderId", driver_id AS "driverId" FROM rides
+  WHERE id IN (SELECT ride_id FROM ride_events WHERE recorded_at >= $since)`;
 
 const TIMELINE = `
   SELECT e.version, e.step, e.happened_at AS at, coalesce(e.reason_code, e.note) AS reason,
@@ -29,7 +31,7 @@ export function defineRideEvent({ sequelize, sql }) {
   });
 
   return Object.assign(RideEvent, {
-    rideIdsSince: async (since) => (await sql(RIDES_SINCE, { since })).map(({ id }) => id),
+    ridesSince: (since) => sql(RIDES_SINCE, { since }),
     hasNote: async (rideId, note, transaction) =>
       (await RideEvent.count({ where: { rideId, note }, transaction })) > 0,
     readTimeline: (rideId) => sql(TIMELINE, { rideId }),

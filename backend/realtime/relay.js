@@ -2,10 +2,11 @@ import { may } from '@tyari/common/access.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { earlier } from '../utils/clock.js';
+import { createLines } from '../utils/lines.js';
 import { rideView } from '../views/ride.view.js';
 import { shiftOnPhoneView } from '../views/shift.view.js';
 
-// Covers transactions that were still open when the connection broke, and clocks that differ.
+// Covers transactions that were still open when the connection broke.
 const RESYNC_MARGIN_MS = MINUTE;
 
 /** Turns events from the bus into socket messages, each for those who may see it. */
@@ -35,7 +36,6 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
   }
 
   async function sendShift(driverId) {
-    if (!hub.isWatching(driverId)) return;
     const shift = await shifts.read(driverId);
     const message = { type: 'shift.state', driverId, shift };
     const withoutTakings = { ...message, shift: { ...shift, summary: undefined } };
@@ -51,46 +51,53 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     const from = earlier(since, RESYNC_MARGIN_MS);
     await hub.checkAllSessions();
     sendServiceChanged();
-    for (const rideId of await db.RideEvent.rideIdsSince(from)) await sendRide(rideId);
+    for (const ride of await db.RideEvent.ridesSince(from)) await relayRide(ride);
     const ended = await db.Shift.findAll({ where: { endedAt: { [Op.gte]: from } } });
     const userIds = [...hub.userIds(), ...ended.map((shift) => shift.driverId)];
     const drivers = await db.Driver.findAll({
       attributes: ['userId'],
       where: { [Op.or]: { onShift: true, userId: userIds } },
     });
-    for (const { userId } of drivers) await sendShift(userId);
+    for (const { userId } of drivers) await relayShift({ driverId: userId });
   }
 
   // Messages about one ride or shift go out in order, so a client ends on the current state.
-  const lastInLine = new Map();
+  const inLine = createLines();
 
-  function relayInOrder(subject, relay) {
-    const before = lastInLine.get(subject);
-    const turn = background.run('relay', async () => {
-      await before;
-      try {
-        await relay();
-      } catch (error) {
-        // Clients fetch the true state when they reconnect.
-        hub.dropAll();
+  /** If it fails, `dropAudience` has those who missed it reconnect, and so fetch the true state. */
+  const relayInOrder = (subject, relay, dropAudience) =>
+    background.run('relay', () =>
+      inLine(subject, relay).catch((error) => {
+        dropAudience();
         throw error;
-      } finally {
-        if (lastInLine.get(subject) === turn) lastInLine.delete(subject);
-      }
-    });
-    lastInLine.set(subject, turn);
+      }),
+    );
+
+  const relayToWatchers = (subject, userIds, relay) =>
+    hub.isWatching(...userIds) && relayInOrder(subject, relay, () => hub.dropWatchers(...userIds));
+
+  function relayRide({ id, riderId, driverId }) {
+    return relayToWatchers(id, [riderId, driverId], () => sendRide(id));
   }
 
-  bus.on('ride', ({ id, riderId, driverId }) => {
-    if (hub.isWatching(riderId, driverId)) relayInOrder(id, () => sendRide(id));
-  });
+  function relayShift({ driverId }) {
+    return relayToWatchers(driverId, [driverId], () => sendShift(driverId));
+  }
+
+  bus.on('ride', relayRide);
   bus.on('location', sendLocation);
-  bus.on('approach', ({ rideId, riderId, driverId }) => {
-    if (hub.isWatching(riderId, driverId)) relayInOrder(rideId, () => sendApproach(rideId));
-  });
-  bus.on('shift', ({ driverId }) => relayInOrder(driverId, () => sendShift(driverId)));
-  bus.on('sessions', ({ userId }) => relayInOrder(userId, () => hub.checkSessionsOf(userId)));
+  bus.on('approach', ({ rideId, riderId, driverId }) =>
+    relayToWatchers(rideId, [riderId, driverId], () => sendApproach(rideId)),
+  );
+  bus.on('shift', relayShift);
+  bus.on('sessions', ({ userId }) =>
+    relayInOrder(
+      userId,
+      () => hub.checkSessionsOf(userId),
+      () => hub.dropUser(userId),
+    ),
+  );
   bus.on('service', sendServiceChanged);
   bus.on('alarm', () => hub.sendToOps('dispatch', () => ({ type: 'alarm.changed' })));
-  bus.on('resync', (gap) => relayInOrder('resync', () => resync(gap)));
+  bus.on('resync', (gap) => relayInOrder('resync', () => resync(gap), hub.dropAll));
 }

@@ -112,8 +112,17 @@ export function createSocketHub({ server, sessions, clock, background }) {
     }
   }
 
-  function dropAll() {
-    for (const socket of sockets.clients) socket.close(CLOSE.goingAway);
+  function drop(candidates) {
+    for (const socket of candidates) socket.close(CLOSE.goingAway);
+  }
+
+  const dropAll = () => drop(sockets.clients);
+  const dropUser = (userId) => drop(byUser.get(userId) ?? []);
+
+  /** Drops the sockets that a message about these users would reach. */
+  function dropWatchers(...userIds) {
+    for (const userId of userIds) dropUser(userId);
+    for (const access of PERMISSIONS.dispatch) drop(byAccess.get(access));
   }
 
   const heartbeat = setInterval(() => {
@@ -143,6 +152,8 @@ export function createSocketHub({ server, sessions, clock, background }) {
     checkSessionsOf: (userId) => closeOutdated(byUser.get(userId) ?? []),
     checkAllSessions: () => closeOutdated(sockets.clients),
     dropAll,
+    dropUser,
+    dropWatchers,
     close() {
       clearInterval(heartbeat);
       sockets.close();
