@@ -3,13 +3,21 @@ import { userInfo } from 'node:os';
 import { SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
-import { Sequelize } from 'sequelize';
+import { ConnectionError, Sequelize } from 'sequelize';
 
 const POOL_SIZE = 20;
 const CONNECT_WITHIN_MS = 10 * SECOND;
+// Calls that wait for a lock each hold a connection, and would soon leave none for the others.
+const LOCK_WITHIN_MS = 3 * SECOND;
+const STATEMENT_WITHIN_MS = 30 * SECOND;
 // A connection that the network dropped in silence would hold dispatch up until TCP gave up on it.
-const ANSWER_WITHIN_MS = 30 * SECOND;
+const ANSWER_WITHIN_MS = STATEMENT_WITHIN_MS + 2 * SECOND;
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
+const PASSING_FAULTS = { readOnly: '25006', lockTimeout: '55P03', statementTimeout: '57014' };
+
+/** Whether the database could not take a call just now, and may well take it later. */
+export const isDatabaseUnavailable = (error) =>
+  error instanceof ConnectionError || Object.values(PASSING_FAULTS).includes(error.original?.code);
 
 /** As in psql, what the URL leaves out comes from the PG* variables, and then the local socket. */
 export function connectionOptions(databaseUrl, env = process.env) {
@@ -39,7 +47,7 @@ class GuardedClient extends pg.Client {
   }
 }
 
-/** One pool of connections, which the models and `sql` share. */
+/** One pool of connections, which the models and `sql` share. Migrations run outside it, untimed. */
 export function connectDatabase(databaseUrl) {
   const options = { ...connectionOptions(databaseUrl), query_timeout: ANSWER_WITHIN_MS };
   const sequelize = new Sequelize(options.database, options.user, options.password, {
@@ -47,8 +55,13 @@ export function connectDatabase(databaseUrl) {
     dialectModule: { ...pg, Client: GuardedClient },
     host: options.host,
     port: options.port,
-    // A server that freezes inside a transaction must not keep its locks from the others.
-    dialectOptions: { ...options, idle_in_transaction_session_timeout: 30 * SECOND },
+    dialectOptions: {
+      ...options,
+      lock_timeout: LOCK_WITHIN_MS,
+      statement_timeout: STATEMENT_WITHIN_MS,
+      // A server that freezes inside a transaction must not keep its locks from the others.
+      idle_in_transaction_session_timeout: 30 * SECOND,
+    },
     pool: { max: POOL_SIZE, acquire: CONNECT_WITHIN_MS },
     // Times come from the clock that the backend is handed, never from Sequelize.
     define: { underscored: true, timestamps: false },

@@ -1,5 +1,6 @@
 import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
 import { DEFAULT_LANGUAGE, describeRefusal, LANGUAGES } from '@tyari/common/i18n.js';
+import { isDatabaseUnavailable } from '../config/database.js';
 import { describeError } from '../utils/logger.js';
 import { Refusal } from '../utils/refusal.js';
 import { translatorFor } from '../utils/translate.js';
@@ -22,7 +23,8 @@ export const replyWithError = (logger) => (error, req, res, next) => {
   const refusal = asRefusal(error);
   if (!refusal) logger.error('request failed', { requestId: req.id, ...describeError(error) });
 
-  const { code, details, beside } = refusal ?? new Refusal('server_error');
+  const failure = isDatabaseUnavailable(error) ? 'unavailable' : 'server_error';
+  const { code, details, beside } = refusal ?? new Refusal(failure);
   const t = translatorFor(req.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE);
   if (details?.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
   res.status(ERROR_STATUS[code]).json({

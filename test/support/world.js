@@ -29,9 +29,9 @@ export async function startWorld({ now = Date.now(), dump, ...replaced } = {}) {
   const { clock, routeEngine, logs } = parts;
   const servers = [];
 
-  /** Another server on the same database. */
-  async function addServer() {
-    servers.push(await startServer(parts));
+  /** Another server on the same database, with any parts of its own. */
+  async function addServer(ownParts) {
+    servers.push(await startServer({ ...parts, ...ownParts }));
     return servers.at(-1);
   }
 

@@ -11,7 +11,8 @@ const answers = (probe) =>
 export function createHealthService({ db, bus, routeEngine }) {
   async function check() {
     const [database, map] = await Promise.all([
-      answers(() => db.sql('SELECT 1')),
+      // This changes no row, but a read-only database refuses it.
+      answers(() => db.sql('DELETE FROM planning_lease WHERE false')),
       answers(async () => routeEngine.route(CITY_CENTRE, CITY_CENTRE)),
     ]);
     return { database, map, realtime: bus.isListening() };
