@@ -4,10 +4,11 @@ import express from 'express';
 import helmet from 'helmet';
 import { createAccessGuards } from './middlewares/access.middleware.js';
 import { notFound, replyWithError } from './middlewares/error.middleware.js';
+import { createRequestLimits } from './middlewares/limit.middleware.js';
 import { logRequests, stampReply } from './middlewares/request.middleware.js';
+import { readJson } from './middlewares/validate.middleware.js';
 import { addRoutes } from './routes/index.js';
 
-const LARGEST_JSON_BODY = '100kb';
 // Half the work of the default level, for a tenth more bytes.
 const GZIP_LEVEL = 2;
 
@@ -42,10 +43,8 @@ export function createHttpApp({
   adminDir,
   extraRoutes,
 }) {
-  const { allow, guardedRouter } = createAccessGuards({
-    sessions: services.sessions,
-    requestsPerMinute: settings.requestsPerMinute,
-  });
+  const limits = createRequestLimits({ clock, requestsPerMinute: settings.requestsPerMinute });
+  const { allow, guardedRouter } = createAccessGuards({ sessions: services.sessions, limits });
   const app = express();
   app.locals.publicOrigin = settings.publicOrigin;
   app.set('trust proxy', settings.trustedProxies);
@@ -61,11 +60,11 @@ export function createHttpApp({
   if (settings.corsOrigins.length > 0) {
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'X-Server-Time', maxAge: 3600 }));
   }
-  app.use(express.json({ limit: LARGEST_JSON_BODY }));
+  app.use(readJson);
 
   for (const addExtraRoutes of extraRoutes) addExtraRoutes(app);
   addRoutes(guardedRouter(app), { allow, services, baseMap, adminDir });
 
-  app.use(notFound, replyWithError(logger));
+  app.use(notFound, limits.countUnguarded, replyWithError(logger));
   return app;
 }

@@ -1,4 +1,4 @@
-import { addressOf } from '../middlewares/access.middleware.js';
+import { addressOf } from '../middlewares/limit.middleware.js';
 import { userView } from '../views/user.view.js';
 import { recordReplies } from './replies.js';
 

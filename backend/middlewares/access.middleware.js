@@ -1,11 +1,7 @@
 import { ACCESS_LEVELS, PERMISSIONS } from '@tyari/common/access.js';
-import ipaddr from 'ipaddr.js';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../utils/refusal.js';
 import { readOpsCookie } from './opsCookie.js';
 
-// Many riders share one carrier address, and map tiles are counted by address too.
-const USERS_PER_ADDRESS = 20;
 const ROUTER_METHODS = ['get', 'post', 'put', 'patch', 'delete', 'use'];
 
 function sessionToken(req) {
@@ -16,21 +12,6 @@ function sessionToken(req) {
   return isFromAdmin ? readOpsCookie(req) : undefined;
 }
 
-/** One IPv6 subscriber holds a whole /64, so that counts as one address. */
-export function addressOf({ ip }) {
-  if (!ipaddr.isValid(ip)) return 'unknown';
-  const address = ipaddr.process(ip);
-  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
-}
-
-function perMinute(points) {
-  const limiter = new RateLimiterMemory({ points, duration: 60 });
-  return (key) =>
-    limiter.consume(key).catch(({ msBeforeNext }) => {
-      throw new Refusal('too_many_requests', { retryAfterSeconds: Math.ceil(msBeforeNext / 1000) });
-    });
-}
-
 /**
  * Every route starts with one of `allow`'s guards, which also count the request:
  *
@@ -38,14 +19,11 @@ function perMinute(points) {
  *   allow.roles('rider', 'driver')
  *   allow.ops('dispatch', { or: ['driver'] })   ops with that permission of common/access.js
  */
-export function createAccessGuards({ sessions, requestsPerMinute }) {
-  const countUser = perMinute(requestsPerMinute);
-  const countAddress = perMinute(requestsPerMinute * USERS_PER_ADDRESS);
+export function createAccessGuards({ sessions, limits }) {
   const guards = new Set([anyone]);
 
   async function anyone(req, res, next) {
-    req.address = addressOf(req);
-    await countAddress(req.address);
+    await limits.count(req, res);
     next();
   }
 
@@ -55,12 +33,9 @@ export function createAccessGuards({ sessions, requestsPerMinute }) {
     async function guard(req, res, next) {
       const token = sessionToken(req);
       req.user = token && (await sessions.findUser(token));
-      if (!req.user) {
-        await countAddress(addressOf(req));
-        throw new Refusal('signed_out');
-      }
-      const { id, role, access } = req.user;
-      await countUser(id);
+      await limits.count(req, res);
+      if (!req.user) throw new Refusal('signed_out');
+      const { role, access } = req.user;
       if (!roles.includes(role) && !levels.includes(access)) throw new Refusal('forbidden');
       next();
     }

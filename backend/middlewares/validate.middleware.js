@@ -2,8 +2,10 @@ import { LARGEST_UPLOAD_MB } from '@tyari/common/limits.js';
 import express from 'express';
 import Joi from 'joi';
 import { id, tapPosition } from '../routes/fields.js';
+import { nestsTooDeep } from '../utils/nesting.js';
 import { Refusal } from '../utils/refusal.js';
 
+const LARGEST_JSON_BODY = '100kb';
 const PREFERENCES = { stripUnknown: true, errors: { wrap: { label: false } } };
 
 const PROBLEMS = {
@@ -60,6 +62,14 @@ export const validateCommand = (body = {}) =>
     headers: { 'idempotency-key': id },
     body: Joi.object(tapPosition).concat(Joi.compile(body)),
   });
+
+export const readJson = [
+  express.json({ limit: LARGEST_JSON_BODY }),
+  (req, res, next) => {
+    if (nestsTooDeep(req.body)) throw new Refusal('invalid_input', { problem: 'unreadable' });
+    next();
+  },
+];
 
 /** Takes the body as a file, and leaves its bytes in `req.input.file`. */
 export const upload = [
