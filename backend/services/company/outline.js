@@ -1,6 +1,7 @@
 import { bbox } from '@turf/bbox';
 import { fromLngLat } from '@tyari/common/geo.js';
 import { MOST_AREA_CORNERS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import { nestsTooDeep } from '../../utils/nesting.js';
 import { Refusal } from '../../utils/refusal.js';
 import { tidyPolygon } from './tidyPolygon.js';
 
@@ -88,6 +89,7 @@ function parseJson(file) {
 /** The outline in a file, with the name that the file gives it, if any. Nothing is saved. */
 export function readOutlineFile(file, mapBounds) {
   const geoJson = parseJson(file);
+  if (nestsTooDeep(geoJson)) throw new Refusal('not_geojson');
   const polygon = outlineOf(geoJson, mapBounds);
   const features = featuresOf(geoJson);
   const name = [features.length === 1 && features[0].properties?.name, geoJson.name].find(

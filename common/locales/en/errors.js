@@ -107,6 +107,8 @@ export default {
   plate_taken: 'A car in the fleet already has this plate.',
   vehicle_unavailable: 'That car is not in the fleet. Choose another.',
   not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
+  not_a_photo_too_many_pixels:
+    'That photo has more than {{most}} megapixels. Choose a smaller one.',
   not_geojson:
     'That is not GeoJSON. In QGIS, use Export, Save Features As, and choose the format GeoJSON.',
   not_geojson_unreadable:

@@ -114,6 +114,7 @@ export default {
   plate_taken: 'Een auto in het wagenpark heeft dit kenteken al.',
   vehicle_unavailable: 'Die auto hoort niet bij het wagenpark. Kies een andere.',
   not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
+  not_a_photo_too_many_pixels: 'Die foto heeft meer dan {{most}} megapixels. Kies een kleinere.',
   not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
   not_geojson_unreadable:
     'Dit bestand is onvolledig of is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',
