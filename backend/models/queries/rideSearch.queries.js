@@ -49,7 +49,7 @@ const TERMS_OF_WORDS = `
          fleet.driver_id, fleet.vehicle_id,
          ARRAY(SELECT ride_id FROM replaced_cars c
                WHERE c.driver_id = ANY (fleet.driver_id) OR c.vehicle_id = ANY (fleet.vehicle_id)
-                  OR c.plate_key LIKE pattern) AS id
+                  OR c.plate_key LIKE pattern OR c.approval_ref LIKE pattern) AS id
   FROM unnest($words::text[]) word, search_key(word) key, concat('%', key, '%') pattern,
   LATERAL (
     SELECT ARRAY(SELECT d.user_id FROM drivers d JOIN users u ON u.id = d.user_id AND u.role = 'driver'

@@ -84,6 +84,17 @@ test('the reference of a charge on a cancelled ride is found', async () => {
   await expectEachToFind(['0368'], [ride]);
 });
 
+test('every slip of a ride is found: a second one, a reversed one and its successor', async () => {
+  const record = (approvalRef) =>
+    ok(ops.post(`/rides/${ride.id}/payment`, { amount: ride.fare, approvalRef }));
+  await pay();
+  await record('7781');
+  await ok(ops.post(`/ops/rides/${ride.id}/reverse`, { reason: 'The terminal declined it' }));
+  await record('6120');
+
+  await expectEachToFind(['0368', '7781', '6120'], [ride]);
+});
+
 test('a closed ride follows a new name, and forgets an erased rider', async () => {
   await pay();
   await ok(rider.patch('/me', { firstName: 'Soraya' }));
