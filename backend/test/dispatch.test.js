@@ -24,6 +24,17 @@ describe('the car that is sent', () => {
     expect((await (await world.addRider()).book()).driverId).toBe(onThisBank.id);
   });
 
+  test('may be one that has just been heard from again, with no wait for the schedule', async () => {
+    const driver = await driverAt(100);
+    world.clock.advance(91 * SECOND);
+    const { id } = await (await world.addRider()).book();
+
+    await ok(driver.post('/driver/location', TORARICA));
+    await world.settle();
+
+    expect(await driver.ride()).toMatchObject({ id, status: 'assigned' });
+  });
+
   test('is on shift, not paused, not busy, and was heard from in the last 90 s', async () => {
     await driverAt(100);
     world.clock.advance(91 * SECOND);

@@ -1,3 +1,4 @@
+import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { BATTERY_STALE_AFTER_MS } from './carCondition.queries.js';
 import { TRACK_FIX } from './track.queries.js';
 
@@ -20,6 +21,7 @@ const reachSince = (moment) => `${AGREE_WITHIN_METRES}
 // that the next fix confirms puts the car there, but was not driven.
 const JUDGE = `
   SELECT vehicle_id, pause, doubted_since IS NOT NULL AS was_doubted, is_trusted,
+         $recordedAt::timestamptz - last_seen_at > interval '${DRIVER_SILENT_AFTER_MS} ms' AS was_silent,
          is_trusted AND has_left AS is_new_spot,
          CASE WHEN is_trusted AND has_left
                    AND metres <= ${reachSince('coalesce(doubted_since, last_seen_at)')}
@@ -62,7 +64,7 @@ const RECORD_FIX = `
   WITH ride AS (SELECT * FROM rides WHERE driver_id = $driverId AND is_open),
        fix AS (${JUDGE}), moved AS (${MOVE_DRIVER}), used AS (${USE_CAR}), tracked AS (${TRACK_FIX})
   SELECT d.on_shift AS "onShift", moved IS NOT NULL AS moved, moved.off_road AS "offRoad",
-         NOT is_trusted AS "isDoubted", was_doubted AS "wasDoubted",
+         NOT is_trusted AS "isDoubted", was_doubted AS "wasDoubted", was_silent AS "wasSilent",
          d.cancelled_trip AS "cancelledTrip",
          ride.id AS "rideId", ride.rider_id AS "riderId",
          ride.eta_seconds AS "etaSeconds", ride.eta_routed_at AS "etaRoutedAt"

@@ -66,10 +66,8 @@ export function createTrackingService({ db, bus, clock, background, roads, cance
       isAccurate: isAccurate({ lat, lng, accuracy }),
       offRoad: isNullIsland(fix),
     };
-    const { onShift, moved, offRoad, isDoubted, wasDoubted, ...ride } = await db.Driver.recordFix(
-      driverId,
-      { ...fix, ...quality, takenAt: agedAtMost(DAY) },
-    );
+    const { onShift, moved, offRoad, isDoubted, wasDoubted, wasSilent, ...ride } =
+      await db.Driver.recordFix(driverId, { ...fix, ...quality, takenAt: agedAtMost(DAY) });
     const { rideId, riderId, etaSeconds, etaRoutedAt, cancelledTrip } = ride;
 
     if (moved) {
@@ -82,7 +80,7 @@ export function createTrackingService({ db, bus, clock, background, roads, cance
     if (cancelledTrip && moved && quality.isAccurate) {
       background.run('cancelled trip', () => cancelledTrips.follow(driverId, cancelledTrip, fix));
     }
-    if (isDoubted !== wasDoubted) await bus.publish('shift', { driverId });
+    if (wasSilent || isDoubted !== wasDoubted) await bus.publish('shift', { driverId });
     return { onShift, onRide: rideId !== null, ...(isDoubted && { doubted: true }) };
   }
 
