@@ -13,6 +13,14 @@ const isUsable = (point) => [point.lat, point.lng].every(Number.isFinite) && !is
 
 /** Riders and drivers call for help. The ride does not change, so the other person learns nothing. */
 export function createAlarmService({ db, bus, clock, geocoder }) {
+  /** A stranded rider is with the driver who last carried them, until the next one arrives. */
+  async function driverIdBeside(ride, transaction) {
+    if (!ride?.firstStartedAt || ride.arrivedAt) return ride?.driverId;
+    const where = { rideId: ride.id, step: 'start' };
+    const start = await db.RideEvent.findOne({ where, order: [['version', 'DESC']], transaction });
+    return start.driverId;
+  }
+
   /** The ride and the driver that an alarm is about. `isRecent` says which endings still count. */
   async function findSubjects({ id, role }, isRecent, transaction) {
     const ride = await db.Ride.findOne({
@@ -20,9 +28,8 @@ export function createAlarmService({ db, bus, clock, geocoder }) {
       order: [['serial', 'DESC']],
       transaction,
     });
-    const driver = await db.Driver.findByPk(role === 'rider' ? ride?.driverId : id, {
-      transaction,
-    });
+    const driverId = role === 'rider' ? await driverIdBeside(ride, transaction) : id;
+    const driver = await db.Driver.findByPk(driverId, { transaction });
     if (role === 'rider' && !ride?.isOpen && !isRecent(ride?.statusAt)) {
       throw new Refusal('not_on_ride');
     }
