@@ -14,12 +14,15 @@ const BREACHES = {
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
   'a step was taken twice for one driver': `
     SELECT ride_id, step FROM ride_events WHERE step NOT IN ('refund', 'reverse', 'pay_again', 'slip_amount', 'settle', 'charge_after_cancel',
-      'await_car', 'stop_awaiting', 'message')
+      'await_car', 'stop_awaiting', 'message', 'release')
+      AND (step, actor_role) <> ('assign', 'ops')
     GROUP BY ride_id, step, driver_id HAVING count(*) > 1`,
   'a ride was reassigned twice in one search': `
     SELECT r.id FROM rides r JOIN ride_events e ON e.ride_id = r.id
     WHERE r.first_started_at IS NULL GROUP BY r.id
-    HAVING count(*) FILTER (WHERE step = 'release') > 1 + count(*) FILTER (WHERE step = 'replace_car')`,
+    HAVING count(*) FILTER (WHERE step = 'release')
+      > 1 + count(*) FILTER (WHERE step = 'replace_car')
+        + count(*) FILTER (WHERE step = 'assign') - count(DISTINCT e.driver_id)`,
   'a replaced driver changed the ride afterwards': `
     SELECT e.ride_id, e.step FROM ride_events gone JOIN ride_events e USING (ride_id)
     WHERE gone.step = 'replace_car' AND e.version > gone.version

@@ -49,6 +49,7 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
       etaSeconds: drive.seconds,
       etaRoutedAt: clock.now(),
       awaitedDriverId: null,
+      ...(ride.lostDriverId === driverId && { lostDriverId: null }),
     };
     if (driver.lostRide || driver.waitAt) {
       const lostRide = isStillToBeRead(driver.lostRide, clock.now()) ? driver.lostRide : null;
@@ -67,7 +68,7 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
   /** Tells the driver the `reason`, and gives them the `pause` unless they have one. */
   async function takeFromDriver(ride, command, { step, reason, pause, changes }, transaction) {
     const driver = await db.Driver.findByPk(ride.driverId, locked(transaction));
-    const lostRide = { rideId: ride.id, reason, at: clock.now() };
+    const lostRide = { rideId: ride.id, version: ride.version, reason, at: clock.now() };
     const paused = pause && driver.onShift && !driver.pause && { pause };
     await updateDriver(driver, { lostRide, ...paused }, transaction);
 

@@ -99,8 +99,8 @@ export function createCarReplacementService({
       const where = { userId: [ride.driverId, driverId].filter(Boolean) };
       await db.Driver.findAll({ where, order: ['userId'], ...locked(transaction) });
       if (ride.driverId) {
-        // A car with a rider still in it must not be sent to the next one.
-        const pause = ride.startedAt && 'break';
+        // A car with a rider still in it must not be sent to the next one. A break would go unpaid.
+        const pause = ride.startedAt && 'unanswered';
         await takeCarOff(ride, command, { trip, reason: REPLACED_REASON, pause }, transaction);
       }
       if (match && !(await assignments.giveToDriver(ride, command, match, transaction))) {

@@ -79,9 +79,12 @@ describe('ops send another car', () => {
       (await ok(world.stranger.get(`${new URL(url).pathname}/trip`))).trip.pickup,
     ).toMatchObject(HALFWAY);
     expect(tokens.map(world.pushes.eventsTo)).toEqual([['car_replaced'], ['ride_lost']]);
-    expect((await shiftOf(first)).pause).toBe('break');
+    expect((await shiftOf(first)).pause).toBe('unanswered');
 
-    world.clock.advance(50 * SECOND);
+    await world.advance(50 * SECOND);
+    expect((await ops.read('shifts', { driverId: first.id })).shifts).toMatchObject([
+      { breakSeconds: 0 },
+    ]);
     await second.driveTo('completed');
     expect(await rider.ride(ride.id)).toMatchObject({
       pickup: TORARICA,
@@ -180,6 +183,7 @@ describe('a replaced driver', () => {
       replacedCars: [{ driverId: first.id, approvalRef: '4711' }],
     });
     expect(await alertsOf('charged_after_replacement')).toMatchObject([{ amount: ride.fare }]);
+    expect(idsOf((await ops.read('rides', { q: '4711' })).rides)).toEqual([ride.id]);
     await ok(ops.post(`/ops/rides/${ride.id}/notes`, { text: 'Refunded on the terminal' }));
     expect(await alertsOf('charged_after_replacement')).toEqual([]);
   });
@@ -243,6 +247,34 @@ describe('a car problem', () => {
     expect((await rider.ride(ride.id)).receipt.total).toBe(ride.fare);
     expect(await alertsOf('rider_stranded')).toEqual([]);
     expect(await auditRides(world.sql)).toEqual([]);
+  });
+
+  test('lets ops, but not dispatch, go back to a driver who missed the offer', async () => {
+    await driveHalfway();
+    const second = await addCar(500);
+    await settled(breakDown(first));
+    await world.advance(MINUTE);
+    const { shift } = await settled(second.patch('/driver/shift', { pause: null }));
+    expect(await second.ride()).toBeNull();
+
+    expect((await ops.read(`rides/${ride.id}/cars`)).cars).toMatchObject([{ driverId: second.id }]);
+    const reply = await settled(send({ driverId: second.id }));
+
+    expect(reply.ride.version).toBeGreaterThan(shift.lostRide.version);
+    await second.driveTo('completed');
+    expect(await auditRides(world.sql)).toEqual([]);
+  });
+
+  test("leaves the rider's alarm naming the driver who is with them", async () => {
+    await driveHalfway();
+    const second = await addCar(500);
+    await settled(breakDown(first));
+
+    for (const [status, { id, vehicle }] of Object.entries({ en_route: first, arrived: second })) {
+      await second.driveTo(status);
+      await ok(rider.post('/alarms', {}));
+      expect(await alertsOf('alarm')).toMatchObject([{ driverId: id, plate: vehicle.plate }]);
+    }
   });
 
   test('that finds no car costs nothing, and is booked again from where the rider is', async () => {

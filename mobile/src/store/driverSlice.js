@@ -18,6 +18,8 @@ const NOTHING_STORED = {
   startedRideId: null,
   // So that a late reply can't bring a ride back.
   finishedIds: [],
+  // The last known version of each of those. Ops can offer a declined or missed ride again.
+  finishedVersions: {},
   // Rides whose payment the server refused, and that the driver passed on to dispatch by phone.
   handedOverIds: [],
   // `{ startedAt }` of a shift that was ended with no connection, until the server has been told.
@@ -48,15 +50,21 @@ export const driverSlice = createSlice({
 
     rideReceived({ stored }, { payload: ride }) {
       const index = stored.rides.findIndex(({ id }) => id === ride.id);
+      if (ride.status === 'assigned' && ride.version > stored.finishedVersions[ride.id]) {
+        stored.finishedIds = stored.finishedIds.filter((id) => id !== ride.id);
+      }
       if (index >= 0) stored.rides[index] = newerRide(stored.rides[index], ride);
       else if (!stored.finishedIds.includes(ride.id)) stored.rides.push(ride);
     },
 
-    rideFinished({ stored }, { payload: rideId }) {
+    rideFinished({ stored }, { payload: { rideId, version } }) {
+      stored.finishedVersions[rideId] = Math.max(version, stored.finishedVersions[rideId] ?? 0);
       if (stored.finishedIds.includes(rideId)) return;
       stored.rides = stored.rides.filter(({ id }) => id !== rideId);
       stored.handedOverIds = stored.handedOverIds.filter((id) => id !== rideId);
-      stored.finishedIds = [rideId, ...stored.finishedIds].slice(0, FINISHED_IDS_KEPT);
+      stored.finishedIds.unshift(rideId);
+      for (const id of stored.finishedIds.splice(FINISHED_IDS_KEPT))
+        delete stored.finishedVersions[id];
     },
 
     // Not finished: an acceptance whose reply was lost has to be able to bring the ride back.

@@ -47,6 +47,20 @@ test('a late reply does not bring back a declined ride', async () => {
   expect(rig.read(selectActiveJob)).toBeUndefined();
 });
 
+test('a missed ride comes back only when ops offer it again', async () => {
+  const rig = await startRig();
+  rig.server.shift.lostRide = { rideId: RIDE.id, version: 1, reason: 'unanswered' };
+  await rig.restart();
+  rig.server.moveRide({ ...RIDE, status: 'assigned' });
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+
+  rig.server.shift.lostRide = null;
+  rig.server.moveRide({ status: 'assigned' });
+  await rig.moveApp('active');
+  expect(rig.read(selectActiveJob).status).toBe('assigned');
+});
+
 test('accepting a ride that was lost meanwhile clears it', async () => {
   const rig = await startRig({ rideStatus: 'assigned' });
   rig.server.moveRide({ driverId: 'sita' });

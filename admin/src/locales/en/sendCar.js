@@ -3,7 +3,7 @@ export default {
   choose: 'Choose a car',
   beforePickup: '{{name}} loses this ride and cannot get it back. The fare stays the same.',
   riderAboard:
-    'The new car comes to where the rider is now, and the fare stays the same. {{name}} loses the ride and is put on a break.',
+    'The new car comes to where the rider is now, and the fare stays the same. {{name}} loses the ride, and gets no other until they report back.',
   positionOld:
     'The position is out of date, so ask the rider where they are and tell the new driver.',
   driveTo: 'Driving time to {{place}}',

@@ -7,7 +7,8 @@ import { DRIVER_QUERIES } from './queries.js';
 /** Keeps the phone's rides up to date. Every reply and event with a ride goes to `receive`. */
 export function createRideSync({ api, store, session, queryClient, crashReporter, storage, ring }) {
   const known = (rideId) => selectRides(store.getState()).find(({ id }) => id === rideId);
-  const finish = (rideId) => store.dispatch(rideFinished(rideId));
+  const finish = (rideId, version = known(rideId)?.version ?? 0) =>
+    store.dispatch(rideFinished({ rideId, version }));
 
   function onStatusChange({ status, cancelledBy }) {
     const offered = status === 'assigned';

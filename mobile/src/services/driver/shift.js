@@ -40,7 +40,7 @@ export function createShift({
 
     const lost = shift.lostRide;
     if (!lost || lost.rideId === before?.lostRide?.rideId) return;
-    rideSync.finish(lost.rideId);
+    rideSync.finish(lost.rideId, lost.version);
     if (before && !['declined', CAR_PROBLEM_REASON].includes(lost.reason)) ring();
   }
 
