@@ -14,7 +14,7 @@ export default {
   pause: {
     break: 'On break',
     charging: 'Charging',
-    unanswered: 'Not answering',
+    unanswered: 'Yet to report back',
   },
   obstacle: {
     paused_by_ops: 'Paused by ops',

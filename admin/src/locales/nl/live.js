@@ -14,7 +14,7 @@ export default {
   pause: {
     break: 'Met pauze',
     charging: 'Laadt op',
-    unanswered: 'Reageert niet',
+    unanswered: 'Moet zich nog melden',
   },
   obstacle: {
     paused_by_ops: 'Gepauzeerd door centrale',
