@@ -16,6 +16,7 @@ const ROWS = [
   'sociale social', 'volksgezondheid gezondheid gezondheidszorg health', 'werken works',
   'hof kantongerecht rechtbank court courthouse', 'belasting belastingen tax',
   'cultureel cultuur cultural culture', 'medisch medische medical',
+  'spoedeisendehulp eerstehulp spoedhulp ehbo firstaid casualty',
 
   'katholieke catholic', 'lutherse lutheran', 'evangelische evangelical',
   'kathedraal cathedral basiliek basilica', 'islamitische islamic muslim', 'synagoge joodse jewish',

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { SetupError } from '../utils/setupError.js';
 import { buildFiles, MAP_FORMAT, readJson, readManifest, sizesOf } from './mapFolder.js';
 import { loadEngine } from './routing/engine.js';
+import { frontageFinder } from './routing/frontage.js';
 import { createRouteEngine } from './routing/routeEngine.js';
 import { createGeocoder } from './search/geocoder.js';
 import { openTileArchive } from './tiles/tileArchive.js';
@@ -40,9 +41,10 @@ export async function openMap(dir) {
   const { manifest, files } = await locateMap(dir);
   const { openGraph } = await loadEngine();
   const { bounds, attribution } = manifest;
+  const [kerbs, gazetteer] = await Promise.all([files.kerbs, files.gazetteer].map(readJson));
   return {
-    routeEngine: createRouteEngine(openGraph(files.graph), await readJson(files.kerbs)),
-    geocoder: createGeocoder(await readJson(files.gazetteer)),
+    routeEngine: createRouteEngine(openGraph(files.graph), kerbs, frontageFinder(gazetteer)),
+    geocoder: createGeocoder(gazetteer, kerbs),
     baseMap: { bounds, attribution, ...(await openTileArchive(files)) },
   };
 }

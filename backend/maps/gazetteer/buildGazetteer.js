@@ -47,14 +47,18 @@ function tellApart(namesakes, streetsAround) {
 
 /**
  * Everything that can be searched for or can name a pin, from GeoJSON features with OpenStreetMap
- * tags. Only points that `canReach` accepts are kept, so every result can be driven to.
+ * tags. `places` holds only points that `canReach` accepts, so every result can be driven to. Search
+ * uses `remotePlaces` only to say that they lie outside the service area.
  */
 export function buildGazetteer(features, canReach) {
   const ways = joinStreets(
     features.filter((way) => roadClassOf(way) && namesIn(way.properties).length > 0),
   );
   const { streetsAround, streetAt } = streetFinder(ways);
-  const named = collectNamedPlaces(features, OWN_PLACES).filter(canReach);
+  const byReach = groupBy(collectNamedPlaces(features, OWN_PLACES), (place) =>
+    Boolean(canReach(place)),
+  );
+  const [named = [], remote = []] = [byReach.get(true), byReach.get(false)];
   const neighbourhoodAt = neighbourhoodFinder(named);
 
   const namedPlaces = named.flatMap(({ tags, ...place }) => {
@@ -80,6 +84,9 @@ export function buildGazetteer(features, canReach) {
   }
   return {
     places,
+    remotePlaces: remote
+      .filter(({ name }) => !OWN_PLACES.some((own) => own.name === name))
+      .map(({ tags, ...place }) => ({ ...place, detail: null, isRemote: true })),
     namedRoads: ways.map(({ street, line }) => ({ name: street.name, line: packLine(line) })),
   };
 }

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { groupBy } from '../groupBy.js';
+import { carAccess } from './roadNetwork.js';
 
 // XML has no way to write most control characters.
 const escaped = (text) => escapeHtml(text.replace(/\p{Cc}/gu, ' '));
@@ -8,6 +9,12 @@ const tagsXml = (tags = {}) =>
   Object.entries(tags)
     .map(([key, value]) => `<tag k="${escaped(key)}" v="${escaped(value)}"/>`)
     .join('');
+
+/** Valhalla knows a private barrier in only some of the ways that it can be tagged. */
+const withPlainGate = (tags) =>
+  tags.barrier && ['private', 'permit', 'residents'].includes(carAccess(tags))
+    ? { barrier: 'gate', access: 'private' }
+    : tags;
 
 /** A turn restriction's members under their new ids, or null if one is not in the network. */
 function renumbered(members, stretchesByWay) {
@@ -31,7 +38,7 @@ export function* networkXml(network, { taggedNodes, relations, positionOf }) {
   // One way may have become several stretches, so each gets an id of its own.
   const stretches = network.map((stretch, at) => ({ ...stretch, newId: at + 1 }));
   const stretchesByWay = groupBy(stretches, ({ id }) => id);
-  const tagsByNode = new Map(taggedNodes.map(({ id, tags }) => [id, tags]));
+  const tagsByNode = new Map(taggedNodes.map(({ id, tags }) => [id, withPlainGate(tags)]));
 
   yield '<?xml version="1.0" encoding="UTF-8"?>\n<osm version="0.6">\n';
   for (const id of Float64Array.from(new Set(network.flatMap(({ refs }) => refs))).sort()) {

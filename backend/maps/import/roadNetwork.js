@@ -17,7 +17,8 @@ const FIXED_BARRIERS = [
   'debris',
 ];
 
-const carAccess = (tags) => tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
+export const carAccess = (tags) =>
+  tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
 
 function isDrivable({ tags }) {
   const roadClass = classOfHighway(tags.highway);
@@ -29,7 +30,9 @@ function isDrivable({ tags }) {
 }
 
 const stopsCars = ({ tags }) =>
-  NO_CARS.includes(carAccess(tags)) || (FIXED_BARRIERS.includes(tags.barrier) && !carAccess(tags));
+  (tags.barrier && tags.locked === 'yes') ||
+  NO_CARS.includes(carAccess(tags)) ||
+  (FIXED_BARRIERS.includes(tags.barrier) && !carAccess(tags));
 
 function* edgesOf(roads) {
   for (const { refs, tags } of roads) {

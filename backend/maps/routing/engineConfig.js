@@ -10,6 +10,8 @@ export const COSTING = {
       // In seconds, which that same weighting shrinks. They keep routes off yards and car parks.
       service_penalty: 1500,
       destination_only_penalty: 7200,
+      // A private gate is passed only to reach what lies behind it.
+      private_access_penalty: 43_200,
     },
   },
 };

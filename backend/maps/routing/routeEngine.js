@@ -37,8 +37,8 @@ function nullIfNoRoute(error) {
 }
 
 /**
- * The route engine measures trips by road. A pin is `{ lat, lng }`, and is moved to where a car can
- * stop for it. A car is `{ lat, lng, heading }`, and is moved to the road under it. A drive is
+ * The route engine measures trips by road. A pin is `{ lat, lng, label? }`, and is moved to where a
+ * car can stop for it. A car is `{ lat, lng, heading }`, and is moved to the road under it. A drive is
  * `{ metres, seconds }`, in whole numbers.
  *
  * - `route(from, to)` resolves to a drive with `points`, its path as a list of `{ lat, lng }`. `to`
@@ -49,8 +49,8 @@ function nullIfNoRoute(error) {
  * A drive is null when an end is too far from a road or no road joins the two. A call rejects only
  * when the engine itself fails. On one map, the same input always gives the same result.
  */
-export function createRouteEngine(actor, kerbs) {
-  const { forPin, underCar } = createKerbFinder(kerbs);
+export function createRouteEngine(actor, kerbs, frontagesOf) {
+  const { forPin, underCar } = createKerbFinder(kerbs, frontagesOf);
 
   /** The heading only picks the carriageway: on a two-way street, a car can still turn round. */
   async function placeCar(fix) {

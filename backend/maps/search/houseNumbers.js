@@ -1,8 +1,10 @@
 // Outside the centre, houses go by their plot (perceel) or their BR number.
 const NUMBER = String.raw`(?:(?:perceel|pc|b ?r) ?)?(?:(?:n|no|nr|nummer|number|huisnummer) ?)?(?<digits>\d{1,5})`;
+// A loose letter before another is a short form, as in "12 t.o. de kerk".
+const LETTER = String.raw`(?: (?![a-z] [a-z]\b))?(?<letter>[a-z])`;
 const numberAfter = (street) =>
   new RegExp(
-    `^(?<street>${street})(?: |(?<=\\D)(?=\\d))${NUMBER}(?: ?(?<letter>[a-z]))?(?: (?<rest>.+))?$`,
+    `^(?<street>${street})(?: |(?<=\\D)(?=\\d))${NUMBER}(?:${LETTER})?(?: (?<rest>.+))?$`,
     'u',
   );
 
@@ -30,6 +32,14 @@ export function readAsAddresses(plainWords) {
   );
 }
 
+const LEADING_NUMBER = new RegExp(`^${NUMBER}(?:${LETTER})?(?: |$)`);
+
+/** The house number that the words start with, if they do. */
+export function leadingNumber(plainWords) {
+  const found = LEADING_NUMBER.exec(plainWords.join(' '))?.groups;
+  return found && spellNumber(found.digits, found.letter);
+}
+
 /** The numbers in an `addr:housenumber` such as "12a", "11-13" or "62A / 62". "Unit 7" has none. */
 export const numbersIn = (tag = '') =>
   tag.split(/[-;,/+]/).flatMap((part) => {
@@ -37,8 +47,19 @@ export const numbersIn = (tag = '') =>
     return digits ? spellNumber(digits, letter) : [];
   });
 
-/** The known house whose number is closest: the best spot from which to look for an unknown one. */
-export function closestByNumber(houses, number) {
-  const gap = (house) => Math.abs(parseInt(house.number, 10) - parseInt(number, 10));
-  return houses.reduce((best, house) => (gap(house) < gap(best) ? house : best), houses[0]);
+const digitsOf = ({ number }) => parseInt(number, 10);
+
+/**
+ * The known house from which to look for an unknown number: the closest by number that is served,
+ * unless the numbers have left the service area before they get that high.
+ */
+export function startingHouse(houses, number) {
+  const wanted = digitsOf({ number });
+  const served = houses.filter(({ isOutside }) => !isOutside);
+  const highestServed = served.length > 0 ? Math.max(...served.map(digitsOf)) : Infinity;
+  const beyond = houses.filter(
+    (each) => digitsOf(each) > highestServed && digitsOf(each) <= wanted,
+  );
+  const gap = (house) => Math.abs(digitsOf(house) - wanted);
+  return [...served, ...beyond].sort((a, b) => gap(a) - gap(b))[0];
 }

@@ -15,8 +15,9 @@ export const FIT = {
   oneTypo: 0.68,
   otherEnding: 0.6,
   nameForInitial: 0.6,
+  twoLettersDropped: 0.6,
   typoInUnfinished: 0.55,
-  twoTypos: 0.5,
+  twoTypos: 0.4,
 };
 
 const FEWEST_LETTERS = { oneTypo: 3, typoInUnfinished: 5, twoTypos: 7 };
@@ -78,5 +79,7 @@ export function withTypoInUnfinished({ terms }, { text, isLast, first, last }, f
 
 export function withTwoTypos({ terms }, { text, first, last }, found) {
   if (first < last || text.length < FEWEST_LETTERS.twoTypos) return;
-  for (const [term] of terms.fuzzyGet(text, 2).values()) found(term, FIT.twoTypos);
+  for (const [term] of terms.fuzzyGet(text, 2).values()) {
+    found(term, term.text.length === text.length + 2 ? FIT.twoLettersDropped : FIT.twoTypos);
+  }
 }

@@ -1,5 +1,6 @@
 import {
   asTyped,
+  FIT,
   withSynonyms,
   withOneTypo,
   withTypoInUnfinished,
@@ -29,7 +30,7 @@ function parseQuery(plainWords) {
 
 function recordHits(hits, run, term, fit) {
   for (const { entry, mask, lettersNeeded } of term.uses) {
-    if (run.text.length < lettersNeeded) continue;
+    if (run.text.length < lettersNeeded && fit !== FIT.synonym) continue;
     let hit = hits.get(entry);
     if (!hit)
       hits.set(entry, (hit = { entry, fits: [], kindFits: [], nameMask: 0, isInOrder: false }));
@@ -66,7 +67,7 @@ function bestPerPlace(query, hits, isWanted) {
  * The wanted places that the words may mean, as `{ place, label, score }`. Each step is looser
  * and slower than the one before, so it runs only when that one finds nothing good.
  */
-export function matchNames(index, plainWords, isWanted, { fuzzy = true } = {}) {
+export function matchNames(indexes, plainWords, isWanted, { fuzzy = true } = {}) {
   const query = parseQuery(plainWords);
   const hits = new Map();
   const isKnown = query.words.map(() => false);
@@ -76,13 +77,14 @@ export function matchNames(index, plainWords, isWanted, { fuzzy = true } = {}) {
   function widen(lookup, runs) {
     let hasNewHits = false;
     for (const run of runs) {
-      lookup(index, run, (term, fit) => {
+      const found = (term, fit) => {
         if (!term || run.fitByTerm.get(term) >= fit) return;
         run.fitByTerm.set(term, fit);
         isKnown.fill(true, run.first, run.last + 1);
         recordHits(hits, run, term, fit);
         hasNewHits = true;
-      });
+      };
+      for (const index of indexes) lookup(index, run, found);
     }
     if (hasNewHits) matches = bestPerPlace(query, hits, isWanted);
   }
@@ -105,5 +107,7 @@ export function matchNames(index, plainWords, isWanted, { fuzzy = true } = {}) {
 
   // Last, allow a whole name and then a word that is nowhere on the map: "Torarica ingang".
   const optional = query.optional.map((isOptional, at) => isOptional || (at > 0 && !isKnown[at]));
-  return bestPerPlace({ ...query, optional }, hits, isWanted).filter((match) => match.isWholeName);
+  return bestPerPlace({ ...query, optional }, hits, isWanted)
+    .filter((match) => match.isWholeName)
+    .map((match) => ({ ...match, isGuess: true }));
 }

@@ -13,6 +13,7 @@ const BONUS = {
   inOrder: 0.03,
   mainName: 0.03,
   street: 0.02,
+  untypedExtension: -0.01,
 };
 /** Of these, people want the nearest one and not the best known. */
 const EVERYDAY_CATEGORIES = ['bank', 'clinic', 'restaurant', 'school', 'supermarket'];
@@ -52,7 +53,8 @@ const nameBonus = (entry, nameMask, isInOrder) =>
   (isInOrder ? BONUS.inOrder : 0) +
   (entry.isMainName ? BONUS.mainName : 0) +
   (entry.place.isLandmark ? BONUS.landmark : 0) +
-  (entry.place.category === 'street' ? BONUS.street : 0);
+  (entry.place.category === 'street' ? BONUS.street : 0) +
+  (entry.words[0] === 'verlengde' && !(nameMask & 1) ? BONUS.untypedExtension : 0);
 
 /** All pharmacies answer "apotheek" equally well, whatever their names, so the nearest leads. */
 const kindBonus = ({ isLandmark, category }) =>
@@ -83,11 +85,13 @@ export function scoreName(
   const { place, label } = entry;
   let [fitSum, kindFitSum, weightSum] = [0, 0, 0];
   let [isComplete, asksForKind] = [true, true];
+  let worstFit = FIT.exact;
 
   for (let at = 0; at < words.length; at++) {
     const kindFit = kindFits[at] ?? 0;
     let fit = Math.max(fits[at] ?? 0, kindFit * KIND_WORD_SHARE);
-    if (fit === 0) {
+    if (fit > 0) worstFit = Math.min(worstFit, Math.max(fit, kindFit));
+    else {
       const spelled = findUnusedPart(entry, nameMask, words[at], typed[at]);
       if (spelled >= 0) {
         nameMask |= 1 << spelled;
@@ -111,6 +115,9 @@ export function scoreName(
     label,
     fit,
     score: fit + (asksForKind ? kindBonus(place) : nameBonus(entry, nameMask, isInOrder)),
+    worstFit,
+    isComplete,
+    isGuess: worstFit <= FIT.sameSound,
     isStrong: isComplete && fit >= FIT.unfinished,
     isKind: asksForKind,
     isWholeName: shareTyped(entry, nameMask) >= NEARLY_ALL,

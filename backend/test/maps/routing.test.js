@@ -74,6 +74,15 @@ describeWithEngine('routes through the test town', () => {
   test.each([
     ['on a riverbank, with a nearer road across', at(1470, 300), '1200,300'],
     ['on a riverbank, beside the bridge', at(1470, 750), '1200,750'],
+    ['under the bridge', at(1300, 810), '1200,810'],
+    [
+      'on a corner house, whatever it is called',
+      { lat: 5.10054, lng: -55.392867, label: 'Oma' },
+      '790,0',
+    ],
+    ['with an address that the map lacks', { ...at(420, 50), label: 'Keizerstraat 9' }, '420,0'],
+    ['with no address, on that spot', at(420, 50), '400,50'],
+    ['far from the street in its label', { ...at(420, 250), label: 'Keizerstraat 9' }, '400,250'],
     ['beside a canal, with a nearer road across', at(300, -30), '300,-150'],
     ['beside a canal, with no road on its own side', at(900, -30), '900,0'],
     ['beside a cut-off piece of road', at(200, 105), '200,0'],

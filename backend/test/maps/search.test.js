@@ -7,8 +7,9 @@ const WEST_BANK = [areaOver(-5000, -3000, 1500, 2000)];
 
 describeWithEngine('search in the test town', () => {
   const town = townMap();
-  const search = (text, options) =>
+  const reply = (text, options) =>
     town.geocoder.search(text, { areas: WEST_BANK, near: at(0, 0), ...options });
+  const search = (...query) => reply(...query).places;
   const labels = (...query) => search(...query).map(({ label }) => label);
   const details = (...query) => search(...query).map(({ detail }) => detail);
 
@@ -57,6 +58,7 @@ describeWithEngine('search in the test town', () => {
         detail: 'Grote Combéweg, Benedenstad',
         kind: 'pharmacy',
         needsPin: false,
+        isGuess: false,
       },
     ]);
   });
@@ -97,6 +99,14 @@ describeWithEngine('search in the test town', () => {
     ['Leiding 7 no. 4', 'Leiding 7 4', '-1980,700'],
     ['Keizerstraat hoek Lawtonlaan', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
     ['Keizerstraat / J.S. Lawtonlaan', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
+    ['Keizerstraat / Lawtonlaan, Paramaribo', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
+    ['Keizerstraat en Lawtonlaan, Benedenstad', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
+    ['Keizerstraat hoek Lawtonlaan 35', 'Keizerstraat / J.S. Lawtonlaan', '400,0'],
+    ['Keizerstraat/Waterkant', 'Keizerstraat / Waterkant', '1200,0'],
+    ['Keizerstraat 12 P.O. Box 1854', 'Keizerstraat 12', '500,20'],
+    ['Keizerstraat 12 t.o. de kerk', 'Keizerstraat 12', '500,20'],
+    ['Keizerstraat 12 unit 4, tel. 471234', 'Keizerstraat 12', '500,20'],
+    ['Bakkerij Xyzzy, Keizerstraat 12', 'Keizerstraat 12', '500,20'],
     ['hoek Gravenstraat en Waterkant', 'Henck Arronstraat / Waterkant', '1200,800'],
   ])('"%s" is an address', (query, label, spot) => {
     const [place] = search(query);
@@ -122,6 +132,39 @@ describeWithEngine('search in the test town', () => {
     expect(labels('kfc', { areas: [] })).toEqual([]);
   });
 
+  test('what lies outside is listed apart, and a mapped house there is never pinned inside', () => {
+    const areas = [areaOver(-500, -500, 900, 2000)];
+    const outsideOnly = (place) => ({ places: [], outside: [place], isBestOutside: true });
+    expect(reply('zon en zee')).toMatchObject(outsideOnly({ kind: 'hotel' }));
+    expect(reply('Keizerstraat 40a', { areas })).toMatchObject(
+      outsideOnly({ label: 'Keizerstraat 40A', needsPin: false }),
+    );
+    expect(reply('Keizerstraat 44', { areas })).toMatchObject(outsideOnly({ needsPin: true }));
+    expect(reply('Keizerstraat hoek Waterkant', { areas })).toMatchObject(
+      outsideOnly({ label: 'Keizerstraat / Waterkant' }),
+    );
+    expect(reply('Keizerstraat 14', { areas })).toMatchObject({
+      places: [{ needsPin: true }],
+      outside: [],
+    });
+    expect(reply('kfc', { areas })).toMatchObject({
+      places: [{ detail: 'Keizerstraat, Benedenstad' }],
+      outside: [{ detail: 'Waterkant, Bovenstad' }],
+      isBestOutside: false,
+    });
+  });
+
+  test.each([
+    ['Keizrstraat 12', 'Keizerstraat 12', false],
+    ['Keizerweg 12', 'Keizerstraat 12', true],
+    ['Sibilolaan 1b', 'Apotheek Sibilo', true],
+    ['Redmostraat 183', 'Dr. Sophie Redmondstraat 183', true],
+    ['Lawtonlaan, Kwatta', 'J.S. Lawtonlaan', true],
+    ['kom naar de stadstuin aub', 'Stadstuin', true],
+  ])('"%s" gives %s as a guess', (query, label, needsPin) => {
+    expect(search(query)[0]).toMatchObject({ label, isGuess: true, needsPin });
+  });
+
   test('a street that leaves the area is offered at its part inside', () => {
     const [place] = search('kwattaweg', { areas: [areaOver(-900, 0, 0, 2000)] });
     expect(place.lng).toBeGreaterThan(at(-900, 0).lng);
@@ -138,7 +181,21 @@ describeWithEngine('search in the test town', () => {
   test('no text breaks it', () => {
     const piece = fc.oneof(
       fc.string({ unit: 'binary' }),
-      fc.constantFrom('hoek', 'k', 'str', '12', 'dr', 'Keizerstraat'),
+      fc.constantFrom(
+        'hoek',
+        'k',
+        'str',
+        '12',
+        'dr',
+        'Keizerstraat',
+        '/',
+        '%',
+        'geo:',
+        '5.123',
+        '°',
+        'XXXX+XX',
+        'XXXXXXXX+XX',
+      ),
     );
     const holds = (pieces) => search(pieces.join(' ').slice(0, MAX_LENGTH.search)).length <= 8;
     fc.assert(fc.property(fc.array(piece, { maxLength: 40 }), holds), { seed: 1, numRuns: 500 });
@@ -147,6 +204,9 @@ describeWithEngine('search in the test town', () => {
   test.each([
     [at(25, 305), 'Apotheek Sibilo', 'pharmacy'],
     [at(505, 10), 'Keizerstraat 12', 'address'],
+    [at(790, 60), 'Keizerstraat 30', 'address'],
+    [at(800, 70), 'Mahonylaan', 'street'],
+    [at(1300, 805), 'Waterkant', 'street'],
     [at(1150, 200), 'Waterkant', 'street'],
     [at(-2500, 2000), 'Kwatta', 'neighbourhood'],
     [{ lat: 0, lng: 0 }, null, 'place'],

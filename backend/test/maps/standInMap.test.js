@@ -5,7 +5,7 @@ import { LANDMARKS } from '../../data/landmarks.js';
 
 const areas = [{ polygon: FIRST_SERVICE_AREA }];
 const { geocoder, routeEngine, baseMap } = standInMap();
-const firstFor = (text) => geocoder.search(text, { areas })[0];
+const firstFor = (text) => geocoder.search(text, { areas }).places[0];
 
 test('there are at least 60 landmarks, all inside the first service area', () => {
   expect(LANDMARKS.length).toBeGreaterThanOrEqual(60);
@@ -17,6 +17,14 @@ test('each landmark comes first for each of its names', () => {
     [name, ...aliases].filter((text) => firstFor(text)?.label !== name),
   );
   expect(misses).toEqual([]);
+});
+
+test.each([
+  ['eerste hulp', 'Academisch Ziekenhuis Paramaribo'],
+  ['torarica pier', 'Torarica Hotel & Casino'],
+  ['Ma Retraite Mall unit 27', 'Maretraite Mall'],
+])('"%s" is %s, with no pin to confirm', (text, label) => {
+  expect(firstFor(text)).toMatchObject({ label, needsPin: false });
 });
 
 test('routes are straight lines, and a car off the sketch has none', async () => {

@@ -9,29 +9,32 @@ function middleOf(stops) {
   );
 }
 
-function servedPartOf(place, areas) {
+function offeredPartOf(place, areas) {
   const isServed = (point) => isInsideAreas(point, areas);
-  const stops = (place.stops ?? [place]).filter(isServed);
-  if (stops.length === 0) return null;
+  const allStops = place.stops ?? [place];
+  const served = allStops.filter(isServed);
+  const stops = served.length > 0 ? served : allStops;
   const spot = middleOf(stops);
   return {
     spot,
+    isOutside: served.length === 0,
     radiusMetres: Math.max(...stops.map((stop) => flatMetres(spot, stop))),
-    houses: place.houses?.filter(isServed),
+    houses: place.houses?.map((house) => ({ ...house, isOutside: !isServed(house) })),
   };
 }
 
 const partsByAreas = new WeakMap();
 
 /**
- * Returns a function from a place to its part inside the areas, `{ spot, radiusMetres, houses }`, or
- * null. A street that leaves the area is offered at the middle of what lies inside.
+ * Returns a function from a place to what search offers of it: `{ spot, isOutside, radiusMetres,
+ * houses }`, where each house has its own `isOutside`. A street that leaves the areas is offered at
+ * the middle of what lies inside.
  */
-export function servedParts(areas) {
+export function offeredParts(areas) {
   if (!partsByAreas.has(areas)) partsByAreas.set(areas, new WeakMap());
   const parts = partsByAreas.get(areas);
   return (place) => {
-    if (!parts.has(place)) parts.set(place, servedPartOf(place, areas));
+    if (!parts.has(place)) parts.set(place, offeredPartOf(place, areas));
     return parts.get(place);
   };
 }
