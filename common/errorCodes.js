@@ -69,6 +69,8 @@ export const ERROR_STATUS = {
   shift_running: 409,
   plate_taken: 409,
   vehicle_unavailable: 409,
+  place_edited: 409,
+  not_a_map_place: 422,
   not_a_photo: 422,
   not_geojson: 422,
   outline_missing: 422,

@@ -56,6 +56,8 @@ export const MAX_LENGTH = {
   placeLabel: 200,
   savedPlaceName: 40,
   search: 100,
+  /** Room for a whole message with a map link in it. */
+  placeSearch: 2000,
   pickupNote: 140,
   cancelReason: 200,
   feedback: 500,

@@ -1,11 +1,19 @@
+import { translatorOf } from '../utils/translate.js';
+
 export const createPlaceController = ({ places }) => ({
   async search(req, res) {
     const { q, lat, lng } = req.input;
-    res.json({ places: await places.search(q, lat === undefined ? undefined : { lat, lng }) });
+    const near = lat === undefined ? undefined : { lat, lng };
+    const { hasUnreadLink, ...found } = await places.search(q, near);
+    const hint = hasUnreadLink && {
+      problem: 'short_link',
+      message: translatorOf(req)('errors.short_link'),
+    };
+    res.json({ ...found, ...hint });
   },
 
-  nameSpot(req, res) {
-    res.json({ place: places.nameSpot(req.input) });
+  async nameSpot(req, res) {
+    res.json({ place: await places.nameSpot(req.input) });
   },
 
   async listRecent(req, res) {

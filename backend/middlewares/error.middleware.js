@@ -1,9 +1,9 @@
 import { ERROR_STATUS } from '@tyari/common/errorCodes.js';
-import { DEFAULT_LANGUAGE, describeRefusal, LANGUAGES } from '@tyari/common/i18n.js';
+import { describeRefusal } from '@tyari/common/i18n.js';
 import { isDatabaseUnavailable } from '../config/database.js';
 import { describeError } from '../utils/logger.js';
 import { Refusal } from '../utils/refusal.js';
-import { translatorFor } from '../utils/translate.js';
+import { translatorOf } from '../utils/translate.js';
 
 /** Express and its body parsers mark what they turn down with a 4xx `status`. */
 function asRefusal(error) {
@@ -25,7 +25,7 @@ export const replyWithError = (logger) => (error, req, res, next) => {
 
   const failure = isDatabaseUnavailable(error) ? 'unavailable' : 'server_error';
   const { code, details, beside } = refusal ?? new Refusal(failure);
-  const t = translatorFor(req.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE);
+  const t = translatorOf(req);
   if (details?.retryAfterSeconds) res.set('Retry-After', details.retryAfterSeconds);
   res.status(ERROR_STATUS[code]).json({
     error: { code, message: describeRefusal({ code, details }, t), details },

@@ -9,6 +9,7 @@ import { defineEarlierNumber } from './earlierNumber.model.js';
 import { defineKnownDevice } from './knownDevice.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
+import { definePlaceEdit } from './placeEdit.model.js';
 import { definePushTicket } from './pushTicket.model.js';
 import { callerQueries } from './queries/caller.queries.js';
 import { dayCloseQueries } from './queries/dayClose.queries.js';
@@ -66,6 +67,7 @@ export function defineModels(connection) {
     KnownDevice: defineKnownDevice(connection),
     OpsLog: defineOpsLog(connection),
     Payment: definePayment(connection),
+    PlaceEdit: definePlaceEdit(connection),
     PushTicket: definePushTicket(connection),
     Quote: defineQuote(connection),
     Rating: defineRating(connection),

@@ -22,6 +22,7 @@ const logFilters = {
     'driver',
     'vehicle',
     'area',
+    'place',
     'settings',
     'account',
   ),

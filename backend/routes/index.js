@@ -13,6 +13,7 @@ import { createMapController } from '../controllers/map.controller.js';
 import { createMessageController } from '../controllers/message.controller.js';
 import { createPaymentController } from '../controllers/payment.controller.js';
 import { createPlaceController } from '../controllers/place.controller.js';
+import { createPlaceEditController } from '../controllers/placeEdit.controller.js';
 import { createReportController } from '../controllers/report.controller.js';
 import { createRideController } from '../controllers/ride.controller.js';
 import { createRiderController } from '../controllers/rider.controller.js';
@@ -41,6 +42,7 @@ import { addMessageRoutes } from './message.routes.js';
 import { addPageRoutes } from './page.routes.js';
 import { addPaymentRoutes } from './payment.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
+import { addPlaceEditRoutes } from './placeEdit.routes.js';
 import { addReportRoutes } from './report.routes.js';
 import { addRideRoutes } from './ride.routes.js';
 import { addRiderRoutes } from './rider.routes.js';
@@ -85,6 +87,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     opsLog,
     payments,
     pickupTimes,
+    placeEdits,
     places,
     pushes,
     quotes,
@@ -153,6 +156,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addTimesheetRoutes(app, allow, createTimesheetController({ timesheets }));
   addVehicleRoutes(app, allow, createVehicleController({ vehicles }));
   addAreaRoutes(app, allow, createAreaController({ areas }));
+  addPlaceEditRoutes(app, allow, createPlaceEditController({ placeEdits }));
   addStaffRoutes(app, allow, createStaffController({ staff }));
   addCompanyRoutes(
     app,

@@ -4,7 +4,10 @@ import { validate, validateById } from '../middlewares/validate.middleware.js';
 import { SAVED_PLACE_KINDS } from '../services/booking/place.service.js';
 import { lat, line, lng, place, point } from './fields.js';
 
-const search = Joi.object({ q: line(MAX_LENGTH.search).default(''), lat, lng }).and('lat', 'lng');
+const search = Joi.object({ q: line(MAX_LENGTH.placeSearch).default(''), lat, lng }).and(
+  'lat',
+  'lng',
+);
 
 const name = line(MAX_LENGTH.savedPlaceName);
 

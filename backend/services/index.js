@@ -21,6 +21,7 @@ import { createAnnouncementService } from './company/announcement.service.js';
 import { createAreaService } from './company/area.service.js';
 import { createCompanySettingsService } from './company/companySettings.service.js';
 import { createOpsLogService } from './company/opsLog.service.js';
+import { createPlaceEditService } from './company/placeEdit.service.js';
 import { createAssignmentService } from './dispatch/assignment.service.js';
 import { createCarChoiceService } from './dispatch/carChoice.service.js';
 import { createCarReplacementService } from './dispatch/carReplacement.service.js';
@@ -98,6 +99,7 @@ export function createServices({
   const opsLog = createOpsLogService({ db, clock });
   const companySettings = createCompanySettingsService({ db, bus, opsLog });
   const areas = createAreaService({ db, bus, clock, mapBounds, opsLog });
+  const placeEdits = createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine });
 
   // Pushes and texts
   const sms = createSmsService({ db, clock, logger, smsLimits, smsSender });
@@ -201,7 +203,7 @@ export function createServices({
   const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
 
   // Booking
-  const places = createPlaceService({ db, geocoder, areas });
+  const places = createPlaceService({ db, areas, placeEdits });
   const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
   const bookings = createBookingService({ db, bus, clock, quotes });
   const callers = createCallerService({ db, clock, dormancy });
@@ -296,6 +298,7 @@ export function createServices({
     opsLog,
     payments,
     pickupTimes,
+    placeEdits,
     places,
     planningLease,
     pushes,

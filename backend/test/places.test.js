@@ -1,4 +1,4 @@
-import { MOST_SAVED_PLACES } from '@tyari/common/limits.js';
+import { MAX_LENGTH, MOST_SAVED_PLACES } from '@tyari/common/limits.js';
 import { ok } from '../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 import { HERMITAGE_MALL, northOf, TORARICA } from '../../test/support/places.js';
@@ -17,10 +17,39 @@ test('search finds a place, and takes an empty query but not an endless one', as
   expect((await ok(rider.get('/places?q=%20hermitage%20%20MALL'))).places[0]).toMatchObject(
     HERMITAGE_MALL,
   );
-  expect(await ok(rider.get('/places?q='))).toEqual({ places: [] });
-  expect(await rider.get(`/places?q=${'a'.repeat(101)}`)).toMatchObject(
+  expect(await ok(rider.get('/places?q='))).toMatchObject({ places: [], outside: [] });
+  expect(await rider.get(`/places?q=${'a'.repeat(MAX_LENGTH.placeSearch + 1)}`)).toMatchObject(
     refusal(400, 'invalid_input'),
   );
+});
+
+const search = (q) => ok(rider.get(`/places?${new URLSearchParams({ q })}`));
+
+test.each([
+  ['JAP airport', 'Johan Adolf Pengel International Airport'],
+  ['zanderij', 'Zanderij'],
+  ['lelydorp', 'Lelydorp'],
+  ['meerzorg', 'Meerzorg'],
+  ['52.3731, 4.8926', '52.37310, 4.89260'],
+])('"%s" is known to lie outside, and gets no quote', async (q, label) => {
+  const { places, outside, isBestOutside } = await search(q);
+  expect([places, outside[0].label, isBestOutside]).toEqual([[], label, true]);
+  await expect(rider.quote({ dropoff: outside[0] })).rejects.toThrow('outside_service_area');
+});
+
+test('a long message is searched for its link, and a short link is explained', async () => {
+  const message = `${'Kom je me halen? '.repeat(30)}\nhttps://maps.google.com/?q=5.82807,-55.14623`;
+  expect((await search(message)).places).toMatchObject([{ lat: 5.82807, lng: -55.14623 }]);
+  expect(await search('https://maps.app.goo.gl/Tor4r1ca')).toMatchObject({
+    places: [],
+    problem: 'short_link',
+    message: expect.stringContaining('paste its coordinates'),
+  });
+});
+
+test('pins far apart are too close if the car would stop at one spot for both', async () => {
+  world.routeEngine.route = async (from) => ({ metres: 0, seconds: 0, points: [from, from] });
+  await expect(rider.quote()).rejects.toThrow('too_close');
 });
 
 test('saved places list Home and Work first, and one of the same name replaces the old', async () => {

@@ -14,6 +14,7 @@ const days = { from: '2027-01-01', to: '2027-01-02' };
 const list = { q: 'a', status: '', cursor: '' };
 const car = { model: 'Leaf', plate: 'PX 1', colour: 'Red' };
 const area = { name: 'North', polygon: FIRST_SERVICE_AREA, active: true };
+const mapPlace = { name: 'Inn', otherNames: [], category: 'hotel', ...point, hidden: false };
 const driver = {
   phone: '7410001',
   fullName: 'New Driver',
@@ -168,6 +169,9 @@ const ROUTES = {
   'PUT /ops/vehicles/:id/service': [DESK, { outOfService: false }],
   'POST /ops/areas': ['manager', area],
   'PATCH /ops/areas/:id': ['manager', area],
+  'GET /ops/places': ['manager', { q: 'a', cursor: '' }],
+  'POST /ops/places': ['manager', mapPlace],
+  'PATCH /ops/places/:id': ['manager', mapPlace],
   'PATCH /ops/settings': [
     'manager',
     { dispatchPhone: '471234', companyName: 'Tyari', etaScale: 1 },

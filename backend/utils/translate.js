@@ -1,4 +1,4 @@
-import { createI18n, LANGUAGES } from '@tyari/common/i18n.js';
+import { createI18n, DEFAULT_LANGUAGE, LANGUAGES } from '@tyari/common/i18n.js';
 import en from '@tyari/common/locales/en/server.js';
 import enSite from '@tyari/common/locales/en/site.js';
 import enWorkbook from '@tyari/common/locales/en/workbook.js';
@@ -12,6 +12,9 @@ const i18n = createI18n({
 });
 
 export const translatorFor = (language) => i18n.getFixedT(language);
+
+export const translatorOf = (req) =>
+  translatorFor(req.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE);
 
 /** For a download: `?language=`, since a link can set no header, then the header, then the user's. */
 export const downloadLanguageOf = (req, user) =>

@@ -24,6 +24,13 @@ const SAMPLE_NOTICE = {
   minutes: 120,
 };
 
+const SAMPLE_PLACE = {
+  name: 'Tyari Depot',
+  otherNames: ['Tyari garage'],
+  lat: 5.8249,
+  lng: -55.1539,
+};
+
 async function addPeople(db, createdAt) {
   const { addUser, addDriver } = peopleAdder(db, createdAt);
   for (const login of LIMITED_OPS_LOGINS) await addUser('ops', login);
@@ -55,7 +62,7 @@ export async function seed(parts) {
     console.log('Adding test logins and a few days of rides…');
     await db.sequelize.query(`
       CREATE TABLE IF NOT EXISTS ${UNFINISHED_SEED} ();
-      TRUNCATE users, vehicles, track_points CASCADE;
+      TRUNCATE users, vehicles, place_edits, track_points CASCADE;
       UPDATE receipt_counter SET last_number = 0, last_credit_note = 0`);
     await db.Settings.update(
       { dispatchPhone: '+597400000', companyAddress: 'Waterkant 1, Paramaribo' },
@@ -66,6 +73,7 @@ export async function seed(parts) {
     await openRiderCases(services, people);
     const [from, to] = [3, 7].map((days) => plusDays(localDay(until), days));
     await services.drivers.addAbsence(people.ops, { id: people.drivers[0].id, from, to });
+    await services.placeEdits.create(people.ops, SAMPLE_PLACE);
     await services.announcements.publish(SYSTEM, SAMPLE_NOTICE);
     await db.sequelize.query(`DROP TABLE ${UNFINISHED_SEED}`);
   } finally {

@@ -15,8 +15,9 @@ const inListOrder = (a, b) =>
 const findNamesake = (saved, kind, name) =>
   saved.find((other) => other.kind === kind && other.name?.toLowerCase() === name?.toLowerCase());
 
-export function createPlaceService({ db, geocoder, areas }) {
-  const search = async (text, near) => geocoder.search(text, { areas: await areas.active(), near });
+export function createPlaceService({ db, areas, placeEdits }) {
+  const search = async (text, near) =>
+    placeEdits.search(text, { areas: await areas.active(), near });
 
   const listSaved = async (userId) =>
     (await db.SavedPlace.findAll({ where: { userId } })).map(savedPlaceView).sort(inListOrder);
@@ -57,7 +58,7 @@ export function createPlaceService({ db, geocoder, areas }) {
 
   return {
     search,
-    nameSpot: (point) => geocoder.nameSpot(point),
+    nameSpot: placeEdits.nameSpot,
     recent: (riderId) => db.Ride.readDestinations(riderId, RECENT_DESTINATIONS),
     listSaved,
     save,

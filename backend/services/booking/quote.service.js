@@ -5,14 +5,17 @@ import { Refusal } from '../../utils/refusal.js';
 import { isServed } from '../company/area.service.js';
 import { fareFor } from '../money/fare.js';
 
+function checkLongEnough(metres) {
+  if (metres < SHORTEST_TRIP_METRES)
+    throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
+}
+
 export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
   async function create(riderId, { pickup, dropoff }) {
     if (!isServed({ pickup, dropoff }, await areas.active())) {
       throw new Refusal('outside_service_area');
     }
-    if (metresBetween(pickup, dropoff) < SHORTEST_TRIP_METRES) {
-      throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
-    }
+    checkLongEnough(metresBetween(pickup, dropoff));
 
     const routing = roads.trip(pickup, dropoff);
     const [trip, pickupSeconds] = await Promise.all([
@@ -20,6 +23,8 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
       pickupTimes.estimate(riderId, pickup, routing),
     ]);
     if (!trip) throw new Refusal('no_route');
+    // Pins that lie far apart can still share the spot where a car stops.
+    checkLongEnough(trip.metres);
 
     const quote = await db.Quote.create({
       riderId,

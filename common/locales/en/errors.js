@@ -16,6 +16,7 @@ export default {
   invalid_input_shifts_overlap: 'That overlaps another shift of this driver.',
   invalid_input_shift_not_ended: 'This shift is still running. Only its start can be corrected.',
   invalid_input_longer_than_shift: 'The breaks cannot be longer than the shift.',
+  invalid_input_not_a_name: 'A name has letters or digits.',
   invalid_input_not_a_plate: 'A plate has letters or digits.',
   invalid_input_in_future: 'That date is in the future.',
   invalid_input_not_an_amount: 'Enter an amount above zero, such as 12.06.',
@@ -62,6 +63,8 @@ export default {
   too_many_saved_places: 'You can save up to {{most}} places. Remove one first.',
   outside_service_area: 'Outside service area',
   too_close: 'Pickup and destination must be at least {{metres}} m apart.',
+  short_link:
+    'This link holds no position. Open it in your map app, hold your finger on the spot, and paste its coordinates or plus code here.',
   no_route: 'A car cannot get there. Move the pin closer to a road.',
   quote_expired: 'That quote expired, so here is a fresh one. Confirm to book it.',
   ride_in_progress: 'You have a ride in progress. It has to end first.',
@@ -106,6 +109,8 @@ export default {
   shift_running: '{{driverName}} is on shift in this car. End that shift first.',
   plate_taken: 'A car in the fleet already has this plate.',
   vehicle_unavailable: 'That car is not in the fleet. Choose another.',
+  place_edited: 'Someone has just changed this place. Close this form, and edit it from the list.',
+  not_a_map_place: 'Streets and house numbers come from the map import. Add a place there instead.',
   not_a_photo: 'That file is not a whole JPEG, PNG or WebP photo.',
   not_a_photo_too_many_pixels:
     'That photo has more than {{most}} megapixels. Choose a smaller one.',

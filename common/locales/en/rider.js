@@ -30,15 +30,17 @@ export default {
     chooseOnMap: 'Choose on map',
     recent: 'Recent destinations',
     needsPin: 'Confirm the spot on the map',
+    guess: 'Did you mean this?',
     startTitle: 'Search Paramaribo',
-    startMessage: 'Try a place such as Hermitage Mall, or a street with its house number.',
+    startMessage:
+      'Try a place such as Hermitage Mall or a street with its house number, or paste a location that someone sent you.',
     noneTitle: 'No places found',
-    noneMessage:
-      'We only search inside our service area in Paramaribo. Check the spelling, or choose the spot on the map.',
+    noneMessage: 'Check the spelling, or choose the spot on the map.',
   },
   pick: {
     whereExactly: 'Where exactly is it?',
     hint: {
+      guess: 'This is our best guess. Put the pin on the right spot, so that your fare is right.',
       any: 'Move the map, or drag the pin.',
       street: 'This is a long street. Put the pin on the right spot, so that your fare is right.',
       address:
@@ -185,6 +187,7 @@ export default {
     changePlace: 'Change address: {{label}}',
     discardTitle: 'Discard your changes?',
     name: 'Name',
+    outside: 'You can save this place, but we do not drive to or from it.',
     nameExample: 'School, gym, grandma…',
     remove: 'Remove',
     removeNamed: 'Remove {{title}}',

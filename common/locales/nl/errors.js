@@ -18,6 +18,7 @@ export default {
   invalid_input_shifts_overlap: 'Dat overlapt met een andere dienst van deze chauffeur.',
   invalid_input_shift_not_ended: 'Deze dienst loopt nog. Alleen het begin is te corrigeren.',
   invalid_input_longer_than_shift: 'De pauzes kunnen niet langer zijn dan de dienst.',
+  invalid_input_not_a_name: 'Een naam heeft letters of cijfers.',
   invalid_input_not_a_plate: 'Een kenteken heeft letters of cijfers.',
   invalid_input_in_future: 'Deze datum ligt in de toekomst.',
   invalid_input_not_an_amount: 'Vul een bedrag boven nul in, zoals 12,06.',
@@ -65,6 +66,8 @@ export default {
   too_many_saved_places: 'Je kunt maximaal {{most}} plekken opslaan. Verwijder er eerst een.',
   outside_service_area: 'Buiten het servicegebied',
   too_close: 'Ophaalpunt en bestemming moeten minstens {{metres}} m uit elkaar liggen.',
+  short_link:
+    'In deze link staat geen positie. Open hem in je kaart-app, houd je vinger op de plek en plak hier de coördinaten of de pluscode.',
   no_route: 'Een auto kan daar niet komen. Zet de pin dichter bij een weg.',
   quote_expired: 'De prijsopgave was verlopen. Dit is een nieuwe; bevestig om te boeken.',
   ride_in_progress: 'Je hebt een lopende rit. Die moet eerst afgelopen zijn.',
@@ -113,6 +116,9 @@ export default {
   shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
   plate_taken: 'Een auto in het wagenpark heeft dit kenteken al.',
   vehicle_unavailable: 'Die auto hoort niet bij het wagenpark. Kies een andere.',
+  place_edited:
+    'Iemand heeft deze plek net gewijzigd. Sluit dit formulier en bewerk de plek vanuit de lijst.',
+  not_a_map_place: 'Straten en huisnummers komen uit de kaartimport. Voeg daar een plek toe.',
   not_a_photo: 'Dat bestand is geen volledige JPEG-, PNG- of WebP-foto.',
   not_a_photo_too_many_pixels: 'Die foto heeft meer dan {{most}} megapixels. Kies een kleinere.',
   not_geojson: 'Dat is geen GeoJSON. Kies in QGIS bij het exporteren de indeling GeoJSON.',

@@ -30,15 +30,18 @@ export default {
     chooseOnMap: 'Kies op de kaart',
     recent: 'Recente bestemmingen',
     needsPin: 'Bevestig de plek op de kaart',
+    guess: 'Bedoel je dit?',
     startTitle: 'Zoek in Paramaribo',
-    startMessage: 'Probeer een plek zoals Hermitage Mall, of een straat met huisnummer.',
+    startMessage:
+      'Probeer een plek zoals Hermitage Mall of een straat met huisnummer, of plak een locatie die iemand je stuurde.',
     noneTitle: 'Niets gevonden',
-    noneMessage:
-      'We zoeken alleen binnen ons servicegebied in Paramaribo. Controleer de spelling of kies de plek op de kaart.',
+    noneMessage: 'Controleer de spelling of kies de plek op de kaart.',
   },
   pick: {
     whereExactly: 'Waar is het precies?',
     hint: {
+      guess:
+        'We weten niet zeker of het hier is. Zet de pin op de juiste plek, dan klopt je ritprijs.',
       any: 'Verschuif de kaart of sleep de pin.',
       street: 'Dit is een lange straat. Zet de pin op de juiste plek, dan klopt je ritprijs.',
       address:
@@ -194,6 +197,7 @@ export default {
     changePlace: 'Adres wijzigen: {{label}}',
     discardTitle: 'Je wijzigingen weggooien?',
     name: 'Naam',
+    outside: 'Je kunt deze plek opslaan, maar we rijden er niet heen en halen er niet op.',
     nameExample: 'School, sportschool, oma…',
     remove: 'Verwijderen',
     removeNamed: '{{title}} verwijderen',
