@@ -4,6 +4,7 @@ import {
   CarFront,
   ChartColumn,
   LandPlot,
+  MapPinned,
   MessageSquareText,
   Radar,
   ReceiptText,
@@ -77,6 +78,12 @@ export const PAGES = [
     'manage',
     () => import('./pages/AreasPage.jsx'),
     link('fleet', t('areas.title'), LandPlot),
+  ),
+  page(
+    '/places',
+    'manage',
+    () => import('./pages/PlacesPage.jsx'),
+    link('fleet', t('places.title'), MapPinned),
   ),
   page(
     '/settings',

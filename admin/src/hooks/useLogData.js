@@ -12,6 +12,7 @@ const SUBJECT_OPTIONS = optionsOf({
   driver: t('drivers.title'),
   vehicle: t('vehicles.title'),
   area: t('areas.title'),
+  place: t('places.title'),
   settings: t('settings.title'),
   account: t('accounts.title'),
 });

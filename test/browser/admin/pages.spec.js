@@ -11,6 +11,7 @@ const PAGES = {
   Drivers: 'Not trained',
   Vehicles: 'On the road',
   'Service areas': 'Riders can book',
+  Places: 'No changes to the map yet',
   Settings: 'too few pickups',
   Deletions: 'Erase record',
   'Change log': 'Dispatch phone: none → +597 471 234',

@@ -1,3 +1,4 @@
+import { formatCoordinates } from '@tyari/common/coordinates.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { t } from '../../services/i18n.js';
 import {
@@ -40,6 +41,16 @@ const FIELDS = {
     format: (isOn) => (isOn ? t('log.value.on') : t('log.value.off')),
   },
   outline: { name: t('log.field.outline'), format: () => t('log.value.reshaped') },
+  otherNames: {
+    name: t('places.field.otherNames'),
+    format: (names) => names.join(', ') || t('log.value.none'),
+  },
+  category: { name: t('places.field.category'), format: (kind) => t(`places.category.${kind}`) },
+  spot: { name: t('places.field.spot'), format: formatCoordinates },
+  hidden: {
+    name: t('places.field.status'),
+    format: (isHidden) => (isHidden ? t('places.status.hidden') : t('places.status.shown')),
+  },
   dispatchPhone: { name: t('settings.dispatch.title'), format: formatPhone },
   companyName: { name: t('settings.company.name') },
   companyAddress: { name: t('settings.company.address') },

@@ -17,7 +17,10 @@ export default {
   openRide: '{{name}} already has a ride: {{status}}.',
   onRide: '{{name}} already has a ride. On a landline, book another car under another name.',
   place: {
-    hint: 'Search, or click the map',
+    hint: 'Search, paste a location, or click the map',
+    guess: 'A guess',
+    rough: 'Spot not exact',
+    check: 'This spot is not exact. Check it with the caller, and click the map to correct it.',
     missing: 'Choose a place from the list, or click the map.',
     none: 'Nothing found. Try another spelling, or click the map.',
   },

@@ -96,6 +96,12 @@ export default {
       updated: 'Changed a service area',
       deleted: 'Deleted a service area',
     },
+    place: {
+      created: 'Added a place',
+      updated: 'Changed a place',
+      restored: 'Undid the changes to a place',
+      deleted: 'Deleted a place',
+    },
     settings: {
       updated: 'Changed the settings',
     },

@@ -18,7 +18,11 @@ export default {
   onRide:
     '{{name}} heeft al een rit. Boek op een vast nummer een volgende auto onder een andere naam.',
   place: {
-    hint: 'Zoek, of klik op de kaart',
+    hint: 'Zoek, plak een locatie of klik op de kaart',
+    guess: 'Een gok',
+    rough: 'Plek niet precies',
+    check:
+      'Deze plek is niet precies. Vraag het de beller, en klik op de kaart om hem te verbeteren.',
     missing: 'Kies een plek uit de lijst, of klik op de kaart.',
     none: 'Niets gevonden. Probeer een andere spelling, of klik op de kaart.',
   },

@@ -96,6 +96,12 @@ export default {
       updated: 'Servicegebied gewijzigd',
       deleted: 'Servicegebied verwijderd',
     },
+    place: {
+      created: 'Plek toegevoegd',
+      updated: 'Plek gewijzigd',
+      restored: 'Wijzigingen aan een plek teruggedraaid',
+      deleted: 'Plek verwijderd',
+    },
     settings: {
       updated: 'Instellingen gewijzigd',
     },

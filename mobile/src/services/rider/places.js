@@ -1,4 +1,5 @@
 import { SECOND } from '@tyari/common/limits.js';
+import { listResults } from '@tyari/common/places.js';
 import { keptKey } from '../queryCache.js';
 
 const NEAREST_CAR_EVERY_MS = 30 * SECOND;
@@ -26,6 +27,17 @@ export function createPlaces({ api, queryClient, i18n }) {
     staleTime: Infinity,
   });
 
+  function searchQuery(text, near) {
+    const params = { q: text, ...pointOf(near) };
+    return {
+      queryKey: ['/places', params],
+      queryFn: async () => {
+        const reply = await api.get('/places', { params });
+        return { places: listResults(reply), problem: reply.problem };
+      },
+    };
+  }
+
   /** A place as the server takes it. A bare point gets the name of what is there. */
   async function named(place) {
     const { label, detail } = place.label ? place : await queryClient.query(spotQuery(place));
@@ -50,7 +62,7 @@ export function createPlaces({ api, queryClient, i18n }) {
     recentQuery,
     spotQuery,
     named,
-    searchQuery: (text, near) => lookUp('/places', { q: text, ...pointOf(near) }, 'places'),
+    searchQuery,
     nearestCarQuery,
 
     /** A quote's fare stands still, but cars come and go while the rider looks at it. */

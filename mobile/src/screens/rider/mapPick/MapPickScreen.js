@@ -17,19 +17,19 @@ import { useStyles } from './MapPickScreen.styles.js';
 import { useTypedAddress } from './useTypedAddress.js';
 
 /**
- * `roughly` is a search result that the rider has to pin down: a long street, or an address that
- * the map lacks. An address keeps its label along its street, since the driver needs the number.
+ * `roughly` is a search result that the rider has to pin down: a guess, a long street, or an address
+ * that the map lacks. An address keeps its label along its street, since the driver needs the number.
  */
 export function MapPickScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { goal, roughly } = route.params;
-  const task = roughly?.kind ?? 'any';
+  const task = roughly?.isGuess ? 'guess' : (roughly?.kind ?? 'any');
   const position = useSelector(selectPosition);
   const pickup = useSelector(selectPickup);
   const [{ lat, lng }, setPoint] = useState(roughly ?? pickup ?? CITY_CENTRE);
   const spot = useSpot({ lat, lng });
-  const typed = task === 'address' ? roughly : null;
+  const typed = roughly?.kind === 'address' ? roughly : null;
   const address = useTypedAddress(typed, { lat, lng }, spot);
   const choose = useChoosePlace(goal);
   const end = goal.choose === 'pickup' ? 'pickup' : 'dropoff';

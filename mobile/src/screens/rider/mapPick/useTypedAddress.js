@@ -1,20 +1,18 @@
 import { metresBetween } from '@tyari/common/geo.js';
-import { isSameSpot } from '@tyari/common/places.js';
+import { isSameSpot, streetOfAddress } from '@tyari/common/places.js';
 import { useState } from 'react';
 
 // A house can stand well back from its street, or nearer to a side street.
 const PLOT_DEPTH_METRES = 120;
-
-const streetOf = (address) => address.replace(/ \d\w*$/, '');
 
 /** The typed `address`, for as long as the pin at `point`, named `spot`, is by that street. */
 export function useTypedAddress(address, point, spot) {
   const [lastOnStreet, setLastOnStreet] = useState(address);
   if (!address) return null;
 
-  const street = streetOf(address.label);
+  const street = streetOfAddress(address.label);
   const onStreet = [spot.label, ...(spot.detail?.split(', ') ?? [])].some(
-    (name) => name === street || streetOf(name) === street,
+    (name) => name === street || streetOfAddress(name) === street,
   );
   if (onStreet && !isSameSpot(point, lastOnStreet)) setLastOnStreet(point);
 

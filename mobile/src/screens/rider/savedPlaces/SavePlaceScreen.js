@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card.js';
 import { Field } from '../../../components/Field.js';
 import { Icon } from '../../../components/Icon.js';
 import { ListRow } from '../../../components/ListRow.js';
-import { InlineError } from '../../../components/Notice.js';
+import { InlineError, Notice } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { MapPreview } from '../components/MapPreview.js';
 import { useDiscardQuestion } from '../hooks/useDiscardQuestion.js';
@@ -18,7 +18,7 @@ import { useSavePlaceForm } from './hooks/useSavePlaceForm.js';
 export function SavePlaceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { goal, place } = route.params;
-  const { label, detail } = useSpot(place);
+  const { label, detail, outside } = useSpot(place);
   const { saving, ...form } = useSavePlaceForm(goal, place);
   const { question } = useDiscardQuestion(form.unsaved, t('rider.saved.discardTitle'));
 
@@ -51,6 +51,13 @@ export function SavePlaceScreen({ navigation, route }) {
           error={form.nameError}
           value={form.typed}
           onChangeText={form.type}
+        />
+      )}
+      {outside && (
+        <Notice
+          tone="warning"
+          title={t('errors.outside_service_area')}
+          message={t('rider.saved.outside')}
         />
       )}
       <Card flush>

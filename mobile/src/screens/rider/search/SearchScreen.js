@@ -1,3 +1,4 @@
+import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -25,6 +26,7 @@ export function SearchScreen({ navigation, route }) {
         autoFocus
         label={title}
         placeholder={t('rider.search.placeholder')}
+        maxLength={MAX_LENGTH.placeSearch}
         value={typed}
         onChangeText={setTyped}
       />

@@ -6,18 +6,20 @@ import { Icon } from '../../../../components/Icon.js';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ListRow } from '../../../../components/ListRow.js';
 import { useServices } from '../../../../hooks/useServices.js';
+import { useSpot } from '../../hooks/useSpot.js';
 import { placeIcon } from '../../placeIcons.js';
 
 export function SavedPlaceRow({ id, kind, title, place, onEdit }) {
   const { t } = useTranslation();
   const { rider } = useServices();
   const [removing, setRemoving] = useState(false);
+  const warning = useSpot(place).outside && t('errors.outside_service_area');
   return (
     <>
       <ListRow
         icon={placeIcon(kind)}
         title={title}
-        detail={placeLine(place)}
+        detail={[warning, placeLine(place)].filter(Boolean).join(' · ')}
         right={<Icon name="edit" size={20} />}
         onPress={onEdit}
         action={
