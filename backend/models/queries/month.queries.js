@@ -1,6 +1,6 @@
 import { local } from './figure.queries.js';
 import { MONEY_ENTRIES, MONEY_SUMS } from './ledger.queries.js';
-import { DRIVEN_KM, MEASURED_SHIFTS, STARTED_IN_SPAN } from './timesheet.queries.js';
+import { DRIVEN_KM, MEASURED_SHIFTS, PERIODS, STARTED_IN_SPAN } from './timesheet.queries.js';
 
 // The row with a null day is the whole month.
 const TAKINGS_BY_DAY = `
@@ -25,7 +25,7 @@ const TAKINGS_BY_CAR = `
 
 const DISTANCE_BY_CAR = `
   SELECT v.id, v.plate, v.model, ${DRIVEN_KM} AS "drivenKm"
-  FROM shifts s JOIN shift_periods p ON p.shift_id = s.id JOIN vehicles v ON v.id = p.vehicle_id
+  FROM shifts s, ${PERIODS} JOIN vehicles v ON v.id = p.vehicle_id
   WHERE ${STARTED_IN_SPAN} GROUP BY 1`;
 
 export const monthQueries = (sql) => ({

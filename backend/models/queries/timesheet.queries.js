@@ -10,6 +10,9 @@ const PERIOD_SECONDS = `
 const secondsOf = (activity) =>
   `coalesce(sum(${PERIOD_SECONDS}) FILTER (WHERE p.activity = '${activity}'), 0)::int`;
 
+/** The periods `p` of shifts `s`. Without the OFFSET, the planner would read every period ever. */
+export const PERIODS = 'LATERAL (SELECT * FROM shift_periods WHERE shift_id = s.id OFFSET 0) p';
+
 /** Sums the periods `p`, which are joined to their cars `v`. */
 export const DRIVEN_KM = `round(coalesce(
   sum(coalesce(p.end_odometer_metres, v.odometer_metres) - p.start_odometer_metres), 0
@@ -72,10 +75,15 @@ const BY_TIME = { 's.started_at': 'timestamptz', 's.serial': 'bigint' };
 /** A shift belongs to the day on which it starts, so that no two ranges count it. */
 export const STARTED_IN_SPAN = 's.started_at >= $since AND s.started_at < $until';
 
+// As an array, so that a quiet day does not send the planner through all history for a full page.
+const STARTED_OR_RUNNING = `s.id = ANY (ARRAY(
+  SELECT id FROM shifts s WHERE ${STARTED_IN_SPAN} OR s.ended_at IS NULL
+))`;
+
 // An erased driver's shifts count in totals, but are never listed.
 const conditionsOf = ({ driverId, withRunning }) => [
   driverId ? 's.driver_id = $driverId' : 's.driver_id IS NOT NULL',
-  withRunning ? `(${STARTED_IN_SPAN} OR s.ended_at IS NULL)` : STARTED_IN_SPAN,
+  withRunning ? STARTED_OR_RUNNING : STARTED_IN_SPAN,
 ];
 
 const shiftsWhere = (conditions) => `

@@ -1,5 +1,6 @@
 import { absencesOf } from './attendance.js';
 import { BOOKED_IN_SPAN, IS_LOST_TRIP, WAITS } from './figure.queries.js';
+import { PERIODS } from './timesheet.queries.js';
 
 // An hour's `place` counts from the first hour of the span.
 const placeOf = (moment) =>
@@ -13,11 +14,12 @@ const RIDES_BY_HOUR = `
 const WORK_BY_HOUR = `
   SELECT ${placeOf('hour')} AS place,
          sum(date_part('epoch', least(ends, hour + interval '1 hour') - greatest(begins, hour))) AS seconds
-  FROM shifts s JOIN shift_periods p ON p.shift_id = s.id AND p.activity = 'work',
+  FROM shifts s, ${PERIODS},
        greatest(p.started_at, s.started_at, $since) begins,
        least(p.ended_at, s.ended_at, $until, $now) ends,
        generate_series(date_trunc('hour', begins, 'UTC'), ends, interval '1 hour') hour
-  WHERE s.started_at < $until AND (s.ended_at > $since OR s.ended_at IS NULL) AND begins < ends
+  WHERE s.started_at < $until AND (s.ended_at > $since OR s.ended_at IS NULL)
+    AND p.activity = 'work' AND begins < ends
   GROUP BY 1`;
 
 const ROSTER = `
