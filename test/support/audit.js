@@ -30,6 +30,10 @@ const BREACHES = {
   "a payment is not that of the ride's last driver": `
     SELECT r.id FROM payments p JOIN rides r ON r.id = p.ride_id
     WHERE p.confirmed_by_driver_id IS DISTINCT FROM r.driver_id`,
+  'a driver, their running shift and its running period disagree': `
+    SELECT s.id FROM shifts s LEFT JOIN drivers d ON d.shift_id = s.id AND d.user_id = s.driver_id
+    LEFT JOIN shift_periods p ON p.shift_id = s.id AND p.ended_at IS NULL
+    WHERE num_nonnulls(d.user_id, p.shift_id) <> CASE WHEN s.ended_at IS NULL THEN 2 ELSE 0 END`,
   'a ride left a final state': `
     SELECT e.ride_id FROM ride_events e JOIN rides r ON r.id = e.ride_id
     WHERE e.status IN ('completed', 'cancelled', 'no_driver') AND r.status <> e.status`,
