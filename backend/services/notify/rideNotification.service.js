@@ -34,10 +34,12 @@ const CALLER_LINKS = { driver_en_route: 'tracking', receipt_ready: 'receipt' };
 export function createRideNotificationService({ notifier }) {
   /** Tells the rider and the driver of a step. No one is told of what they did themselves. */
   async function announce(ride, rideEvent, transaction) {
-    const { step, actorRole, driverId, happenedAt, recordedAt } = rideEvent;
+    const { step, before, actorRole, driverId, happenedAt, recordedAt } = rideEvent;
     const userIds = { rider: ride.riderId, driver: driverId };
     const isForCaller = ride.linkOrigin !== null;
     const events = { ...EVENTS_BY_STEP[step], ...(isForCaller && CALLER_EVENTS_BY_STEP[step]) };
+    // The rider has not been told of a car whose driver never set out.
+    if (step === 'replace_car' && before === 'assigned') delete events.rider;
 
     for (const [role, event] of Object.entries(events)) {
       if (role === actorRole || !userIds[role]) continue;

@@ -87,7 +87,7 @@ export function createRideMover({ db, bus, clock, opsLog, taps, rideNotification
     await taps.noteMove(ride, { before, event, position }, transaction);
     if (actor.role === 'ops') await opsLog.record(actor, `ride.${step}`, { id }, transaction);
     await bus.publish('ride', { id, version, status, riderId, driverId }, transaction);
-    await rideNotifications.announce(ride, event, transaction);
+    await rideNotifications.announce(ride, { before, ...event }, transaction);
     return event;
   }
 
