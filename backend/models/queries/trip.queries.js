@@ -17,9 +17,11 @@ const tripBarring = (drivers) => `
 /** What the planner and `canDoRide` read. Dispatch offers a ride to no driver twice. */
 export const TRIP_COLUMNS = tripBarring(OFFERED_TO);
 
-// Ops may offer it again, though not to a replaced driver, whose queued taps would then count.
+/** Ops may offer it again, though not to a replaced driver, whose queued taps would then count. */
+export const TRIP_COLUMNS_FOR_OPS = tripBarring(TAKEN_FROM);
+
 const TRIP = `
-  SELECT ${tripBarring(TAKEN_FROM)}, q.dropoff
+  SELECT ${TRIP_COLUMNS_FOR_OPS}, q.dropoff
   FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $id`;
 
 export const tripQueries = (sql) => ({

@@ -1,4 +1,4 @@
-import { IS_STRANDED, TRIP_COLUMNS } from './trip.queries.js';
+import { IS_STRANDED, TRIP_COLUMNS_FOR_OPS } from './trip.queries.js';
 
 const MOST_LISTED = 25;
 
@@ -20,7 +20,7 @@ const DROPPED = ridersWhere(
    AND r.status_at > $since AND (${IS_STRANDED} OR r.lost_driver_id IS NOT NULL)
    AND u.deletion_requested_at IS NULL
    AND NOT EXISTS (SELECT FROM rides WHERE rider_id = r.rider_id AND serial > r.serial)`,
-  TRIP_COLUMNS,
+  TRIP_COLUMNS_FOR_OPS,
 );
 
 const CHARGED_BY_REPLACED_CAR = `

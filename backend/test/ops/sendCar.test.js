@@ -46,9 +46,11 @@ describe('ops send another car', () => {
   test.each(['assigned', 'en_route', 'arrived'])('to the booked pickup from %s', async (status) => {
     await rideIn(status);
     const second = await addCar(500);
+    const token = await rider.allowPushes();
 
     const reply = await settled(send({ driverId: second.id }));
 
+    expect(world.pushes.eventsTo(token)).toEqual(status === 'assigned' ? [] : ['car_replaced']);
     expect(reply.ride).toMatchObject({ status: 'assigned', driverId: second.id, arrivedAt: null });
     expect(await second.ride()).toMatchObject({ pickup: TORARICA, pickupNote: 'Green gate' });
     expect(await shiftOf(first)).toMatchObject({ pause: null, lostRide: { reason: 'replaced' } });
@@ -315,9 +317,11 @@ test('a ride that declines ended alerts ops once a car is free, and is booked ag
   await rideIn('assigned');
   expect(await bookAgain()).toMatchObject(refusal(409, 'step_not_allowed'));
   await decline(first);
-  await decline(await addCar(500));
+  const second = await addCar(500);
+  await decline(second);
+  for (const driver of [first, second]) await ok(driver.patch('/driver/shift', { pause: 'break' }));
   expect(await alertsOf('ride_declined')).toEqual([]);
-  await addCar(900);
+  await ok(first.patch('/driver/shift', { pause: null }));
   expect(await alertsOf('ride_declined')).toMatchObject([{ rideId: ride.id }]);
 
   const replies = await Promise.all([settled(bookAgain()), settled(bookAgain())]);

@@ -4,7 +4,7 @@ export default {
   beforePickup:
     '{{name}} raakt deze rit kwijt en krijgt hem niet terug. De ritprijs blijft gelijk.',
   riderAboard:
-    'De nieuwe auto komt naar waar de passagier nu is, en de ritprijs blijft gelijk. {{name}} raakt de rit kwijt en krijgt pas weer ritten na zich te melden.',
+    'De nieuwe auto komt naar waar de passagier nu is, en de ritprijs blijft gelijk. {{name}} raakt de rit kwijt en moet zich melden voor nieuwe ritten.',
   positionOld:
     'De positie is verouderd. Vraag de passagier waar die is en geef het door aan de nieuwe chauffeur.',
   driveTo: 'Rijtijd naar {{place}}',
