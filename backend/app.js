@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { SECOND } from '@tyari/common/limits.js';
 import { PROJECT_ROOT } from './config/config.js';
-import { connectDatabase } from './config/database.js';
+import { connectDatabase, POOLS } from './config/database.js';
 import { createHttpApp } from './httpApp.js';
 import { createJobs } from './jobs/index.js';
 import { defineModels } from './models/index.js';
@@ -39,12 +39,14 @@ export function createBackend({
   extraRoutes = [],
 }) {
   const db = defineModels(connectDatabase(databaseUrl));
+  const longSweepDb = defineModels(connectDatabase(databaseUrl, POOLS.longSweeps));
   const background = createBackground(logger);
   const documents = createDocuments();
   const bus = createEventBus({ databaseUrl, db, clock, logger });
 
   const services = createServices({
     db,
+    longSweepDb,
     bus,
     clock,
     logger,
@@ -57,7 +59,7 @@ export function createBackend({
     geocoder,
     mapBounds: baseMap.bounds,
   });
-  const { assignments, carWarnings, dispatch, erasure, notifier, pushes, roads, sessions, shifts } =
+  const { assignments, carWarnings, dispatch, notifier, pushes, roads, sessions, shifts } =
     services;
   const { deactivations, demand, planningLease, trackAlerts, tracks, waitingPlaces } = services;
   const jobs = createJobs({
@@ -69,8 +71,9 @@ export function createBackend({
     deactivations,
     demand,
     dispatch,
-    erasure,
+    erasureSweeps: services.erasureSweeps,
     notifier,
+    outages: services.outages,
     pushes,
     roads,
     shifts,
@@ -110,7 +113,7 @@ export function createBackend({
     await Promise.all([jobs.stop(), planningLease.handOver(), drainRequests()]);
     await bus.stop();
     await Promise.all([background.idle(), documents.stop()]);
-    await db.close();
+    await Promise.all([db.close(), longSweepDb.close()]);
   }
 
   return { app, db, bus, background, services, jobs, listen, stop };

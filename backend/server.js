@@ -37,8 +37,9 @@ runCommand(async () => {
     baseMap,
   });
   const stopClock = await clock.follow(backend);
-  const port = await backend.listen();
+  // First, so that no deadline is judged before the time that we were down has been given back.
   backend.jobs.start();
+  const port = await backend.listen();
   logger.info('serving', { host: settings.host, port });
 
   await stopSignal();

@@ -19,6 +19,8 @@ const UNDER_WAY_STATUSES = ['en_route', 'arrived', 'in_progress'];
 export const RIDE_STEPS = {
   await_car: { by: { system: ['requested'] } },
   stop_awaiting: { by: { system: ['requested'] } },
+  // Gives back the time that an outage took, in the states where someone's time is running.
+  extend: { by: { system: ['requested', 'assigned', 'arrived'] } },
   assign: {
     to: 'assigned',
     stamp: 'assignedAt',

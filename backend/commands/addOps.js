@@ -9,6 +9,7 @@ import { createDormancyService } from '../services/accounts/dormancy.service.js'
 import { createSessionService } from '../services/accounts/session.service.js';
 import { createStaffService } from '../services/accounts/staff.service.js';
 import { createOpsLogService } from '../services/company/opsLog.service.js';
+import { createBackground } from '../utils/background.js';
 import { systemClock } from '../utils/clock.js';
 import { createLogger } from '../utils/logger.js';
 import { Refusal } from '../utils/refusal.js';
@@ -47,9 +48,10 @@ runCommand(async () => {
 
   const clock = systemClock;
   const db = defineModels(connectDatabase(databaseUrl));
-  const bus = createEventBus({ databaseUrl, db, clock, logger: createLogger('warn') });
+  const logger = createLogger('warn');
+  const bus = createEventBus({ databaseUrl, db, clock, logger });
   const opsLog = createOpsLogService({ db, clock });
-  const sessions = createSessionService({ db, bus, clock });
+  const sessions = createSessionService({ db, bus, clock, background: createBackground(logger) });
   const dormancy = createDormancyService({ db, clock, sessions });
   const staff = createStaffService({ db, clock, opsLog, sessions, dormancy });
 

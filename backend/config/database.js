@@ -1,17 +1,21 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { SECOND } from '@tyari/common/limits.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { ConnectionError, Sequelize } from 'sequelize';
 
-const POOL_SIZE = 20;
+export const POOLS = {
+  calls: { size: 20, statementMs: 30 * SECOND },
+  // These search the whole history, and no one waits for them.
+  longSweeps: { size: 2, statementMs: 15 * MINUTE },
+};
+
 const CONNECT_WITHIN_MS = 10 * SECOND;
 // Calls that wait for a lock each hold a connection, and would soon leave none for the others.
 const LOCK_WITHIN_MS = 3 * SECOND;
-const STATEMENT_WITHIN_MS = 30 * SECOND;
 // A connection that the network dropped in silence would hold dispatch up until TCP gave up on it.
-const ANSWER_WITHIN_MS = STATEMENT_WITHIN_MS + 2 * SECOND;
+const ANSWER_GRACE_MS = 2 * SECOND;
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const PASSING_FAULTS = { readOnly: '25006', lockTimeout: '55P03', statementTimeout: '57014' };
 
@@ -48,8 +52,11 @@ class GuardedClient extends pg.Client {
 }
 
 /** One pool of connections, which the models and `sql` share. Migrations run outside it, untimed. */
-export function connectDatabase(databaseUrl) {
-  const options = { ...connectionOptions(databaseUrl), query_timeout: ANSWER_WITHIN_MS };
+export function connectDatabase(databaseUrl, { size, statementMs } = POOLS.calls) {
+  const options = {
+    ...connectionOptions(databaseUrl),
+    query_timeout: statementMs + ANSWER_GRACE_MS,
+  };
   const sequelize = new Sequelize(options.database, options.user, options.password, {
     dialect: 'postgres',
     dialectModule: { ...pg, Client: GuardedClient },
@@ -58,11 +65,11 @@ export function connectDatabase(databaseUrl) {
     dialectOptions: {
       ...options,
       lock_timeout: LOCK_WITHIN_MS,
-      statement_timeout: STATEMENT_WITHIN_MS,
+      statement_timeout: statementMs,
       // A server that freezes inside a transaction must not keep its locks from the others.
       idle_in_transaction_session_timeout: 30 * SECOND,
     },
-    pool: { max: POOL_SIZE, acquire: CONNECT_WITHIN_MS },
+    pool: { max: size, acquire: CONNECT_WITHIN_MS },
     // Times come from the clock that the backend is handed, never from Sequelize.
     define: { underscored: true, timestamps: false },
     logging: false,

@@ -14,6 +14,8 @@ const every = (ms) => (run) => {
 /** By the time of day, so that restarts cannot keep putting a rare job off. */
 const at = (pattern) => (run, logger) => {
   const task = cron.schedule(pattern, run, { timezone: 'UTC', logger });
+  // After a step of the machine's clock, or a stall. Runs coalesce, so many misses make one.
+  task.on('execution:missed', run);
   return () => task.destroy();
 };
 
@@ -32,8 +34,9 @@ export function createJobs({
   deactivations,
   demand,
   dispatch,
-  erasure,
+  erasureSweeps,
   notifier,
+  outages,
   pushes,
   roads,
   shifts,
@@ -57,15 +60,21 @@ export function createJobs({
     [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
     [EVERY_MINUTE, 'warning drivers about their cars', carWarnings.sendDue],
     [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],
-    [EVERY_HOUR, 'erasing accounts', erasure.eraseDueAccounts],
+    [EVERY_HOUR, 'erasing accounts', erasureSweeps.eraseDueAccounts],
     [EVERY_HOUR, 'erasing old tracks', tracks.sweep],
-    [EVERY_NIGHT, 'sweeping leftovers', erasure.sweepLeftovers],
+    [EVERY_NIGHT, 'sweeping leftovers', erasureSweeps.sweepLeftovers],
   ].map(([schedule, name, task]) => ({ schedule, run: background.coalesced(name, task) }));
+  // No part of `runOnce`: a clock that is moved by hand would look like an outage.
+  const heartbeat = {
+    schedule: EVERY_SECOND,
+    run: background.coalesced('heartbeat', outages.beat),
+  };
   let stops = [];
 
   return {
     start() {
-      stops = jobs.map(({ schedule, run }) => schedule(run, logger));
+      heartbeat.run();
+      stops = [heartbeat, ...jobs].map(({ schedule, run }) => schedule(run, logger));
     },
     stop: () => Promise.all(stops.map((stop) => stop())),
     async runOnce() {

@@ -20,6 +20,7 @@ import { figureQueries } from './queries/figure.queries.js';
 import { ledgerQueries } from './queries/ledger.queries.js';
 import { liveQueries } from './queries/live.queries.js';
 import { monthQueries } from './queries/month.queries.js';
+import { outageQueries } from './queries/outage.queries.js';
 import { planningQueries } from './queries/planning.queries.js';
 import { trackQueries } from './queries/track.queries.js';
 import { riderQueries } from './queries/rider.queries.js';
@@ -105,6 +106,7 @@ export function defineModels(connection) {
     ledger: ledgerQueries(connection.sql),
     live: liveQueries(connection.sql),
     month: monthQueries(connection.sql),
+    outages: outageQueries(connection.sql),
     planning: planningQueries(connection.sql),
     week: weekQueries(connection.sql),
     riders: riderQueries(connection.sql),

@@ -65,6 +65,7 @@ import { createRiderAlertService } from './reports/riderAlert.service.js';
 import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
+import { createOutageService } from './rides/outage.service.js';
 import { createRideMessageService } from './rides/rideMessage.service.js';
 import { createRideNoteService } from './rides/rideNote.service.js';
 import { createRideReaderService } from './rides/rideReader.service.js';
@@ -81,6 +82,7 @@ import { createTrackAlertService } from './tracks/trackAlert.service.js';
 /** Every service is handed what it uses by name, and can use only those above it. */
 export function createServices({
   db,
+  longSweepDb,
   bus,
   clock,
   logger,
@@ -114,7 +116,7 @@ export function createServices({
   const alarmResponses = createAlarmResponseService({ db, bus, clock, opsLog, notifier });
 
   // Signing in
-  const sessions = createSessionService({ db, bus, clock });
+  const sessions = createSessionService({ db, bus, clock, background });
   const knownDevices = createKnownDeviceService({ db, clock });
   const dormancy = createDormancyService({ db, clock, sessions });
   const codeLimits = createCodeLimitService({ db, clock, logger, smsLimits });
@@ -147,6 +149,7 @@ export function createServices({
     taps,
     rideNotifications,
   });
+  const outages = createOutageService({ db, clock, logger, moveRide });
   const carUse = createCarUseService({ db, bus, clock });
   const chargeQuestions = createChargeQuestionService({ db, bus });
   const separations = createSeparationService({ db, bus, clock, opsLog });
@@ -178,7 +181,15 @@ export function createServices({
 
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, driveTimes });
-  const assignments = createAssignmentService({ db, bus, clock, withLockedRide, moveRide });
+  const assignments = createAssignmentService({
+    db,
+    bus,
+    clock,
+    background,
+    outages,
+    withLockedRide,
+    moveRide,
+  });
   const dispatch = createDispatchService({
     db,
     bus,
@@ -186,6 +197,7 @@ export function createServices({
     logger,
     background,
     planningLease,
+    outages,
     roads,
     assignments,
   });
@@ -198,7 +210,7 @@ export function createServices({
     carUse,
     withLockedRide,
   });
-  const pickupTimes = createPickupTimeService({ db, clock, roads });
+  const pickupTimes = createPickupTimeService({ db, clock, areas, roads });
   const demand = createDemandService({ db, clock, geocoder, routeEngine, areas });
   const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
 
@@ -251,6 +263,11 @@ export function createServices({
   const deletionByCode = createDeletionByCodeService({ db, accounts, dormancy, signInCodes });
   const textErasure = createTextErasureService({ db });
   const erasure = createErasureService({ db, clock, textErasure });
+  const erasureSweeps = createErasureService({
+    db: longSweepDb,
+    clock,
+    textErasure: createTextErasureService({ db: longSweepDb }),
+  });
   const deletions = createDeletionService({ db, clock, opsLog, erasure });
 
   // Reports
@@ -287,6 +304,7 @@ export function createServices({
     driverPhones,
     drivers,
     erasure,
+    erasureSweeps,
     feedback,
     figures,
     health,
@@ -296,6 +314,7 @@ export function createServices({
     notifier,
     numberChanges,
     opsLog,
+    outages,
     payments,
     pickupTimes,
     placeEdits,

@@ -55,6 +55,8 @@ test('on a read-only database, health and writes give 503, and reads still work'
     databaseUrl: `${world.databaseUrl}${world.databaseUrl.includes('?') ? '&' : '?'}options=--default_transaction_read_only%3Don`,
   });
   const api = createApiClient(standby.url, rider.token);
+  // The session is now due for renewal.
+  world.clock.advance(2 * HOUR);
 
   expect(await api.get('/health')).toMatchObject({ status: 503, body: { database: false } });
   expect((await ok(api.get('/rides/current'))).ride.id).toBe(id);

@@ -63,3 +63,10 @@ test('unknown paths and unreadable bodies count against their address', async ()
   }
   expect(await world.stranger.get('/no-such-page')).toMatchObject(TOO_MANY);
 });
+
+test('the nearest car to a spot outside the service area takes no routing', async () => {
+  const [rider] = await Promise.all([world.addRider(), world.addDriver()]);
+  world.routeEngine.drivesToEach = () => Promise.reject(new Error('Routed'));
+
+  expect(await ok(askNearest(rider, { lat: 5.5, lng: -55.2 }))).toEqual({ pickupSeconds: null });
+});

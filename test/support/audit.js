@@ -14,7 +14,7 @@ const BREACHES = {
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
   'a step was taken twice for one driver': `
     SELECT ride_id, step FROM ride_events WHERE step NOT IN ('refund', 'reverse', 'pay_again', 'slip_amount', 'settle', 'charge_after_cancel',
-      'await_car', 'stop_awaiting', 'message', 'release')
+      'await_car', 'stop_awaiting', 'extend', 'message', 'release')
       AND (step, actor_role) <> ('assign', 'ops')
     GROUP BY ride_id, step, driver_id HAVING count(*) > 1`,
   'a ride was reassigned twice in one search': `

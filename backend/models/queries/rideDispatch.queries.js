@@ -1,4 +1,5 @@
 import { REPLACED_REASON } from '@tyari/common/rideStates.js';
+import { IS_WELL_AFTER_OUTAGE } from './outage.queries.js';
 import { IS_SILENT } from './position.queries.js';
 import { PICKUP } from './trip.queries.js';
 
@@ -37,7 +38,7 @@ const ABANDONED = `
   LEFT JOIN separated_pairs apart USING (rider_id, driver_id)
   WHERE r.is_open AND r.driver_id IS NOT NULL AND r.status = 'assigned'
     AND (NOT d.on_shift OR v.out_of_service OR apart IS NOT NULL
-         OR r.deadline_at <= $now OR ${IS_SILENT})`;
+         OR r.deadline_at <= $now OR (${IS_SILENT} AND ${IS_WELL_AFTER_OUTAGE}))`;
 
 const CAR_IS_COMING = `r.status IN ('assigned', 'en_route')`;
 

@@ -7,7 +7,7 @@ import { hashSecret, newToken } from '../../utils/secrets.js';
 export const IDLE_LIFE_MS = { rider: DORMANT_AFTER_MS, driver: 30 * DAY, ops: DAY };
 const RENEW_EVERY_MS = HOUR;
 
-export function createSessionService({ db, bus, clock }) {
+export function createSessionService({ db, bus, clock, background }) {
   const expiryFor = (role) => later(clock.now(), IDLE_LIFE_MS[role]);
   const noteUse = ({ id }) => db.User.update({ lastSessionAt: clock.now() }, { where: { id } });
 
@@ -28,8 +28,11 @@ export function createSessionService({ db, bus, clock }) {
     if (!user || user.sessionExpiresAt <= clock.now()) return null;
     const expiresAt = expiryFor(user.role);
     if (expiresAt - user.sessionExpiresAt >= RENEW_EVERY_MS) {
-      await db.Session.update({ expiresAt }, { where: { id: user.sessionId } });
-      await noteUse(user);
+      // A database that takes no writes can still serve the call.
+      await background.run('renewing a session', async () => {
+        await db.Session.update({ expiresAt }, { where: { id: user.sessionId } });
+        await noteUse(user);
+      });
     }
     return user;
   }

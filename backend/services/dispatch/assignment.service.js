@@ -22,7 +22,15 @@ const isStillToBeRead = (lostRide, now) =>
   lostRide?.reason === REPLACED_REASON && now - new Date(lostRide.at) < DRIVER_ANSWER_MS;
 
 /** How a ride gets a driver, and how it loses one. */
-export function createAssignmentService({ db, bus, clock, withLockedRide, moveRide }) {
+export function createAssignmentService({
+  db,
+  bus,
+  clock,
+  background,
+  outages,
+  withLockedRide,
+  moveRide,
+}) {
   async function updateDriver(driver, changes, transaction) {
     await driver.update(changes, { transaction });
     await bus.publish('shift', { driverId: driver.userId }, transaction);
@@ -116,9 +124,12 @@ export function createAssignmentService({ db, bus, clock, withLockedRide, moveRi
 
   /** Takes rides from drivers who left their shift, went silent or did not answer. */
   async function releaseAbandoned() {
-    for (const found of await db.Ride.findAbandoned(clock.now())) {
-      await ifUnchanged(found, (ride, command, transaction) =>
-        loseDriver(ride, command, found.reason, transaction),
+    for (const found of await db.Ride.findAbandoned(outages.deadlineTime())) {
+      // One ride that cannot be moved must not hold up the rest.
+      await background.run('releasing a ride', () =>
+        ifUnchanged(found, (ride, command, transaction) =>
+          loseDriver(ride, command, found.reason, transaction),
+        ),
       );
     }
   }

@@ -14,6 +14,7 @@ export function createDispatchService({
   logger,
   background,
   planningLease,
+  outages,
   roads,
   assignments,
 }) {
@@ -30,6 +31,8 @@ export function createDispatchService({
 
   const serveWaitingRides = background.coalesced('dispatch', async () => {
     if (!(await planningLease.isOurs())) return;
+    // Before the deadlines are read, so that an outage cannot end in between.
+    const dueBy = outages.deadlineTime();
     const rides = await db.planning.findWaitingRides(MOST_RIDES_IN_A_PLAN);
     if (rides.length === 0) return;
 
@@ -48,7 +51,7 @@ export function createDispatchService({
     const sent = toSend.filter((_, index) => outcomes[index] === 'assigned');
     const unserved = rides.filter((ride) => sent.every((match) => match.ride !== ride));
     await moveEach(unserved, (ride) => {
-      if (ride.deadlineAt <= now) return assignments.giveUp(ride);
+      if (ride.deadlineAt <= dueBy) return assignments.giveUp(ride);
       const awaited = matches.find((match) => match.ride === ride && match.car.freeAt);
       return assignments.awaitDriver(ride, awaited?.car.driverId ?? null);
     });

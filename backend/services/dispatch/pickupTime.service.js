@@ -1,14 +1,17 @@
+import { isInsideAreas } from '@tyari/common/geo.js';
 import { DRIVER_SEARCH_MS } from '@tyari/common/limits.js';
 import { later } from '../../utils/clock.js';
 import { SHORTEST_RIDE } from './eligibility.js';
 import { createRoadPlanner } from './roadPlanner.js';
 
-export function createPickupTimeService({ db, clock, roads }) {
+export function createPickupTimeService({ db, clock, areas, roads }) {
   /**
    * The seconds until pickup that the planner would give a ride booked now, from the cars that no
    * other ride waits for. Null with no such car. `routing` is the trip's route, if there is one yet.
    */
   async function estimate(riderId, pickup, routing) {
+    // No car would come, and routing to a far spot is the costliest there is.
+    if (!isInsideAreas(pickup, await areas.active())) return null;
     const now = clock.now();
     const [fleet, pairs] = await Promise.all([
       db.planning.findCars(now),

@@ -9,6 +9,7 @@ export default {
     book: 'Booked',
     await_car: 'Waiting for a car that is finishing a trip',
     stop_awaiting: 'No longer waiting for that car',
+    extend: 'Time added after an outage',
     assign: 'Driver assigned',
     release: 'Driver lost the ride',
     replace_car: 'Car taken off the ride',

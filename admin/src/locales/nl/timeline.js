@@ -9,6 +9,7 @@ export default {
     book: 'Geboekt',
     await_car: 'Wacht op een auto die een rit afrondt',
     stop_awaiting: 'Wacht niet meer op die auto',
+    extend: 'Extra tijd na een storing',
     assign: 'Chauffeur toegewezen',
     release: 'Rit bij chauffeur ingetrokken',
     replace_car: 'Auto van de rit gehaald',
