@@ -103,6 +103,7 @@ const DETAILS_FOR = {
     approachGeometry: row.approachGeometry,
     cardDeclinedAt: row.cardDeclinedAt,
     chargeQuestion: row.chargeQuestion,
+    isForGuest: row.isForGuest,
     workPhone: workPhoneOf(row),
     messages: messagesOf(row),
   }),

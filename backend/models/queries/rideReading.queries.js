@@ -44,7 +44,7 @@ const wholeRides = (condition) => `
          r.eta_seconds AS "etaSeconds", q.route_geometry AS "routeGeometry",
          nullif(r.approach_geometry, '') AS "approachGeometry",
          ${MESSAGES} AS messages,
-         u.first_name AS "riderName", u.phone AS "riderPhone",
+         u.first_name AS "riderName", u.phone AS "riderPhone", u.is_guest AS "isForGuest",
          d.work_phone AS "workPhone", d.last_lat AS "lastLat", d.last_lng AS "lastLng",
          d.last_heading AS "lastHeading", d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",
          r.is_open AND EXISTS (SELECT FROM trip_shares s WHERE s.ride_id = r.id) AS shared

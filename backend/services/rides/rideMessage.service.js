@@ -15,7 +15,8 @@ export function createRideMessageService({ db, clock, notifier, withLockedRide, 
       const { role } = command.actor;
       const { id: rideId, riderId, driverId, status } = ride;
       const workPhone = (await db.Driver.findByPk(driverId, { transaction }))?.workPhone;
-      if (!messageChoices(role, { status, workPhone }).includes(code)) {
+      const { isGuest: isForGuest } = await db.User.findByPk(riderId, { transaction });
+      if (!messageChoices(role, { status, workPhone, isForGuest }).includes(code)) {
         throw new Refusal('step_not_allowed');
       }
 

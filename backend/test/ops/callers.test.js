@@ -189,6 +189,16 @@ test('a landline books a car for each guest, and never two for one', async () =>
   expect(await auditRides(world.sql)).toEqual([]);
 });
 
+test("a driver is not left to think that a message reached a landline's guest", async () => {
+  const driver = await world.addDriver();
+  const { id } = await book({ phone: HOTEL });
+
+  expect(await driver.driveTo('arrived')).toMatchObject({ isForGuest: true });
+  expect(await driver.post(`/rides/${id}/messages`, { code: 'cannot_find_you' })).toMatchObject(
+    refusal(409, 'step_not_allowed'),
+  );
+});
+
 describe('erasure', () => {
   const erase = ({ riderId }) => ok(ops.post(`/ops/riders/${riderId}/erase`));
   const traces = async (pattern) => [
