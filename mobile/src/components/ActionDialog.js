@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button.js';
-import { Dialog, DIALOG_ACTION } from './Dialog.js';
+import { Dialog, useDialogAction } from './Dialog.js';
 import { Stack } from './Layout.js';
 import { InlineError } from './Notice.js';
 
@@ -26,11 +25,7 @@ export function Confirmation({
   onDone = onClose,
 }) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({
-    ...DIALOG_ACTION,
-    mutationFn: async () => action(),
-    onSuccess: () => onDone?.(),
-  });
+  const { mutate, isPending, error } = useDialogAction(action, onDone);
   return (
     <>
       <InlineError error={error} />

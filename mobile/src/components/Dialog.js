@@ -1,4 +1,4 @@
-import { useIsMutating } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { KeyboardAvoidingView, Modal } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../styles/theme/index.js';
@@ -7,8 +7,15 @@ import { Stack } from './Layout.js';
 import { FingerShield } from './TapGuard.js';
 import { Text } from './Text.js';
 
-/** The key of a dialog's own call. It can't be taken back, so the dialog stays until it is answered. */
-export const DIALOG_ACTION = { mutationKey: ['dialogAction'] };
+const DIALOG_ACTION = { mutationKey: ['dialogAction'] };
+
+/** A dialog's own call. It can't be taken back, so the dialog stays until it is answered. */
+export const useDialogAction = (action, onDone) =>
+  useMutation({
+    ...DIALOG_ACTION,
+    mutationFn: async (choice) => action(choice),
+    onSuccess: () => onDone?.(),
+  });
 
 /**
  * Shows for as long as it is rendered. Android's back button calls `onDismiss`. iOS can't open one

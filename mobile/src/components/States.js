@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useErrorText } from '../hooks/useErrorText.js';
+import { useOnline } from '../hooks/useOnline.js';
 import { makeStyles, useTheme } from '../styles/theme/index.js';
 import { Button } from './Button.js';
 import { IconDisc } from './Icon.js';
 import { Stack } from './Layout.js';
+import { InlineError } from './Notice.js';
 import { Text } from './Text.js';
 
 export function Spinner({ size = 'small' }) {
@@ -72,6 +74,12 @@ export function QueryState({ query }) {
       <Button label={t('app.tryAgain')} variant="secondary" onPress={() => query.refetch()} />
     </EmptyState>
   );
+}
+
+/** Goes above stored data whose refresh failed. Offline, the banner says why it may be old. */
+export function RefreshError({ query }) {
+  const online = useOnline();
+  return <InlineError error={online && query.isRefetchError && query.error} />;
 }
 
 const useStyles = makeStyles(({ spacing }) => ({

@@ -2,9 +2,6 @@ import { useLayoutEffect } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 import { useTapGuard } from './TapGuard.js';
 
-// These stay where they are, and the next tap may well be meant for their neighbour.
-const CHOICES = ['radio', 'checkbox'];
-
 /**
  * What every control is built on. It raises the TapGuard's shield when it is pressed, and again when
  * it goes away, is enabled or gets a new `meaning`, since a reply can take longer than a double tap.
@@ -16,7 +13,8 @@ export function Touchable({ role = 'button', meaning, disabled, onPress, ...prop
   useLayoutEffect(() => shieldAgain, [shieldAgain, offered]);
 
   function press(event) {
-    shieldAt((!CHOICES.includes(role) && event?.nativeEvent) || {});
+    // A second tap does a radio button no harm, and may well be meant for its neighbour.
+    shieldAt((role !== 'radio' && event?.nativeEvent) || {});
     onPress();
   }
 

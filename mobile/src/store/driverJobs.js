@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DRIVEN_STATUSES, isOpen } from '@tyari/common/rideStates.js';
-import { selectStored } from './driverSlice.js';
+import { isAlarm, selectOutbox, selectStored } from './driverSlice.js';
 
 /** A job is a ride as its driver sees it: the server's copy, plus the taps still in the outbox. */
 function toJob(ride, { outbox, startedRideId, handedOverIds }) {
@@ -46,3 +46,8 @@ export function selectActiveJob(state) {
 export const selectEndedJob = (state) => selectJobs(state).findLast((job) => !job.needsDriver);
 
 export const selectHasOpenRide = (state) => selectJobs(state).some((job) => isOpen(job.status));
+
+/** A ride's taps that are still on their way. Never a silent alarm, which no screen may betray. */
+export const selectWaitingTaps = createSelector(selectOutbox, (outbox) =>
+  outbox.filter((entry) => !entry.refusal && !isAlarm(entry)),
+);

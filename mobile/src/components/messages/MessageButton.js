@@ -1,29 +1,34 @@
-import { useMutation } from '@tanstack/react-query';
 import { messageChoices } from '@tyari/common/rideMessages.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button.js';
-import { Dialog, DIALOG_ACTION } from '../Dialog.js';
+import { Dialog, useDialogAction } from '../Dialog.js';
 import { IconButton } from '../IconButton.js';
 import { InlineError } from '../Notice.js';
 
 /** Opens the preset messages that the `sender`, a role, has for this ride. One tap sends one. */
 export function MessageButton({ ride, sender, send }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  // By driver, so that a dialog left open does not come back with the next car.
+  const [openFor, setOpenFor] = useState(null);
   const choices = messageChoices(sender, ride);
   if (choices.length === 0) return null;
 
   const title = t(`messages.title.${sender}`);
   return (
     <>
-      <IconButton icon="forum" color="primary" label={title} onPress={() => setOpen(true)} />
-      {open && (
+      <IconButton
+        icon="forum"
+        color="primary"
+        label={title}
+        onPress={() => setOpenFor(ride.driverId)}
+      />
+      {openFor === ride.driverId && (
         <MessageDialog
           title={title}
           choices={choices}
           send={(code) => send(ride.id, code)}
-          onClose={() => setOpen(false)}
+          onClose={() => setOpenFor(null)}
         />
       )}
     </>
@@ -32,11 +37,7 @@ export function MessageButton({ ride, sender, send }) {
 
 function MessageDialog({ title, choices, send, onClose }) {
   const { t } = useTranslation();
-  const { mutate, isPending, variables, error } = useMutation({
-    ...DIALOG_ACTION,
-    mutationFn: send,
-    onSuccess: onClose,
-  });
+  const { mutate, isPending, variables, error } = useDialogAction(send, onClose);
   return (
     <Dialog
       title={title}

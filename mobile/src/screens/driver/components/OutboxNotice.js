@@ -5,18 +5,19 @@ import { InlineError, Notice } from '../../../components/Notice.js';
 import { useClock } from '../../../hooks/useClock.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useOnline } from '../../../hooks/useOnline.js';
-import { isAlarm, selectOutbox, selectStorageFailed } from '../../../store/driverSlice.js';
+import { selectWaitingTaps } from '../../../store/driverJobs.js';
+import { selectStorageFailed } from '../../../store/driverSlice.js';
 
 // With a good signal a tap is gone before this, and the notice would only flicker.
 const SLOW_AFTER_MS = 3 * SECOND;
 
-/** Lists the taps that have not reached the server yet. A silent alarm is never named. */
+/** Lists the taps that have not reached the server yet. */
 export function OutboxNotice() {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const unsaved = useSelector(selectStorageFailed);
-  const waiting = useSelector(selectOutbox).filter((entry) => !entry.refusal && !isAlarm(entry));
+  const waiting = useSelector(selectWaitingTaps);
   const shown = useClock((now) =>
     waiting.some(({ tappedAt }) => !online || now - tappedAt > SLOW_AFTER_MS),
   );

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { InlineError } from '../../../components/Notice.js';
-import { EmptyState, QueryState } from '../../../components/States.js';
+import { EmptyState, QueryState, RefreshError } from '../../../components/States.js';
 import { Text } from '../../../components/Text.js';
 import { useOnline } from '../../../hooks/useOnline.js';
 import { useServices } from '../../../hooks/useServices.js';
@@ -16,6 +16,7 @@ export function HoursScreen() {
   const query = useInfiniteQuery({ ...shiftsQuery(useServices()), subscribed: useIsFocused() });
   return (
     <DriverScreen inTabs title={t('hours.title')}>
+      <RefreshError query={query} />
       {query.data ? <Shifts query={query} /> : <QueryState query={query} />}
     </DriverScreen>
   );
@@ -31,7 +32,6 @@ function Shifts({ query }) {
   }
   return (
     <>
-      <InlineError error={online && query.isRefetchError && query.error} />
       <Text variant="small" color="textMuted">
         {t('hours.explanation')}
       </Text>

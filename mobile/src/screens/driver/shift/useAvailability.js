@@ -1,11 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useOnline } from '../../../hooks/useOnline.js';
-import { selectHasOpenRide } from '../../../store/driverJobs.js';
-import {
-  selectEndingShift,
-  selectLocationSilent,
-  selectOutbox,
-} from '../../../store/driverSlice.js';
+import { selectHasOpenRide, selectWaitingTaps } from '../../../store/driverJobs.js';
+import { selectEndingShift, selectLocationSilent } from '../../../store/driverSlice.js';
 import { usePermissions } from '../hooks/usePermissions.js';
 
 /** `ready` if the server can offer this phone a ride, and otherwise the first reason why not. */
@@ -15,7 +11,7 @@ export function useAvailability({ onShift, onOtherPhone, pause, obstacle }) {
   const ending = useSelector(selectEndingShift);
   const locationSilent = useSelector(selectLocationSilent);
   const hasOpenRide = useSelector(selectHasOpenRide);
-  const answerUnsent = useSelector(selectOutbox).some((entry) => !entry.refusal);
+  const answerUnsent = useSelector(selectWaitingTaps).length > 0;
 
   if (ending) return 'ending';
   if (!onShift) return 'off';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
-import { EmptyState, QueryState } from '../../../components/States.js';
+import { EmptyState, QueryState, RefreshError } from '../../../components/States.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { todayQuery } from '../../../services/driver/queries.js';
@@ -20,6 +20,7 @@ export function TodayScreen() {
   return (
     <DriverScreen inTabs title={t('driver.tabs.today')} subtitle={day && format.date(day.asOf)}>
       <OutboxNotice />
+      <RefreshError query={query} />
       {day ? <Day {...day} /> : <QueryState query={query} />}
     </DriverScreen>
   );

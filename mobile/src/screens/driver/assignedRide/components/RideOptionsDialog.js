@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
 import { Choice } from '../../../../components/Choice.js';
-import { Dialog } from '../../../../components/Dialog.js';
+import { Dialog, useDialogAction } from '../../../../components/Dialog.js';
 import { Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useServices } from '../../../../hooks/useServices.js';
@@ -16,7 +15,7 @@ import { CarProblemDialog } from './CarProblemDialog.js';
 export function RideOptionsDialog({ job, onClose }) {
   const { t } = useTranslation();
   const pause = useShift().data?.pause;
-  const { mutate, error } = useMutation({ mutationFn: useServices().driver.shift.update });
+  const { mutate, isPending, error } = useDialogAction(useServices().driver.shift.update);
   const [cancelling, setCancelling] = useState(false);
   const mayCancel = mayTakeStep('driver', 'cancel', job.status);
 
@@ -37,9 +36,10 @@ export function RideOptionsDialog({ job, onClose }) {
           <Button
             label={t(mayCancel ? 'driver.cancel.action' : 'ride.cancelReason.car_problem')}
             variant="dangerSoft"
+            disabled={isPending}
             onPress={() => setCancelling(true)}
           />
-          <Button label={t('app.done')} variant="text" onPress={onClose} />
+          <Button label={t('app.done')} variant="text" loading={isPending} onPress={onClose} />
         </>
       }
     >

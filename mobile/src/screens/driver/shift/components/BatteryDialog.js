@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { LOW_BATTERY_PERCENT } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
-import { Dialog } from '../../../../components/Dialog.js';
+import { Dialog, useDialogAction } from '../../../../components/Dialog.js';
 import { Row } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { Spinner } from '../../../../components/States.js';
@@ -14,7 +13,7 @@ const LEVELS = [100, 90, 80, 70, 60, 50, 40, 30, 20, 10];
 export function BatteryDialog({ action, skippable, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { mutate, isPending, error } = useMutation({ mutationFn: action, onSuccess: onClose });
+  const { mutate, isPending, error } = useDialogAction(action, onClose);
 
   return (
     <Dialog
@@ -23,7 +22,7 @@ export function BatteryDialog({ action, skippable, onClose }) {
       onDismiss={onClose}
       actions={
         <Row spread>
-          <Button label={t('app.cancel')} variant="text" onPress={onClose} />
+          <Button label={t('app.cancel')} variant="text" disabled={isPending} onPress={onClose} />
           {isPending && <Spinner />}
           {skippable && !isPending && (
             <Button label={t('driver.battery.skip')} variant="text" onPress={() => mutate()} />
