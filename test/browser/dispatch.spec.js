@@ -17,7 +17,7 @@ test('a free driver and ops see where to wait, until the driver takes a break', 
 
   await world.advance(0);
   const { label, lat, lng } = (await ok(driver.get('/driver/shift'))).shift.waitAt;
-  await expectText(page, `Best to wait at ${label}`);
+  await expectText(page, `Best place to wait${label}`);
   await expectText(live, `Advised to wait at ${label}`);
   await expectAccessible(page);
   await tap(page, 'Navigate');

@@ -19,9 +19,10 @@ export default {
       system: 'Your shift was left on past your hours, so it ended automatically at {{time}}.',
     },
   },
-  waitAt: {
-    title: 'Best to wait at {{place}}',
-    reason: 'You are nearer the next riders there. Rides still come in on the way.',
+  waitAt: 'Best place to wait',
+  handover: {
+    title: 'Handover at {{time}}',
+    message: 'You get no ride that would end much later.',
   },
   state: {
     off: { title: 'Off shift', message: 'Your location is shared only while you are on shift.' },
@@ -76,8 +77,6 @@ export default {
     noHours: 'No fixed hours yet',
     everyDay: 'Every day',
     outOfService: 'Out of service',
-    handover:
-      'A colleague is due in this car at {{time}}. You get no ride that would end much later.',
     days: { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat', 7: 'Sun' },
   },
   battery: {
@@ -85,11 +84,8 @@ export default {
     hint: "Tap the level nearest to the car's display.",
     skip: 'Skip',
     level: 'Battery {{percent}}%',
-    unknown: 'Battery level',
-    notGiven: 'Not given yet',
     estimated: 'Estimated from the level given at {{time}}',
-    why: 'Give the battery level, so that you get only rides that the car can finish.',
-    give: 'Give the level',
+    why: 'So that you get only rides that the car can finish.',
     lowTitle: 'Battery at {{percent}}%: plan a charge',
     lowMessage: 'You get only rides of up to {{distance}}, with the drive to the pickup.',
   },
@@ -247,7 +243,7 @@ export default {
     cancelledMessage: 'There is nothing to charge.',
   },
   lost: {
-    title: 'You lost a ride at {{time}}',
+    title: 'Ride withdrawn at {{time}}',
     unanswered: 'It was not accepted in time.',
     silent: 'Your phone had stopped sending its location.',
     replaced: 'Dispatch gave your ride to another car. Do not charge that rider.',

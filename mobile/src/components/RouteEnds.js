@@ -10,25 +10,16 @@ export function EndDot({ end }) {
   return <View style={[styles.dot, styles[end]]} />;
 }
 
-/** A place's label with its detail, which comes under it, or after it when `compact`. */
+/** A place's label with its detail, which comes under it, or when `compact` after it if it fits. */
 export function PlaceName({ place: { label, detail }, compact }) {
   const styles = useStyles();
   return (
     <View style={compact && styles.oneLine}>
-      <Text
-        variant={compact ? 'smallStrong' : 'bodyStrong'}
-
-        shrinks
-      >
+      <Text variant={compact ? 'smallStrong' : 'bodyStrong'} shrinks>
         {label}
       </Text>
       {Boolean(detail) && (
-        <Text
-          variant="small"
-          color="textMuted"
-          numberOfLines={compact ? 1 : undefined}
-          style={compact && styles.restOfLine}
-        >
+        <Text variant="small" color="textMuted" shrinks>
           {detail}
         </Text>
       )}
@@ -76,7 +67,5 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   pickup: { borderColor: colors.success },
   dropoff: { borderColor: colors.primary },
   oneLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  // With less room than this left, the detail gets a line of its own.
-  restOfLine: { flexGrow: 1, flexBasis: 88 },
   words: { paddingVertical: spacing.xs },
 }));

@@ -16,9 +16,12 @@ export function useFormat() {
   return {
     money: localised(formatMoney),
     km: localised(formatKm),
+    metres: (metres) => formatKm((metres / 1000).toFixed(1), i18n.language),
     time: localised(formatTime),
     date: localised(formatDate),
     dateTime: localised(formatDateTime),
+    period: (start, end) =>
+      formatDateTime(start, i18n.language) + (end ? `–${formatTime(end, i18n.language)}` : ''),
     colour: (typed) => describeColour(typed, t),
     minutes: (seconds) => t('app.minutes', { minutes: wholeMinutes(seconds) }),
     countdown: (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,

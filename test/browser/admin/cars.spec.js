@@ -27,7 +27,7 @@ test("a car's battery and its breakdown, as its driver and the desk see them", a
   const { page: phone } = await openPhone({ as: driver, position: TORARICA });
   const page = await desk('vehicles');
 
-  await tap(phone, 'Give the level');
+  await tap(phone, /How full is the battery/);
   await doubleTap(phone, '20%');
   await expectText(phone, 'only rides of up to 20.0 km');
   await expect(tableRow(page, 'BYD')).toContainText([/20%.*On the road/, /60%.*Parked/]);

@@ -2,6 +2,7 @@ import { MINUTE } from '@tyari/common/limits.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
 import { button, expectText, loseSignal, regainSignal, tap } from '../../support/phone.js';
 import { TORARICA } from '../../support/places.js';
+import { SMALL_PHONE } from '../rider/riderPhone.js';
 import { openTab, test } from './driverPhone.js';
 
 const reference = (page) => page.getByLabel('Approval reference (not the card number)');
@@ -153,4 +154,24 @@ test('a second phone takes over, gets the charge question, and the first loses n
   await tap(older.page, 'Use this phone');
   await tap(older.page, 'On my way');
   await expectText(page, 'Your shift is on another phone');
+});
+
+test('on a narrow phone in Dutch, a double tap asks for one break, and the amount due is whole', async ({
+  world,
+  openPhone,
+}) => {
+  const driver = await world.addDriver();
+  await (await world.addRider()).book();
+  await driver.driveTo('in_progress');
+  const { page, network } = await openPhone({ ...SMALL_PHONE, as: driver, locale: 'nl' });
+
+  await tap(page, 'Meer');
+  await page.getByRole('checkbox', { name: 'Pauze na deze rit' }).dblclick();
+  await tap(page, 'Klaar');
+  expect(network.requests.filter((call) => call === 'PATCH /driver/shift')).toHaveLength(1);
+
+  await driver.driveTo('awaiting_payment');
+  await expectText(page, 'Te betalen');
+  const amount = page.getByText(/^US\$/);
+  expect(await amount.evaluate((line) => line.scrollWidth - line.clientWidth)).toBe(0);
 });

@@ -9,7 +9,8 @@ import { InlineError } from '../Notice.js';
 /** Opens the preset messages that the `sender`, a role, has for this ride. One tap sends one. */
 export function MessageButton({ ride, sender, send }) {
   const { t } = useTranslation();
-  // By driver, so that a dialog left open does not come back with the next car.
+  // The dialog closes once the ride holds the message, even if the reply is lost, or has a new car.
+  const turn = `${ride.driverId}:${ride.messages?.findLast(({ from }) => from === sender)?.at}`;
   const [openFor, setOpenFor] = useState(null);
   const choices = messageChoices(sender, ride);
   if (choices.length === 0) return null;
@@ -17,13 +18,8 @@ export function MessageButton({ ride, sender, send }) {
   const title = t(`messages.title.${sender}`);
   return (
     <>
-      <IconButton
-        icon="forum"
-        color="primary"
-        label={title}
-        onPress={() => setOpenFor(ride.driverId)}
-      />
-      {openFor === ride.driverId && (
+      <IconButton icon="forum" color="primary" label={title} onPress={() => setOpenFor(turn)} />
+      {openFor === turn && (
         <MessageDialog
           title={title}
           choices={choices}

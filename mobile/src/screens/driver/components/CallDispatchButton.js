@@ -7,7 +7,7 @@ import { LinkButton } from './LinkButton.js';
 // On a narrower phone, the label leaves no room for the silent alarm beside it.
 const LABEL_NEEDS_WIDTH = 360;
 
-export function CallDispatchButton({ style }) {
+export function CallDispatchButton(look) {
   const { t } = useTranslation();
   const { dispatchPhone } = useServiceInfo();
   const { dial, problem } = useDialler();
@@ -19,7 +19,7 @@ export function CallDispatchButton({ style }) {
       iconOnly={width / fontScale < LABEL_NEEDS_WIDTH}
       open={() => dispatchPhone && dial(dispatchPhone)}
       problem={dispatchPhone ? problem : t('driver.noDispatchNumber')}
-      style={style}
+      {...look}
     />
   );
 }

@@ -8,7 +8,7 @@ export const DriverScreen = (props) => (
     headerRight={
       <>
         <SilentAlarmButton color="onHeader" />
-        <CallDispatchButton style={{ maxWidth: '60%' }} />
+        <CallDispatchButton iconColor="onHeader" style={{ maxWidth: '60%' }} />
       </>
     }
     {...props}

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton.js';
 const LARGEST_LABEL_SCALE = 1.3;
 
 /** Opens another app. It sits where an error has no room, so any `problem` gets a dialog. */
-export function LinkButton({ open, problem, iconOnly, ...button }) {
+export function LinkButton({ open, problem, iconOnly, iconColor = 'primary', ...button }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [tried, setTried] = useState(false);
@@ -23,7 +23,7 @@ export function LinkButton({ open, problem, iconOnly, ...button }) {
   return (
     <>
       {iconOnly || fontScale > LARGEST_LABEL_SCALE ? (
-        <IconButton floating color="primary" onPress={press} {...button} />
+        <IconButton color={iconColor} onPress={press} {...button} />
       ) : (
         <Button variant="secondary" size="small" onPress={press} {...button} />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../hooks/useServices.js';
 import { LinkButton } from './LinkButton.js';
 
-export function NavigateButton({ to, style }) {
+export function NavigateButton({ to, ...look }) {
   const { t } = useTranslation();
   const { mutate, isError } = useMutation({ mutationFn: useServices().location.openDirections });
   return (
@@ -12,7 +12,7 @@ export function NavigateButton({ to, style }) {
       icon="navigation"
       open={() => mutate(to)}
       problem={isError && t('driver.ride.noNavigationApp')}
-      style={style}
+      {...look}
     />
   );
 }

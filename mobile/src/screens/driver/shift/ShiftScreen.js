@@ -5,10 +5,10 @@ import { DriverScreen } from '../components/DriverScreen.js';
 import { SilentAlarmHint } from '../components/SilentAlarm.js';
 import { useShift } from '../hooks/useShift.js';
 import { CarCard } from './components/CarCard.js';
+import { NextRidesCard } from './components/NextRidesCard.js';
 import { ShiftNotices } from './components/ShiftNotices.js';
 import { StatusCard } from './components/StatusCard.js';
 import { SummaryCard } from './components/SummaryCard.js';
-import { WaitingPlaceCard } from './components/WaitingPlaceCard.js';
 
 export function ShiftScreen() {
   const { t } = useTranslation();
@@ -20,8 +20,8 @@ export function ShiftScreen() {
       <Announcement />
       {shift ? (
         <>
-          <WaitingPlaceCard shift={shift} />
           <StatusCard shift={shift} />
+          {shift.onShift && <NextRidesCard shift={shift} />}
           {shift.onShift && <SummaryCard shift={shift} />}
           <CarCard shift={shift} />
           {shift.onShift && <SilentAlarmHint />}

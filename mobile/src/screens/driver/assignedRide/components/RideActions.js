@@ -96,7 +96,7 @@ export function RideActions({ job, car, stop }) {
         <ActionDialog
           title={t(`driver.ride.far.${place.end}.title`)}
           message={t(`driver.ride.far.${place.end}.message`, {
-            distance: format.km((metresAway / 1000).toFixed(1)),
+            distance: format.metres(metresAway),
           })}
           confirmLabel={t(`driver.ride.far.${place.end}.confirm`)}
           dismissLabel={t('driver.ride.far.dismiss')}

@@ -13,7 +13,7 @@ export function RideDetails({ job: { ride, status }, beforePickup }) {
   const { t } = useTranslation();
   const { sendMessage } = useServices().driver.trip;
   const nameLines = useShortPhone() ? 1 : 2;
-  const note = ride.pickupNote && <Notice icon="chat" message={ride.pickupNote} />;
+  const note = ride.pickupNote && <Notice icon="edit-note" message={ride.pickupNote} />;
   return (
     <Stack gap="sm">
       <Row>

@@ -100,7 +100,7 @@ function Driving({ status }) {
 }
 
 /** The time to go that the rider is being shown, while it is fresh. */
-export function useEtaSeconds() {
+function useEtaSeconds() {
   const { realtime } = useServices();
   const [report, setReport] = useState(null);
   useEffect(() => realtime.on('driver.location', setReport), [realtime]);

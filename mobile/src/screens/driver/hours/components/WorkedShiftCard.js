@@ -36,7 +36,7 @@ export function WorkedShiftCard({ shift }) {
       <Stack gap="xs">
         <Row spread>
           <Text role="heading" variant="bodyStrong">
-            {format.dateTime(startedAt)}–{endedAt && format.time(endedAt)}
+            {format.period(startedAt, endedAt)}
           </Text>
           <Remark shift={shift} />
         </Row>

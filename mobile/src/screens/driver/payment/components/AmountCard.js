@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
@@ -7,12 +8,16 @@ import { RouteEnds } from '../../../../components/RouteEnds.js';
 import { Text } from '../../../../components/Text.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 
-// Large enough for the rider to read from the back seat. Any larger, and it would not fit a line.
-const LARGE_AMOUNT = { style: { fontSize: 56, lineHeight: 64 }, allowFontScaling: false };
+/** For the rider to read from the back seat: as large as lets "US$ 100,00" fit the screen. */
+function largeAmount(screenWidth) {
+  const fontSize = Math.min(56, screenWidth / 7.5);
+  return { style: { fontSize, lineHeight: fontSize * 1.2 }, allowFontScaling: false };
+}
 
 export function AmountCard({ ride, due }) {
   const { t } = useTranslation();
   const roomy = !useShortPhone();
+  const { width } = useWindowDimensions();
   return (
     <Card tone={due ? 'primary' : 'neutral'}>
       <Stack accessible gap="xs">
@@ -23,7 +28,7 @@ export function AmountCard({ ride, due }) {
           value={ride.fare}
           variant={due ? 'display' : 'h2'}
           centred
-          {...(due && LARGE_AMOUNT)}
+          {...(due && largeAmount(width))}
         />
         {due && (
           <Text variant="small" color="textMuted" centred>

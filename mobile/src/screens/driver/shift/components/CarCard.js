@@ -1,7 +1,5 @@
-import { isBatteryKnown, isBatteryLow } from '@tyari/common/battery.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { DialogRow } from '../../../../components/account/DialogRow.js';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { ListRow } from '../../../../components/ListRow.js';
@@ -9,9 +7,7 @@ import { Pill } from '../../../../components/Pill.js';
 import { Plate } from '../../../../components/Plate.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
-import { useServices } from '../../../../hooks/useServices.js';
 import { useStyles } from '../ShiftScreen.styles.js';
-import { BatteryDialog } from './BatteryDialog.js';
 
 const DAYS_IN_WEEK = 7;
 
@@ -39,32 +35,9 @@ export function CarCard({ shift }) {
         <ListRow icon="directions-car" tone="neutral" title={t('driver.car.none')} />
       )}
       <Divider />
-      {shift.onShift && <BatteryRow shift={shift} />}
       <HoursRow hours={shift.hours} />
     </Card>
   );
-}
-
-function BatteryRow({ shift }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { update } = useServices().driver.shift;
-  const low = isBatteryLow(shift);
-  const row = isBatteryKnown(shift)
-    ? {
-        icon: low ? 'battery-alert' : 'battery-charging-full',
-        tone: low ? 'danger' : 'success',
-        title: t('driver.battery.level', { percent: shift.batteryPercent }),
-        detail: t('driver.battery.estimated', { time: format.time(shift.batteryAt) }),
-      }
-    : {
-        icon: 'battery-unknown',
-        tone: 'neutral',
-        title: t('driver.battery.unknown'),
-        detail: t('driver.battery.notGiven'),
-      };
-  const action = (percent) => update({ batteryPercent: percent });
-  return <DialogRow {...row} dialog={BatteryDialog} dialogProps={{ action }} />;
 }
 
 function HoursRow({ hours }) {

@@ -13,7 +13,6 @@ import { usePermissions } from '../../hooks/usePermissions.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
 import { useAvailability } from '../useAvailability.js';
-import { CarNotices } from './CarNotices.js';
 import { ShiftControls } from './ShiftControls.js';
 
 const LOOKS = {
@@ -70,7 +69,6 @@ export function StatusCard({ shift }) {
         />
       )}
       {!shift.vehicle && <Notice tone="warning" message={t('errors.no_vehicle')} />}
-      {availability === 'ready' && <CarNotices shift={shift} />}
       <ShiftControls shift={shift} availability={availability} />
     </Card>
   );

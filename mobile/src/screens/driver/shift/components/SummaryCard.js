@@ -17,7 +17,7 @@ export function SummaryCard({ shift: { onShift, startedAt, endedAt, summary } })
         <Text variant="small" color="textMuted">
           {onShift
             ? t('driver.shift.since', { time: format.time(startedAt) })
-            : `${format.dateTime(startedAt)}–${format.time(endedAt)}`}
+            : format.period(startedAt, endedAt)}
         </Text>
       </Row>
       <Figures summary={summary} />

@@ -17,6 +17,8 @@ export function Tracking({ ride }) {
   const { t } = useTranslation();
   const roomy = !useShortPhone();
   const paying = ride.status === 'awaiting_payment';
+  // Messages take its room, and on the trip the headline names the destination.
+  const showsTrip = roomy && !paying && ride.status !== 'in_progress' && !ride.messages?.length;
   return (
     <>
       <Headline
@@ -29,9 +31,7 @@ export function Tracking({ ride }) {
       {paying && <Amount variant="h1" value={ride.fare} />}
       <Divider />
       <DriverRow driver={ride.driver} vehicle={ride.vehicle} />
-      {roomy && !paying && (
-        <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />
-      )}
+      {showsTrip && <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />}
     </>
   );
 }
