@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { AccessibilityInfo } from 'react-native';
-import { readCode } from '../../src/screens/auth/code/hooks/useCodeForm.js';
+import { readCode } from '../../src/components/smsCode/useCodeForm.js';
 import { findCountries, toE164 } from '../../src/services/phoneNumbers.js';
 import { createRig, pass, tap } from './riderRig.js';
 import { riderNamed } from './scriptedBackend.js';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
 import { ActionDialog } from '../ActionDialog.js';
 import { Field } from '../Field.js';
-import { DialogRow } from './DialogRow.js';
+import { DialogRow } from '../DialogRow.js';
 
 /** `blockedBy` says why it cannot be done right now. `message` replaces the words for riders. */
 export function DeleteAccountRow(props) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
 import { useUser } from '../../hooks/useUser.js';
 import { ActionDialog } from '../ActionDialog.js';
-import { DialogRow } from './DialogRow.js';
+import { DialogRow } from '../DialogRow.js';
 import { FirstNameField } from './FirstNameField.js';
 
 export function EditNameRow() {

@@ -7,7 +7,7 @@ import { selectChosenLanguage } from '../../store/deviceSlice.js';
 import { Button } from '../Button.js';
 import { Choice } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
-import { DialogRow } from './DialogRow.js';
+import { DialogRow } from '../DialogRow.js';
 
 export function LanguageRow() {
   const { t, i18n } = useTranslation();

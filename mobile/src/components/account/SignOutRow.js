@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
 import { ActionDialog } from '../ActionDialog.js';
-import { DialogRow } from './DialogRow.js';
+import { DialogRow } from '../DialogRow.js';
 
 /** `blockedBy` is a sentence that says why the user cannot sign out right now. */
 export function SignOutRow({ blockedBy }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { AuthCard } from '../components/AuthCard.js';
-import { CodeForm, describeSms } from './components/CodeForm.js';
+import { CodeForm, describeSms } from '../../../components/smsCode/CodeForm.js';
 
 export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation();

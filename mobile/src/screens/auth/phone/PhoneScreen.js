@@ -9,8 +9,8 @@ import { selectSession } from '../../../store/sessionSlice.js';
 import { AuthCard } from '../components/AuthCard.js';
 import { CountryButton } from './components/CountryButton.js';
 import { OtherLanguageButton } from './components/OtherLanguageButton.js';
-import { PhoneForm } from './components/PhoneForm.js';
-import { usePhoneForm } from './hooks/usePhoneForm.js';
+import { PhoneForm } from '../../../components/smsCode/PhoneForm.js';
+import { usePhoneForm } from '../../../components/smsCode/usePhoneForm.js';
 
 export function PhoneScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { Stack } from '../../../components/Layout.js';
 import { Screen } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
 import { useServices } from '../../../hooks/useServices.js';
-import { PhoneForm } from '../../auth/phone/components/PhoneForm.js';
-import { usePhoneForm } from '../../auth/phone/hooks/usePhoneForm.js';
+import { PhoneForm } from '../../../components/smsCode/PhoneForm.js';
+import { usePhoneForm } from '../../../components/smsCode/usePhoneForm.js';
 import { CodeStep } from './components/CodeStep.js';
 
 export function ChangeNumberScreen({ navigation }) {

@@ -1,6 +1,6 @@
 import { isBatteryKnown, isBatteryLow } from '@tyari/common/battery.js';
 import { useTranslation } from 'react-i18next';
-import { DialogRow } from '../../../../components/account/DialogRow.js';
+import { DialogRow } from '../../../../components/DialogRow.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useServices } from '../../../../hooks/useServices.js';
 import { BatteryDialog } from './BatteryDialog.js';

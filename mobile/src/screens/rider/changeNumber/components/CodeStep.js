@@ -4,7 +4,7 @@ import { ActionDialog } from '../../../../components/ActionDialog.js';
 import { Button } from '../../../../components/Button.js';
 import { Text } from '../../../../components/Text.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { CodeForm, describeSms } from '../../../auth/code/components/CodeForm.js';
+import { CodeForm, describeSms } from '../../../../components/smsCode/CodeForm.js';
 
 export function CodeStep({ sent, onSent, onDone }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/Button.js';
-import { useSecondsUntil } from '../../../../hooks/useClock.js';
+import { Button } from '../Button.js';
+import { useSecondsUntil } from '../../hooks/useClock.js';
 
 export function ResendButton({ resendAt, ...props }) {
   const { t } = useTranslation();

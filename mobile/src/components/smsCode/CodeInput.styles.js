@@ -1,4 +1,4 @@
-import { makeStyles } from '../../../styles/theme/index.js';
+import { makeStyles } from '../../styles/theme/index.js';
 
 export const useStyles = makeStyles(({ colors, radius }) => ({
   box: {

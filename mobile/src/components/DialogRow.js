@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ListRow } from '../ListRow.js';
+import { ListRow } from './ListRow.js';
 
 /** A menu row that opens `dialog`, a component that takes `onClose`. */
 export function DialogRow({ dialog: RowDialog, dialogProps, ...row }) {

@@ -1,7 +1,7 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/Button.js';
-import { Field } from '../../../../components/Field.js';
+import { Button } from '../Button.js';
+import { Field } from '../Field.js';
 
 /** A number and Send code. `form` comes from `usePhoneForm`, and the rest goes to the field. */
 export function PhoneForm({ form, ...field }) {

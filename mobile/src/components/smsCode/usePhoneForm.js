@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toE164 } from '../../../../services/phoneNumbers.js';
+import { toE164 } from '../../services/phoneNumbers.js';
 
 // After these, a code may still be on its way, or have come earlier.
 const CODE_MAY_EXIST = ['sms_failed', 'timeout', 'too_many_codes'];

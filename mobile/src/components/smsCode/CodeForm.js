@@ -1,9 +1,9 @@
 import { formatPhone } from '@tyari/common/phone.js';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/Button.js';
-import { InlineError, Notice } from '../../../../components/Notice.js';
-import { Spinner } from '../../../../components/States.js';
-import { useCodeForm } from '../hooks/useCodeForm.js';
+import { Button } from '../Button.js';
+import { InlineError, Notice } from '../Notice.js';
+import { Spinner } from '../States.js';
+import { useCodeForm } from './useCodeForm.js';
 import { CodeInput } from './CodeInput.js';
 import { ResendButton } from './ResendButton.js';
 

@@ -2,10 +2,10 @@ import { SIGN_IN_CODE } from '@tyari/common/limits.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useKeepInView } from '../../../../components/FormScroll.js';
-import { Row } from '../../../../components/Layout.js';
-import { Text } from '../../../../components/Text.js';
-import { useStyles } from '../CodeScreen.styles.js';
+import { useKeepInView } from '../FormScroll.js';
+import { Row } from '../Layout.js';
+import { Text } from '../Text.js';
+import { useStyles } from './CodeInput.styles.js';
 
 /** One unseen input lies over the boxes, so that autofill and pasting work as in any field. */
 export function CodeInput({ code, refused, onChangeText }) {
