@@ -5,6 +5,7 @@ import { nearestTurn } from '../../src/components/map/carMotion.js';
 import { Text } from '../../src/components/Text.js';
 import { carToFrame } from '../../src/screens/rider/ride/framing.js';
 import { createRig, pass, tap } from './riderRig.js';
+import { losingReply } from './scriptedBackend.js';
 
 jest.mock('../../src/components/Text.js', () => ({
   Text: jest.fn(jest.requireActual('../../src/components/Text.js').Text),
@@ -169,4 +170,17 @@ test('a share link can be stopped while another driver is being found', async ()
   await tap('Stop sharing');
   expect(rig.backend.sent('DELETE /rides/ride-1/share')).toHaveLength(1);
   expect(screen.queryByText('Shared live')).toBeNull();
+});
+
+test('a message that arrived closes its dialog, though the reply was lost', async () => {
+  rig.moveRide('arrived');
+  rig.backend.answers['POST /rides/ride-1/messages'] = losingReply(({ body: { code } }) =>
+    rig.moveRide('arrived', { messages: [{ from: 'rider', code, at: new Date() }] }),
+  );
+  await rig.launch();
+  await tap('Message your driver');
+  await tap('Coming out now');
+  await pass();
+  expect(screen.getByText(/You, .*: Coming out now/)).toBeOnTheScreen();
+  expect(screen.queryByText(/try again/)).toBeNull();
 });

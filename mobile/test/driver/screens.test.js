@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { Platform } from 'react-native';
 import { createApp } from '../../src/createApp.js';
+import { todayQuery } from '../../src/services/driver/queries.js';
 import { pass, startRig } from './driverRig.js';
 
 const wait = (ms = SECOND) => act(() => pass(ms));
@@ -12,7 +13,11 @@ async function press(role, name) {
   await wait();
 }
 
-async function openApp({ onShift, permission, register = async () => null }) {
+async function openApp({
+  onShift = true,
+  permission = 'granted',
+  register = async () => null,
+} = {}) {
   const rig = await startRig();
   Object.assign(rig.server.shift, {
     onShift,
@@ -60,4 +65,36 @@ test('a failed push registration is shown, reported once and retried', async () 
   expect(rig.server.sent('device-token')).toHaveLength(1);
   expect(screen.queryByText('Notifications are not working')).toBeNull();
   expect(screen.getByText('Your phone rings for a new ride.')).toBeOnTheScreen();
+});
+
+test('the battery dialog cannot be cancelled once the shift is being started', async () => {
+  const rig = await openApp({ onShift: false });
+  let found;
+  rig.location.current = () => new Promise((resolve) => (found = resolve));
+  await press('switch', 'Start shift');
+  await press('button', '80%');
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+
+  found({ lat: 5.8, lng: -55.1 });
+  await wait();
+  expect(screen.getByText('Battery 80%')).toBeOnTheScreen();
+});
+
+test('a silent alarm that waits for a signal leaves the status as it was', async () => {
+  const rig = await openApp();
+  rig.server.refusals.alarms = [503, 'unavailable'];
+  fireEvent(screen.getByRole('button', { name: /Silent alarm/ }), 'longPress');
+  await wait(5 * SECOND);
+  expect(screen.getByRole('button', { name: /waiting to be sent/ })).toBeOnTheScreen();
+  expect(screen.getByText('Ready for rides')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting to send')).toBeNull();
+});
+
+test('Today says when it could not be refreshed', async () => {
+  const rig = await openApp();
+  const day = { rides: [], asOf: Date.now() };
+  rig.app.queryClient.setQueryData(todayQuery(rig.app).queryKey, day, { updatedAt: 1 });
+  rig.server.refusals.today = [500, 'server_error'];
+  await press('button', /Today/);
+  expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
 });
