@@ -130,14 +130,14 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     if (isEvery(13)) return rideSteps.cancel(by(rider));
     const approachMs = quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number);
     await driveUntil('arrived', [start, pickup], approachMs);
-    if (isEvery(19) || isEvery(5)) {
+    if (!caller && (isEvery(19) || isEvery(5))) {
       await rideMessages.send(by(driver), { code: 'cannot_find_you' });
     }
     if (isEvery(19)) {
       wait(NO_SHOW_AFTER_MS);
       return rideSteps.cancel(by(driver), { reason: NO_SHOW_REASON });
     }
-    if (isEvery(5)) await rideMessages.send(by(rider), { code: 'coming_out' });
+    if (!caller && isEvery(5)) await rideMessages.send(by(rider), { code: 'coming_out' });
     await after(MINUTE, 'in_progress', pickup);
     if (isEvery(30)) {
       const id = await alarms.raise(rider, pickup);
@@ -171,7 +171,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     }
   }
 
-  const roster = createSampleRoster({ services, clock, drivers, stand: places[0] });
+  const roster = await createSampleRoster({ services, clock, drivers, stand: places[0] });
   let number = 0;
   while (until - clock.now() > 2 * HOUR) {
     const working = await roster.follow();

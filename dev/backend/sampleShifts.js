@@ -1,8 +1,9 @@
 import { formatTime } from '@tyari/common/format.js';
 
 /** Has sample drivers work their hours, on every day of the week, with a break or a charge now and then. */
-export function createSampleRoster({ services, clock, drivers, stand }) {
+export async function createSampleRoster({ services, clock, drivers, stand }) {
   const { shifts } = services;
+  const records = await Promise.all(drivers.map(({ id }) => services.drivers.read(id)));
   let working = [];
 
   async function keepOnly(due) {
@@ -19,19 +20,15 @@ export function createSampleRoster({ services, clock, drivers, stand }) {
     /** Starts and ends the shifts that are due to, and gives the drivers who are now working. */
     async follow() {
       const time = formatTime(clock.now());
-      const due = [];
-      for (const driver of drivers) {
-        const { start, end } = (await services.drivers.read(driver.id)).hours;
-        if (start <= time && time < end) due.push(driver);
-      }
-      await keepOnly(due);
+      const isDue = ({ hours: { start, end } }) => start <= time && time < end;
+      await keepOnly(drivers.filter((_, index) => isDue(records[index])));
       return working;
     },
 
     async pauseFor(driver, pause, ms) {
-      await shifts.update(driver.id, { pause });
+      if (pause) await shifts.update(driver.id, { pause });
       clock.advance(ms);
-      await shifts.update(driver.id, { pause: null });
+      if (pause) await shifts.update(driver.id, { pause: null });
     },
 
     endAll: () => keepOnly([]),
