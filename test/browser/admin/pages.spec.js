@@ -8,6 +8,8 @@ const PAGES = {
   Today: 'of 1 booked',
   Feedback: 'Too cold',
   'Day close': 'TY-0000001',
+  Reports: 'By driver',
+  Shifts: '1 ride',
   Drivers: 'Not trained',
   Vehicles: 'On the road',
   'Service areas': 'Riders can book',
