@@ -65,7 +65,7 @@ test('a new holder of a number starts afresh, and later moves to another number'
   const { page } = await openPhone({ viewport: { width: 320, height: 640 } });
   const fill = (label, text) => page.getByLabel(label).filter({ visible: true }).fill(text);
   async function enterCode(phone) {
-    await expectText(page, 'We sent it by SMS');
+    await expectText(page, 'We sent a code by SMS');
     await fill('6-digit code', world.sms.lastCode(phone));
   }
 

@@ -19,7 +19,7 @@ export default {
   code: {
     title: 'Enter your code',
     message: {
-      sent: 'We sent it by SMS to {{phone}}.',
+      sent: 'We sent a code by SMS to {{phone}}.',
       tooSoon:
         'No new code was sent, as one went to {{phone}} less than a minute ago. Enter that one. If you have used it, ask for a new one below.',
       unknown: 'If a code has reached {{phone}} by SMS, enter it here.',

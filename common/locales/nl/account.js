@@ -5,14 +5,14 @@ export default {
   editName: 'Naam wijzigen',
   number: {
     title: 'Nummer wijzigen',
-    message: 'Je adressen en ritten verhuizen mee. Op andere telefoons word je uitgelogd.',
+    message: 'Je plekken en ritten verhuizen mee. Op andere telefoons word je uitgelogd.',
     label: 'Nieuw telefoonnummer',
     hint: 'Daar krijg je een code per sms. Begin buiten Suriname met + en de landcode.',
     another: 'Ander nummer gebruiken',
     replace: {
       title: 'Dat nummer heeft al een account',
       message:
-        'Als je doorgaat, wordt dat andere account verwijderd, met de adressen en ritten. Het account dat je nu gebruikt, blijft.',
+        'Als je doorgaat, wordt dat andere account verwijderd, met de plekken en ritten. Het account dat je nu gebruikt, blijft.',
       confirm: 'Ander account verwijderen',
     },
   },

@@ -2,7 +2,7 @@ export default {
   rider: {
     sending: 'We proberen de centrale te waarschuwen…',
     sent: 'De centrale is gewaarschuwd.',
-    refused: 'De centrale kon niet worden gewaarschuwd. Bel ze op.',
+    refused: 'De centrale kon niet worden gewaarschuwd. Bel de centrale.',
   },
   driver: {
     ready: 'Stil alarm: houd {{seconds}} seconden vast',

@@ -7,7 +7,7 @@ export default {
     missing: 'Vul je telefoonnummer in.',
     send: 'Code versturen',
     haveCode: 'Ik heb een code',
-    deleted: 'Je account is opgeheven. Je persoonsgegevens worden binnen {{days}} dagen gewist.',
+    deleted: 'Je account is gesloten. Je persoonsgegevens worden binnen {{days}} dagen gewist.',
   },
   country: {
     title: 'Landcode',
@@ -38,7 +38,7 @@ export default {
     startOver: 'Nieuwe code aanvragen',
     afresh: {
       title: 'Een nieuw account beginnen?',
-      message: 'Het oude account op dit nummer wordt verwijderd, met de adressen en ritten.',
+      message: 'Het oude account op dit nummer wordt verwijderd, met de plekken en ritten.',
       confirm: 'Nieuw account beginnen',
     },
   },

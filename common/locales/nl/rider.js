@@ -62,7 +62,7 @@ export default {
     trip: '{{distance}} · ongeveer {{duration}}',
     fixed: 'Vaste prijs',
     seats: '{{seats}} plaatsen',
-    card: 'Pinnen in de auto',
+    card: 'Met kaart in de auto',
     confirm: 'Rit bevestigen',
     change: { pickup: 'Ophaalpunt wijzigen: {{label}}', dropoff: 'Bestemming wijzigen: {{label}}' },
     outside: {
@@ -74,7 +74,7 @@ export default {
     button: 'Notitie',
     title: 'Notitie voor je chauffeur',
     message: 'Help je chauffeur om je te vinden.',
-    add: 'Notitie voor je chauffeur toevoegen',
+    add: 'Notitie toevoegen',
     edit: 'Je notitie wijzigen: {{note}}',
     dropped: 'Ander ophaalpunt, dus je notitie is gewist.',
     example: 'Groene poort, tegenover de bakkerij',

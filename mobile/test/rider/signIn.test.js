@@ -47,7 +47,7 @@ async function askForCode(answer) {
 test.each([
   [
     'a new code',
-    /^We sent it by SMS/,
+    /^We sent a code by SMS/,
     (now) => ({ phone: '+5977412345', resendAt: new Date(now + 40 * SECOND) }),
   ],
   [
@@ -72,7 +72,7 @@ test('after a failed SMS, a code that arrives late can still be entered', async 
   expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toMatch(/could not send/);
   await tap('I have a code');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
-  expect(screen.queryByText(/We sent it/)).toBeNull();
+  expect(screen.queryByText(/We sent a code/)).toBeNull();
 });
 
 test("a phone's key outlasts a sign-out, and goes with the next request and its code", async () => {

@@ -83,7 +83,7 @@ test('Account changes the name and the language, and deletes only after the type
   await page.getByRole('textbox').fill('verwijder ');
   await tap(page, 'Verwijder mijn account');
 
-  await expectText(page, 'Je account is opgeheven');
+  await expectText(page, 'Je account is gesloten');
   expect((await rider.get('/me')).status).toBe(401);
   expect(await cachedOnPhone(page)).not.toContain(rider.id);
 });
