@@ -6,6 +6,14 @@ export const isSameSpot = (one, other) => one.lat === other.lat && one.lng === o
 /** "Keizerstraat" for "Keizerstraat 12A". A label with no house number gives nothing. */
 export const streetOfAddress = (label) => /^(.+) \d\w*$/.exec(label)?.[1];
 
+/** Whether a named spot lies on the street of an address. */
+export function isOnStreetOf(address, { label, detail }) {
+  const street = streetOfAddress(address.label);
+  return [label, ...(detail?.split(', ') ?? [])].some(
+    (name) => name === street || (street && streetOfAddress(name) === street),
+  );
+}
+
 /** A search's reply as one list, where the places that are not served have `isOutside`. */
 export function listResults({ places, outside = [], isBestOutside }) {
   const unserved = outside.map((place) => ({ ...place, isOutside: true }));

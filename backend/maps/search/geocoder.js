@@ -64,8 +64,8 @@ export function createGeocoder(
   function withEdits(edits) {
     const originals = edits.map(({ replaces }) => replaces && findMapPlace(replaces));
     const added = edits.flatMap((edit, at) => (edit.hidden ? [] : placeOf(edit, originals[at])));
-    const replaced = new Set(originals);
-    const isListed = (place) => !replaced.has(place);
+    const replaced = new Set(originals.filter(Boolean));
+    const isListed = (place) => replaced.size === 0 || !replaced.has(place);
     const indexes = added.length > 0 ? [terms, indexTerms(added)] : [terms];
     const nameSpot = namerWith(added, isListed);
     return { nameSpot, search: createPlaceSearch({ indexes, isListed, cornerOf }, nameSpot) };

@@ -28,9 +28,10 @@ function parseQuery(plainWords) {
   return { typed, words, optional, runs };
 }
 
-function recordHits(hits, run, term, fit) {
+function recordHits(hits, run, term, fit, isWanted) {
   for (const { entry, mask, lettersNeeded } of term.uses) {
     if (run.text.length < lettersNeeded && fit !== FIT.synonym) continue;
+    if (!isWanted(entry.place)) continue;
     let hit = hits.get(entry);
     if (!hit)
       hits.set(entry, (hit = { entry, fits: [], kindFits: [], nameMask: 0, isInOrder: false }));
@@ -52,11 +53,11 @@ function mergeMatches(one, other) {
   };
 }
 
-function bestPerPlace(query, hits, isWanted) {
+function bestPerPlace(query, hits) {
   const matches = new Map();
   for (const hit of hits.values()) {
     const { place } = hit.entry;
-    const match = isWanted(place) && scoreName(query, hit);
+    const match = scoreName(query, hit);
     if (match)
       matches.set(place, matches.has(place) ? mergeMatches(matches.get(place), match) : match);
   }
@@ -81,12 +82,12 @@ export function matchNames(indexes, plainWords, isWanted, { fuzzy = true } = {})
         if (!term || run.fitByTerm.get(term) >= fit) return;
         run.fitByTerm.set(term, fit);
         isKnown.fill(true, run.first, run.last + 1);
-        recordHits(hits, run, term, fit);
+        recordHits(hits, run, term, fit, isWanted);
         hasNewHits = true;
       };
       for (const index of indexes) lookup(index, run, found);
     }
-    if (hasNewHits) matches = bestPerPlace(query, hits, isWanted);
+    if (hasNewHits) matches = bestPerPlace(query, hits);
   }
 
   widen(asTyped, query.runs);
@@ -107,7 +108,7 @@ export function matchNames(indexes, plainWords, isWanted, { fuzzy = true } = {})
 
   // Last, allow a whole name and then a word that is nowhere on the map: "Torarica ingang".
   const optional = query.optional.map((isOptional, at) => isOptional || (at > 0 && !isKnown[at]));
-  return bestPerPlace({ ...query, optional }, hits, isWanted)
+  return bestPerPlace({ ...query, optional }, hits)
     .filter((match) => match.isWholeName)
     .map((match) => ({ ...match, isGuess: true }));
 }

@@ -12,7 +12,7 @@ const LINK =
 const DEGREES = String.raw`-?\d{1,3}\.\d+`;
 const PAIR = `(?<lat>${DEGREES})[,~_/][ +]*(?<lng>${DEGREES})`;
 
-/** Where map apps put a position in a link. The marked spot comes before the middle of the view. */
+/** Where map apps put the marked spot or the destination in a link, the surest first. */
 const SPOTS_IN_LINKS = [
   `.*!3d(?<lat>${DEGREES})!4d(?<lng>${DEGREES})`,
   `[?&](?:destination|daddr|to)=(?:ll\\.)?${PAIR}`,
@@ -21,16 +21,18 @@ const SPOTS_IN_LINKS = [
   `[?&:](?:q|query|coordinate|sp)=(?:loc:|point\\.|[^&@]*@)?[ +]*${PAIR}`,
   `[?&]m?lat=(?<lat>${DEGREES})&m?(?:lon|lng)=(?<lng>${DEGREES})`,
   `(?:[?&]ll=|^geo:)${PAIR}`,
-  `(?:@|[?&]cp=|map=[\\d.]+/)${PAIR}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
+const MIDDLE_OF_VIEW = new RegExp(`(?:@|[?&](?:cp|center)=|map=[\\d.]+/)${PAIR}`, 'i');
 const NAME_IN_LINK = /(?:[?&](?:q|query|destination|daddr|address)=|\/(?:place|search)\/)([^&/?]+)/;
 
 const DIGIT = '[2-9CFGHJMPQRVWX]';
 const PLUS_CODE = new RegExp(`\\b(?!\\d+\\+597)(?:${DIGIT}{2}){2,4}\\+${DIGIT}{2,3}\\b`, 'i');
 const plusCodes = new OpenLocationCode();
 
-function spotInLink(link) {
-  const found = SPOTS_IN_LINKS.map((pattern) => pattern.exec(link)).find(Boolean)?.groups;
+function spotIn(links, patterns) {
+  const found = links
+    .flatMap((link) => patterns.map((pattern) => pattern.exec(link)))
+    .find(Boolean)?.groups;
   const spot = found && { lat: Number(found.lat), lng: Number(found.lng) };
   return spot && Math.abs(spot.lat) <= 90 && Math.abs(spot.lng) <= 180 ? spot : undefined;
 }
@@ -63,13 +65,16 @@ export function readPasted(text, findTown) {
   if (!/[/:+]|\d\D+\d/.test(text)) return { rest: text };
 
   const links = (text.match(LINK) ?? []).map((link) => unescape(link));
-  const decoded = unescape(text);
+  const view = spotIn(links, [MIDDLE_OF_VIEW]);
+  const besideView = unescape(text).replace(MIDDLE_OF_VIEW, ' ');
   const spot =
-    links.map(spotInLink).find(Boolean) ??
-    coordinatesIn(decoded)[0] ??
-    spotOfPlusCode(decoded, findTown);
+    spotIn(links, SPOTS_IN_LINKS) ??
+    coordinatesIn(besideView)[0] ??
+    spotOfPlusCode(besideView, findTown);
   if (spot) return withSlipsUndone(spot);
 
   const name = links.map((link) => NAME_IN_LINK.exec(link)?.[1]).find(Boolean);
+  // A link to a named place or a route shows it somewhere in the view, seldom in the middle.
+  if (view) return { spot: view, isGuess: Boolean(name) || text.includes('/dir/') };
   return { rest: name ?? text.replace(LINK, ' '), hasUnreadLink: !name && links.length > 0 };
 }

@@ -35,7 +35,7 @@ test.each([
   'https://www.google.com/maps/@5.82807,-55.14623,17z',
   'https://www.google.com/maps/search/5.82807,+-55.14623?entry=tts',
   'https://www.google.com/maps/place/Oma/@5.8311,-55.1599,15z/data=!4m6!3m5!1s0x8d:0x1!8m2!3d5.82807!4d-55.14623!16s',
-  "https://www.google.com/maps/place/5%C2%B049'41.1%22N+55%C2%B008'46.4%22W/",
+  "https://www.google.com/maps/place/5%C2%B049'41.1%22N+55%C2%B008'46.4%22W/@5.8311,-55.1599,15z",
   'https://www.google.com/maps/dir/5.8111,-55.2011/5.82807,-55.14623/@5.82,-55.17,14z',
   'https://www.google.com/maps/dir/?api=1&origin=5.8111,-55.2011&destination=5.82807,-55.14623',
   'https://maps.apple.com/?sll=5.8111,-55.2011&ll=5.82807,-55.14623&q=Dropped%20Pin',
@@ -52,7 +52,11 @@ test.each([
   expect(metresBetween(places[0], SPOT)).toBeLessThan(15);
 });
 
-test.each(['5.82807, 55.14623', '-55.14623, 5.82807'])('the slip in %j gives a guess', (text) => {
+test.each([
+  '5.82807, 55.14623',
+  '-55.14623, 5.82807',
+  'https://www.google.com/maps/place/Oma/@5.82807,-55.14623,17z',
+])('%j gives a guess', (text) => {
   expect(search(text).places).toMatchObject([{ ...SPOT, needsPin: true, isGuess: true }]);
 });
 

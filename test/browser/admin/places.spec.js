@@ -1,4 +1,5 @@
 import { expect, expectAccessible } from '../../support/fixtures.js';
+import { TORARICA } from '../../support/places.js';
 import {
   button,
   chooseAction,
@@ -51,7 +52,7 @@ test('a manager adds a place on the map, renames and hides another, and undoes t
   expect(await found('hermitage+mall')).toMatchObject({ label: 'Hermitage Mall' });
 });
 
-test('the desk sees what is outside, what is a guess, and what to do with a short link', async ({
+test('the desk sees what is outside, a guess or a short link, and pins a missing number', async ({
   desk,
 }) => {
   const page = await desk('');
@@ -65,4 +66,17 @@ test('the desk sees what is outside, what is a guess, and what to do with a shor
     await destination.fill(typed);
     await expectText(page, shown);
   }
+
+  await destination.fill('Kwattaweg 433');
+  await page.getByRole('option', { name: /^Kwattaweg 433/ }).click();
+  await expectText(page, 'This spot is not exact');
+  const onTheStreet = { ...TORARICA, label: 'Kwattaweg', kind: 'street' };
+  await page.route('**/places/reverse*', (route) =>
+    route.fulfill({ json: { place: onTheStreet } }),
+  );
+  await expect(async () => {
+    await page.getByRole('region', { name: 'Map of the trip' }).click();
+    await expect(page.getByText('This spot is not exact')).toBeHidden();
+  }).toPass();
+  await expect(destination).toHaveValue(/^Kwattaweg 433/);
 });

@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
-import { isSameSpot } from '@tyari/common/places.js';
+import { isOnStreetOf, isSameSpot } from '@tyari/common/places.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useBeforeUnload } from 'react-router-dom';
 import { useBookingDraft } from '../../hooks/useBookingDraft.js';
@@ -87,7 +87,14 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
 
   function choose(end, place) {
     set({ [end]: place });
-    if (place && !values.dropoff) setMapEnd('dropoff');
+    if (place && !place.needsPin && !values.dropoff) setMapEnd('dropoff');
+  }
+
+  /** A number that the map lacks goes with the pin along its street, since the driver needs it. */
+  function pick(spot) {
+    const typed = values[mapEnd];
+    const keepsNumber = typed?.needsPin && isOnStreetOf(typed, spot);
+    choose(mapEnd, keepsNumber ? { ...spot, label: typed.label, detail: typed.detail } : spot);
   }
 
   const placeField = (end, otherEnd, usual = []) => ({
@@ -136,7 +143,7 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
         dropoff={values.dropoff}
         routeGeometry={quote?.routeGeometry}
         hint={t(`booking.mapSets.${mapEnd}`)}
-        onPick={(place) => choose(mapEnd, place)}
+        onPick={pick}
       />
     </form>
   );

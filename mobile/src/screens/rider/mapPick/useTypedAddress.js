@@ -1,5 +1,5 @@
 import { metresBetween } from '@tyari/common/geo.js';
-import { isSameSpot, streetOfAddress } from '@tyari/common/places.js';
+import { isOnStreetOf, isSameSpot } from '@tyari/common/places.js';
 import { useState } from 'react';
 
 // A house can stand well back from its street, or nearer to a side street.
@@ -10,11 +10,7 @@ export function useTypedAddress(address, point, spot) {
   const [lastOnStreet, setLastOnStreet] = useState(address);
   if (!address) return null;
 
-  const street = streetOfAddress(address.label);
-  const onStreet = [spot.label, ...(spot.detail?.split(', ') ?? [])].some(
-    (name) => name === street || streetOfAddress(name) === street,
-  );
-  if (onStreet && !isSameSpot(point, lastOnStreet)) setLastOnStreet(point);
+  if (isOnStreetOf(address, spot) && !isSameSpot(point, lastOnStreet)) setLastOnStreet(point);
 
   return metresBetween(point, lastOnStreet) <= PLOT_DEPTH_METRES ? address : null;
 }
