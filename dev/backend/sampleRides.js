@@ -96,6 +96,8 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await shifts.start(first.id, pickup);
       await shifts.start(second.id, dropoff);
       await carReplacements.sendCar(by(ops), { driverId: second.id });
+      // Losing the ride pauses its first driver.
+      await shifts.update(first.id, { pause: null });
       driver = second;
       await after(12 * SECOND, 'en_route');
       await driveUntil('arrived', [dropoff, pickup], quote.tripSeconds * SECOND);
