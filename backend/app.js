@@ -75,6 +75,7 @@ export function createBackend({
     notifier,
     outages: services.outages,
     pushes,
+    reservationWatch: services.reservationWatch,
     roads,
     shifts,
     timeClock: services.timeClock,

@@ -36,6 +36,8 @@ const inParamaribo = (pattern) => (moment, language) =>
 
 export const formatTime = inParamaribo('HH:mm');
 export const formatDate = inParamaribo('d MMM yyyy');
+export const formatDayAndTime = inParamaribo('EEE d MMM, HH:mm');
+export const formatWeekdayDate = inParamaribo('EEE d MMM');
 export const formatDateTime = inParamaribo('d MMM yyyy, HH:mm');
 
 /** To about a metre, as the police or any map app takes it. */

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
 import { ADVISE_EVERY_MS } from '../services/dispatch/waitingPlaces.js';
+import { WATCH_EVERY_MS } from '../services/reservations/reservationWatch.service.js';
 import { REVIEW_EVERY_MS } from '../services/tracks/trackAlert.service.js';
 
 // A schedule starts a job, and gives a function that stops it.
@@ -38,6 +39,7 @@ export function createJobs({
   notifier,
   outages,
   pushes,
+  reservationWatch,
   roads,
   shifts,
   timeClock,
@@ -48,6 +50,7 @@ export function createJobs({
   const jobs = [
     [EVERY_SECOND, 'escalating alarms', alarmResponses.escalateUntaken],
     [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
+    [every(WATCH_EVERY_MS), 'watching reservations', reservationWatch.review],
     // These two also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
     [EVERY_SECOND, 'sending pushes and texts', notifier.sendDue],

@@ -30,6 +30,7 @@ import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
 import { defineReceiptLink } from './receiptLink.model.js';
 import { defineReplacedCar } from './replacedCar.model.js';
+import { defineReservation } from './reservation.model.js';
 import { defineRide } from './ride.model.js';
 import { defineRideEvent } from './rideEvent.model.js';
 import { defineRideNote } from './rideNote.model.js';
@@ -75,6 +76,7 @@ export function defineModels(connection) {
     Receipt: defineReceipt(connection),
     ReceiptLink: defineReceiptLink(connection),
     ReplacedCar: defineReplacedCar(connection),
+    Reservation: defineReservation(connection),
     Ride: defineRide(connection),
     RideEvent: defineRideEvent(connection),
     RideNote: defineRideNote(connection),

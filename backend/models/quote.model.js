@@ -3,7 +3,11 @@ import { uuidKey } from './columns.js';
 
 const DELETE_UNBOOKED = `
   DELETE FROM quotes q
-  WHERE q.expires_at < $expiredBefore AND NOT EXISTS (SELECT FROM rides r WHERE r.quote_id = q.id)`;
+  WHERE q.expires_at < $expiredBefore AND NOT EXISTS (SELECT FROM rides r WHERE r.quote_id = q.id)
+    AND NOT EXISTS (
+      SELECT FROM reservations b
+      WHERE b.quote_id = q.id AND (b.status = 'booked' OR b.pickup_at >= $expiredBefore)
+    )`;
 
 export function defineQuote({ sequelize, sql }) {
   const Quote = sequelize.define(
@@ -21,6 +25,7 @@ export function defineQuote({ sequelize, sql }) {
       total: DataTypes.DECIMAL,
       currency: DataTypes.TEXT,
       tripSeconds: DataTypes.INTEGER,
+      pickupAt: DataTypes.DATE,
       expiresAt: DataTypes.DATE,
     },
     { tableName: 'quotes' },

@@ -19,6 +19,7 @@ export function defineRide({ sequelize, sql }) {
     isOpen: DataTypes.BOOLEAN,
     version: DataTypes.INTEGER,
     fare: DataTypes.DECIMAL,
+    pickupAt: DataTypes.DATE,
     pickupNote: DataTypes.TEXT,
     linkOrigin: DataTypes.TEXT,
     createdAt: DataTypes.DATE,

@@ -97,6 +97,11 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
       () => hub.dropUser(userId),
     ),
   );
+  bus.on('reservation', ({ riderId }) => {
+    const message = { type: 'reservations.changed' };
+    hub.sendToUser(riderId, message);
+    hub.sendToOps('dispatch', () => message);
+  });
   bus.on('service', sendServiceChanged);
   bus.on('alarm', () => hub.sendToOps('dispatch', () => ({ type: 'alarm.changed' })));
   bus.on('resync', (gap) => relayInOrder('resync', () => resync(gap), hub.dropAll));

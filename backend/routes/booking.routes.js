@@ -1,8 +1,12 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { validate } from '../middlewares/validate.middleware.js';
-import { id, line, place, point } from './fields.js';
+import { id, line, moment, place, point } from './fields.js';
 
-export const trip = { pickup: place.required(), dropoff: place.required() };
+export const trip = {
+  pickup: place.required(),
+  dropoff: place.required(),
+  pickupAt: moment.empty(null),
+};
 export const booking = { quoteId: id.required(), pickupNote: line(MAX_LENGTH.pickupNote) };
 
 export function addBookingRoutes(router, allow, bookings) {

@@ -15,6 +15,7 @@ import { createPaymentController } from '../controllers/payment.controller.js';
 import { createPlaceController } from '../controllers/place.controller.js';
 import { createPlaceEditController } from '../controllers/placeEdit.controller.js';
 import { createReportController } from '../controllers/report.controller.js';
+import { createReservationController } from '../controllers/reservation.controller.js';
 import { createRideController } from '../controllers/ride.controller.js';
 import { createRiderController } from '../controllers/rider.controller.js';
 import { createRideSearchController } from '../controllers/rideSearch.controller.js';
@@ -44,6 +45,7 @@ import { addPaymentRoutes } from './payment.routes.js';
 import { addPlaceRoutes } from './place.routes.js';
 import { addPlaceEditRoutes } from './placeEdit.routes.js';
 import { addReportRoutes } from './report.routes.js';
+import { addReservationRoutes } from './reservation.routes.js';
 import { addRideRoutes } from './ride.routes.js';
 import { addRiderRoutes } from './rider.routes.js';
 import { addRideSearchRoutes } from './rideSearch.routes.js';
@@ -93,6 +95,8 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     quotes,
     rebookings,
     receipts,
+    reservationWatch,
+    reservations,
     rideLinks,
     rideMessages,
     rideNotes,
@@ -137,6 +141,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
     allow,
     createMessageController({ announcements, nextShift, rideMessages, rideReader }),
   );
+  addReservationRoutes(app, allow, createReservationController({ reservations, reservationWatch }));
   addAlarmRoutes(app, allow, createAlarmController({ alarms, alarmResponses }));
   addShareRoutes(app, allow, createShareController({ shares }));
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));

@@ -63,6 +63,11 @@ import { createMonthService } from './reports/month.service.js';
 import { createWeekService } from './reports/week.service.js';
 import { createRiderAlertService } from './reports/riderAlert.service.js';
 import { createUnservedAlertService } from './reports/unservedAlert.service.js';
+import { createAvailabilityService } from './reservations/availability.service.js';
+import { createReservationService } from './reservations/reservation.service.js';
+import { createReservationChangeService } from './reservations/reservationChange.service.js';
+import { createReservationStartService } from './reservations/reservationStart.service.js';
+import { createReservationWatchService } from './reservations/reservationWatch.service.js';
 import { createFeedbackService } from './rides/feedback.service.js';
 import { createRideMover } from './rides/moveRide.js';
 import { createOutageService } from './rides/outage.service.js';
@@ -179,6 +184,25 @@ export function createServices({
     moveRide,
   });
 
+  // Reservations
+  const availability = createAvailabilityService({ db, clock });
+  const reservationChanges = createReservationChangeService({ db, bus, clock, notifier });
+  const reservationStarts = createReservationStartService({
+    db,
+    bus,
+    clock,
+    areas,
+    reservationChanges,
+  });
+  const reservationWatch = createReservationWatchService({
+    db,
+    bus,
+    clock,
+    background,
+    areas,
+    reservationChanges,
+  });
+
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, driveTimes });
   const assignments = createAssignmentService({
@@ -200,6 +224,7 @@ export function createServices({
     outages,
     roads,
     assignments,
+    reservationStarts,
   });
   const carChoices = createCarChoiceService({ db, clock, geocoder, roads });
   const carReplacements = createCarReplacementService({
@@ -210,14 +235,24 @@ export function createServices({
     carUse,
     withLockedRide,
   });
-  const pickupTimes = createPickupTimeService({ db, clock, areas, roads });
+  const pickupTimes = createPickupTimeService({ db, clock, areas, roads, reservationStarts });
   const demand = createDemandService({ db, clock, geocoder, routeEngine, areas });
   const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
 
   // Booking
   const places = createPlaceService({ db, areas, placeEdits });
-  const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes });
+  const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes, availability });
   const bookings = createBookingService({ db, bus, clock, quotes });
+  const reservations = createReservationService({
+    db,
+    clock,
+    areas,
+    opsLog,
+    quotes,
+    bookings,
+    availability,
+    reservationChanges,
+  });
   const callers = createCallerService({ db, clock, dormancy });
   const rebookings = createRebookingService({ db, quotes, bookings, withLockedRide, moveRide });
 
@@ -258,8 +293,8 @@ export function createServices({
   const carWarnings = createCarWarningService({ db, bus, clock, notifier });
 
   // Closing accounts
-  const accounts = createAccountService({ db, clock, sessions });
-  const riders = createRiderService({ db, clock, opsLog, accounts });
+  const accounts = createAccountService({ db, clock, sessions, reservationChanges });
+  const riders = createRiderService({ db, clock, opsLog, accounts, reservationChanges });
   const deletionByCode = createDeletionByCodeService({ db, accounts, dormancy, signInCodes });
   const textErasure = createTextErasureService({ db });
   const erasure = createErasureService({ db, clock, textErasure });
@@ -274,7 +309,7 @@ export function createServices({
   const live = createLiveService({ db, clock });
   const unservedAlerts = createUnservedAlertService({ db });
   const riderAlerts = createRiderAlertService({ db, clock, codeLimits });
-  const alerts = createAlertService({ db, clock, riderAlerts, unservedAlerts });
+  const alerts = createAlertService({ db, clock, reservationWatch, riderAlerts, unservedAlerts });
   const figures = createFigureService({ db, clock, companySettings, driveTimes });
   const weeks = createWeekService({ db, clock });
   const months = createMonthService({ db, clock, documents });
@@ -324,6 +359,8 @@ export function createServices({
     quotes,
     rebookings,
     receipts,
+    reservationWatch,
+    reservations,
     rideLinks,
     rideMessages,
     rideNotes,

@@ -2,11 +2,11 @@ import { ok } from '../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
 
 const WORK_PHONE = '+5978550000';
-const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff
+const SUMMARY = `id quoteId riderId driverId status version fare currency distanceKm pickup dropoff pickupAt
   createdAt assignedAt arrivedAt startedAt endedAt cancelledBy cancelReason driver vehicle receipt charge`;
 const WHOLE = `${SUMMARY} routeGeometry approachGeometry rescuePickup pickupNote statusAt deadlineAt workPhone messages`;
 const FOR_RIDER = 'rating creditNotes car awaitsFinishingCar reassigned shared';
-const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion';
+const FOR_DRIVER = 'rider payment cardDeclinedAt chargeQuestion isForGuest';
 
 const world = worldPerTest();
 let rider, driver, ride;

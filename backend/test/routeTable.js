@@ -74,6 +74,10 @@ const ROUTES = {
   'GET /cars/nearest': ['rider', point],
   'GET /cars/expected': ['rider'],
   'POST /quotes': ['rider', { pickup: TORARICA, dropoff: HERMITAGE_MALL }],
+  'GET /reservations': ['rider'],
+  'POST /reservations': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
+  'PATCH /reservations/:id': ['rider', { pickupAt: '2027-01-31T07:30-03:00' }],
+  'POST /reservations/:id/cancel': ['rider'],
   'POST /rides': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
   'POST /rides/:id/rating': ['rider', { stars: 4, feedback: 'Fine' }],
   'PUT /rides/:id/pickup-note': ['rider', { pickupNote: 'Gate' }],
@@ -114,6 +118,10 @@ const ROUTES = {
   'GET /ops/reports/month.xlsx': [BOOKS, { month: '2027-01' }],
   'GET /ops/rides': [OPS, { ...list, ...days, driverId: '' }],
   'GET /ops/callers': [DESK, { phone: '7410004' }],
+  'GET /ops/reservations': [DESK],
+  'POST /ops/reservations': [DESK, { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
+  'PATCH /ops/reservations/:id': [DESK, { pickupAt: '2027-01-31T07:30-03:00' }],
+  'POST /ops/reservations/:id/cancel': [DESK],
   'POST /ops/quotes': [
     DESK,
     {

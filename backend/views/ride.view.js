@@ -136,6 +136,7 @@ export const rideSummaryView = (row, audience) => ({
   distanceKm: row.distanceKm,
   pickup: row.pickup,
   dropoff: row.dropoff,
+  pickupAt: row.pickupAt,
   createdAt: row.createdAt,
   assignedAt: row.assignedAt,
   arrivedAt: row.arrivedAt,

@@ -2,29 +2,40 @@ import { CITY_CENTRE } from '@tyari/common/city.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { flatMetres } from '../../backend/maps/shapes.js';
 
+const ON_TIME_MINUTES = 5;
+
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const isServed = ({ waitMs }) => waitMs !== null;
 const metresOut = ({ pickup }) => flatMetres(CITY_CENTRE, pickup);
+
+function servedOfTopFifth(rides, measure) {
+  const fifth = rides
+    .toSorted((a, b) => measure(b) - measure(a))
+    .slice(0, Math.ceil(rides.length / 5));
+  return fifth.filter(isServed).length / fifth.length;
+}
 
 /** What played days add up to. Shares are of all bookings, and waits are of those served. */
 export function figuresOf(days) {
   const [rides, cars] = ['rides', 'cars'].map((part) => days.flatMap((day) => day[part]));
   const waits = rides
     .filter(isServed)
-    .map(({ waitMs }) => waitMs / MINUTE)
+    .map(({ waitMs }) => Math.max(0, waitMs) / MINUTE)
     .sort((a, b) => a - b);
-  const farthestFifth = rides
-    .toSorted((a, b) => metresOut(b) - metresOut(a))
-    .slice(0, Math.ceil(rides.length / 5));
+  const reserved = rides.filter(({ isReservation }) => isReservation);
+  const lateness = reserved.filter(isServed).map(({ waitMs }) => waitMs / MINUTE);
   const emptyMetres = sum(cars.map((car) => car.emptyMetres));
 
   return {
     served: waits.length / rides.length,
     withinTenMinutes: waits.filter((minutes) => minutes <= 10).length / rides.length,
-    farthestServed: farthestFifth.filter(isServed).length / farthestFifth.length,
+    farthestServed: servedOfTopFifth(rides, metresOut),
+    longestServed: servedOfTopFifth(rides, ({ tripMetres }) => tripMetres),
     meanWait: sum(waits) / waits.length,
     longWait: waits[Math.floor(waits.length * 0.9)],
     empty: emptyMetres / (emptyMetres + sum(cars.map((car) => car.paidMetres))),
+    onTime: lateness.filter((minutes) => minutes <= ON_TIME_MINUTES).length / reserved.length,
+    carWait: sum(lateness.map((minutes) => Math.max(0, -minutes))) / lateness.length,
   };
 }
 
@@ -35,16 +46,25 @@ const COLUMNS = [
   ['Served', ({ served }) => percent(served)],
   ['Within 10 min', ({ withinTenMinutes }) => percent(withinTenMinutes)],
   ['Farthest fifth', ({ farthestServed }) => percent(farthestServed)],
+  ['Longest fifth', ({ longestServed }) => percent(longestServed)],
   ['Mean wait', ({ meanWait }) => minutes(meanWait)],
   ['p90 wait', ({ longWait }) => minutes(longWait)],
   ['Empty km', ({ empty }) => percent(empty)],
 ];
 
+/** `servedChange` is against the same days with no one booking ahead. */
+export const RESERVATION_COLUMNS = [
+  [`Car by ${ON_TIME_MINUTES} min after`, ({ onTime }) => percent(onTime)],
+  ['Car waits', ({ carWait }) => minutes(carWait)],
+  ['All served', ({ served }) => percent(served)],
+  ['Change in rides', ({ servedChange }) => percent(servedChange)],
+];
+
 /** Prints a table. Each row is a name and its figures. */
-export function printFigures(title, rows) {
+export function printFigures(title, rows, columns = COLUMNS) {
   const line = (name, cellOf) =>
     name.padEnd(18) +
-    COLUMNS.map((column) => cellOf(column).padStart(column[0].length + 2)).join('');
+    columns.map((column) => cellOf(column).padStart(column[0].length + 2)).join('');
   console.log(`\n${line(title, ([heading]) => heading)}`);
   for (const [name, figures] of rows) console.log(line(name, ([, format]) => format(figures)));
 }

@@ -15,6 +15,7 @@ const USAGE = `Usage: npm run simulate -- [options]
   --shape mixed     Where it comes from: ${Object.keys(SHAPES).join(', ')}
   --scale 1         Multiplies the invented bookings
   --hours 24        Stops inventing them after so many hours
+  --ahead 0.2       The share booked ahead in a second table; 0 leaves it out
   --no-history      The planner knows only the map, as on day one
   --on-server       Also play the bookings on a real server; slow, and needs PostgreSQL
   --runs 1          How many days to play and add up
@@ -48,6 +49,7 @@ const OPTIONS = {
   shape: keyOf(SHAPES).default('mixed'),
   scale: Joi.number().min(0.1).max(20).default(1),
   hours: Joi.number().integer().min(1),
+  ahead: Joi.number().min(0).max(1).default(0.2),
   'no-history': Joi.boolean(),
   'on-server': Joi.boolean(),
   runs: Joi.number().integer().min(1).max(1000).default(1),

@@ -1,19 +1,23 @@
 // A rule takes the town and the expected demand, and gives `assign` and `spread`. At each tick, these
 // answer which cars go to which rides, and which go to wait elsewhere.
-import { DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
-import { planRides } from '../../backend/services/dispatch/planner.js';
+import { DRIVER_SEARCH_MS, MINUTE, PAYING_MS } from '@tyari/common/limits.js';
+import { isToBeSent, planRides } from '../../backend/services/dispatch/planner.js';
 import {
   ADVISE_EVERY_MS,
   COVERS_WITHIN_MS,
   planMoves,
 } from '../../backend/services/dispatch/waitingPlaces.js';
 
+/** The simple rules take a reservation for an ordinary booking, made this long before its time. */
+const FIXED_LEAD_MS = 15 * MINUTE;
+
 /** Goes down the pairs in the given order, and sends each whose ride and car are still unmatched. */
 const greedyRule = (inOrder) => (town) => ({
-  assign({ rides, cars }) {
+  assign({ rides, cars, now }) {
     const pairs = cars
       .filter(({ trip }) => !trip)
-      .flatMap((car) => rides.map((ride) => ({ ride, car, ...town.drive(car.spot, ride.pickup) })));
+      .flatMap((car) => rides.map((ride) => ({ ride, car, ...town.drive(car.spot, ride.pickup) })))
+      .filter(({ ride }) => !ride.isReservation || ride.pickupAt - now <= FIXED_LEAD_MS);
     const sent = [];
     for (const pair of pairs.sort(inOrder)) {
       if (!sent.some(({ ride, car }) => ride === pair.ride || car === pair.car)) sent.push(pair);
@@ -23,27 +27,34 @@ const greedyRule = (inOrder) => (town) => ({
   spread: () => [],
 });
 
-/** The cars as the server would see them: the idle ones, and those about to finish a trip. */
+/** A car as the server would see it. Until the rider is aboard, the trip's end is a guess. */
+const asSeenAt =
+  (now) =>
+  ({ driverId, spot: { lat, lng }, trip, waitAt }) => ({
+    driverId,
+    lat,
+    lng,
+    waitAt,
+    freeAt: trip && (trip.startedAt <= now ? trip.endedAt : trip.expectedEndAt) + PAYING_MS,
+  });
+
+/** The idle cars, and those about to finish a trip. */
 const findCars = (fleet, now, withinMs) =>
   fleet
     .filter(({ trip }) => !trip || trip.startedAt <= now)
-    .map(({ driverId, spot: { lat, lng }, trip, waitAt }) => ({
-      driverId,
-      lat,
-      lng,
-      waitAt,
-      freeAt: trip && trip.endedAt + PAYING_MS,
-    }))
+    .map(asSeenAt(now))
     .filter(({ freeAt }) => !freeAt || freeAt < now + withinMs);
 
 const plannerRule = (town, demandAt) => ({
   assign({ rides, cars: fleet, now }) {
-    const cars = findCars(fleet, now, DRIVER_SEARCH_MS);
+    const cars = rides.some(({ pickupAt }) => pickupAt)
+      ? fleet.map(asSeenAt(now))
+      : findCars(fleet, now, DRIVER_SEARCH_MS);
     const drives = rides.map(({ pickup }) =>
       cars.map(({ driverId }) => town.drive(fleet[driverId].spot, pickup)),
     );
     return planRides({ rides, cars, drives, now })
-      .filter(({ car }) => !car.freeAt)
+      .filter((match) => isToBeSent(match, now))
       .map(({ ride, car }) => ({ ride, car: fleet[car.driverId] }));
   },
 

@@ -2,14 +2,14 @@ import { randomLcg } from 'd3-random';
 import { runCommand, SetupError } from '../../backend/utils/setupError.js';
 import { devDatabaseUrl } from '../backend/database.js';
 import { openRealMapOrSketch } from '../backend/devMap.js';
-import { figuresOf, printFigures } from './figures.js';
+import { figuresOf, printFigures, RESERVATION_COLUMNS } from './figures.js';
 import { LOADS, SHAPES } from './inventedDemand.js';
 import { readOptions } from './options.js';
 import { withProgress } from './progress.js';
 import { RULES } from './rules.js';
 import { inventedScenario, pastScenario } from './scenarios.js';
 import { playDayOnServer } from './serverDay.js';
-import { playDay, scriptDay } from './virtualDay.js';
+import { playDay, scriptDay, withReservations } from './virtualDay.js';
 
 function openScenario(map, { day, load, shape, scale, hours, ...flags }) {
   if (day) return pastScenario(map, { day, databaseUrl: devDatabaseUrl(process.env) });
@@ -37,23 +37,46 @@ runCommand(async () => {
   const source = day ?? `invented demand (${load}, ${shape})`;
   console.log(`${Math.round(booked / runs)} bookings a run, from ${source}`);
 
-  const players = Object.entries(RULES).map(([name, createRule]) => ({
+  const rules = Object.entries(RULES).map(([name, createRule]) => ({
     name,
     play: (run) => playDay({ ...run, town, rule: createRule(town, demandAt) }),
   }));
-  if (options['on-server']) {
-    players.push({ name: 'Real server', play: (run) => playDayOnServer({ ...run, map }) });
-  }
+  const server = { name: 'Real server', play: (run) => playDayOnServer({ ...run, map }) };
 
-  for (const fleetSize of fleetSizes) {
-    const rows = [];
+  async function playAll(players, scriptedDays, fleetSize) {
+    const rows = new Map();
     for (const { name, play } of players) {
       const days = [];
       await withProgress(name, booked, async (onBooking) => {
-        for (const script of scripts) days.push(await play({ script, fleetSize, onBooking }));
+        for (const script of scriptedDays) days.push(await play({ script, fleetSize, onBooking }));
       });
-      rows.push([name, figuresOf(days)]);
+      rows.set(name, figuresOf(days));
     }
+    return rows;
+  }
+
+  const reserved = scripts.map((script) => withReservations(script, options.ahead));
+  const isAnyReserved = reserved.some(({ bookings }) =>
+    bookings.some((each) => each.isReservation),
+  );
+
+  for (const fleetSize of fleetSizes) {
+    const rows = await playAll(
+      options['on-server'] ? [...rules, server] : rules,
+      scripts,
+      fleetSize,
+    );
     printFigures(`Cars: ${fleetSize}`, rows);
+    if (!isAnyReserved) continue;
+
+    const rowsAhead = [...(await playAll(rules, reserved, fleetSize))].map(([name, figures]) => [
+      name,
+      { ...figures, servedChange: figures.served / rows.get(name).served - 1 },
+    ]);
+    printFigures(
+      `${Math.round(options.ahead * 100)}% booked ahead`,
+      rowsAhead,
+      RESERVATION_COLUMNS,
+    );
   }
 });

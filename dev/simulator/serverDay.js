@@ -34,8 +34,12 @@ async function carsWithAStepDue(cars, database, now) {
 }
 
 async function outcomeOf({ rider, id }) {
-  const { pickup, createdAt, arrivedAt } = (await ok(rider.get(`/rides/${id}`))).ride;
-  return { pickup, waitMs: arrivedAt && new Date(arrivedAt) - new Date(createdAt) };
+  const { pickup, distanceKm, createdAt, arrivedAt } = (await ok(rider.get(`/rides/${id}`))).ride;
+  return {
+    pickup,
+    tripMetres: distanceKm * 1000,
+    waitMs: arrivedAt && new Date(arrivedAt) - new Date(createdAt),
+  };
 }
 
 /** Like `playDay`, but on the dev server, whose clock it moves. Everyone acts through the public API. */

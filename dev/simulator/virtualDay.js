@@ -1,5 +1,6 @@
-import { DRIVER_SEARCH_MS, SECOND } from '@tyari/common/limits.js';
+import { SECOND } from '@tyari/common/limits.js';
 import { randomLogNormal } from 'd3-random';
+import { PLANNED_AHEAD_MS, searchEndOf } from '../../backend/services/dispatch/agreedTime.js';
 import { anyOf } from './inventedDemand.js';
 
 export const TICK_MS = 5 * SECOND;
@@ -12,6 +13,23 @@ export function scriptDay({ town, bookings, mostCars, random }) {
   return {
     bookings: bookings.map((booking) => ({ ...booking, boardMs: stopMs(), payMs: stopMs() })),
     starts: Array.from({ length: mostCars }, () => anyOf(town.places, random)),
+  };
+}
+
+/** The same day, with a share of its riders having booked ahead for the time at which they want a car. */
+export function withReservations({ bookings, starts }, share) {
+  const isAhead = (index) => Math.floor((index + 1) * share) > Math.floor(index * share);
+  const reserve = (booking) => ({
+    ...booking,
+    isReservation: true,
+    pickupAt: booking.createdAt,
+    createdAt: booking.createdAt - PLANNED_AHEAD_MS,
+  });
+  return {
+    bookings: bookings
+      .map((booking, index) => (isAhead(index) ? reserve(booking) : booking))
+      .sort((one, other) => one.createdAt - other.createdAt),
+    starts,
   };
 }
 
@@ -48,12 +66,13 @@ function createCar(driverId, start, town) {
     },
 
     /** Gives the time at which it reaches the rider. From now on, its spot is the drop-off. */
-    sendOnRide({ pickup, dropoff, boardMs, payMs }, now) {
+    sendOnRide({ pickup, dropoff, pickupAt = -Infinity, boardMs, payMs }, now) {
       const [fetch, carry] = [town.drive(car.spot, pickup), town.drive(pickup, dropoff)];
       const arrivedAt = now + fetch.seconds * SECOND;
-      const startedAt = arrivedAt + boardMs;
+      const startedAt = Math.max(arrivedAt, pickupAt) + boardMs;
       const endedAt = startedAt + carry.seconds * SECOND;
-      car.trip = { startedAt, endedAt, paidAt: endedAt + payMs };
+      const expectedEndAt = endedAt - boardMs + STOP.medianMs;
+      car.trip = { startedAt, endedAt, expectedEndAt, paidAt: endedAt + payMs };
       car.emptyMetres += fetch.metres;
       car.paidMetres += carry.metres;
       [car.spot, way, car.waitAt] = [dropoff, null, null];
@@ -63,14 +82,17 @@ function createCar(driverId, start, town) {
   return car;
 }
 
-/** Plays a scripted day under a rule. Each ride comes back with its `waitMs`, or null if unserved. */
+/**
+ * Plays a scripted day under a rule. Each ride comes back with its `waitMs`, or null if unserved. A
+ * reservation's counts from the agreed time, so it is below zero if the car was early.
+ */
 export function playDay({ town, script: { bookings, starts }, fleetSize, rule, onBooking }) {
   const cars = starts
     .slice(0, fleetSize)
     .map((start, driverId) => createCar(driverId, start, town));
   const rides = bookings.map((booking) => ({
     ...booking,
-    deadlineAt: booking.createdAt + DRIVER_SEARCH_MS,
+    deadlineAt: +searchEndOf(booking, booking.createdAt),
     tripMetres: town.drive(booking.pickup, booking.dropoff).metres,
     tripSeconds: town.drive(booking.pickup, booking.dropoff).seconds,
     waitMs: null,
@@ -78,7 +100,8 @@ export function playDay({ town, script: { bookings, starts }, fleetSize, rule, o
   const toCome = [...rides];
   let waiting = [];
 
-  for (let now = 0; toCome.length + waiting.length > 0; now += TICK_MS) {
+  const opensAt = rides[0]?.createdAt < 0 ? -PLANNED_AHEAD_MS : 0;
+  for (let now = opensAt; toCome.length + waiting.length > 0; now += TICK_MS) {
     while (toCome[0]?.createdAt <= now) {
       waiting.push(toCome.shift());
       onBooking?.();
@@ -86,7 +109,8 @@ export function playDay({ town, script: { bookings, starts }, fleetSize, rule, o
     for (const car of cars) car.advanceTo(now);
 
     const sent = waiting.length > 0 ? rule.assign({ rides: waiting, cars, now }) : [];
-    for (const { ride, car } of sent) ride.waitMs = car.sendOnRide(ride, now) - ride.createdAt;
+    for (const { ride, car } of sent)
+      ride.waitMs = car.sendOnRide(ride, now) - (ride.pickupAt ?? ride.createdAt);
     waiting = waiting.filter(({ waitMs, deadlineAt }) => waitMs === null && deadlineAt > now);
 
     for (const { car, place } of rule.spread({ cars, now })) car.sendToWait(place, now);

@@ -12,10 +12,14 @@ export const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at <
 const ARRIVED_AT = 'coalesce(first_arrived_at, arrived_at)';
 const PROMISED_AT = `coalesce(first_promised_at, assigned_at + promised_pickup_seconds * interval '1 s')`;
 
-// Both run from the booking. The promise is the ETA that the rider saw when a driver was assigned.
+// A wait runs from the booking, or from the agreed time. A car that is early makes none.
+const waitUntil = (moment) =>
+  secondsBetween(`least(coalesce(pickup_at, created_at), ${moment})`, moment);
+
+// The promise is the ETA that the rider saw when a driver was assigned.
 export const WAITS = `
-  ${median(secondsBetween('created_at', ARRIVED_AT))}::int AS "waitSeconds",
-  ${median(secondsBetween('created_at', PROMISED_AT))}
+  ${median(waitUntil(ARRIVED_AT))}::int AS "waitSeconds",
+  ${median(waitUntil(PROMISED_AT))}
     FILTER (WHERE ${ARRIVED_AT} IS NOT NULL)::int AS "promisedSeconds"`;
 
 // Of a rider's tries at one trip only the last counts as lost, and none does once a try is served.

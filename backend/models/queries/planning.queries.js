@@ -1,14 +1,16 @@
-import { DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
+import { DAY, DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
 import { later } from '../../utils/clock.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
 import { IS_AVAILABLE } from './position.queries.js';
-import { TRIP_COLUMNS } from './trip.queries.js';
+import { TRIP_COLUMNS, TRIP_SECONDS } from './trip.queries.js';
+
+const BOARDING_SECONDS = 60;
 
 const IS_WAITING = `deadline_at IS NOT NULL AND status = 'requested'`;
 
 const WAITING_RIDES = `
   SELECT r.id, r.version, r.deadline_at AS "deadlineAt",
-         r.awaited_driver_id AS "awaitedDriverId", ${TRIP_COLUMNS}
+         r.awaited_driver_id AS "awaitedDriverId", ${TRIP_COLUMNS}, q.dropoff
   FROM rides r JOIN quotes q ON q.id = r.quote_id
   WHERE ${IS_WAITING} ORDER BY "isStranded" DESC, r.deadline_at, r.serial LIMIT $most`;
 
@@ -18,6 +20,9 @@ const DROP_OFF_AT = `CASE
     r.drop_off_due_at, greatest(r.started_at, r.eta_routed_at) + r.eta_seconds * interval '1 s'
   )
   WHEN r.status = 'awaiting_payment' AND r.card_declined_at IS NULL THEN r.ended_at
+  WHEN r.started_at IS NULL AND $evenIfFetching THEN greatest(
+    $now, r.pickup_at, r.eta_routed_at + r.eta_seconds * interval '1 s'
+  ) + (SELECT ${BOARDING_SECONDS} + ${TRIP_SECONDS} FROM quotes q WHERE id = r.quote_id) * interval '1 s'
 END`;
 
 const CARS = `
@@ -27,7 +32,8 @@ const CARS = `
          CASE WHEN r.id IS NOT NULL THEN (
            SELECT json_build_object(
              'lat', dropoff -> 'lat', 'lng', dropoff -> 'lng',
-             'metresLeft', round(distance_km * 1000 * r.eta_seconds / greatest(trip_seconds, 1)),
+             'metresLeft', round(distance_km * 1000 * CASE WHEN r.started_at IS NULL THEN 1
+               ELSE r.eta_seconds::numeric / greatest(trip_seconds, 1) END),
              'isAwaited', d.user_id IN (SELECT awaited_driver_id FROM rides WHERE ${IS_WAITING})
            ) FROM quotes WHERE id = r.quote_id
          ) END AS "tripEnd"
@@ -44,6 +50,11 @@ function asWhenFree({ tripEnd, ...car }) {
   return { ...car, lat, lng, heading: null, spareMetres, isAwaited };
 }
 
+async function findCars(sql, { now, withinMs, evenIfFetching = false }) {
+  const cars = await sql(CARS, { now, freeBy: later(now, withinMs), evenIfFetching });
+  return cars.map((car) => asWhenFree(withHandover(car, now)));
+}
+
 const CLAIM_LEASE = `
   INSERT INTO planning_lease (holder, expires_at) VALUES ($holder, now() + $ms * interval '1 ms')
   ON CONFLICT (only_row) DO UPDATE SET holder = excluded.holder, expires_at = excluded.expires_at
@@ -57,10 +68,13 @@ export const planningQueries = (sql) => ({
   findWaitingRides: (most) => sql(WAITING_RIDES, { most }),
 
   /** The idle cars, and those that should be free within the given time. */
-  async findCars(now, withinMs = DRIVER_SEARCH_MS) {
-    const cars = await sql(CARS, { now, freeBy: later(now, withinMs) });
-    return cars.map((car) => asWhenFree(withHandover(car, now)));
-  },
+  findCars: (now, withinMs = DRIVER_SEARCH_MS) => findCars(sql, { now, withinMs }),
+
+  /** Those that could do one of these rides. For an agreed time, that is any car with a ride too. */
+  findCarsFor: (rides, now) =>
+    rides.some(({ pickupAt }) => pickupAt)
+      ? findCars(sql, { now, withinMs: DAY, evenIfFetching: true })
+      : findCars(sql, { now, withinMs: DRIVER_SEARCH_MS }),
 
   claimLease: async (holder, ms) => (await sql(CLAIM_LEASE, { holder, ms })).length > 0,
   freeLease: (holder) => sql(FREE_LEASE, { holder }),

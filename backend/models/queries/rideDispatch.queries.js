@@ -3,14 +3,17 @@ import { IS_WELL_AFTER_OUTAGE } from './outage.queries.js';
 import { IS_SILENT } from './position.queries.js';
 import { PICKUP } from './trip.queries.js';
 
-// Holding the rider's row keeps a deletion from slipping in beside the booking.
+// Holding the rider's row keeps a deletion from slipping in beside the booking. A quote for later is
+// booked only by its reservation, which gives `$pickupAt`.
 const BOOK = `
   WITH ride AS (
     INSERT INTO rides
-      (quote_id, rider_id, fare, pickup_note, link_origin, created_at, status_at, deadline_at)
-    SELECT q.id, q.rider_id, q.total, $pickupNote, $linkOrigin, $now, $now, $deadlineAt
+      (quote_id, rider_id, fare, pickup_at, pickup_note, link_origin,
+       created_at, status_at, deadline_at)
+    SELECT q.id, q.rider_id, q.total, $pickupAt, $pickupNote, $linkOrigin, $now, $now, $deadlineAt
     FROM quotes q JOIN users u ON u.id = q.rider_id
-    WHERE q.id = $quoteId AND q.rider_id = $riderId AND q.expires_at > $now
+    WHERE q.id = $quoteId AND q.rider_id = $riderId
+      AND ($pickupAt::timestamptz IS NOT NULL OR q.pickup_at IS NULL AND q.expires_at > $now)
       AND u.role = 'rider' AND u.deletion_requested_at IS NULL
     FOR SHARE OF u
     ON CONFLICT DO NOTHING
@@ -18,8 +21,9 @@ const BOOK = `
   ), event AS (
     INSERT INTO ride_events
       (ride_id, version, step, status, actor_role, actor_id, happened_at, recorded_at)
-    SELECT id, version, 'book', status, CASE WHEN $actorId::uuid IS NULL THEN 'rider' ELSE 'ops' END,
-           coalesce($actorId, "riderId"), $now, $now
+    SELECT id, version, 'book', status,
+           CASE WHEN $pickupAt IS NOT NULL THEN 'system' WHEN $actorId::uuid IS NULL THEN 'rider' ELSE 'ops' END,
+           CASE WHEN $pickupAt IS NULL THEN coalesce($actorId, "riderId") END, $now, $now
     FROM ride
   ), logged AS (
     INSERT INTO ops_log (actor_id, action, subject_type, subject_id, created_at)
@@ -75,8 +79,12 @@ const SAVE_APPROACH = `
 /** The statements behind booking, dispatch, deadlines and ETAs. */
 export const rideDispatchQueries = (sql) => ({
   /** Gives the new ride, or nothing if the quote can't be booked or a constraint stood in the way. */
-  book: async ({ pickupNote = null, actorId = null, linkOrigin = null, ...booking }) =>
-    (await sql(BOOK, { ...booking, pickupNote, actorId, linkOrigin }))[0],
+  async book(booking, transaction) {
+    const { pickupAt = null, pickupNote = null, actorId = null, linkOrigin = null } = booking;
+    return (
+      await sql(BOOK, { ...booking, pickupAt, pickupNote, actorId, linkOrigin }, transaction)
+    )[0];
+  },
 
   findAbandoned: (now) => sql(ABANDONED, { now }),
 

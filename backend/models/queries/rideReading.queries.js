@@ -6,7 +6,7 @@ const RIDES_SEARCHED_FOR_RECENTS = 50;
 
 const SUMMARY_COLUMNS = `
   r.id, r.serial, r.quote_id AS "quoteId", r.rider_id AS "riderId", r.driver_id AS "driverId",
-  r.status, r.version, r.fare, r.vehicle,
+  r.status, r.version, r.fare, r.vehicle, r.pickup_at AS "pickupAt",
   r.created_at AS "createdAt", r.assigned_at AS "assignedAt", r.arrived_at AS "arrivedAt",
   r.started_at AS "startedAt", r.ended_at AS "endedAt", r.first_started_at AS "firstStartedAt",
   r.cancelled_by AS "cancelledBy", r.cancel_code AS "cancelCode", r.cancel_note AS "cancelNote",

@@ -10,7 +10,7 @@ const TAKEN_FROM = 'SELECT driver_id FROM replaced_cars WHERE ride_id = r.id';
 
 const tripBarring = (drivers) => `
   ${PICKUP} AS pickup, ${TRIP_SECONDS} AS "tripSeconds", ${IS_STRANDED} AS "isStranded",
-  coalesce(r.rescue_metres, (q.distance_km * 1000)::int) AS "tripMetres",
+  coalesce(r.rescue_metres, (q.distance_km * 1000)::int) AS "tripMetres", r.pickup_at AS "pickupAt",
   ARRAY(${drivers} UNION ALL SELECT driver_id FROM separated_pairs WHERE rider_id = r.rider_id)
     AS "barredDriverIds"`;
 

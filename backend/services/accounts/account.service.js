@@ -1,7 +1,7 @@
 import { locked } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 
-export function createAccountService({ db, clock, sessions }) {
+export function createAccountService({ db, clock, sessions, reservationChanges }) {
   async function update({ id }, { firstName, language }) {
     const user = await db.User.findByPk(id);
     return user.update({ firstName, language });
@@ -18,6 +18,7 @@ export function createAccountService({ db, clock, sessions }) {
       }
       if (driver?.onShift) throw new Refusal('end_shift_first');
       await user.update({ deletionRequestedAt: clock.now() }, { transaction });
+      await reservationChanges.cancelAllOf(id, 'account_closed', transaction);
       await sessions.revokeAll(id, transaction);
     });
 

@@ -58,6 +58,7 @@ export function createErasureService({ db, clock, textErasure }) {
     );
     await db.SeparatedPair.destroy(matching({ [Op.or]: { riderId: userId, driverId: userId } }));
     await db.Receipt.eraseNamesOf(userId, transaction);
+    await db.Reservation.destroy(matching({ riderId: userId }));
     await db.SavedPlace.destroy(matching({ userId }));
     await db.Session.destroy(matching({ userId }));
     await db.Notification.destroy(matching({ userId }));

@@ -4,7 +4,7 @@ import { Refusal } from '../../utils/refusal.js';
 import { addUnlessRepeated } from '../rides/rideNote.service.js';
 
 /** What the desk knows of a rider, and does about them. */
-export function createRiderService({ db, clock, opsLog, accounts }) {
+export function createRiderService({ db, clock, opsLog, accounts, reservationChanges }) {
   async function findByPhone({ phone: typed }) {
     const phone = readPhone(typed)?.number;
     const riders = phone ? await db.riders.readByPhone(phone, clock.now()) : [];
@@ -46,13 +46,10 @@ export function createRiderService({ db, clock, opsLog, accounts }) {
   const addNote = (actor, note) => record(actor, 'noted', note);
 
   const block = (actor, { id, reason }) =>
-    record(
-      actor,
-      'blocked',
-      { id, text: reason },
-      (rider, transaction) =>
-        !rider.blockedAt && rider.update({ blockedAt: clock.now() }, { transaction }),
-    );
+    record(actor, 'blocked', { id, text: reason }, async (rider, transaction) => {
+      await reservationChanges.cancelAllOf(id, 'blocked', transaction);
+      return !rider.blockedAt && rider.update({ blockedAt: clock.now() }, { transaction });
+    });
 
   const unblock = (actor, { id, reason }) =>
     record(actor, 'unblocked', { id, text: reason }, (_, transaction) =>

@@ -16,10 +16,11 @@ export function createBookingService({ db, bus, clock, quotes }) {
   async function whyNotBooked(rider, quoteId, now) {
     const quote = await db.Quote.findOne({ where: { id: quoteId, riderId: rider.id } });
     if (!quote) return new Refusal('not_found');
+    if (quote.pickupAt) return new Refusal('wrong_quote');
     if (quote.expiresAt > now || (await db.Ride.readOpenOf(rider))) {
       return new Refusal('ride_in_progress');
     }
-    return new Refusal('quote_expired', undefined, { quote: await quotes.create(rider.id, quote) });
+    return quotes.refuseExpired(quote);
   }
 
   /** Gives the id of the quote's ride, whether this call or an earlier one booked it. */
@@ -55,5 +56,5 @@ export function createBookingService({ db, bus, clock, quotes }) {
     return book(rider, booking, desk);
   }
 
-  return { book, bookForCaller };
+  return { book, bookForCaller, whyBarred };
 }

@@ -10,19 +10,21 @@ function checkLongEnough(metres) {
     throw new Refusal('too_close', { metres: SHORTEST_TRIP_METRES });
 }
 
-export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
-  async function create(riderId, { pickup, dropoff }) {
+export function createQuoteService({ db, clock, areas, roads, pickupTimes, availability }) {
+  async function create(riderId, { pickup, dropoff, pickupAt }) {
+    if (pickupAt) availability.checkRange(pickupAt);
     if (!isServed({ pickup, dropoff }, await areas.active())) {
       throw new Refusal('outside_service_area');
     }
     checkLongEnough(metresBetween(pickup, dropoff));
 
-    const routing = roads.trip(pickup, dropoff);
+    const routing = roads.trip(pickup, dropoff, pickupAt);
     const [trip, pickupSeconds] = await Promise.all([
       routing,
-      pickupTimes.estimate(riderId, pickup, routing),
+      pickupAt ? null : pickupTimes.estimate(riderId, pickup, routing),
     ]);
     if (!trip) throw new Refusal('no_route');
+    if (pickupAt) await availability.checkPlace({ riderId, pickupAt, tripSeconds: trip.seconds });
     // Pins that lie far apart can still share the spot where a car stops.
     checkLongEnough(trip.metres);
 
@@ -33,10 +35,15 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes }) {
       ...fareFor(trip.metres),
       routeGeometry: encodeRoute(trip.points),
       tripSeconds: trip.seconds,
+      pickupAt,
       expiresAt: later(clock.now(), QUOTE_LIFE_MS),
     });
     return { ...quote.get(), pickupSeconds };
   }
 
-  return { create };
+  /** The refusal for an expired quote, with a fresh one beside it. */
+  const refuseExpired = async (quote) =>
+    new Refusal('quote_expired', undefined, { quote: await create(quote.riderId, quote) });
+
+  return { create, refuseExpired };
 }

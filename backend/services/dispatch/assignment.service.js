@@ -5,6 +5,7 @@ import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { vehicleView } from '../../views/shift.view.js';
 import { SYSTEM } from '../rides/moveRide.js';
+import { searchEndOf } from './agreedTime.js';
 import { canDoRide } from './eligibility.js';
 import { NO_ADVICE } from './waitingPlace.service.js';
 
@@ -81,7 +82,11 @@ export function createAssignmentService({
     await updateDriver(driver, { lostRide, ...paused }, transaction);
 
     const isStranded = ride.startedAt || ride.firstStartedAt;
-    const search = isStranded && { deadlineAt: later(clock.now(), RESCUE_SEARCH_MS) };
+    const search = step !== 'give_up' && {
+      deadlineAt: isStranded
+        ? later(clock.now(), RESCUE_SEARCH_MS)
+        : searchEndOf(ride, clock.now()),
+    };
     const move = {
       step,
       changes: { ...WITHOUT_DRIVER, ...search, ...changes },

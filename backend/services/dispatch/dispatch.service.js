@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 import { describeError } from '../../utils/logger.js';
+import { isDue } from './agreedTime.js';
+import { isToBeSent } from './planner.js';
 import { createRoadPlanner } from './roadPlanner.js';
 
 // These two leave the event loop and the database's connections free for requests.
@@ -17,6 +19,7 @@ export function createDispatchService({
   outages,
   roads,
   assignments,
+  reservationStarts,
 }) {
   const plan = createRoadPlanner(roads);
   const limit = pLimit(RIDES_MOVED_AT_ONCE);
@@ -34,13 +37,22 @@ export function createDispatchService({
     // Before the deadlines are read, so that an outage cannot end in between.
     const dueBy = outages.deadlineTime();
     const rides = await db.planning.findWaitingRides(MOST_RIDES_IN_A_PLAN);
-    if (rides.length === 0) return;
-
     const now = clock.now();
-    const cars = await db.planning.findCars(now);
-    const matches = await plan({ rides, cars, now }).catch(orElse([]));
+    const reservations = await reservationStarts.findPlannable(now);
+    const wanted = [...rides, ...reservations];
+    if (wanted.length === 0) return;
 
-    const toSend = matches.filter(({ car }) => !car.freeAt);
+    const cars = await db.planning.findCarsFor(wanted, now);
+    const matches = await plan({ rides: wanted, cars, now }).catch(orElse([]));
+
+    // Each becomes a ride, which the next plan gives its car.
+    const matchOf = (reservation) => matches.find(({ ride }) => ride === reservation);
+    const due = reservations.filter(
+      (each) => !each.isRiderOnRide && isDue(each, matchOf(each), now),
+    );
+    await moveEach(due, reservationStarts.start);
+
+    const toSend = matches.filter((match) => !match.ride.isReservation && isToBeSent(match, now));
     const outcomes = await moveEach(toSend, assignments.assign);
     if (outcomes.includes('ride_changed') || outcomes.includes('car_taken')) {
       // The plan is out of date, and a new one may have a car for a ride that is due to end.

@@ -2,14 +2,15 @@ import { MINUTE, SECOND, SHORTEST_TRIP_METRES } from '@tyari/common/limits.js';
 
 /** How long a colleague may be kept waiting for the car. */
 const HANDOVER_GRACE_MS = 15 * MINUTE;
-const BOARDING_AND_PAYING_MS = 2 * MINUTE;
+export const BOARDING_AND_PAYING_MS = 2 * MINUTE;
 
 const hasRangeFor = ({ spareMetres }, metres) => metres <= (spareMetres ?? Infinity);
 
-const hasTimeFor = ({ handoverAt, freeAt }, seconds, now) =>
-  !handoverAt ||
-  Math.max(now, freeAt ?? 0) + seconds * SECOND + BOARDING_AND_PAYING_MS - handoverAt <=
-    HANDOVER_GRACE_MS;
+function hasTimeFor({ handoverAt, freeAt }, { pickupAt, tripSeconds }, driveSeconds, now) {
+  if (!handoverAt) return true;
+  const startsAt = Math.max(Math.max(now, freeAt ?? 0) + driveSeconds * SECOND, pickupAt ?? 0);
+  return startsAt + tripSeconds * SECOND + BOARDING_AND_PAYING_MS - handoverAt <= HANDOVER_GRACE_MS;
+}
 
 /**
  * Whether a car may be given a ride whose pickup is `drive` away. Of the car it reads `spareMetres`,
@@ -19,7 +20,7 @@ const hasTimeFor = ({ handoverAt, freeAt }, seconds, now) =>
 export const canDoRide = ({ car, ride, drive, now }) =>
   !ride.barredDriverIds?.includes(car.driverId) &&
   hasRangeFor(car, drive.metres + ride.tripMetres) &&
-  hasTimeFor(car, drive.seconds + ride.tripSeconds, now);
+  hasTimeFor(car, ride, drive.seconds, now);
 
 /** Stands for a ride whose destination is not known yet. */
 export const SHORTEST_RIDE = { tripMetres: SHORTEST_TRIP_METRES, tripSeconds: 0 };
@@ -29,6 +30,6 @@ export function obstacleOf(car, now) {
   if (car.pausedByOps) return 'paused_by_ops';
   if (car.outOfService) return 'out_of_service';
   if (!hasRangeFor(car, SHORTEST_RIDE.tripMetres)) return 'battery';
-  if (!hasTimeFor(car, SHORTEST_RIDE.tripSeconds, now)) return 'handover';
+  if (!hasTimeFor(car, SHORTEST_RIDE, 0, now)) return 'handover';
   return car.doubtedSince || car.offRoad ? 'position' : null;
 }

@@ -4,7 +4,7 @@ import { later } from '../../utils/clock.js';
 import { SHORTEST_RIDE } from './eligibility.js';
 import { createRoadPlanner } from './roadPlanner.js';
 
-export function createPickupTimeService({ db, clock, areas, roads }) {
+export function createPickupTimeService({ db, clock, areas, roads, reservationStarts }) {
   /**
    * The seconds until pickup that the planner would give a ride booked now, from the cars that no
    * other ride waits for. Null with no such car. `routing` is the trip's route, if there is one yet.
@@ -13,8 +13,13 @@ export function createPickupTimeService({ db, clock, areas, roads }) {
     // No car would come, and routing to a far spot is the costliest there is.
     if (!isInsideAreas(pickup, await areas.active())) return null;
     const now = clock.now();
+    // Routing these would keep the rider waiting, and a guess tells which cars are kept for them.
+    const reserved = (await reservationStarts.findPlannable(now)).map((each) => ({
+      ...each,
+      isNotRouted: true,
+    }));
     const [fleet, pairs] = await Promise.all([
-      db.planning.findCars(now),
+      db.planning.findCarsFor(reserved, now),
       db.SeparatedPair.readOf(riderId),
     ]);
     const cars = fleet.filter(({ isAwaited }) => !isAwaited);
@@ -27,10 +32,14 @@ export function createPickupTimeService({ db, clock, areas, roads }) {
     };
 
     // The nearest cars are routed while the trip is. Its length may then rule some of them out.
-    const [trip] = await Promise.all([routing, plan({ rides: [ride], cars, now })]);
-    const length = trip && { tripMetres: trip.metres, tripSeconds: trip.seconds };
-    const [match] = await plan({ rides: [{ ...ride, ...length }], cars, now });
-    return match?.pickupSeconds ?? null;
+    const [trip] = await Promise.all([routing, plan({ rides: [ride, ...reserved], cars, now })]);
+    const length = trip && {
+      tripMetres: trip.metres,
+      tripSeconds: trip.seconds,
+      dropoff: trip.points.at(-1),
+    };
+    const matches = await plan({ rides: [{ ...ride, ...length }, ...reserved], cars, now });
+    return matches.find((match) => !match.ride.isReservation)?.pickupSeconds ?? null;
   }
 
   return { estimate };

@@ -2,6 +2,7 @@ import { CITY_CENTRE } from '@tyari/common/city.js';
 import { SECOND } from '@tyari/common/limits.js';
 import { munkres } from 'munkres';
 import { flatMetres } from '../../maps/shapes.js';
+import { fitsBefore, isDue, weighAgreedTime } from './agreedTime.js';
 import { canDoRide } from './eligibility.js';
 
 /** When a car will be free is a guess. It has to win by this much, and is overdue once this late. */
@@ -11,16 +12,22 @@ const FINISH_MARGIN_SECONDS = 60;
  * Each such wait halves what a match is worth. So one near and one far pickup beat two middling
  * ones, and in a rush the cars spend their time carrying riders.
  */
-const HALF_WORTH_SECONDS = 240;
+const HALF_WORTH_SECONDS = 180;
 /** Few cars come free on the outskirts. Without a head start, riders there would always lose. */
-const HEAD_START = { secondsPerKm: 60, mostSeconds: 600 };
+const HEAD_START = { secondsPerKm: 25, mostSeconds: 250 };
+/** A shorter trip frees its car sooner. With more weight than this, long trips would lose out. */
+const TRIP_TIME_WEIGHT = 0.4;
 /** A rider whose car broke down on the way goes before those who have yet to set out. */
 const STRANDED_HEAD_START_SECONDS = 1800;
 
-function headStartOf({ pickup, isStranded }) {
+function headStartOf({ pickup, pickupAt, tripSeconds, isStranded }) {
   if (isStranded) return STRANDED_HEAD_START_SECONDS;
+  if (pickupAt) return 0;
   const kmOut = flatMetres(CITY_CENTRE, pickup) / 1000;
-  return Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds);
+  return (
+    Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds) -
+    tripSeconds * TRIP_TIME_WEIGHT
+  );
 }
 
 /** Null if the car can't be counted on before the ride's search ends. */
@@ -38,32 +45,59 @@ function matchOf({ ride, car, drive, now }) {
 }
 
 /** Above zero for any wait, so no car is left idle beside a ride that has none. */
-function worthOf({ car, pickupSeconds }, headStartSeconds) {
-  const seconds = pickupSeconds + (car.freeAt ? FINISH_MARGIN_SECONDS : 0) - headStartSeconds;
-  return 0.5 ** (seconds / HALF_WORTH_SECONDS);
+function worthOf(match, headStartSeconds, now) {
+  const worthAfter = (seconds) => 0.5 ** ((seconds - headStartSeconds) / HALF_WORTH_SECONDS);
+  const arrivalSeconds = match.pickupSeconds + (match.car.freeAt ? FINISH_MARGIN_SECONDS : 0);
+  if (!match.ride.pickupAt) return worthAfter(arrivalSeconds);
+  const { promiseWorth, emptySeconds } = weighAgreedTime(match, arrivalSeconds, now);
+  return promiseWorth + worthAfter(emptySeconds);
+}
+
+/** Out of `matches[ride][car]`, those that together are worth the most. */
+function bestOf(matches, rides, now) {
+  const costs = rides.map((ride, row) => {
+    // A second for each place in the queue settles ties for the older ride.
+    const headStartSeconds = headStartOf(ride) - row;
+    return matches[row].map((match) => (match ? -worthOf(match, headStartSeconds, now) : 0));
+  });
+  return munkres(costs)
+    .map(([row, column]) => matches[row][column])
+    .filter(Boolean);
+}
+
+/** Whether a match's car is to set out now. Otherwise the next plan may choose another. */
+export const isToBeSent = (match, now) =>
+  !match.car.freeAt && (!match.ride.isReservation || isDue(match.ride, match, now));
+
+/** Gives the rides that got no car those cars kept for a reservation that would be back in time. */
+function lendKeptCars({ plan, matches, rides, now }) {
+  const kept = plan.filter((match) => !match.car.freeAt && !isToBeSent(match, now));
+  if (kept.length === 0) return [];
+  const keptFor = new Map(kept.map(({ car, ride }) => [car, ride]));
+  const served = new Set(plan.map(({ ride }) => ride));
+  const mayBorrow = (match) =>
+    keptFor.has(match?.car) &&
+    !served.has(match.ride) &&
+    isToBeSent(match, now) &&
+    fitsBefore(keptFor.get(match.car), match, now);
+  const loans = matches.map((row) => row.map((match) => (mayBorrow(match) ? match : null)));
+  return bestOf(loans, rides, now);
 }
 
 /**
  * Pairs waiting rides with cars so that the matches together are worth the most.
  *
- * - `rides` are `{ pickup, deadlineAt }`, the longest waiting first.
- * - `cars` are idle, or finishing a trip and expected to be free at `freeAt`.
- * - `drives[ride][car]` is `{ metres, seconds }` to the pickup, or null. A finishing car's drive
- *   starts at its drop-off.
+ * - `rides` are `{ pickup, deadlineAt }`, the longest waiting first, and then the coming reservations.
+ * - `cars` are idle, or on a ride and expected to be free at `freeAt`.
+ * - `drives[ride][car]` is `{ metres, seconds }` to the pickup, or null. A busy car's drive starts at
+ *   its drop-off.
  *
- * Gives `{ ride, car, drive, pickupSeconds }` for each pair. An idle car is to be sent now. A
- * finishing car is only waited for, and the next plan may choose otherwise.
+ * Gives `{ ride, car, drive, pickupSeconds }` for each pair. `isToBeSent` tells which to act on.
  */
 export function planRides({ rides, cars, drives, now }) {
   const matches = rides.map((ride, row) =>
     cars.map((car, column) => matchOf({ ride, car, drive: drives[row][column], now })),
   );
-  const costs = rides.map((ride, row) => {
-    // A second for each place in the queue settles ties for the older ride.
-    const headStartSeconds = headStartOf(ride) - row;
-    return matches[row].map((match) => (match ? -worthOf(match, headStartSeconds) : 0));
-  });
-  return munkres(costs)
-    .map(([row, column]) => matches[row][column])
-    .filter(Boolean);
+  const plan = bestOf(matches, rides, now);
+  return [...plan, ...lendKeptCars({ plan, matches, rides, now })];
 }

@@ -1,3 +1,4 @@
+import { roughDrive } from './agreedTime.js';
 import { planRides } from './planner.js';
 
 const FIRST_CARS_ROUTED = 5;
@@ -27,7 +28,8 @@ export function createRoadPlanner(roads) {
     const guessDrive = await roads.bestCaseGuesser();
     const [rideKeys, carKeys] = [rides.map(rideKey), cars.map(carKey)];
     const lastColumns = new Map(last.carKeys.map((key, column) => [key, column]));
-    const drives = rides.map(({ pickup }, row) => {
+    const drives = rides.map(({ pickup, isNotRouted }, row) => {
+      if (isNotRouted) return cars.map((car) => roughDrive(car, pickup));
       const lastRow = last.drives[last.rideKeys.indexOf(rideKeys[row])];
       return cars.map((car, column) => {
         const known = lastRow?.[lastColumns.get(carKeys[column])];

@@ -31,6 +31,10 @@ const CALLER_EVENTS_BY_STEP = {
 };
 const CALLER_LINKS = { driver_en_route: 'tracking', receipt_ready: 'receipt' };
 
+/** Someone who booked ahead may be waiting with the app closed. */
+const isBrokenPromise = ({ pickupAt, status }) =>
+  pickupAt && ['cancelled', 'no_driver'].includes(status);
+
 export function createRideNotificationService({ notifier }) {
   /** Tells the rider and the driver of a step. No one is told of what they did themselves. */
   async function announce(ride, rideEvent, transaction) {
@@ -52,6 +56,7 @@ export function createRideNotificationService({ notifier }) {
         ...OPTIONS_BY_EVENT[event]?.(ride),
         ...(isForCaller &&
           role === 'rider' && { channel: 'push_or_sms', link: CALLER_LINKS[event] }),
+        ...(role === 'rider' && isBrokenPromise(ride) && { channel: 'push_or_sms' }),
       };
       await notifier.send(notification, transaction);
     }

@@ -82,7 +82,7 @@ const deliveryAlerts = (faults) =>
     .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
 
 /** Most alerts are worked out from the present state, and go away when their cause does. */
-export function createAlertService({ db, clock, riderAlerts, unservedAlerts }) {
+export function createAlertService({ db, clock, reservationWatch, riderAlerts, unservedAlerts }) {
   /** The most urgent kind comes first. */
   async function list() {
     const now = clock.now();
@@ -107,6 +107,7 @@ export function createAlertService({ db, clock, riderAlerts, unservedAlerts }) {
       ...trackAlerts,
       ...runChecks(RIDE_CHECKS, rides, now),
       ...(await unservedAlerts.list(now)),
+      ...(await reservationWatch.listAlerts()),
       ...deliveryAlerts(faults),
       ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
       ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),

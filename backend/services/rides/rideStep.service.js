@@ -1,4 +1,5 @@
 import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
+import { noShowFrom } from '@tyari/common/reservations.js';
 import {
   isCancelCode,
   NO_SHOW_REASON,
@@ -13,8 +14,7 @@ import { checkStep, timeOfTap } from './moveRide.js';
 function checkCancelReason(ride, role, reason, now) {
   if (role !== 'rider' && !reason) throw new Refusal('reason_required');
   if (role !== 'driver' || reason !== NO_SHOW_REASON) return;
-  // Counted from when the rider was told, which is later than the tap if the driver had no signal.
-  if (ride.status !== 'arrived' || now - ride.statusAt < NO_SHOW_AFTER_MS) {
+  if (ride.status !== 'arrived' || now < noShowFrom(ride)) {
     throw new Refusal('no_show_too_soon', { minutes: NO_SHOW_AFTER_MS / MINUTE });
   }
 }

@@ -67,6 +67,16 @@ export default {
     'This link holds no position. Open it in your map app, hold your finger on the spot, and paste its coordinates or plus code here.',
   no_route: 'A car cannot get there. Move the pin closer to a road.',
   quote_expired: 'That quote expired, so here is a fresh one. Confirm to book it.',
+  wrong_quote: 'That quote is for a later time, so it cannot book a ride for now.',
+  wrong_quote_for_now: 'That quote is for a ride now, so it cannot be reserved.',
+  time_out_of_range: 'Choose a time from {{leastMinutes}} minutes to {{mostDays}} days ahead.',
+  time_unavailable: 'We cannot promise a car at that time.',
+  reservations_overlap:
+    'That is too close to another reservation in the same name. Choose another time.',
+  too_many_reservations: 'A rider can hold {{most}} reservations at most. Cancel one first.',
+  reservation_closed: 'This reservation has been cancelled.',
+  reservation_closed_dispatched:
+    'This reservation has just become a ride. Cancel the ride if it is not needed.',
   ride_in_progress: 'You have a ride in progress. It has to end first.',
   step_not_allowed: 'That is not possible at this point of the ride.',
   too_many_messages: 'You can send {{most}} messages on a ride. Call dispatch if you need help.',

@@ -13,6 +13,14 @@ export default {
     driver_arrived: 'Tyari: your car has arrived. Look for the {{colour}} {{model}}, {{plate}}.',
     ride_message: 'Tyari: your driver says "{{message}}"',
     call_request: 'Tyari: your driver asks you to call them on {{phone}}.',
+    reservation_confirmed: 'Tyari: your pickup on {{time}} is confirmed.',
+    reservation_reminder: 'Tyari: a reminder that we pick you up on {{time}}.',
+    reservation_in_doubt:
+      'Tyari: sorry, we may not have a car for your pickup on {{time}}. We will confirm or cancel it as soon as we know.',
+    reservation_failed:
+      'Tyari: sorry, we cannot pick you up on {{time}}. Your reservation is cancelled, and you pay nothing.',
+    reservation_cancelled:
+      'Tyari: your reservation for {{time}} is cancelled. Call us if you have a question.',
     rider_alarm: 'Tyari ALARM from a rider, not taken in time: {{details}}',
     driver_alarm: 'Tyari ALARM from a driver, not taken in time: {{details}}',
   },
@@ -41,6 +49,26 @@ export default {
       },
       ride_message: { title: 'Message from your driver', body: '{{message}}' },
       call_request: { title: 'Please call your driver', body: 'Their number is {{phone}}.' },
+      reservation_confirmed: {
+        title: 'Your pickup is confirmed',
+        body: 'We pick you up on {{time}}.',
+      },
+      reservation_reminder: {
+        title: 'Your ride is coming up',
+        body: 'We pick you up on {{time}}.',
+      },
+      reservation_in_doubt: {
+        title: 'Your pickup is not certain',
+        body: 'We may not have a car on {{time}}. We will confirm or cancel as soon as we know.',
+      },
+      reservation_failed: {
+        title: 'Sorry, we cannot pick you up',
+        body: 'Your reservation for {{time}} is cancelled, and you pay nothing.',
+      },
+      reservation_cancelled: {
+        title: 'Reservation cancelled',
+        body: 'No car is coming on {{time}}.',
+      },
     },
     driver: {
       ride_assigned: { title: 'New ride', body: 'Open Tyari and tap "On my way" to accept.' },

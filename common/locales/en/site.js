@@ -97,9 +97,14 @@ export default {
             kept: 'until you delete your account. A fare that you asked for but did not book is gone within {{leftoverDays}} days.',
           },
           {
+            name: 'Your reservations',
+            text: 'The time, pickup, destination, route, fare and note of a ride that you book ahead. Our operations staff see them with your name and number.',
+            kept: 'as part of the ride. A cancelled one is gone within {{leftoverDays}} days of its time. Deleting your account cancels them.',
+          },
+          {
             name: 'Booking by phone',
             text: 'When you or a reception phone for a car, we make an account with your name and the number that called. Without the app you get texts, and whoever has their links can follow the ride, or read its receipt for {{receiptLinkDays}} days.',
-            kept: 'until you ask us to delete it. If no ride was booked, for up to {{leftoverDays}} days.',
+            kept: 'until you ask us to delete it. If no ride was booked or reserved, for up to {{leftoverDays}} days.',
           },
           {
             name: 'Payments and receipts',

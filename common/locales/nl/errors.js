@@ -70,6 +70,17 @@ export default {
     'In deze link staat geen positie. Open hem in je kaart-app, houd je vinger op de plek en plak hier de coördinaten of de pluscode.',
   no_route: 'Een auto kan daar niet komen. Zet de pin dichter bij een weg.',
   quote_expired: 'De prijsopgave was verlopen. Dit is een nieuwe; bevestig om te boeken.',
+  wrong_quote: 'Die prijs geldt voor later. Je kunt er geen rit voor nu mee boeken.',
+  wrong_quote_for_now: 'Die prijs geldt voor een rit nu. Je kunt er niet mee reserveren.',
+  time_out_of_range: 'Kies een tijd van {{leastMinutes}} minuten tot {{mostDays}} dagen vooruit.',
+  time_unavailable: 'Op die tijd kunnen we geen auto beloven.',
+  reservations_overlap:
+    'Dat ligt te dicht bij een andere reservering op dezelfde naam. Kies een andere tijd.',
+  too_many_reservations:
+    'Een passagier kan hoogstens {{most}} reserveringen hebben. Annuleer er eerst een.',
+  reservation_closed: 'Deze reservering is geannuleerd.',
+  reservation_closed_dispatched:
+    'Deze reservering is zojuist een rit geworden. Annuleer de rit als die niet nodig is.',
   ride_in_progress: 'Je hebt een lopende rit. Die moet eerst afgelopen zijn.',
   step_not_allowed: 'Dat kan op dit moment van de rit niet.',
   too_many_messages: 'Je kunt {{most}} berichten per rit sturen. Bel de centrale voor hulp.',

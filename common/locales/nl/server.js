@@ -13,6 +13,14 @@ export default {
     driver_arrived: 'Tyari: je auto is er. Kijk uit naar de {{model}} ({{colour}}), {{plate}}.',
     ride_message: 'Tyari: je chauffeur zegt "{{message}}"',
     call_request: 'Tyari: je chauffeur vraagt je te bellen op {{phone}}.',
+    reservation_confirmed: 'Tyari: je rit op {{time}} is bevestigd.',
+    reservation_reminder: 'Tyari: ter herinnering, we halen je op {{time}} op.',
+    reservation_in_doubt:
+      'Tyari: sorry, misschien hebben we geen auto voor je rit op {{time}}. We bevestigen of annuleren zodra we het weten.',
+    reservation_failed:
+      'Tyari: sorry, we kunnen je op {{time}} niet ophalen. Je reservering is geannuleerd en je betaalt niets.',
+    reservation_cancelled:
+      'Tyari: je reservering voor {{time}} is geannuleerd. Bel ons als je een vraag hebt.',
     rider_alarm: 'Tyari ALARM van een passagier, niet op tijd opgepakt: {{details}}',
     driver_alarm: 'Tyari ALARM van een chauffeur, niet op tijd opgepakt: {{details}}',
   },
@@ -41,6 +49,20 @@ export default {
       },
       ride_message: { title: 'Bericht van je chauffeur', body: '{{message}}' },
       call_request: { title: 'Bel je chauffeur even', body: 'Het nummer is {{phone}}.' },
+      reservation_confirmed: { title: 'Je rit is bevestigd', body: 'We halen je op {{time}} op.' },
+      reservation_reminder: { title: 'Je rit komt eraan', body: 'We halen je op {{time}} op.' },
+      reservation_in_doubt: {
+        title: 'Je rit is niet zeker',
+        body: 'Misschien hebben we op {{time}} geen auto. We bevestigen of annuleren zodra we het weten.',
+      },
+      reservation_failed: {
+        title: 'Sorry, we kunnen je niet ophalen',
+        body: 'Je reservering voor {{time}} is geannuleerd en je betaalt niets.',
+      },
+      reservation_cancelled: {
+        title: 'Reservering geannuleerd',
+        body: 'Op {{time}} komt er geen auto.',
+      },
     },
     driver: {
       ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit aan te nemen.' },

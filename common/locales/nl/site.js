@@ -97,6 +97,11 @@ export default {
             kept: 'tot je je account verwijdert. Een prijs die je opvroeg maar niet boekte, is binnen {{leftoverDays}} dagen weg.',
           },
           {
+            name: 'Je reserveringen',
+            text: 'De tijd, ophaalplek, bestemming, route, prijs en notitie van een rit die je vooruit boekt. Onze centrale ziet ze met je naam en nummer.',
+            kept: 'als deel van de rit. Een geannuleerde is binnen {{leftoverDays}} dagen na de afgesproken tijd weg. Als je je account verwijdert, worden ze geannuleerd.',
+          },
+          {
             name: 'Telefonisch boeken',
             text: 'Als jij of een receptie om een auto belt, maken we een account met je naam en het nummer dat belde. Zonder de app krijg je sms-berichten. Wie de links daarin heeft, kan de rit volgen of {{receiptLinkDays}} dagen de bon lezen.',
             kept: 'tot je ons vraagt het te verwijderen. Is er geen rit geboekt, dan hoogstens {{leftoverDays}} dagen.',

@@ -1,0 +1,68 @@
+import { PAGE_SIZE } from '@tyari/common/limits.js';
+import { absencesOf } from './attendance.js';
+
+const LOCK_PLACES = `SELECT pg_advisory_xact_lock(hashtext('reservations'))`;
+
+const COLUMNS = `
+  b.id, b.rider_id AS "riderId", b.pickup_at AS "pickupAt", b.pickup_note AS "pickupNote", b.status,
+  b.ride_id AS "rideId", b.cancel_reason AS "cancelReason", b.reminded_at AS "remindedAt",
+  b.doubted_since AS "doubtedSince", b.warned_at AS "warnedAt",
+  q.pickup, q.dropoff, q.total AS fare, q.currency, q.distance_km AS "distanceKm",
+  q.trip_seconds AS "tripSeconds", (q.distance_km * 1000)::int AS "tripMetres",
+  u.first_name AS "riderName", u.phone AS "riderPhone"`;
+
+const TABLES = `reservations b JOIN quotes q ON q.id = b.quote_id JOIN users u ON u.id = b.rider_id`;
+
+const BY_ID = `SELECT ${COLUMNS} FROM ${TABLES} WHERE b.id = $id`;
+
+const OF_RIDER = `
+  SELECT * FROM (
+    SELECT ${COLUMNS} FROM ${TABLES} WHERE b.rider_id = $riderId
+    ORDER BY b.status = 'booked' DESC, b.created_at DESC LIMIT ${PAGE_SIZE}
+  ) newest ORDER BY status = 'booked' DESC, "pickupAt", id`;
+
+const TO_COME = `
+  SELECT ${COLUMNS}, (u.role <> 'rider' OR u.deletion_requested_at IS NOT NULL) AS "hasRiderLeft",
+         last_ride.is_open IS TRUE AS "isRiderOnRide", last_ride.id AS "lastRideId",
+         last_ride.status_at AS "lastRideAt",
+         ARRAY(SELECT driver_id FROM separated_pairs WHERE rider_id = u.id) AS "barredDriverIds"
+  FROM ${TABLES} LEFT JOIN LATERAL (
+    SELECT id, is_open, status_at FROM rides WHERE rider_id = u.id ORDER BY serial DESC LIMIT 1
+  ) last_ride ON true
+  WHERE b.status = 'booked' AND b.pickup_at <= $until
+  ORDER BY b.pickup_at, b.created_at, b.id`;
+
+// A landline gets no text, so someone has to phone. A new quote shows that they did.
+const FAILED_UNTOLD = `
+  SELECT ${COLUMNS} FROM ${TABLES}
+  WHERE b.status = 'cancelled' AND b.cancel_reason = ANY ($reasons) AND b.pickup_at > $since
+    AND u.is_guest AND u.deletion_requested_at IS NULL
+    AND NOT EXISTS (SELECT FROM quotes WHERE rider_id = u.id AND expires_at > coalesce(b.doubted_since, b.pickup_at) AND id <> q.id)
+  ORDER BY b.pickup_at`;
+
+const TAKEN_PLACES = `
+  SELECT b.id, b.rider_id AS "riderId", b.pickup_at AS "pickupAt", q.trip_seconds AS "tripSeconds"
+  FROM reservations b JOIN quotes q ON q.id = b.quote_id WHERE b.status = 'booked'`;
+
+const ABLE_DRIVERS = `
+  SELECT d.user_id AS "driverId", d.vehicle_id AS "vehicleId", d.on_shift AS "onShift", d.hours,
+         ${absencesOf('d')} AS absences
+  FROM drivers d JOIN users u ON u.id = d.user_id JOIN vehicles v ON v.id = d.vehicle_id
+  WHERE u.role = 'driver' AND num_nonnulls(u.deactivated_at, u.deletion_requested_at, v.retired_at) = 0
+    AND NOT v.out_of_service AND (d.on_shift OR num_nulls(d.hours, d.vetted_on, d.trained_on) = 0)`;
+
+export const reservationQueries = (sql) => ({
+  /** Holds up every other taking of a place until the transaction ends. */
+  lockPlaces: (transaction) => sql(LOCK_PLACES, {}, transaction),
+
+  read: async (id, transaction) => (await sql(BY_ID, { id }, transaction))[0],
+  readOfRider: (riderId) => sql(OF_RIDER, { riderId }),
+
+  /** Those that are still booked, the soonest first. */
+  readToCome: (until = 'infinity') => sql(TO_COME, { until }),
+  readFailedUntold: (reasons, since) => sql(FAILED_UNTOLD, { reasons, since }),
+  readTakenPlaces: (transaction) => sql(TAKEN_PLACES, {}, transaction),
+
+  /** Those with a car in service who are on shift, or have fixed hours and may start one. */
+  readAbleDrivers: (transaction) => sql(ABLE_DRIVERS, {}, transaction),
+});

@@ -1,0 +1,116 @@
+import { MOST_RESERVATIONS } from '@tyari/common/reservations.js';
+import { lockRecord } from '../../models/locks.js';
+import { Refusal } from '../../utils/refusal.js';
+import { reservationView } from '../../views/reservation.view.js';
+import { isServed } from '../company/area.service.js';
+
+const NOT_YET_TOLD = { remindedAt: null, doubtedSince: null, warnedAt: null };
+
+/** What riders and the desk do with reservations. */
+export function createReservationService({
+  db,
+  clock,
+  areas,
+  opsLog,
+  quotes,
+  bookings,
+  availability,
+  reservationChanges,
+}) {
+  const isAtDesk = (actor) => actor.role === 'ops';
+
+  async function log(actor, action, { id, riderId, pickupAt }, transaction) {
+    if (!isAtDesk(actor)) return;
+    // Under the rider, so that their erasure empties the details.
+    const { riderName: label } = await db.Reservation.read(id, transaction);
+    const details = { label, changes: { pickupAt: { to: pickupAt } } };
+    await opsLog.record(actor, `rider.${action}`, { id: riderId, details }, transaction);
+  }
+
+  async function takePlace(wanted, transaction) {
+    await db.Reservation.lockPlaces(transaction);
+    const { own, clashes } = await availability.checkPlace(wanted, transaction);
+    if (clashes.length > 0) throw new Refusal('reservations_overlap');
+    if (own.length >= MOST_RESERVATIONS) {
+      throw new Refusal('too_many_reservations', { most: MOST_RESERVATIONS });
+    }
+  }
+
+  /** Gives the id of the quote's reservation, whether this call or an earlier one made it. */
+  async function reserve(actor, { quoteId, pickupNote, linkOrigin }) {
+    const quote = await db.Quote.findByPk(quoteId);
+    if (!quote?.pickup || !(isAtDesk(actor) || actor.id === quote.riderId))
+      throw new Refusal('not_found');
+    const { riderId, pickupAt, tripSeconds } = quote;
+    if (!pickupAt) throw new Refusal('wrong_quote', { problem: 'for_now' });
+
+    const findMade = (transaction) => db.Reservation.findOne({ where: { quoteId }, transaction });
+    const made = await findMade();
+    if (made) return made.id;
+    const bar = await bookings.whyBarred({ id: riderId }, { isAtDesk: isAtDesk(actor) });
+    if (bar) throw bar;
+    if (quote.expiresAt <= clock.now()) throw await quotes.refuseExpired(quote);
+
+    return db.transaction(async (transaction) => {
+      // Holding the rider keeps a block, a deletion or a second tap from slipping in beside this.
+      const rider = await lockRecord(db.User, riderId, transaction);
+      if (rider.role !== 'rider' || rider.deletionRequestedAt) throw new Refusal('not_found');
+      if (rider.blockedAt) throw new Refusal('rider_blocked');
+      const justMade = await findMade(transaction);
+      if (justMade) return justMade.id;
+
+      await takePlace({ riderId, pickupAt, tripSeconds }, transaction);
+      const reservation = db.Reservation.build({ quoteId, riderId, createdAt: clock.now() });
+      const event = isAtDesk(actor) && 'reservation_confirmed';
+      await reservationChanges.save(
+        reservation,
+        { pickupAt, pickupNote, linkOrigin, event },
+        transaction,
+      );
+      await log(actor, 'reserved', reservation, transaction);
+      return reservation.id;
+    });
+  }
+
+  async function readRow(actor, id) {
+    const row = await db.Reservation.read(id);
+    if (!row || !(isAtDesk(actor) || actor.id === row.riderId)) throw new Refusal('not_found');
+    return row;
+  }
+
+  function checkBooked({ status, rideId }) {
+    if (status !== 'booked') throw new Refusal('reservation_closed', { problem: status, rideId });
+  }
+
+  /** The fare stays, and so does the old time if the new one is refused. */
+  async function move(actor, { id, pickupAt }) {
+    const row = await readRow(actor, id);
+    if (!isServed(row, await areas.active())) throw new Refusal('outside_service_area');
+    await reservationChanges.withLocked(row, async (reservation, transaction) => {
+      checkBooked(reservation);
+      if (+reservation.pickupAt === +pickupAt) return;
+      availability.checkRange(pickupAt);
+      await takePlace({ ...row, pickupAt }, transaction);
+      const event = isAtDesk(actor) && 'reservation_confirmed';
+      await reservationChanges.save(reservation, { pickupAt, ...NOT_YET_TOLD, event }, transaction);
+      await log(actor, 'reservation_moved', reservation, transaction);
+    });
+  }
+
+  const cancel = async (actor, { id }) =>
+    reservationChanges.withLocked(await readRow(actor, id), async (reservation, transaction) => {
+      if (reservation.status === 'cancelled') return;
+      checkBooked(reservation);
+      await reservationChanges.cancel(reservation, actor.role, transaction);
+      await log(actor, 'reservation_cancelled', reservation, transaction);
+    });
+
+  return {
+    reserve,
+    move,
+    cancel,
+    read: async (actor, id) => reservationView(await readRow(actor, id), actor.role),
+    listOf: async ({ id }) =>
+      (await db.Reservation.readOfRider(id)).map((row) => reservationView(row, 'rider')),
+  };
+}
