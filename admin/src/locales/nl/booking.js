@@ -27,7 +27,7 @@ export default {
     none: 'Niets gevonden. Probeer een andere spelling, of klik op de kaart.',
   },
   map: 'Kaart van de rit',
-  mapSets: { pickup: 'Een klik kiest de ophaalplek', dropoff: 'Een klik kiest de bestemming' },
+  mapSets: { pickup: 'Een klik kiest het ophaalpunt', dropoff: 'Een klik kiest de bestemming' },
   note: 'Notitie voor de chauffeur (optioneel)',
   fare: {
     empty: 'De vaste prijs verschijnt hier zodra de beller en beide plekken zijn ingevuld.',
