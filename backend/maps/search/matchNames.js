@@ -31,8 +31,8 @@ function parseQuery(plainWords) {
 function recordHits(hits, run, term, fit, isWanted) {
   for (const { entry, mask, lettersNeeded } of term.uses) {
     if (run.text.length < lettersNeeded && fit !== FIT.synonym) continue;
-    if (!isWanted(entry.place)) continue;
     let hit = hits.get(entry);
+    if (!hit && !isWanted(entry.place)) continue;
     if (!hit)
       hits.set(entry, (hit = { entry, fits: [], kindFits: [], nameMask: 0, isInOrder: false }));
     hit.nameMask |= mask;

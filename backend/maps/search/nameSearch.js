@@ -82,6 +82,7 @@ export function nameSearch({ indexes, isListed, cornerOf }, areas) {
 
   /** A typo can make all the words fit one place, while some of them spell another exactly. */
   function withWholeNames(guesses, words) {
+    if (words.length === 1) return guesses;
     const others = amongOtherWords(words)
       .filter(({ spot }) => guesses.every((guess) => guess.spot !== spot))
       .map((each) => ({ ...each, score: each.score - OTHER_WORDS_PENALTY }));

@@ -33,8 +33,5 @@ const partsByAreas = new WeakMap();
 export function offeredParts(areas) {
   if (!partsByAreas.has(areas)) partsByAreas.set(areas, new WeakMap());
   const parts = partsByAreas.get(areas);
-  return (place) => {
-    if (!parts.has(place)) parts.set(place, offeredPartOf(place, areas));
-    return parts.get(place);
-  };
+  return (place) => parts.get(place) ?? parts.set(place, offeredPartOf(place, areas)).get(place);
 }

@@ -1,4 +1,3 @@
-import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { SYNONYMS } from '../../data/synonyms.js';
 import { FIT } from './lookups.js';
 import { runsOf } from './termIndex.js';
@@ -22,21 +21,18 @@ const OPTIONAL_WORD_WEIGHT = 0.25;
 /** "Han Supermarket" answers "han supermarket" better than a supermarket called "Han" does. */
 const KIND_WORD_SHARE = 0.9;
 
-const surroundings = new WeakMap();
-
-/** Whether a word starts part of the place's street or neighbourhood, as in "kfc lalla rookh". */
-function isNearby(place, word) {
-  if (!surroundings.has(place)) {
-    const runs = place.category === 'neighbourhood' ? [] : runsOf(nameWords(place.detail ?? ''));
-    // Without its numbers, or "Kwattaweg 5" would fit every name on a Kwattaweg 50-something.
-    surroundings.set(place, runs.map(({ text }) => ` ${text}`.replace(/ \d+/, '')).join(''));
-  }
-  return surroundings.get(place).includes(` ${word}`);
+function surroundingsOf({ category, detail }) {
+  const runs = category === 'neighbourhood' ? [] : runsOf(nameWords(detail ?? ''));
+  // Without its numbers, or "Kwattaweg 5" would fit every name on a Kwattaweg 50-something.
+  return runs.map(({ text }) => ` ${text}`.replace(/ \d+/, '')).join('');
 }
 
+/** Whether a word starts part of the place's street or neighbourhood, as in "kfc lalla rookh". */
+const isNearby = (entry, word) =>
+  (entry.surroundings ??= surroundingsOf(entry.place)).includes(` ${word}`);
+
 /** Beside a name, a few letters are enough to tell its kind: "dsb ba". */
-const startsKindWord = ({ category }, typed) =>
-  PLACE_CATEGORIES[category].words.some((word) => word.startsWith(typed));
+const startsKindWord = ({ kindWords }, typed) => kindWords.some((word) => word.startsWith(typed));
 
 function shareTyped({ weights }, nameMask) {
   let [typed, whole] = [0, 0];
@@ -52,8 +48,8 @@ const nameBonus = (entry, nameMask, isInOrder) =>
   (nameMask & 1 ? BONUS.startOfName : 0) +
   (isInOrder ? BONUS.inOrder : 0) +
   (entry.isMainName ? BONUS.mainName : 0) +
-  (entry.place.isLandmark ? BONUS.landmark : 0) +
-  (entry.place.category === 'street' ? BONUS.street : 0) +
+  (entry.isLandmark ? BONUS.landmark : 0) +
+  (entry.isStreet ? BONUS.street : 0) +
   (entry.words[0] === 'verlengde' && !(nameMask & 1) ? BONUS.untypedExtension : 0);
 
 /** All pharmacies answer "apotheek" equally well, whatever their names, so the nearest leads. */
@@ -72,7 +68,7 @@ const findUnusedPart = ({ words }, usedMask, word, typed) =>
 
 /** "Louis Braillestraat" for the L. Braillestraat. */
 const spellsOutAnInitial = (entry, [word, ...laterWords]) =>
-  entry.place.category === 'street' &&
+  entry.isStreet &&
   isMinorWord(word[0]) &&
   entry.words.includes(word[0]) &&
   laterWords.some(withoutStreetEnding);
@@ -97,8 +93,8 @@ export function scoreName(
         nameMask |= 1 << spelled;
         fit = fitOfPart(entry.words[spelled], words[at], typed[at]);
       } else if (optional[at]) isComplete = false;
-      else if (isNearby(place, words[at])) fit = FIT.nearby;
-      else if (startsKindWord(place, typed[at])) fit = FIT.startOfKind;
+      else if (isNearby(entry, words[at])) fit = FIT.nearby;
+      else if (startsKindWord(entry, typed[at])) fit = FIT.startOfKind;
       else if (spellsOutAnInitial(entry, words.slice(at))) fit = FIT.nameForInitial;
       else return null;
     }

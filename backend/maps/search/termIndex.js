@@ -33,6 +33,11 @@ function entriesOf(place) {
       place,
       label: shownNames[rank] ?? place.name,
       isMainName: rank === 0,
+      isLandmark: Boolean(place.isLandmark),
+      isStreet: place.category === 'street',
+      kindWords: PLACE_CATEGORIES[place.category].words,
+      // Scoring fills this in when it first needs it.
+      surroundings: null,
       initials:
         KINDS_WITH_INITIALS.includes(PLACE_CATEGORIES[place.category].kind) && initialsOf(name),
       words,

@@ -136,6 +136,7 @@ describeWithEngine('search in the test town', () => {
     const areas = [areaOver(-500, -500, 900, 2000)];
     const outsideOnly = (place) => ({ places: [], outside: [place], isBestOutside: true });
     expect(reply('zon en zee')).toMatchObject(outsideOnly({ kind: 'hotel' }));
+    expect(reply('verloren winkel', { areas })).toMatchObject(outsideOnly({ kind: 'shop' }));
     expect(reply('Keizerstraat 40a', { areas })).toMatchObject(
       outsideOnly({ label: 'Keizerstraat 40A', needsPin: false }),
     );
@@ -163,6 +164,10 @@ describeWithEngine('search in the test town', () => {
     ['kom naar de stadstuin aub', 'Stadstuin', true],
   ])('"%s" gives %s as a guess', (query, label, needsPin) => {
     expect(search(query)[0]).toMatchObject({ label, isGuess: true, needsPin });
+  });
+
+  test('a street is still offered when the next word fits a near namesake', () => {
+    expect(labels('Tangostraat, Kwatta')).toEqual(['Mangostraat', 'Tangostraat']);
   });
 
   test('a street that leaves the area is offered at its part inside', () => {
