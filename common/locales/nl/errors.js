@@ -101,7 +101,7 @@ export default {
 
   no_vehicle: 'Je hebt nog geen auto. Vraag de centrale er een toe te wijzen.',
   vehicle_in_use:
-    '{{driverName}} heeft nog dienst in deze auto. Vraag de centrale die dienst te beëindigen.',
+    '{{driverName}} heeft nog dienst in deze auto. Vraag de centrale die dienst te stoppen.',
   not_vetted:
     'Je screening en training zijn nog niet allebei vastgelegd. Vraag de centrale om ze in te voeren.',
   end_shift_first: 'Stop eerst je dienst, zodat de auto vrij is voor de volgende chauffeur.',
@@ -124,7 +124,7 @@ export default {
   last_manager: 'Er moet altijd een manager zijn. Maak eerst iemand anders manager.',
   own_account: 'Je kunt je eigen account niet deactiveren.',
   driver_on_ride: '{{driverName}} heeft nog een open rit.',
-  shift_running: '{{driverName}} heeft dienst in deze auto. Beëindig die dienst eerst.',
+  shift_running: '{{driverName}} heeft dienst in deze auto. Stop die dienst eerst.',
   plate_taken: 'Een auto in het wagenpark heeft dit kenteken al.',
   vehicle_unavailable: 'Die auto hoort niet bij het wagenpark. Kies een andere.',
   place_edited:

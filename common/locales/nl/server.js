@@ -65,18 +65,18 @@ export default {
       },
     },
     driver: {
-      ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit aan te nemen.' },
+      ride_assigned: { title: 'Nieuwe rit', body: 'Open Tyari om de rit te accepteren.' },
       ride_lost: { title: 'Rit ingetrokken', body: 'Deze rit is niet meer voor jou.' },
       ride_cancelled: { title: 'Rit geannuleerd', body: 'Je huidige rit is geannuleerd.' },
       ride_message: { title: 'Bericht van de passagier', body: '{{message}}' },
       announcement: { title: 'Van de centrale', body: '{{text}}' },
       car_battery_low: {
         title: 'Accu bijna leeg',
-        body: "Plan een laadbeurt. Langere ritten gaan straks naar andere auto's.",
+        body: 'Plan een laadbeurt. Langere ritten gaan straks naar andere auto’s.',
       },
       car_battery: {
         title: 'Accu te leeg voor ritten',
-        body: 'Laad de auto op, of verbeter de accustand in Tyari.',
+        body: 'Laad de auto op, of pas de accustand in Tyari aan.',
       },
       car_paused_by_ops: {
         title: 'Gepauzeerd door de centrale',

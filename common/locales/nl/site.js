@@ -88,7 +88,7 @@ export default {
         items: [
           {
             name: 'Je account',
-            text: 'Je mobiele nummer, voornaam, taal en opgeslagen adressen, zodat je kunt inloggen en boeken. Ook je eerdere nummers, notities van onze medewerkers over jou, en een blokkade met de reden.',
+            text: 'Je mobiele nummer, voornaam, taal en opgeslagen plekken, zodat je kunt inloggen en boeken. Ook je eerdere nummers, notities van onze medewerkers over jou, en een blokkade met de reden.',
             kept: 'tot je je account verwijdert. Na {{riderSessionDays}} dagen zonder gebruik opent het alleen met je voornaam, en wordt het verwijderd als iemand anders het nummer gaat gebruiken.',
           },
           {
@@ -108,7 +108,7 @@ export default {
           },
           {
             name: 'Betalingen en bonnen',
-            text: 'Je betaalt op de betaalautomaat in de auto. We noteren het bedrag, het tijdstip en de korte goedkeuringscode op de slip, en elke terugbetaling met de reden. Op een bon blijft je voornaam van die dag staan.',
+            text: 'Je betaalt op de terminal in de auto. We noteren het bedrag, het tijdstip en de korte autorisatiecode op de terminalbon, en elke terugbetaling met de reden. Op een bon blijft je voornaam van die dag staan.',
             kept: 'voor onze boekhouding, zonder einddatum. Na het verwijderen van je account staan er geen naam, nummer of adressen meer in.',
           },
           {
@@ -209,7 +209,7 @@ export default {
         items: [
           {
             name: 'Je gegevens wijzigen',
-            text: 'Wijzig je naam, nummer, taal en opgeslagen adressen onder Account in de app. Locatie en meldingen zet je uit in de instellingen van je telefoon.',
+            text: 'Wijzig je naam, nummer, taal en opgeslagen plekken onder Account in de app. Locatie en meldingen zet je uit in de instellingen van je telefoon.',
           },
           {
             name: 'Je account verwijderen',

@@ -25,9 +25,15 @@ test.each(readdirSync(path.join(LOCALES, 'en')))(
   },
 );
 
-test('Dutch has one word for a receipt', () => {
+test.each([
+  ['bon', /kwitantie/i],
+  ['terminal', /betaalautomaat/i],
+  ['terminalbon', /\bslip\b/i],
+  ['autorisatiecode', /goedkeuringscode/i],
+  ['opgeslagen plek', /opgeslagen adres/i],
+])('Dutch has no second word for "%s"', (_, other) => {
   const sentences = readdirSync(path.join(LOCALES, 'nl')).flatMap((file) =>
     flatten(require(path.join(LOCALES, 'nl', file)).default),
   );
-  expect(sentences.filter(([, sentence]) => /kwitantie/i.test(sentence))).toEqual([]);
+  expect(sentences.filter(([, sentence]) => other.test(sentence))).toEqual([]);
 });
