@@ -226,7 +226,7 @@ export function createServices({
     assignments,
     reservationStarts,
   });
-  const carChoices = createCarChoiceService({ db, clock, geocoder, roads });
+  const carChoices = createCarChoiceService({ db, clock, placeEdits, roads });
   const carReplacements = createCarReplacementService({
     db,
     clock,

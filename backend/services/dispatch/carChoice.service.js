@@ -1,3 +1,4 @@
+import { formatCoordinates } from '@tyari/common/coordinates.js';
 import { encodeRoute } from '@tyari/common/geo.js';
 import { flatMetres } from '../../maps/shapes.js';
 import { canDoRide } from './eligibility.js';
@@ -15,10 +16,10 @@ function spotsOf(driver, { startedAt }) {
 }
 
 /** What another car would have to drive for a ride, and which cars could. */
-export function createCarChoiceService({ db, clock, geocoder, roads }) {
-  function placeAt(spot) {
-    const { label, detail } = geocoder.nameSpot(spot);
-    return { ...spot, label: label ?? `${spot.lat.toFixed(5)}, ${spot.lng.toFixed(5)}`, detail };
+export function createCarChoiceService({ db, clock, placeEdits, roads }) {
+  async function placeAt(spot) {
+    const { label, detail } = await placeEdits.nameSpot(spot);
+    return { ...spot, label: label ?? formatCoordinates(spot), detail };
   }
 
   /** With the rider aboard it starts where the car is and, if that is known, has a `geometry`. */
@@ -31,7 +32,7 @@ export function createCarChoiceService({ db, clock, geocoder, roads }) {
       if (!route) continue;
       return {
         ...trip,
-        pickup: placeAt(spot),
+        pickup: await placeAt(spot),
         geometry: encodeRoute(route.points),
         tripMetres: Math.round(route.metres),
         tripSeconds: route.seconds,
