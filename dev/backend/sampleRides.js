@@ -100,12 +100,12 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await shifts.update(first.id, { pause: null });
       driver = second;
       await after(12 * SECOND, 'en_route');
-      await driveUntil('arrived', [dropoff, pickup], quote.tripSeconds * SECOND);
+      await driveUntil('arrived', [dropoff, pickup]);
       await after(MINUTE, 'in_progress', pickup);
     }
 
-    async function driveUntil(status, stops, ms) {
-      const fixes = await sampleDrive({ roads, clock }, stops, ms);
+    async function driveUntil(status, stops, slowdown) {
+      const fixes = await sampleDrive({ roads, clock }, stops, slowdown);
       // The phone had no position for a while.
       if (isEvery(3)) fixes.splice(fixes.length / 3, fixes.length / 5);
       await tracks.addLateFixes(driver, { id: rideId, fixes });
@@ -130,8 +130,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     await dispatch.serveWaitingRides();
     await after(12 * SECOND, 'en_route');
     if (isEvery(13)) return rideSteps.cancel(by(rider));
-    const approachMs = quote.pickupSeconds * pick([850, 1000, 1100, 1300, 950], number);
-    await driveUntil('arrived', [start, pickup], approachMs);
+    await driveUntil('arrived', [start, pickup], pick([0.85, 1, 1.1, 1.2, 0.9], number));
     if (!caller && (isEvery(19) || isEvery(5))) {
       await rideMessages.send(by(driver), { code: 'cannot_find_you' });
     }
@@ -147,8 +146,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await alarmResponses.close(ops, { id, note: 'Called the rider, who pressed it by mistake.' });
     }
     if (isEvery(23)) await changeCars();
-    const tripMs = quote.tripSeconds * SECOND + detour.length * 20 * MINUTE;
-    await driveUntil('awaiting_payment', [pickup, ...detour, dropoff], tripMs);
+    await driveUntil('awaiting_payment', [pickup, ...detour, dropoff]);
     const isDealtWith = until - clock.now() > DEALT_WITH_AFTER_MS;
     for (const alert of isDealtWith ? await trackAlerts.listOf(rideId) : []) {
       await trackAlerts.markChecked(ops, alert);
