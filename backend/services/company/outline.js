@@ -92,8 +92,8 @@ export function readOutlineFile(file, mapBounds) {
   if (nestsTooDeep(geoJson)) throw new Refusal('not_geojson');
   const polygon = outlineOf(geoJson, mapBounds);
   const features = featuresOf(geoJson);
-  const name = [features.length === 1 && features[0].properties?.name, geoJson.name].find(
-    (given) => typeof given === 'string' && given.trim(),
-  );
-  return { name: name?.trim().slice(0, OPS_MAX_LENGTH.areaName) ?? null, polygon };
+  const name = [features.length === 1 && features[0].properties?.name, geoJson.name]
+    .map((given) => (typeof given === 'string' ? given.replace(/[\s\p{Cc}]+/gu, ' ').trim() : ''))
+    .find(Boolean);
+  return { name: name?.slice(0, OPS_MAX_LENGTH.areaName) ?? null, polygon };
 }

@@ -55,7 +55,9 @@ test('an outline far from the map is refused with the corner, from a file too', 
 });
 
 test('a file saved on Windows is read, with its name, and nothing is saved yet', async () => {
-  const features = [{ type: 'Feature', properties: { name: 'Meerzorg Café' }, geometry: MEERZORG }];
+  const features = [
+    { type: 'Feature', properties: { name: 'Meerzorg\tCafé\0' }, geometry: MEERZORG },
+  ];
   const text = JSON.stringify({ type: 'FeatureCollection', name: 'layer', features }, null, 2);
 
   expect(await ok(readFile(`\ufeff${text.replaceAll('\n', '\r\n')}`))).toEqual({
