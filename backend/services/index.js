@@ -200,6 +200,7 @@ export function createServices({
     clock,
     background,
     areas,
+    outages,
     reservationChanges,
   });
 

@@ -5,13 +5,15 @@ import {
   NO_SHOW_AFTER_MS,
   SECOND,
 } from '@tyari/common/limits.js';
+import { noShowFrom } from '@tyari/common/reservations.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { ok } from '../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../test/support/jestWorld.js';
-import { TORARICA } from '../../test/support/places.js';
+import { HERMITAGE_MALL, TORARICA } from '../../test/support/places.js';
 import { LONGEST_WAITED_OUT_MS } from '../services/rides/outage.service.js';
+import { later } from '../utils/clock.js';
 
-const world = worldPerTest();
+const world = worldPerTest({ now: '2027-03-10T12:00-03:00' });
 
 const beat = (server = world) => server.services.outages.beat();
 const msLeftOf = ({ deadlineAt }) => Date.parse(deadlineAt) - world.clock.now();
@@ -107,4 +109,37 @@ test('the time in which the rides were locked is an outage', async () => {
   await beat();
 
   expect(msLeftOf(await rider.ride())).toBe(DRIVER_SEARCH_MS);
+});
+
+describe('with a ride booked ahead', () => {
+  const AHEAD_MS = 45 * MINUTE;
+  let rider, driver;
+
+  beforeEach(async () => {
+    const hours = { start: '07:00', end: '19:00', days: [1, 2, 3, 4, 5, 6, 7] };
+    [rider, driver] = await Promise.all([world.addRider(), world.addDriver({ hours })]);
+    const pickupAt = later(world.clock.now(), AHEAD_MS);
+    const trip = { pickup: TORARICA, dropoff: HERMITAGE_MALL, pickupAt };
+    const { quote } = await ok(rider.post('/quotes', trip));
+    await ok(rider.post('/reservations', { quoteId: quote.id }));
+  });
+
+  test("the desk's time to find a stand-in is given back", async () => {
+    await world.db.Vehicle.update({ outOfService: true }, { where: {} });
+    await world.advance(0);
+    await beDownFor(6 * MINUTE);
+
+    const { status, doubtedSince } = await world.db.Reservation.findOne();
+    expect([status, doubtedSince]).toEqual(['booked', world.clock.now()]);
+  });
+
+  test('a car that came early waits its full time from the end of the outage', async () => {
+    world.clock.advance(AHEAD_MS - 2 * MINUTE);
+    await ok(driver.post('/driver/location', TORARICA));
+    await world.advance(0);
+    await driver.driveTo('arrived');
+    await beDownFor(4 * MINUTE);
+
+    expect(noShowFrom(await driver.ride()) - world.clock.now()).toBe(NO_SHOW_AFTER_MS);
+  });
 });

@@ -14,14 +14,20 @@ const LOCK_HEARTBEAT = 'SELECT beat_at AS "beatAt" FROM heartbeat FOR UPDATE';
 const BEAT = 'UPDATE heartbeat SET beat_at = greatest(beat_at, $now)';
 const NOTE_END = 'UPDATE heartbeat SET outage_ended_at = $now';
 
-const extend = (table, condition = 'true') => `
-  UPDATE ${table} SET expires_at = expires_at + ($now::timestamptz - $since::timestamptz)
-  WHERE expires_at > $since AND ${condition}`;
+const LOST_TIME = '($now::timestamptz - $since::timestamptz)';
+
+const extend = (table) => `
+  UPDATE ${table} SET expires_at = expires_at + ${LOST_TIME} WHERE expires_at > $since`;
+
+const EXTEND_DESK_GRACE = `
+  UPDATE reservations SET doubted_since = doubted_since + ${LOST_TIME}
+  WHERE status = 'booked' AND doubted_since <= $since`;
 
 // Only a notification that is checked against its ride is sure to be true still.
 const EXTEND_EXPIRIES = `
-  WITH quoted AS (${extend('quotes')}), coded AS (${extend('sign_in_codes')})
-  ${extend('notifications', 'while_ride IS NOT NULL')}`;
+  WITH quoted AS (${extend('quotes')}), coded AS (${extend('sign_in_codes')}),
+       doubted AS (${EXTEND_DESK_GRACE})
+  ${extend('notifications')} AND while_ride IS NOT NULL`;
 
 export const outageQueries = (sql) => ({
   /** Gives the time of the last beat. Fails if rides cannot be served. */

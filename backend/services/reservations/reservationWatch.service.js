@@ -17,10 +17,10 @@ const FAILURE_SHOWN_FOR_MS = HOUR;
 const MOST_ALERTS = 25;
 
 /** What has to be saved and told about a reservation with this risk: a `cancelReason`, changes, or null. */
-function nextStep({ pickupAt, doubtedSince, warnedAt, remindedAt }, risk, now) {
+function nextStep({ pickupAt, doubtedSince, warnedAt, remindedAt }, risk, { now, dueBy }) {
   const msLeft = pickupAt - now;
   if (risk in FINAL_WITHIN_MS) {
-    const hasLasted = now - (doubtedSince ?? now) >= DESK_GRACE_MS;
+    const hasLasted = dueBy - (doubtedSince ?? now) >= DESK_GRACE_MS;
     if (hasLasted && msLeft <= FINAL_WITHIN_MS[risk]) return { cancelReason: risk };
     if (!warnedAt && (hasLasted || msLeft <= WARN_AT_ONCE_WITHIN_MS)) {
       return { doubtedSince: doubtedSince ?? now, warnedAt: now, event: 'reservation_in_doubt' };
@@ -51,6 +51,7 @@ export function createReservationWatchService({
   clock,
   background,
   areas,
+  outages,
   reservationChanges,
 }) {
   async function readWithRisks() {
@@ -62,10 +63,11 @@ export function createReservationWatchService({
 
   /** Reminds riders, warns them, and cancels what cannot be kept. */
   const review = background.coalesced('reviewing reservations', async () => {
+    const dueBy = outages.deadlineTime();
     for (const seen of await readWithRisks()) {
       const cancelReason = whyVoid(seen, clock.now());
       const stepFor = (state) =>
-        cancelReason ? { cancelReason } : nextStep(state, seen.risk, clock.now());
+        cancelReason ? { cancelReason } : nextStep(state, seen.risk, { now: clock.now(), dueBy });
       if (!stepFor(seen)) continue;
 
       await reservationChanges.ifStillBooked(seen, async (reservation, transaction) => {

@@ -1,4 +1,5 @@
-import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
+import { noShowFrom } from '@tyari/common/reservations.js';
 import { RIDE_STEPS } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
@@ -8,6 +9,10 @@ const SHORTEST_OUTAGE_MS = 5 * SECOND;
 /** After a longer outage, riders have found another way. */
 export const LONGEST_WAITED_OUT_MS = 15 * MINUTE;
 
+/** A car that came early for an agreed time starts its wait only then. */
+const waitStartOf = (ride) =>
+  ride.status === 'arrived' ? new Date(noShowFrom(ride) - NO_SHOW_AFTER_MS) : ride.statusAt;
+
 /** Notices when no server could serve, and gives deadlines that time back. */
 export function createOutageService({ db, clock, logger, moveRide }) {
   // Null until the heartbeat starts. Where jobs are run by hand, a step of the clock is no outage.
@@ -15,9 +20,11 @@ export function createOutageService({ db, clock, logger, moveRide }) {
 
   /** `statusAt` moves too, since the wait before a no-show counts from it. */
   async function extendRide(ride, { since, now }, transaction) {
-    const lostMs = Math.max(0, now - Math.max(since, ride.statusAt));
+    const waitStart = waitStartOf(ride);
+    const lostMs = now - Math.max(since, waitStart);
+    if (lostMs <= 0) return;
     const changes = {
-      statusAt: later(ride.statusAt, lostMs),
+      statusAt: later(waitStart, lostMs),
       deadlineAt: ride.deadlineAt && later(ride.deadlineAt, lostMs),
     };
     await moveRide(ride, { actor: SYSTEM }, { step: 'extend', changes }, transaction);
