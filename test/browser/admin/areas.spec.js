@@ -95,6 +95,7 @@ test('a GeoJSON file keeps its parts and holes, and its area is added once despi
   await expect(modal(page)).toContainText('Latitude and longitude are swapped');
   await load({ type: 'MultiPolygon', coordinates });
   await expect(page.getByLabel('Name')).toHaveValue('Districts');
+  await expectText(page, 'A dark patch is a hole');
   network.dropReplies(/./);
   await tap(page, 'Save area');
   await expect(page.locator('form')).toContainText('No connection');
