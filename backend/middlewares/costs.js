@@ -1,6 +1,9 @@
 // How many plain requests each kind of costly call is worth.
 const KINDS = {
-  routing: { cost: 5, paths: ['/cars/nearest', '/ops/rides/:id/cars'] },
+  planning: {
+    cost: 5,
+    paths: ['/cars/nearest', '/ops/rides/:id/cars', '/reservations/:id', '/ops/reservations/:id'],
+  },
   report: {
     cost: 5,
     paths: [
