@@ -1,6 +1,6 @@
 import { BOOK_AHEAD, bookableRange } from '@tyari/common/reservations.js';
 import { Refusal } from '../../utils/refusal.js';
-import { dutiesOf, hasPlace, nearestTimes, overlapping, withSpan } from './coverage.js';
+import { finderOf, hasPlace, nearestTimes, overlapping, rosterOf, spanOf } from './coverage.js';
 
 /** Which times can be promised. */
 export function createAvailabilityService({ db, clock }) {
@@ -12,28 +12,28 @@ export function createAvailabilityService({ db, clock }) {
 
   /**
    * Refuses `{ riderId, pickupAt, tripSeconds }` unless the roster has a place for it. `id` names the
-   * reservation that it would replace. Gives the rider's `own` others, and which of them it `clashes` with.
+   * reservation that it would replace. Gives how many others are `held` by the rider, and whether it
+   * `clashes` with one of them.
    */
-  async function checkPlace(wanted, transaction) {
-    const { id, riderId, pickupAt } = wanted;
+  async function checkPlace({ id, riderId, pickupAt, tripSeconds }, transaction) {
     const now = clock.now();
-    const duties = dutiesOf(await db.Reservation.readAbleDrivers(transaction), now);
+    const rosteredFor = rosterOf(await db.Reservation.readAbleDrivers(transaction), now);
     const pairs = await db.SeparatedPair.findAll({ where: { riderId }, transaction });
-    const others = (await db.Reservation.readTakenPlaces(transaction))
-      .filter((other) => other.id !== id)
-      .map(withSpan);
+    const others = (await db.Reservation.readTakenPlaces(transaction)).filter(
+      (other) => other.id !== id,
+    );
+    const takenDuring = finderOf(others.map(spanOf));
+    const own = others.filter((other) => other.riderId === riderId).map(spanOf);
 
     const barredDriverIds = pairs.map(({ driverId }) => driverId);
-    const spanAt = (time) => withSpan({ ...wanted, barredDriverIds, pickupAt: time });
-    const own = others.filter((other) => other.riderId === riderId);
-    // A clash with the rider's own has a refusal of its own, when they confirm.
-    const clashes = overlapping(own, spanAt(pickupAt));
-    const taken = others.filter((other) => !clashes.includes(other));
-    if (hasPlace(spanAt(pickupAt), { taken, duties })) return { own, clashes };
-
+    const spanAt = (time) => spanOf({ pickupAt: time, tripSeconds, barredDriverIds });
+    const clashesAt = (time) => overlapping(own, spanAt(time)).length > 0;
     const works = (time) =>
-      overlapping(own, spanAt(time)).length === 0 &&
-      hasPlace(spanAt(time), { taken: others, duties });
+      !clashesAt(time) && hasPlace(spanAt(time), { takenDuring, rosteredFor });
+
+    // A clash with the rider's own is the clearer refusal, and they get it on confirming.
+    const clashes = clashesAt(pickupAt);
+    if (clashes || works(pickupAt)) return { held: own.length, clashes };
     throw new Refusal('time_unavailable', { nearestTimes: nearestTimes(pickupAt, now, works) });
   }
 

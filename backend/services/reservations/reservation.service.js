@@ -29,9 +29,9 @@ export function createReservationService({
 
   async function takePlace(wanted, transaction) {
     await db.Reservation.lockPlaces(transaction);
-    const { own, clashes } = await availability.checkPlace(wanted, transaction);
-    if (clashes.length > 0) throw new Refusal('reservations_overlap');
-    if (own.length >= MOST_RESERVATIONS) {
+    const { held, clashes } = await availability.checkPlace(wanted, transaction);
+    if (clashes) throw new Refusal('reservations_overlap');
+    if (held >= MOST_RESERVATIONS) {
       throw new Refusal('too_many_reservations', { most: MOST_RESERVATIONS });
     }
   }

@@ -1,6 +1,6 @@
-import { HOUR, MINUTE } from '@tyari/common/limits.js';
+import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { isServed } from '../company/area.service.js';
-import { covering, dutiesOf, peakDuring, placesAmong, withSpan } from './coverage.js';
+import { finderOf, peakOf, placesAmong, rosterOf, spanOf } from './coverage.js';
 
 /** From this long before its time, whoever is on shift counts, whatever their hours. */
 const NEAR_MS = HOUR;
@@ -18,30 +18,37 @@ export function whyVoid({ pickupAt, hasRiderLeft, isRiderOnRide, lastRideAt }, n
   return hasLapsed ? 'missed' : null;
 }
 
-function riskOf(span, { spans, drivers, duties, areas, now }) {
-  if (!isServed(span, areas)) return 'outside_area';
+function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) {
+  if (!isServed(reservation, areas)) return 'outside_area';
 
-  const msLeft = span.pickupAt - now;
-  const rostered = covering(duties, span);
+  const span = spanOf(reservation);
+  const msLeft = reservation.pickupAt - now;
+  const rostered = rosteredFor(span);
+  const due = new Set(
+    msLeft < DAY ? rosteredFor({ from: now - DRIVER_MISSING_AFTER_MS, until: span.until }) : [],
+  );
   const expected = [
-    ...rostered.filter(({ onShift, from }) => onShift || now - from < DRIVER_MISSING_AFTER_MS),
-    ...drivers.filter(({ onShift }) => onShift && msLeft <= NEAR_MS),
+    ...rostered.filter((driver) => driver.onShift || !due.has(driver)),
+    ...(msLeft <= NEAR_MS ? drivers.filter(({ onShift }) => onShift) : []),
   ];
   const [rosteredPlaces, expectedPlaces] = [rostered, expected].map((each) =>
     placesAmong(each, span),
   );
   if (expectedPlaces === 0 && rosteredPlaces === 0) return 'no_cars';
   if (expectedPlaces === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
-  if (span.isRiderOnRide && msLeft <= RIDER_EXPECTED_FREE_MS) return 'rider_on_ride';
+  if (reservation.isRiderOnRide && msLeft <= RIDER_EXPECTED_FREE_MS) return 'rider_on_ride';
 
-  const needed = peakDuring(span, spans);
+  const needed = peakOf(takenDuring(span));
   if (needed > rosteredPlaces) return 'too_few_rostered';
   return needed > expectedPlaces ? 'too_few_on_shift' : null;
 }
 
 /** Adds to each of the coming reservations its gravest `risk`, or null. */
 export function withRisks(reservations, { drivers, areas, now }) {
-  const spans = reservations.map(withSpan);
-  const outlook = { spans, drivers, duties: dutiesOf(drivers, now), areas, now };
-  return spans.map((span) => ({ ...span, risk: riskOf(span, outlook) }));
+  const takenDuring = finderOf(reservations.map(spanOf));
+  const outlook = { takenDuring, rosteredFor: rosterOf(drivers, now), drivers, areas, now };
+  return reservations.map((reservation) => ({
+    risk: riskOf(reservation, outlook),
+    ...reservation,
+  }));
 }
