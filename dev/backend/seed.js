@@ -13,6 +13,7 @@ import {
   TRAINEE,
 } from './accounts.js';
 import { peopleAdder } from './people.js';
+import { reserveSampleRides } from './sampleReservations.js';
 import { driveSampleRides, SAMPLE_DAYS } from './sampleRides.js';
 import { UNFINISHED_SEED } from './seedCheck.js';
 import { createStandingClock } from './standingClock.js';
@@ -70,6 +71,7 @@ export async function seed(parts) {
     );
     const people = await addPeople(db, clock.now());
     await driveSampleRides({ services, clock, until, ...people });
+    await reserveSampleRides(services, people.riders, clock.now());
     await openRiderCases(services, people);
     const [from, to] = [3, 7].map((days) => plusDays(localDay(until), days));
     await services.drivers.addAbsence(people.ops, { id: people.drivers[0].id, from, to });

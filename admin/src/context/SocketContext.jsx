@@ -7,7 +7,13 @@ import { PAGE_DATA, queryClient } from '../services/queryClient.js';
 import { forgetSession, refreshSession } from '../services/session.js';
 
 const REFRESH_EVERY_MS = 2 * SECOND;
-const CHANGES = ['ride.state', 'shift.state', 'service.changed', 'alarm.changed'];
+const CHANGES = [
+  'ride.state',
+  'shift.state',
+  'service.changed',
+  'alarm.changed',
+  'reservations.changed',
+];
 
 const SocketContext = createContext(null);
 

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { momentAt } from '@tyari/common/cityTime.js';
 import { useState } from 'react';
 import { http } from '../services/http.js';
 import { language } from '../services/language.js';
+import { parseTime } from '../utils/parse.js';
 import { useServerData } from './useServerData.js';
 
 const SHORTEST_NUMBER = /(\d\D*){6}/;
@@ -12,6 +14,8 @@ export function useBookingDraft() {
     phone: '',
     pickup: null,
     dropoff: null,
+    day: '',
+    time: '',
     pickupNote: '',
   });
   // A quote stores its name, so none is asked for while the name is half typed.
@@ -36,12 +40,14 @@ export function useBookingDraft() {
   };
   const set = (changes) => setEntered((before) => ({ ...before, ...changes }));
 
+  const time = parseTime(values.time);
   const trip = {
     phone: caller?.phone,
     firstName: values.firstName.trim(),
     pickup: values.pickup,
     dropoff: values.dropoff,
     language: values.language,
+    ...(values.day && { pickupAt: time && momentAt(values.day, time) }),
   };
   const firstMissing = Object.keys(trip).find((name) => !trip[name]);
   // Never refreshed in the background: after a lost reply, only the same quote gives the same ride.

@@ -3,6 +3,7 @@ import { Back } from '../components/common/Back.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
+import { Pill } from '../components/common/Pill.jsx';
 import { CarChangeNotices } from '../components/rides/CarChangeNotices.jsx';
 import { FeedbackCard } from '../components/rides/FeedbackCard.jsx';
 import { MoneyTrouble } from '../components/rides/MoneyTrouble.jsx';
@@ -17,7 +18,7 @@ import { TrackAlerts } from '../components/tracks/TrackAlerts.jsx';
 import { useMay } from '../hooks/useMay.js';
 import { useRideData } from '../hooks/useRideData.js';
 import { t } from '../services/i18n.js';
-import { formatDateTime, formatKm } from '../utils/format.js';
+import { formatDateTime, formatKm, formatTime } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
 
 export default function RidePage() {
@@ -34,7 +35,16 @@ export default function RidePage() {
           ? t('rideDetails.title', { place: ride.dropoff.label })
           : t('rideDetails.untitled')
       }
-      badge={ride && <RideStatus status={ride.status} />}
+      badge={
+        ride && (
+          <>
+            <RideStatus status={ride.status} />
+            {ride.pickupAt && (
+              <Pill>{t('reservations.agreed', { time: formatTime(ride.pickupAt) })}</Pill>
+            )}
+          </>
+        )
+      }
       subtitle={
         ride &&
         t('rideDetails.subtitle', {

@@ -18,6 +18,7 @@ export const formatTime = localised(shared.formatTime);
 export const formatDate = localised(shared.formatDate);
 export const formatDateTime = localised(shared.formatDateTime);
 export const { formatDuration } = shared;
+export const formatDayAndTime = localised(shared.formatDayAndTime);
 export const formatColour = (typed) => describeColour(typed, t);
 export const formatCountry = (code) => new Intl.DisplayNames(language, { type: 'region' }).of(code);
 export const formatNumber = new Intl.NumberFormat(language).format;

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useServices.js';
 
-/** A tapped push brings up its ride, whatever screen the rider had left open. */
+/** A tapped push brings up its ride, or else Home, whatever screen the rider had left open. */
 export function useOpenedPush() {
   const { notifications, rider } = useServices();
   const navigation = useNavigation();
@@ -10,7 +10,7 @@ export function useOpenedPush() {
     () =>
       notifications.onOpened(({ rideId }) => {
         if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
-        rider.rides.open(rideId);
+        if (rideId) rider.rides.open(rideId);
       }),
     [notifications, navigation, rider],
   );

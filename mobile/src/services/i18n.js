@@ -6,6 +6,7 @@ import enAuth from '@tyari/common/locales/en/auth.js';
 import enDriver from '@tyari/common/locales/en/driver.js';
 import enMessages from '@tyari/common/locales/en/messages.js';
 import enHours from '@tyari/common/locales/en/hours.js';
+import enReservations from '@tyari/common/locales/en/reservations.js';
 import enRider from '@tyari/common/locales/en/rider.js';
 import nlAccount from '@tyari/common/locales/nl/account.js';
 import nlAlarm from '@tyari/common/locales/nl/alarm.js';
@@ -14,6 +15,7 @@ import nlAuth from '@tyari/common/locales/nl/auth.js';
 import nlDriver from '@tyari/common/locales/nl/driver.js';
 import nlMessages from '@tyari/common/locales/nl/messages.js';
 import nlHours from '@tyari/common/locales/nl/hours.js';
+import nlReservations from '@tyari/common/locales/nl/reservations.js';
 import nlRider from '@tyari/common/locales/nl/rider.js';
 import { getLocales } from 'expo-localization';
 import { selectChosenLanguage } from '../store/deviceSlice.js';
@@ -29,6 +31,7 @@ const WORDS = {
     hours: enHours,
     messages: enMessages,
     alarm: enAlarm,
+    reservations: enReservations,
   },
   nl: {
     app: nlApp,
@@ -39,6 +42,7 @@ const WORDS = {
     hours: nlHours,
     messages: nlMessages,
     alarm: nlAlarm,
+    reservations: nlReservations,
   },
 };
 

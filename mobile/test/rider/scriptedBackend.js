@@ -13,6 +13,7 @@ export function createScriptedBackend() {
       'GET /places/recent': () => ({ places: [] }),
       'GET /places/reverse': () => ({ place: { label: 'Waterkant' } }),
       'GET /cars/nearest': () => ({ pickupSeconds: 240 }),
+      'GET /reservations': () => ({ reservations: [] }),
       'GET /rides': () => ({ rides: [], nextCursor: null }),
       'GET /rides/current': () => ({ ride: isOpen(backend.ride?.status) ? backend.ride : null }),
       'GET /rides/ride-1': () => ({ ride: backend.ride }),

@@ -6,6 +6,7 @@ import { useBookingDraft } from '../../hooks/useBookingDraft.js';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
+import { formatDayAndTime } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Control } from '../common/Control.jsx';
 import { Notice } from '../common/Notice.jsx';
@@ -13,14 +14,20 @@ import { BookingMap } from './BookingMap.jsx';
 import { CallerFields } from './CallerFields.jsx';
 import { FareBox } from './FareBox.jsx';
 import { PlaceField } from './PlaceField.jsx';
+import { WhenFields } from './WhenFields.jsx';
 
 export const bookingForm = () => ({
   title: t('booking.action'),
   description: t('booking.description'),
   body: BookingForm,
   isWide: true,
-  onSubmit: ({ firstName, ...booking }) =>
-    save(http.post('/ops/rides', booking), t('booking.done', { name: firstName })),
+  onSubmit: ({ firstName: name, pickupAt, ...booking }) =>
+    pickupAt
+      ? save(
+          http.post('/ops/reservations', booking),
+          t('reservations.done', { name, time: formatDayAndTime(pickupAt) }),
+        )
+      : save(http.post('/ops/rides', booking), t('booking.done', { name })),
 });
 
 /** Gives a function that moves to the first empty field, as soon as the number has been looked up. */
@@ -42,6 +49,8 @@ function useMoveOn(form, { firstMissing, callerQuery }) {
 
 function refusalText({ code, isUnanswered, message }, name) {
   if (isUnanswered) return t('form.unanswered');
+  // The fare box says so, with the nearest times.
+  if (code === 'time_unavailable') return null;
   return code === 'ride_in_progress' ? t('booking.onRide', { name }) : message;
 }
 
@@ -78,9 +87,9 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
     const { firstName, pickupNote } = values;
     setSending({ isSubmitting: true });
     try {
-      await onSubmit({ quoteId: quote.id, pickupNote, firstName });
+      await onSubmit({ quoteId: quote.id, pickupAt: quote.pickupAt, pickupNote, firstName });
     } catch (error) {
-      if (error.code === 'quote_expired') quoteQuery.refetch();
+      if (['quote_expired', 'time_unavailable'].includes(error.code)) quoteQuery.refetch();
       setSending({ refusal: refusalText(error, firstName) });
     }
   }
@@ -120,6 +129,7 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
           label={t('ride.destination')}
           {...placeField('dropoff', 'pickup', caller?.dropoffs)}
         />
+        <WhenFields draft={draft} missing={missing} />
         <Control
           name="pickupNote"
           label={t('booking.note')}
@@ -127,14 +137,14 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
           value={values.pickupNote}
           onChange={({ target }) => set({ pickupNote: target.value })}
         />
-        <FareBox query={quoteQuery} />
+        <FareBox query={quoteQuery} onChooseTime={set} />
         {refusal && <Notice>{refusal}</Notice>}
         <div className="flex flex-wrap justify-end gap-2">
           <Button disabled={isSubmitting} onClick={onCancel}>
             {t('common.cancel')}
           </Button>
           <Button type="submit" variant="primary" busy={isSubmitting}>
-            {t('booking.confirm')}
+            {values.day ? t('reservations.reserve') : t('booking.confirm')}
           </Button>
         </div>
       </div>

@@ -1,10 +1,31 @@
 import { wholeMinutes } from '@tyari/common/format.js';
 import { t } from '../../services/i18n.js';
-import { formatKm, formatMoney } from '../../utils/format.js';
+import { formatDayAndTime, formatKm, formatMoney } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Notice } from '../common/Notice.jsx';
+import { dayAndTimeOf } from '../reservations/reservationForms.js';
 
-function Fare({ quote: { total, distanceKm, pickupSeconds } }) {
+function pickupText({ pickupAt, pickupSeconds }) {
+  if (pickupAt) return formatDayAndTime(pickupAt);
+  if (pickupSeconds === null) return t('booking.fare.noCar');
+  return t('booking.fare.minutes', { minutes: wholeMinutes(pickupSeconds) });
+}
+
+function NearestTimes({ times, onChoose }) {
+  const buttons = times.map((time) => (
+    <Button key={time} small onClick={() => onChoose(dayAndTimeOf(time))}>
+      {formatDayAndTime(time)}
+    </Button>
+  ));
+  return (
+    <Notice tone="warning" actions={buttons}>
+      {t('errors.time_unavailable')} {times.length === 0 && t('reservations.noneNear')}
+    </Notice>
+  );
+}
+
+function Fare({ quote }) {
+  const { total, distanceKm } = quote;
   return (
     <dl className="flex flex-1 flex-wrap justify-between gap-x-4 gap-y-1">
       <div>
@@ -13,19 +34,17 @@ function Fare({ quote: { total, distanceKm, pickupSeconds } }) {
       </div>
       <div>
         <dt>{t('booking.fare.pickup')}</dt>
-        <dd className="text-xl font-bold text-text">
-          {pickupSeconds === null
-            ? t('booking.fare.noCar')
-            : t('booking.fare.minutes', { minutes: wholeMinutes(pickupSeconds) })}
-        </dd>
+        <dd className="text-xl font-bold text-text">{pickupText(quote)}</dd>
       </div>
     </dl>
   );
 }
 
 /** What the desk reads out before confirming. */
-export function FareBox({ query: { data: quote, error, isFetching, refetch } }) {
+export function FareBox({ query: { data: quote, error, isFetching, refetch }, onChooseTime }) {
   if (error && !isFetching) {
+    const times = error.details?.nearestTimes;
+    if (times) return <NearestTimes times={times} onChoose={onChooseTime} />;
     const retry = (
       <Button small onClick={() => refetch()}>
         {t('common.tryAgain')}

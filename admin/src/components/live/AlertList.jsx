@@ -27,6 +27,10 @@ import { Age } from '../common/Age.jsx';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
 import { TONES } from '../common/tones.js';
+import {
+  RESERVATION_ALERT_KINDS,
+  RESERVATIONS_HASH,
+} from '../reservations/reservationAlertKinds.js';
 import { TRACK_ALERT_KINDS } from '../tracks/trackAlertKinds.js';
 import { BookAgainButton } from '../rides/BookAgainButton.jsx';
 
@@ -34,6 +38,7 @@ const KINDS = {
   alarm: { icon: Siren, tone: 'danger', title: alarmTitle },
   safety_concern: { icon: ShieldAlert, tone: 'danger', title: alarmTitle },
   ...TRACK_ALERT_KINDS,
+  ...RESERVATION_ALERT_KINDS,
   silent_on_ride: { icon: WifiOff, tone: 'danger', title: () => t('live.alert.silent_on_ride') },
   card_declined: {
     icon: CreditCard,
@@ -138,7 +143,8 @@ export const keyOf = ({ kind, id, rideId, driverId, riderId, country, cap }) =>
 
 /** The page on which the trouble can be put right. */
 function pageFor({ kind, riderId, rideId, driverId, driverName, stars, plate }) {
-  if (kind === 'many_cancellations') return `/riders/${riderId}`;
+  if (kind === 'reservation_at_risk' && !rideId) return `/${RESERVATIONS_HASH}`;
+  if (['many_cancellations', 'reservation_failed'].includes(kind)) return `/riders/${riderId}`;
   if (kind === 'car_problem') return `/vehicles?${new URLSearchParams({ q: plate })}`;
   if (kind === 'low_rating') return `/feedback?stars=${stars}&handled=false`;
   if (kind === 'driver_missing') return `/drivers?${new URLSearchParams({ q: driverName })}`;
@@ -182,7 +188,7 @@ function Alert({ alert }) {
         )}
       </div>
       <span className="pt-0.5 text-xs text-text-muted">
-        <Age since={alert.since} />
+        {alert.since && <Age since={alert.since} />}
       </span>
     </li>
   );

@@ -5,6 +5,7 @@ import {
   formatColour,
   formatDateTime,
   formatDay,
+  formatDayAndTime,
   formatDays,
   formatNumber,
   formatWeekdays,
@@ -57,6 +58,7 @@ const FIELDS = {
   companyTaxNumber: { name: t('settings.company.taxNumber') },
   access: { name: t('access.label'), format: (level) => t(`access.level.${level}`) },
   note: { name: t('notes.label') },
+  pickupAt: { name: t('reservations.when'), format: formatDayAndTime },
   etaScale: { name: t('settings.scale.title'), format: formatNumber },
 };
 

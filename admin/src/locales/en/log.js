@@ -62,6 +62,9 @@ export default {
       reopened: 'Reopened feedback',
     },
     rider: {
+      reserved: 'Reserved a ride for a caller',
+      reservation_moved: 'Changed the time of a reservation',
+      reservation_cancelled: 'Cancelled a reservation',
       noted: 'Wrote a note on a rider',
       blocked: 'Blocked a rider',
       unblocked: 'Unblocked a rider',

@@ -62,6 +62,9 @@ export default {
       reopened: 'Feedback heropend',
     },
     rider: {
+      reserved: 'Rit gereserveerd voor een beller',
+      reservation_moved: 'Tijd van een reservering gewijzigd',
+      reservation_cancelled: 'Reservering geannuleerd',
       noted: 'Notitie bij een passagier geschreven',
       blocked: 'Passagier geblokkeerd',
       unblocked: 'Passagier gedeblokkeerd',

@@ -2,6 +2,7 @@ import { createAlarm } from './alarm.js';
 import { createFollowedRide } from './followedRide.js';
 import { createHistory } from './history.js';
 import { createPlaces } from './places.js';
+import { createReservations } from './reservations.js';
 import { createRides } from './rides.js';
 
 export function createRiderServices({
@@ -20,6 +21,7 @@ export function createRiderServices({
   const history = createHistory({ api, queryClient });
   const followed = createFollowedRide({ queryClient });
   const rides = createRides({ api, queryClient, store, places, history, followed });
+  const reservations = createReservations({ api, queryClient });
   const alarm = createAlarm({ api, clock, queryClient, location, crashReporter });
 
   const listen = (type, listener) =>
@@ -27,10 +29,12 @@ export function createRiderServices({
   listen('ready', alarm.send);
   listen('ready', rides.catchUp);
   listen('ready', history.keepForOffline);
+  listen('ready', reservations.refresh);
+  listen('reservations.changed', reservations.refresh);
   listen('ride.state', ({ ride }) => rides.remember(ride));
   listen('driver.location', followed.moveCar);
   // A receipt's PDF holds the rider's name and places.
   session.whileSignedIn(() => sharing.removeFiles);
 
-  return { places, history, followed, rides, alarm };
+  return { places, history, followed, rides, reservations, alarm };
 }

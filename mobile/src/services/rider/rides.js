@@ -49,11 +49,11 @@ export function createRides({ api, queryClient, store, places, history, followed
     },
     rideQuery: (id) => ({ queryKey: rideKey(id), queryFn: () => fetchRide(id) }),
 
-    quoteQuery: (ends) => ({
-      queryKey: ['quote', ends],
+    quoteQuery: (ends, pickupAt) => ({
+      queryKey: ['quote', ends, pickupAt],
       async queryFn() {
         const [pickup, dropoff] = await Promise.all([ends.pickup, ends.dropoff].map(places.named));
-        return (await api.post('/quotes', { pickup, dropoff })).quote;
+        return (await api.post('/quotes', { pickup, dropoff, pickupAt })).quote;
       },
       // Each visit gets a quote of its own, and it never changes under the rider's eyes.
       staleTime: Infinity,

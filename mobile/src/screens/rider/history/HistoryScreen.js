@@ -5,6 +5,8 @@ import { Stack } from '../../../components/Layout.js';
 import { Notice } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { EmptyState, QueryState } from '../../../components/States.js';
+import { ReservationList } from '../reservations/ReservationList.js';
+import { useReservations } from '../reservations/useReservations.js';
 import { OlderRides } from './components/OlderRides.js';
 import { RideCard } from './components/RideCard.js';
 import { useStyles } from './HistoryScreen.styles.js';
@@ -14,6 +16,7 @@ export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { query, rides, older, loadOlder, refreshing, refreshFailed, refresh } = useHistory();
+  const reservations = useReservations();
 
   return (
     <Screen title={t('rider.history.title')} onBack={navigation.goBack} scroll={false}>
@@ -36,16 +39,19 @@ export function HistoryScreen({ navigation }) {
           </Notice>
         </Stack>
       )}
-      {rides ? (
-        <FlatList
-          data={rides}
-          renderItem={({ item }) => <RideCard ride={item} />}
-          contentContainerStyle={styles.list}
-          refreshing={refreshing}
-          onRefresh={refresh}
-          onEndReached={loadOlder}
-          ListFooterComponent={older && <OlderRides older={older} />}
-          ListEmptyComponent={
+      <FlatList
+        data={rides}
+        renderItem={({ item }) => <RideCard ride={item} />}
+        contentContainerStyle={styles.list}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        onEndReached={loadOlder}
+        ListHeaderComponent={
+          reservations.length > 0 && <ReservationList reservations={reservations} />
+        }
+        ListFooterComponent={older && <OlderRides older={older} />}
+        ListEmptyComponent={
+          rides ? (
             <EmptyState
               icon="receipt-long"
               title={t('rider.history.noneTitle')}
@@ -53,11 +59,11 @@ export function HistoryScreen({ navigation }) {
             >
               <Button label={t('rider.history.book')} onPress={() => navigation.popToTop()} />
             </EmptyState>
-          }
-        />
-      ) : (
-        <QueryState query={query} />
-      )}
+          ) : (
+            <QueryState query={query} />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useShortPhone } from '../../../hooks/useShortPhone.js';
 import { pickupChosen, selectPickup, selectPosition } from '../../../store/pickupSlice.js';
 import { MenuButtons } from '../components/MenuButtons.js';
 import { useSpot } from '../hooks/useSpot.js';
+import { NextReservation } from '../reservations/NextReservation.js';
 import { PickupStatus } from './components/PickupStatus.js';
 import { Shortcuts } from './components/Shortcuts.js';
 import { TripFields } from './components/TripFields.js';
@@ -50,6 +51,7 @@ export function HomeScreen({ navigation }) {
       }
     >
       <Announcement closable />
+      <NextReservation />
       <PickupStatus pickup={pickup} outside={outside} />
       <TripFields pickupLabel={pickup && label} />
       <Shortcuts />

@@ -1,4 +1,5 @@
 import { MINUTE, NO_SHOW_AFTER_MS } from '@tyari/common/limits.js';
+import { noShowFrom } from '@tyari/common/reservations.js';
 import {
   CAR_PROBLEM_REASON,
   DRIVER_CANCEL_REASONS,
@@ -55,12 +56,12 @@ export function CancelReasons({ ride, onClose }) {
   );
 }
 
-/** Why it is too early to call it a no-show, or null. The wait runs from when the rider was told. */
-function useNoShowWait({ status, statusAt }) {
+/** Why it is too early to call it a no-show, or null. */
+function useNoShowWait(ride) {
   const { t } = useTranslation();
   const format = useFormat();
-  const seconds = useSecondsUntil(Date.parse(statusAt) + NO_SHOW_AFTER_MS);
-  if (status !== 'arrived')
+  const seconds = useSecondsUntil(noShowFrom(ride));
+  if (ride.status !== 'arrived')
     return t('driver.cancel.opensLater', { minutes: NO_SHOW_AFTER_MS / MINUTE });
   return seconds > 0 ? t('driver.cancel.opensIn', { time: format.countdown(seconds) }) : null;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AgreedTime } from '../../../../components/AgreedTime.js';
 import { Amount } from '../../../../components/Amount.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { MessageButton } from '../../../../components/messages/MessageButton.js';
@@ -25,6 +26,7 @@ export function RideDetails({ job: { ride, status }, beforePickup }) {
         <MessageButton ride={ride} sender="driver" send={sendMessage} />
         <Amount value={ride.fare} variant="h3" />
       </Row>
+      <AgreedTime ride={ride} />
       {beforePickup && note}
       <RouteEnds pickup={ride.pickup} dropoff={ride.dropoff} />
       {status === 'assigned' && note}

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { SEATS } from '@tyari/common/city.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { Button } from '../../../../components/Button.js';
 import { IconDisc } from '../../../../components/Icon.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Pill } from '../../../../components/Pill.js';
@@ -13,6 +14,7 @@ import { useServices } from '../../../../hooks/useServices.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { FareLines } from '../../components/FareLines.js';
 import { useCarsExpected } from '../../hooks/useCarsExpected.js';
+import { useWhen } from '../../reservations/useWhen.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
 const FARE_PARTS = ['hailingFee', 'distanceCharge', 'minimumAdjustment'];
@@ -22,17 +24,19 @@ function usePickupTime(quote) {
   const { minutes } = useFormat();
   const { rider } = useServices();
   const online = useOnline();
+  const { when } = useWhen();
   const { data: seconds, isError } = useQuery({
     ...rider.places.quotedPickupQuery(quote),
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && !quote.pickupAt,
   });
-  const carsExpected = useCarsExpected(seconds === null);
+  const carsExpected = useCarsExpected(seconds === null && !quote.pickupAt);
+  if (quote.pickupAt) return { words: when(quote.pickupAt), tone: 'primary' };
   if (!online || isError) return { words: t('rider.quote.pickupUnknown'), tone: 'neutral' };
   if (seconds === null) return { words: carsExpected ?? t('rider.noCarFree'), tone: 'warning' };
   return { words: t('rider.quote.pickupIn', { wait: minutes(seconds) }), tone: 'success' };
 }
 
-export function QuoteDetails({ quote }) {
+export function QuoteDetails({ quote, onPickTime }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { km, minutes } = useFormat();
@@ -54,6 +58,13 @@ export function QuoteDetails({ quote }) {
             })}
           </Text>
         </Stack>
+        <Button
+          label={t(quote.pickupAt ? 'reservations.change' : 'reservations.later')}
+          icon={roomy ? 'schedule' : undefined}
+          variant="secondary"
+          size="small"
+          onPress={onPickTime}
+        />
       </Row>
       <Row gap="xs" style={styles.facts}>
         {roomy && <Pill tone="neutral" icon="lock" label={t('rider.quote.fixed')} />}

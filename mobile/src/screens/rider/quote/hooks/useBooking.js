@@ -1,17 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { isOpen } from '@tyari/common/rideStates.js';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useServices } from '../../../../hooks/useServices.js';
 
-export function useBooking(ends) {
+const NEEDS_OTHER_TIME = ['time_unavailable', 'time_out_of_range'];
+
+export function useBooking(ends, pickupAt) {
+  const navigation = useNavigation();
   const { rider, queryClient } = useServices();
-  const quoteQuery = rider.rides.quoteQuery(ends);
+  const quoteQuery = rider.rides.quoteQuery(ends, pickupAt);
   const quoting = useQuery(quoteQuery);
 
+  /** Ends on Home, which shows the next reservation. */
+  async function reserve(booking) {
+    await rider.reservations.reserve(booking);
+    navigation.popToTop();
+    const ride = rider.followed.get();
+    if (ride && !isOpen(ride.status)) rider.rides.finish();
+  }
+
   const booking = useMutation({
-    // A new key clears the last refusal, which was about other places.
+    // A new key clears the last refusal, which was about other places or another time.
     mutationKey: quoteQuery.queryKey,
-    mutationFn: (note) =>
-      rider.rides.book({ quoteId: quoting.data.id, pickupNote: note.trim() || undefined }),
+    mutationFn(note) {
+      const confirm = quoting.data.pickupAt ? reserve : rider.rides.book;
+      return confirm({ quoteId: quoting.data.id, pickupNote: note.trim() || undefined });
+    },
     onSuccess() {
       notificationAsync(NotificationFeedbackType.Success);
     },
@@ -27,6 +42,9 @@ export function useBooking(ends) {
     confirm: booking.mutate,
     confirming: booking.isPending,
     renewed,
+    timeRefusal: [quoting.error, booking.error].find((error) =>
+      NEEDS_OTHER_TIME.includes(error?.code),
+    ),
     refusal: renewed ? null : booking.error,
   };
 }

@@ -1,13 +1,15 @@
 import { DRIVER_SEARCH_MS, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
+import { AgreedTime } from '../../../../components/AgreedTime.js';
 import { Spinner } from '../../../../components/States.js';
 import { TimeBar } from '../../../../components/TimeBar.js';
 import { useSecondsUntil } from '../../../../hooks/useClock.js';
 import { Headline } from './Headline.js';
 import { TripSummary } from './TripSummary.js';
 
-function messageFor({ awaitsFinishingCar, reassigned, rescuePickup }) {
+function messageFor({ awaitsFinishingCar, reassigned, rescuePickup, pickupAt }) {
   if (rescuePickup) return 'rider.ride.rescue.searching';
+  if (pickupAt) return 'reservations.searching';
   if (awaitsFinishingCar) return reassigned ? 'rider.ride.awaitingAgain' : 'rider.ride.awaiting';
   return reassigned ? 'rider.ride.searchingAgain' : 'rider.ride.searching';
 }
@@ -23,6 +25,7 @@ export function Searching({ ride }) {
         })}
         right={<Spinner size="large" />}
       />
+      <AgreedTime ride={ride} />
       <TimeSpent ride={ride} />
       <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />
     </>

@@ -1,6 +1,7 @@
 import { placeLine } from '@tyari/common/places.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { AgreedTime } from '../../../../components/AgreedTime.js';
 import { Amount } from '../../../../components/Amount.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { DriverRow } from '../../components/DriverRow.js';
@@ -29,6 +30,7 @@ export function Tracking({ ride }) {
         right={!paying && ride.status !== 'arrived' && <Eta />}
       />
       {paying && <Amount variant="h1" value={ride.fare} />}
+      <AgreedTime ride={ride} />
       <Divider />
       <DriverRow driver={ride.driver} vehicle={ride.vehicle} />
       {showsTrip && <TripSummary pickup={ride.pickup} dropoff={ride.dropoff} fare={ride.fare} />}

@@ -1,0 +1,41 @@
+export default {
+  title: 'Gepland',
+  empty: {
+    title: 'Geen komende reserveringen',
+    hint: 'Passagiers boeken vooruit in de app. Kies voor een beller een dag bij Wanneer.',
+  },
+  when: 'Wanneer',
+  now: 'Nu',
+  today: 'Vandaag',
+  tomorrow: 'Morgen',
+  time: 'Tijd in Paramaribo',
+  nearest: 'Dichtstbijzijnde tijden: {{times}}.',
+  noneNear: 'De vaste uren hebben de komende week geen ruimte.',
+  reserve: 'Rit reserveren',
+  done: 'Gereserveerd voor {{name}} op {{time}}',
+  agreed: 'Gereserveerd voor {{time}}',
+  riderWarned: 'De passagier is gewaarschuwd.',
+  move: {
+    action: 'Tijd wijzigen',
+    description: 'De prijs blijft gelijk. De passagier krijgt bericht, behalve op een vaste lijn.',
+    done: 'Tijd gewijzigd',
+  },
+  cancel: {
+    action: 'Reservering annuleren',
+    title: 'De reservering van {{name}} annuleren?',
+    description:
+      'Op {{time}} komt er geen auto. De passagier krijgt bericht, behalve op een vaste lijn.',
+    keep: 'Behouden',
+    done: 'Reservering geannuleerd',
+  },
+  alert: 'Reservering op {{time}} in gevaar. {{risk}}',
+  failed: 'Reservering op {{time}} kon niet doorgaan. Bel de passagier.',
+  risk: {
+    outside_area: 'De rit valt buiten het servicegebied.',
+    no_cars: 'Er is geen auto voor ingeroosterd.',
+    no_one_on_shift: 'Geen chauffeur heeft dienst.',
+    rider_on_ride: 'De passagier heeft nog een andere rit.',
+    too_few_rostered: "Er zijn te weinig auto's ingeroosterd.",
+    too_few_on_shift: "Er zijn te weinig auto's in dienst.",
+  },
+};
