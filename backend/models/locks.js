@@ -1,6 +1,6 @@
 import { Refusal } from '../utils/refusal.js';
 
-// To avoid deadlocks, rows are locked in one order: user, ride, driver, vehicle.
+// To avoid deadlocks, rows are locked in one order: user, reservation, ride, driver, vehicle.
 
 /** Query options that hold a row until the transaction ends, while others may still refer to it. */
 export const locked = (transaction) => ({ transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
