@@ -1,4 +1,5 @@
 import { MAX_LENGTH } from '@tyari/common/limits.js';
+import Joi from 'joi';
 import { validate } from '../middlewares/validate.middleware.js';
 import { booking, trip } from './booking.routes.js';
 import { language, line, phone } from './fields.js';
@@ -8,6 +9,7 @@ const callerTrip = {
   ...number,
   firstName: line(MAX_LENGTH.firstName).required(),
   language,
+  isNew: Joi.boolean(),
   ...trip,
 };
 

@@ -146,6 +146,16 @@ describe('after 180 days unused', () => {
     },
   );
 
+  test("the desk's misspellings close nothing and cost no guess", async () => {
+    const quoteFor = (firstName) => ops.post('/ops/quotes', { ...trip, firstName, isNew: false });
+
+    for (const misspelt of ['Zoey', 'Zoey-Ann', 'Zoe-Anne']) {
+      expect((await quoteFor(misspelt)).body.error.code).toBe('name_needed');
+    }
+
+    expect((await ok(quoteFor('Zoe Ann'))).quote.riderId).toBe(rider.id);
+  });
+
   test('new staff with the number get an account of their own', async () => {
     const { user } = await ok(ops.post('/ops/accounts', { phone: OLD, firstName: 'Mo' }));
     expect(user.id).not.toBe(rider.id);

@@ -7,6 +7,11 @@ const NAME_GUESSES = 3;
 // A name may be all symbols.
 const nameKey = (name) => lettersAndDigits(name) || name;
 
+const opensWith = (user, firstName) =>
+  Boolean(firstName && user.firstName) &&
+  user.nameGuesses < NAME_GUESSES &&
+  nameKey(firstName) === nameKey(user.firstName);
+
 /**
  * Carriers recycle numbers. So whoever holds the number of a long unused rider's account gets
  * nothing of it until they give its first name.
@@ -46,20 +51,15 @@ export function createDormancyService({ db, clock, sessions }) {
     isHeld: false,
   });
 
-  async function wakesByName(user, firstName, transaction) {
-    if (!user.firstName || user.nameGuesses >= NAME_GUESSES) return false;
-    const isRight = nameKey(firstName) === nameKey(user.firstName);
-    await user.update(isRight ? awake() : { nameGuesses: user.nameGuesses + 1 }, { transaction });
-    return isRight;
-  }
-
   /** At sign-in, for someone who has proved the number. Refuses until they say who they are. */
   async function challenge(phone, { firstName, isNew }) {
     // The refusal is thrown only after the commit, or the count of guesses would roll back.
     const refusal = await ifDormant(phone, async (user, transaction) => {
       if (isNew || !user.firstName) return setAside(user, transaction);
       if (!firstName) return new Refusal('name_needed');
-      if (await wakesByName(user, firstName, transaction)) return null;
+      const isRight = opensWith(user, firstName);
+      await user.update(isRight ? awake() : { nameGuesses: user.nameGuesses + 1 }, { transaction });
+      if (isRight) return null;
       const attemptsLeft = NAME_GUESSES - user.nameGuesses;
       return attemptsLeft > 0
         ? new Refusal('wrong_name', { attemptsLeft })
@@ -68,11 +68,15 @@ export function createDormancyService({ db, clock, sessions }) {
     if (refusal) throw refusal;
   }
 
-  /** Where no one can be asked: the right `firstName` wakes the account, and anything else frees its number. */
-  const resolve = (phone, firstName) =>
-    ifDormant(phone, async (user, transaction) => {
-      if (firstName && (await wakesByName(user, firstName, transaction))) return;
-      await setAside(user, transaction);
+  /**
+   * Away from sign-in, the right `firstName` wakes the account, and anything else frees its number.
+   * With `isNew: false` that is refused instead. It costs no guess, since the desk spells by ear.
+   */
+  const resolve = (phone, { firstName, isNew = true } = {}) =>
+    ifDormant(phone, (user, transaction) => {
+      if (opensWith(user, firstName)) return user.update(awake(), { transaction });
+      if (!isNew && user.firstName) throw new Refusal('name_needed');
+      return setAside(user, transaction);
     });
 
   return { isDormant, lockHolder, awake, challenge, resolve };

@@ -45,10 +45,10 @@ export function createCallerService({ db, clock, dormancy }) {
   }
 
   /** Gives the rider's id. A name and a language that were chosen in the app are left alone. */
-  async function findOrAdd({ phone: typed, firstName, language }) {
+  async function findOrAdd({ phone: typed, firstName, language, isNew }) {
     const parsed = parsePhone(typed);
     const phone = parsed.number;
-    await dormancy.resolve(phone, firstName);
+    await dormancy.resolve(phone, { firstName, isNew });
     await db.callers.addIfNew({ phone, firstName, isGuest: !isMobile(parsed), now: clock.now() });
     const rider = await db.User.findByPk((await findRider(phone, firstName)).id);
     if (rider.isDeskOnly) await rider.update({ firstName, language });
