@@ -43,7 +43,7 @@ CREATE TABLE ledger_entries (
   vehicle_id uuid NOT NULL REFERENCES vehicles,
   plate text NOT NULL,
   approval_ref text,
-  -- Typed, so erasure clears it.
+  -- Typed, so erasure clears or blanks it.
   reason text,
   credit_note text UNIQUE CHECK (credit_note IS NOT NULL OR kind <> 'refund'),
   issuer jsonb CHECK ((issuer IS NULL) = (credit_note IS NULL))

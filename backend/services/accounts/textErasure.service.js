@@ -46,7 +46,7 @@ export function createTextErasureService({ db }) {
 
   /**
    * All text on a rider's own rides goes. What others wrote about a member of staff may be a
-   * complaint, so it stays, with the names and numbers blanked.
+   * complaint, or stand in the books, so it stays, with the names and numbers blanked.
    */
   async function eraseWithin(transaction, user) {
     const userId = user.id;
@@ -56,47 +56,57 @@ export function createTextErasureService({ db }) {
     const rides = await ridesOf(user, transaction);
     const taken = idsOf(rides.filter(({ riderId }) => riderId === userId));
     const takenOrDriven = user.role === 'ops' ? taken : idsOf(rides);
-    const alarms = idsOf(
-      await db.Alarm.findAll({
-        where: { [Op.or]: { userId, driverId: userId, rideId: takenOrDriven } },
-        transaction,
-      }),
+    const ownAlarms = idsOf(
+      await db.Alarm.findAll({ where: { [Op.or]: { userId, rideId: taken } }, transaction }),
     );
 
-    await clear(db.Ride, 'pickupNote', { id: taken });
-    await clear(db.Ride, 'cancelNote', { id: taken });
-    await clear(db.RideEvent, 'note', { rideId: taken });
-    await clear(db.Rating, 'feedback', { rideId: taken });
-    await clear(db.Alarm, 'note', { [Op.or]: { userId, rideId: taken } });
+    for (const [model, column, where] of textsOfRides(taken)) await clear(model, column, where);
     await db.RideNote.destroy({ where: { rideId: taken }, transaction });
     await db.RiderNote.destroy({ where: { riderId: userId }, transaction });
+    await clear(db.Alarm, 'note', { id: ownAlarms });
+    await clear(db.Alarm, 'position', {
+      [Op.or]: { userId, driverId: userId, rideId: takenOrDriven },
+    });
 
     await clear(db.Ride, 'cancelNote', { driverId: userId, cancelledBy: 'driver' });
     await clear(db.RideEvent, 'note', { rideId: takenOrDriven, actorId: userId });
     if (user.role !== 'rider') await blankMentions(user, rides, transaction);
 
-    await clear(db.Alarm, 'position', { id: alarms });
-    await clear(db.LedgerEntry, 'reason', { rideId: takenOrDriven });
-    await clear(db.OpsLog, 'details', { subjectId: [userId, ...takenOrDriven, ...alarms] });
+    await clear(db.OpsLog, 'details', { subjectId: [userId, ...takenOrDriven, ...ownAlarms] });
   }
+
+  /** Each is `[model, column, where]`. */
+  const textsOfRides = (rideId) => [
+    [db.Ride, 'pickupNote', { id: rideId }],
+    [db.Ride, 'cancelNote', { id: rideId }],
+    [db.RideEvent, 'note', { rideId }],
+    [db.Rating, 'feedback', { rideId }],
+    [db.LedgerEntry, 'reason', { rideId }],
+  ];
 
   async function blankMentions(user, rides, transaction) {
     const blanked = blankerFor(await identityOf(user, transaction));
+    const findAll = (model, where) => model.findAll({ where, transaction });
     const rideId = idsOf(rides);
     const riderId = rides.map((ride) => ride.riderId);
+    const closings = await findAll(db.OpsLog, { actorId: user.id, action: 'alarm.closed' });
+    const closed = closings.map(({ subjectId }) => subjectId);
+    const alarms = idsOf(await findAll(db.Alarm, { [Op.or]: { rideId, id: closed } }));
     const texts = [
-      [db.Ride, 'pickupNote', { id: rideId }],
-      [db.Ride, 'cancelNote', { id: rideId }],
-      [db.RideEvent, 'note', { rideId }],
-      [db.Rating, 'feedback', { rideId }],
-      [db.Alarm, 'note', { [Op.or]: { rideId, closedById: user.id } }],
+      ...textsOfRides(rideId),
+      [db.Alarm, 'note', { id: alarms }],
       [db.RideNote, 'text', { [Op.or]: { rideId, authorId: user.id } }],
       [db.RiderNote, 'text', { [Op.or]: { riderId, authorId: user.id } }],
     ];
 
     for (const [model, column, where] of texts) {
-      const rows = await model.findAll({ where: { [column]: IS_GIVEN, ...where }, transaction });
-      for (const row of rows) await row.update({ [column]: blanked(row[column]) }, { transaction });
+      for (const row of await findAll(model, { [column]: IS_GIVEN, ...where })) {
+        await row.update({ [column]: blanked(row[column]) }, { transaction });
+      }
+    }
+    for (const entry of await findAll(db.OpsLog, { subjectId: alarms, details: IS_GIVEN })) {
+      const note = { to: blanked(entry.details.changes.note.to) };
+      await entry.update({ details: { changes: { note } } }, { transaction });
     }
   }
 
