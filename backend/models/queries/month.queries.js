@@ -24,9 +24,11 @@ const TAKINGS_BY_CAR = `
   FROM ${MONEY_ENTRIES} JOIN vehicles v ON v.id = e.vehicle_id GROUP BY 1`;
 
 const DISTANCE_BY_CAR = `
-  SELECT v.id, v.plate, v.model, ${DRIVEN_KM} AS "drivenKm"
-  FROM shifts s, ${PERIODS} JOIN vehicles v ON v.id = p.vehicle_id
-  WHERE ${STARTED_IN_SPAN} GROUP BY 1`;
+  SELECT v.id, v.plate, v.model, driven_km AS "drivenKm"
+  FROM vehicles v JOIN (
+    SELECT p.vehicle_id AS id, ${DRIVEN_KM} AS driven_km
+    FROM shifts s, ${PERIODS} WHERE ${STARTED_IN_SPAN} GROUP BY 1
+  ) driven USING (id)`;
 
 export const monthQueries = (sql) => ({
   readTakingsByDay: (span) => sql(TAKINGS_BY_DAY, span),

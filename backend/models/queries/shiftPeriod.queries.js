@@ -8,10 +8,13 @@ const ACTIVITY = `CASE
   ELSE 'work'
 END`;
 
+// Not a join: the planner expects one running period, and would compare every driver with them all.
 const NEEDING_A_NEW_PERIOD = `
   SELECT d.user_id AS "driverId" FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
-  LEFT JOIN shift_periods p ON p.shift_id = d.shift_id AND p.ended_at IS NULL
-  WHERE d.on_shift AND (p.vehicle_id, p.activity) IS DISTINCT FROM (d.vehicle_id, ${ACTIVITY})`;
+  WHERE d.on_shift AND (
+    SELECT p.vehicle_id = d.vehicle_id AND p.activity = ${ACTIVITY}
+    FROM shift_periods p WHERE p.shift_id = d.shift_id AND p.ended_at IS NULL
+  ) IS NOT TRUE`;
 
 const NEEDS_A_NEW_PERIOD = `${NEEDING_A_NEW_PERIOD} AND d.user_id = $driverId`;
 

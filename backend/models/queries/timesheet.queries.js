@@ -13,16 +13,18 @@ const secondsOf = (activity) =>
 /** The periods `p` of shifts `s`. Without the OFFSET, the planner would read every period ever. */
 export const PERIODS = 'LATERAL (SELECT * FROM shift_periods WHERE shift_id = s.id OFFSET 0) p';
 
-/** Sums the periods `p`, which are joined to their cars `v`. */
+const ODOMETER_NOW = '(SELECT odometer_metres FROM vehicles WHERE id = p.vehicle_id)';
+
+/** Sums the periods `p`. */
 export const DRIVEN_KM = `round(coalesce(
-  sum(coalesce(p.end_odometer_metres, v.odometer_metres) - p.start_odometer_metres), 0
+  sum(coalesce(p.end_odometer_metres, ${ODOMETER_NOW}) - p.start_odometer_metres), 0
 )::numeric / 1000, 2)`;
 
 /** Shifts `s`, each with what its periods add up to by `$now`. */
 export const MEASURED_SHIFTS = `shifts s, LATERAL (
   SELECT coalesce(s.corrected_break_minutes * 60, ${secondsOf('break')}) AS break_seconds,
          ${secondsOf('charging')} AS charging_seconds, ${DRIVEN_KM} AS driven_km
-  FROM shift_periods p JOIN vehicles v ON v.id = p.vehicle_id WHERE p.shift_id = s.id
+  FROM shift_periods p WHERE p.shift_id = s.id
 ) periods, LATERAL (
   SELECT date_part('epoch', ${END} - s.started_at)::int - break_seconds AS worked_seconds
 ) worked`;
