@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { ConnectionError, Sequelize } from 'sequelize';
+import { preparedNameOf } from './prepared.js';
 
 export const POOLS = {
   calls: { size: 20, statementMs: 30 * SECOND },
@@ -48,6 +49,12 @@ class GuardedClient extends pg.Client {
   constructor(options) {
     super(options);
     this.on('error', () => {});
+  }
+
+  /** Sequelize has no way to name a statement, so its text says whether to. */
+  query(text, ...rest) {
+    const name = preparedNameOf(text);
+    return super.query(name ? { name, text } : text, ...rest);
   }
 }
 

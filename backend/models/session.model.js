@@ -1,15 +1,16 @@
 import { DataTypes } from 'sequelize';
+import { prepared } from '../config/prepared.js';
 import { uuidKey } from './columns.js';
 import { HAS_UNFINISHED_RIDE } from './queries/roster.queries.js';
 
 // A driver who is deactivated during a ride may still finish it.
-const USER_OF_TOKEN = `
+const USER_OF_TOKEN = prepared(`
   SELECT u.id, u.phone, u.first_name AS "firstName", u.role, u.access, u.language,
          u.created_at AS "createdAt", s.id AS "sessionId", s.expires_at AS "sessionExpiresAt",
          s.has_shift AS "sessionHasShift"
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $tokenHash AND u.deletion_requested_at IS NULL
-    AND (u.deactivated_at IS NULL OR ${HAS_UNFINISHED_RIDE})`;
+    AND (u.deactivated_at IS NULL OR ${HAS_UNFINISHED_RIDE})`);
 
 const LIVE_SESSIONS = `
   SELECT s.id, u.access FROM sessions s JOIN users u ON u.id = s.user_id

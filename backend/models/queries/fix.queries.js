@@ -1,4 +1,5 @@
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
+import { prepared } from '../../config/prepared.js';
 import { BATTERY_STALE_AFTER_MS } from './carCondition.queries.js';
 import { TRACK_FIX } from './track.queries.js';
 
@@ -60,7 +61,7 @@ const USE_CAR = `
   FROM fix WHERE id = vehicle_id`;
 
 // One statement, since no call is answered more often.
-const RECORD_FIX = `
+const RECORD_FIX = prepared(`
   WITH ride AS (SELECT * FROM rides WHERE driver_id = $driverId AND is_open),
        fix AS (${JUDGE}), moved AS (${MOVE_DRIVER}), used AS (${USE_CAR}), tracked AS (${TRACK_FIX})
   SELECT d.on_shift AS "onShift", moved IS NOT NULL AS moved, moved.off_road AS "offRoad",
@@ -69,7 +70,7 @@ const RECORD_FIX = `
          ride.id AS "rideId", ride.rider_id AS "riderId",
          ride.eta_seconds AS "etaSeconds", ride.eta_routed_at AS "etaRoutedAt"
   FROM drivers d LEFT JOIN ride ON true LEFT JOIN fix ON true LEFT JOIN moved ON true
-  WHERE d.user_id = $driverId`;
+  WHERE d.user_id = $driverId`);
 
 export const fixQueries = (sql) => ({
   /**

@@ -1,11 +1,12 @@
 import { REPLACED_REASON } from '@tyari/common/rideStates.js';
+import { prepared } from '../../config/prepared.js';
 import { IS_WELL_AFTER_OUTAGE } from './outage.queries.js';
 import { IS_SILENT } from './position.queries.js';
 import { PICKUP } from './trip.queries.js';
 
 // Holding the rider's row keeps a deletion from slipping in beside the booking. A quote for later is
 // booked only by its reservation, which gives `$pickupAt`.
-const BOOK = `
+const BOOK = prepared(`
   WITH ride AS (
     INSERT INTO rides
       (quote_id, rider_id, fare, pickup_at, pickup_note, link_origin,
@@ -29,7 +30,7 @@ const BOOK = `
     INSERT INTO ops_log (actor_id, action, subject_type, subject_id, created_at)
     SELECT $actorId, 'ride.book', 'ride', id, $now FROM ride WHERE $actorId IS NOT NULL
   )
-  SELECT * FROM ride`;
+  SELECT * FROM ride`);
 
 const ABANDONED = `
   SELECT r.id, r.version,

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
+import { prepared } from '../../config/prepared.js';
 
 const PAST_EVERY_SERIAL = '9223372036854775807';
 const MOST_RIDES_IN_A_DAY = 200;
@@ -32,7 +33,8 @@ const MESSAGES = `ARRAY(
     AND e.ride_id = r.id AND e.driver_id = r.driver_id AND e.step = 'message'
   ORDER BY e.version)`;
 
-const wholeRides = (condition) => `
+const wholeRides = (condition) =>
+  prepared(`
   SELECT ${SUMMARY_COLUMNS},
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
          r.card_declined_at AS "cardDeclinedAt", r.charge_question AS "chargeQuestion",
@@ -49,7 +51,7 @@ const wholeRides = (condition) => `
          d.last_heading AS "lastHeading", d.last_seen_at AS "lastSeenAt", d.off_road AS "offRoad",
          r.is_open AND EXISTS (SELECT FROM trip_shares s WHERE s.ride_id = r.id) AS shared
   FROM rides r ${SUMMARY_JOINS} JOIN users u ON u.id = r.rider_id
-  WHERE ${condition}`;
+  WHERE ${condition}`);
 
 const newest = (condition, count) =>
   `(SELECT * FROM rides WHERE ${condition} ORDER BY serial DESC LIMIT ${count}) r`;
@@ -63,10 +65,11 @@ const BY_SHARE_LINK = wholeRides(
 const openRideOf = (role) => wholeRides(`r.${role}_id = $id AND r.is_open`);
 
 // The row after the page tells whether another page follows.
-const historyOf = (role) => `
+const historyOf = (role) =>
+  prepared(`
   SELECT ${SUMMARY_COLUMNS}
   FROM ${newest(`${role}_id = $id AND serial < $cursor`, PAGE_SIZE + 1)} ${SUMMARY_JOINS}
-  ORDER BY r.serial DESC`;
+  ORDER BY r.serial DESC`);
 
 const DRIVEN_SINCE = `
   SELECT ${SUMMARY_COLUMNS}

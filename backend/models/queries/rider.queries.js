@@ -5,6 +5,7 @@ import {
   PAGE_SIZE,
 } from '@tyari/common/limits.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
+import { prepared } from '../../config/prepared.js';
 
 // A caller has rides, and may never have had a session.
 const LAST_USED_AT = `greatest(
@@ -31,7 +32,7 @@ const RECENT_CANCELS = `rides
 const WAITS_UNTIL = `
   (array_agg(status_at ORDER BY status_at DESC))[${CANCEL_LIMIT.rides}] + ${CANCEL_WINDOW}`;
 
-const STANDING = `
+const STANDING = prepared(`
   WITH accounts AS (${ACCOUNTS_OF_SAME_PERSON})
   SELECT block.*, wait.*
   FROM (SELECT ${WAITS_UNTIL} AS "waitsUntil" FROM ${RECENT_CANCELS} AND rider_id IN (TABLE accounts)) wait
@@ -41,7 +42,7 @@ const STANDING = `
     ) AS "blockReason"
     FROM users
     WHERE id IN (TABLE accounts) AND blocked_at IS NOT NULL ORDER BY blocked_at DESC LIMIT 1
-  ) block ON true`;
+  ) block ON true`);
 
 const UNBLOCK = `
   UPDATE users SET blocked_at = NULL
