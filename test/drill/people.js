@@ -1,30 +1,20 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { CANCEL_LIMIT } from '@tyari/common/limits.js';
+import { CANCEL_LIMIT, FIX_EVERY_MS, HOUR, SECOND } from '@tyari/common/limits.js';
 import { isOpen, nextTripStatus } from '@tyari/common/rideStates.js';
 import { HERMITAGE_MALL, TORARICA } from '../support/places.js';
+import { pause } from './phone.js';
 
 const SHARE_CANCELLED = 0.08;
 const SHARE_DECLINED = 0.05;
-const CORRECTIONS = [
-  ['refund', '2.50'],
-  ['refund', '7.00'],
-  ['slip-amount', '15.00'],
-  ['reverse'],
-  ['waive'],
-];
 
-const pause = () => sleep(Math.random() * 400);
+export const TRIP = { pickup: TORARICA, dropoff: HERMITAGE_MALL };
 
 /** Books one ride after another. `acknowledged.rides` gets each quote's ride as the server named it. */
 export async function rideAllDay(phone, { takeTurn, acknowledged }) {
   // One more would make the next booking wait.
   let cancelsLeft = CANCEL_LIMIT.rides - 1;
   while (takeTurn()) {
-    const { body } = await phone.call('post', '/quotes', {
-      pickup: TORARICA,
-      dropoff: HERMITAGE_MALL,
-    });
+    const { body } = await phone.call('post', '/quotes', TRIP);
     const quoteId = body.quote.id;
     const { id } = (await phone.call('post', '/rides', { quoteId })).body.ride;
     acknowledged.rides.set(quoteId, id);
@@ -34,31 +24,39 @@ export async function rideAllDay(phone, { takeTurn, acknowledged }) {
       await pause();
       await phone.callOnRide(id, 'post', '/cancel');
     }
-    await phone.until(() => !isOpen(phone.rides.get(id).status));
+    await phone.untilOver(id);
   }
 }
 
-/**
- * Corrects the newest payment, as another manager may be doing too. Each correction's reason is its
- * key, by which the audit finds it in the ledger.
- */
-export async function correctAllDay(phone, { acknowledged, isOver }) {
-  while (!isOver()) {
-    await pause();
-    const id = [...acknowledged.payments].at(-1);
-    if (!id) continue;
-    const [how, amount] = CORRECTIONS[randomInt(CORRECTIONS.length)];
-    const reason = randomUUID();
-    const headers = { 'idempotency-key': reason };
-    const reply = await phone.call('post', `/ops/rides/${id}/${how}`, { amount, reason }, headers);
-    if (how === 'refund' && reply.status === 200) acknowledged.refunds.add(reason);
+/** Books one ride ahead after another. `bringForward` spares the drill the wait for its time. */
+export async function reserveAllDay(phone, { takeTurn, acknowledged, bringForward }) {
+  async function rideIdOf(reservationId) {
+    const { reservations } = (await phone.call('get', '/reservations')).body;
+    const { rideId } = reservations.find(({ id }) => id === reservationId);
+    return rideId ?? sleep(SECOND).then(() => rideIdOf(reservationId));
+  }
+
+  while (takeTurn()) {
+    const pickupAt = new Date(Date.now() + HOUR);
+    const quoteId = (await phone.call('post', '/quotes', { ...TRIP, pickupAt })).body.quote.id;
+    const { id } = (await phone.call('post', '/reservations', { quoteId })).body.reservation;
+    acknowledged.reservations.add(id);
+    await bringForward(id);
+
+    const rideId = await rideIdOf(id);
+    acknowledged.rides.set(quoteId, rideId);
+    await phone.untilOver(rideId);
   }
 }
 
 /** Takes every ride to its end, for as long as the process lives. */
 export async function driveAllDay(phone, { acknowledged }) {
   await phone.call('put', '/driver/shift', { onShift: true, ...TORARICA });
-  setInterval(() => phone.call('post', '/driver/location', TORARICA), 5000).unref();
+  setInterval(async () => {
+    await phone.call('post', '/driver/location', TORARICA);
+    // A car that is replaced with its rider aboard is put on a break.
+    await phone.call('patch', '/driver/shift', { pause: null });
+  }, FIX_EVERY_MS.onRide).unref();
 
   for (;;) {
     await phone.until(() => phone.openRides().length > 0);

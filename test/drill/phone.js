@@ -8,13 +8,14 @@ import { createApiClient } from '../../dev/apiClient.js';
 
 const SHARE_OF_REPLIES_DROPPED = 0.05;
 
-const anyOf = (options) => options[randomInt(options.length)];
+export const anyOf = (options) => options[randomInt(options.length)];
+export const pause = () => sleep(Math.random() * 400);
 
 /**
  * A client that knows only what a real phone would: replies, socket messages and a snapshot after
  * each reconnect. It never polls, so a lost update leaves it on a wrong state for the audit to find.
  */
-export function openPhone({ token, serverUrls, tally }) {
+export function openPhone({ token, snapshotPath, serverUrls, tally }) {
   const rides = new Map();
   const changes = new EventEmitter();
 
@@ -49,12 +50,12 @@ export function openPhone({ token, serverUrls, tally }) {
 
   const openRides = () => [...rides.values()].filter(({ status }) => isOpen(status));
 
-  const socket = openSocket({
+  openSocket({
     serverUrl: anyOf(serverUrls),
     token,
     WebSocket,
     async onReady() {
-      (await call('get', '/rides')).body.rides.forEach(learn);
+      (await call('get', snapshotPath)).body.rides.forEach(learn);
       for (const { id } of openRides()) await callOnRide(id, 'get');
     },
     onMessage({ ride, shift }) {
@@ -67,5 +68,7 @@ export function openPhone({ token, serverUrls, tally }) {
     while (!condition()) await once(changes, 'change');
   }
 
-  return { rides, openRides, call, callOnRide, until, close: socket.close };
+  const untilOver = (id) => until(() => rides.has(id) && !isOpen(rides.get(id).status));
+
+  return { rides, openRides, call, callOnRide, until, untilOver };
 }

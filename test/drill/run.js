@@ -4,13 +4,20 @@ import { runCommand, SetupError } from '../../backend/utils/setupError.js';
 import { connect, emptyDatabase } from '../../dev/backend/database.js';
 import { auditRides } from '../support/audit.js';
 import { addCrowd } from '../support/crowd.js';
+import { rosterEveryDriver } from '../support/roster.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { correctAllDay, driveAllDay, rideAllDay } from './people.js';
+import { answerCallsAllDay, correctAllDay, rescueAllDay } from './desk.js';
+import { driveAllDay, reserveAllDay, rideAllDay } from './people.js';
 import { openPhone } from './phone.js';
 
 const RIDERS = 16;
+const RIDERS_BOOKING_AHEAD = 3;
 const DRIVERS = 12;
-const MANAGERS = 2;
+// Each manager has callers of their own: a mobile and a landline.
+const CALLERS = [
+  ['7990001', '471001'],
+  ['7990002', '471002'],
+];
 const CATCH_UP_WITHIN_MS = MINUTE;
 
 const startServer = (databaseUrl, name, port) =>
@@ -52,6 +59,8 @@ async function findBreaches({ database, phones, acknowledged, servers }) {
   const statusOf = new Map(rides.map(({ id, status }) => [id, status]));
   const paid = new Set((await sql('SELECT ride_id FROM payments')).map((row) => row.ride_id));
   const refunds = await sql(`SELECT reason FROM ledger_entries WHERE kind = 'refund'`);
+  const replaced = await sql('SELECT ride_id FROM replaced_cars');
+  const reserved = await sql('SELECT id, ride_id FROM reservations');
   const known = phones.flatMap((phone) => [...phone.rides.values()]);
   const health = await Promise.all(
     servers.map(({ url }) => fetch(`${url}/health`).catch(() => null)),
@@ -66,6 +75,13 @@ async function findBreaches({ database, phones, acknowledged, servers }) {
     'an acknowledged refund is lost or doubled': [...acknowledged.refunds].filter(
       (key) => refunds.filter(({ reason }) => reason === key).length !== 1,
     ),
+    'an acknowledged rescue is lost or doubled': [...acknowledged.rescues].filter(
+      (id) => replaced.filter((row) => row.ride_id === id).length !== 1,
+    ),
+    'an acknowledged reservation got no ride': [...acknowledged.reservations].filter(
+      (id) => !reserved.find((row) => row.id === id)?.ride_id,
+    ),
+    'a reservation is doubled': reserved.filter(({ id }) => !acknowledged.reservations.has(id)),
     'a ride is stuck': rides.filter((ride) => ride.is_open),
     'a client is on a wrong state': known.filter(
       ({ id, status }) => status !== 'lost' && status !== statusOf.get(id),
@@ -92,39 +108,52 @@ runCommand(async () => {
   await database.query(
     'TRUNCATE quotes CASCADE; UPDATE receipt_counter SET last_number = 0, last_credit_note = 0',
   );
-  const people = [
-    await addCrowd(database, 'rider', RIDERS),
-    await addCrowd(database, 'driver', DRIVERS),
-  ];
   console.log(`Driving ${rideCount} rides through two failing servers…`);
 
   const tally = { kills: 0, cutConnections: 0, droppedReplies: 0, failedRequests: 0 };
-  const acknowledged = { rides: new Map(), payments: new Set(), refunds: new Set() };
   const serverUrls = servers.map(({ url }) => url);
-  const [riders, drivers] = people.map((users) =>
-    users.map(({ token }) => openPhone({ token, serverUrls, tally })),
-  );
+  const addPhones = async (role, count, snapshotPath = '/rides') =>
+    (await addCrowd(database, role, count)).map(({ token }) =>
+      openPhone({ token, snapshotPath, serverUrls, tally }),
+    );
+  const riders = await addPhones('rider', RIDERS);
+  const drivers = await addPhones('driver', DRIVERS);
+  const managers = await addPhones('ops', CALLERS.length, '/ops/live');
+  await rosterEveryDriver(database);
+
+  const acknowledged = {
+    rides: new Map(),
+    payments: new Set(),
+    refunds: new Set(),
+    rescues: new Set(),
+    reservations: new Set(),
+  };
   let turnsLeft = rideCount;
   let isOver = false;
+  const drill = {
+    acknowledged,
+    takeTurn: () => turnsLeft-- > 0,
+    isOver: () => isOver,
+    bringForward: (id) =>
+      database.query('UPDATE reservations SET pickup_at = now() WHERE id = $1', [id]),
+  };
 
-  for (const phone of drivers) driveAllDay(phone, { acknowledged });
-  for (const { token } of await addCrowd(database, 'ops', MANAGERS)) {
-    const desk = openPhone({ token, serverUrls, tally });
-    // A manager follows no ride, and so needs no socket.
-    desk.close();
-    correctAllDay(desk, { acknowledged, isOver: () => isOver });
-  }
-  const faults = causeFaults({ servers, database, databaseUrl, tally, isOver: () => isOver });
-  const day = Promise.all(
-    riders.map((phone) => rideAllDay(phone, { acknowledged, takeTurn: () => turnsLeft-- > 0 })),
-  );
+  for (const phone of drivers) driveAllDay(phone, drill);
+  for (const phone of managers) correctAllDay(phone, drill);
+  rescueAllDay(managers[0], drill);
+  const faults = causeFaults({ servers, database, databaseUrl, tally, isOver: drill.isOver });
+  const day = Promise.all([
+    ...managers.map((phone, at) => answerCallsAllDay(phone, { ...drill, callers: CALLERS[at] })),
+    ...riders.slice(0, RIDERS_BOOKING_AHEAD).map((phone) => reserveAllDay(phone, drill)),
+    ...riders.slice(RIDERS_BOOKING_AHEAD).map((phone) => rideAllDay(phone, drill)),
+  ]);
   await Promise.race([day, sleep(5 * MINUTE + rideCount * SECOND)]);
   isOver = true;
   await faults;
 
   // A phone may still be waiting out its backoff after the last fault.
   const audit = () =>
-    findBreaches({ database, phones: [...riders, ...drivers], acknowledged, servers });
+    findBreaches({ database, phones: [...riders, ...drivers, ...managers], acknowledged, servers });
   const deadline = Date.now() + CATCH_UP_WITHIN_MS;
   while ((await audit()).length > 0 && Date.now() < deadline) await sleep(SECOND);
 
@@ -134,7 +163,9 @@ runCommand(async () => {
   const { rows } = await database.query('SELECT status, count(*)::int FROM rides GROUP BY status');
   console.table({
     ...Object.fromEntries(rows.map(({ status, count }) => [status, count])),
+    bookedAhead: acknowledged.reservations.size,
     refunds: acknowledged.refunds.size,
+    rescues: acknowledged.rescues.size,
     ...tally,
   });
   console.log(
