@@ -314,6 +314,18 @@ describe('at risk', () => {
     );
   });
 
+  test('a break of the only driver warns the rider, and the car still comes when it ends', async () => {
+    await reserve(at('12:30'));
+    await ok(driver.patch('/driver/shift', { pause: 'break' }));
+    await skipTo('12:15');
+    await skipTo('12:22');
+    expect([await risks(), texts()]).toEqual([['all_paused'], [IN_DOUBT]]);
+
+    await ok(driver.patch('/driver/shift', { pause: null }));
+    await world.settle();
+    expect((await rider.ride()).status).toBe('assigned');
+  });
+
   test('if no driver turns up, the rider hears before the time', async () => {
     await reserve(at('07:30', 11));
     await ok(driver.put('/driver/shift', { onShift: false }));

@@ -105,6 +105,9 @@ test('the desk reserves for a caller through a lost reply, is alerted, moves it 
   await page.reload();
   await page.getByRole('link', { name: /07:15 at risk. No car is rostered/ }).click();
   await expectAccessible(page);
+  await page.getByLabel('Find by name or number').fill('Dwight');
+  await expect(page.getByRole('link', { name: 'Anjali' })).toBeHidden();
+  await page.getByLabel('Find by name or number').fill(rider.phone.replace('+597', '00597 '));
   await chooseAction(page, 'Anjali', 'Change time');
   await submit(page, 'Change time', { 'Time in Paramaribo': '1400' });
   await expectText(page, 'Fri 12 Mar, 07:15');

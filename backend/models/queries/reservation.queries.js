@@ -46,7 +46,7 @@ const TAKEN_PLACES = `
 
 const ABLE_DRIVERS = `
   SELECT d.user_id AS "driverId", d.vehicle_id AS "vehicleId", d.on_shift AS "onShift", d.hours,
-         ${absencesOf('d')} AS absences
+         d.pause IS NOT NULL OR d.paused_by_ops AS "isPaused", ${absencesOf('d')} AS absences
   FROM drivers d JOIN users u ON u.id = d.user_id JOIN vehicles v ON v.id = d.vehicle_id
   WHERE u.role = 'driver' AND num_nonnulls(u.deactivated_at, u.deletion_requested_at, v.retired_at) = 0
     AND NOT v.out_of_service AND (d.on_shift OR num_nulls(d.hours, d.vetted_on, d.trained_on) = 0)`;

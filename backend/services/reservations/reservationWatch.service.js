@@ -11,7 +11,13 @@ const DESK_GRACE_MS = 5 * MINUTE;
 const WARN_AT_ONCE_WITHIN_MS = HOUR;
 
 /** The risks that rule a pickup out, and how long before its time each is taken to be final. */
-const FINAL_WITHIN_MS = { outside_area: HOUR, no_cars: HOUR, no_one_on_shift: 10 * MINUTE };
+const FINAL_WITHIN_MS = {
+  outside_area: HOUR,
+  no_cars: HOUR,
+  no_one_on_shift: 10 * MINUTE,
+  // A pause can end at any moment.
+  all_paused: -Infinity,
+};
 const FAILURES = [...Object.keys(FINAL_WITHIN_MS), 'missed'];
 const FAILURE_SHOWN_FOR_MS = HOUR;
 const MOST_ALERTS = 25;

@@ -5,7 +5,8 @@ import { finderOf, peakOf, placesAmong, rosterOf, spanOf } from './coverage.js';
 /** From this long before its time, whoever is on shift counts, whatever their hours. */
 const NEAR_MS = HOUR;
 const DRIVER_MISSING_AFTER_MS = 5 * MINUTE;
-const RIDER_EXPECTED_FREE_MS = 15 * MINUTE;
+/** By then a car may have to set out. */
+const IMMINENT_MS = 15 * MINUTE;
 /** No one waits for a car for longer than this, so a later one would come as a surprise. */
 const LAPSES_AFTER_MS = { free: 30 * MINUTE, onRide: 2 * HOUR };
 
@@ -36,7 +37,8 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
   );
   if (expectedPlaces === 0 && rosteredPlaces === 0) return 'no_cars';
   if (expectedPlaces === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
-  if (reservation.isRiderOnRide && msLeft <= RIDER_EXPECTED_FREE_MS) return 'rider_on_ride';
+  if (msLeft <= IMMINENT_MS && expected.every(({ isPaused }) => isPaused)) return 'all_paused';
+  if (msLeft <= IMMINENT_MS && reservation.isRiderOnRide) return 'rider_on_ride';
 
   const needed = peakOf(takenDuring(span));
   if (needed > rosteredPlaces) return 'too_few_rostered';

@@ -15,7 +15,10 @@ function checkCancelReason(ride, role, reason, now) {
   if (role !== 'rider' && !reason) throw new Refusal('reason_required');
   if (role !== 'driver' || reason !== NO_SHOW_REASON) return;
   if (ride.status !== 'arrived' || now < noShowFrom(ride)) {
-    throw new Refusal('no_show_too_soon', { minutes: NO_SHOW_AFTER_MS / MINUTE });
+    throw new Refusal('no_show_too_soon', {
+      minutes: NO_SHOW_AFTER_MS / MINUTE,
+      problem: ride.pickupAt > ride.statusAt ? 'reserved' : undefined,
+    });
   }
 }
 

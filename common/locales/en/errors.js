@@ -86,6 +86,7 @@ export default {
   trip_started: 'The trip has begun.',
   reason_required: 'Give a reason for cancelling.',
   no_show_too_soon: 'Give the rider {{minutes}} minutes after your arrival.',
+  no_show_too_soon_reserved: 'Give the rider {{minutes}} minutes after the agreed time.',
   not_at_pickup:
     'Your car has not been at the pickup. Drive there first, or choose another reason.',
   wrong_amount: 'The amount must equal the fare.',

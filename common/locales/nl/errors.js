@@ -90,6 +90,7 @@ export default {
   trip_started: 'De rit is al begonnen.',
   reason_required: 'Geef een reden voor het annuleren.',
   no_show_too_soon: 'Geef de passagier {{minutes}} minuten na je aankomst.',
+  no_show_too_soon_reserved: 'Geef de passagier {{minutes}} minuten na de afgesproken tijd.',
   not_at_pickup:
     'Je auto is niet bij het ophaalpunt geweest. Rijd er eerst heen, of kies een andere reden.',
   wrong_amount: 'Het bedrag moet gelijk zijn aan de ritprijs.',

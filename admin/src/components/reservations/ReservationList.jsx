@@ -1,12 +1,14 @@
 import { placeLine } from '@tyari/common/places.js';
-import { CalendarClock, CalendarX } from 'lucide-react';
-import { memo } from 'react';
+import { lettersAndDigits } from '@tyari/common/text.js';
+import { CalendarClock, CalendarX, SearchX } from 'lucide-react';
+import { memo, useState } from 'react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
 import { formatDayAndTime, formatMoney } from '../../utils/format.js';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
+import { Control } from '../common/Control.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
 import { cancelReservationForm, moveReservationForm } from './reservationForms.js';
 
@@ -56,6 +58,7 @@ function Reservation({ reservation }) {
 }
 
 export const ReservationList = memo(function ReservationList({ reservations }) {
+  const [search, setSearch] = useState('');
   if (reservations.length === 0) {
     return (
       <Blank
@@ -66,11 +69,28 @@ export const ReservationList = memo(function ReservationList({ reservations }) {
     );
   }
 
+  const wanted = lettersAndDigits(search).replace(/^00/, '');
+  const found = reservations.filter(({ rider }) =>
+    lettersAndDigits(`${rider.firstName ?? ''} ${rider.phone}`).includes(wanted),
+  );
+
   return (
-    <ul className="divide-y text-sm">
-      {reservations.map((reservation) => (
-        <Reservation key={reservation.id} reservation={reservation} />
-      ))}
-    </ul>
+    <>
+      <Control
+        type="search"
+        label={t('reservations.search')}
+        className="px-4 pt-3"
+        value={search}
+        onChange={({ target }) => setSearch(target.value)}
+      />
+      {found.length === 0 && (
+        <Blank icon={SearchX} title={t('table.noMatch.title')} hint={t('table.noMatch.hint')} />
+      )}
+      <ul className="divide-y text-sm">
+        {found.map((reservation) => (
+          <Reservation key={reservation.id} reservation={reservation} />
+        ))}
+      </ul>
+    </>
   );
 });
