@@ -4,6 +4,15 @@ import { later } from '../../utils/clock.js';
 import { SHORTEST_RIDE } from './eligibility.js';
 import { createRoadPlanner } from './roadPlanner.js';
 
+/**
+ * The reservations that could leave a new ride without a car. Planning them keeps the rider waiting,
+ * so they are not routed, and are left out while there are more idle cars than they need.
+ */
+function rivalsAmong(reservations, cars) {
+  if (cars.filter(({ freeAt }) => !freeAt).length > reservations.length) return [];
+  return reservations.map((reservation) => ({ ...reservation, isNotRouted: true }));
+}
+
 export function createPickupTimeService({ db, clock, areas, roads, reservationStarts }) {
   /**
    * The seconds until pickup that the planner would give a ride booked now, from the cars that no
@@ -13,16 +22,13 @@ export function createPickupTimeService({ db, clock, areas, roads, reservationSt
     // No car would come, and routing to a far spot is the costliest there is.
     if (!isInsideAreas(pickup, await areas.active())) return null;
     const now = clock.now();
-    // Routing these would keep the rider waiting, and a guess tells which cars are kept for them.
-    const reserved = (await reservationStarts.findPlannable(now)).map((each) => ({
-      ...each,
-      isNotRouted: true,
-    }));
+    const reservations = await reservationStarts.findPlannable(now);
     const [fleet, pairs] = await Promise.all([
-      db.planning.findCarsFor(reserved, now),
+      db.planning.findCarsFor(reservations, now),
       db.SeparatedPair.readOf(riderId),
     ]);
     const cars = fleet.filter(({ isAwaited }) => !isAwaited);
+    const reserved = rivalsAmong(reservations, cars);
     const plan = createRoadPlanner(roads);
     const ride = {
       pickup,
