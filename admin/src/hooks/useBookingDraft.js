@@ -50,10 +50,11 @@ export function useBookingDraft() {
     ...(values.day && { pickupAt: time && momentAt(values.day, time) }),
   };
   const firstMissing = Object.keys(trip).find((name) => !trip[name]);
+  const request = { ...trip, isNew: entered.numberOfNewCaller === trip.phone };
   // Never refreshed in the background: after a lost reply, only the same quote gives the same ride.
   const quoteQuery = useQuery({
-    queryKey: ['callerQuote', trip],
-    queryFn: async () => (await http.post('/ops/quotes', trip)).quote,
+    queryKey: ['callerQuote', request],
+    queryFn: async () => (await http.post('/ops/quotes', request)).quote,
     enabled: !firstMissing && !isTypingName,
     staleTime: Infinity,
     gcTime: 0,
@@ -63,6 +64,7 @@ export function useBookingDraft() {
     values,
     set,
     setPersonal: (name, value) => set({ [name]: { value, phone: caller?.phone } }),
+    confirmNewCaller: () => set({ numberOfNewCaller: trip.phone }),
     isDirty: Object.values(entered).some(Boolean),
     isNameFixed,
     setIsTypingName,

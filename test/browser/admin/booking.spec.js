@@ -1,4 +1,4 @@
-import { QUOTE_LIFE_MS } from '@tyari/common/limits.js';
+import { DORMANT_AFTER_MS, QUOTE_LIFE_MS } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
 import { HERMITAGE_MALL, TORARICA } from '../../support/places.js';
@@ -83,4 +83,31 @@ test("a hotel's guest is booked by search and map, through an old quote and a lo
 
   const { rides } = await ok(ops.get('/ops/rides'));
   expect(rides).toMatchObject([{ riderName: 'Mr Jansen', riderPhone: '+597471500' }]);
+});
+
+test('the desk is asked before another name closes a dormant account', async ({ world, desk }) => {
+  const rider = await world.db.User.create({
+    phone: '+5977412345',
+    firstName: 'Anjali',
+    createdAt: new Date(world.clock.now() - DORMANT_AFTER_MS),
+  });
+  const page = await desk('');
+  await tap(page, 'Book for a caller');
+  await page.keyboard.type('7412345\n');
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Anjalie\n');
+  for (const [end, { label }] of [
+    ['Pickup', TORARICA],
+    ['Destination', HERMITAGE_MALL],
+  ]) {
+    await field(page, end).fill(label);
+    await firstOption(page).click();
+  }
+
+  await expectText(page, 'this name does not open it');
+  expect((await rider.reload()).deletionRequestedAt).toBeNull();
+  await tap(page, 'This is someone new');
+
+  await expect(modal(page).getByRole('status')).toContainText('Fixed fare');
+  expect((await rider.reload()).numberLostAt).not.toBeNull();
 });

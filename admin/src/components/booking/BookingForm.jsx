@@ -137,7 +137,7 @@ function BookingForm({ onSubmit, onCancel, onStateChange }) {
           value={values.pickupNote}
           onChange={({ target }) => set({ pickupNote: target.value })}
         />
-        <FareBox query={quoteQuery} onChooseTime={set} />
+        <FareBox query={quoteQuery} onChooseTime={set} onNewCaller={draft.confirmNewCaller} />
         {refusal && <Notice>{refusal}</Notice>}
         <div className="flex flex-wrap justify-end gap-2">
           <Button disabled={isSubmitting} onClick={onCancel}>

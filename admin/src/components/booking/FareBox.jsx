@@ -41,7 +41,23 @@ function Fare({ quote }) {
 }
 
 /** What the desk reads out before confirming. */
-export function FareBox({ query: { data: quote, error, isFetching, refetch }, onChooseTime }) {
+export function FareBox({
+  query: { data: quote, error, isFetching, refetch },
+  onChooseTime,
+  onNewCaller,
+}) {
+  if (error?.code === 'name_needed' && !isFetching) {
+    const confirm = (
+      <Button small onClick={onNewCaller}>
+        {t('booking.dormant.newCaller')}
+      </Button>
+    );
+    return (
+      <Notice tone="warning" actions={confirm}>
+        {t('booking.dormant.question')}
+      </Notice>
+    );
+  }
   if (error && !isFetching) {
     const times = error.details?.nearestTimes;
     if (times) return <NearestTimes times={times} onChoose={onChooseTime} />;

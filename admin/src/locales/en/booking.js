@@ -11,6 +11,11 @@ export default {
     app: 'Has the app, so the ride shows there.',
     landline: 'A landline gets no texts. Book one car for each guest.',
   },
+  dormant: {
+    question:
+      'This number has a long unused account, and this name does not open it. If the caller has ridden with us before, ask them to spell it. Booking for someone new closes that account.',
+    newCaller: 'This is someone new',
+  },
   guest: "Guest's name",
   nameMissing: 'Enter the name that the driver should ask for.',
   language: 'Language of the texts',

@@ -11,6 +11,11 @@ export default {
     app: 'Heeft de app, dus de rit verschijnt daar.',
     landline: 'Een vast nummer krijgt geen sms. Boek per gast één auto.',
   },
+  dormant: {
+    question:
+      'Op dit nummer staat een account dat lang niet is gebruikt, en deze naam opent het niet. Heeft de beller eerder met ons gereden, laat de naam dan spellen. Boek je voor een nieuwe passagier, dan wordt dat account gesloten.',
+    newCaller: 'Dit is een nieuwe passagier',
+  },
   guest: 'Naam van de gast',
   nameMissing: 'Vul de naam in waar de chauffeur naar moet vragen.',
   language: 'Taal van de sms-berichten',
