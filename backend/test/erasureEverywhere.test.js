@@ -53,6 +53,20 @@ async function eventfulRide({ text, rider, book = rider.book, driver, ops = mana
   return { id, riderId };
 }
 
+/** One reservation that is cancelled, and one that is still to come. */
+async function reserveFor(caller) {
+  const hours = { start: '07:00', end: '19:00', days: [1, 2, 3, 4, 5, 6, 7] };
+  await world.addDriver({ hours, onShift: false });
+  async function reserve(pickupAt) {
+    const { quote } = await ok(manager.post('/ops/quotes', { ...caller, ...TRIP, pickupAt }));
+    const booking = { quoteId: quote.id, pickupNote: 'Purple gate' };
+    return (await ok(manager.post('/ops/reservations', booking))).reservation;
+  }
+  const { id } = await reserve('2027-03-11T09:00:00-03:00');
+  await ok(manager.post(`/ops/reservations/${id}/cancel`));
+  await reserve('2027-03-12T09:00:00-03:00');
+}
+
 async function expectErased(marks, erase) {
   const { totals } = await manager.read('reports/month');
   expect(new Set(Object.values(await tablesWith(marks)).flat())).toEqual(new Set(marks));
@@ -74,18 +88,22 @@ test('a rider with an open case is in no table by day 22', async () => {
   await ok(rider.post('/me/phone/code', { phone }));
   await ok(rider.put('/me/phone', { phone, code: world.sms.lastCode(phone) }));
   await eventfulRide({ text: 'On crutches', rider, driver: await world.addDriver() });
+  await reserveFor({ phone, firstName: 'Xiomara' });
 
-  await expectErased(['Xiomara', '7412345', '8765432', 'crutches', ...PLACES], async () => {
-    await ok(rider.delete('/me'));
-    await world.advance(21 * DAY);
-    expect(await tablesWith(['Xiomara'])).toHaveProperty('users');
-    await world.advance(DAY);
-  });
+  await expectErased(
+    ['Xiomara', '7412345', '8765432', 'crutches', 'Purple', ...PLACES],
+    async () => {
+      await ok(rider.delete('/me'));
+      await world.advance(21 * DAY);
+      expect(await tablesWith(['Xiomara'])).toHaveProperty('users');
+      await world.advance(DAY);
+    },
+  );
 });
 
 test("a landline's guest is in no table within the hour", async () => {
+  const caller = { phone: '471234', firstName: 'Xiomara' };
   async function book({ pickupNote }) {
-    const caller = { phone: '471234', firstName: 'Xiomara' };
     const { quote } = await ok(manager.post('/ops/quotes', { ...caller, ...TRIP }));
     const { ride } = await ok(manager.post('/ops/rides', { quoteId: quote.id, pickupNote }));
     await world.settle();
@@ -93,8 +111,9 @@ test("a landline's guest is in no table within the hour", async () => {
   }
   const driver = await world.addDriver();
   const { riderId } = await eventfulRide({ text: 'On crutches', book, driver });
+  await reserveFor(caller);
 
-  await expectErased(['Xiomara', '597471234', 'crutches', ...PLACES], async () => {
+  await expectErased(['Xiomara', '597471234', 'crutches', 'Purple', ...PLACES], async () => {
     await ok(manager.post(`/ops/riders/${riderId}/erase`));
     await world.advance(HOUR);
   });

@@ -50,6 +50,9 @@ describe('over a day with two paid rides and one under way', () => {
     await ok(manager.post(`/rides/${rides[2].id}/cancel`, { reason: `${NUMBER} called` }));
     rides.push(await rideTo('in_progress', trip));
     await ok(driver.post('/driver/location', TORARICA));
+    await ok(rider.post('/alarms', TORARICA));
+    const rescuer = await world.addDriver();
+    await ok(manager.post(`/ops/rides/${rides[3].id}/assign`, { driverId: rescuer.id }));
     await ok(driver.patch('/driver/shift', { batteryPercent: 50 }));
     await world.settle();
 
@@ -73,7 +76,7 @@ describe('over a day with two paid rides and one under way', () => {
     expect({
       takings: seen.includes(`"${totals.net}"`),
       number: seen.includes(NUMBER),
-      position: /"lat":|"routeGeometry":"/.test(seen),
+      position: /"lat":|Geometry":"/.test(seen),
     }).toEqual(expected);
   });
 });
