@@ -7,7 +7,8 @@ export const DRIVEN_STATUSES = [
   'awaiting_payment',
 ];
 const OPEN_STATUSES = ['requested', ...DRIVEN_STATUSES];
-export const RIDE_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'no_driver'];
+const CLOSED_STATUSES = ['completed', 'cancelled', 'no_driver'];
+export const RIDE_STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES];
 
 export const ACCEPTED_STATUSES = DRIVEN_STATUSES.slice(1);
 const UNDER_WAY_STATUSES = ['en_route', 'arrived', 'in_progress'];
@@ -56,10 +57,10 @@ export const RIDE_STEPS = {
   late_reference: { by: { driver: ['completed', 'cancelled'], ops: ['completed', 'cancelled'] } },
   late_reason: { by: { ops: ['cancelled'] } },
   settle: { by: { ops: ['cancelled'] } },
-  refund: { by: { ops: ['completed', 'cancelled'] } },
-  reverse: { by: { ops: ['completed', 'cancelled'] } },
+  refund: { by: { ops: CLOSED_STATUSES } },
+  reverse: { by: { ops: CLOSED_STATUSES } },
   pay_again: { by: { driver: ['completed'], ops: ['completed'] } },
-  slip_amount: { by: { ops: ['completed', 'cancelled'] } },
+  slip_amount: { by: { ops: CLOSED_STATUSES } },
   waive: { by: { ops: ['completed', 'cancelled'] } },
   rate: { by: { rider: ['completed'] } },
 };

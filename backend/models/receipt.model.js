@@ -18,8 +18,10 @@ const CONTENT = `
 
 const toPrint = (columns, condition) => `
   SELECT ${columns}, c.rider_name AS "riderName", c.driver_name AS "driverName",
-         r.vehicle, q.pickup, q.dropoff, q.distance_km AS "distanceKm"
+         coalesce(replaced.vehicle, r.vehicle) AS vehicle,
+         q.pickup, q.dropoff, q.distance_km AS "distanceKm"
   FROM ledger_entries e LEFT JOIN receipts c USING (ride_id, attempt)
+  LEFT JOIN replaced_cars replaced USING (ride_id, driver_id)
   JOIN rides r ON r.id = e.ride_id JOIN quotes q ON q.id = r.quote_id
   WHERE e.ride_id = $rideId AND ${condition} ORDER BY e.id DESC LIMIT 1`;
 

@@ -4,7 +4,11 @@ import { primaryKey } from './columns.js';
 const OF_RIDE = `
   SELECT c.driver_id AS "driverId", d.full_name AS "driverName", u.phone AS "driverPhone",
          d.photo_url AS "photoUrl", c.vehicle, c.replaced_at AS "replacedAt",
-         c.charge_reported_at AS "chargeReportedAt", c.approval_ref AS "approvalRef"
+         c.charge_reported_at AS "chargeReportedAt", c.approval_ref AS "approvalRef",
+         (SELECT json_build_object('at', min(at), 'charged', sum(charged)::text,
+                   'refunded', sum(refunded)::text, 'net', sum(charged - refunded)::text)
+          FROM card_entries WHERE ride_id = c.ride_id AND driver_id = c.driver_id
+          HAVING count(*) > 0) AS charge
   FROM replaced_cars c JOIN drivers d ON d.user_id = c.driver_id JOIN users u ON u.id = c.driver_id
   WHERE c.ride_id = $rideId ORDER BY c.replaced_at DESC`;
 

@@ -2,7 +2,7 @@ import { parseAmount } from '@tyari/common/ledger.js';
 import { APPROVAL_REF_DIGITS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
 import { validate, validateCommand } from '../middlewares/validate.middleware.js';
-import { ageMs, digits, id, language, line, money } from './fields.js';
+import { ageMs, digits, id, language, line, money, optionalId } from './fields.js';
 
 // A time with no zone would be read in the server's.
 const slipAt = Joi.string()
@@ -29,9 +29,11 @@ const payment = {
   ageMs,
   slipAt,
 };
-const refund = validateCommand({ amount, reason, slipAt });
-const slipAmount = validateCommand({ amount: amount.required(), reason: reason.required() });
-const withReason = validateCommand({ reason: reason.required() });
+const correction = (fields) => validateCommand({ ...fields, driverId: optionalId });
+const refund = correction({ amount, reason, slipAt });
+const slipAmount = correction({ amount: amount.required(), reason: reason.required() });
+const reversal = correction({ reason: reason.required() });
+const waiver = validateCommand({ reason: reason.required() });
 const receipt = validate({ params: { id }, query: { number, language } });
 const creditNote = validate({ params: { id }, query: { number: number.required(), language } });
 
@@ -48,7 +50,7 @@ export function addPaymentRoutes(router, allow, payments) {
   router.get('/rides/:id/credit-note.pdf', ridersAndOps, creditNote, payments.printCreditNote);
   router.post('/ops/rides/:id/settle', managers, validateCommand(), payments.settle);
   router.post('/ops/rides/:id/refund', managers, refund, payments.refund);
-  router.post('/ops/rides/:id/reverse', managers, withReason, payments.reverse);
+  router.post('/ops/rides/:id/reverse', managers, reversal, payments.reverse);
   router.post('/ops/rides/:id/slip-amount', managers, slipAmount, payments.noteSlipAmount);
-  router.post('/ops/rides/:id/waive', allow.ops('dispatch'), withReason, payments.waive);
+  router.post('/ops/rides/:id/waive', allow.ops('dispatch'), waiver, payments.waive);
 }

@@ -20,15 +20,25 @@ const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl
 
 const ratingOf = (row) => row.stars && { stars: row.stars, feedback: row.feedback };
 
+/** For a ride that ended with no payment, whose card was charged by a car that had been replaced. */
+function replacedCarChargeOf({ at, charged, refunded, net }) {
+  const stateIfGivenBack = Number(refunded) > 0 ? 'refunded' : 'reversed';
+  const state = Number(net) > 0 ? 'settled' : stateIfGivenBack;
+  return { state, at: new Date(at), charged, refunded, net };
+}
+
 /** What the terminal took from the card, and what became of it. */
-const chargeOf = (row) =>
-  row.paymentState && {
+function chargeOf(row) {
+  if (isOpen(row.status)) return null;
+  if (!row.paymentState) return row.corrected && replacedCarChargeOf(row.corrected);
+  return {
     state: row.paymentState,
     at: row.paidAt,
     charged: row.corrected?.charged ?? row.fare,
     refunded: row.corrected?.refunded ?? '0.00',
     net: row.corrected?.net ?? row.fare,
   };
+}
 
 const creditNotesOf = ({ corrected }) =>
   corrected?.creditNotes?.map((note) => ({ ...note, issuedAt: new Date(note.issuedAt) })) ?? [];

@@ -29,14 +29,19 @@ export const MONEY_BREACHES = {
                 WHERE ride_id = p.ride_id AND attempt = each_attempt AND kind = 'charge') <> ARRAY[p.amount]`,
   'more was given back than was paid, or a state hides what is left': `
     SELECT e.ride_id, ${LEFT} AS left FROM ledger_entries e JOIN payments p USING (ride_id)
-    WHERE e.attempt IS NOT NULL GROUP BY e.ride_id, e.attempt, p.attempt, p.state
+    WHERE e.attempt > 0 GROUP BY e.ride_id, e.attempt, p.attempt, p.state
     HAVING ${LEFT} < 0 OR (${LEFT} = 0) <> (e.attempt < p.attempt OR p.state IN ('refunded', 'reversed'))`,
+  "a replaced car's charge is not in the books once, or more was given back": `
+    SELECT c.ride_id FROM replaced_cars c LEFT JOIN ledger_entries e USING (ride_id, driver_id)
+    GROUP BY c.ride_id, c.driver_id
+    HAVING ${LEFT} < 0
+      OR count(*) FILTER (WHERE e.kind = 'charge') <> num_nonnulls(c.charge_reported_at)`,
   'the entries do not sum to the takings': `
     SELECT ${LEFT} FROM ledger_entries e
     HAVING ${LEFT} <> (SELECT coalesce(sum(charged - refunded), 0) FROM ledger)`,
   'a ride hides its corrections': `
     SELECT ride_id FROM payments JOIN ledger_entries USING (ride_id)
-    WHERE kind NOT IN ('charge', 'waived') AND NOT is_corrected`,
+    WHERE kind <> 'charge' AND ledger_entries.attempt > 0 AND NOT is_corrected`,
   'a reversed receipt has no credit note': `
     SELECT c.number FROM receipts c JOIN ledger_entries e USING (ride_id, attempt)
     WHERE e.kind = 'reversal' AND e.credit_note IS NULL`,

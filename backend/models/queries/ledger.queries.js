@@ -19,7 +19,7 @@ export const ENTRY_COLUMNS = `
   e.id, e.kind, e.at, e.ride_id AS "rideId", e.amount::text, e.charged::text, e.refunded::text,
   e.approval_ref AS "approvalRef", e.plate, e.reason, e.credit_note AS "creditNoteNumber",
   (SELECT CASE WHEN attempt = e.attempt THEN state WHEN attempt > e.attempt THEN 'reversed' END
-   FROM payments WHERE ride_id = e.ride_id) AS state,
+   FROM payments WHERE ride_id = e.ride_id AND e.attempt > 0) AS state,
   (SELECT status FROM rides WHERE id = e.ride_id) AS "rideStatus",
   (SELECT full_name FROM drivers WHERE user_id = e.driver_id) AS "driverName",
   (SELECT number FROM receipts WHERE ride_id = e.ride_id AND attempt = e.attempt) AS "receiptNumber"`;
@@ -33,6 +33,7 @@ export const ENTRY_ORDER = {
 };
 
 const OF_RIDE = 'ledger e WHERE e.ride_id = $rideId';
+const SUMS_OF_TERMINAL = `SELECT ${MONEY_SUMS} FROM ${OF_RIDE} AND e.driver_id = $driverId`;
 
 /** What a driver's terminal should show for a span. Each argument is an SQL expression. */
 export const driverTotals = (driverId, since, until) => `
@@ -50,8 +51,8 @@ const OWED = `
 export const ledgerQueries = (sql) => ({
   entriesOf: (rideId) => sql(`SELECT ${ENTRY_COLUMNS} FROM ${OF_RIDE} ORDER BY e.id`, { rideId }),
 
-  sumsOf: async (rideId, transaction) =>
-    (await sql(`SELECT ${MONEY_SUMS} FROM ${OF_RIDE}`, { rideId }, transaction))[0],
+  sumsOf: async ({ rideId, driverId }, transaction) =>
+    (await sql(SUMS_OF_TERMINAL, { rideId, driverId }, transaction))[0],
 
   totalsOf: async ({ driverId, since, until }, transaction) =>
     (await sql(DRIVER_TOTALS, { driverId, since, until: until ?? 'infinity' }, transaction))[0],

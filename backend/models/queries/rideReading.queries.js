@@ -14,7 +14,10 @@ const SUMMARY_COLUMNS = `
   q.currency, q.distance_km AS "distanceKm", q.pickup, q.dropoff,
   d.full_name AS "driverName", d.photo_url AS "photoUrl",
   p.state AS "paymentState", p.method AS "paymentMethod", p.approval_ref AS "approvalRef",
-  p.confirmed_at AS "paidAt", CASE WHEN p.is_corrected THEN money_of_ride(r.id) END AS corrected,
+  p.confirmed_at AS "paidAt",
+  CASE WHEN p.is_corrected OR EXISTS (
+    SELECT FROM replaced_cars WHERE ride_id = r.id AND charge_reported_at IS NOT NULL
+  ) THEN money_of_ride(r.id) END AS corrected,
   c.number AS "receiptNumber", c.lines AS "receiptLines", c.issued_at AS "receiptIssuedAt",
   g.stars, g.feedback`;
 

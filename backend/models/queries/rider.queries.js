@@ -56,13 +56,16 @@ const MADE_TO_WAIT = `
   ) w JOIN users u ON u.id = w."riderId"
   WHERE w.until IS NOT NULL ORDER BY w.since`;
 
-const hasRideWith = (table, condition) => `EXISTS (
+const hasRideWith = (table, condition = 'true') => `EXISTS (
   SELECT FROM rides r JOIN ${table} ON ride_id = r.id WHERE r.rider_id = u.id AND ${condition})`;
 
 /** Each reason to keep a closed rider's account from being erased at once. */
 const HOLDS = {
   unpaid_fare: `EXISTS (SELECT FROM uncollected_fares WHERE kind = 'unpaid' AND rider_id = u.id)`,
-  unresolved_charge: hasRideWith('payments', `state = 'unresolved'`),
+  unresolved_charge: [
+    hasRideWith('payments', `state = 'unresolved'`),
+    hasRideWith('open_replaced_car_charges'),
+  ].join(' OR '),
   open_alarm: hasRideWith('alarms', 'closed_at IS NULL'),
   low_feedback: hasRideWith(
     'ratings',

@@ -25,12 +25,9 @@ const DROPPED = ridersWhere(
 
 const CHARGED_BY_REPLACED_CAR = `
   SELECT c.ride_id AS "rideId", c.driver_id AS "driverId", d.full_name AS "driverName",
-         u.phone AS "driverPhone", r.fare AS amount, c.charge_reported_at AS since
-  FROM replaced_cars c JOIN rides r ON r.id = c.ride_id
+         u.phone AS "driverPhone", c.amount, c.since
+  FROM open_replaced_car_charges c
   JOIN drivers d ON d.user_id = c.driver_id JOIN users u ON u.id = c.driver_id
-  WHERE c.charge_reported_at > $since AND NOT EXISTS (
-    SELECT FROM ride_notes WHERE ride_id = r.id AND created_at >= c.charge_reported_at
-  )
   ORDER BY since LIMIT ${MOST_LISTED}`;
 
 /** Rides that lack a car or have lost one, for the desk's alerts. */
@@ -41,6 +38,5 @@ export const unservedRideQueries = (sql) => ({
   /** Those that had a driver, ended without one `since` then, and have not been booked again. */
   readDropped: (since) => sql(DROPPED, { since }),
 
-  /** A staff note on the ride says that someone has dealt with the charge. */
-  readChargedByReplacedCar: (since) => sql(CHARGED_BY_REPLACED_CAR, { since }),
+  readChargedByReplacedCar: () => sql(CHARGED_BY_REPLACED_CAR),
 });

@@ -1,15 +1,25 @@
-import { paymentStands } from '@tyari/common/ledger.js';
 import Big from 'big.js';
 import { Refusal } from '../../utils/refusal.js';
 import { checkSlipTime } from './slipTime.js';
 
 /** Puts a ride's money right with a new ledger entry. The ride's lock makes two people take turns. */
 export function createCorrectionService({ db, clock, ledger, withLockedRide, moveRide }) {
-  const withMoney = (command, correct) =>
+  /**
+   * Runs `correct` on what one driver's terminal took for the ride: by default the ride's own
+   * driver. `charge` is their latest charge in the ledger. A replaced driver's has no `payment`.
+   */
+  const withMoney = (command, namedDriverId, correct) =>
     withLockedRide(command, async (ride, transaction) => {
-      const payment = await db.Payment.findByPk(ride.id, { transaction });
-      const sums = await db.ledger.sumsOf(ride.id, transaction);
-      await correct({ ride, payment, sums }, transaction);
+      const terminal = { rideId: ride.id, driverId: namedDriverId ?? ride.driverId };
+      const charge = await db.LedgerEntry.findOne({
+        where: { ...terminal, kind: 'charge' },
+        order: [['id', 'DESC']],
+        transaction,
+      });
+      const where = { rideId: ride.id, attempt: charge?.attempt };
+      const payment = charge && (await db.Payment.findOne({ where, transaction }));
+      const sums = await db.ledger.sumsOf(terminal, transaction);
+      await correct({ ride, charge, payment, sums }, transaction);
     });
 
   const hasReceipt = async ({ rideId, attempt }, transaction) =>
@@ -17,6 +27,7 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
 
   /** A payment is `refunded` exactly while nothing of it is left. */
   async function updateState({ ride, payment, left }, transaction) {
+    if (!payment) return;
     let state = 'unresolved';
     if (left.eq(0)) state = 'refunded';
     else if (ride.status === 'completed') state = 'taken';
@@ -25,11 +36,11 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
   }
 
   /** With no `amount`, all that is left. Giving back a cancelled ride's open charge needs no reason. */
-  const refund = (command, { amount, reason, slipAt } = {}) =>
-    withMoney(command, async ({ ride, payment, sums }, transaction) => {
-      if (!paymentStands(payment)) throw new Refusal('step_not_allowed');
-      if (!amount && payment.state === 'refunded') return;
-      if (!reason && (amount || ride.status === 'completed')) {
+  const refund = (command, { amount, reason, slipAt, driverId } = {}) =>
+    withMoney(command, driverId, async ({ ride, charge, payment, sums }, transaction) => {
+      if (sums.charges === 0) throw new Refusal('step_not_allowed');
+      if (!amount && Big(sums.net).eq(0)) return;
+      if (!reason && (amount || !payment || ride.status === 'completed')) {
         throw new Refusal('invalid_input', { field: 'reason', problem: 'required' });
       }
       if (!reason && payment.state === 'settled') throw new Refusal('step_not_allowed');
@@ -37,37 +48,32 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
       if (left.lt(0)) throw new Refusal('refund_too_large', { field: 'amount', left: sums.net });
 
       const now = clock.now();
-      const bounds = { now, earliest: payment.confirmedAt, tooEarly: 'slip_before_charge' };
+      const bounds = { now, earliest: charge.at, tooEarly: 'slip_before_charge' };
       const at = checkSlipTime(slipAt ?? now, bounds);
       await moveRide(ride, command, { step: 'refund', note: reason }, transaction);
       await updateState({ ride, payment, left }, transaction);
-      const entry = { kind: 'refund', payment, amount: amount ?? sums.net, at, reason };
-      await ledger.recordWithCreditNote(ride, entry, transaction);
+      const entry = { kind: 'refund', amount: amount ?? sums.net, at, reason };
+      await ledger.correctWithCreditNote(charge, entry, transaction);
     });
 
   /** The terminal never took this payment, so it comes off the day that it was counted on. */
-  const reverse = (command, { reason }) =>
-    withMoney(command, async ({ ride, payment, sums }, transaction) => {
-      if (!payment) throw new Refusal('step_not_allowed');
-      if (payment.state === 'reversed') return;
+  const reverse = (command, { reason, driverId }) =>
+    withMoney(command, driverId, async ({ ride, charge, payment, sums }, transaction) => {
+      if (!charge) throw new Refusal('step_not_allowed');
+      if (sums.charges === 0) return;
       if (sums.refunds > 0) throw new Refusal('already_refunded');
 
       await moveRide(ride, command, { step: 'reverse', note: reason }, transaction);
-      await payment.update({ state: 'reversed' }, { transaction });
-      const { charged: amount } = sums;
-      const entry = { kind: 'reversal', payment, amount, at: payment.confirmedAt, reason };
-      const cancelsReceipt = await hasReceipt(payment, transaction);
-      await (cancelsReceipt ? ledger.recordWithCreditNote : ledger.record)(
-        ride,
-        entry,
-        transaction,
-      );
+      await payment?.update({ state: 'reversed' }, { transaction });
+      const cancelsReceipt = await hasReceipt(charge, transaction);
+      const correct = cancelsReceipt ? ledger.correctWithCreditNote : ledger.correct;
+      await correct(charge, { kind: 'reversal', amount: sums.charged, reason }, transaction);
     });
 
   /** `amount` is what the slip shows. The fare and the receipt stay as they are. */
-  const noteSlipAmount = (command, { amount, reason }) =>
-    withMoney(command, async ({ ride, payment, sums }, transaction) => {
-      if (!paymentStands(payment)) throw new Refusal('step_not_allowed');
+  const noteSlipAmount = (command, { amount, reason, driverId }) =>
+    withMoney(command, driverId, async ({ ride, charge, payment, sums }, transaction) => {
+      if (sums.charges === 0) throw new Refusal('step_not_allowed');
       const difference = Big(amount).minus(sums.charged);
       if (difference.eq(0)) return;
       const left = Big(amount).minus(sums.refunded);
@@ -75,23 +81,18 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
 
       await moveRide(ride, command, { step: 'slip_amount', note: reason }, transaction);
       await updateState({ ride, payment, left }, transaction);
-      const entry = {
-        kind: difference.gt(0) ? 'overcharge' : 'undercharge',
-        payment,
-        amount: difference.abs().toFixed(2),
-        at: payment.confirmedAt,
-        reason,
-      };
-      await ledger.record(ride, entry, transaction);
+      const kind = difference.gt(0) ? 'overcharge' : 'undercharge';
+      const entry = { kind, amount: difference.abs().toFixed(2), reason };
+      await ledger.correct(charge, entry, transaction);
     });
 
   const waive = (command, { reason }) =>
-    withMoney(command, async ({ ride, sums }, transaction) => {
+    withMoney(command, null, async ({ ride, sums }, transaction) => {
       if (sums.waivedRides > 0) return;
       if (sums.unpaidRides === 0) throw new Refusal('step_not_allowed');
       await moveRide(ride, command, { step: 'waive', note: reason }, transaction);
-      const entry = { kind: 'waived', amount: ride.fare, at: ride.statusAt, reason };
-      await ledger.record(ride, entry, transaction);
+      const entry = { rideId: ride.id, kind: 'waived', amount: ride.fare, at: ride.statusAt };
+      await ledger.record(ride, { ...entry, reason }, transaction);
     });
 
   return { refund, reverse, noteSlipAmount, waive };

@@ -1,30 +1,27 @@
 /** Writes the ledger. Whoever calls it holds the ride's lock. */
 export function createLedgerService({ db, clock }) {
-  /** An entry counts for the ride's driver and car, whose terminal it concerns. */
-  async function record(ride, { payment, ...entry }, transaction) {
-    if (entry.kind !== 'charge') await payment?.update({ isCorrected: true }, { transaction });
-    await db.LedgerEntry.create(
-      {
-        rideId: ride.id,
-        driverId: ride.driverId,
-        vehicleId: ride.vehicleId,
-        plate: ride.vehicle.plate,
-        attempt: payment?.attempt,
-        approvalRef: payment?.approvalRef,
-        recordedAt: clock.now(),
-        ...entry,
-      },
-      { transaction, returning: false },
-    );
+  const add = (entry, transaction) =>
+    db.LedgerEntry.create({ ...entry, recordedAt: clock.now() }, { transaction, returning: false });
+
+  /** An entry counts for the driver and the car whose terminal it concerns. */
+  const record = ({ driverId, vehicleId, vehicle }, entry, transaction) =>
+    add({ driverId, vehicleId, plate: vehicle.plate, ...entry }, transaction);
+
+  /** A correction has the terminal of the entry `charge` and, unless it has its own, its time. */
+  async function correct(charge, entry, transaction) {
+    const { id, ...shared } = charge.get();
+    const where = { rideId: charge.rideId };
+    await db.Payment.update({ isCorrected: true }, { where, transaction });
+    await add({ ...shared, ...entry }, transaction);
   }
 
-  async function recordWithCreditNote(ride, entry, transaction) {
+  async function correctWithCreditNote(charge, entry, transaction) {
     const { number, issuer } = await db.Receipt.nextCreditNote(transaction);
-    await record(ride, { ...entry, creditNote: number, issuer }, transaction);
+    await correct(charge, { ...entry, creditNote: number, issuer }, transaction);
   }
 
   const addReference = ({ rideId, attempt, approvalRef }, transaction) =>
     db.LedgerEntry.update({ approvalRef }, { where: { rideId, attempt }, transaction });
 
-  return { record, recordWithCreditNote, addReference };
+  return { record, correct, correctWithCreditNote, addReference };
 }

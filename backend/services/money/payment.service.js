@@ -1,10 +1,13 @@
 import { paymentStands } from '@tyari/common/ledger.js';
 import Big from 'big.js';
+import { locked } from '../../models/locks.js';
 import { earlier } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { checkSlipTime } from './slipTime.js';
 
 const LATE_PAYMENT_STEPS = { cancelled: 'charge_after_cancel', completed: 'pay_again' };
+// The ride's own payments count from 1.
+const ATTEMPT_OF_REPLACED_CAR = 0;
 
 /** After a reversal a ride can be paid again, but not by a phone that may be resending the mistake. */
 function isRepeat(last, { role }) {
@@ -12,6 +15,8 @@ function isRepeat(last, { role }) {
   const onlyOpsRecordedIt = last.attempt === 1 && last.recordedByOpsId !== null;
   return paymentStands(last) || (role === 'driver' && !onlyOpsRecordedIt);
 }
+
+const chargeFor = (ride, slip) => ({ rideId: ride.id, kind: 'charge', amount: ride.fare, ...slip });
 
 export function createPaymentService({
   db,
@@ -58,10 +63,11 @@ export function createPaymentService({
         { step },
         transaction,
       );
-      const [payment] = await db.Payment.upsert(
+      const attempt = (last?.attempt ?? 0) + 1;
+      await db.Payment.upsert(
         {
           rideId: ride.id,
-          attempt: (last?.attempt ?? 0) + 1,
+          attempt,
           amount: ride.fare,
           approvalRef,
           confirmedByDriverId: ride.driverId,
@@ -71,23 +77,32 @@ export function createPaymentService({
         },
         { transaction },
       );
-      const charge = { kind: 'charge', payment, amount: ride.fare, at: happenedAt };
+      const charge = chargeFor(ride, { attempt, approvalRef, at: happenedAt });
       await ledger.record(ride, charge, transaction);
       if (wasCancelled) await chargeQuestions.close(ride, transaction);
-      else
-        await receipts.issue(ride, { attempt: payment.attempt, issuedAt: recordedAt }, transaction);
+      else await receipts.issue(ride, { attempt, issuedAt: recordedAt }, transaction);
     });
 
-  /** A driver who was replaced cannot pay for the ride, but ops must learn that a card was charged. */
+  /** A driver who was replaced cannot pay for the ride, but their terminal did charge a card. */
+  const recordForReplacedCar = ({ rideId, actor, ageMs = 0 }, { approvalRef }) =>
+    db.transaction(async (transaction) => {
+      const ride = await db.Ride.findByPk(rideId, locked(transaction));
+      const where = { rideId, driverId: actor.id, chargeReportedAt: null };
+      const car = await db.ReplacedCar.findOne({ where, transaction });
+      if (!car) return;
+
+      const now = clock.now();
+      const at = earlier(now, Math.max(0, Math.min(ageMs, now - ride.createdAt)));
+      await car.update({ chargeReportedAt: now, approvalRef }, { transaction });
+      const charge = chargeFor(ride, { attempt: ATTEMPT_OF_REPLACED_CAR, approvalRef, at });
+      await ledger.record(car, charge, transaction);
+    });
+
   async function confirm(command, slip) {
     try {
       await record(command, slip);
     } catch (error) {
-      if (error.code !== 'not_found') throw error;
-      await db.ReplacedCar.update(
-        { chargeReportedAt: clock.now(), approvalRef: slip.approvalRef },
-        { where: { rideId: command.rideId, driverId: command.actor.id, chargeReportedAt: null } },
-      );
+      if (error.code === 'not_found') await recordForReplacedCar(command, slip);
       throw error;
     }
   }

@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '@tyari/common/limits.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { earlier } from '../../utils/clock.js';
 import { canDoRide } from '../dispatch/eligibility.js';
 
@@ -6,7 +6,6 @@ import { canDoRide } from '../dispatch/eligibility.js';
 const WAITING_AFTER_MS = 10 * SECOND;
 // By then the rider has found another way.
 const DROPPED_FOR_MS = 15 * MINUTE;
-const CHARGE_FOR_MS = 7 * DAY;
 
 const NO_DRIVER = { driverId: null, driverName: null };
 const NO_DRIVE = { metres: 0, seconds: 0 };
@@ -34,7 +33,7 @@ export function createUnservedAlertService({ db }) {
     const [waiting, dropped, charges] = await Promise.all([
       db.Ride.readWaiting(earlier(now, WAITING_AFTER_MS)),
       droppedNeedlessly(now),
-      db.Ride.readChargedByReplacedCar(earlier(now, CHARGE_FOR_MS)),
+      db.Ride.readChargedByReplacedCar(),
     ]);
     return [
       ...waiting.map(riderAlert('rider_waiting')),

@@ -59,3 +59,25 @@ test('an overcharge is noted and refunded once despite a lost reply, and the rid
   ]);
   expect(download.suggestedFilename()).toBe('Tyari-CN-0000001.pdf');
 });
+
+test("a replaced car's charge is refunded from its notice", async ({
+  world,
+  ops,
+  desk,
+  rideIn,
+}) => {
+  const { ride, driver } = await rideIn('in_progress');
+  const second = await world.addDriver({ fullName: 'Shanice Pinas' });
+  await ops.post(`/ops/rides/${ride.id}/assign`, { driverId: second.id });
+  await driver.post(`/rides/${ride.id}/payment`, { amount: ride.fare });
+  await second.driveTo('completed');
+  const page = await desk(`rides/${ride.id}`);
+
+  await expectText(page, 'It counts in the takings of that car.');
+  await tap(page, 'Record refund');
+  await expectText(page, `on the terminal of ${driver.vehicle.plate}`);
+  await submitAndClose(page, 'Record refund', { Reason: 'Paid twice' });
+
+  await expectText(page, `Refund of $${ride.fare} recorded`);
+  expect((await ops.ride(ride.id)).charge).toMatchObject({ state: 'taken', net: ride.fare });
+});

@@ -7,8 +7,12 @@ const TAKEN_OFF = ['refund', 'reversal', 'undercharge'];
 
 export const isUncollected = ({ kind }) => kind === 'unpaid' || kind === 'waived';
 
-export function EntryKind({ entry: { kind, state } }) {
-  if (kind !== 'charge') {
+/** A replaced car's charge is no payment of the ride, so it has no state. */
+export const isPayment = ({ kind, state }) => kind === 'charge' && state !== null;
+
+export function EntryKind({ entry }) {
+  const { kind, state } = entry;
+  if (!isPayment(entry)) {
     return (
       <Pill tone={kind === 'unpaid' ? 'warning' : 'neutral'}>{t(`payment.kind.${kind}`)}</Pill>
     );

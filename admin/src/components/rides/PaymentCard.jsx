@@ -9,7 +9,7 @@ import { Card } from '../common/Card.jsx';
 import { Facts } from '../common/Facts.jsx';
 import { Pill } from '../common/Pill.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
-import { EntryAmount, EntryKind, isUncollected } from '../dayClose/entryCells.jsx';
+import { EntryAmount, EntryKind, isPayment, isUncollected } from '../dayClose/entryCells.jsx';
 import { refundForm, reverseForm, slipAmountForm } from './paymentForms.js';
 import { PaymentState } from './RideStatus.jsx';
 
@@ -44,7 +44,7 @@ function Corrections({ ride }) {
 }
 
 function Entry({ entry }) {
-  const { kind, at, reason, rideId } = entry;
+  const { kind, at, plate, reason, rideId } = entry;
   const [file, number] =
     kind === 'charge' ? ['receipt', entry.receiptNumber] : ['credit-note', entry.creditNoteNumber];
 
@@ -57,7 +57,7 @@ function Entry({ entry }) {
         </span>
       </p>
       <p className="wrap-anywhere text-text-muted">
-        {[formatDateTime(at), reason].filter(Boolean).join(' · ')}
+        {[formatDateTime(at), plate, reason].filter(Boolean).join(' · ')}
       </p>
       {number && (
         <Button
@@ -75,10 +75,14 @@ function Entry({ entry }) {
 }
 
 export function PaymentCard({ ride, entries }) {
-  const { id, fare, payment, charge, receipt } = ride;
+  const { id, fare, payment, receipt } = ride;
   const isPaid = paymentStands(payment);
   const history = entries.filter(({ kind }) => kind !== 'unpaid');
-  const isCorrected = history.some(({ kind }) => kind !== 'charge');
+  const isCorrected = !history.every(isPayment);
+  const netCents = history.reduce(
+    (sum, { charged, refunded }) => sum + Math.round(100 * (charged - refunded)),
+    0,
+  );
   const lines =
     receipt?.lines.map(({ code, amount }) => [t(`ride.fare.${code}`), formatMoney(amount)]) ?? [];
 
@@ -109,7 +113,9 @@ export function PaymentCard({ ride, entries }) {
             ))}
           </ol>
           <Facts
-            facts={{ [t('payment.net')]: <strong>{formatMoney(charge?.net ?? '0.00')}</strong> }}
+            facts={{
+              [t('payment.net')]: <strong>{formatMoney((netCents / 100).toFixed(2))}</strong>,
+            }}
           />
         </>
       )}

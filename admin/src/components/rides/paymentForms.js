@@ -96,8 +96,9 @@ export const settleForm = ({ id, charge }) => ({
   onSubmit: () => save(http.post(`/ops/rides/${id}/settle`), t('payment.settle.done')),
 });
 
-const correct = (ride, how, values, sending, done) =>
-  save(postOnce(`/ops/rides/${ride.id}/${how}`, values, sending), done);
+/** Takes a ride, or one of its replaced cars with the ride's `id`. */
+const correct = ({ id, driverId }, how, values, sending, done) =>
+  save(postOnce(`/ops/rides/${id}/${how}`, { ...values, driverId }, sending), done);
 
 export const refundForm = (ride) => ({
   title: t('payment.refund.title'),
@@ -144,7 +145,7 @@ export const slipAmountForm = (ride) => ({
 
 export const reverseForm = (ride) => ({
   title: t('payment.reverse.title', { amount: formatMoney(ride.charge.charged) }),
-  description: t('payment.reverse.description'),
+  description: t('payment.reverse.description', { context: ride.replacedAt && 'replacedCar' }),
   fields: [reasonField(t('payment.reason.onCreditNote'))],
   submitLabel: t('payment.reverse.action'),
   isDanger: true,

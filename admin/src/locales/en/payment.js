@@ -82,6 +82,8 @@ export default {
     title: 'Reverse the payment of {{amount}}?',
     description:
       'Only for a payment that the terminal never took. It comes off its own day, a credit note cancels its receipt, and the trip counts as unpaid.',
+    description_replacedCar:
+      'Only for a payment that the terminal never took. It comes off its own day.',
     done: 'Payment reversed.',
   },
   waive: {

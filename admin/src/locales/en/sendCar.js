@@ -14,7 +14,7 @@ export default {
   searching: 'Dispatch is choosing a car.',
   brokenOff: 'The trip was broken off at {{place}}, to go on in another car.',
   charged:
-    '{{name}} reported a card payment of {{amount}} at {{time}}, after losing this ride (reference: {{reference}}). It is not in the books. Refund it on that terminal, and add a note to clear the alert.',
+    '{{name}} reported a card payment of {{amount}} at {{time}}, after losing this ride (reference: {{reference}}). It counts in the takings of that car. Once the ride has ended, a manager can refund it. If the rider paid only once, add a note to keep it.',
   bookAgain: { action: 'Book again', done: 'Booked again.', open: 'Open the new ride' },
   alert: {
     rider_stranded: 'Stranded rider is waiting for another car',

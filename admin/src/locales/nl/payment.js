@@ -83,6 +83,8 @@ export default {
     title: 'De betaling van {{amount}} terugdraaien?',
     description:
       'Alleen voor een betaling die de terminal nooit heeft verwerkt. Ze gaat van haar eigen dag af, een creditnota laat de bon vervallen en de rit telt als onbetaald.',
+    description_replacedCar:
+      'Alleen voor een betaling die de terminal nooit heeft verwerkt. Die gaat van haar eigen dag af.',
     done: 'Betaling teruggedraaid.',
   },
   waive: {
