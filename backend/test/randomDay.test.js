@@ -122,13 +122,16 @@ async function expectNothingOverdue(world) {
 
 const centsIn = (rows, field) => rows.reduce((sum, row) => sum + Math.round(row[field] * 100), 0);
 
-async function expectOneTotalEverywhere({ ops, drivers }) {
+async function expectOneTotalEverywhere({ world, ops, drivers }) {
   const { totals, takings } = (await ops.get('/ops/day-close')).body;
   const days = await Promise.all(
     drivers.map(async (each) => (await each.get('/driver/today')).body),
   );
   const csv = `${(await ops.get('/ops/day-close.csv')).body}`.trim().split('\r\n').slice(1);
   const cells = csv.map((row) => row.split(','));
+  const ofReplacedCars = await world.sql(
+    'SELECT charged - refunded AS net FROM card_entries WHERE attempt = 0',
+  );
   const sums = {
     byDriver: centsIn(takings, 'net'),
     cardTotals: centsIn(
@@ -136,7 +139,7 @@ async function expectOneTotalEverywhere({ ops, drivers }) {
       'cardTotal',
     ),
     rides: centsIn(
-      days.flatMap((day) => day.rides.flatMap((ride) => ride.charge ?? [])),
+      days.flatMap((day) => day.rides.flatMap((ride) => ride.charge ?? [])).concat(ofReplacedCars),
       'net',
     ),
     csv: centsIn(cells, 7) - centsIn(cells, 8),
@@ -169,7 +172,7 @@ async function playDay(world, day) {
 
   await expectNothingOverdue(world);
   expect(await auditRides(world.sql)).toEqual([]);
-  await expectOneTotalEverywhere({ ops, drivers });
+  await expectOneTotalEverywhere({ world, ops, drivers });
   expect(world.logs.filter(({ level }) => level === 'error')).toEqual([]);
 }
 

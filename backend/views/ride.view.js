@@ -86,7 +86,8 @@ const tripOf = (row) =>
 
 const SUMMARY_FIELDS_FOR = {
   rider: (row) => ({ rating: ratingOf(row), creditNotes: creditNotesOf(row) }),
-  driver: (row) => ({ payment: paymentOf(row) }),
+  // A replaced car's charge is no part of this driver's card total.
+  driver: (row) => ({ payment: paymentOf(row), charge: row.paymentState && chargeOf(row) }),
   ops: (row) => ({ ...SUMMARY_FIELDS_FOR.rider(row), payment: paymentOf(row) }),
   // The books get no position, and no typed text but a correction's reason, which is written for them.
   books: (row) => ({

@@ -45,6 +45,14 @@ test("a replaced car's charge counts once for its own terminal, and is refunded 
   expect(await auditRides(world.sql)).toEqual([]);
 });
 
+test('the next driver is not shown it as their own', async () => {
+  const second = await world.addDriver();
+  await ok(rider.post(`/rides/${ride.id}/cancel`));
+
+  expect((await second.ride(ride.id)).charge).toBeNull();
+  expect((await rider.ride(ride.id)).charge.net).toBe(ride.fare);
+});
+
 describe('when no other car came', () => {
   beforeEach(() => world.advance(HOUR));
 
