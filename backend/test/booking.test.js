@@ -33,6 +33,7 @@ describe('a quote', () => {
       currency: 'USD',
       routeGeometry: expect.any(String),
       tripSeconds: 900,
+      pickupAt: null,
       pickupSeconds: null,
       expiresAt: new Date(+world.clock.now() + 5 * MINUTE).toISOString(),
     });

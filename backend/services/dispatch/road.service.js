@@ -10,7 +10,7 @@ export function createRoadService({ db, clock, routeEngine, driveTimes }) {
   /** It starts now, unless `startsAt` is given. */
   async function trip(from, to, startsAt) {
     const [timer, route] = await Promise.all([
-      driveTimes.timer(startsAt),
+      driveTimes.timer(startsAt ?? clock.now()),
       routeEngine.route(from, to),
     ]);
     return timed(timer, route, from, to);
