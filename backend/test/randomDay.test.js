@@ -100,6 +100,23 @@ const anyAction = fc.record({
 const simultaneousActions = fc.array(anyAction, { minLength: 1, maxLength: 5 });
 const anyDay = fc.array(simultaneousActions, { minLength: 30, maxLength: 40 });
 
+const alone = (name, dice = 0) => [{ name, who: 0, dice }];
+const byEveryone = (name) =>
+  Array.from({ length: PEOPLE_PER_ROLE }, (_, who) => ({ name, who, dice: 0 }));
+
+// Races decide what a random day reaches, so one scripted day holds the rarer outcomes.
+const DAY_OF_MISHAPS = [
+  alone('noteSlipAmount', 1),
+  alone('reverse'),
+  byEveryone('opsRecordSlip'),
+  alone('refund'),
+  alone('book'),
+  alone('riderCancels'),
+  byEveryone('endShift'),
+  alone('book'),
+  alone('timePasses', 3),
+];
+
 async function expectNothingOverdue(world) {
   await world.advance(0);
   const overdue = await world.sql('SELECT id FROM rides WHERE deadline_at <= $now', {
@@ -192,6 +209,7 @@ test('no run of steps by riders, drivers, ops and the clock breaks a ride or its
 
   await fc.assert(holds, {
     seed: 597,
+    examples: [[DAY_OF_MISHAPS]],
     numRuns: Number(process.env.RANDOM_DAYS ?? 6),
     endOnFailure: true,
   });

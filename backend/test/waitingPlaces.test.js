@@ -18,8 +18,8 @@ describe('moves, with bookings at two ends of a road', () => {
   const adviceFor = (...cars) =>
     [...planMoves({ cars, zones })].map(({ place }) => place?.label ?? 'stay').slice(0, 2);
 
-  test('of two cars at one end, one goes to the other', () => {
-    expect(adviceFor(at(500), at(0))).toEqual(['at 3000', 'stay']);
+  test('of three cars at one end, one goes to the other', () => {
+    expect(adviceFor(at(500), at(0), at(0))).toEqual(['at 3000', 'stay']);
   });
 
   test.each([
