@@ -38,4 +38,5 @@ export const coordinatesIn = (text) =>
     }))
     .filter(({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180);
 
+/** To about a metre, as the police or any map app takes it. */
 export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -39,6 +39,3 @@ export const formatDate = inParamaribo('d MMM yyyy');
 export const formatDayAndTime = inParamaribo('EEE d MMM, HH:mm');
 export const formatWeekdayDate = inParamaribo('EEE d MMM');
 export const formatDateTime = inParamaribo('d MMM yyyy, HH:mm');
-
-/** To about a metre, as the police or any map app takes it. */
-export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

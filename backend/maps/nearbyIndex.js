@@ -1,4 +1,5 @@
 import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
+import { sumBy } from 'es-toolkit/math';
 import Flatbush from 'flatbush';
 import { rulerAt } from './shapes.js';
 
@@ -18,7 +19,7 @@ const segmentCount = (line) => Math.max(1, line.length - 1);
  * Segments are kept in typed arrays, since a country has about a million of them.
  */
 export function indexLines(items, lineOf) {
-  const total = items.reduce((sum, item) => sum + segmentCount(lineOf(item)), 0);
+  const total = sumBy(items, (item) => segmentCount(lineOf(item)));
   if (total === 0) return { within: () => [], mayHoldWithin: () => false, crossedBy: () => [] };
 
   const boxes = new Flatbush(total);

@@ -7,6 +7,11 @@ export const rulerAt = ({ lat }) => new CheapRuler(lat, 'meters');
 
 export const flatMetres = (from, to) => rulerAt(from).distance(toLngLat(from), toLngLat(to));
 
+export const nearestOf = (points, target) =>
+  points.reduce((best, point) =>
+    flatMetres(target, point) < flatMetres(target, best) ? point : best,
+  );
+
 export const featureOf = (type, coordinates, properties) => ({
   type: 'Feature',
   geometry: { type, coordinates },

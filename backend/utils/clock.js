@@ -6,3 +6,6 @@ export const systemClock = { now: () => new Date() };
 
 export const later = (moment, ms) => new Date(moment.getTime() + ms);
 export const earlier = (moment, ms) => later(moment, -ms);
+
+/** When something happened that a phone says is `ageMs` old: not in the future, nor over `mostMs` ago. */
+export const backdated = (now, ageMs, mostMs) => earlier(now, Math.max(0, Math.min(ageMs, mostMs)));

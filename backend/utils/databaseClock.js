@@ -1,4 +1,5 @@
 import { SECOND } from '@tyari/common/limits.js';
+import { clamp } from 'es-toolkit/math';
 
 const CHECK_EVERY_MS = SECOND;
 
@@ -15,7 +16,7 @@ export function createDatabaseClock() {
     const answeredAt = performance.now();
     // The database read its clock somewhere in between. Moving no further than that proves keeps a
     // slow answer from setting the clock wrong.
-    originMs = Math.min(Math.max(originMs, time - answeredAt), time - askedAt);
+    originMs = clamp(originMs, time - answeredAt, time - askedAt);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { isBatteryKnown } from '@tyari/common/battery.js';
 import { headingBetween, metresBetween } from '@tyari/common/geo.js';
 import { SECOND } from '@tyari/common/limits.js';
+import { sumBy } from 'es-toolkit/math';
 import { later } from '../../backend/utils/clock.js';
 import { ok, takeNextStep } from '../apiClient.js';
 
@@ -21,7 +22,7 @@ const needsCharge = (shift) => !isBatteryKnown(shift) || shift.spareMetres < 15_
 
 function pointAlong(points, share) {
   const legs = points.slice(1).map((to, index) => ({ from: points[index], to }));
-  let metresLeft = share * legs.reduce((sum, { from, to }) => sum + metresBetween(from, to), 0);
+  let metresLeft = share * sumBy(legs, ({ from, to }) => metresBetween(from, to));
   for (const { from, to } of legs) {
     const metres = metresBetween(from, to);
     if (metresLeft < metres) {

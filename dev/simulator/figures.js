@@ -1,10 +1,10 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
 import { MINUTE } from '@tyari/common/limits.js';
+import { mean, meanBy, sumBy } from 'es-toolkit/math';
 import { flatMetres } from '../../backend/maps/shapes.js';
 
 const ON_TIME_MINUTES = 5;
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const isServed = ({ waitMs }) => waitMs !== null;
 const metresOut = ({ pickup }) => flatMetres(CITY_CENTRE, pickup);
 
@@ -24,18 +24,18 @@ export function figuresOf(days) {
     .sort((a, b) => a - b);
   const reserved = rides.filter(({ isReservation }) => isReservation);
   const lateness = reserved.filter(isServed).map(({ waitMs }) => waitMs / MINUTE);
-  const emptyMetres = sum(cars.map((car) => car.emptyMetres));
+  const emptyMetres = sumBy(cars, (car) => car.emptyMetres);
 
   return {
     served: waits.length / rides.length,
     withinTenMinutes: waits.filter((minutes) => minutes <= 10).length / rides.length,
     farthestServed: servedOfTopFifth(rides, metresOut),
     longestServed: servedOfTopFifth(rides, ({ tripMetres }) => tripMetres),
-    meanWait: sum(waits) / waits.length,
+    meanWait: mean(waits),
     longWait: waits[Math.floor(waits.length * 0.9)],
-    empty: emptyMetres / (emptyMetres + sum(cars.map((car) => car.paidMetres))),
+    empty: emptyMetres / (emptyMetres + sumBy(cars, (car) => car.paidMetres)),
     onTime: lateness.filter((minutes) => minutes <= ON_TIME_MINUTES).length / reserved.length,
-    carWait: sum(lateness.map((minutes) => Math.max(0, -minutes))) / lateness.length,
+    carWait: meanBy(lateness, (minutes) => Math.max(0, -minutes)),
   };
 }
 

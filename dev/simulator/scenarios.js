@@ -5,7 +5,7 @@ import { DAY, HOUR } from '@tyari/common/limits.js';
 import { randomLcg } from 'd3-random';
 import { connectDatabase } from '../../backend/config/database.js';
 import { assertMigrated } from '../../backend/config/migrator.js';
-import { groupBy } from '../../backend/maps/groupBy.js';
+import { groupBy } from '../../backend/utils/groupBy.js';
 import { FIRST_SERVICE_AREA } from '../../backend/migrations/006-first-service-area.js';
 import { defineModels } from '../../backend/models/index.js';
 import {

@@ -1,7 +1,7 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
 import { LANDMARKS } from '../../data/landmarks.js';
 import { NEIGHBOURHOODS } from '../../data/neighbourhoods.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { packLine } from '../packedLines.js';
 import { roadClassOf } from '../roadClasses.js';
 import { numbersIn } from '../search/houseNumbers.js';

@@ -1,5 +1,5 @@
 import { fromLngLat } from '@tyari/common/geo.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { indexLines } from '../nearbyIndex.js';
 import { nameKey, nameWords, soundKey } from '../search/words.js';
 import { roundPoint, rulerAt } from '../shapes.js';

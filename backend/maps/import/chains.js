@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 
 // A chain is a list of node ids.
 

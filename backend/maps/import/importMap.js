@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sumBy } from 'es-toolkit/math';
 import { SetupError } from '../../utils/setupError.js';
 import { buildGazetteer } from '../gazetteer/buildGazetteer.js';
 import { buildFiles, checkFolderIsOurs, publishBuild, writeJson } from '../mapFolder.js';
@@ -33,7 +34,7 @@ function countPlaces({ places }) {
   return {
     streets: streets.length,
     places: places.length - streets.length,
-    houseNumbers: streets.reduce((sum, { houses }) => sum + houses.length, 0),
+    houseNumbers: sumBy(streets, ({ houses }) => houses.length),
   };
 }
 

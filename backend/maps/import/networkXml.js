@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { carAccess } from './roadNetwork.js';
 
 // XML has no way to write most control characters.

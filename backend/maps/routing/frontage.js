@@ -1,6 +1,6 @@
 import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
 import { streetOfAddress } from '@tyari/common/places.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { unpackLine } from '../packedLines.js';
 import { rulerAt } from '../shapes.js';
 

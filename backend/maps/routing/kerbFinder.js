@@ -1,4 +1,5 @@
 import { FARTHEST_FROM_ROAD_METRES } from '@tyari/common/limits.js';
+import { sumBy } from 'es-toolkit/math';
 import { indexLines } from '../nearbyIndex.js';
 import { unpackLine } from '../packedLines.js';
 import { flatMetres } from '../shapes.js';
@@ -25,7 +26,7 @@ export function createKerbFinder({ roads, waters }, frontagesOf = () => []) {
   }
 
   const isAcrossWater = (from, to) =>
-    waterIndex.crossedBy(from, to).reduce((sum, { banks }) => sum + banks, 0) >= BANKS_OF_ONE_WATER;
+    sumBy(waterIndex.crossedBy(from, to), ({ banks }) => banks) >= BANKS_OF_ONE_WATER;
 
   function nearestKerb(pin) {
     const isOnTheRoad = ({ metres }) => metres <= ON_THE_ROAD_METRES;

@@ -1,5 +1,5 @@
 import { fromLngLat } from '@tyari/common/geo.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { unpackLine } from '../packedLines.js';
 import { plainWords } from './words.js';
 

@@ -1,12 +1,10 @@
 import { isInsideAreas } from '@tyari/common/geo.js';
-import { flatMetres } from '../shapes.js';
+import { meanBy } from 'es-toolkit/math';
+import { flatMetres, nearestOf } from '../shapes.js';
 
 function middleOf(stops) {
-  const mean = (axis) => stops.reduce((sum, stop) => sum + stop[axis], 0) / stops.length;
-  const centre = { lat: mean('lat'), lng: mean('lng') };
-  return stops.reduce((best, stop) =>
-    flatMetres(centre, stop) < flatMetres(centre, best) ? stop : best,
-  );
+  const mean = (axis) => meanBy(stops, (stop) => stop[axis]);
+  return nearestOf(stops, { lat: mean('lat'), lng: mean('lng') });
 }
 
 function offeredPartOf(place, areas) {

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { initialsOf, isMinorWord, nameKey, nameWords, soundOf, spellingsOf } from './words.js';
 
 /** Sets of words are bit masks, so only this many words of a name or a query count. */

@@ -5,7 +5,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { bbox } from '@turf/bbox';
 import Flatbush from 'flatbush';
 import GeoJSONVT from 'geojson-vt';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { DEEPEST_ZOOM } from './drawnFeatures.js';
 
 // Twice the usual grid, so that streets stay smooth when a rider zooms in to place a pin.

@@ -1,7 +1,7 @@
 import { lockRecord } from '../../models/locks.js';
+import { addUnlessRepeated } from '../../models/notes.js';
 import { readPhone } from '../../utils/phone.js';
 import { Refusal } from '../../utils/refusal.js';
-import { addUnlessRepeated } from '../rides/rideNote.service.js';
 
 /** What the desk knows of a rider, and does about them. */
 export function createRiderService({ db, clock, opsLog, accounts, reservationChanges }) {

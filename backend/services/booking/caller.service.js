@@ -1,6 +1,6 @@
 import { placeLine } from '@tyari/common/places.js';
 import { isOpen } from '@tyari/common/rideStates.js';
-import { groupBy } from '../../maps/groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { isMobile, parsePhone } from '../../utils/phone.js';
 import { Refusal } from '../../utils/refusal.js';
 

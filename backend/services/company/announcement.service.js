@@ -3,7 +3,7 @@ import { announcementText } from '@tyari/common/announcements.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
-import { cachedUntilChanged } from './cachedUntilChanged.js';
+import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 
 const AUDIENCE_OF_ROLE = { driver: 'drivers', rider: 'riders' };
 const event = 'announcement';

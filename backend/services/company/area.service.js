@@ -2,7 +2,7 @@ import { isInsideAreas } from '@tyari/common/geo.js';
 import { Op } from 'sequelize';
 import { lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
-import { cachedUntilChanged } from './cachedUntilChanged.js';
+import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
 import { outlineOf, readOutlineFile } from './outline.js';
 

@@ -1,5 +1,5 @@
 import { locked } from '../../models/locks.js';
-import { cachedUntilChanged } from './cachedUntilChanged.js';
+import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
 
 /** What ops set on the Settings page: the company's details, the dispatch number, the ETA scale. */

@@ -1,7 +1,7 @@
 import { UniqueConstraintError } from 'sequelize';
 import { lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
-import { cachedUntilChanged } from './cachedUntilChanged.js';
+import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
 
 const spotOf = ({ lat, lng }) => (lat === undefined ? undefined : { lat, lng });

@@ -1,5 +1,6 @@
 import { kinks } from '@turf/kinks';
 import { fromLngLat } from '@tyari/common/geo.js';
+import { sum, sumBy } from 'es-toolkit/math';
 import polygonClipping from 'polygon-clipping';
 import { Refusal } from '../../utils/refusal.js';
 
@@ -17,16 +18,11 @@ function tidyRing(ring) {
 
 /** In square degrees, by the shoelace formula, which is right only if no edges cross. */
 const areaOfRing = (ring) =>
-  Math.abs(
-    ring
-      .slice(1)
-      .reduce((sum, [x, y], index) => sum + (x - ring[index][0]) * (y + ring[index][1]), 0),
-  ) / 2;
+  Math.abs(sum(ring.slice(1).map(([x, y], index) => (x - ring[index][0]) * (y + ring[index][1])))) /
+  2;
 
 const areaOf = (polygons) =>
-  polygons
-    .flatMap(([shell, ...holes]) => [areaOfRing(shell), ...holes.map((hole) => -areaOfRing(hole))])
-    .reduce((sum, area) => sum + area, 0);
+  sumBy(polygons, ([shell, ...holes]) => areaOfRing(shell) - sumBy(holes, areaOfRing));
 
 const isSliver = (polygons) => areaOf(polygons) < LEAST_SQUARE_DEGREES;
 

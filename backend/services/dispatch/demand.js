@@ -1,8 +1,9 @@
 import { wallClockAt } from '@tyari/common/cityTime.js';
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { HOUR } from '@tyari/common/limits.js';
-import { groupBy } from '../../maps/groupBy.js';
-import { flatMetres } from '../../maps/shapes.js';
+import { sumBy } from 'es-toolkit/math';
+import { groupBy } from '../../utils/groupBy.js';
+import { nearestOf } from '../../maps/shapes.js';
 import { later } from '../../utils/clock.js';
 
 // A zone is a square of about 900 m. Stored counts name theirs, so a new size needs a migration.
@@ -44,15 +45,11 @@ export const pointsOf = (mapPlaces) =>
     );
 
 function chooseStand(zone, points) {
-  const centre = centreOf(zone);
   const roomy = points.filter(({ category }) => ROOMY_CATEGORIES.includes(category));
-  const { lat, lng, label } = (roomy.length > 0 ? roomy : points).reduce((best, point) =>
-    flatMetres(centre, point) < flatMetres(centre, best) ? point : best,
-  );
+  const { lat, lng, label } = nearestOf(roomy.length > 0 ? roomy : points, centreOf(zone));
   return { lat, lng, label };
 }
 
-const totalOf = (items, weigh) => items.reduce((total, item) => total + weigh(item), 0);
 const weightOf = ({ category }) => (category === 'street' ? STREET_STOP_WEIGHT : 1);
 
 /** For each zone, how much the map holds there, and a `stand`: a named place to wait at. */
@@ -60,7 +57,7 @@ export const surveyZones = (mapPlaces) =>
   new Map(
     [...groupBy(pointsOf(mapPlaces), zoneOf)].map(([zone, points]) => [
       zone,
-      { onMap: totalOf(points, weightOf), stand: chooseStand(zone, points) },
+      { onMap: sumBy(points, weightOf), stand: chooseStand(zone, points) },
     ]),
   );
 
@@ -76,10 +73,10 @@ export function expectedDemand({ survey, counts, areas }) {
     })
     .filter(({ spot }) => isInsideAreas(spot, areas));
 
-  const allOnMap = totalOf(served, ({ onMap }) => onMap) || 1;
+  const allOnMap = sumBy(served, ({ onMap }) => onMap) || 1;
   const bookingsIn = ({ zone, onMap }) =>
     (counts.get(zone) ?? 0) + (onMap / allOnMap) * MAP_WEIGHT_IN_BOOKINGS;
-  const allBookings = totalOf(served, bookingsIn);
+  const allBookings = sumBy(served, bookingsIn);
 
   return served
     .map((zone) => ({ ...zone, share: bookingsIn(zone) / allBookings }))

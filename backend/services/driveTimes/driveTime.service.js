@@ -1,4 +1,4 @@
-import { cachedUntilChanged } from '../company/cachedUntilChanged.js';
+import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import {
   applyUpdate,
   driveTimer,

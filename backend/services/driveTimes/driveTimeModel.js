@@ -5,6 +5,7 @@
 // A model is `{ drives, trust, absorbedScale, effects }`. `effects` maps a trait's key to
 // `{ size, doubt, at }`, where `doubt` is the share of its first variance that is left. Times are
 // in milliseconds. docs/arrival-times.md says how the settings were chosen.
+import { clamp, sumBy } from 'es-toolkit/math';
 import { flatMetres } from '../../maps/shapes.js';
 import { traitsOfDrive, traitsOfMoment } from './traits.js';
 
@@ -40,10 +41,8 @@ function effectOf({ effects }, { kind, key }, at) {
   return { size: effect.size * left, doubt: 1 - (1 - effect.doubt) * left ** 2, at };
 }
 
-const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
-
 const totalEffect = (model, traits, at) =>
-  sumOf(traits, (trait) => trait.share * effectOf(model, trait, at).size);
+  sumBy(traits, (trait) => trait.share * effectOf(model, trait, at).size);
 
 /**
  * Times drives that start at `at`. `secondsOf` takes `{ from, to }` with the engine's `metres` and
@@ -94,10 +93,10 @@ export function updateFrom(model, timing, etaScale) {
   const traits = merged([...traitsOfMoment(startedAt), ...traitsOfDrive(timing, startedAt)]);
   const varianceOf = (trait) => effectOf(model, trait, endedAt).doubt * trait.kind.spread ** 2;
 
-  const variance = NOISE ** 2 + sumOf(traits, (trait) => varianceOf(trait) * trait.share ** 2);
+  const variance = NOISE ** 2 + sumBy(traits, (trait) => varianceOf(trait) * trait.share ** 2);
   const limit = MOST_SURPRISE * Math.sqrt(variance);
   const miss = Math.log(actualSeconds / seconds) - totalEffect(model, traits, endedAt);
-  const surprise = Math.min(Math.max(miss, -limit), limit);
+  const surprise = clamp(miss, -limit, limit);
 
   const effects = traits.map((trait) => {
     const { size, doubt, at } = effectOf(model, trait, endedAt);

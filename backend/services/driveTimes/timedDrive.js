@@ -1,5 +1,5 @@
 import { SECOND } from '@tyari/common/limits.js';
-import { isAccurate } from '../fleet/tracking.service.js';
+import { isAccurate } from '../fleet/fixQuality.js';
 import { isPlaced, legsOf } from '../tracks/trackPoints.js';
 
 const STARTED_BY = { arrive: 'accept', end: 'start' };

@@ -5,7 +5,7 @@ import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView, shiftView } from '../../views/shift.view.js';
 import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
-import { isAccurate, isNullIsland } from './tracking.service.js';
+import { isAccurate, isNullIsland } from './fixQuality.js';
 
 const OVERTIME_MS = HOUR;
 const UNPLANNED_SHIFT_MS = 8 * HOUR;

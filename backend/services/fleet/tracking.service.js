@@ -1,22 +1,14 @@
 import { encodeRoute } from '@tyari/common/geo.js';
 import { DAY, ETA_ROUTED_EVERY_MS, SECOND } from '@tyari/common/limits.js';
 import pLimit from 'p-limit';
-import { earlier } from '../../utils/clock.js';
+import { backdated, earlier } from '../../utils/clock.js';
+import { isAccurate, isNullIsland } from './fixQuality.js';
 
 // Below the age at which a marker goes stale, so a phone whose clock is wrong can't freeze its car.
 const OLDEST_FIX_MS = 45 * SECOND;
 
 // The engine shares Node's thread pool, and quotes and dispatch must not queue behind ETAs.
 const ETAS_ROUTED_AT_ONCE = 1;
-
-/** What a GPS chip reports when it knows nothing. */
-export const isNullIsland = ({ lat, lng }) => lat === 0 && lng === 0;
-
-// A position from phone masts alone is less accurate than this.
-const ACCURATE_WITHIN_METRES = 200;
-
-export const isAccurate = ({ accuracy = 0, ...point }) =>
-  accuracy <= ACCURATE_WITHIN_METRES && !isNullIsland(point);
 
 export function createTrackingService({ db, bus, clock, background, roads, cancelledTrips }) {
   const limitRouting = pLimit(ETAS_ROUTED_AT_ONCE);
@@ -59,7 +51,7 @@ export function createTrackingService({ db, bus, clock, background, roads, cance
 
   /** Passes a driver's position on at once. A fresh ETA, when one is due, follows it. */
   async function recordFix(driverId, { lat, lng, heading = null, accuracy = 0, ageMs = 0 }) {
-    const agedAtMost = (ms) => earlier(clock.now(), Math.min(Math.max(ageMs, 0), ms));
+    const agedAtMost = (ms) => backdated(clock.now(), ageMs, ms);
     const fix = { lat, lng, heading, recordedAt: agedAtMost(OLDEST_FIX_MS) };
     const quality = {
       accuracy,

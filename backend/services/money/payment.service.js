@@ -1,7 +1,7 @@
 import { paymentStands } from '@tyari/common/ledger.js';
 import Big from 'big.js';
 import { locked } from '../../models/locks.js';
-import { earlier } from '../../utils/clock.js';
+import { backdated, earlier } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { checkSlipTime } from './slipTime.js';
 
@@ -92,7 +92,7 @@ export function createPaymentService({
       if (!car) return;
 
       const now = clock.now();
-      const at = earlier(now, Math.max(0, Math.min(ageMs, now - ride.createdAt)));
+      const at = backdated(now, ageMs, now - ride.createdAt);
       await car.update({ chargeReportedAt: now, approvalRef }, { transaction });
       const charge = chargeFor(ride, { attempt: ATTEMPT_OF_REPLACED_CAR, approvalRef, at });
       await ledger.record(car, charge, transaction);

@@ -1,5 +1,6 @@
 import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { ETA_SCALE } from '@tyari/common/limits.js';
+import { clamp } from 'es-toolkit/math';
 import { eachDay, spanOf } from '../../utils/dayRange.js';
 
 const DAYS_OF_PICKUPS = 7;
@@ -26,7 +27,7 @@ function suggestScale(etaScale, { pickups, ratio }, learning) {
   if (pickups < FEWEST_PICKUPS_TO_JUDGE) return null;
   // Learned times have already moved by this miss, and a new scale would count it twice.
   if (learning.isInUse || Math.abs(ratio - 1) < CLOSE_ENOUGH) return etaScale;
-  return Number(Math.min(Math.max(etaScale * ratio, ETA_SCALE.least), ETA_SCALE.most).toFixed(2));
+  return Number(clamp(etaScale * ratio, ETA_SCALE.least, ETA_SCALE.most).toFixed(2));
 }
 
 export function createFigureService({ db, clock, companySettings, driveTimes }) {

@@ -1,6 +1,7 @@
 import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { duePeriodOn } from '@tyari/common/shiftHours.js';
+import { round } from 'es-toolkit/math';
 import { later } from '../../utils/clock.js';
 import { eachDay, spanOf } from '../../utils/dayRange.js';
 
@@ -9,7 +10,6 @@ const STEP_MS = 5 * MINUTE;
 const STEPS_PER_HOUR = HOUR / STEP_MS;
 const NO_RIDES = { booked: 0, noDriver: 0, waitSeconds: null };
 
-const toTenths = (number) => Math.round(number * 10) / 10;
 const byPlace = (rows) => new Map(rows.map((row) => [row.place, row]));
 
 const isEmployedFor = ({ startsAt, endsAt }, { joinedAt, leftAt }) =>
@@ -60,8 +60,8 @@ export function createWeekService({ db, clock }) {
         booked,
         noDriver,
         waitSeconds,
-        carsRostered: toTenths(rostered),
-        carsWorking: passedMs > 0 ? toTenths(workedMs / passedMs) : null,
+        carsRostered: round(rostered, 1),
+        carsWorking: passedMs > 0 ? round(workedMs / passedMs, 1) : null,
       };
     });
     return { ...days, hours };

@@ -3,7 +3,7 @@ import { localDay, plusDays } from '@tyari/common/cityTime.js';
 import { HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { BOOK_AHEAD, bookableTimes } from '@tyari/common/reservations.js';
 import { duePeriodOn } from '@tyari/common/shiftHours.js';
-import { groupBy } from '../../maps/groupBy.js';
+import { groupBy } from '../../utils/groupBy.js';
 
 /** A reservation is taken to need its car from this long before its time. */
 const FETCHING_MS = 15 * MINUTE;

@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '@tyari/common/limits.js';
 import { locked } from '../../models/locks.js';
-import { earlier, later } from '../../utils/clock.js';
+import { backdated, later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
-import { isNullIsland } from '../fleet/tracking.service.js';
+import { isNullIsland } from '../fleet/fixQuality.js';
 
 const ESCALATE_AFTER_MS = MINUTE;
 // A phone with no signal does not hear that its ride or shift has ended.
@@ -71,7 +71,7 @@ export function createAlarmService({ db, bus, clock, geocoder }) {
       if (repeated?.closedAt) return repeated.id;
 
       const now = clock.now();
-      const raisedAt = earlier(now, Math.min(Math.max(ageMs ?? 0, 0), OLDEST_PRESS_MS));
+      const raisedAt = backdated(now, ageMs ?? 0, OLDEST_PRESS_MS);
       const isRecent = (endedAt) => ageMs !== undefined && raisedAt - endedAt <= UNHEARD_END_MS;
       const subjects = await findSubjects(user, isRecent, transaction);
       const alarm =

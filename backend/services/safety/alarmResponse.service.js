@@ -1,4 +1,4 @@
-import { formatCoordinates } from '@tyari/common/format.js';
+import { formatCoordinates } from '@tyari/common/coordinates.js';
 import { HOUR } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { lockRecord } from '../../models/locks.js';

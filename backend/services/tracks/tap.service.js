@@ -1,7 +1,7 @@
 import { DRIVER_SILENT_AFTER_MS, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { ACCEPTED_STATUSES } from '@tyari/common/rideStates.js';
 import { Refusal } from '../../utils/refusal.js';
-import { isAccurate } from '../fleet/tracking.service.js';
+import { isAccurate } from '../fleet/fixQuality.js';
 import { hasBeenAtPickup } from './trackPoints.js';
 
 const TOWN_METRES_PER_SECOND = 15;

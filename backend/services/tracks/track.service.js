@@ -2,7 +2,7 @@ import { DAY, TRACK_KEPT_DAYS } from '@tyari/common/limits.js';
 import { earlier } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { trackView } from '../../views/track.view.js';
-import { isAccurate } from '../fleet/tracking.service.js';
+import { isAccurate } from '../fleet/fixQuality.js';
 
 /** Rides' driven tracks. A live fix joins its track in the statement that moves the car. */
 export function createTrackService({ db, clock, opsLog, trackAlerts }) {

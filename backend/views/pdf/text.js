@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { graphemesOf, runsOf } from './fonts.js';
 
 // PDFKit wraps and aligns text in one font only, and a name may need three.
@@ -36,7 +37,7 @@ export function layOutText(pdf, text, { left, right, size, colour, weight = 'reg
     return measured.get(line);
   }
 
-  const lineWidth = (line) => runsIn(line).reduce((sum, run) => sum + run.width, 0);
+  const lineWidth = (line) => sumBy(runsIn(line), (run) => run.width);
   const fits = (line) => lineWidth(line) <= right - left;
   const lines = text.split('\n').flatMap((line) => (fits(line) ? line : wrap(line, fits)));
 

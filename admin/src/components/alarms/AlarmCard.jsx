@@ -1,4 +1,4 @@
-import { formatCoordinates } from '@tyari/common/format.js';
+import { formatCoordinates } from '@tyari/common/coordinates.js';
 import classNames from 'classnames';
 import { Siren } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
