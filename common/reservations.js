@@ -28,3 +28,7 @@ export function bookableTimes(now) {
  */
 export const noShowFrom = ({ statusAt, pickupAt }) =>
   Math.max(new Date(statusAt), new Date(pickupAt ?? statusAt)) + NO_SHOW_AFTER_MS;
+
+/** Since when a ride has waited in its state. A car that came early starts only at the agreed time. */
+export const waitStartOf = (ride) =>
+  ride.status === 'arrived' ? new Date(noShowFrom(ride) - NO_SHOW_AFTER_MS) : ride.statusAt;

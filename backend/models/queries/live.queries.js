@@ -26,7 +26,7 @@ const DRIVER_PHONE = '(SELECT phone FROM users WHERE id = d.user_id) AS "driverP
 
 const DRIVEN_RIDES = `
   SELECT ${DRIVER}, ${DRIVER_PHONE}, d.last_seen_at AS "lastSeenAt",
-         r.id AS "rideId", r.status, r.status_at AS "statusAt", r.fare,
+         r.id AS "rideId", r.status, r.status_at AS "statusAt", r.pickup_at AS "pickupAt", r.fare,
          r.card_declined_at AS "cardDeclinedAt",
          CASE r.status
            WHEN 'en_route' THEN r.promised_pickup_seconds

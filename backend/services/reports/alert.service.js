@@ -6,6 +6,7 @@ import {
   MOST_STARS_OF_A_LOW_RATING,
   SECOND,
 } from '@tyari/common/limits.js';
+import { waitStartOf } from '@tyari/common/reservations.js';
 import { isAbsentFor, latestWorkPeriod } from '@tyari/common/shiftHours.js';
 import { isLongDoubted } from '../fleet/carWarning.service.js';
 
@@ -33,9 +34,10 @@ const RIDE_CHECKS = {
   card_declined: ({ cardDeclinedAt, fare }) =>
     cardDeclinedAt && { since: cardDeclinedAt, amount: fare },
 
-  stuck_ride({ status, statusAt, driveSeconds, cardDeclinedAt }, now) {
+  stuck_ride({ status, statusAt, pickupAt, driveSeconds, cardDeclinedAt }, now) {
     const allowedMs = PATIENCE_MS[status] + (driveSeconds ?? 0) * SECOND * SLOW_DRIVE_FACTOR;
-    return !cardDeclinedAt && now - statusAt > allowedMs && { since: statusAt, status };
+    const since = waitStartOf({ status, statusAt, pickupAt });
+    return !cardDeclinedAt && now - since > allowedMs && { since, status };
   },
 };
 

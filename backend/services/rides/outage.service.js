@@ -1,5 +1,5 @@
-import { MINUTE, NO_SHOW_AFTER_MS, SECOND } from '@tyari/common/limits.js';
-import { noShowFrom } from '@tyari/common/reservations.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
+import { waitStartOf } from '@tyari/common/reservations.js';
 import { RIDE_STEPS } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
@@ -8,10 +8,6 @@ import { SYSTEM } from './moveRide.js';
 const SHORTEST_OUTAGE_MS = 5 * SECOND;
 /** After a longer outage, riders have found another way. */
 export const LONGEST_WAITED_OUT_MS = 15 * MINUTE;
-
-/** A car that came early for an agreed time starts its wait only then. */
-const waitStartOf = (ride) =>
-  ride.status === 'arrived' ? new Date(noShowFrom(ride) - NO_SHOW_AFTER_MS) : ride.statusAt;
 
 /** Notices when no server could serve, and gives deadlines that time back. */
 export function createOutageService({ db, clock, logger, moveRide }) {
