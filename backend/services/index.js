@@ -248,6 +248,7 @@ export function createServices({
     db,
     clock,
     areas,
+    roads,
     opsLog,
     quotes,
     bookings,

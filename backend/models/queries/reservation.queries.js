@@ -1,5 +1,8 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { absencesOf } from './attendance.js';
+import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
+import { IS_AVAILABLE } from './position.queries.js';
+import { IS_STRANDED } from './trip.queries.js';
 
 const LOCK_PLACES = `SELECT pg_advisory_xact_lock(hashtext('reservations'))`;
 
@@ -35,18 +38,33 @@ const TO_COME = `
 // A landline gets no text, so someone has to phone. A new quote shows that they did.
 const FAILED_UNTOLD = `
   SELECT ${COLUMNS} FROM ${TABLES}
-  WHERE b.status = 'cancelled' AND b.cancel_reason = ANY ($reasons) AND b.pickup_at > $since
+  WHERE b.status IN ('cancelled', 'dispatched') AND b.pickup_at > $since
+    AND (b.cancel_reason = ANY ($reasons) OR (SELECT status FROM rides WHERE id = b.ride_id) = 'no_driver')
     AND u.is_guest AND u.deletion_requested_at IS NULL
     AND NOT EXISTS (SELECT FROM quotes WHERE rider_id = u.id AND expires_at > coalesce(b.doubted_since, b.pickup_at) AND id <> q.id)
   ORDER BY b.pickup_at`;
 
+const WITH_OPEN_RIDE = 'rides r JOIN reservations b ON b.quote_id = r.quote_id AND r.is_open';
+
 const TAKEN_PLACES = `
-  SELECT b.id, b.rider_id AS "riderId", b.pickup_at AS "pickupAt", q.trip_seconds AS "tripSeconds"
-  FROM reservations b JOIN quotes q ON q.id = b.quote_id WHERE b.status = 'booked'`;
+  SELECT b.id, b.status, b.rider_id AS "riderId", b.pickup_at AS "pickupAt",
+         q.trip_seconds AS "tripSeconds"
+  FROM (
+    SELECT * FROM reservations WHERE status = 'booked' UNION ALL SELECT b.* FROM ${WITH_OPEN_RIDE}
+  ) b JOIN quotes q ON q.id = b.quote_id`;
+
+const WRONGLY_TOLD = `
+  SELECT b.id, b.rider_id AS "riderId", b.warned_at IS NULL AS "lacksCar" FROM ${WITH_OPEN_RIDE}
+  WHERE NOT ${IS_STRANDED} AND CASE
+    WHEN b.warned_at IS NOT NULL THEN r.status = 'en_route'
+    ELSE r.status = 'requested' AND r.awaited_driver_id IS NULL
+      AND r.status_at <= $searchingSince AND r.deadline_at > $now
+  END`;
 
 const ABLE_DRIVERS = `
   SELECT d.user_id AS "driverId", d.vehicle_id AS "vehicleId", d.on_shift AS "onShift", d.hours,
-         d.pause IS NOT NULL OR d.paused_by_ops AS "isPaused", ${absencesOf('d')} AS absences
+         d.pause IS NOT NULL OR d.paused_by_ops AS "isPaused", ${absencesOf('d')} AS absences,
+         d.on_shift AND NOT ${IS_AVAILABLE} AS "isHeldUp", ${ELIGIBILITY_COLUMNS}
   FROM drivers d JOIN users u ON u.id = d.user_id JOIN vehicles v ON v.id = d.vehicle_id
   WHERE u.role = 'driver' AND num_nonnulls(u.deactivated_at, u.deletion_requested_at, v.retired_at) = 0
     AND NOT v.out_of_service AND (d.on_shift OR num_nulls(d.hours, d.vetted_on, d.trained_on) = 0)`;
@@ -61,8 +79,14 @@ export const reservationQueries = (sql) => ({
   /** Those that are still booked, the soonest first. */
   readToCome: (until = 'infinity') => sql(TO_COME, { until }),
   readFailedUntold: (reasons, since) => sql(FAILED_UNTOLD, { reasons, since }),
+
+  /** A reservation keeps its place until its ride is over. */
   readTakenPlaces: (transaction) => sql(TAKEN_PLACES, {}, transaction),
 
+  /** Those whose ride has no car in sight though the rider is not warned, or has one again. */
+  readWronglyTold: (searchingSince, now) => sql(WRONGLY_TOLD, { searchingSince, now }),
+
   /** Those with a car in service who are on shift, or have fixed hours and may start one. */
-  readAbleDrivers: (transaction) => sql(ABLE_DRIVERS, {}, transaction),
+  readAbleDrivers: async (now, transaction) =>
+    (await sql(ABLE_DRIVERS, { now }, transaction)).map((driver) => withHandover(driver, now)),
 });

@@ -22,6 +22,9 @@ export const canDoRide = ({ car, ride, drive, now }) =>
   hasRangeFor(car, drive.metres + ride.tripMetres) &&
   hasTimeFor(car, ride, drive.seconds, now);
 
+/** Stands for a drive to the pickup that has not been routed. */
+export const NO_DRIVE = { metres: 0, seconds: 0 };
+
 /** Stands for a ride whose destination is not known yet. */
 export const SHORTEST_RIDE = { tripMetres: SHORTEST_TRIP_METRES, tripSeconds: 0 };
 

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { earlier } from '../../utils/clock.js';
-import { canDoRide } from '../dispatch/eligibility.js';
+import { canDoRide, NO_DRIVE } from '../dispatch/eligibility.js';
 
 // Dispatch needs a moment for any booking, which is no cause for an alert.
 const WAITING_AFTER_MS = 10 * SECOND;
@@ -8,7 +8,6 @@ const WAITING_AFTER_MS = 10 * SECOND;
 const DROPPED_FOR_MS = 15 * MINUTE;
 
 const NO_DRIVER = { driverId: null, driverName: null };
-const NO_DRIVE = { metres: 0, seconds: 0 };
 
 const riderAlert =
   (kind) =>

@@ -17,23 +17,24 @@ export function createAvailabilityService({ db, clock }) {
    */
   async function checkPlace({ id, riderId, pickupAt, tripSeconds }, transaction) {
     const now = clock.now();
-    const rosteredFor = rosterOf(await db.Reservation.readAbleDrivers(transaction), now);
+    const rosteredFor = rosterOf(await db.Reservation.readAbleDrivers(now, transaction), now);
     const pairs = await db.SeparatedPair.findAll({ where: { riderId }, transaction });
     const others = (await db.Reservation.readTakenPlaces(transaction)).filter(
       (other) => other.id !== id,
     );
     const takenDuring = finderOf(others.map(spanOf));
-    const own = others.filter((other) => other.riderId === riderId).map(spanOf);
+    const own = others.filter((other) => other.riderId === riderId);
+    const held = own.filter(({ status }) => status === 'booked').length;
 
     const barredDriverIds = pairs.map(({ driverId }) => driverId);
     const spanAt = (time) => spanOf({ pickupAt: time, tripSeconds, barredDriverIds });
-    const clashesAt = (time) => overlapping(own, spanAt(time)).length > 0;
+    const clashesAt = (time) => overlapping(own.map(spanOf), spanAt(time)).length > 0;
     const works = (time) =>
       !clashesAt(time) && hasPlace(spanAt(time), { takenDuring, rosteredFor });
 
     // A clash with the rider's own is the clearer refusal, and they get it on confirming.
     const clashes = clashesAt(pickupAt);
-    if (clashes || works(pickupAt)) return { held: own.length, clashes };
+    if (clashes || works(pickupAt)) return { held, clashes };
     throw new Refusal('time_unavailable', { nearestTimes: nearestTimes(pickupAt, now, works) });
   }
 

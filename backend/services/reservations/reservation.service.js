@@ -11,6 +11,7 @@ export function createReservationService({
   db,
   clock,
   areas,
+  roads,
   opsLog,
   quotes,
   bookings,
@@ -82,15 +83,19 @@ export function createReservationService({
     if (status !== 'booked') throw new Refusal('reservation_closed', { problem: status, rideId });
   }
 
-  /** The fare stays, and so does the old time if the new one is refused. */
+  /** The trip is timed for its new hour. The fare stays, and so does the old time if the new one is refused. */
   async function move(actor, { id, pickupAt }) {
     const row = await readRow(actor, id);
     if (!isServed(row, await areas.active())) throw new Refusal('outside_service_area');
+    const trip = await roads.trip(row.pickup, row.dropoff, pickupAt);
+    if (!trip) throw new Refusal('no_route');
+    const tripSeconds = trip.seconds;
     await reservationChanges.withLocked(row, async (reservation, transaction) => {
       checkBooked(reservation);
       if (+reservation.pickupAt === +pickupAt) return;
       availability.checkRange(pickupAt);
-      await takePlace({ ...row, pickupAt }, transaction);
+      await takePlace({ ...row, pickupAt, tripSeconds }, transaction);
+      await db.Quote.update({ tripSeconds }, { where: { id: reservation.quoteId }, transaction });
       const event = isAtDesk(actor) && 'reservation_confirmed';
       await reservationChanges.save(reservation, { pickupAt, ...NOT_YET_TOLD, event }, transaction);
       await log(actor, 'reservation_moved', reservation, transaction);

@@ -9,6 +9,7 @@ const REMIND_BEFORE_MS = 30 * MINUTE;
 /** For the desk to undo a slip or find a stand-in, before the rider hears of it. */
 const DESK_GRACE_MS = 5 * MINUTE;
 const WARN_AT_ONCE_WITHIN_MS = HOUR;
+const WARN_AFTER_SEARCHING_MS = MINUTE;
 
 /** The risks that rule a pickup out, and how long before its time each is taken to be final. */
 const FINAL_WITHIN_MS = {
@@ -63,8 +64,24 @@ export function createReservationWatchService({
   async function readWithRisks() {
     const reservations = await db.Reservation.readToCome();
     if (reservations.length === 0) return [];
-    const drivers = await db.Reservation.readAbleDrivers();
-    return withRisks(reservations, { drivers, areas: await areas.active(), now: clock.now() });
+    const now = clock.now();
+    const drivers = await db.Reservation.readAbleDrivers(now);
+    return withRisks(reservations, { drivers, areas: await areas.active(), now });
+  }
+
+  /** Its search runs past the agreed time, so a ride with no car in sight must not wait for that. */
+  async function reviewRides(dueBy) {
+    const now = clock.now();
+    const searchingSince = earlier(dueBy, WARN_AFTER_SEARCHING_MS);
+    for (const seen of await db.Reservation.readWronglyTold(searchingSince, now)) {
+      await reservationChanges.withLocked(seen, async (reservation, transaction) => {
+        if (Boolean(reservation.warnedAt) === seen.lacksCar) return;
+        const step = seen.lacksCar
+          ? { warnedAt: now, event: 'reservation_in_doubt' }
+          : { warnedAt: null, event: 'reservation_confirmed' };
+        await reservationChanges.save(reservation, step, transaction);
+      });
+    }
   }
 
   /** Reminds riders, warns them, and cancels what cannot be kept. */
@@ -84,6 +101,7 @@ export function createReservationWatchService({
         else if (step) await reservationChanges.save(reservation, step, transaction);
       });
     }
+    await reviewRides(dueBy);
   });
   bus.on('service', review);
 

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { isServed } from '../company/area.service.js';
+import { canDoRide, NO_DRIVE } from '../dispatch/eligibility.js';
 import { finderOf, peakOf, placesAmong, rosterOf, spanOf } from './coverage.js';
 
 /** From this long before its time, whoever is on shift counts, whatever their hours. */
@@ -39,6 +40,9 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
   if (expectedPlaces === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
   if (msLeft <= IMMINENT_MS && expected.every(({ isPaused }) => isPaused)) return 'all_paused';
   if (msLeft <= IMMINENT_MS && reservation.isRiderOnRide) return 'rider_on_ride';
+  const isReady = (car) =>
+    !car.isHeldUp && canDoRide({ car, ride: reservation, drive: NO_DRIVE, now });
+  if (msLeft <= IMMINENT_MS && !expected.some(isReady)) return 'no_car_ready';
 
   const needed = peakOf(takenDuring(span));
   if (needed > rosteredPlaces) return 'too_few_rostered';

@@ -34,6 +34,7 @@ export default {
     outside_area: 'It is outside the service area.',
     no_cars: 'No car is rostered for it.',
     no_one_on_shift: 'No driver is on shift.',
+    no_car_ready: 'No car can set out. Check signal and batteries.',
     all_paused: 'Every driver is paused.',
     rider_on_ride: 'The rider is still on another ride.',
     too_few_rostered: 'Too few cars are rostered.',

@@ -35,6 +35,7 @@ export default {
     outside_area: 'De rit valt buiten het servicegebied.',
     no_cars: 'Er is geen auto voor ingeroosterd.',
     no_one_on_shift: 'Geen chauffeur heeft dienst.',
+    no_car_ready: 'Geen auto kan vertrekken. Controleer het bereik en de accu’s.',
     all_paused: 'Alle chauffeurs zijn gepauzeerd.',
     rider_on_ride: 'De passagier heeft nog een andere rit.',
     too_few_rostered: "Er zijn te weinig auto's ingeroosterd.",
