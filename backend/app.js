@@ -59,31 +59,8 @@ export function createBackend({
     geocoder,
     mapBounds: baseMap.bounds,
   });
-  const { assignments, carWarnings, dispatch, notifier, pushes, roads, sessions, shifts } =
-    services;
-  const { deactivations, demand, planningLease, trackAlerts, tracks, waitingPlaces } = services;
-  const jobs = createJobs({
-    background,
-    logger,
-    alarmResponses: services.alarmResponses,
-    assignments,
-    carWarnings,
-    deactivations,
-    demand,
-    dispatch,
-    erasureSweeps: services.erasureSweeps,
-    notifier,
-    outages: services.outages,
-    pushes,
-    reservationWatch: services.reservationWatch,
-    roads,
-    shifts,
-    timeClock: services.timeClock,
-    trackAlerts,
-    tracks,
-    waitingPlaces,
-  });
-
+  const { dispatch, planningLease, sessions, shifts } = services;
+  const jobs = createJobs({ services, background, logger });
   const app = createHttpApp({ services, settings, clock, logger, baseMap, adminDir, extraRoutes });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const hub = createSocketHub({ server, sessions, clock, background });

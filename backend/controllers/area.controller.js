@@ -1,14 +1,11 @@
-import { changeOnly } from './replies.js';
+import { changeOnly, recordReplies } from './replies.js';
 
 export const createAreaController = ({ areas }) => ({
+  create: recordReplies('area', areas.read).createAndShow(areas.create),
   remove: changeOnly(areas.remove),
 
   async list(req, res) {
     res.json({ areas: await areas.list() });
-  },
-
-  async create(req, res) {
-    res.json({ area: await areas.read(await areas.create(req.user, req.input)) });
   },
 
   async update(req, res) {

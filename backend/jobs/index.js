@@ -26,51 +26,31 @@ const EVERY_HOUR = at('17 * * * *');
 const EVERY_NIGHT = at('47 6 * * *');
 
 /** Sweeps over what the database says is due. Any number of servers may run them side by side. */
-export function createJobs({
-  background,
-  logger,
-  alarmResponses,
-  assignments,
-  carWarnings,
-  deactivations,
-  demand,
-  dispatch,
-  erasureSweeps,
-  notifier,
-  outages,
-  pushes,
-  reservationWatch,
-  roads,
-  shifts,
-  timeClock,
-  trackAlerts,
-  tracks,
-  waitingPlaces,
-}) {
+export function createJobs({ services, background, logger }) {
   const jobs = [
-    [EVERY_SECOND, 'escalating alarms', alarmResponses.escalateUntaken],
-    [EVERY_SECOND, 'releasing abandoned rides', assignments.releaseAbandoned],
-    [every(WATCH_EVERY_MS), 'watching reservations', reservationWatch.review],
+    [EVERY_SECOND, 'escalating alarms', services.alarmResponses.escalateUntaken],
+    [EVERY_SECOND, 'releasing abandoned rides', services.assignments.releaseAbandoned],
+    [every(WATCH_EVERY_MS), 'watching reservations', services.reservationWatch.review],
     // These two also run on every relevant event; the schedule catches what a crash dropped.
-    [EVERY_SECOND, 'serving waiting rides', dispatch.serveWaitingRides],
-    [EVERY_SECOND, 'sending pushes and texts', notifier.sendDue],
-    [EVERY_MINUTE, 'counting bookings', demand.countNewBookings],
-    [every(ADVISE_EVERY_MS), 'advising free drivers', waitingPlaces.adviseFreeDrivers],
-    [every(REVIEW_EVERY_MS), 'reviewing tracks', trackAlerts.reviewTripsUnderWay],
-    [EVERY_MINUTE, 'ending forgotten shifts', shifts.endForgotten],
-    [EVERY_MINUTE, 'signing deactivated drivers out', deactivations.finishDue],
-    [EVERY_MINUTE, 'following shifts', timeClock.followAll],
-    [EVERY_MINUTE, 'finding stray cars', roads.findStrayCars],
-    [EVERY_MINUTE, 'warning drivers about their cars', carWarnings.sendDue],
-    [EVERY_MINUTE, 'checking push receipts', pushes.checkReceipts],
-    [EVERY_HOUR, 'erasing accounts', erasureSweeps.eraseDueAccounts],
-    [EVERY_HOUR, 'erasing old tracks', tracks.sweep],
-    [EVERY_NIGHT, 'sweeping leftovers', erasureSweeps.sweepLeftovers],
+    [EVERY_SECOND, 'serving waiting rides', services.dispatch.serveWaitingRides],
+    [EVERY_SECOND, 'sending pushes and texts', services.notifier.sendDue],
+    [EVERY_MINUTE, 'counting bookings', services.demand.countNewBookings],
+    [every(ADVISE_EVERY_MS), 'advising free drivers', services.waitingPlaces.adviseFreeDrivers],
+    [every(REVIEW_EVERY_MS), 'reviewing tracks', services.trackAlerts.reviewTripsUnderWay],
+    [EVERY_MINUTE, 'ending forgotten shifts', services.shifts.endForgotten],
+    [EVERY_MINUTE, 'signing deactivated drivers out', services.deactivations.finishDue],
+    [EVERY_MINUTE, 'following shifts', services.timeClock.followAll],
+    [EVERY_MINUTE, 'finding stray cars', services.roads.findStrayCars],
+    [EVERY_MINUTE, 'warning drivers about their cars', services.carWarnings.sendDue],
+    [EVERY_MINUTE, 'checking push receipts', services.pushes.checkReceipts],
+    [EVERY_HOUR, 'erasing accounts', services.erasureSweeps.eraseDueAccounts],
+    [EVERY_HOUR, 'erasing old tracks', services.tracks.sweep],
+    [EVERY_NIGHT, 'sweeping leftovers', services.erasureSweeps.sweepLeftovers],
   ].map(([schedule, name, task]) => ({ schedule, run: background.coalesced(name, task) }));
   // No part of `runOnce`: a clock that is moved by hand would look like an outage.
   const heartbeat = {
     schedule: EVERY_SECOND,
-    run: background.coalesced('heartbeat', outages.beat),
+    run: background.coalesced('heartbeat', services.outages.beat),
   };
   let stops = [];
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { DAY, MINUTE, SECOND } from '@tyari/common/limits.js';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { createLines } from '../utils/lines.js';
+import { createQueues } from '../utils/queues.js';
 import { Refusal } from '../utils/refusal.js';
 import { COSTS } from './costs.js';
 
@@ -37,12 +37,12 @@ export function createRequestLimits({ clock, requestsPerMinute }) {
   const perMinute = allowance(requestsPerMinute, MINUTE);
   const perMinuteOfAddress = allowance(requestsPerMinute * USERS_PER_ADDRESS, MINUTE);
   const perDay = allowance(requestsPerMinute * STORING_MINUTES_PER_DAY, DAY);
-  const inLine = createLines();
+  const enqueue = createQueues();
 
-  /** Resolves once the replies before this one in its line are done. One that was given up never runs. */
-  const awaitTurn = (line, res) =>
+  /** Resolves once the replies before this one in its queue are done. One that was given up never runs. */
+  const awaitTurn = (queue, res) =>
     new Promise((start) =>
-      inLine(line, async () => {
+      enqueue(queue, async () => {
         if (res.closed) return;
         start();
         await once(res, 'close');
@@ -54,10 +54,10 @@ export function createRequestLimits({ clock, requestsPerMinute }) {
    * run one at a time, so a burst queues behind itself and not in front of other people.
    */
   async function countCostly({ user, address }, res, { kind, cost, isStored }) {
-    const line = `${user?.id ?? address} ${kind}`;
-    await perMinute(line, cost);
-    if (isStored && user?.role === 'rider') await perDay(line, cost);
-    await awaitTurn(line, res);
+    const queue = `${user?.id ?? address} ${kind}`;
+    await perMinute(queue, cost);
+    if (isStored && user?.role === 'rider') await perDay(queue, cost);
+    await awaitTurn(queue, res);
   }
 
   async function count(req, res) {

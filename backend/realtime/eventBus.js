@@ -11,16 +11,17 @@ const RETRY_AFTER_MS = SECOND / 2;
 /**
  * Events between servers, over LISTEN/NOTIFY. The topics are:
  *
- *   ride      { id, version, status, riderId, driverId }
- *   location  { riderId, driverId, offRoad, position }
- *   approach  { rideId, riderId, driverId }: the car's way to the pickup was routed again
- *   shift     { driverId }
- *   sessions  { userId }, some of whose sessions ended, or whose access level changed
- *   service   the areas, the settings or an announcement changed
- *   timing    a drive changed the learned travel times
- *   alarm     one was raised, moved, taken or closed
- *   notify    a push or a text was stored
- *   resync    { since }, local only: events sent after that time may have been missed
+ *   ride         { id, version, status, riderId, driverId }
+ *   location     { riderId, driverId, offRoad, position }
+ *   approach     { rideId, riderId, driverId }: the car's way to the pickup was routed again
+ *   shift        { driverId }
+ *   sessions     { userId }, some of whose sessions ended, or whose access level changed
+ *   reservation  { riderId }, one of whose reservations changed
+ *   service      the areas, the settings or an announcement changed
+ *   timing       a drive changed the learned travel times
+ *   alarm        one was raised, moved, taken or closed
+ *   notify       a push or a text was stored
+ *   resync       { since }, local only: events sent after that time may have been missed
  */
 export function createEventBus({ databaseUrl, db, clock, logger }) {
   const subscribers = new EventEmitter();

@@ -2,7 +2,7 @@ import { may } from '@tyari/common/access.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { earlier } from '../utils/clock.js';
-import { createLines } from '../utils/lines.js';
+import { createQueues } from '../utils/queues.js';
 import { rideView } from '../views/ride.view.js';
 import { shiftOnPhoneView } from '../views/shift.view.js';
 
@@ -62,12 +62,12 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
   }
 
   // Messages about one ride or shift go out in order, so a client ends on the current state.
-  const inLine = createLines();
+  const enqueue = createQueues();
 
   /** If it fails, `dropAudience` has those who missed it reconnect, and so fetch the true state. */
   const relayInOrder = (subject, relay, dropAudience) =>
     background.run('relay', () =>
-      inLine(subject, relay).catch((error) => {
+      enqueue(subject, relay).catch((error) => {
         dropAudience();
         throw error;
       }),

@@ -28,7 +28,7 @@ export const shiftView = (driver, shift, summary) => ({
 const momentOf = (text) => text && new Date(text);
 
 /** A shift as the timesheet lists it. */
-export const keptShiftView = (shift) => ({
+export const timesheetRowView = (shift) => ({
   ...shift,
   pauses: shift.pauses.map(({ kind, startedAt, endedAt }) => ({
     kind,

@@ -2,17 +2,17 @@ import { absencesOf } from './attendance.js';
 import { BOOKED_IN_SPAN, IS_LOST_TRIP, WAITS } from './figure.queries.js';
 import { PERIODS } from './timesheet.queries.js';
 
-// An hour's `place` counts from the first hour of the span.
-const placeOf = (moment) =>
+// An hour's index counts from the first hour of the span.
+const hourIndexOf = (moment) =>
   `floor(date_part('epoch', ${moment} - $since::timestamptz) / 3600)::int`;
 
 const RIDES_BY_HOUR = `
-  SELECT ${placeOf('created_at')} AS place, count(*)::int AS booked,
+  SELECT ${hourIndexOf('created_at')} AS "hourIndex", count(*)::int AS booked,
          count(*) FILTER (WHERE ${IS_LOST_TRIP})::int AS "noDriver", ${WAITS}
   FROM ${BOOKED_IN_SPAN} GROUP BY 1`;
 
 const WORK_BY_HOUR = `
-  SELECT ${placeOf('hour')} AS place,
+  SELECT ${hourIndexOf('hour')} AS "hourIndex",
          sum(date_part('epoch', least(ends, hour + interval '1 hour') - greatest(begins, hour))) AS seconds
   FROM shifts s, ${PERIODS},
        greatest(p.started_at, s.started_at, $since) begins,

@@ -3,13 +3,13 @@ import { Op } from 'sequelize';
 import { lockRecord } from '../../models/locks.js';
 import { reportPeriod } from '../../utils/dayRange.js';
 import { Refusal } from '../../utils/refusal.js';
-import { keptShiftView } from '../../views/shift.view.js';
+import { timesheetRowView } from '../../views/shift.view.js';
 import { changesBetween } from '../company/opsLog.service.js';
 
 const refuse = (field, problem, limit) => new Refusal('invalid_input', { field, problem, limit });
-const shown = (page) => ({ ...page, rows: page.rows.map(keptShiftView) });
+const shown = (page) => ({ ...page, rows: page.rows.map(timesheetRowView) });
 
-/** The shifts that have been kept: reading them, and correcting their times. */
+/** Recorded shifts: reading them, and correcting their times. */
 export function createTimesheetService({ db, bus, clock, documents, opsLog }) {
   /** With no date: today's, and any that still runs from last night. */
   async function list({ from, to, ...filters }) {
@@ -34,7 +34,7 @@ export function createTimesheetService({ db, bus, clock, documents, opsLog }) {
   const listOwn = async (driverId, cursor) =>
     shown(await db.Shift.readPageOfDriver({ driverId, cursor, now: clock.now() }));
 
-  const read = async (id) => keptShiftView(await db.Shift.read(id, clock.now()));
+  const read = async (id) => timesheetRowView(await db.Shift.read(id, clock.now()));
 
   /** The driver's lock covers all their shifts, so one cannot end or be erased meanwhile. */
   async function lockShift(id, transaction) {

@@ -10,7 +10,7 @@ const STEP_MS = 5 * MINUTE;
 const STEPS_PER_HOUR = HOUR / STEP_MS;
 const NO_RIDES = { booked: 0, noDriver: 0, waitSeconds: null };
 
-const byPlace = (rows) => new Map(rows.map((row) => [row.place, row]));
+const byHourIndex = (rows) => new Map(rows.map((row) => [row.hourIndex, row]));
 
 const isEmployedFor = ({ startsAt, endsAt }, { joinedAt, leftAt }) =>
   endsAt > joinedAt && (!leftAt || startsAt < leftAt);
@@ -44,19 +44,19 @@ export function createWeekService({ db, clock }) {
     const days = { from: plusDays(to, -6), to };
     const span = spanOf(days);
     const [rides, work, drivers] = await Promise.all([
-      db.week.readRidesByHour(span).then(byPlace),
-      db.week.readWorkByHour(span, now).then(byPlace),
+      db.week.readRidesByHour(span).then(byHourIndex),
+      db.week.readWorkByHour(span, now).then(byHourIndex),
       db.week.readRoster(),
     ]);
 
-    const hours = rosteredCars(drivers, days, span.since).map((rostered, place) => {
-      const startsAt = later(span.since, place * HOUR);
+    const hours = rosteredCars(drivers, days, span.since).map((rostered, hourIndex) => {
+      const startsAt = later(span.since, hourIndex * HOUR);
       const passedMs = Math.min(now - startsAt, HOUR);
-      const workedMs = (work.get(place)?.seconds ?? 0) * SECOND;
-      const { booked, noDriver, waitSeconds } = rides.get(place) ?? NO_RIDES;
+      const workedMs = (work.get(hourIndex)?.seconds ?? 0) * SECOND;
+      const { booked, noDriver, waitSeconds } = rides.get(hourIndex) ?? NO_RIDES;
       return {
         day: localDay(startsAt),
-        hour: place % 24,
+        hour: hourIndex % 24,
         booked,
         noDriver,
         waitSeconds,

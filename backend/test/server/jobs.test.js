@@ -28,8 +28,8 @@ test.each([-45 * SECOND, 3 * HOUR])(
 test('an hourly job that a step of the clock skipped runs once, without warnings', async () => {
   const tasks = new Proxy({}, { get: (made, name) => (made[name] ??= jest.fn()) });
   const logger = { warn: jest.fn() };
-  const parts = { background: world.background, logger };
-  const jobs = createJobs(new Proxy(parts, { get: (given, name) => given[name] ?? tasks }));
+  const services = new Proxy({}, { get: () => tasks });
+  const jobs = createJobs({ services, background: world.background, logger });
 
   jest.useFakeTimers({ doNotFake: ['nextTick'], now: Date.parse('2027-01-31T12:16:30Z') });
   jobs.start();
