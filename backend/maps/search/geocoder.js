@@ -11,6 +11,20 @@ const SAME_PLACE_METRES = 150;
 
 const namesOf = ({ name, otherSpellings = [], aliases }) => [name, ...otherSpellings, ...aliases];
 
+/** Where the map has an outlying place itself, that one takes our other names for it. */
+function withOutlying(imported) {
+  const namesake = (list, { name, category }) =>
+    list.find((place) => place.name === name && place.category === category);
+  const withOurNames = (place) => {
+    const ours = namesake(OUTLYING_PLACES, place);
+    return ours ? { ...place, aliases: [...place.aliases, ...ours.aliases] } : place;
+  };
+  return [
+    ...imported.map(withOurNames),
+    ...OUTLYING_PLACES.filter((place) => !namesake(imported, place)),
+  ];
+}
+
 /**
  * The geocoder turns text into places, and points into names. It is synchronous and works from
  * memory. A place is `{ lat, lng, label, detail, kind }`: `detail` is its second line or null, and
@@ -33,10 +47,7 @@ export function createGeocoder(
   { places: mapPlaces, remotePlaces = [], namedRoads },
   { roads } = { roads: [] },
 ) {
-  const imported = [...mapPlaces, ...remotePlaces];
-  const isMapped = ({ name, category }) =>
-    imported.some((place) => place.name === name && place.category === category);
-  const places = [...imported, ...OUTLYING_PLACES.filter((place) => !isMapped(place))];
+  const places = withOutlying([...mapPlaces, ...remotePlaces]);
   const terms = indexTerms(places);
   const points = indexPoints(places.filter(({ stops }) => !stops));
   const cornerOf = cornerFinder(namedRoads);
