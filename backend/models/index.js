@@ -3,28 +3,14 @@ import { defineAnnouncement } from './announcement.model.js';
 import { defineDeviceToken } from './deviceToken.model.js';
 import { defineDriver } from './driver.model.js';
 import { defineDriverPhoto } from './driverPhoto.model.js';
-import { defineNotification } from './notification.model.js';
-import { defineLedgerEntry } from './ledgerEntry.model.js';
 import { defineEarlierNumber } from './earlierNumber.model.js';
 import { defineKnownDevice } from './knownDevice.model.js';
+import { defineLedgerEntry } from './ledgerEntry.model.js';
+import { defineNotification } from './notification.model.js';
 import { defineOpsLog } from './opsLog.model.js';
 import { definePayment } from './payment.model.js';
 import { definePlaceEdit } from './placeEdit.model.js';
 import { definePushTicket } from './pushTicket.model.js';
-import { callerQueries } from './queries/caller.queries.js';
-import { dayCloseQueries } from './queries/dayClose.queries.js';
-import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
-import { demandQueries } from './queries/demand.queries.js';
-import { driveTimeQueries } from './queries/driveTime.queries.js';
-import { figureQueries } from './queries/figure.queries.js';
-import { ledgerQueries } from './queries/ledger.queries.js';
-import { liveQueries } from './queries/live.queries.js';
-import { monthQueries } from './queries/month.queries.js';
-import { outageQueries } from './queries/outage.queries.js';
-import { planningQueries } from './queries/planning.queries.js';
-import { trackQueries } from './queries/track.queries.js';
-import { riderQueries } from './queries/rider.queries.js';
-import { weekQueries } from './queries/week.queries.js';
 import { defineQuote } from './quote.model.js';
 import { defineRating } from './rating.model.js';
 import { defineReceipt } from './receipt.model.js';
@@ -47,6 +33,21 @@ import { defineTrackAlert } from './trackAlert.model.js';
 import { defineTripShare } from './tripShare.model.js';
 import { defineUser } from './user.model.js';
 import { defineVehicle } from './vehicle.model.js';
+import { alertQueries } from './queries/alert.queries.js';
+import { callerQueries } from './queries/caller.queries.js';
+import { dayCloseQueries } from './queries/dayClose.queries.js';
+import { deliveryFaultQueries } from './queries/deliveryFault.queries.js';
+import { demandQueries } from './queries/demand.queries.js';
+import { driveTimeQueries } from './queries/driveTime.queries.js';
+import { figureQueries } from './queries/figure.queries.js';
+import { ledgerQueries } from './queries/ledger.queries.js';
+import { liveQueries } from './queries/live.queries.js';
+import { monthQueries } from './queries/month.queries.js';
+import { outageQueries } from './queries/outage.queries.js';
+import { planningQueries } from './queries/planning.queries.js';
+import { riderQueries } from './queries/rider.queries.js';
+import { trackQueries } from './queries/track.queries.js';
+import { weekQueries } from './queries/week.queries.js';
 
 function associate({ DeviceToken, Driver, Session, Shift, User, Vehicle }) {
   DeviceToken.belongsTo(Session, { as: 'session', foreignKey: 'sessionId' });
@@ -54,6 +55,25 @@ function associate({ DeviceToken, Driver, Session, Shift, User, Vehicle }) {
   Driver.belongsTo(Vehicle, { as: 'vehicle', foreignKey: 'vehicleId' });
   Shift.belongsTo(Driver, { as: 'driver', foreignKey: 'driverId' });
 }
+
+/** The queries that belong to no one model. */
+const queriesAcrossTables = ({ sql }) => ({
+  alerts: alertQueries(sql),
+  callers: callerQueries(sql),
+  dayClose: dayCloseQueries(sql),
+  deliveryFaults: deliveryFaultQueries(sql),
+  demand: demandQueries(sql),
+  driveTimes: driveTimeQueries(sql),
+  figures: figureQueries(sql),
+  ledger: ledgerQueries(sql),
+  live: liveQueries(sql),
+  month: monthQueries(sql),
+  outages: outageQueries(sql),
+  planning: planningQueries(sql),
+  riders: riderQueries(sql),
+  tracks: trackQueries(sql),
+  week: weekQueries(sql),
+});
 
 /** The models on one connection. Their constraints and defaults live in migrations/. */
 export function defineModels(connection) {
@@ -63,10 +83,10 @@ export function defineModels(connection) {
     DeviceToken: defineDeviceToken(connection),
     Driver: defineDriver(connection),
     DriverPhoto: defineDriverPhoto(connection),
-    Notification: defineNotification(connection),
-    LedgerEntry: defineLedgerEntry(connection),
     EarlierNumber: defineEarlierNumber(connection),
     KnownDevice: defineKnownDevice(connection),
+    LedgerEntry: defineLedgerEntry(connection),
+    Notification: defineNotification(connection),
     OpsLog: defineOpsLog(connection),
     Payment: definePayment(connection),
     PlaceEdit: definePlaceEdit(connection),
@@ -95,23 +115,5 @@ export function defineModels(connection) {
     Vehicle: defineVehicle(connection),
   };
   associate(models);
-  return {
-    ...models,
-    ...connection,
-    callers: callerQueries(connection.sql),
-    deliveryFaults: deliveryFaultQueries(connection.sql),
-    // Reports and dispatch read across many tables, so their queries belong to no one model.
-    dayClose: dayCloseQueries(connection.sql),
-    demand: demandQueries(connection.sql),
-    driveTimes: driveTimeQueries(connection.sql),
-    figures: figureQueries(connection.sql),
-    ledger: ledgerQueries(connection.sql),
-    live: liveQueries(connection.sql),
-    month: monthQueries(connection.sql),
-    outages: outageQueries(connection.sql),
-    planning: planningQueries(connection.sql),
-    week: weekQueries(connection.sql),
-    riders: riderQueries(connection.sql),
-    tracks: trackQueries(connection.sql),
-  };
+  return { ...models, ...queriesAcrossTables(connection), ...connection };
 }

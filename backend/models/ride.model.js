@@ -4,7 +4,6 @@ import { rideDispatchQueries } from './queries/rideDispatch.queries.js';
 import { rideReadingQueries } from './queries/rideReading.queries.js';
 import { rideSearchQueries } from './queries/rideSearch.queries.js';
 import { tripQueries } from './queries/trip.queries.js';
-import { unservedRideQueries } from './queries/unservedRide.queries.js';
 
 export function defineRide({ sequelize, sql }) {
   const Ride = sequelize.define('Ride', {
@@ -58,6 +57,5 @@ export function defineRide({ sequelize, sql }) {
     rideDispatchQueries(sql),
     rideSearchQueries(sql),
     tripQueries(sql),
-    unservedRideQueries(sql),
   );
 }

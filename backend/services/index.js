@@ -61,8 +61,6 @@ import { createHealthService } from './reports/health.service.js';
 import { createLiveService } from './reports/live.service.js';
 import { createMonthService } from './reports/month.service.js';
 import { createWeekService } from './reports/week.service.js';
-import { createRiderAlertService } from './reports/riderAlert.service.js';
-import { createUnservedAlertService } from './reports/unservedAlert.service.js';
 import { createAvailabilityService } from './reservations/availability.service.js';
 import { createReservationService } from './reservations/reservation.service.js';
 import { createReservationChangeService } from './reservations/reservationChange.service.js';
@@ -309,9 +307,7 @@ export function createServices({
 
   // Reports
   const live = createLiveService({ db, clock });
-  const unservedAlerts = createUnservedAlertService({ db });
-  const riderAlerts = createRiderAlertService({ db, clock, codeLimits });
-  const alerts = createAlertService({ db, clock, reservationWatch, riderAlerts, unservedAlerts });
+  const alerts = createAlertService({ db, clock, codeLimits, reservationWatch });
   const figures = createFigureService({ db, clock, companySettings, driveTimes });
   const weeks = createWeekService({ db, clock });
   const months = createMonthService({ db, clock, documents });

@@ -1,10 +1,6 @@
-import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { isBatteryLow } from '@tyari/common/battery.js';
 import { obstacleOf } from '../dispatch/eligibility.js';
-
-/** A single odd fix is soon put right by the next, and is not worth anyone's attention. */
-export const isLongDoubted = ({ doubtedSince }, now) =>
-  doubtedSince !== null && now - doubtedSince > DRIVER_SILENT_AFTER_MS;
+import { isLongDoubted } from './fixQuality.js';
 
 function warningFor(car, now) {
   const doubtedSince = isLongDoubted(car, now) ? car.doubtedSince : null;

@@ -1,122 +1,66 @@
-import { isBatteryLow } from '@tyari/common/battery.js';
-import {
-  DRIVER_ANSWER_MS,
-  DRIVER_SILENT_AFTER_MS,
-  MINUTE,
-  MOST_STARS_OF_A_LOW_RATING,
-  SECOND,
-} from '@tyari/common/limits.js';
-import { waitStartOf } from '@tyari/common/reservations.js';
-import { isAbsentFor, latestWorkPeriod } from '@tyari/common/shiftHours.js';
-import { isLongDoubted } from '../fleet/carWarning.service.js';
+import { MINUTE, MOST_STARS_OF_A_LOW_RATING, SECOND } from '@tyari/common/limits.js';
+import pLimit from 'p-limit';
+import { earlier } from '../../utils/clock.js';
+import { canDoRide, NO_DRIVE } from '../dispatch/eligibility.js';
+import { checkDrivers, checkRides } from './alertChecks.js';
 
-const SHIFT_GRACE_MS = 10 * MINUTE;
-const LONG_BREAK_MS = 60 * MINUTE;
-const SLOW_DRIVE_FACTOR = 1.5;
+// Dispatch needs a moment for any booking, which is no cause for an alert.
+const WAITING_AFTER_MS = 10 * SECOND;
+// By then the rider has found another way.
+const DROPPED_FOR_MS = 15 * MINUTE;
 // A retry fixes a single failure, but a capped text is lost.
 const FAILURES_BEFORE_ALERT = { push_failing: 3, sms_failing: 3, sms_capped: 1 };
+// Leaves most of the database's connections free for other calls.
+const SOURCES_READ_AT_ONCE = 6;
 
-/** How long a state may last, on top of a slow run of any drive in it. */
-const PATIENCE_MS = {
-  assigned: 2 * DRIVER_ANSWER_MS,
-  en_route: 5 * MINUTE,
-  arrived: 10 * MINUTE,
-  in_progress: 10 * MINUTE,
-  awaiting_payment: 5 * MINUTE,
-};
+/** Every alert has these fields, even one that is about no ride or driver. */
+const NO_RIDE_OR_DRIVER = { rideId: null, driverId: null, driverName: null };
 
-const isSilent = ({ lastSeenAt }, now) => lastSeenAt && now - lastSeenAt > DRIVER_SILENT_AFTER_MS;
+const ofKind = (kind) => (rows) => rows.map((row) => ({ kind, ...row }));
 
-// Each check gives the facts of its alert, or nothing if all is well.
-const RIDE_CHECKS = {
-  silent_on_ride: (ride, now) => isSilent(ride, now) && { since: ride.lastSeenAt },
+const strandedOr = (kind) => (rides) =>
+  rides.map(({ isStranded, rideId, status, since, riderName, riderPhone }) => ({
+    kind: isStranded ? 'rider_stranded' : kind,
+    ...{ rideId, status, since, riderName, riderPhone },
+  }));
 
-  card_declined: ({ cardDeclinedAt, fare }) =>
-    cardDeclinedAt && { since: cardDeclinedAt, amount: fare },
-
-  stuck_ride({ status, statusAt, pickupAt, driveSeconds, cardDeclinedAt }, now) {
-    const allowedMs = PATIENCE_MS[status] + (driveSeconds ?? 0) * SECOND * SLOW_DRIVE_FACTOR;
-    const since = waitStartOf({ status, statusAt, pickupAt });
-    return !cardDeclinedAt && now - since > allowedMs && { since, status };
-  },
-};
-
-const DRIVER_CHECKS = {
-  silent_car: (driver, now) =>
-    !driver.hasRide && isSilent(driver, now) && { since: driver.lastSeenAt },
-
-  off_road: ({ offRoad, lastSeenAt }) => offRoad && { since: lastSeenAt },
-
-  unsure_position: (driver, now) =>
-    isLongDoubted(driver, now) &&
-    !driver.offRoad &&
-    !isSilent(driver, now) && { since: driver.doubtedSince },
-
-  low_battery: ({ onShift, pause, ...car }) =>
-    onShift &&
-    pause !== 'charging' &&
-    isBatteryLow(car) && { since: car.batteryAt, batteryPercent: car.batteryPercent },
-
-  long_break: ({ onBreakSince: since }, now) => since && now - since > LONG_BREAK_MS && { since },
-
-  driver_missing({ onShift, period, absences, shiftEndedAt, shiftEndedBy }, now) {
-    if (onShift || !period || isAbsentFor(period, absences)) return null;
-    const isDue = now - period.startsAt >= SHIFT_GRACE_MS && period.endsAt - now > SHIFT_GRACE_MS;
-    const wasSentHome = shiftEndedBy === 'ops' && shiftEndedAt >= period.startsAt;
-    return isDue && !wasSentHome && { since: period.startsAt };
-  },
-};
-
-const runChecks = (checks, rows, now) =>
-  Object.entries(checks).flatMap(([kind, check]) =>
-    rows
-      .flatMap((row) => {
-        const { rideId = null, driverId, driverName, driverPhone } = row;
-        const facts = check(row, now);
-        return facts ? { kind, rideId, driverId, driverName, driverPhone, ...facts } : [];
-      })
-      .sort((one, other) => one.since - other.since || one.driverId.localeCompare(other.driverId)),
-  );
-
-const deliveryAlerts = (faults) =>
-  faults
-    .filter(({ kind, count }) => count >= FAILURES_BEFORE_ALERT[kind])
-    .map((fault) => ({ ...fault, rideId: null, driverId: null, driverName: null }));
+const isLasting = ({ kind, count }) => count >= FAILURES_BEFORE_ALERT[kind];
 
 /** Most alerts are worked out from the present state, and go away when their cause does. */
-export function createAlertService({ db, clock, reservationWatch, riderAlerts, unservedAlerts }) {
-  /** The most urgent kind comes first. */
-  async function list() {
-    const now = clock.now();
-    const [trackAlerts, rides, problems, charges, staff, ratings, faults] = await Promise.all([
-      db.TrackAlert.readUnchecked(),
-      db.live.readDrivenRides(),
-      db.live.readCarProblems(),
-      db.live.readUnresolvedCharges(),
-      db.live.readActiveDrivers(now),
-      db.live.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING),
-      db.deliveryFaults.readRecent(now),
-    ]);
-    const busy = new Set(rides.map((ride) => ride.driverId));
-    const drivers = staff.map((driver) => ({
-      hasRide: busy.has(driver.driverId),
-      period: driver.hours && latestWorkPeriod(driver.hours, now),
-      ...driver,
-    }));
+export function createAlertService({ db, clock, codeLimits, reservationWatch }) {
+  async function readDroppedNeedlessly(now) {
+    const dropped = await db.alerts.readDroppedRides(earlier(now, DROPPED_FOR_MS));
+    const cars = dropped.length > 0 ? await db.Driver.findFree(now) : [];
+    return dropped.filter(
+      (ride) =>
+        ride.isStranded || cars.some((car) => canDoRide({ car, ride, drive: NO_DRIVE, now })),
+    );
+  }
 
-    return [
-      ...(await db.Alarm.readOpen()),
-      ...trackAlerts,
-      ...runChecks(RIDE_CHECKS, rides, now),
-      ...(await unservedAlerts.list(now)),
-      ...(await reservationWatch.listAlerts()),
-      ...deliveryAlerts(faults),
-      ...problems.map((problem) => ({ kind: 'car_problem', ...problem })),
-      ...charges.map((charge) => ({ kind: 'charged_after_cancel', ...charge })),
-      ...runChecks(DRIVER_CHECKS, drivers, now),
-      ...(await riderAlerts.list()),
-      ...ratings.map((rating) => ({ kind: 'low_rating', ...rating })),
-    ];
+  /** Each gives its alerts. The most urgent comes first. */
+  const sourcesOf = (rides, now) => [
+    () => db.Alarm.readOpen(),
+    () => db.TrackAlert.readUnchecked(),
+    () => checkRides(rides, now),
+    () =>
+      db.alerts.readWaitingRides(earlier(now, WAITING_AFTER_MS)).then(strandedOr('rider_waiting')),
+    () => readDroppedNeedlessly(now).then(strandedOr('ride_declined')),
+    () => db.alerts.readReplacedCarCharges().then(ofKind('charged_after_replacement')),
+    () => reservationWatch.listAlerts(),
+    () => db.deliveryFaults.readRecent(now).then((faults) => faults.filter(isLasting)),
+    () => db.alerts.readCarProblems().then(ofKind('car_problem')),
+    () => db.alerts.readUnresolvedCharges().then(ofKind('charged_after_cancel')),
+    () => db.alerts.readActiveDrivers(now).then((drivers) => checkDrivers(drivers, rides, now)),
+    () => codeLimits.listSpent().then(ofKind('codes_capped')),
+    () => db.riders.readMadeToWait(now).then(ofKind('many_cancellations')),
+    () => db.alerts.readUnhandledRatings(MOST_STARS_OF_A_LOW_RATING).then(ofKind('low_rating')),
+  ];
+
+  async function list() {
+    const sources = sourcesOf(await db.alerts.readDrivenRides(), clock.now());
+    const limit = pLimit(SOURCES_READ_AT_ONCE);
+    const found = await Promise.all(sources.map((source) => limit(source)));
+    return found.flat().map((alert) => ({ ...NO_RIDE_OR_DRIVER, ...alert }));
   }
 
   return { list };

@@ -47,8 +47,6 @@ const alertOf =
     ...{ kind, id, risk, pickupAt, riderId, riderName, riderPhone },
     since: doubtedSince,
     rideId: risk === 'rider_on_ride' ? lastRideId : null,
-    driverId: null,
-    driverName: null,
   });
 
 /** Watches the coming reservations, for the desk and for their riders. */
