@@ -206,6 +206,38 @@ describe('the pickup', () => {
     expect(await auditRides(world.sql)).toEqual([]);
   });
 
+  test('its ride keeps the place until it is over', async () => {
+    const { id } = await reserve(at('12:30'));
+    const { quoteId } = await world.db.Reservation.findByPk(id);
+    await world.db.Quote.update({ tripSeconds: 1800 }, { where: { id: quoteId } });
+    await skipTo('12:25');
+    const other = await world.addRider();
+    expect(await askFare(at('12:55'), other)).toMatchObject(refusal(409, 'time_unavailable'));
+
+    await driver.driveTo('completed');
+    expect((await reserve(at('12:55'), other)).status).toBe('booked');
+  });
+
+  test('a moved one is timed afresh, at the same fare', async () => {
+    const quote = await quoteFor(at('15:00'));
+    const { id } = (await ok(confirm(quote))).reservation;
+    await ok(ops.patch('/ops/settings', { etaScale: 2 }));
+    await ok(rider.patch(`/reservations/${id}`, { pickupAt: at('16:00') }));
+    const { tripSeconds, fare } = await world.db.Reservation.read(id);
+    expect([tripSeconds / quote.tripSeconds, fare]).toEqual([expect.closeTo(2, 1), quote.total]);
+  });
+
+  test('a car that is early is not stuck until well after the agreed time', async () => {
+    const kinds = async () => (await ops.read('alerts')).alerts.map(({ kind }) => kind);
+    await reserve(at('12:30'));
+    await skipTo('12:20');
+    await driver.driveTo('arrived');
+    await skipTo('12:39');
+    expect(await kinds()).not.toContain('stuck_ride');
+    await skipTo('12:41');
+    expect(await kinds()).toContain('stuck_ride');
+  });
+
   test('the last car takes a ride that fits before it, and none that does not', async () => {
     await reserve(at('12:30'));
     const passerBy = await world.addRider();
@@ -299,20 +331,25 @@ describe('at risk', () => {
     expect(texts()).toEqual([expect.stringContaining('we cannot pick you up')]);
   });
 
-  test('a guest on a landline gets no text, so the desk is asked to phone', async () => {
-    const guest = { phone: '471500', firstName: 'Mr Jansen', ...TRIP, pickupAt: at('13:00') };
-    await ok(
-      ops.post('/ops/reservations', {
-        quoteId: (await ok(ops.post('/ops/quotes', guest))).quote.id,
-      }),
-    );
-    await ok(ops.patch(`/ops/vehicles/${driver.vehicle.id}`, { outOfService: true }));
-    await skipTo('12:01');
-    await skipTo('12:06');
-    expect((await ops.read('alerts')).alerts).toContainEqual(
-      expect.objectContaining({ kind: 'reservation_failed', riderPhone: '+597471500' }),
-    );
-  });
+  test.each([
+    ['is cancelled', () => ops.patch(`/ops/vehicles/${driver.vehicle.id}`, { outOfService: true })],
+    ['finds no driver', () => driver.patch('/driver/shift', { pause: 'break' })],
+  ])(
+    "a landline gets no text, so the desk is asked to phone if its guest's %s",
+    async (_, fail) => {
+      const guest = { phone: '471500', firstName: 'Mr Jansen', ...TRIP, pickupAt: at('13:00') };
+      await ok(
+        ops.post('/ops/reservations', {
+          quoteId: (await ok(ops.post('/ops/quotes', guest))).quote.id,
+        }),
+      );
+      await ok(fail());
+      for (const time of ['12:01', '12:06', '12:55', '13:10']) await skipTo(time);
+      expect((await ops.read('alerts')).alerts).toContainEqual(
+        expect.objectContaining({ kind: 'reservation_failed', riderPhone: '+597471500' }),
+      );
+    },
+  );
 
   test('a break of the only driver warns the rider, and the car still comes when it ends', async () => {
     await reserve(at('12:30'));
@@ -324,6 +361,31 @@ describe('at risk', () => {
     await ok(driver.patch('/driver/shift', { pause: null }));
     await world.settle();
     expect((await rider.ride()).status).toBe('assigned');
+  });
+
+  test('a flat battery alerts the desk, and the rider hears before the time', async () => {
+    await reserve(at('12:30'));
+    await ok(driver.patch('/driver/shift', { batteryPercent: 3 }));
+    await skipTo('12:15');
+    expect(await risks()).toEqual(['no_car_ready']);
+    await skipTo('12:25');
+    await skipTo('12:26');
+    expect(texts().at(-1)).toEqual(IN_DOUBT);
+  });
+
+  test('so does a silent phone, once on two servers, until a car sets out', async () => {
+    await reserve(at('12:30'));
+    const other = await world.addServer();
+    await world.advance(15 * MINUTE);
+    expect(await risks()).toEqual(['no_car_ready']);
+    await world.advance(10 * MINUTE);
+    await Promise.all([world.advance(MINUTE), other.jobs.runOnce()]);
+
+    await skipTo('12:27');
+    await driver.driveTo('en_route');
+    await world.advance(0);
+    await other.settle();
+    expect(texts().slice(1)).toEqual([IN_DOUBT, expect.stringContaining('is confirmed')]);
   });
 
   test('if no driver turns up, the rider hears before the time', async () => {
