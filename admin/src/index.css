@@ -29,10 +29,10 @@
 
 /* Filters stand two abreast on a phone. */
 @utility filter-width {
-  @apply max-sm:grow max-sm:basis-2/5 sm:w-44;
+  @apply max-sm:grow max-sm:basis-2/5 sm:w-38 2xl:w-44;
 }
 
-/* A map that fills the page, with a panel beside it or, on a narrow screen, below it. */
+/* A map and a panel that fill the page. Alarms and notices above them make it scroll, not them shrink. */
 @utility map-with-panel {
-  @apply grid min-h-0 flex-1 grid-cols-1 grid-rows-[minmax(0,5fr)_minmax(0,4fr)] gap-4 lg:grid-cols-[minmax(0,1fr)_20rem] lg:grid-rows-1 xl:grid-cols-3;
+  @apply grid min-h-0 shrink-0 grow basis-184 grid-cols-1 grid-rows-2 gap-4 contain-size lg:basis-96 lg:grid-cols-[minmax(0,2fr)_minmax(23rem,1fr)] lg:grid-rows-1;
 }

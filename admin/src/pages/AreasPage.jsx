@@ -32,7 +32,7 @@ export default function AreasPage() {
     <Page
       title={t('areas.title')}
       subtitle={t('areas.subtitle')}
-      className="h-full min-h-220 lg:min-h-150"
+      className="min-h-full"
       actions={
         <>
           <Button icon={Upload} onClick={() => openForm(loadFileForm(takeFile))}>
@@ -49,7 +49,7 @@ export default function AreasPage() {
       <Loaded query={query}>
         {({ areas }) => (
           <div className="map-with-panel">
-            <Card flush className="xl:col-span-2">
+            <Card flush>
               <AreaMap areas={areas} draft={draft}>
                 {draft && (
                   <OutlineEditor key={draft.redraws} ref={editor} polygon={draft.polygon} />

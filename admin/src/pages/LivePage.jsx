@@ -20,7 +20,7 @@ export default function LivePage() {
           <BookButton />
         </>
       }
-      className="h-full min-h-220 lg:min-h-150"
+      className="min-h-full"
     >
       <OpenAlarms />
       <Announcements />

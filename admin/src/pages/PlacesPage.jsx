@@ -40,7 +40,7 @@ export default function PlacesPage() {
         onChange={(result) => result && edit(result)}
       />
       <Card flush title={t('places.list')}>
-        <Filters filters={filters} />
+        <Filters filters={filters} className="pt-0" />
         <PlaceTable list={list} filters={filters} />
       </Card>
     </Page>

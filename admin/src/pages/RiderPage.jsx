@@ -52,7 +52,7 @@ export default function RiderPage() {
               <NotesCard path={`/ops/riders/${rider.id}/notes`} notes={rider.notes} />
             )}
             <Card flush title={t('rides.title')}>
-              <RideTable list={rides} />
+              <RideTable isOneRider list={rides} />
             </Card>
           </>
         )}

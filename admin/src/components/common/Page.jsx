@@ -17,7 +17,11 @@ export function Page({ title, subtitle, above, badge, actions, className, childr
           </div>
           <p className="mt-1 text-sm text-text-muted">{subtitle}</p>
         </div>
-        {actions && <div className="flex flex-wrap items-end gap-2">{actions}</div>}
+        {actions && (
+          <div className="flex flex-wrap items-end gap-2 empty:hidden max-sm:w-full max-sm:*:grow">
+            {actions}
+          </div>
+        )}
       </header>
       {children}
     </div>

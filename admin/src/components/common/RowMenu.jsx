@@ -30,7 +30,7 @@ export function RowMenu({ name, items }) {
             as="button"
             onClick={onClick}
             className={classNames(
-              'flex h-10 w-full items-center gap-3 rounded-md px-3 text-sm font-medium data-focus:bg-surface-muted',
+              'flex h-10 w-full items-center gap-3 rounded-md px-3 text-sm font-medium data-focus:bg-surface-muted pointer-coarse:h-11',
               { 'text-danger-text': isDanger },
             )}
           >

@@ -27,6 +27,24 @@ const cellClass = ({ alignEnd, wideOnly, isLong, isActions }) =>
       isActions,
   });
 
+/** An empty cell is a dash in a table, and is left out of a phone's card. */
+function Cell({ column, row }) {
+  const content = column.cell(row) ?? null;
+
+  return (
+    <td
+      data-header={column.header}
+      className={classNames(
+        cellClass(column),
+        !column.isActions && HEADER_ABOVE,
+        content === null && 'max-md:hidden',
+      )}
+    >
+      {content ?? <span className="text-text-muted">–</span>}
+    </td>
+  );
+}
+
 // Not on a control of the row's own, and not the end of selecting its text.
 const isPlainClick = ({ target }) =>
   !target.closest('a, button, [role=menu]') && window.getSelection().isCollapsed;
@@ -68,13 +86,7 @@ export function Table({ label, list, columns, rowKey = (row) => row.id, blank, f
               onClick={(event) => isPlainClick(event) && onOpen?.(row)}
             >
               {columns.map((column) => (
-                <td
-                  key={column.header}
-                  data-header={column.header}
-                  className={classNames(cellClass(column), !column.isActions && HEADER_ABOVE)}
-                >
-                  {column.cell(row) ?? <span className="text-text-muted">–</span>}
-                </td>
+                <Cell key={column.header} column={column} row={row} />
               ))}
             </tr>
           ))}

@@ -62,7 +62,7 @@ export function TakingsFigures({ totals, lastDay }) {
               .filter(Boolean)
               .join(' · '),
             icon: CircleAlert,
-            tone: 'warning',
+            tone: unpaidRides > 0 ? 'warning' : 'neutral',
           },
         ]}
       />

@@ -21,15 +21,14 @@ export function DeskSound() {
 }
 
 /** A page cannot know whether the speakers are on, so the desk can try them. */
-export function SoundTest({ className }) {
+export function SoundTest() {
   return (
     <Button
+      small
       variant="quiet"
       icon={useSoundOn() ? Volume2 : VolumeX}
-      className={className}
+      label={t('alarms.sound.test')}
       onClick={playChime}
-    >
-      {t('alarms.sound.test')}
-    </Button>
+    />
   );
 }

@@ -6,16 +6,18 @@ import { Button } from '../common/Button.jsx';
 const OTHER =
   language === 'nl' ? { code: 'en', name: 'English' } : { code: 'nl', name: 'Nederlands' };
 
-export function LanguageSwitch({ className }) {
+export function LanguageSwitch({ isIcon = false, className }) {
   return (
     <Button
+      small={isIcon}
       variant="quiet"
       icon={Languages}
+      label={OTHER.name}
       lang={OTHER.code}
       className={className}
       onClick={() => chooseLanguage(OTHER.code)}
     >
-      {OTHER.name}
+      {!isIcon && OTHER.name}
     </Button>
   );
 }

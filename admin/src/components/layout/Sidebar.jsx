@@ -13,9 +13,6 @@ import { SoundTest } from './DeskSound.jsx';
 import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { Logo } from './Logo.jsx';
 
-const FOOT_BUTTON =
-  'mx-1.5 rail:flex-col rail:gap-0 rail:px-0 rail:text-[11px] lg:mx-3 lg:justify-start';
-
 function AlertCount({ className }) {
   const count = useAlerts().data?.alerts.length;
   if (!count) return null;
@@ -43,7 +40,7 @@ function PageLink({ to, label, icon: Icon, onClick }) {
       end={isLive}
       className={({ isActive }) =>
         classNames(
-          'relative flex min-h-11 items-center gap-3 rounded-lg px-3 text-sm font-medium -outline-offset-2 rail:flex-col rail:gap-1 rail:px-0 rail:py-2 rail:text-[11px]',
+          'relative flex min-h-11 items-center gap-3 rounded-lg px-3 text-sm font-medium -outline-offset-2 rail:flex-col rail:gap-1 rail:px-0 rail:py-2 rail:text-[11px] lg:pointer-fine:min-h-9',
           isActive ? 'bg-primary-tint text-primary' : 'text-text-muted hover:bg-background',
         )
       }
@@ -89,7 +86,7 @@ export function Sidebar({ user }) {
       </div>
       <nav
         aria-label={t('layout.pages')}
-        className="flex flex-1 flex-col gap-4 overflow-y-auto p-1.5 lg:p-3"
+        className="flex flex-1 flex-col gap-2 overflow-y-auto p-1.5 lg:p-3"
       >
         {sections.map((section) => (
           <div key={section}>
@@ -104,14 +101,15 @@ export function Sidebar({ user }) {
           </div>
         ))}
       </nav>
-      {getsAlerts && <SoundTest className={FOOT_BUTTON} />}
-      <LanguageSwitch className={FOOT_BUTTON} />
-      <div className="flex items-center justify-center gap-2 border-t p-3 lg:pl-6">
+      <div className="flex flex-wrap items-center justify-center border-t p-2 pl-4 lg:pl-6 rail:p-1">
         <div className="min-w-0 flex-1 rail:hidden">
           <p className="truncate text-sm font-semibold">{user.firstName}</p>
           <p className="text-xs text-text-muted">{t(`access.level.${user.access}`)}</p>
         </div>
+        {getsAlerts && <SoundTest />}
+        <LanguageSwitch isIcon />
         <Button
+          small
           variant="quiet"
           icon={LogOut}
           label={t('layout.signOut')}

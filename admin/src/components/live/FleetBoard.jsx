@@ -40,7 +40,7 @@ export function FleetBoard({ cars, waiting, areas }) {
         onShowState={(state) => set({ state })}
       />
       <div className="map-with-panel">
-        <Card flush className="relative xl:col-span-2">
+        <Card flush className="relative">
           <FleetMap
             className="h-full"
             cars={shownCars}

@@ -5,12 +5,12 @@ import { CAR_STATES } from '../../utils/carStates.js';
 import { TONES } from '../common/tones.js';
 
 const TILE =
-  'rounded-xl bg-surface p-2 sm:p-3 text-left shadow-card ring-primary transition hover:bg-primary-tint aria-pressed:ring-2 xl:px-4';
+  'rounded-xl bg-surface p-2 text-left shadow-card ring-primary transition hover:bg-primary-tint aria-pressed:ring-2 xl:px-4 xl:py-3';
 
 function Count({ label, count, dotClass }) {
   return (
     <>
-      <span className="flex items-center gap-1.5 text-xs font-medium sm:gap-2 sm:text-sm text-text-muted">
+      <span className="flex items-center gap-1.5 text-xs font-medium text-text-muted xl:gap-2 xl:text-sm">
         <span className={classNames('size-3 shrink-0 rounded-full', dotClass)} />
         {label}
       </span>{' '}
@@ -25,7 +25,7 @@ export function FleetCounts({ cars, waiting, shownState, onShowState }) {
     <div
       role="group"
       aria-label={t('live.counts')}
-      className="grid grid-cols-3 gap-2 xl:grid-cols-6 xl:gap-4"
+      className="grid grid-cols-3 gap-2 lg:grid-cols-6 xl:gap-4"
     >
       {Object.entries(CAR_STATES).map(([state, { label, tone }]) => (
         <button

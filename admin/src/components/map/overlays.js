@@ -27,6 +27,7 @@ export const dotsOverlay = (id, dots) => ({
         'text-field': ['get', 'label'],
         'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
         'text-radial-offset': 1,
+        'text-max-width': 9,
       },
       paint: { 'text-color': text, 'text-halo-color': surface, 'text-halo-width': 2 },
     },

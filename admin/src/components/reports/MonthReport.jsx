@@ -34,7 +34,7 @@ const figuresOf = ({ totals, vehicles }) => [
     value: formatDuration(totals.workedSeconds),
     note: t('reports.month.shifts', { count: totals.shifts }),
     icon: Clock,
-    tone: 'warning',
+    tone: 'neutral',
   },
   {
     label: t('shifts.driven'),

@@ -17,6 +17,18 @@ function tripCell({ pickupLabel, pickupDetail, dropoffLabel, dropoffDetail }) {
   );
 }
 
+const RIDER_COLUMN = {
+  header: t('common.rider'),
+  cell: ({ riderName, riderPhone }) =>
+    riderPhone ? (
+      <TwoLines second={<span className="whitespace-nowrap">{formatPhone(riderPhone)}</span>}>
+        {riderName}
+      </TwoLines>
+    ) : (
+      riderName
+    ),
+};
+
 const COLUMNS = [
   { header: t('rides.booked'), cell: (ride) => <Moment at={ride.createdAt} rideId={ride.id} /> },
   {
@@ -24,17 +36,7 @@ const COLUMNS = [
     isLong: true,
     cell: tripCell,
   },
-  {
-    header: t('common.rider'),
-    cell: ({ riderName, riderPhone }) =>
-      riderPhone ? (
-        <TwoLines second={<span className="whitespace-nowrap">{formatPhone(riderPhone)}</span>}>
-          {riderName}
-        </TwoLines>
-      ) : (
-        riderName
-      ),
-  },
+  RIDER_COLUMN,
   {
     header: t('common.driver'),
     wideOnly: true,
@@ -59,13 +61,13 @@ const BLANK = {
   hint: t('rides.empty.hint'),
 };
 
-export function RideTable(props) {
+export function RideTable({ isOneRider = false, ...props }) {
   const navigate = useNavigate();
   return (
     <Table
       onOpen={(ride) => navigate(`/rides/${ride.id}`)}
       label={t('rides.title')}
-      columns={COLUMNS}
+      columns={COLUMNS.filter((column) => !isOneRider || column !== RIDER_COLUMN)}
       blank={BLANK}
       {...props}
     />

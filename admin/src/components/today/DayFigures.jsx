@@ -32,14 +32,14 @@ export function DayFigures({ totals }) {
               ? t('today.wait.note')
               : t('today.wait.notePromised', { wait: formatWait(promisedSeconds) }),
           icon: Timer,
-          tone: 'warning',
+          tone: 'neutral',
         },
         {
           label: t('today.lost.figure'),
           value: formatNumber(noDriver),
           note: hasMoney && t('today.lost.note', { amount: formatMoney(totals.lostFares) }),
           icon: CircleSlash,
-          tone: 'danger',
+          tone: noDriver > 0 ? 'danger' : 'neutral',
         },
       ]}
     />

@@ -4,7 +4,7 @@ export default {
   searchHint: 'Kenteken, model of kleur',
   batteryGiven: 'Laatste stand',
   filter: {
-    inFleet: 'In het wagenpark',
+    inFleet: 'Alle actieve',
     retired: 'Afgevoerd',
   },
   sort: {
