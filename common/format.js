@@ -4,7 +4,15 @@ import { nl } from 'date-fns/locale/nl';
 import { wallClockAt } from './cityTime.js';
 
 const NO_BREAK_SPACE = '\u00a0';
-const DATE_LOCALES = { en: enGB, nl };
+
+// Dutch shortens a weekday to two letters, where date-fns has "maa" and "woe".
+const dutchWeekday = (day, { width }) =>
+  nl.localize.day(day, { width: width === 'abbreviated' ? 'short' : width });
+
+export const DATE_LOCALES = {
+  en: enGB,
+  nl: { ...nl, localize: { ...nl.localize, day: dutchWeekday } },
+};
 
 /** Money and distances travel as decimal strings, and are never turned into floats to be shown. */
 function formatDecimal(decimal, language) {
