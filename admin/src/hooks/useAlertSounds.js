@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { isUrgent, keyOf } from '../components/live/AlertList.jsx';
+import { isUrgent, keyOf } from '../components/live/alertKinds.js';
 import { isSoundOn, playChime, startSiren } from '../services/sound.js';
 import { useAlarms, useAlerts } from './useAlerts.js';
 

@@ -1,11 +1,10 @@
 import { ENTRY_KINDS } from '@tyari/common/ledger.js';
 import { t } from '../services/i18n.js';
-import { today } from '../services/serverClock.js';
 import { driverFilter } from '../utils/filterFields.js';
 import { useChoices } from './useChoices.js';
+import { useDayRange } from './useDayRange.js';
 import { usePagedList } from './usePagedList.js';
 import { KEPT_FRESH } from './useServerData.js';
-import { useUrlFilters } from './useUrlFilters.js';
 
 const KIND_FILTER = {
   name: 'kind',
@@ -15,27 +14,19 @@ const KIND_FILTER = {
 };
 
 export function useDayCloseData() {
-  const url = useUrlFilters(['from', 'to', 'driverId', 'kind']);
-  const { to = today(), from = to, ...entryValues } = url.values;
-  const days = { from, to };
+  const { days, setDays, filters } = useDayRange([
+    driverFilter(useChoices('drivers')),
+    KIND_FILTER,
+  ]);
   // Adding up weeks again after every ride would be wasteful.
-  const options = from === to ? KEPT_FRESH : {};
+  const options = days.from === days.to ? KEPT_FRESH : {};
+  const entryQuery = { ...days, ...filters.values };
 
   return {
     days,
-    setDays: url.set,
+    setDays,
     takings: usePagedList('/ops/day-close', 'takings', days, options),
-    entries: usePagedList(
-      '/ops/day-close/entries',
-      'entries',
-      { ...days, ...entryValues },
-      options,
-    ),
-    entryFilters: {
-      fields: [driverFilter(useChoices('drivers')), KIND_FILTER],
-      values: entryValues,
-      set: url.set,
-      clear: () => url.set({ driverId: '', kind: '' }),
-    },
+    entries: usePagedList('/ops/day-close/entries', 'entries', entryQuery, options),
+    entryFilters: filters,
   };
 }

@@ -5,7 +5,7 @@ import { Filters } from '../components/common/Filters.jsx';
 import { Loaded } from '../components/common/Loaded.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { WorkbookButton } from '../components/common/WorkbookButton.jsx';
-import { DayRange } from '../components/dayClose/DayRange.jsx';
+import { DayRange } from '../components/common/DayRange.jsx';
 import { EntryTable } from '../components/dayClose/EntryTable.jsx';
 import { TakingsFigures } from '../components/dayClose/TakingsFigures.jsx';
 import { TakingsTable } from '../components/dayClose/TakingsTable.jsx';

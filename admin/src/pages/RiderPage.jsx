@@ -10,11 +10,10 @@ import { NotesCard } from '../components/rides/NotesCard.jsx';
 import { RideTable } from '../components/rides/RideTable.jsx';
 import { useRiderData } from '../hooks/useRiderData.js';
 import { t } from '../services/i18n.js';
-import { formatDate } from '../utils/format.js';
+import { formatDate, orNoName } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
 
-const nameOf = ({ firstName, erasedAt }) =>
-  erasedAt ? t('common.erased') : (firstName ?? t('common.noName'));
+const nameOf = ({ firstName, erasedAt }) => (erasedAt ? t('common.erased') : orNoName(firstName));
 
 function Subtitle({ rider: { phone, isGuest, createdAt } }) {
   return (

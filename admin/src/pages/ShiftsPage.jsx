@@ -2,7 +2,7 @@ import { Card } from '../components/common/Card.jsx';
 import { Filters } from '../components/common/Filters.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { WorkbookButton } from '../components/common/WorkbookButton.jsx';
-import { DayRange } from '../components/dayClose/DayRange.jsx';
+import { DayRange } from '../components/common/DayRange.jsx';
 import { ShiftTable } from '../components/shifts/ShiftTable.jsx';
 import { useShiftsData } from '../hooks/useShiftsData.js';
 import { t } from '../services/i18n.js';

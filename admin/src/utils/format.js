@@ -2,12 +2,10 @@ import * as shared from '@tyari/common/format.js';
 import { describeColour } from '@tyari/common/i18n.js';
 import { DAY, HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { format, isValid, parseISO, setISODay } from 'date-fns';
-import { enGB } from 'date-fns/locale/en-GB';
-import { nl } from 'date-fns/locale/nl';
 import { t } from '../services/i18n.js';
 import { language } from '../services/language.js';
 
-const locale = { en: enGB, nl }[language];
+const locale = shared.DATE_LOCALES[language];
 const localised = (formatIn) => (value) => formatIn(value, language);
 
 export const formatMoney = localised(shared.formatMoney);
@@ -32,7 +30,7 @@ export const formatDay = (day, pattern = 'd MMM yyyy') =>
 
 /** A range of days as `3 Jan – 9 Jan`. */
 export const formatDays = ({ from, to }) =>
-  [...new Set([from, to])].map((day) => formatDay(day, 'd MMM')).join(' – ');
+  [...new Set([from, to])].map((day) => formatDay(day, 'd\u00a0MMM')).join(' – ');
 
 export const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
@@ -40,7 +38,7 @@ export const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 export const formatTypedDay = (day) => formatDay(day, 'dd-MM-yyyy');
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) =>
-  setISODay(0, day).toLocaleDateString(language, { weekday: 'short' }),
+  format(setISODay(0, day), 'EEE', { locale }),
 );
 
 /** A wait to the second, as `4 min 05 s`. */
@@ -73,3 +71,6 @@ export const formatCancelReason = (reason) =>
 
 /** Erasure leaves a record with no name or place. */
 export const orErased = (text) => text ?? t('common.erased');
+
+/** A rider has no name until they finish signing up. */
+export const orNoName = (name) => name ?? t('common.noName');

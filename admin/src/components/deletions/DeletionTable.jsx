@@ -2,6 +2,7 @@ import { ShieldCheck } from 'lucide-react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
+import { orNoName } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Moment, TwoLines } from '../common/cells.jsx';
 import { Table } from '../common/Table.jsx';
@@ -33,7 +34,7 @@ const COLUMNS = [
       <TwoLines second={role === 'driver' ? t('common.driver') : t('common.rider')}>
         {role === 'rider' ? (
           <Link to={`/riders/${userId}`} className="link">
-            {name ?? t('common.noName')}
+            {orNoName(name)}
           </Link>
         ) : (
           <span className="font-semibold">{name}</span>

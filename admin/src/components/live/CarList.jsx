@@ -1,7 +1,7 @@
-import { lettersAndDigits } from '@tyari/common/text.js';
 import { CarFront } from 'lucide-react';
 import { useState } from 'react';
 import { t } from '../../services/i18n.js';
+import { matchesSearch } from '../../utils/search.js';
 import { Blank } from '../common/Blank.jsx';
 import { Control } from '../common/Control.jsx';
 import { CarState } from '../drivers/CarState.jsx';
@@ -13,11 +13,8 @@ const { compare } = new Intl.Collator('en');
 
 export function CarList({ cars, onChoose }) {
   const [search, setSearch] = useState('');
-  const words = search.split(' ').map(lettersAndDigits).filter(Boolean);
   const matches = cars
-    .filter((car) =>
-      words.every((word) => lettersAndDigits(car.fullName + car.vehicle.plate).includes(word)),
-    )
+    .filter((car) => matchesSearch(car.fullName + car.vehicle.plate, search))
     .sort((one, other) => compare(one.fullName, other.fullName));
 
   return (

@@ -1,11 +1,11 @@
 import { placeLine } from '@tyari/common/places.js';
-import { lettersAndDigits } from '@tyari/common/text.js';
 import { CalendarClock, CalendarX, SearchX } from 'lucide-react';
 import { memo, useState } from 'react';
 import { Link } from 'react-router-dom';
 import { useFormModal } from '../../context/FormModalContext.jsx';
 import { t } from '../../services/i18n.js';
-import { formatDayAndTime, formatMoney } from '../../utils/format.js';
+import { formatDayAndTime, formatMoney, orNoName } from '../../utils/format.js';
+import { matchesSearch } from '../../utils/search.js';
 import { Blank } from '../common/Blank.jsx';
 import { PhoneLink } from '../common/cells.jsx';
 import { Control } from '../common/Control.jsx';
@@ -15,7 +15,7 @@ import { cancelReservationForm, moveReservationForm } from './reservationForms.j
 function Reservation({ reservation }) {
   const openForm = useFormModal();
   const { pickupAt, pickup, dropoff, pickupNote, fare, rider, risk, isInDoubt } = reservation;
-  const name = rider.firstName ?? t('common.noName');
+  const name = orNoName(rider.firstName);
   const actions = [
     {
       label: t('reservations.move.action'),
@@ -69,9 +69,8 @@ export const ReservationList = memo(function ReservationList({ reservations }) {
     );
   }
 
-  const wanted = lettersAndDigits(search).replace(/^00/, '');
   const found = reservations.filter(({ rider }) =>
-    lettersAndDigits(`${rider.firstName ?? ''} ${rider.phone}`).includes(wanted),
+    matchesSearch(`${rider.firstName ?? ''} ${rider.phone}`, search),
   );
 
   return (
@@ -79,7 +78,7 @@ export const ReservationList = memo(function ReservationList({ reservations }) {
       <Control
         type="search"
         label={t('reservations.search')}
-        className="px-4 pt-3"
+        className="p-4 pb-2"
         value={search}
         onChange={({ target }) => setSearch(target.value)}
       />

@@ -5,7 +5,7 @@ import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
 import { today } from '../../services/serverClock.js';
-import { formatDay, formatDayAndTime, formatTime } from '../../utils/format.js';
+import { formatDay, formatDayAndTime, formatTime, orNoName } from '../../utils/format.js';
 import { typedTime } from '../../utils/rules.js';
 
 const DAY_NAMES = [t('reservations.today'), t('reservations.tomorrow')];
@@ -57,7 +57,7 @@ export const moveReservationForm = ({ id, pickupAt }) => ({
 });
 
 export const cancelReservationForm = ({ id, pickupAt, rider }) => ({
-  title: t('reservations.cancel.title', { name: rider.firstName ?? t('common.noName') }),
+  title: t('reservations.cancel.title', { name: orNoName(rider.firstName) }),
   description: t('reservations.cancel.description', { time: formatDayAndTime(pickupAt) }),
   submitLabel: t('reservations.cancel.action'),
   cancelLabel: t('reservations.cancel.keep'),

@@ -1,3 +1,4 @@
+import { wholeMinutes } from '@tyari/common/format.js';
 import { placeLine } from '@tyari/common/places.js';
 import { KEPT_FRESH, useServerData } from '../../hooks/useServerData.js';
 import { t } from '../../services/i18n.js';
@@ -32,7 +33,7 @@ export function CarChoices({ rideId, error, className, autoFocus, ...input }) {
           <span className="min-w-0 flex-1 font-medium wrap-anywhere">{driverName}</span>
           <Plate plate={plate} />
           <span className="w-12 text-right whitespace-nowrap tabular-nums">
-            {`${Math.max(1, Math.round(pickupSeconds / 60))} min`}
+            {`${wholeMinutes(pickupSeconds)} min`}
           </span>
         </Option>
       ))}

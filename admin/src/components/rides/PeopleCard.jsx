@@ -1,6 +1,6 @@
 import { Link } from 'react-router-dom';
 import { t } from '../../services/i18n.js';
-import { formatColour, formatTime, orErased } from '../../utils/format.js';
+import { formatColour, formatTime, orErased, orNoName } from '../../utils/format.js';
 import { Avatar } from '../common/Avatar.jsx';
 import { Card } from '../common/Card.jsx';
 import { PhoneLink } from '../common/cells.jsx';
@@ -42,7 +42,7 @@ export function PeopleCard({ ride, driverPhone, replacedCars, keptApart }) {
     <Card flush className="divide-y">
       <Person
         part={t('common.rider')}
-        name={isRiderErased ? t('common.erased') : (rider.firstName ?? t('common.noName'))}
+        name={isRiderErased ? t('common.erased') : orNoName(rider.firstName)}
         phone={rider.phone}
       >
         {!isRiderErased && (

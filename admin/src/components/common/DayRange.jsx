@@ -1,8 +1,8 @@
 import { plusDays } from '@tyari/common/cityTime.js';
 import { t } from '../../services/i18n.js';
 import { today } from '../../services/serverClock.js';
-import { Button } from '../common/Button.jsx';
-import { DayFilter } from '../common/DayFilter.jsx';
+import { Button } from './Button.jsx';
+import { DayFilter } from './DayFilter.jsx';
 
 const presets = (day) => ({
   today: { from: day, to: day },
