@@ -31,7 +31,7 @@ export function defineRideEvent({ sequelize, sql }) {
   });
 
   return Object.assign(RideEvent, {
-    ridesSince: (since) => sql(RIDES_SINCE, { since }),
+    readRidesSince: (since) => sql(RIDES_SINCE, { since }),
     hasNote: async (rideId, note, transaction) =>
       (await RideEvent.count({ where: { rideId, note }, transaction })) > 0,
     readTimeline: (rideId) => sql(TIMELINE, { rideId }),

@@ -1,7 +1,8 @@
 import { DataTypes } from 'sequelize';
 import { serialKey } from './columns.js';
+import { lockNamed } from './queries/fragments.js';
 
-const LOCK_COUNTING = `SELECT pg_advisory_xact_lock(hashtext('sent_texts'))`;
+const LOCK_COUNTING = lockNamed('sent_texts');
 
 const ADD_WITHIN_CAPS = `
   INSERT INTO sent_texts (is_abroad, created_at)

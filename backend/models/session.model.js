@@ -27,7 +27,7 @@ export function defineSession({ sequelize, sql }) {
   });
 
   return Object.assign(Session, {
-    findUser: async (tokenHash) => (await sql(USER_OF_TOKEN, { tokenHash }))[0],
+    readUser: async (tokenHash) => (await sql(USER_OF_TOKEN, { tokenHash }))[0],
     readLive: (ids, now) => sql(LIVE_SESSIONS, { ids, now }),
   });
 }

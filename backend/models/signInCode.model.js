@@ -1,8 +1,9 @@
 import { HOME_COUNTRY } from '@tyari/common/city.js';
 import { DataTypes } from 'sequelize';
 import { serialKey } from './columns.js';
+import { lockNamed } from './queries/fragments.js';
 
-const LOCK_SENDING = `SELECT pg_advisory_xact_lock(hashtext('sign_in_codes'))`;
+const LOCK_SENDING = lockNamed('sign_in_codes');
 
 const IN_LAST_DAY = `created_at > $now::timestamptz - interval '24 hours'`;
 

@@ -2,6 +2,7 @@ import { COLOUR_NAMES } from '@tyari/common/i18n.js';
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
 import { BATTERY_COLUMNS, BATTERY_PERCENT } from './queries/carCondition.queries.js';
+import { isActive } from './queries/fragments.js';
 import { selectPage } from './queries/selectPage.js';
 import { matchesSearch } from './queries/wordSearch.js';
 
@@ -16,7 +17,7 @@ const VEHICLES = {
     (SELECT full_name FROM drivers WHERE vehicle_id = v.id AND on_shift) AS "onShiftWith",
     ARRAY(
       SELECT d.full_name FROM drivers d JOIN users u ON u.id = d.user_id
-      WHERE d.vehicle_id = v.id AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL
+      WHERE d.vehicle_id = v.id AND ${isActive('u')}
       ORDER BY 1
     ) AS "driverNames"`,
   from: 'vehicles v',

@@ -51,7 +51,7 @@ export function relayToSockets({ bus, hub, db, shifts, background }) {
     const from = earlier(since, RESYNC_MARGIN_MS);
     await hub.checkAllSessions();
     sendServiceChanged();
-    for (const ride of await db.RideEvent.ridesSince(from)) await relayRide(ride);
+    for (const ride of await db.RideEvent.readRidesSince(from)) await relayRide(ride);
     const ended = await db.Shift.findAll({ where: { endedAt: { [Op.gte]: from } } });
     const userIds = [...hub.userIds(), ...ended.map((shift) => shift.driverId)];
     const drivers = await db.Driver.findAll({

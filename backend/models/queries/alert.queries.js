@@ -1,5 +1,6 @@
 import { absencesOf, ofLatestShift } from './attendance.js';
 import { BATTERY_COLUMNS } from './carCondition.queries.js';
+import { isActive } from './fragments.js';
 import { IS_STRANDED, TRIP_COLUMNS_FOR_OPS, TRIP_SECONDS } from './trip.queries.js';
 
 const MOST_ALERTS_OF_A_KIND = 25;
@@ -27,7 +28,7 @@ const ACTIVE_DRIVERS = `
          (SELECT started_at FROM shift_periods
           WHERE shift_id = d.shift_id AND ended_at IS NULL AND activity = 'break') AS "onBreakSince"
   FROM drivers d JOIN users u ON u.id = d.user_id LEFT JOIN vehicles v ON v.id = d.vehicle_id
-  WHERE u.role = 'driver' AND u.deactivated_at IS NULL AND u.deletion_requested_at IS NULL`;
+  WHERE u.role = 'driver' AND ${isActive('u')}`;
 
 const CAR_PROBLEMS = `
   SELECT ${DRIVER}, ${DRIVER_PHONE}, v.id AS "vehicleId", v.plate,

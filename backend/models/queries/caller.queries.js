@@ -34,7 +34,7 @@ const DELETE_UNBOOKED = `
 export const callerQueries = (sql) => ({
   addIfNew: (caller) => sql(ADD, caller),
   /** A mobile number's one account, or a landline's guests, whom `firstName` narrows to one. */
-  find: (phone, firstName = null) => sql(PEOPLE, { phone, firstName }),
+  readPeople: (phone, firstName = null) => sql(PEOPLE, { phone, firstName }),
   readRecentRides: (phone, now) => sql(RECENT_RIDES, { phone, now }),
   destroyUnbooked: (addedBefore) => sql(DELETE_UNBOOKED, { addedBefore }),
 });

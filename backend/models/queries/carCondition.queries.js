@@ -1,6 +1,7 @@
 import { BATTERY_RESERVE_PERCENT, HOUR, MINUTE, RANGE_KM } from '@tyari/common/limits.js';
 import { handoverTime } from '@tyari/common/shiftHours.js';
 import { absencesOf, ofLatestShift } from './attendance.js';
+import { isActive } from './fragments.js';
 
 /** How long a car can stand before its battery level says nothing. */
 export const BATTERY_STALE_AFTER_MS = { parked: 2 * HOUR, charging: 10 * MINUTE };
@@ -37,7 +38,7 @@ export const ELIGIBILITY_COLUMNS = `
     )
     FROM drivers c JOIN users cu ON cu.id = c.user_id
     WHERE c.vehicle_id = d.vehicle_id AND NOT c.on_shift AND c.hours IS NOT NULL
-      AND cu.deactivated_at IS NULL AND cu.deletion_requested_at IS NULL
+      AND ${isActive('cu')}
     HAVING count(*) > 0
   ) END AS roster`;
 

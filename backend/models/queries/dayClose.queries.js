@@ -1,7 +1,6 @@
+import { asJsonText, inSpan } from './fragments.js';
 import { ENTRY_COLUMNS, ENTRY_ORDER, MONEY_ENTRIES, MONEY_SUMS } from './ledger.queries.js';
 import { selectPage } from './selectPage.js';
-
-const inSpan = (moment) => `${moment} >= $since AND ${moment} < $until`;
 
 const TOTALS = `
   SELECT * FROM (SELECT ${MONEY_SUMS} FROM ${MONEY_ENTRIES}) sums, (
@@ -24,19 +23,18 @@ const TAKINGS = {
 
 const ENTRIES = { columns: ENTRY_COLUMNS, from: MONEY_ENTRIES, order: ENTRY_ORDER };
 
-const ENTRIES_AS_JSON = `
-  SELECT coalesce(json_agg(entry), '[]')::text AS json
-  FROM (SELECT ${ENTRY_COLUMNS} FROM ${MONEY_ENTRIES} ORDER BY ${Object.keys(ENTRY_ORDER)}) entry`;
+const ENTRIES_AS_JSON = asJsonText(
+  `SELECT ${ENTRY_COLUMNS} FROM ${MONEY_ENTRIES} ORDER BY ${Object.keys(ENTRY_ORDER)}`,
+);
 
 export const dayCloseQueries = (sql) => ({
   /** `openRides` were under way during the span and still are, so its takings may yet change. */
   readMoneyTotals: async (span, now) => (await sql(TOTALS, { ...span, now }))[0],
-  pageOfTakings: (filters) => selectPage(sql, TAKINGS, filters),
+  readTakingsPage: (filters) => selectPage(sql, TAKINGS, filters),
 
-  /** As one text, which a worker thread parses so that the event loop need not. */
   readEntriesAsJson: async (span) => (await sql(ENTRIES_AS_JSON, span))[0].json,
 
-  pageOfEntries(filters) {
+  readEntryPage(filters) {
     const where = [filters.driverId && 'e.driver_id = $driverId', filters.kind && 'e.kind = $kind'];
     return selectPage(sql, { ...ENTRIES, where }, filters);
   },

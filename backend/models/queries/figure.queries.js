@@ -1,12 +1,11 @@
-import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
 import { RETRY_WITHIN } from './demand.queries.js';
+import { inSpan, local } from './fragments.js';
 import { CHARGES, MONEY_ENTRIES, NET_TAKINGS } from './ledger.queries.js';
 
-export const local = (moment) => `${moment} AT TIME ZONE interval '${UTC_OFFSET_HOURS} hours'`;
 const secondsBetween = (from, to) => `date_part('epoch', ${to} - ${from})`;
 const median = (sql) => `percentile_cont(0.5) WITHIN GROUP (ORDER BY ${sql})`;
 
-export const BOOKED_IN_SPAN = 'rides WHERE created_at >= $since AND created_at < $until';
+export const BOOKED_IN_SPAN = `rides WHERE ${inSpan('created_at')}`;
 
 // A rider who changed cars on the way waited for the first.
 const ARRIVED_AT = 'coalesce(first_arrived_at, arrived_at)';

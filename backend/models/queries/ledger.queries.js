@@ -1,10 +1,12 @@
+import { inSpan } from './fragments.js';
+
 // Totals are summed here, over the view `ledger`, or its part `card_entries`, as `e`.
 
 const sum = (column, only = 'true') => `coalesce(sum(${column}) FILTER (WHERE ${only}), 0.00)`;
 const sumOf = (kind) => sum('e.amount', `e.kind = '${kind}'`);
 const countOf = (kind) => `count(*) FILTER (WHERE e.kind = '${kind}')::int`;
 
-export const MONEY_ENTRIES = '(SELECT * FROM ledger WHERE at >= $since AND at < $until) e';
+export const MONEY_ENTRIES = `(SELECT * FROM ledger WHERE ${inSpan('at')}) e`;
 export const CHARGES = 'coalesce(sum(e.charges), 0)::int';
 export const NET_TAKINGS = sum('e.charged - e.refunded');
 
@@ -49,13 +51,13 @@ const OWED = `
   WHERE rider_id = $riderId AND kind = 'unpaid' ORDER BY at`;
 
 export const ledgerQueries = (sql) => ({
-  entriesOf: (rideId) => sql(`SELECT ${ENTRY_COLUMNS} FROM ${OF_RIDE} ORDER BY e.id`, { rideId }),
+  readEntries: (rideId) => sql(`SELECT ${ENTRY_COLUMNS} FROM ${OF_RIDE} ORDER BY e.id`, { rideId }),
 
-  sumsOf: async ({ rideId, driverId }, transaction) =>
+  readSums: async ({ rideId, driverId }, transaction) =>
     (await sql(SUMS_OF_TERMINAL, { rideId, driverId }, transaction))[0],
 
-  totalsOf: async ({ driverId, since, until }, transaction) =>
+  readTotals: async ({ driverId, since, until }, transaction) =>
     (await sql(DRIVER_TOTALS, { driverId, since, until: until ?? 'infinity' }, transaction))[0],
 
-  owedBy: (riderId, transaction) => sql(OWED, { riderId }, transaction),
+  readOwedBy: (riderId, transaction) => sql(OWED, { riderId }, transaction),
 });

@@ -1,4 +1,4 @@
-import { local } from './figure.queries.js';
+import { local } from './fragments.js';
 import { MONEY_ENTRIES, MONEY_SUMS } from './ledger.queries.js';
 import { DRIVEN_KM, MEASURED_SHIFTS, PERIODS, STARTED_IN_SPAN } from './timesheet.queries.js';
 

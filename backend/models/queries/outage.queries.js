@@ -1,8 +1,9 @@
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
+import { msAgo } from './fragments.js';
 
 /** A condition: by `$now`, every phone has had the time to report since the last outage. */
 export const IS_WELL_AFTER_OUTAGE = `(
-  SELECT outage_ended_at < $now::timestamptz - interval '${DRIVER_SILENT_AFTER_MS} ms' FROM heartbeat
+  SELECT outage_ended_at < ${msAgo(DRIVER_SILENT_AFTER_MS)} FROM heartbeat
 )`;
 
 // While one of these is locked, as by a migration, no driver can answer. That is an outage too.

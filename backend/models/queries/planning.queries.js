@@ -50,7 +50,7 @@ function asWhenFree({ tripEnd, ...car }) {
   return { ...car, lat, lng, heading: null, spareMetres, isAwaited };
 }
 
-async function findCars(sql, { now, withinMs, evenIfFetching = false }) {
+async function readCars(sql, { now, withinMs, evenIfFetching = false }) {
   const cars = await sql(CARS, { now, freeBy: later(now, withinMs), evenIfFetching });
   return cars.map((car) => asWhenFree(withHandover(car, now)));
 }
@@ -65,16 +65,16 @@ const FREE_LEASE = 'DELETE FROM planning_lease WHERE holder = $holder';
 
 /** What the planner is given, and which server runs it. */
 export const planningQueries = (sql) => ({
-  findWaitingRides: (most) => sql(WAITING_RIDES, { most }),
+  readWaitingRides: (most) => sql(WAITING_RIDES, { most }),
 
   /** The idle cars, and those that should be free within the given time. */
-  findCars: (now, withinMs = DRIVER_SEARCH_MS) => findCars(sql, { now, withinMs }),
+  readCars: (now, withinMs = DRIVER_SEARCH_MS) => readCars(sql, { now, withinMs }),
 
   /** Those that could do one of these rides. For an agreed time, that is any car with a ride too. */
-  findCarsFor: (rides, now) =>
+  readCarsFor: (rides, now) =>
     rides.some(({ pickupAt }) => pickupAt)
-      ? findCars(sql, { now, withinMs: DAY, evenIfFetching: true })
-      : findCars(sql, { now, withinMs: DRIVER_SEARCH_MS }),
+      ? readCars(sql, { now, withinMs: DAY, evenIfFetching: true })
+      : readCars(sql, { now, withinMs: DRIVER_SEARCH_MS }),
 
   claimLease: async (holder, ms) => (await sql(CLAIM_LEASE, { holder, ms })).length > 0,
   freeLease: (holder) => sql(FREE_LEASE, { holder }),

@@ -1,8 +1,9 @@
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { ELIGIBILITY_COLUMNS, HAS_RIDE, withHandover } from './carCondition.queries.js';
+import { msAgo } from './fragments.js';
 
 /** A condition on `drivers d`: by `$now`, the car has gone too long without reporting. */
-export const IS_SILENT = `(d.last_seen_at < $now::timestamptz - interval '${DRIVER_SILENT_AFTER_MS} ms')`;
+export const IS_SILENT = `(d.last_seen_at < ${msAgo(DRIVER_SILENT_AFTER_MS)})`;
 
 /** A condition on `drivers d` and `vehicles v`: the car may be given a ride once it has none. */
 export const IS_AVAILABLE = `(
@@ -20,10 +21,10 @@ const ONE_FREE_CAR = `${FREE_CARS} AND d.user_id = $driverId`;
 
 /** Which cars are free, and where they are. */
 export const positionQueries = (sql) => ({
-  findFree: async (now) => (await sql(FREE_CARS, { now })).map((car) => withHandover(car, now)),
+  readFree: async (now) => (await sql(FREE_CARS, { now })).map((car) => withHandover(car, now)),
 
   /** The driver's car, or nothing if it is not free. */
-  async findIfFree(driverId, now, transaction) {
+  async readIfFree(driverId, now, transaction) {
     const [car] = await sql(ONE_FREE_CAR, { driverId, now }, transaction);
     return car && withHandover(car, now);
   },

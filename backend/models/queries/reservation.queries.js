@@ -1,10 +1,11 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { absencesOf } from './attendance.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
+import { lockNamed } from './fragments.js';
 import { IS_AVAILABLE } from './position.queries.js';
 import { IS_STRANDED } from './trip.queries.js';
 
-const LOCK_PLACES = `SELECT pg_advisory_xact_lock(hashtext('reservations'))`;
+const LOCK_SLOTS = lockNamed('reservations');
 
 const COLUMNS = `
   b.id, b.rider_id AS "riderId", b.pickup_at AS "pickupAt", b.pickup_note AS "pickupNote", b.status,
@@ -46,14 +47,14 @@ const FAILED_UNTOLD = `
 
 const WITH_OPEN_RIDE = 'rides r JOIN reservations b ON b.quote_id = r.quote_id AND r.is_open';
 
-const TAKEN_PLACES = `
+const TAKEN_SLOTS = `
   SELECT b.id, b.status, b.rider_id AS "riderId", b.pickup_at AS "pickupAt",
          q.trip_seconds AS "tripSeconds"
   FROM (
     SELECT * FROM reservations WHERE status = 'booked' UNION ALL SELECT b.* FROM ${WITH_OPEN_RIDE}
   ) b JOIN quotes q ON q.id = b.quote_id`;
 
-const WRONGLY_TOLD = `
+const WITH_OUTDATED_WARNING = `
   SELECT b.id, b.rider_id AS "riderId", b.warned_at IS NULL AS "lacksCar" FROM ${WITH_OPEN_RIDE}
   WHERE NOT ${IS_STRANDED} AND CASE
     WHEN b.warned_at IS NOT NULL THEN r.status = 'en_route'
@@ -70,8 +71,8 @@ const ABLE_DRIVERS = `
     AND NOT v.out_of_service AND (d.on_shift OR num_nulls(d.hours, d.vetted_on, d.trained_on) = 0)`;
 
 export const reservationQueries = (sql) => ({
-  /** Holds up every other taking of a place until the transaction ends. */
-  lockPlaces: (transaction) => sql(LOCK_PLACES, {}, transaction),
+  /** Holds up every other taking of a slot until the transaction ends. */
+  lockSlots: (transaction) => sql(LOCK_SLOTS, {}, transaction),
 
   read: async (id, transaction) => (await sql(BY_ID, { id }, transaction))[0],
   readOfRider: (riderId) => sql(OF_RIDER, { riderId }),
@@ -80,11 +81,12 @@ export const reservationQueries = (sql) => ({
   readToCome: (until = 'infinity') => sql(TO_COME, { until }),
   readFailedUntold: (reasons, since) => sql(FAILED_UNTOLD, { reasons, since }),
 
-  /** A reservation keeps its place until its ride is over. */
-  readTakenPlaces: (transaction) => sql(TAKEN_PLACES, {}, transaction),
+  /** A reservation keeps its slot until its ride is over. */
+  readTakenSlots: (transaction) => sql(TAKEN_SLOTS, {}, transaction),
 
   /** Those whose ride has no car in sight though the rider is not warned, or has one again. */
-  readWronglyTold: (searchingSince, now) => sql(WRONGLY_TOLD, { searchingSince, now }),
+  readWithOutdatedWarning: (searchingSince, now) =>
+    sql(WITH_OUTDATED_WARNING, { searchingSince, now }),
 
   /** Those with a car in service who are on shift, or have fixed hours and may start one. */
   readAbleDrivers: async (now, transaction) =>

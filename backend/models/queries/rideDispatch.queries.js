@@ -87,7 +87,7 @@ export const rideDispatchQueries = (sql) => ({
     )[0];
   },
 
-  findAbandoned: (now) => sql(ABANDONED, { now }),
+  readAbandoned: (now) => sql(ABANDONED, { now }),
 
   /** Of all servers that ask, one gets the ride's target, and only that one routes to it. */
   claimEta: async ({ rideId, driverId, now, routedBefore }) =>

@@ -115,12 +115,12 @@ export function rideSearchQueries(sql) {
 
   return {
     /** One term for whatever has exactly this number or id, or none if nothing has. */
-    async termsOfKeys(keys) {
+    async readTermsOfKeys(keys) {
       const terms = await sql(TERM_OF_KEYS, keys);
       return terms.filter((term) => Object.values(term).flat().length > 0);
     },
 
-    termsOfWords: (values) => sql(TERMS_OF_WORDS, values),
+    readTermsOfWords: (values) => sql(TERMS_OF_WORDS, values),
 
     async readOpsPage(filters) {
       const rides = filters.driverId ? RIDES_OF_DRIVER : 'rides';

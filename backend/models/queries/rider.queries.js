@@ -6,6 +6,7 @@ import {
 } from '@tyari/common/limits.js';
 import { NO_SHOW_REASON } from '@tyari/common/rideStates.js';
 import { prepared } from '../../config/prepared.js';
+import { msAgo } from './fragments.js';
 
 // A caller has rides, and may never have had a session.
 const LAST_USED_AT = `greatest(
@@ -14,7 +15,7 @@ const LAST_USED_AT = `greatest(
 
 /** Whether the number of the account `u` may have a new holder by `$now`. */
 export const IS_DORMANT = `(u.role = 'rider'
-  AND ${LAST_USED_AT} <= $now::timestamptz - interval '${DORMANT_AFTER_MS} milliseconds')`;
+  AND ${LAST_USED_AT} <= ${msAgo(DORMANT_AFTER_MS)})`;
 
 const IS_USER_DORMANT = `SELECT FROM users u WHERE id = $userId AND ${IS_DORMANT}`;
 

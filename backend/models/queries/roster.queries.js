@@ -64,7 +64,7 @@ export const rosterQueries = (sql) => ({
     (await sql(UNFINISHED, { id }, transaction)).length > 0,
 
   /** Drivers who were deactivated during a ride that is now finished, or ended long enough ago. */
-  findDueToLeave: (endedBefore) => sql(DUE_TO_LEAVE, { endedBefore }),
+  readDueToLeave: (endedBefore) => sql(DUE_TO_LEAVE, { endedBefore }),
 
   readChoices: () => sql(CHOICES),
   readRosterEntry: async (id, now) =>

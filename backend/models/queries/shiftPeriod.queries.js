@@ -29,7 +29,7 @@ const BEGIN_PERIOD = `
 
 export const shiftPeriodQueries = (sql) => ({
   /** The drivers whose car or activity is no longer that of their running period. */
-  findNeedingNewPeriod: () => sql(NEEDING_A_NEW_PERIOD),
+  readNeedingNewPeriod: () => sql(NEEDING_A_NEW_PERIOD),
   needsNewPeriod: async (driverId, transaction) =>
     (await sql(NEEDS_A_NEW_PERIOD, { driverId }, transaction)).length > 0,
   endPeriod: (shiftId, now, transaction) => sql(END_PERIOD, { shiftId, now }, transaction),

@@ -1,3 +1,4 @@
+import { asJsonText, inSpan } from './fragments.js';
 import { driverTotals } from './ledger.queries.js';
 import { allOf, selectPage } from './selectPage.js';
 
@@ -75,7 +76,7 @@ const SHIFTS = {
 const BY_TIME = { 's.started_at': 'timestamptz', 's.serial': 'bigint' };
 
 /** A shift belongs to the day on which it starts, so that no two ranges count it. */
-export const STARTED_IN_SPAN = 's.started_at >= $since AND s.started_at < $until';
+export const STARTED_IN_SPAN = inSpan('s.started_at');
 
 // As an array, so that a quiet day does not send the planner through all history for a full page.
 const STARTED_OR_RUNNING = `s.id = ANY (ARRAY(
@@ -97,11 +98,8 @@ export const timesheetQueries = (sql) => ({
   read: async (id, now, transaction) =>
     (await sql(shiftsWhere(['s.id = $id']), { id, now }, transaction))[0],
 
-  /** As text, which the documents worker parses off the event loop. */
-  async readAllAsJson(filters) {
-    const all = `SELECT coalesce(json_agg(s), '[]')::text AS json FROM (${shiftsWhere(conditionsOf(filters))}) s`;
-    return (await sql(all, filters))[0].json;
-  },
+  readAllAsJson: async (filters) =>
+    (await sql(asJsonText(shiftsWhere(conditionsOf(filters))), filters))[0].json,
 
   readPage: (filters) =>
     selectPage(sql, { ...SHIFTS, where: conditionsOf(filters), order: BY_TIME }, filters),

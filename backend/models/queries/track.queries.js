@@ -86,7 +86,7 @@ const FORGET_CANCELLED_TRIPS = 'UPDATE drivers SET cancelled_trip = NULL WHERE';
 export const trackQueries = (sql) => ({
   addTap: (tap, transaction) => sql(ADD_TAP, tap, transaction),
   hasTap: async (tap, transaction) => (await sql(HAS_TAP, tap, transaction)).length > 0,
-  findFixNearest: async (tap, transaction) => (await sql(NEAREST_FIX, tap, transaction))[0],
+  readNearestFix: async (tap, transaction) => (await sql(NEAREST_FIX, tap, transaction))[0],
 
   /** Keeps those of the fixes that were taken while the driver had the ride. */
   addLateFixes: ({ fixes, ...ids }) =>

@@ -22,7 +22,7 @@ export function createRiderService({ db, clock, opsLog, accounts, reservationCha
       db.riders.read(id, clock.now()),
       db.riders.readStanding(id, clock.now()),
       db.riders.readRideCounts(id),
-      db.ledger.owedBy(id),
+      db.ledger.readOwedBy(id),
       db.RiderNote.readOf(id),
     ]);
     if (!rider) throw new Refusal('not_found');

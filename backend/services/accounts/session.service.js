@@ -24,7 +24,7 @@ export function createSessionService({ db, bus, clock, background }) {
 
   /** Asks the database every time, so a session that ended on any server ends here at once. */
   async function findUser(token) {
-    const user = await db.Session.findUser(hashSecret(token));
+    const user = await db.Session.readUser(hashSecret(token));
     if (!user || user.sessionExpiresAt <= clock.now()) return null;
     const expiresAt = expiryFor(user.role);
     if (expiresAt - user.sessionExpiresAt >= RENEW_EVERY_MS) {

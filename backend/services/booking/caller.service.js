@@ -19,7 +19,7 @@ function usualPlaces(rides, end, otherEnd) {
 /** People who phone the desk. A mobile number is one rider's account, and a landline has guests. */
 export function createCallerService({ db, clock, dormancy }) {
   async function findRider(phone, firstName) {
-    const [user] = await db.callers.find(phone, firstName);
+    const [user] = await db.callers.readPeople(phone, firstName);
     if (user && user.role !== 'rider') throw new Refusal('phone_is_staff');
     return user;
   }

@@ -24,7 +24,7 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes, avail
       pickupAt ? null : pickupTimes.estimate(riderId, pickup, routing),
     ]);
     if (!trip) throw new Refusal('no_route');
-    if (pickupAt) await availability.checkPlace({ riderId, pickupAt, tripSeconds: trip.seconds });
+    if (pickupAt) await availability.checkSlot({ riderId, pickupAt, tripSeconds: trip.seconds });
     // Pins that lie far apart can still share the spot where a car stops.
     checkLongEnough(trip.metres);
 

@@ -39,7 +39,7 @@ export function createAssignmentService({
 
   async function canStillDo(ride, driverId, drive, transaction) {
     const now = clock.now();
-    const car = await db.Driver.findIfFree(driverId, now, transaction);
+    const car = await db.Driver.readIfFree(driverId, now, transaction);
     return (
       car && canDoRide({ car, ride: await db.Ride.readTrip(ride.id, transaction), drive, now })
     );
@@ -129,7 +129,7 @@ export function createAssignmentService({
 
   /** Takes rides from drivers who left their shift, went silent or did not answer. */
   async function releaseAbandoned() {
-    for (const found of await db.Ride.findAbandoned(outages.deadlineTime())) {
+    for (const found of await db.Ride.readAbandoned(outages.deadlineTime())) {
       // One ride that cannot be moved must not hold up the rest.
       await background.run('releasing a ride', () =>
         ifUnchanged(found, (ride, command, transaction) =>

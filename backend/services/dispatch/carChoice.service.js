@@ -45,7 +45,7 @@ export function createCarChoiceService({ db, clock, placeEdits, roads }) {
   async function findCars(trip, driverId) {
     const now = clock.now();
     const isAble = ({ car, drive }) => drive && canDoRide({ car, ride: trip, drive, now });
-    const cars = (await db.planning.findCars(now))
+    const cars = (await db.planning.readCars(now))
       .filter((car) => !car.freeAt && car.driverId === (driverId ?? car.driverId))
       .map((car) => ({ car, drive: { metres: flatMetres(car, trip.pickup), seconds: 0 } }))
       .filter(isAble)

@@ -36,13 +36,13 @@ export function createDispatchService({
     if (!(await planningLease.isOurs())) return;
     // Before the deadlines are read, so that an outage cannot end in between.
     const dueBy = outages.deadlineTime();
-    const rides = await db.planning.findWaitingRides(MOST_RIDES_IN_A_PLAN);
+    const rides = await db.planning.readWaitingRides(MOST_RIDES_IN_A_PLAN);
     const now = clock.now();
     const reservations = await reservationStarts.findPlannable(now);
     const wanted = [...rides, ...reservations];
     if (wanted.length === 0) return;
 
-    const cars = await db.planning.findCarsFor(wanted, now);
+    const cars = await db.planning.readCarsFor(wanted, now);
     const matches = await plan({ rides: wanted, cars, now }).catch(orElse([]));
 
     // Each becomes a ride, which the next plan gives its car.

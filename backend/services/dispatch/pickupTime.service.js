@@ -24,7 +24,7 @@ export function createPickupTimeService({ db, clock, areas, roads, reservationSt
     const now = clock.now();
     const reservations = await reservationStarts.findPlannable(now);
     const [fleet, pairs] = await Promise.all([
-      db.planning.findCarsFor(reservations, now),
+      db.planning.readCarsFor(reservations, now),
       db.SeparatedPair.readOf(riderId),
     ]);
     const cars = fleet.filter(({ isAwaited }) => !isAwaited);

@@ -46,7 +46,7 @@ export function createRoadService({ db, clock, routeEngine, driveTimes }) {
 
   /** Marks the free cars that report a spot far from any road, until they report another. */
   async function findStrayCars() {
-    for (const { driverId, lat, lng, offRoad } of await db.Driver.findFree(clock.now())) {
+    for (const { driverId, lat, lng, offRoad } of await db.Driver.readFree(clock.now())) {
       if (offRoad || (await routeEngine.route({ lat, lng }, { lat, lng }))) continue;
       const where = { userId: driverId, lastLat: lat, lastLng: lng };
       await db.Driver.update({ offRoad: true }, { where });

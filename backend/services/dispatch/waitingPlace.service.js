@@ -28,7 +28,7 @@ export function createWaitingPlaceService({ db, bus, clock, planningLease, deman
     db.transaction(async (transaction) => {
       const now = clock.now();
       const driver = await db.Driver.findByPk(driverId, locked(transaction));
-      if (place && !(await db.Driver.findIfFree(driverId, now, transaction))) return;
+      if (place && !(await db.Driver.readIfFree(driverId, now, transaction))) return;
       const advice = place ? { waitAt: place, waitAdvisedAt: now } : NO_ADVICE;
       await driver.update(advice, { transaction });
       await bus.publish('shift', { driverId }, transaction);
@@ -44,7 +44,7 @@ export function createWaitingPlaceService({ db, bus, clock, planningLease, deman
     if (!(await planningLease.isOurs())) return;
     const zones = await demand.expected();
     const now = clock.now();
-    const cars = (await db.planning.findCars(now, COVERS_WITHIN_MS))
+    const cars = (await db.planning.readCars(now, COVERS_WITHIN_MS))
       .filter((car) => !car.offRoad && canDoRide({ car, ...ORDINARY_JOB, now }))
       .map((car) => (isOnItsWay(car, now) ? car : { ...car, waitAt: null }));
 

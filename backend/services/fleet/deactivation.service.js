@@ -27,7 +27,7 @@ export function createDeactivationService({ db, bus, clock, background, sessions
   }
 
   const finishDue = background.coalesced('finishing deactivations', async () => {
-    for (const { id } of await db.Driver.findDueToLeave(earlier(clock.now(), ANSWER_WITHIN_MS))) {
+    for (const { id } of await db.Driver.readDueToLeave(earlier(clock.now(), ANSWER_WITHIN_MS))) {
       await db.transaction(async (transaction) => {
         const user = await db.User.findByPk(id, locked(transaction));
         if (user.deactivatedAt) await signOff(id, transaction);

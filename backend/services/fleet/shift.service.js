@@ -47,7 +47,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse, timeCl
     const now = clock.now();
     const [car, summary] = await Promise.all([
       db.Driver.readCarCondition(driverId, now),
-      db.ledger.totalsOf({ driverId, since: shift?.openedAt ?? null }),
+      db.ledger.readTotals({ driverId, since: shift?.openedAt ?? null }),
     ]);
     return { ...shiftView(driver, shift, summary), ...conditionView(car, now) };
   }

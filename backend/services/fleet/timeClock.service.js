@@ -27,7 +27,7 @@ export function createTimeClockService({ db, bus, clock, background }) {
 
   /** Catches what no tap of the driver's marks: the end of a ride, or ops stopping the car. */
   const followAll = background.coalesced('following shifts', async () => {
-    for (const { driverId } of await db.Shift.findNeedingNewPeriod()) {
+    for (const { driverId } of await db.Shift.readNeedingNewPeriod()) {
       await db.transaction(async (transaction) =>
         follow(await db.Driver.findByPk(driverId, locked(transaction)), transaction),
       );

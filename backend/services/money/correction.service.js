@@ -18,7 +18,7 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
       });
       const where = { rideId: ride.id, attempt: charge?.attempt };
       const payment = charge && (await db.Payment.findOne({ where, transaction }));
-      const sums = await db.ledger.sumsOf(terminal, transaction);
+      const sums = await db.ledger.readSums(terminal, transaction);
       await correct({ ride, charge, payment, sums }, transaction);
     });
 

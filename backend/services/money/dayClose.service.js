@@ -7,12 +7,12 @@ export function createDayCloseService({ db, clock, documents }) {
     const { days, span } = periodOf(range);
     const [totals, page] = await Promise.all([
       db.dayClose.readMoneyTotals(span, clock.now()),
-      db.dayClose.pageOfTakings({ ...span, cursor }),
+      db.dayClose.readTakingsPage({ ...span, cursor }),
     ]);
     return { ...days, totals, ...page };
   }
 
-  const entries = (filters) => db.dayClose.pageOfEntries({ ...filters, ...periodOf(filters).span });
+  const entries = (filters) => db.dayClose.readEntryPage({ ...filters, ...periodOf(filters).span });
 
   /** A day at a time, so that no one reply is large. */
   async function readEntriesByDay(range) {

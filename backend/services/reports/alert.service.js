@@ -30,7 +30,7 @@ const isLasting = ({ kind, count }) => count >= FAILURES_BEFORE_ALERT[kind];
 export function createAlertService({ db, clock, codeLimits, reservationWatch }) {
   async function readDroppedNeedlessly(now) {
     const dropped = await db.alerts.readDroppedRides(earlier(now, DROPPED_FOR_MS));
-    const cars = dropped.length > 0 ? await db.Driver.findFree(now) : [];
+    const cars = dropped.length > 0 ? await db.Driver.readFree(now) : [];
     return dropped.filter(
       (ride) =>
         ride.isStranded || cars.some((car) => canDoRide({ car, ride, drive: NO_DRIVE, now })),

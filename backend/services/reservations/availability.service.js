@@ -1,6 +1,6 @@
 import { BOOK_AHEAD, bookableRange } from '@tyari/common/reservations.js';
 import { Refusal } from '../../utils/refusal.js';
-import { finderOf, hasPlace, nearestTimes, overlapping, rosterOf, spanOf } from './coverage.js';
+import { overlapFinder, hasSlot, nearestTimes, overlapping, rosterOf, spanOf } from './coverage.js';
 
 /** Which times can be promised. */
 export function createAvailabilityService({ db, clock }) {
@@ -11,26 +11,25 @@ export function createAvailabilityService({ db, clock }) {
   }
 
   /**
-   * Refuses `{ riderId, pickupAt, tripSeconds }` unless the roster has a place for it. `id` names the
+   * Refuses `{ riderId, pickupAt, tripSeconds }` unless the roster has a slot for it. `id` names the
    * reservation that it would replace. Gives how many others are `held` by the rider, and whether it
    * `clashes` with one of them.
    */
-  async function checkPlace({ id, riderId, pickupAt, tripSeconds }, transaction) {
+  async function checkSlot({ id, riderId, pickupAt, tripSeconds }, transaction) {
     const now = clock.now();
     const rosteredFor = rosterOf(await db.Reservation.readAbleDrivers(now, transaction), now);
     const pairs = await db.SeparatedPair.findAll({ where: { riderId }, transaction });
-    const others = (await db.Reservation.readTakenPlaces(transaction)).filter(
+    const others = (await db.Reservation.readTakenSlots(transaction)).filter(
       (other) => other.id !== id,
     );
-    const takenDuring = finderOf(others.map(spanOf));
+    const takenDuring = overlapFinder(others.map(spanOf));
     const own = others.filter((other) => other.riderId === riderId);
     const held = own.filter(({ status }) => status === 'booked').length;
 
     const barredDriverIds = pairs.map(({ driverId }) => driverId);
     const spanAt = (time) => spanOf({ pickupAt: time, tripSeconds, barredDriverIds });
     const clashesAt = (time) => overlapping(own.map(spanOf), spanAt(time)).length > 0;
-    const works = (time) =>
-      !clashesAt(time) && hasPlace(spanAt(time), { takenDuring, rosteredFor });
+    const works = (time) => !clashesAt(time) && hasSlot(spanAt(time), { takenDuring, rosteredFor });
 
     // A clash with the rider's own is the clearer refusal, and they get it on confirming.
     const clashes = clashesAt(pickupAt);
@@ -38,5 +37,5 @@ export function createAvailabilityService({ db, clock }) {
     throw new Refusal('time_unavailable', { nearestTimes: nearestTimes(pickupAt, now, works) });
   }
 
-  return { checkRange, checkPlace };
+  return { checkRange, checkSlot };
 }

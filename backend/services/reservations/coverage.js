@@ -16,7 +16,7 @@ export const overlapping = (spans, { from, until }) =>
   spans.filter((other) => other.from < until && from < other.until);
 
 /** Gives a function that finds those overlapping a span, without going through the whole week. */
-export function finderOf(spans) {
+export function overlapFinder(spans) {
   const hourOf = (ms) => Math.floor(ms / HOUR);
   const byHour = groupBy(spans, ({ from }) => hourOf(from));
   const longestMs = spans.reduce((most, { from, until }) => Math.max(most, until - from), 0);
@@ -43,7 +43,7 @@ export function rosterOf(drivers, now) {
         .filter(Boolean)
         .map(({ startsAt, endsAt }) => ({ from: +startsAt, until: +endsAt, driver })),
     );
-  const dutiesDuring = finderOf(duties);
+  const dutiesDuring = overlapFinder(duties);
   return (span) =>
     dutiesDuring(span)
       .filter(({ from, until }) => from <= span.from && span.until <= until)
@@ -57,8 +57,8 @@ export const spanOf = ({ pickupAt, tripSeconds, barredDriverIds = [] }) => ({
   barredDriverIds,
 });
 
-/** How many reservations at once these drivers have room for. A lone car takes one. */
-export function placesAmong(drivers, { barredDriverIds }) {
+/** A "slot" is room for one reservation at a time. A lone car has one. */
+export function slotsAmong(drivers, { barredDriverIds }) {
   if (drivers.every(({ driverId }) => barredDriverIds.includes(driverId))) return 0;
   return Math.ceil(new Set(drivers.map(({ vehicleId }) => vehicleId)).size * RESERVED_SHARE);
 }
@@ -76,10 +76,10 @@ export function peakOf(spans) {
   return peak;
 }
 
-/** Whether there is a place for it, without taking one from a reservation that has it. */
-export function hasPlace(span, { takenDuring, rosteredFor }) {
+/** Whether there is a slot for it, without taking one from a reservation that has it. */
+export function hasSlot(span, { takenDuring, rosteredFor }) {
   const fits = (each) =>
-    peakOf([span, ...takenDuring(each)]) <= placesAmong(rosteredFor(each), each);
+    peakOf([span, ...takenDuring(each)]) <= slotsAmong(rosteredFor(each), each);
   return fits(span) && takenDuring(span).every(fits);
 }
 

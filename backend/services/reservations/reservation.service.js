@@ -28,9 +28,9 @@ export function createReservationService({
     await opsLog.record(actor, `rider.${action}`, { id: riderId, details }, transaction);
   }
 
-  async function takePlace(wanted, transaction) {
-    await db.Reservation.lockPlaces(transaction);
-    const { held, clashes } = await availability.checkPlace(wanted, transaction);
+  async function takeSlot(wanted, transaction) {
+    await db.Reservation.lockSlots(transaction);
+    const { held, clashes } = await availability.checkSlot(wanted, transaction);
     if (clashes) throw new Refusal('reservations_overlap');
     if (held >= MOST_RESERVATIONS) {
       throw new Refusal('too_many_reservations', { most: MOST_RESERVATIONS });
@@ -60,7 +60,7 @@ export function createReservationService({
       const justMade = await findMade(transaction);
       if (justMade) return justMade.id;
 
-      await takePlace({ riderId, pickupAt, tripSeconds }, transaction);
+      await takeSlot({ riderId, pickupAt, tripSeconds }, transaction);
       const reservation = db.Reservation.build({ quoteId, riderId, createdAt: clock.now() });
       const event = isAtDesk(actor) && 'reservation_confirmed';
       await reservationChanges.save(
@@ -94,7 +94,7 @@ export function createReservationService({
       checkBooked(reservation);
       if (+reservation.pickupAt === +pickupAt) return;
       availability.checkRange(pickupAt);
-      await takePlace({ ...row, pickupAt, tripSeconds }, transaction);
+      await takeSlot({ ...row, pickupAt, tripSeconds }, transaction);
       await db.Quote.update({ tripSeconds }, { where: { id: reservation.quoteId }, transaction });
       const event = isAtDesk(actor) && 'reservation_confirmed';
       await reservationChanges.save(reservation, { pickupAt, ...NOT_YET_TOLD, event }, transaction);

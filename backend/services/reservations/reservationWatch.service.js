@@ -71,7 +71,7 @@ export function createReservationWatchService({
   async function reviewRides(dueBy) {
     const now = clock.now();
     const searchingSince = earlier(dueBy, WARN_AFTER_SEARCHING_MS);
-    for (const seen of await db.Reservation.readWronglyTold(searchingSince, now)) {
+    for (const seen of await db.Reservation.readWithOutdatedWarning(searchingSince, now)) {
       await reservationChanges.withLocked(seen, async (reservation, transaction) => {
         if (Boolean(reservation.warnedAt) === seen.lacksCar) return;
         const step = seen.lacksCar

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { isServed } from '../company/area.service.js';
 import { canDoRide, NO_DRIVE } from '../dispatch/eligibility.js';
-import { finderOf, peakOf, placesAmong, rosterOf, spanOf } from './coverage.js';
+import { overlapFinder, peakOf, slotsAmong, rosterOf, spanOf } from './coverage.js';
 
 /** From this long before its time, whoever is on shift counts, whatever their hours. */
 const NEAR_MS = HOUR;
@@ -33,11 +33,9 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
     ...rostered.filter((driver) => driver.onShift || !due.has(driver)),
     ...(msLeft <= NEAR_MS ? drivers.filter(({ onShift }) => onShift) : []),
   ];
-  const [rosteredPlaces, expectedPlaces] = [rostered, expected].map((each) =>
-    placesAmong(each, span),
-  );
-  if (expectedPlaces === 0 && rosteredPlaces === 0) return 'no_cars';
-  if (expectedPlaces === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
+  const [rosteredSlots, expectedSlots] = [rostered, expected].map((each) => slotsAmong(each, span));
+  if (expectedSlots === 0 && rosteredSlots === 0) return 'no_cars';
+  if (expectedSlots === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
   if (msLeft <= IMMINENT_MS && expected.every(({ isPaused }) => isPaused)) return 'all_paused';
   if (msLeft <= IMMINENT_MS && reservation.isRiderOnRide) return 'rider_on_ride';
   const isReady = (car) =>
@@ -45,13 +43,13 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
   if (msLeft <= IMMINENT_MS && !expected.some(isReady)) return 'no_car_ready';
 
   const needed = peakOf(takenDuring(span));
-  if (needed > rosteredPlaces) return 'too_few_rostered';
-  return needed > expectedPlaces ? 'too_few_on_shift' : null;
+  if (needed > rosteredSlots) return 'too_few_rostered';
+  return needed > expectedSlots ? 'too_few_on_shift' : null;
 }
 
 /** Adds to each of the coming reservations its gravest `risk`, or null. */
 export function withRisks(reservations, { drivers, areas, now }) {
-  const takenDuring = finderOf(reservations.map(spanOf));
+  const takenDuring = overlapFinder(reservations.map(spanOf));
   const outlook = { takenDuring, rosteredFor: rosterOf(drivers, now), drivers, areas, now };
   return reservations.map((reservation) => ({
     risk: riskOf(reservation, outlook),

@@ -35,7 +35,7 @@ export function createRideReaderService({ db, clock }) {
     const midnight = momentAt(localDay(clock.now()));
     const [rows, summary] = await Promise.all([
       db.Ride.readDrivenSince(driverId, midnight),
-      db.ledger.totalsOf({ driverId, since: midnight }),
+      db.ledger.readTotals({ driverId, since: midnight }),
     ]);
     return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
   }

@@ -25,11 +25,11 @@ export function createRideSearchService({ db, rideReader }) {
     // Whoever may not see riders' numbers could otherwise work one out, digit by digit.
     const byRiderPhone = may(user, 'dispatch');
     const keys = exactKeysOf(q);
-    const exact = await db.Ride.termsOfKeys({ ...keys, byRiderPhone });
+    const exact = await db.Ride.readTermsOfKeys({ ...keys, byRiderPhone });
     if (exact.length > 0) return db.Ride.search(exact, filters);
 
     const searchWords = async (words) =>
-      db.Ride.search(await db.Ride.termsOfWords({ words, byRiderPhone }), filters);
+      db.Ride.search(await db.Ride.readTermsOfWords({ words, byRiderPhone }), filters);
     if (keys.phone) return searchWords([keys.phone]);
 
     // The parts of "PE 10-01" or "Keizerstraat 12" belong together.
@@ -72,7 +72,7 @@ export function createRideSearchService({ db, rideReader }) {
     return {
       ride,
       events: events.map((event) => timelineEventView(event, user)),
-      entries: await db.ledger.entriesOf(rideId),
+      entries: await db.ledger.readEntries(rideId),
       driverPhone: driver?.phone ?? null,
       replacedCars,
       ...(may(user, 'dispatch') && (await followUpOf(ride, replacedCars))),

@@ -22,7 +22,7 @@ export function createTapService({
   /** A tap with no position gets the nearest fix, less accurate by what a car drives in between. */
   async function placeOf(tap, position, transaction) {
     if (position && isAccurate(position)) return { ...position, accuracy: position.accuracy ?? 0 };
-    const { secondsApart, ...fix } = (await db.tracks.findFixNearest(tap, transaction)) ?? {};
+    const { secondsApart, ...fix } = (await db.tracks.readNearestFix(tap, transaction)) ?? {};
     return secondsApart <= DRIVER_SILENT_AFTER_MS / SECOND
       ? { ...fix, accuracy: fix.accuracy + secondsApart * TOWN_METRES_PER_SECOND }
       : NO_POSITION;

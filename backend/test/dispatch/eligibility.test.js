@@ -54,7 +54,7 @@ describe('the battery', () => {
     await tell(driver, { pause: 'break' });
     const { id } = await book();
     const { findIfFree } = world.db.Driver;
-    world.db.Driver.findIfFree = async (...query) => {
+    world.db.Driver.readIfFree = async (...query) => {
       await world.sql('UPDATE vehicles SET battery_reading = 12');
       return findIfFree(...query);
     };

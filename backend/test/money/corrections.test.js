@@ -93,7 +93,7 @@ describe('on a completed ride', () => {
     await ok(pay(driver));
 
     expect(await totalsOf(WEDNESDAY)).toMatchObject({ charges: 0, net: '0.00', unpaid: '12.06' });
-    expect(await world.db.ledger.owedBy(rider.id)).toMatchObject([{ amount: '12.06' }]);
+    expect(await world.db.ledger.readOwedBy(rider.id)).toMatchObject([{ amount: '12.06' }]);
     expect(await correct('refund', {})).toMatchObject(refusal(409, 'step_not_allowed'));
 
     expect((await ok(pay(ops))).ride).toMatchObject({
@@ -160,7 +160,7 @@ describe('on a trip that was cancelled', () => {
     await Promise.all([ok(correct('waive', {})), ok(correct('waive', {}))]);
 
     expect(await totalsOf()).toMatchObject({ unpaid: '0.00', waivedRides: 1, waived: '12.06' });
-    expect(await world.db.ledger.owedBy(rider.id)).toEqual([]);
+    expect(await world.db.ledger.readOwedBy(rider.id)).toEqual([]);
     await expectSoundBooks();
   });
 

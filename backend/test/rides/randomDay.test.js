@@ -125,8 +125,8 @@ async function expectNothingOverdue(world) {
   const offShiftOnRide = await world.sql(
     'SELECT r.id FROM rides r JOIN drivers d ON d.user_id = r.driver_id WHERE r.is_open AND NOT d.on_shift',
   );
-  const freeCars = await world.db.Driver.findFree(world.clock.now());
-  const leftWaiting = (await world.db.planning.findWaitingRides(PEOPLE_PER_ROLE)).filter(
+  const freeCars = await world.db.Driver.readFree(world.clock.now());
+  const leftWaiting = (await world.db.planning.readWaitingRides(PEOPLE_PER_ROLE)).filter(
     ({ awaitedDriverId, barredDriverIds }) =>
       !awaitedDriverId && freeCars.some(({ driverId }) => !barredDriverIds.includes(driverId)),
   );
