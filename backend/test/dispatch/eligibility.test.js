@@ -53,10 +53,10 @@ describe('the battery', () => {
     const driver = await carAt(80, { at: north(600) });
     await tell(driver, { pause: 'break' });
     const { id } = await book();
-    const { findIfFree } = world.db.Driver;
+    const { readIfFree } = world.db.Driver;
     world.db.Driver.readIfFree = async (...query) => {
       await world.sql('UPDATE vehicles SET battery_reading = 12');
-      return findIfFree(...query);
+      return readIfFree(...query);
     };
 
     await tell(driver, { pause: null });
