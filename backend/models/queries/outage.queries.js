@@ -11,6 +11,9 @@ const CHECK_WRITABLE = `
   LOCK TABLE sessions, users, quotes, rides, ride_events, drivers, vehicles, notifications
   IN ROW EXCLUSIVE MODE NOWAIT`;
 
+// This changes no row, but a read-only database refuses it.
+const EMPTY_WRITE = 'DELETE FROM planning_lease WHERE false';
+
 const LOCK_HEARTBEAT = 'SELECT beat_at AS "beatAt" FROM heartbeat FOR UPDATE';
 const BEAT = 'UPDATE heartbeat SET beat_at = greatest(beat_at, $now)';
 const NOTE_END = 'UPDATE heartbeat SET outage_ended_at = $now';
@@ -36,6 +39,7 @@ export const outageQueries = (sql) => ({
     await sql(CHECK_WRITABLE, undefined, transaction);
     return (await sql(LOCK_HEARTBEAT, undefined, transaction))[0].beatAt;
   },
+  tryWrite: () => sql(EMPTY_WRITE),
   beat: (now, transaction) => sql(BEAT, { now }, transaction),
   noteEnd: (now, transaction) => sql(NOTE_END, { now }, transaction),
   extendExpiries: ({ since, now }, transaction) =>

@@ -1,5 +1,5 @@
 import { UniqueConstraintError } from 'sequelize';
-import { lockRecord } from '../../models/locks.js';
+import { locked, lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
@@ -59,7 +59,7 @@ export function createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine 
 
   const remove = (actor, { id }) =>
     db.transaction(async (transaction) => {
-      const edit = await db.PlaceEdit.findByPk(id, { transaction, lock: true });
+      const edit = await db.PlaceEdit.findByPk(id, locked(transaction));
       if (!edit) return;
       await edit.destroy({ transaction });
       await announce(actor, edit.replaces ? 'restored' : 'deleted', { edit }, transaction);

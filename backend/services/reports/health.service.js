@@ -11,8 +11,7 @@ const answers = (probe) =>
 export function createHealthService({ db, bus, routeEngine }) {
   async function check() {
     const [database, map] = await Promise.all([
-      // This changes no row, but a read-only database refuses it.
-      answers(() => db.sql('DELETE FROM planning_lease WHERE false')),
+      answers(db.outages.tryWrite),
       answers(async () => routeEngine.route(CITY_CENTRE, CITY_CENTRE)),
     ]);
     return { database, map, realtime: bus.isListening() };
