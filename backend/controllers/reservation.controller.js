@@ -11,12 +11,8 @@ export function createReservationController({ reservations, reservationWatch }) 
 
   return {
     async reserve(req, res) {
-      await show(req, res, await reservations.reserve(req.user, req.input));
-    },
-
-    async reserveForCaller(req, res) {
-      const booking = { ...req.input, linkOrigin: publicOriginOf(req) };
-      await show(req, res, await reservations.reserve(req.user, booking));
+      const linkOrigin = req.user.role === 'ops' ? publicOriginOf(req) : null;
+      await show(req, res, await reservations.reserve(req.user, { ...req.input, linkOrigin }));
     },
 
     async listOwn(req, res) {

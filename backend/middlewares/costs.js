@@ -2,7 +2,7 @@
 const KINDS = {
   planning: {
     cost: 5,
-    paths: ['/cars/nearest', '/ops/rides/:id/cars', '/reservations/:id', '/ops/reservations/:id'],
+    paths: ['/cars/nearest', '/ops/rides/:id/cars', '/reservations/:id'],
   },
   report: {
     cost: 5,

@@ -90,7 +90,7 @@ test('the desk reserves for a caller through a lost reply, is alerted, moves it 
   await page.keyboard.type('6.30');
   await tap(page, 'Thu 11 Mar, 07:15');
   await expect(modal(page).getByRole('status')).toContainText('PickupThu 11 Mar, 07:15');
-  await page.route('**/ops/reservations', (route) =>
+  await page.route('**/reservations', (route) =>
     route.request().method() === 'POST'
       ? route.fetch().then(() => route.abort())
       : route.continue(),

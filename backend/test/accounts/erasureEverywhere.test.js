@@ -60,10 +60,10 @@ async function reserveFor(caller) {
   async function reserve(pickupAt) {
     const { quote } = await ok(manager.post('/ops/quotes', { ...caller, ...TRIP, pickupAt }));
     const booking = { quoteId: quote.id, pickupNote: 'Purple gate' };
-    return (await ok(manager.post('/ops/reservations', booking))).reservation;
+    return (await ok(manager.post('/reservations', booking))).reservation;
   }
   const { id } = await reserve('2027-03-11T09:00:00-03:00');
-  await ok(manager.post(`/ops/reservations/${id}/cancel`));
+  await ok(manager.post(`/reservations/${id}/cancel`));
   await reserve('2027-03-12T09:00:00-03:00');
 }
 

@@ -75,9 +75,9 @@ const ROUTES = {
   'GET /cars/expected': ['rider'],
   'POST /quotes': ['rider', { pickup: TORARICA, dropoff: HERMITAGE_MALL }],
   'GET /reservations': ['rider'],
-  'POST /reservations': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
-  'PATCH /reservations/:id': ['rider', { pickupAt: '2027-01-31T07:30-03:00' }],
-  'POST /reservations/:id/cancel': ['rider'],
+  'POST /reservations': [`rider ${DESK}`, { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
+  'PATCH /reservations/:id': [`rider ${DESK}`, { pickupAt: '2027-01-31T07:30-03:00' }],
+  'POST /reservations/:id/cancel': [`rider ${DESK}`],
   'POST /rides': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
   'POST /rides/:id/rating': ['rider', { stars: 4, feedback: 'Fine' }],
   'PUT /rides/:id/pickup-note': ['rider', { pickupNote: 'Gate' }],
@@ -119,9 +119,6 @@ const ROUTES = {
   'GET /ops/rides': [OPS, { ...list, ...days, driverId: '' }],
   'GET /ops/callers': [DESK, { phone: '7410004' }],
   'GET /ops/reservations': [DESK],
-  'POST /ops/reservations': [DESK, { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
-  'PATCH /ops/reservations/:id': [DESK, { pickupAt: '2027-01-31T07:30-03:00' }],
-  'POST /ops/reservations/:id/cancel': [DESK],
   'POST /ops/quotes': [
     DESK,
     {

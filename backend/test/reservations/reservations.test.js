@@ -61,7 +61,7 @@ describe('reserving', () => {
       rider.post('/rides', { quoteId: forLater.id }),
       ops.post('/ops/rides', { quoteId: forLater.id }),
       confirm(forNow),
-      ops.post('/ops/reservations', { quoteId: forNow.id }),
+      ops.post('/reservations', { quoteId: forNow.id }),
     ]);
     expect(replies).toMatchObject(Array(4).fill(refusal(409, 'wrong_quote')));
     for (const unclear of ['', '2027-03-10T15:00', 'tomorrow']) {
@@ -151,13 +151,13 @@ describe('reserving', () => {
     const { quote } = await ok(
       ops.post('/ops/quotes', { ...caller, ...TRIP, pickupAt: at('15:00') }),
     );
-    const { reservation } = await ok(ops.post('/ops/reservations', { quoteId: quote.id }));
+    const { reservation } = await ok(ops.post('/reservations', { quoteId: quote.id }));
     expect((await ops.read('reservations')).reservations).toMatchObject([
       { rider: caller, risk: null },
     ]);
     await world.settle();
 
-    await ok(ops.post(`/ops/reservations/${reservation.id}/cancel`));
+    await ok(ops.post(`/reservations/${reservation.id}/cancel`));
     await world.settle();
     expect(world.sms.textsTo(caller.phone)).toEqual([
       'Tyari: your pickup on Wed 10 Mar, 15:00 is confirmed.',
@@ -339,7 +339,7 @@ describe('at risk', () => {
     async (_, fail) => {
       const guest = { phone: '471500', firstName: 'Mr Jansen', ...TRIP, pickupAt: at('13:00') };
       await ok(
-        ops.post('/ops/reservations', {
+        ops.post('/reservations', {
           quoteId: (await ok(ops.post('/ops/quotes', guest))).quote.id,
         }),
       );

@@ -24,7 +24,7 @@ export const bookingForm = () => ({
   onSubmit: ({ firstName: name, pickupAt, ...booking }) =>
     pickupAt
       ? save(
-          http.post('/ops/reservations', booking),
+          http.post('/reservations', booking),
           t('reservations.done', { name, time: formatDayAndTime(pickupAt) }),
         )
       : save(http.post('/ops/rides', booking), t('booking.done', { name })),

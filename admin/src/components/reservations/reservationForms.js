@@ -49,9 +49,7 @@ export const moveReservationForm = ({ id, pickupAt }) => ({
   submitLabel: t('reservations.move.action'),
   onSubmit: ({ day, time }) =>
     save(
-      http
-        .patch(`/ops/reservations/${id}`, { pickupAt: momentAt(day, time) })
-        .catch(withNearestTimes),
+      http.patch(`/reservations/${id}`, { pickupAt: momentAt(day, time) }).catch(withNearestTimes),
       t('reservations.move.done'),
     ),
 });
@@ -62,6 +60,5 @@ export const cancelReservationForm = ({ id, pickupAt, rider }) => ({
   submitLabel: t('reservations.cancel.action'),
   cancelLabel: t('reservations.cancel.keep'),
   isDanger: true,
-  onSubmit: () =>
-    save(http.post(`/ops/reservations/${id}/cancel`, {}), t('reservations.cancel.done')),
+  onSubmit: () => save(http.post(`/reservations/${id}/cancel`, {}), t('reservations.cancel.done')),
 });
