@@ -8,7 +8,7 @@ export const COVERS_WITHIN_MS = 6 * MINUTE;
 
 const LONGEST_MOVE_SECONDS = 600;
 /** What a move has to take off the car's next pickup: a share of its own length, and a bit more. */
-const MOVE_MUST_SAVE = { share: 0.4, seconds: 15 };
+const MOVE_MUST_SAVE = { share: 0.5, seconds: 5 };
 /** Other cars get rides meanwhile: the odds that each of a zone's three nearest is the best left. */
 const ODDS_STILL_FREE = { first: 0.4, second: 0.3, third: 0.3 };
 
