@@ -23,14 +23,6 @@ export function latestWorkPeriod({ start, end, days }, moment) {
   }
 }
 
-/** The first start of a driver's fixed hours after a moment. */
-export function nextWorkStart(hours, moment) {
-  for (let daysAhead = 1; daysAhead <= 7; daysAhead++) {
-    const { startsAt } = latestWorkPeriod(hours, new Date(+moment + daysAhead * DAY));
-    if (startsAt > moment) return startsAt;
-  }
-}
-
 /** An absence, `{ from, to }`, covers the fixed hours that start on any of its days. */
 export const isAbsentFor = ({ startsAt }, absences) =>
   absences.some(({ from, to }) => from <= localDay(startsAt) && localDay(startsAt) <= to);

@@ -145,6 +145,9 @@ test('with no one on shift, cars are expected when the next driver with a car is
   expect(await expectedAt()).toBe('2027-03-17T10:00:00.000Z');
   await addDue('13:00', [3], { car: { outOfService: true } });
   await ok(ops.post(`/ops/drivers/${(await addDue('14:00', [3])).id}/deactivate`));
+  await addDue('14:15', [3], { trainedOn: null });
+  const ill = await addDue('14:30', [3]);
+  await ok(ops.post(`/ops/drivers/${ill.id}/absences`, { from: '2027-03-10', to: '2027-03-10' }));
   const driver = await addDue('15:00', [3, 4]);
   expect(await expectedAt()).toBe('2027-03-10T18:00:00.000Z');
 
