@@ -174,7 +174,8 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
   const roster = await createSampleRoster({ services, clock, drivers, stand: places[0] });
   let number = 0;
   while (until - clock.now() > 2 * HOUR) {
-    const working = await roster.follow();
+    // So that Today and Day close have rides before the morning's shift too.
+    const working = await roster.follow({ coversNight: until - clock.now() < 5 * HOUR });
     if (working.length > 0) {
       // Until every car is silent, so that the ride goes to the one that reports next.
       wait(2 * DRIVER_SILENT_AFTER_MS);

@@ -17,11 +17,15 @@ export async function createSampleRoster({ services, clock, drivers, stand }) {
   }
 
   return {
-    /** Starts and ends the shifts that are due to, and gives the drivers who are now working. */
-    async follow() {
+    /**
+     * Starts and ends the shifts that are due to, and gives the drivers who are now working. With
+     * `coversNight`, two work when no one is rostered.
+     */
+    async follow({ coversNight }) {
       const time = formatTime(clock.now());
       const isDue = ({ hours: { start, end } }) => start <= time && time < end;
-      await keepOnly(drivers.filter((_, index) => isDue(records[index])));
+      const due = drivers.filter((_, index) => isDue(records[index]));
+      await keepOnly(due.length === 0 && coversNight ? drivers.slice(0, 2) : due);
       return working;
     },
 

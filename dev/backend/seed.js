@@ -71,6 +71,7 @@ export async function seed(parts) {
     );
     const people = await addPeople(db, clock.now());
     await driveSampleRides({ services, clock, until, ...people });
+    clock.advance(until - clock.now());
     await reserveSampleRides(services, people.riders, clock.now());
     await openRiderCases(services, people);
     const [from, to] = [3, 7].map((days) => plusDays(localDay(until), days));
