@@ -56,6 +56,7 @@ test('a silent alarm waits for a signal, sounds in a hidden tab until it is take
   await page.getByRole('link', { name: /Take it on Live/ }).click();
   const alarm = page.getByRole('region', { name: 'Silent alarm from a driver' });
   await expect(alarm).toContainText('Torarica');
+  expect((await page.getByRole('tabpanel').boundingBox()).height).toBeGreaterThan(300);
   await expect(alarm.locator(`[href="tel:${driver.phone}"]`)).toBeVisible();
   await expect.poll(() => tones('playing')).toBe(2);
   await expectAccessible(page);

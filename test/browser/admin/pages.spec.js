@@ -47,4 +47,8 @@ test('every page shows its data, fits 768 px, and has nothing serious for axe', 
   await expectFinished('Download receipt');
   await page.getByRole('link', { name: "Open the rider's page" }).click();
   await expectFinished('No-shows');
+
+  await page.setViewportSize({ width: 1280, height: 760 });
+  await expect(page.getByRole('link', { name: 'Change log' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('link', { name: /^Live/ })).toBeInViewport({ ratio: 1 });
 });

@@ -5,13 +5,13 @@ export default {
   },
   sms_failing: {
     title: 'Sms-berichten komen niet aan',
-    advice: 'Niemand kan inloggen. Bel klanten over hun auto en laat de sms-gateway nakijken.',
+    advice: 'Niemand kan inloggen. Bel passagiers over hun auto en laat de sms-gateway nakijken.',
   },
   codes_capped: {
     advice: 'Nieuwe passagiers krijgen geen code, anderen misschien ook niet. Boek voor wie belt.',
   },
   sms_capped: {
     title: 'De daglimiet voor sms over ritten is bereikt',
-    advice: 'Bel klanten over hun auto. Inlogcodes worden nog wel verstuurd.',
+    advice: 'Bel passagiers over hun auto. Inlogcodes worden nog wel verstuurd.',
   },
 };

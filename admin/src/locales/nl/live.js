@@ -6,7 +6,7 @@ export default {
   waiting: 'Wachtenden',
   carState: {
     free: 'Vrij',
-    fetching: 'Naar klant',
+    fetching: 'Haalt op',
     carrying: 'Bezet',
     paused: 'Gepauzeerd',
     silent: 'Geen signaal',
