@@ -10,7 +10,7 @@ export function Figures({ figures }) {
           key={label}
           role="group"
           aria-label={label}
-          className="flex items-start justify-between gap-3 rounded-xl bg-surface p-4 shadow-card"
+          className="flex items-start justify-between gap-3 rounded-xl bg-surface p-4 shadow-card max-xl:last:odd:col-span-2"
         >
           <div>
             <p className="text-sm font-medium text-text-muted">{label}</p>

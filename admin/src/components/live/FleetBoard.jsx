@@ -1,5 +1,6 @@
 import { boundsAround, boundsOfAreas } from '@tyari/common/mapLayers.js';
-import { useMemo, useState } from 'react';
+import classNames from 'classnames';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useUrlFilters } from '../../hooks/useUrlFilters.js';
 import { Card } from '../common/Card.jsx';
 import { CarCard } from './CarCard.jsx';
@@ -30,6 +31,11 @@ export function FleetBoard({ cars, waiting, areas }) {
   const chosen = cars.find((car) => car.driverId === values.car);
   const choose = (driverId) => set({ car: driverId });
   const camera = useFleetCamera(areas, chosen);
+  const board = useRef(null);
+
+  useEffect(() => {
+    if (values.car) board.current.scrollIntoView({ block: 'nearest' });
+  }, [values.car]);
 
   return (
     <>
@@ -39,8 +45,9 @@ export function FleetBoard({ cars, waiting, areas }) {
         shownState={values.state}
         onShowState={(state) => set({ state })}
       />
-      <div className="map-with-panel">
-        <Card flush className="relative">
+      <div ref={board} className="map-with-panel">
+        {/* On a phone the alerts come first, until a car's card needs the room below the map. */}
+        <Card flush className={classNames('relative', !chosen && 'max-sm:order-last')}>
           <FleetMap
             className="h-full"
             cars={shownCars}

@@ -36,7 +36,7 @@ export function SidePanel({ cars, onChoose }) {
   const [tab, setTab] = useTab();
 
   return (
-    <Card flush className="max-sm:order-first">
+    <Card flush>
       <TabGroup selectedIndex={tab} onChange={setTab} className="flex h-full flex-col">
         <TabList className="flex">
           <Tab className={TAB}>

@@ -1,7 +1,7 @@
 export default {
   title: 'Rides',
   subtitle: 'Newest first. Open a ride for its route, timeline and payment.',
-  searchHint: 'Name, phone, place, plate, receipt or slip',
+  searchHint: 'Name, phone, place, plate, receipt, slip',
   anyStatus: 'Any status',
   open: 'Under way',
   booked: 'Booked',

@@ -11,7 +11,7 @@ export default {
   },
   filter: {
     search: 'Zoeken',
-    clear: 'Wissen',
+    clear: 'Filters wissen',
     from: 'Van',
     to: 'Tot en met',
     allDrivers: 'Alle chauffeurs',
