@@ -37,6 +37,7 @@ test('a dispatcher follows a ride up, and their open admin becomes that of a boo
     'Today',
     'Rides',
     'Feedback',
+    'Reports',
     'Drivers',
     'Vehicles',
   ]);
@@ -44,7 +45,13 @@ test('a dispatcher follows a ride up, and their open admin becomes that of a boo
   await expect(page.getByText('Card takings')).toHaveCount(0);
   await openPageNamed(page, 'Drivers');
   await tap(page, 'Actions for Ravi Kensmil');
-  await expect(page.getByRole('menuitem')).toHaveText(['See rides', 'End shift']);
+  await expect(page.getByRole('menuitem')).toHaveText([
+    'See rides',
+    'Record absence',
+    'Pause rides',
+    'Change car',
+    'End shift',
+  ]);
   await page.keyboard.press('Escape');
   await expect(button(page, 'Add driver')).toHaveCount(0);
 
@@ -68,7 +75,15 @@ test('a dispatcher follows a ride up, and their open admin becomes that of a boo
   await expect(modal(managerPage)).toContainText('There must always be a manager');
 
   await expect(page.getByRole('heading', { name: 'No access' })).toBeVisible();
-  await expect(pageLinks(page)).toHaveText(['Today', 'Rides', 'Day close', 'Drivers', 'Vehicles']);
+  await expect(pageLinks(page)).toHaveText([
+    'Today',
+    'Rides',
+    'Day close',
+    'Reports',
+    'Drivers',
+    'Shifts',
+    'Vehicles',
+  ]);
   const refused = [];
   page.on('response', (response) => response.status() === 403 && refused.push(response.url()));
   await page.goto(new URL('/admin/', page.url()).href);

@@ -94,5 +94,5 @@ test("a rider's number and an open ride each get a choice before anything change
   expect((await rider.ride()).status).toBe('en_route');
   await submitAndClose(page, 'Deactivate anyway');
   await expect(tableRow(page, 'Ravi Kensmil')).toBeHidden();
-  expect(await rider.ride()).toBeNull();
+  expect(await rider.ride()).toMatchObject({ status: 'en_route', driverId: driver.id });
 });
