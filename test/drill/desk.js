@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tyari/common/limits.js';
-import { isOpen, mayTakeStep } from '@tyari/common/rideStates.js';
+import { mayTakeStep } from '@tyari/common/rideStates.js';
 import { TRIP } from './people.js';
 import { anyOf, pause } from './phone.js';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CANCEL_LIMIT, FIX_EVERY_MS, HOUR, SECOND } from '@tyari/common/limits.js';
-import { isOpen, nextTripStatus } from '@tyari/common/rideStates.js';
+import { nextTripStatus } from '@tyari/common/rideStates.js';
 import { HERMITAGE_MALL, TORARICA } from '../support/places.js';
 import { pause } from './phone.js';
 
