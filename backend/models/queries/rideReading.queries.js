@@ -5,21 +5,26 @@ const PAST_EVERY_SERIAL = '9223372036854775807';
 const MOST_RIDES_IN_A_DAY = 200;
 const RIDES_SEARCHED_FOR_RECENTS = 50;
 
-const SUMMARY_COLUMNS = `
+const asDate = (column) => column;
+// A list only passes its times on. Parsing each to print it again took a sixth of History's time.
+const asText = (column) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const summaryColumns = (time) => `
   r.id, r.serial, r.quote_id AS "quoteId", r.rider_id AS "riderId", r.driver_id AS "driverId",
-  r.status, r.version, r.fare, r.vehicle, r.pickup_at AS "pickupAt",
-  r.created_at AS "createdAt", r.assigned_at AS "assignedAt", r.arrived_at AS "arrivedAt",
-  r.started_at AS "startedAt", r.ended_at AS "endedAt", r.first_started_at AS "firstStartedAt",
+  r.status, r.version, r.fare, r.vehicle, ${time('r.pickup_at')} AS "pickupAt",
+  ${time('r.created_at')} AS "createdAt", ${time('r.assigned_at')} AS "assignedAt",
+  ${time('r.arrived_at')} AS "arrivedAt", ${time('r.started_at')} AS "startedAt",
+  ${time('r.ended_at')} AS "endedAt", ${time('r.first_started_at')} AS "firstStartedAt",
   r.cancelled_by AS "cancelledBy", r.cancel_code AS "cancelCode", r.cancel_note AS "cancelNote",
   q.currency, q.distance_km AS "distanceKm", q.pickup, q.dropoff,
   d.full_name AS "driverName", d.photo_url AS "photoUrl",
   p.state AS "paymentState", p.method AS "paymentMethod", p.approval_ref AS "approvalRef",
-  p.confirmed_at AS "paidAt",
+  ${time('p.confirmed_at')} AS "paidAt",
   CASE WHEN p.is_corrected OR EXISTS (
     SELECT FROM replaced_cars WHERE ride_id = r.id AND charge_reported_at IS NOT NULL
   ) THEN money_of_ride(r.id) END AS corrected,
-  c.number AS "receiptNumber", c.lines AS "receiptLines", c.issued_at AS "receiptIssuedAt",
-  g.stars, g.feedback`;
+  c.number AS "receiptNumber", c.lines AS "receiptLines",
+  ${time('c.issued_at')} AS "receiptIssuedAt", g.stars, g.feedback`;
 
 const SUMMARY_JOINS = `
   JOIN quotes q ON q.id = r.quote_id
@@ -38,7 +43,7 @@ const MESSAGES = `ARRAY(
 
 const wholeRides = (condition) =>
   prepared(`
-  SELECT ${SUMMARY_COLUMNS},
+  SELECT ${summaryColumns(asDate)},
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
          r.card_declined_at AS "cardDeclinedAt", r.charge_question AS "chargeQuestion",
          r.lost_driver_id IS NOT NULL OR EXISTS (SELECT FROM replaced_cars WHERE ride_id = r.id)
@@ -70,12 +75,14 @@ const openRideOf = (role) => wholeRides(`r.${role}_id = $id AND r.is_open`);
 // The row after the page tells whether another page follows.
 const historyOf = (role) =>
   prepared(`
-  SELECT ${SUMMARY_COLUMNS}
+  SELECT ${summaryColumns(asText)}
   FROM ${newest(`${role}_id = $id AND serial < $cursor`, PAGE_SIZE + 1)} ${SUMMARY_JOINS}
   ORDER BY r.serial DESC`);
 
+const HISTORY = { rider: historyOf('rider'), driver: historyOf('driver') };
+
 const DRIVEN_SINCE = `
-  SELECT ${SUMMARY_COLUMNS}
+  SELECT ${summaryColumns(asText)}
   FROM ${newest('driver_id = $driverId', MOST_RIDES_IN_A_DAY)} ${SUMMARY_JOINS}
   WHERE coalesce(p.confirmed_at, r.status_at) >= $since
   ORDER BY r.serial DESC`;
@@ -96,7 +103,7 @@ export const rideReadingQueries = (sql) => ({
   readDrivenSince: (driverId, since) => sql(DRIVEN_SINCE, { driverId, since }),
 
   async readPageOf({ id, role }, cursor = PAST_EVERY_SERIAL) {
-    const found = await sql(historyOf(role), { id, cursor });
+    const found = await sql(HISTORY[role], { id, cursor });
     const rows = found.slice(0, PAGE_SIZE);
     return { rows, nextCursor: found.length > PAGE_SIZE ? rows.at(-1).serial : null };
   },
