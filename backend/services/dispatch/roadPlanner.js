@@ -57,10 +57,10 @@ export function createRoadPlanner(roads) {
       const matches = planRides({ rides, cars, drives, now });
       const columns = matches
         .filter(({ drive }) => drive.isGuess)
-        .flatMap(({ ride, car }) => [
-          cars.indexOf(car),
-          ...rivalsIn(drives[rides.indexOf(ride)], cars, count),
-        ]);
+        .flatMap(({ ride, drive }) => {
+          const row = drives[rides.indexOf(ride)];
+          return [row.indexOf(drive), ...rivalsIn(row, cars, count)];
+        });
       if (columns.length === 0) return matches;
       await routeColumns({ rides, cars, drives }, [...new Set(columns)]);
     }

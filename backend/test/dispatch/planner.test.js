@@ -147,6 +147,12 @@ describe('routing only the cars that a plan picks', () => {
     return fc.assert(property, SEARCH);
   });
 
+  test('ends also if the same car is listed twice', async () => {
+    const rides = [{ id: 1, pickup: CITY_CENTRE, deadlineAt: inSeconds(180), ...TRIP }];
+    const cars = Array(30).fill({ driverId: 1, ...CITY_CENTRE });
+    expect(await countingPlanner().plan({ rides, cars, now })).toHaveLength(1);
+  });
+
   test('routes five of 1,000 cars for a lone ride, and none for the next plan', async () => {
     const { plan, routed } = countingPlanner();
     const rides = [{ id: 1, pickup: CITY_CENTRE, deadlineAt: inSeconds(180), ...TRIP }];
