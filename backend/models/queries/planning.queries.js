@@ -1,4 +1,5 @@
 import { DAY, DRIVER_SEARCH_MS, PAYING_MS } from '@tyari/common/limits.js';
+import { prepared } from '../../config/prepared.js';
 import { later } from '../../utils/clock.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
 import { IS_AVAILABLE } from './position.queries.js';
@@ -8,11 +9,11 @@ const BOARDING_SECONDS = 60;
 
 const IS_WAITING = `deadline_at IS NOT NULL AND status = 'requested'`;
 
-const WAITING_RIDES = `
+const WAITING_RIDES = prepared(`
   SELECT r.id, r.version, r.deadline_at AS "deadlineAt",
          r.awaited_driver_id AS "awaitedDriverId", ${TRIP_COLUMNS}, q.dropoff
   FROM rides r JOIN quotes q ON q.id = r.quote_id
-  WHERE ${IS_WAITING} ORDER BY "isStranded" DESC, r.deadline_at, r.serial LIMIT $most`;
+  WHERE ${IS_WAITING} ORDER BY "isStranded" DESC, r.deadline_at, r.serial LIMIT $most`);
 
 // Until the first ETA of a trip is routed, `eta_seconds` counts from its start.
 const DROP_OFF_AT = `CASE
@@ -25,7 +26,7 @@ const DROP_OFF_AT = `CASE
   ) + (SELECT ${BOARDING_SECONDS} + ${TRIP_SECONDS} FROM quotes q WHERE id = r.quote_id) * interval '1 s'
 END`;
 
-const CARS = `
+const CARS = prepared(`
   SELECT d.user_id AS "driverId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
          d.off_road AS "offRoad", d.wait_at AS "waitAt", d.wait_advised_at AS "waitAdvisedAt",
          ${ELIGIBILITY_COLUMNS}, finish.free_at AS "freeAt",
@@ -40,7 +41,7 @@ const CARS = `
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
   LEFT JOIN rides r ON r.is_open AND r.driver_id IS NOT NULL AND r.driver_id = d.user_id,
   LATERAL (SELECT ${DROP_OFF_AT} + interval '${PAYING_MS} ms' AS free_at) finish
-  WHERE ${IS_AVAILABLE} AND (r.id IS NULL OR finish.free_at < $freeBy)`;
+  WHERE ${IS_AVAILABLE} AND (r.id IS NULL OR finish.free_at < $freeBy)`);
 
 /** A finishing car is planned with as it will be at its drop-off. */
 function asWhenFree({ tripEnd, ...car }) {

@@ -1,4 +1,5 @@
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
+import { prepared } from '../../config/prepared.js';
 import { ELIGIBILITY_COLUMNS, HAS_RIDE, withHandover } from './carCondition.queries.js';
 import { msAgo } from './fragments.js';
 
@@ -17,7 +18,7 @@ const FREE_CARS = `
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
   WHERE ${IS_AVAILABLE} AND NOT ${HAS_RIDE}`;
 
-const ONE_FREE_CAR = `${FREE_CARS} AND d.user_id = $driverId`;
+const ONE_FREE_CAR = prepared(`${FREE_CARS} AND d.user_id = $driverId`);
 
 /** Which cars are free, and where they are. */
 export const positionQueries = (sql) => ({

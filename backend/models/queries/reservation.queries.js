@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
+import { prepared } from '../../config/prepared.js';
 import { absencesOf } from './attendance.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
 import { lockNamed } from './fragments.js';
@@ -25,7 +26,7 @@ const OF_RIDER = `
     ORDER BY b.status = 'booked' DESC, b.created_at DESC LIMIT ${PAGE_SIZE}
   ) newest ORDER BY status = 'booked' DESC, "pickupAt", id`;
 
-const TO_COME = `
+const TO_COME = prepared(`
   SELECT ${COLUMNS}, (u.role <> 'rider' OR u.deletion_requested_at IS NOT NULL) AS "hasRiderLeft",
          last_ride.is_open IS TRUE AS "isRiderOnRide", last_ride.id AS "lastRideId",
          last_ride.status_at AS "lastRideAt",
@@ -34,7 +35,7 @@ const TO_COME = `
     SELECT id, is_open, status_at FROM rides WHERE rider_id = u.id ORDER BY serial DESC LIMIT 1
   ) last_ride ON true
   WHERE b.status = 'booked' AND b.pickup_at <= $until
-  ORDER BY b.pickup_at, b.created_at, b.id`;
+  ORDER BY b.pickup_at, b.created_at, b.id`);
 
 // A landline gets no text, so someone has to phone. A new quote shows that they did.
 const FAILED_UNTOLD = `

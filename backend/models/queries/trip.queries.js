@@ -1,3 +1,5 @@
+import { prepared } from '../../config/prepared.js';
+
 // What a car has to drive for `rides r` with `quotes q`: the quoted trip, or what is left of it once
 // a car has been replaced with the rider aboard.
 
@@ -20,9 +22,9 @@ export const TRIP_COLUMNS = tripBarring(OFFERED_TO);
 /** Ops may offer it again, though not to a replaced driver, whose queued taps would then count. */
 export const TRIP_COLUMNS_FOR_OPS = tripBarring(TAKEN_FROM);
 
-const TRIP = `
+const TRIP = prepared(`
   SELECT ${TRIP_COLUMNS_FOR_OPS}, q.dropoff
-  FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $id`;
+  FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $id`);
 
 export const tripQueries = (sql) => ({
   readTrip: async (id, transaction) => (await sql(TRIP, { id }, transaction))[0],

@@ -36,9 +36,11 @@ export function createDispatchService({
     if (!(await planningLease.isOurs())) return;
     // Before the deadlines are read, so that an outage cannot end in between.
     const dueBy = outages.deadlineTime();
-    const rides = await db.planning.readWaitingRides(MOST_RIDES_IN_A_PLAN);
     const now = clock.now();
-    const reservations = await reservationStarts.findPlannable(now);
+    const [rides, reservations] = await Promise.all([
+      db.planning.readWaitingRides(MOST_RIDES_IN_A_PLAN),
+      reservationStarts.findPlannable(now),
+    ]);
     const wanted = [...rides, ...reservations];
     if (wanted.length === 0) return;
 
