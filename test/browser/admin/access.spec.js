@@ -84,9 +84,11 @@ test('a dispatcher follows a ride up, and their open admin becomes that of a boo
     'Shifts',
     'Vehicles',
   ]);
+  // A request that the page made as a dispatcher may still be under way.
+  await page.goto('about:blank');
   const refused = [];
   page.on('response', (response) => response.status() === 403 && refused.push(response.url()));
-  await page.goto(new URL('/admin/', page.url()).href);
+  await page.goto(`${world.url}/admin/`);
   await expect(page).toHaveURL(/day-close$/);
   await tableRow(page, 'TY-0000001').getByRole('link').click();
   await expect(page.getByRole('link', { name: 'Download receipt' })).toBeVisible();
