@@ -1,4 +1,4 @@
-import { test as base } from '../../support/fixtures.js';
+import { test as base, expect } from '../../support/fixtures.js';
 import { expectText, tap } from '../../support/phone.js';
 import { TORARICA } from '../../support/places.js';
 
@@ -21,6 +21,8 @@ export const test = base.extend({
       const ride = await driver.driveTo(status);
       const phone = await openPhone({ as: driver, position: TORARICA, ...options });
       await expectText(phone.page, `$${ride.fare}`);
+      // Until its first fix, the phone cannot tell how far it is from a stop.
+      await expect.poll(() => phone.network.requests).toContain('POST /driver/location');
       return { ...phone, driver, rider, ride };
     });
   },
