@@ -6,8 +6,8 @@ const FIX_EVERY_MS = 10 * SECOND;
 // About the engine's pace. Drives that followed the promised times would teach their own drift.
 const METRES_PER_SECOND = 7.1;
 
-/** Drives past `stops` by moving the clock, and gives the fixes taken on the way. */
-export async function sampleDrive({ roads, clock }, stops, slowdown = 1) {
+/** Drives past `stops` while `wait` moves the clock, and gives the fixes taken on the way. */
+export async function sampleDrive({ roads, clock, wait }, stops, slowdown = 1) {
   const legs = await Promise.all(stops.slice(1).map((to, index) => roads.trip(stops[index], to)));
   const line = legs.flatMap(({ points }) => points).map(toLngLat);
   const ruler = rulerAt(stops[0]);
@@ -16,7 +16,7 @@ export async function sampleDrive({ roads, clock }, stops, slowdown = 1) {
   const count = Math.max(1, Math.ceil(ms / FIX_EVERY_MS));
 
   return Array.from({ length: count }, (_, index) => {
-    clock.advance(Math.round(ms / count));
+    wait(Math.round(ms / count));
     return { ...fromLngLat(ruler.along(line, (metres * (index + 1)) / count)), at: clock.now() };
   });
 }

@@ -1,3 +1,4 @@
+import { localDay, momentAt } from '@tyari/common/cityTime.js';
 import { isInsideAreas, metresBetween } from '@tyari/common/geo.js';
 import {
   DRIVER_SEARCH_MS,
@@ -60,7 +61,8 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     places.filter(
       (place) => metresBetween(place, centre) > least && metresBetween(place, centre) < most,
     );
-  const wait = clock.advance;
+  let pace = 1;
+  const wait = (ms) => clock.advance(Math.floor(ms * pace));
 
   async function playRide(number, working) {
     const caller = number % 10 === 4 && pick(SAMPLE_CALLERS, number);
@@ -105,7 +107,7 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
     }
 
     async function driveUntil(status, stops, slowdown) {
-      const fixes = await sampleDrive({ roads, clock }, stops, slowdown);
+      const fixes = await sampleDrive({ roads, clock, wait }, stops, slowdown);
       // The phone had no position for a while.
       if (isEvery(3)) fixes.splice(fixes.length / 3, fixes.length / 5);
       await tracks.addLateFixes(driver, { id: rideId, fixes });
@@ -183,5 +185,11 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       await roster.pauseFor(pick(working, number), pick(PAUSES, number), BETWEEN_RIDES_MS);
     } else wait(BETWEEN_RIDES_MS);
   }
+
+  // However young the day is, it gets one plain ride, sped up to fit.
+  const working = await roster.follow({ coversNight: true });
+  wait(Math.max(2 * DRIVER_SILENT_AFTER_MS, momentAt(localDay(until)) - clock.now()));
+  pace = Math.min(1, (until - clock.now()) / HOUR);
+  await playRide(0, working);
   await roster.endAll();
 }

@@ -102,12 +102,16 @@ describe('the database', () => {
     expect(await sql('SELECT id FROM users ORDER BY id')).toEqual(users);
   });
 
-  test('a seed that was cut short starts over, once, though two servers start together', async () => {
+  test('a seed that was cut short starts over, once, and has a ride today even at midnight', async () => {
+    const midnight = '2026-03-02T03:00:00.000Z';
     await seedThreeRides();
-    await Promise.all([startDev(), startDev()]);
+    await Promise.all([startDev({ DEV_CLOCK: midnight }), startDev({ DEV_CLOCK: midnight })]);
 
     expect((await sql('SELECT FROM receipts')).length).toBeGreaterThan(20);
-    expect(await sql('SELECT FROM rides WHERE status_at > $1', [DEV_CLOCK])).toEqual([]);
+    expect(await sql('SELECT FROM rides WHERE status_at > $1', [midnight])).toEqual([]);
+    expect(await sql('SELECT status FROM rides WHERE created_at >= $1', [midnight])).toEqual([
+      { status: 'completed' },
+    ]);
     expect(await auditRides(sql)).toEqual([]);
   });
 
