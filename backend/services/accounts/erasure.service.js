@@ -80,6 +80,7 @@ export function createErasureService({ db, clock, textErasure }) {
       if (erasureDueAt(user) > clock.now()) continue;
       await db.transaction((transaction) => eraseWithin(transaction, user.id));
     }
+    await textErasure.eraseLateTexts();
   }
 
   /** Codes stay a day, because the daily SMS caps count them. */

@@ -1,9 +1,13 @@
 import { Op } from 'sequelize';
+import { OF_ERASED_PEOPLE } from '../../models/erased.js';
 import { blankerFor } from './blanking.js';
 
 const IS_GIVEN = { [Op.not]: null };
 
 const idsOf = (rows) => rows.map(({ id }) => id);
+
+const clearerIn = (transaction) => (model, column, where) =>
+  model.update({ [column]: null }, { where: { [column]: IS_GIVEN, ...where }, transaction });
 
 /** The part of erasure that deals with typed text, where a person may be named in any way. */
 export function createTextErasureService({ db }) {
@@ -50,8 +54,7 @@ export function createTextErasureService({ db }) {
    */
   async function eraseWithin(transaction, user) {
     const userId = user.id;
-    const clear = (model, column, where) =>
-      model.update({ [column]: null }, { where: { [column]: IS_GIVEN, ...where }, transaction });
+    const clear = clearerIn(transaction);
 
     const rides = await ridesOf(user, transaction);
     const taken = idsOf(rides.filter(({ riderId }) => riderId === userId));
@@ -60,10 +63,8 @@ export function createTextErasureService({ db }) {
       await db.Alarm.findAll({ where: { [Op.or]: { userId, rideId: taken } }, transaction }),
     );
 
-    for (const [model, column, where] of textsOfRides(taken)) await clear(model, column, where);
-    await db.RideNote.destroy({ where: { rideId: taken }, transaction });
+    await clearAllTexts({ rideId: taken, alarmId: ownAlarms }, transaction);
     await db.RiderNote.destroy({ where: { riderId: userId }, transaction });
-    await clear(db.Alarm, 'note', { id: ownAlarms });
     await clear(db.Alarm, 'position', {
       [Op.or]: { userId, driverId: userId, rideId: takenOrDriven },
     });
@@ -72,8 +73,19 @@ export function createTextErasureService({ db }) {
     await clear(db.RideEvent, 'note', { rideId: takenOrDriven, actorId: userId });
     if (user.role !== 'rider') await blankMentions(user, rides, transaction);
 
-    await clear(db.OpsLog, 'details', { subjectId: [userId, ...takenOrDriven, ...ownAlarms] });
+    await clear(db.OpsLog, 'details', { subjectId: [userId, ...takenOrDriven] });
   }
+
+  async function clearAllTexts({ rideId, alarmId }, transaction) {
+    const clear = clearerIn(transaction);
+    for (const [model, column, where] of textsOfRides(rideId)) await clear(model, column, where);
+    await db.RideNote.destroy({ where: { rideId }, transaction });
+    await clear(db.Alarm, 'note', { id: alarmId });
+    await clear(db.OpsLog, 'details', { subjectId: alarmId });
+  }
+
+  /** Ops can still refund a ride or close an alarm after its person was erased, and may name them. */
+  const eraseLateTexts = () => clearAllTexts(OF_ERASED_PEOPLE);
 
   /** Each is `[model, column, where]`. */
   const textsOfRides = (rideId) => [
@@ -110,5 +122,5 @@ export function createTextErasureService({ db }) {
     }
   }
 
-  return { eraseWithin };
+  return { eraseWithin, eraseLateTexts };
 }

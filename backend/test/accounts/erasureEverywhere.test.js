@@ -119,6 +119,22 @@ test("a landline's guest is in no table within the hour", async () => {
   });
 });
 
+test("what ops type on an erased rider's ride is in no table within the hour", async () => {
+  const [rider, driver] = [await world.addRider(), await world.addDriver()];
+  const { id } = await eventfulRide({ text: 'On crutches', rider, driver });
+  await ok(rider.delete('/me'));
+  await release(rider);
+
+  const [alarm] = (await manager.read(`rides/${id}`)).alarms;
+  await ok(manager.post(`/ops/alarms/${alarm.id}/close`, { note: 'Xiomara is safe' }));
+  await ok(manager.post(`/ops/rides/${id}/notes`, { text: 'Xiomara phoned' }));
+  await ok(manager.post(`/ops/rides/${id}/refund`, { amount: 1, reason: 'Xiomara got wet' }));
+  await ok(manager.patch(`/ops/feedback/${id}`, { handled: true, note: 'Told Xiomara' }));
+
+  const marks = ['Xiomara is safe', 'Xiomara phoned', 'Xiomara got wet', 'Told Xiomara'];
+  await expectErased(marks, () => world.advance(HOUR));
+});
+
 describe('staff are in no table once released, and what was written of them stays', () => {
   const text = 'QUINCY was rude, call 7412345';
   const blanked = '*** was rude, call ***';
