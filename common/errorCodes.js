@@ -52,6 +52,7 @@ export const ERROR_STATUS = {
   not_at_pickup: 409,
   wrong_amount: 422,
   refund_too_large: 409,
+  refund_repeated: 409,
   already_refunded: 409,
   already_rated: 409,
 

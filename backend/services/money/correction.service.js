@@ -35,6 +35,20 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
     await payment.update({ state }, { transaction });
   }
 
+  /** With no key, a retry looks just like a second refund. So it is neither booked nor silently dropped. */
+  async function checkIsNew({ rideId, driverId }, { amount, reason, slipAt }, transaction) {
+    const where = {
+      rideId,
+      driverId,
+      kind: 'refund',
+      amount,
+      reason,
+      ...(slipAt && { at: slipAt }),
+    };
+    const same = await db.LedgerEntry.findOne({ where, transaction });
+    if (same) throw new Refusal('refund_repeated', { number: same.creditNote });
+  }
+
   /** With no `amount`, all that is left. Giving back a cancelled ride's open charge needs no reason. */
   const refund = (command, { amount, reason, slipAt, driverId } = {}) =>
     withMoney(command, driverId, async ({ ride, charge, payment, sums }, transaction) => {
@@ -46,6 +60,9 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
       if (!reason && payment.state === 'settled') throw new Refusal('step_not_allowed');
       const left = Big(sums.net).minus(amount ?? sums.net);
       if (left.lt(0)) throw new Refusal('refund_too_large', { field: 'amount', left: sums.net });
+      if (amount && !command.idempotencyKey) {
+        await checkIsNew(charge, { amount, reason, slipAt }, transaction);
+      }
 
       const now = clock.now();
       const bounds = { now, earliest: charge.at, tooEarly: 'slip_before_charge' };

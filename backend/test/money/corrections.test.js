@@ -58,7 +58,9 @@ describe('on a completed ride', () => {
   test('many refunds at once give back no more than was paid, and a repeat counts once', async () => {
     const key = { 'idempotency-key': randomUUID() };
     await Promise.all([1, 2].map(() => ok(correct('refund', { amount: '1.00' }, key))));
-    const replies = await Promise.all([1, 2, 3, 4].map(() => correct('refund', { amount: 5 })));
+    const replies = await Promise.all(
+      [1, 2, 3, 4].map((n) => correct('refund', { amount: 5, reason: `Detour ${n}` })),
+    );
 
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409]);
     expect((await correct('refund', { amount: '1.07' })).body.error).toMatchObject({
@@ -66,6 +68,28 @@ describe('on a completed ride', () => {
       details: { left: '1.06' },
     });
     await expectSoundBooks();
+  });
+
+  test('a partial refund that is repeated with no key is refused, and names its credit note', async () => {
+    const replies = await Promise.all([2, '2,00'].map((amount) => correct('refund', { amount })));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    world.clock.advance(3 * HOUR);
+    expect((await correct('refund', { amount: 2 })).body.error).toMatchObject({
+      code: 'refund_repeated',
+      message: expect.stringContaining('CN-0000001'),
+    });
+    expect((await totalsOf()).refunded).toBe('2.00');
+  });
+
+  test('a second refund like the first takes a key, or the time of its own slip', async () => {
+    await ok(correct('refund', { amount: 2 }));
+    await ok(correct('refund', { amount: 2 }, { 'idempotency-key': randomUUID() }));
+    world.clock.advance(MINUTE);
+    const slip = { amount: 2, slipAt: world.clock.now() };
+    await ok(correct('refund', slip));
+
+    expect(await correct('refund', slip)).toMatchObject(refusal(409, 'refund_repeated'));
+    expect((await totalsOf()).refunded).toBe('6.00');
   });
 
   test('a refund needs a reason, and an amount in whole cents above zero', async () => {
