@@ -11,7 +11,7 @@ export function createShiftController({ driverPhones, rideReader, shifts }) {
 
     async startOrEnd(req, res) {
       if (req.input.onShift) await driverPhones.startShift(req.user, req.input);
-      else await shifts.end(req.user.id, { by: 'driver' });
+      else await shifts.endOwn(req.user.id, req.input);
       await show(req, res);
     },
 

@@ -11,6 +11,7 @@ const shiftSwitch = {
   lng: neededToStart(lng),
   accuracy,
   batteryPercent,
+  ageMs,
 };
 
 const shiftUpdate = Joi.object({

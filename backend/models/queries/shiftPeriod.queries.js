@@ -19,7 +19,7 @@ const NEEDING_A_NEW_PERIOD = `
 const NEEDS_A_NEW_PERIOD = `${NEEDING_A_NEW_PERIOD} AND d.user_id = $driverId`;
 
 const END_PERIOD = `
-  UPDATE shift_periods SET ended_at = $now, end_odometer_metres = v.odometer_metres
+  UPDATE shift_periods SET ended_at = greatest($now, started_at), end_odometer_metres = v.odometer_metres
   FROM vehicles v WHERE v.id = vehicle_id AND shift_id = $shiftId AND ended_at IS NULL`;
 
 const BEGIN_PERIOD = `

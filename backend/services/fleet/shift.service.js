@@ -1,7 +1,7 @@
-import { HOUR, MINUTE } from '@tyari/common/limits.js';
+import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { endOfHours } from '@tyari/common/shiftHours.js';
 import { locked } from '../../models/locks.js';
-import { later } from '../../utils/clock.js';
+import { backdated, later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView, shiftView } from '../../views/shift.view.js';
 import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
@@ -10,6 +10,7 @@ import { isAccurate, isNullIsland } from './fixQuality.js';
 const OVERTIME_MS = HOUR;
 const UNPLANNED_SHIFT_MS = 8 * HOUR;
 const IDLE_BEFORE_ENDING_MS = 30 * MINUTE;
+const OLDEST_END_MS = DAY;
 // A reassigned ride can reach a driver after a few that were booked later.
 const RIDES_THAT_MAY_BE_LAST = 10;
 
@@ -34,9 +35,17 @@ const firstPosition = (fix, now) => ({
   ...(isAccurate(fix) ? { trustedLat: fix.lat, trustedLng: fix.lng } : { doubtedSince: now }),
 });
 
-/** The end of the fixed hours that this shift falls in or, outside any, of a full working day. */
-const plannedEnd = ({ driver, startedAt }, now) =>
-  endOfHours(driver.hours, startedAt, now) ?? later(startedAt, UNPLANNED_SHIFT_MS);
+/**
+ * When a shift has been left on: a while after the fixed hours that it falls in or, outside any, after
+ * a full working day, and not before `idleFrom`. A server that was down must find the same moment.
+ */
+function forgottenAt({ driver, startedAt }, idleFrom = 0) {
+  const plannedEnd = (moment) =>
+    endOfHours(driver.hours, startedAt, moment) ?? later(startedAt, UNPLANNED_SHIFT_MS);
+  const dueAsOf = (moment) => new Date(Math.max(later(plannedEnd(moment), OVERTIME_MS), idleFrom));
+  // Twice, since a shift that began early has run into its fixed hours by then.
+  return dueAsOf(dueAsOf(startedAt));
+}
 
 export function createShiftService({ db, bus, clock, assignments, carUse, timeClock }) {
   async function read(driverId) {
@@ -104,41 +113,47 @@ export function createShiftService({ db, bus, clock, assignments, carUse, timeCl
   /**
    * Ends a shift as part of a larger transaction. A ride that is only assigned goes back to
    * dispatch. An accepted one stands in the way, unless `despiteRide` leaves it for ops to close.
+   * `by` says who ended it, and `at` when, if not now.
    */
-  const endWithin = (transaction, driverId, { by, despiteRide = false }) =>
+  const endWithin = (transaction, driverId, { despiteRide = false, ...ending }) =>
     change(driverId, transaction, async (driver) => {
       const ride = await db.Ride.findOne({ where: { driverId, isOpen: true }, transaction });
       if (ride?.acceptedAt && !despiteRide) throw new Refusal('ride_in_progress');
       if (!driver.onShift) return null;
       if (ride) transaction.afterCommit(assignments.releaseAbandoned);
-      await timeClock.close(driver, by, transaction);
+      await timeClock.close(driver, ending, transaction);
       return { shiftId: null, pause: null, ...NO_POSITION, ...NO_ADVICE };
     });
 
   const end = (driverId, how) =>
     db.transaction((transaction) => endWithin(transaction, driverId, how));
 
-  const endIfIdle = (driverId) =>
+  /** The tap may have waited for a signal, or for a server. */
+  const endOwn = (driverId, { ageMs = 0 }) =>
+    end(driverId, { by: 'driver', at: backdated(clock.now(), ageMs, OLDEST_END_MS) });
+
+  const endIfIdle = (shift) =>
     db.transaction(async (transaction) => {
-      await db.Driver.findByPk(driverId, locked(transaction));
+      const { driverId } = shift;
+      const driver = await db.Driver.findByPk(driverId, locked(transaction));
       const rides = await db.Ride.findAll({
         where: { driverId },
         order: [['serial', 'DESC']],
         limit: RIDES_THAT_MAY_BE_LAST,
         transaction,
       });
-      const isLongOver = ({ isOpen, statusAt }) =>
-        !isOpen && clock.now() - statusAt >= IDLE_BEFORE_ENDING_MS;
-      if (rides.every(isLongOver)) await endWithin(transaction, driverId, { by: 'system' });
+      if (driver.shiftId !== shift.id || rides.some(({ isOpen }) => isOpen)) return;
+      const lastRideAt = Math.max(0, ...rides.map(({ statusAt }) => statusAt));
+      const at = forgottenAt(shift, lastRideAt + IDLE_BEFORE_ENDING_MS);
+      if (at <= clock.now()) await endWithin(transaction, driverId, { by: 'system', at });
     });
 
   /** Ends shifts that were left on, so that no one is tracked all night. */
   async function endForgotten() {
-    const now = clock.now();
     for (const shift of await db.Shift.findAll({ where: { endedAt: null }, include: 'driver' })) {
-      if (now - plannedEnd(shift, now) >= OVERTIME_MS) await endIfIdle(shift.driverId);
+      if (forgottenAt(shift) <= clock.now()) await endIfIdle(shift);
     }
   }
 
-  return { read, start, update, end, endWithin, endForgotten };
+  return { read, start, update, end, endOwn, endWithin, endForgotten };
 }

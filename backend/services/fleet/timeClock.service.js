@@ -17,10 +17,10 @@ export function createTimeClockService({ db, bus, clock, background }) {
     await db.Shift.beginPeriod(driverId, now, transaction);
   }
 
-  async function close({ shiftId }, endedBy, transaction) {
+  async function close({ shiftId }, { by: endedBy, at = clock.now() }, transaction) {
     const shift = await db.Shift.findByPk(shiftId, { transaction });
     // It may have been started by a server whose clock runs ahead.
-    const endedAt = new Date(Math.max(clock.now(), shift.startedAt));
+    const endedAt = new Date(Math.max(at, shift.startedAt));
     await shift.update({ endedAt, endedBy }, { transaction });
     await db.Shift.endPeriod(shiftId, endedAt, transaction);
   }

@@ -9,6 +9,7 @@ const world = worldPerTest({ now: '2027-03-01T21:50:00-03:00' });
 const start = (driver) => driver.put('/driver/shift', { onShift: true, ...TORARICA });
 const end = (driver) => driver.put('/driver/shift', { onShift: false });
 const shiftOf = async (driver) => (await ok(driver.get('/driver/shift'))).shift;
+const hoursOf = async (driver) => (await ok(driver.get('/driver/shifts'))).shifts;
 
 test('a shift needs a position and a car', async () => {
   const driver = await world.addDriver({ onShift: false, vehicleId: null });
@@ -57,6 +58,16 @@ test('a waiting ride is dispatched when the driver is back from charging', async
   expect((await rider.ride()).status).toBe('assigned');
 });
 
+test('an end that waited on the phone counts from its tap, and never from before the start', async () => {
+  const driver = await world.addDriver();
+  world.clock.advance(8 * HOUR);
+  await ok(driver.put('/driver/shift', { onShift: false, ageMs: 6 * HOUR }));
+  await ok(start(driver));
+  await ok(driver.put('/driver/shift', { onShift: false, ageMs: HOUR }));
+
+  expect(await hoursOf(driver)).toMatchObject([{ workedSeconds: 0 }, { workedSeconds: 2 * 3600 }]);
+});
+
 describe('a shift that is left on', () => {
   const hours = { start: '22:00', end: '04:00', days: [MONDAY] };
 
@@ -96,6 +107,18 @@ describe('a shift that is left on', () => {
 
     await world.advance(MINUTE);
     expect((await shiftOf(driver)).onShift).toBe(true);
+  });
+
+  test.each([
+    ['until noon', 14 * HOUR],
+    ["into the next night's hours", 25 * HOUR],
+  ])('books no more hours after a server that was down %s', async (_name, downMs) => {
+    const driver = await world.addDriver({ hours: { ...hours, days: [MONDAY, MONDAY + 1] } });
+    await world.advance(downMs);
+
+    expect(await hoursOf(driver)).toMatchObject([
+      { endedBy: 'system', endedAt: '2027-03-02T08:00:00.000Z', workedSeconds: 7 * 3600 + 600 },
+    ]);
   });
 
   test('with no fixed hours ends after nine', async () => {

@@ -22,7 +22,7 @@ const NOTHING_STORED = {
   finishedVersions: {},
   // Rides whose payment the server refused, and that the driver passed on to dispatch by phone.
   handedOverIds: [],
-  // `{ startedAt }` of a shift that was ended with no connection, until the server has been told.
+  // `{ startedAt, tappedAt }` of a shift that was ended with no connection, until the server is told.
   endingShift: null,
 };
 
@@ -109,8 +109,8 @@ export const driverSlice = createSlice({
       stored.handedOverIds.push(entry.rideId);
     },
 
-    shiftEndQueued({ stored }, { payload: { startedAt } }) {
-      stored.endingShift = { startedAt };
+    shiftEndQueued({ stored }, { payload: { startedAt, tappedAt } }) {
+      stored.endingShift = { startedAt, tappedAt };
     },
 
     shiftEndCleared({ stored }) {

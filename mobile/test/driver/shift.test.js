@@ -34,6 +34,14 @@ describe('a shift ended with no connection', () => {
     expect(rig.location.shift.start).not.toHaveBeenCalled();
   });
 
+  test('tells the server how long ago it was ended', async () => {
+    const rig = await endOffline(await startRig());
+    await reconnect(rig);
+    const { ageMs } = rig.server.calls.findLast(({ name }) => name === 'PUT /driver/shift').body;
+    expect(ageMs).toBeGreaterThanOrEqual(MINUTE);
+    expect(ageMs).toBeLessThanOrEqual(2 * MINUTE);
+  });
+
   test.each([
     ['the next shift', { startedAt: '2027-01-16T07:00:00Z' }],
     ['a shift that has moved to another phone', { onOtherPhone: true }],

@@ -67,6 +67,7 @@ export function createDriverServices({
   const shift = createShift({
     api,
     store,
+    clock,
     queryClient,
     connectivity,
     location,

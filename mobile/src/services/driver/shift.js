@@ -14,6 +14,7 @@ const isOnShiftHere = (shift) => Boolean(shift?.onShift && !shift.onOtherPhone);
 export function createShift({
   api,
   store,
+  clock,
   queryClient,
   connectivity,
   location,
@@ -44,7 +45,10 @@ export function createShift({
     if (before && !['declined', CAR_PROBLEM_REASON].includes(lost.reason)) ring();
   }
 
-  const sendEnd = async () => receive(await api.put('/driver/shift', { onShift: false }));
+  async function sendEnd({ tappedAt } = {}) {
+    const ageMs = tappedAt && Math.round(clock.now() - tappedAt);
+    receive(await api.put('/driver/shift', { onShift: false, ageMs }));
+  }
 
   // By now the driver may be on another phone or their next shift, or turn out to have a ride.
   function isStillToEnd(shift) {
@@ -59,7 +63,7 @@ export function createShift({
     await outbox.send();
     await rideSync.refresh();
     const { shift } = await api.get('/driver/shift');
-    if (isStillToEnd(shift)) await sendEnd();
+    if (isStillToEnd(shift)) await sendEnd(ending());
     else receive({ shift });
     store.dispatch(shiftEndCleared());
   }, crashReporter);
@@ -100,7 +104,7 @@ export function createShift({
       } catch (error) {
         if (!NO_REPLY.includes(error.code)) throw error;
       }
-      store.dispatch(shiftEndQueued({ startedAt: known().startedAt }));
+      store.dispatch(shiftEndQueued({ startedAt: known().startedAt, tappedAt: clock.now() }));
       sendQueuedEnd();
     },
 
