@@ -9,15 +9,17 @@ const REMIND_BEFORE_MS = 30 * MINUTE;
 /** For the desk to undo a slip or find a stand-in, before the rider hears of it. */
 const DESK_GRACE_MS = 5 * MINUTE;
 const WARN_AT_ONCE_WITHIN_MS = HOUR;
-const WARN_AFTER_SEARCHING_MS = MINUTE;
+/** A car can be out of sight for a moment, as when its phone has no signal. */
+const WARN_AFTER_NO_CAR_MS = MINUTE;
 
 /** The risks that rule a pickup out, and how long before its time each is taken to be final. */
 const FINAL_WITHIN_MS = {
   outside_area: HOUR,
   no_cars: HOUR,
   no_one_on_shift: 10 * MINUTE,
-  // A pause can end at any moment.
+  // A pause or a silence can end at any moment.
   all_paused: -Infinity,
+  no_car_ready: -Infinity,
 };
 const FAILURES = [...Object.keys(FINAL_WITHIN_MS), 'missed'];
 const FAILURE_SHOWN_FOR_MS = HOUR;
@@ -26,19 +28,22 @@ const MOST_ALERTS = 25;
 /** What has to be saved and told about a reservation with this risk: a `cancelReason`, changes, or null. */
 function nextStep({ pickupAt, doubtedSince, warnedAt, remindedAt }, risk, { now, dueBy }) {
   const msLeft = pickupAt - now;
+  const isTimeToRemind = !remindedAt && msLeft <= REMIND_BEFORE_MS;
+  const reminder = isTimeToRemind ? { remindedAt: now, event: 'reservation_reminder' } : null;
   if (risk in FINAL_WITHIN_MS) {
-    const hasLasted = dueBy - (doubtedSince ?? now) >= DESK_GRACE_MS;
+    const lastedMs = dueBy - (doubtedSince ?? now);
+    const hasLasted = lastedMs >= DESK_GRACE_MS;
     if (hasLasted && msLeft <= FINAL_WITHIN_MS[risk]) return { cancelReason: risk };
-    if (!warnedAt && (hasLasted || msLeft <= WARN_AT_ONCE_WITHIN_MS)) {
+    const mayPass = risk === 'no_car_ready' && lastedMs < WARN_AFTER_NO_CAR_MS;
+    if (!warnedAt && !mayPass && (hasLasted || msLeft <= WARN_AT_ONCE_WITHIN_MS)) {
       return { doubtedSince: doubtedSince ?? now, warnedAt: now, event: 'reservation_in_doubt' };
     }
-    return doubtedSince ? null : { doubtedSince: now };
+    return doubtedSince ? null : { doubtedSince: now, ...(mayPass && reminder) };
   }
   if (doubtedSince) {
     return { doubtedSince: null, warnedAt: null, event: warnedAt && 'reservation_confirmed' };
   }
-  const isTimeToRemind = !remindedAt && msLeft <= REMIND_BEFORE_MS;
-  return isTimeToRemind ? { remindedAt: now, event: 'reservation_reminder' } : null;
+  return reminder;
 }
 
 const alertOf =
@@ -70,7 +75,7 @@ export function createReservationWatchService({
   /** Its search runs past the agreed time, so a ride with no car in sight must not wait for that. */
   async function reviewRides(dueBy) {
     const now = clock.now();
-    const searchingSince = earlier(dueBy, WARN_AFTER_SEARCHING_MS);
+    const searchingSince = earlier(dueBy, WARN_AFTER_NO_CAR_MS);
     for (const seen of await db.Reservation.readWithOutdatedWarning(searchingSince, now)) {
       await reservationChanges.withLocked(seen, async (reservation, transaction) => {
         if (Boolean(reservation.warnedAt) === seen.lacksCar) return;

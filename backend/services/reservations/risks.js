@@ -37,10 +37,10 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
   if (expectedSlots === 0 && rosteredSlots === 0) return 'no_cars';
   if (expectedSlots === 0 && msLeft <= NEAR_MS) return 'no_one_on_shift';
   if (msLeft <= IMMINENT_MS && expected.every(({ isPaused }) => isPaused)) return 'all_paused';
-  if (msLeft <= IMMINENT_MS && reservation.isRiderOnRide) return 'rider_on_ride';
   const isReady = (car) =>
     !car.isHeldUp && canDoRide({ car, ride: reservation, drive: NO_DRIVE, now });
   if (msLeft <= IMMINENT_MS && !expected.some(isReady)) return 'no_car_ready';
+  if (msLeft <= IMMINENT_MS && reservation.isRiderOnRide) return 'rider_on_ride';
 
   const needed = peakOf(takenDuring(span));
   if (needed > rosteredSlots) return 'too_few_rostered';

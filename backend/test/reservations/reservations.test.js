@@ -363,14 +363,13 @@ describe('at risk', () => {
     expect((await rider.ride()).status).toBe('assigned');
   });
 
-  test('a flat battery alerts the desk, and the rider hears before the time', async () => {
+  test('a flat battery alerts the desk, and the rider hears 14 minutes before the time', async () => {
     await reserve(at('12:30'));
     await ok(driver.patch('/driver/shift', { batteryPercent: 3 }));
     await skipTo('12:15');
     expect(await risks()).toEqual(['no_car_ready']);
-    await skipTo('12:25');
-    await skipTo('12:26');
-    expect(texts().at(-1)).toEqual(IN_DOUBT);
+    await skipTo('12:16');
+    expect(texts().slice(1)).toEqual([IN_DOUBT]);
   });
 
   test('so does a silent phone, once on two servers, until a car sets out', async () => {
@@ -378,14 +377,31 @@ describe('at risk', () => {
     const other = await world.addServer();
     await world.advance(15 * MINUTE);
     expect(await risks()).toEqual(['no_car_ready']);
-    await world.advance(10 * MINUTE);
     await Promise.all([world.advance(MINUTE), other.jobs.runOnce()]);
+    await other.settle();
+    expect(texts().slice(1)).toEqual([IN_DOUBT]);
+    await world.advance(9 * MINUTE);
+    await world.advance(MINUTE);
 
     await skipTo('12:27');
     await driver.driveTo('en_route');
     await world.advance(0);
     await other.settle();
     expect(texts().slice(1)).toEqual([IN_DOUBT, expect.stringContaining('is confirmed')]);
+  });
+
+  test('a phone that is back within a minute worries no rider', async () => {
+    await reserve(at('12:30'));
+    await world.advance(15 * MINUTE);
+    await skipTo('12:16');
+    expect(texts()).not.toContainEqual(IN_DOUBT);
+  });
+
+  test('a ride whose car fell silent at the last moment warns its rider too', async () => {
+    await reserve(at('12:30'));
+    await world.advance(25 * MINUTE);
+    await world.advance(MINUTE);
+    expect(texts().at(-1)).toEqual(IN_DOUBT);
   });
 
   test('if no driver turns up, the rider hears before the time', async () => {
