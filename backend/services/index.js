@@ -115,7 +115,7 @@ export function createServices({
   const announcements = createAnnouncementService({ db, bus, clock, opsLog, notifier });
 
   // Alarms
-  const alarms = createAlarmService({ db, bus, clock, geocoder });
+  const alarms = createAlarmService({ db, bus, clock, placeEdits });
   const alarmResponses = createAlarmResponseService({ db, bus, clock, opsLog, notifier });
 
   // Signing in
@@ -235,7 +235,7 @@ export function createServices({
     withLockedRide,
   });
   const pickupTimes = createPickupTimeService({ db, clock, areas, roads, reservationStarts });
-  const demand = createDemandService({ db, clock, geocoder, routeEngine, areas });
+  const demand = createDemandService({ db, clock, placeEdits, routeEngine, areas });
   const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
 
   // Booking

@@ -37,17 +37,19 @@ function withOutlying(imported) {
  *   typed. Work is cached per `areas` array: reuse it, and pass a new one when areas change.
  * - `nameSpot({ lat, lng })` returns a place at exactly that point, in a service area or not. Its
  *   `label` is null when nothing with a name is near.
- * - `withEdits(edits)` returns those two functions for the map as ops have edited it.
+ * - `withEdits(edits)` returns those two functions and `mapPlaces`, for the map as ops have edited it.
  * - `findMapPlace({ label, lat, lng })` returns the map's own place for a result that is no street
  *   or address.
  * - `mapPlaces` lists what the map holds: `{ name, category, lat, lng }`, where a street has a list
  *   of `stops` in place of one position.
  */
 export function createGeocoder(
-  { places: mapPlaces, remotePlaces = [], namedRoads },
+  { places: imported, remotePlaces = [], namedRoads },
   { roads } = { roads: [] },
 ) {
-  const places = withOutlying([...mapPlaces, ...remotePlaces]);
+  const places = withOutlying([...imported, ...remotePlaces]);
+  // Out of `places`, since an edit finds the very object that it replaces there.
+  const mapPlaces = places.slice(0, imported.length);
   const terms = indexTerms(places);
   const points = indexPoints(places.filter(({ stops }) => !stops));
   const cornerOf = cornerFinder(namedRoads);
@@ -79,8 +81,12 @@ export function createGeocoder(
     const isListed = (place) => replaced.size === 0 || !replaced.has(place);
     const indexes = added.length > 0 ? [terms, indexTerms(added)] : [terms];
     const nameSpot = namerWith(added, isListed);
-    return { nameSpot, search: createPlaceSearch({ indexes, isListed, cornerOf }, nameSpot) };
+    return {
+      nameSpot,
+      search: createPlaceSearch({ indexes, isListed, cornerOf }, nameSpot),
+      mapPlaces: [...mapPlaces.filter(isListed), ...added],
+    };
   }
 
-  return { ...withEdits([]), withEdits, findMapPlace, mapPlaces };
+  return { ...withEdits([]), withEdits, findMapPlace };
 }

@@ -68,6 +68,7 @@ export function createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine 
   return {
     search: async (text, options) => (await editedMap.read()).search(text, options),
     nameSpot: async (point) => (await editedMap.read()).nameSpot(point),
+    mapPlaces: async () => (await editedMap.read()).mapPlaces,
     list: db.PlaceEdit.readPage,
     read: (id) => db.PlaceEdit.findByPk(id, { rejectOnEmpty: new Refusal('not_found') }),
     create: opsLog.once(create),

@@ -10,8 +10,8 @@ import {
 const BOOKINGS_COUNTED_AT_ONCE = 2000;
 
 /** Where bookings come from. It keeps a count for each zone and hour of the week, and nothing else. */
-export function createDemandService({ db, clock, geocoder, routeEngine, areas }) {
-  const survey = surveyZones(geocoder.mapPlaces);
+export function createDemandService({ db, clock, placeEdits, routeEngine, areas }) {
+  let surveyed = null;
   let routed = null;
 
   const countNewBookings = () =>
@@ -23,9 +23,15 @@ export function createDemandService({ db, clock, geocoder, routeEngine, areas })
       await db.demand.addToCounts(tallies, transaction);
     });
 
-  /** Routing the whole town takes seconds, so it is done again only when the zones change. */
+  async function surveyMap() {
+    const places = await placeEdits.mapPlaces();
+    if (surveyed?.places !== places) surveyed = { places, survey: surveyZones(places) };
+    return surveyed.survey;
+  }
+
+  /** Routing the whole town takes seconds, so it is done again only when a zone or its spot changes. */
   async function drivesBetween(zones) {
-    const key = zones.map(({ zone }) => zone).join(' ');
+    const key = zones.map(({ spot }) => [spot.lat, spot.lng]).join(' ');
     if (routed?.key !== key) {
       const spots = zones.map(({ spot }) => spot);
       routed = { key, drives: await routeEngine.drivesToEach(spots, spots) };
@@ -35,7 +41,11 @@ export function createDemandService({ db, clock, geocoder, routeEngine, areas })
 
   async function expected() {
     const counts = await db.demand.readCounts(comingHours(clock.now()));
-    const zones = expectedDemand({ survey, counts, areas: await areas.active() });
+    const zones = expectedDemand({
+      survey: await surveyMap(),
+      counts,
+      areas: await areas.active(),
+    });
     return withDrives(zones, await drivesBetween(zones));
   }
 

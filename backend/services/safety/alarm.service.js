@@ -12,7 +12,7 @@ const OLDEST_PRESS_MS = DAY;
 const isUsable = (point) => [point.lat, point.lng].every(Number.isFinite) && !isNullIsland(point);
 
 /** Riders and drivers call for help. The ride does not change, so the other person learns nothing. */
-export function createAlarmService({ db, bus, clock, geocoder }) {
+export function createAlarmService({ db, bus, clock, placeEdits }) {
   /** A stranded rider is with the driver who last carried them, until the next one arrives. */
   async function driverIdBeside(ride, transaction) {
     if (!ride?.firstStartedAt || ride.arrivedAt) return ride?.driverId;
@@ -49,7 +49,7 @@ export function createAlarmService({ db, bus, clock, geocoder }) {
       { source: 'car', ...(isAtCar && { lat: driver?.lastLat, lng: driver?.lastLng }) },
       { source: 'pickup', lat: pickup?.lat, lng: pickup?.lng },
     ].find(isUsable);
-    return best && { ...best, label: (await geocoder.nameSpot(best)).label };
+    return best && { ...best, label: (await placeEdits.nameSpot(best)).label };
   }
 
   async function save(alarm, { ride, driver, ...fields }, transaction) {

@@ -56,6 +56,25 @@ test("one of the map's places is renamed, moved, hidden and restored", async () 
   expect((await search('hermitage mall'))[0]).toMatchObject(HERMITAGE_MALL);
 });
 
+test('an alarm names a place as it was renamed', async () => {
+  await add({ replaces: HERMITAGE_MALL, name: 'Zuid Plaza' });
+  await ok((await world.addDriver()).post('/alarms', HERMITAGE_MALL));
+
+  expect((await ops.read('alerts')).alerts[0].position.label).toBe('Zuid Plaza');
+});
+
+test('a waiting place takes its new name, and is none once it is hidden', async () => {
+  const stands = async () =>
+    (await world.services.demand.expected()).map(({ stand }) => stand.label);
+  expect(await stands()).toContain(HERMITAGE_MALL.label);
+
+  const { id } = await add({ replaces: HERMITAGE_MALL, name: 'Zuid Plaza' });
+  expect(await stands()).toContain('Zuid Plaza');
+
+  await ok(ops.patch(`/ops/places/${id}`, { hidden: true }));
+  expect(String(await stands())).not.toMatch(/Hermitage Mall|Zuid Plaza/);
+});
+
 test('a repeat adds one place, and two managers cannot both replace the same one', async () => {
   const headers = { 'idempotency-key': randomUUID() };
   const [first, repeat] = await Promise.all([add(HOTEL, headers), add(HOTEL, headers)]);
