@@ -1,12 +1,12 @@
 import { deskOf } from './publicOrigin.js';
 
-export const createCallerController = ({ bookings, callers, quotes, rideReader }) => ({
+export const createCallerController = ({ bookings, callers, rideReader }) => ({
   async lookUp(req, res) {
     res.json({ caller: await callers.lookUp(req.input.phone) });
   },
 
   async quote(req, res) {
-    res.json({ quote: await quotes.create(await callers.findOrAdd(req.input), req.input) });
+    res.json({ quote: await callers.quote(req.input) });
   },
 
   async book(req, res) {

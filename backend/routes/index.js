@@ -147,7 +147,7 @@ export function addRoutes(app, { allow, services, baseMap, adminDir }) {
   addAuthRoutes(app, allow, createAuthController({ auth, sessions }));
   addStatusRoutes(app, allow, createStatusController({ areas, companySettings, health }));
   addReportRoutes(app, allow, createReportController({ alerts, figures, live, months, weeks }));
-  addCallerRoutes(app, allow, createCallerController({ bookings, callers, quotes, rideReader }));
+  addCallerRoutes(app, allow, createCallerController({ bookings, callers, rideReader }));
   addRideSearchRoutes(app, allow, createRideSearchController({ rideSearch }));
   addDispatchRoutes(
     app,

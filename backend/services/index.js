@@ -241,7 +241,8 @@ export function createServices({
   // Booking
   const places = createPlaceService({ db, areas, placeEdits });
   const quotes = createQuoteService({ db, clock, areas, roads, pickupTimes, availability });
-  const bookings = createBookingService({ db, bus, clock, quotes });
+  const callers = createCallerService({ db, clock, dormancy, quotes });
+  const bookings = createBookingService({ db, bus, clock, quotes, callers });
   const reservations = createReservationService({
     db,
     clock,
@@ -249,11 +250,11 @@ export function createServices({
     roads,
     opsLog,
     quotes,
+    callers,
     bookings,
     availability,
     reservationChanges,
   });
-  const callers = createCallerService({ db, clock, dormancy });
   const rebookings = createRebookingService({ db, quotes, bookings, withLockedRide, moveRide });
 
   // Money

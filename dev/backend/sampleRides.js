@@ -66,9 +66,6 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
 
   async function playRide(number, working) {
     const caller = number % 10 === 4 && pick(SAMPLE_CALLERS, number);
-    const rider = caller
-      ? { id: await callers.findOrAdd(caller), role: 'rider' }
-      : pick(riders, number);
     let driver = pick(working, number);
     const pickup = pick(places, number * 7);
     const dropoff = pick(placesAround(pickup, 1000, 8000), number * 11);
@@ -83,8 +80,13 @@ export async function driveSampleRides({ services, clock, until, ops, drivers, r
       : [];
 
     if (hasCar) await shifts.start(driver.id, start);
-    const quote = await quotes.create(rider.id, { pickup, dropoff });
-    const rideId = await bookings.book(rider, { quoteId: quote.id }, caller && { actorId: ops.id });
+    const quote = await (caller
+      ? callers.quote({ ...caller, pickup, dropoff })
+      : quotes.create(pick(riders, number).id, { pickup, dropoff }));
+    const rider = { id: quote.riderId, role: 'rider' };
+    const rideId = await (caller
+      ? bookings.bookForCaller({ actorId: ops.id }, { quoteId: quote.id })
+      : bookings.book(rider, { quoteId: quote.id }));
     const by = (actor) => ({ rideId, actor });
 
     async function after(ms, status, position) {

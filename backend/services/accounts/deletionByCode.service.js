@@ -12,7 +12,7 @@ export function createDeletionByCodeService({ db, accounts, dormancy, signInCode
     const phone = parseMobile(typed).number;
     await signInCodes.check({ phone, code, scope: SCOPES.anyDevice });
     // A dormant account is closed without a word, since the visitor may be its number's new holder.
-    await dormancy.resolve(phone);
+    await dormancy.freeNumber(phone);
     const user = await db.User.findByPhone(phone);
     // A closed account keeps its number until it is erased.
     if (!user) return (await db.User.count({ where: { phone, numberLostAt: null } })) > 0;

@@ -69,15 +69,18 @@ export function createDormancyService({ db, clock, sessions }) {
   }
 
   /**
-   * Away from sign-in, the right `firstName` wakes the account, and anything else frees its number.
-   * With `isNew: false` that is refused instead. It costs no guess, since the desk spells by ear.
+   * At the desk, the right `firstName` wakes the account. Tells whether it stays dormant, which with
+   * `isNew: false` is refused instead. It costs no guess, since the desk spells by ear.
    */
-  const resolve = (phone, { firstName, isNew = true } = {}) =>
-    ifDormant(phone, (user, transaction) => {
-      if (opensWith(user, firstName)) return user.update(awake(), { transaction });
-      if (!isNew && user.firstName) throw new Refusal('name_needed');
-      return setAside(user, transaction);
+  const tryName = (phone, { firstName, isNew = true }) =>
+    ifDormant(phone, async (user, transaction) => {
+      const opens = opensWith(user, firstName);
+      if (opens) await user.update(awake(), { transaction });
+      else if (!isNew && user.firstName) throw new Refusal('name_needed');
+      return !opens;
     });
 
-  return { isDormant, lockHolder, awake, challenge, resolve };
+  const freeNumber = (phone) => ifDormant(phone, setAside);
+
+  return { isDormant, lockHolder, awake, challenge, tryName, freeNumber };
 }

@@ -48,6 +48,7 @@ export function createErasureService({ db, clock, textErasure }) {
     await textErasure.eraseWithin(transaction, user);
     await eraseCodes(user, transaction);
     await db.tracks.destroyOfUser(userId, transaction);
+    await db.callers.forgetQuoted(userId, transaction);
     await db.Quote.update(
       { pickup: null, dropoff: null, routeGeometry: null },
       matching({ riderId: userId }),

@@ -2,7 +2,7 @@ import { DRIVER_SEARCH_MS, MINUTE } from '@tyari/common/limits.js';
 import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 
-export function createBookingService({ db, bus, clock, quotes }) {
+export function createBookingService({ db, bus, clock, quotes, callers }) {
   /** The desk has the rider on the line, so it may book through a wait, though not through a block. */
   async function whyBarred(rider, { isAtDesk }) {
     const now = clock.now();
@@ -50,6 +50,7 @@ export function createBookingService({ db, bus, clock, quotes }) {
 
   /** `desk` is `{ actorId, linkOrigin }`: who took the call, and where the caller's links lead. */
   async function bookForCaller(desk, booking) {
+    await callers.confirm(booking.quoteId);
     const quote = await db.Quote.findByPk(booking.quoteId);
     const rider = quote && (await db.User.findByPk(quote.riderId));
     if (rider?.role !== 'rider' || rider.deletionRequestedAt) throw new Refusal('not_found');

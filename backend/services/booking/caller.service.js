@@ -17,7 +17,7 @@ function usualPlaces(rides, end, otherEnd) {
 }
 
 /** People who phone the desk. A mobile number is one rider's account, and a landline has guests. */
-export function createCallerService({ db, clock, dormancy }) {
+export function createCallerService({ db, clock, dormancy, quotes }) {
   async function findRider(phone, firstName) {
     const [user] = await db.callers.readPeople(phone, firstName);
     if (user && user.role !== 'rider') throw new Refusal('phone_is_staff');
@@ -44,17 +44,33 @@ export function createCallerService({ db, clock, dormancy }) {
     };
   }
 
-  /** Gives the rider's id. A name and a language that were chosen in the app are left alone. */
-  async function findOrAdd({ phone: typed, firstName, language, isNew }) {
-    const parsed = parsePhone(typed);
-    const phone = parsed.number;
-    await dormancy.resolve(phone, { firstName, isNew });
-    await db.callers.addIfNew({ phone, firstName, isGuest: !isMobile(parsed), now: clock.now() });
-    const rider = await db.User.findByPk((await findRider(phone, firstName)).id);
-    if (rider.isDeskOnly) await rider.update({ firstName, language });
-    else if (!rider.firstName) await rider.update({ firstName });
-    return rider.id;
+  async function findOrAdd({ phone, firstName, language }) {
+    const isGuest = !isMobile(parsePhone(phone));
+    await db.callers.addIfNew({ phone, firstName, language, isGuest, now: clock.now() });
+    return db.User.findByPk((await findRider(phone, firstName)).id);
   }
 
-  return { lookUp, findOrAdd };
+  /** Asking a fare renames no one and closes no account. Until `confirm`, it is the holder's quote. */
+  async function quote({ phone: typed, firstName, language = null, isNew, ...trip }) {
+    const caller = { phone: parsePhone(typed).number, firstName, language };
+    const staysDormant = await dormancy.tryName(caller.phone, { firstName, isNew });
+    const made = await quotes.create((await findOrAdd(caller)).id, trip);
+    await db.callers.noteQuoted({ quoteId: made.id, firstName, language });
+    return staysDormant ? { ...made, riderId: null } : made;
+  }
+
+  /** Before the desk books a quote. A name and a language that were chosen in the app are left alone. */
+  async function confirm(quoteId) {
+    const caller = await db.callers.readQuoted(quoteId);
+    if (!caller) return;
+    const { phone, firstName, language } = caller;
+    const staysDormant = await dormancy.tryName(phone, { firstName });
+    if (staysDormant) await dormancy.freeNumber(phone);
+    const rider = await findOrAdd(caller);
+    if (rider.isDeskOnly) await rider.update({ firstName, language: language ?? rider.language });
+    else if (!rider.firstName) await rider.update({ firstName });
+    await db.callers.giveQuote(quoteId, rider.id);
+  }
+
+  return { lookUp, quote, confirm };
 }

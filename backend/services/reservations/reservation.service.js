@@ -14,6 +14,7 @@ export function createReservationService({
   roads,
   opsLog,
   quotes,
+  callers,
   bookings,
   availability,
   reservationChanges,
@@ -39,6 +40,7 @@ export function createReservationService({
 
   /** Gives the id of the quote's reservation, whether this call or an earlier one made it. */
   async function reserve(actor, { quoteId, pickupNote, linkOrigin }) {
+    if (isAtDesk(actor)) await callers.confirm(quoteId);
     const quote = await db.Quote.findByPk(quoteId);
     if (!quote?.pickup || !(isAtDesk(actor) || actor.id === quote.riderId))
       throw new Refusal('not_found');

@@ -1,3 +1,4 @@
+import { localDay, momentAt, plusDays } from '@tyari/common/cityTime.js';
 import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { createApiClient, ok } from '../../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../../test/support/jestWorld.js';
@@ -78,6 +79,19 @@ test('an account that is used now and then never needs its name', async () => {
   expect((await ok(verify())).user.id).toBe(rider.id);
 });
 
+test('a caller with no app is renamed by a booking, and not by a fare', async () => {
+  const ops = await world.addOps();
+  const trip = { phone: NEW, pickup: TORARICA, dropoff: HERMITAGE_MALL };
+  const lookUp = async () => (await ok(ops.get('/ops/callers?phone=8765432'))).caller;
+  await ok(ops.post('/ops/quotes', { ...trip, firstName: 'Dwight', language: 'nl' }));
+
+  const { quote } = await ok(ops.post('/ops/quotes', { ...trip, firstName: 'Mo', language: 'en' }));
+  expect(await lookUp()).toMatchObject({ firstName: 'Dwight', language: 'nl' });
+
+  await ok(ops.post('/ops/rides', { quoteId: quote.id }));
+  expect(await lookUp()).toMatchObject({ firstName: 'Mo', language: 'en' });
+});
+
 describe('after 180 days unused', () => {
   let ops;
   const trip = { phone: OLD, pickup: TORARICA, dropoff: HERMITAGE_MALL };
@@ -145,6 +159,41 @@ describe('after 180 days unused', () => {
       expect(ride.riderId === rider.id).toBe(isOld);
     },
   );
+
+  test.each([{}, { isNew: true }])(
+    'a fare asked under another name closes nothing: %j',
+    async (more) => {
+      const { quote } = await ok(
+        ops.post('/ops/quotes', { ...trip, firstName: 'Dwight', ...more }),
+      );
+
+      expect(quote.riderId).toBeNull();
+      expect((await ok(verify({ firstName: 'Zoë-Ann' }))).user.id).toBe(rider.id);
+    },
+  );
+
+  test('booking it closes the account, once, whichever of the fares is confirmed', async () => {
+    const ask = async (more) =>
+      (await ok(ops.post('/ops/quotes', { ...trip, firstName: 'Dwight', ...more }))).quote.id;
+    const hours = { start: '00:00', end: '23:59', days: [1, 2, 3, 4, 5, 6, 7] };
+    await world.addDriver({ hours, onShift: false });
+    const pickupAt = momentAt(plusDays(localDay(world.clock.now()), 2), '12:00');
+    const [forLater, quoteId] = [await ask({ pickupAt }), await ask()];
+
+    await ok(ops.post('/reservations', { quoteId: forLater }));
+    const [{ ride }, repeat] = await Promise.all(
+      [1, 2].map(() => ok(ops.post('/ops/rides', { quoteId }))),
+    );
+
+    expect(repeat.ride.id).toBe(ride.id);
+    expect((await ok(ops.get('/ops/reservations'))).reservations).toMatchObject([
+      { rider: { id: ride.riderId } },
+    ]);
+    expect((await ok(ops.get('/ops/riders?phone=7412345'))).riders).toMatchObject([
+      { id: ride.riderId, firstName: 'Dwight', closedAt: null },
+      { id: rider.id, closedAt: expect.any(String) },
+    ]);
+  });
 
   test("the desk's misspellings close nothing and cost no guess", async () => {
     const quoteFor = (firstName) => ops.post('/ops/quotes', { ...trip, firstName, isNew: false });
