@@ -56,13 +56,14 @@ export const RIDE_STEPS = {
   // Whoever pays or cancels second changes no outcome, but what they typed is kept.
   late_reference: { by: { driver: ['completed', 'cancelled'], ops: ['completed', 'cancelled'] } },
   late_reason: { by: { ops: ['cancelled'] } },
-  settle: { by: { ops: ['cancelled'] } },
+  settle: { by: { ops: ['cancelled', 'no_driver'] } },
   refund: { by: { ops: CLOSED_STATUSES } },
   reverse: { by: { ops: CLOSED_STATUSES } },
   pay_again: { by: { driver: ['completed'], ops: ['completed'] } },
   slip_amount: { by: { ops: CLOSED_STATUSES } },
   waive: { by: { ops: ['completed', 'cancelled'] } },
   rate: { by: { rider: ['completed'] } },
+  late_feedback: { by: { rider: ['completed'] } },
 };
 
 /** The driver's four buttons, keyed by the state that each one leads to. */

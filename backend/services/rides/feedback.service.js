@@ -1,4 +1,4 @@
-import { lockRecord } from '../../models/locks.js';
+import { locked, lockRecord } from '../../models/locks.js';
 import { spanOf } from '../../utils/dayRange.js';
 import { Refusal } from '../../utils/refusal.js';
 
@@ -25,6 +25,21 @@ export function createFeedbackService({
       if (stars === 1) await separations.keepApart(ride, 'one_star', transaction);
     });
 
+  /** A ride is rated once, but what its rider wrote for a second rating must still reach ops. */
+  const addLateText = (command, { feedback: text }) =>
+    withLockedRide(command, async (ride, transaction) => {
+      const rating = await db.Rating.findByPk(ride.id, locked(transaction));
+      if (!rating) throw new Refusal('step_not_allowed');
+      if (rating.feedback?.includes(text)) return;
+      const step = 'late_feedback';
+      if (await db.RideEvent.count({ where: { rideId: ride.id, step }, transaction })) {
+        throw new Refusal('already_rated');
+      }
+      await moveRide(ride, command, { step }, transaction);
+      const feedback = [rating.feedback, text].filter(Boolean).join('\n');
+      await rating.update({ feedback, ...NOT_HANDLED }, { transaction });
+    });
+
   const list = (filters) => db.Rating.readPage({ ...filters, ...spanOf(filters) });
 
   const setHandled = (actor, { id, handled, note: text }) =>
@@ -39,5 +54,5 @@ export function createFeedbackService({
       await opsLog.record(actor, action, { id }, transaction);
     });
 
-  return { rate, list, setHandled };
+  return { rate, addLateText, list, setHandled };
 }

@@ -80,6 +80,7 @@ const ROUTES = {
   'POST /reservations/:id/cancel': [`rider ${DESK}`],
   'POST /rides': ['rider', { quoteId: NO_ONES_ID, pickupNote: 'Gate' }],
   'POST /rides/:id/rating': ['rider', { stars: 4, feedback: 'Fine' }],
+  'POST /rides/:id/feedback': ['rider', { feedback: 'Fine' }],
   'PUT /rides/:id/pickup-note': ['rider', { pickupNote: 'Gate' }],
   'POST /rides/:id/share': ['rider'],
   'DELETE /rides/:id/share': ['rider'],

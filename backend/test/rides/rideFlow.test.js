@@ -170,6 +170,22 @@ describe('rating', () => {
     });
   });
 
+  test('a later text reaches ops once, as unhandled, and the stars stay', async () => {
+    const add = (feedback) => rider.post(`/rides/${ride.id}/feedback`, { feedback });
+    const desk = await world.addOps();
+    await driver.driveTo('completed');
+    expect(await add('Too fast')).toMatchObject(refusal(409, 'step_not_allowed'));
+    await ok(rate({ stars: 5, feedback: 'Quiet car' }));
+    await ok(desk.patch(`/ops/feedback/${ride.id}`, { handled: true }));
+
+    await Promise.all([ok(add('Too fast')), ok(add('Too fast'))]);
+
+    expect((await ok(desk.get('/ops/feedback?handled=false'))).feedback).toMatchObject([
+      { stars: 5, feedback: 'Quiet car\nToo fast' },
+    ]);
+    expect(await add('And more')).toMatchObject(refusal(409, 'already_rated'));
+  });
+
   test('takes 1 to 5 stars and 500 characters, counting an emoji as one', async () => {
     await driver.driveTo('completed');
     for (const bad of [
@@ -181,5 +197,6 @@ describe('rating', () => {
       expect(await rate(bad)).toMatchObject(refusal(400, 'invalid_input'));
     }
     expect((await rate({ stars: 5, feedback: '🚗'.repeat(500) })).status).toBe(200);
+    await ok(rider.post(`/rides/${ride.id}/feedback`, { feedback: 'x'.repeat(500) }));
   });
 });

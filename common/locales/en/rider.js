@@ -158,6 +158,8 @@ export default {
     discardTitle: 'Discard your feedback?',
     earlierStands:
       'An earlier rating had reached us, and a ride is rated only once. If there is more we should know, please call dispatch.',
+    textAdded:
+      'Your first stars stand, since a ride is rated only once. What you wrote has reached dispatch.',
     notSent: 'Not sent',
   },
   history: {

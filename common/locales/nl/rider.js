@@ -168,6 +168,8 @@ export default {
     discardTitle: 'Je toelichting weggooien?',
     earlierStands:
       'Een eerdere beoordeling was al binnen, en een rit beoordeel je maar één keer. Wil je ons meer vertellen? Bel dan de centrale.',
+    textAdded:
+      'Je eerste sterren blijven staan, want een rit beoordeel je maar één keer. Je toelichting is bij de centrale aangekomen.',
     notSent: 'Niet verstuurd',
   },
   history: {

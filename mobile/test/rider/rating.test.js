@@ -32,16 +32,30 @@ test('the same rating again after a lost reply is thanked for', async () => {
   expect(screen.getByText('Thank you')).toBeOnTheScreen();
 });
 
-test('another rating after a lost reply is not, and its text stays on the screen', async () => {
-  await rateAndLoseReply(5);
-  give(2);
-  write('He drove too fast.');
-  await tap('Submit');
-  expect(screen.queryByText('Thank you')).toBeNull();
-  expect(screen.getByText('You have already rated this ride.')).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: '5 of 5 stars' })).toBeOnTheScreen();
-  expect(screen.getByText('Not sent')).toBeOnTheScreen();
-  expect(screen.getByText('He drove too fast.')).toBeOnTheScreen();
+describe('another rating after a lost reply leaves the first stars', () => {
+  async function rateAgain(answerToText) {
+    await rateAndLoseReply(5);
+    rig.backend.answers['POST /rides/ride-1/feedback'] = answerToText;
+    give(2);
+    write('He drove too fast.');
+    await tap('Submit');
+    expect(screen.getByText('You have already rated this ride.')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: '5 of 5 stars' })).toBeOnTheScreen();
+    expect(screen.getByText('He drove too fast.')).toBeOnTheScreen();
+  }
+
+  test('and its text is passed on', async () => {
+    await rateAgain(({ body }) => ({
+      ride: rig.moveRide('completed', { rating: { stars: 5, ...body } }),
+    }));
+    expect(screen.getByText(/What you wrote has reached dispatch/)).toBeOnTheScreen();
+    expect(screen.queryByText('Not sent')).toBeNull();
+  });
+
+  test('and a text that is refused stays on the screen', async () => {
+    await rateAgain(() => ({ status: 409, error: { code: 'already_rated' } }));
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  });
 });
 
 test('Skip asks before it drops typed feedback', async () => {

@@ -33,6 +33,7 @@ export default {
     waive: 'Fare waived',
     refund: 'Refunded',
     rate: 'Rated',
+    late_feedback: 'Feedback added after the rating',
     message: 'Message sent',
     edit_note: 'Pickup note changed',
   },

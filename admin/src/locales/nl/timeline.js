@@ -33,6 +33,7 @@ export default {
     waive: 'Ritprijs kwijtgescholden',
     refund: 'Terugbetaald',
     rate: 'Beoordeeld',
+    late_feedback: 'Feedback toegevoegd na de beoordeling',
     message: 'Bericht gestuurd',
     edit_note: 'Bericht voor de chauffeur gewijzigd',
   },

@@ -38,6 +38,17 @@ export function createRides({ api, queryClient, store, places, history, followed
       followed.dismiss();
     });
 
+  const unlessRated = (instead) => (error) => {
+    if (error.code !== 'already_rated') throw error;
+    return instead();
+  };
+
+  const addFeedback = (id, feedback) =>
+    api.post(`/rides/${id}/feedback`, { feedback }).then(
+      rememberReply,
+      unlessRated(() => fetchRide(id)),
+    );
+
   return {
     remember,
     catchUp,
@@ -82,12 +93,12 @@ export function createRides({ api, queryClient, store, places, history, followed
     open: (id) => fetchRide(id).then(followed.follow, catchUp),
     cancel: (id) => api.post(`/rides/${id}/cancel`, {}).then(rememberReply, catchUpAndFail),
 
-    /** Ends with the server's rating in the cache, which after a lost reply is an earlier one. */
+    /** Ends with the server's rating in the cache. An earlier one keeps its stars, and gains the text. */
     rate: (id, rating) =>
-      api.post(`/rides/${id}/rating`, rating).then(rememberReply, (error) => {
-        if (error.code !== 'already_rated') throw error;
-        return fetchRide(id);
-      }),
+      api.post(`/rides/${id}/rating`, rating).then(
+        rememberReply,
+        unlessRated(() => (rating.feedback ? addFeedback(id, rating.feedback) : fetchRide(id))),
+      ),
 
     async startSharing(id) {
       const { url } = await api.post(`/rides/${id}/share`);

@@ -11,7 +11,9 @@ const wordsOf = ({ feedback }) => lettersAndDigits(feedback ?? '');
 /** `held` is the server's rating. After a lost reply it can be another than the one `entered` since. */
 export function RatingResult({ held, entered }) {
   const { t } = useTranslation();
-  if (held.stars === entered.stars && wordsOf(held) === wordsOf(entered)) {
+  const hasText =
+    Boolean(entered.feedback && held.feedback) && wordsOf(held).includes(wordsOf(entered));
+  if (held.stars === entered.stars && (hasText || wordsOf(held) === wordsOf(entered))) {
     return (
       <EmptyState
         icon="favorite"
@@ -26,10 +28,10 @@ export function RatingResult({ held, entered }) {
       <Notice
         tone="warning"
         title={t('errors.already_rated')}
-        message={t('rider.rate.earlierStands')}
+        message={t(hasText ? 'rider.rate.textAdded' : 'rider.rate.earlierStands')}
       />
       <RatingCard title={t('rider.rate.yours')} rating={held} />
-      {Boolean(entered.stars || entered.feedback) && (
+      {!hasText && Boolean(entered.stars || entered.feedback) && (
         <RatingCard tone="warning" title={t('rider.rate.notSent')} rating={entered} />
       )}
       <CallDispatchCard />
