@@ -20,7 +20,7 @@ const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl
 
 const ratingOf = (row) => row.stars && { stars: row.stars, feedback: row.feedback };
 
-/** For a ride that ended with no payment, whose card was charged by a car that had been replaced. */
+/** What a car charged after it had been replaced. That is no payment of the ride. */
 function replacedCarChargeOf({ at, charged, refunded, net }) {
   const stateIfGivenBack = Number(refunded) > 0 ? 'refunded' : 'reversed';
   const state = Number(net) > 0 ? 'settled' : stateIfGivenBack;
@@ -60,7 +60,7 @@ const receiptOf = (row) =>
     lines: row.receiptLines,
     total: row.fare,
     issuedAt: row.receiptIssuedAt,
-    paidAt: row.paidAt,
+    paidAt: row.paidAt ?? chargeOf(row).at,
   };
 
 const messagesOf = (row) => row.messages.map((each) => ({ ...each, at: new Date(each.at) }));
@@ -178,6 +178,13 @@ export const lostRideView = ({ rideId, status, version }) => ({
   status,
   version,
   driverId: null,
+});
+
+/** And what their own terminal took for it. */
+export const replacedCarChargeView = ({ rideId, approvalRef, charge }) => ({
+  rideId,
+  approvalRef,
+  charge: replacedCarChargeOf(charge),
 });
 
 /** What anyone who holds a "Share trip" link sees: no ids, fare or phone numbers. */

@@ -1,13 +1,12 @@
 import { paymentStands } from '@tyari/common/ledger.js';
 import Big from 'big.js';
 import { locked } from '../../models/locks.js';
+import { ATTEMPT_OF_REPLACED_CAR } from '../../models/replacedCar.model.js';
 import { backdated, earlier } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { checkSlipTime } from './slipTime.js';
 
 const LATE_PAYMENT_STEPS = { cancelled: 'charge_after_cancel', completed: 'pay_again' };
-// The ride's own payments count from 1.
-const ATTEMPT_OF_REPLACED_CAR = 0;
 
 /** After a reversal a ride can be paid again, but not by a phone that may be resending the mistake. */
 function isRepeat(last, { role }) {
@@ -121,12 +120,30 @@ export function createPaymentService({
       await chargeQuestions.close(ride, transaction);
     });
 
-  /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
+  /** For a ride with no payment. Only a rider who was charged once has paid the fare. */
+  async function settleReplacedCar(ride, command, transaction) {
+    const rideId = ride.id;
+    if (await db.Receipt.count({ where: { rideId }, transaction })) return;
+    const charges = await db.LedgerEntry.findAll({
+      where: { rideId, kind: 'charge' },
+      transaction,
+    });
+    const isPaidOnce =
+      charges.length === 1 && Big((await db.ledger.readSums(charges[0], transaction)).net).gt(0);
+    if (!isPaidOnce) throw new Refusal('step_not_allowed');
+
+    const { recordedAt } = await moveRide(ride, command, { step: 'settle' }, transaction);
+    const [{ attempt, driverId }] = charges;
+    await receipts.issue(ride, { attempt, driverId, issuedAt: recordedAt }, transaction);
+  }
+
+  /** Keeps a charge on a ride that was not completed. The ride keeps its state, and gets its receipt. */
   const settle = (command) =>
     withLockedRide(command, async (ride, transaction) => {
       const payment = await db.Payment.findByPk(ride.id, { transaction });
-      if (payment?.state === 'settled') return;
-      if (payment?.state !== 'unresolved') throw new Refusal('step_not_allowed');
+      if (!payment) return settleReplacedCar(ride, command, transaction);
+      if (payment.state === 'settled') return;
+      if (payment.state !== 'unresolved') throw new Refusal('step_not_allowed');
 
       const { recordedAt } = await moveRide(ride, command, { step: 'settle' }, transaction);
       await payment.update({ state: 'settled' }, { transaction });

@@ -1,6 +1,12 @@
 import { localDay, momentAt } from '@tyari/common/cityTime.js';
 import { Refusal } from '../../utils/refusal.js';
-import { audienceOf, maySeeRide, rideSummaryView, rideView } from '../../views/ride.view.js';
+import {
+  audienceOf,
+  maySeeRide,
+  replacedCarChargeView,
+  rideSummaryView,
+  rideView,
+} from '../../views/ride.view.js';
 
 /** Rides as each user may see them. */
 export function createRideReaderService({ db, clock }) {
@@ -33,11 +39,16 @@ export function createRideReaderService({ db, clock }) {
 
   async function drivenToday(driverId) {
     const midnight = momentAt(localDay(clock.now()));
-    const [rows, summary] = await Promise.all([
+    const [rows, charges, summary] = await Promise.all([
       db.Ride.readDrivenSince(driverId, midnight),
+      db.ReplacedCar.readChargedSince(driverId, midnight),
       db.ledger.readTotals({ driverId, since: midnight }),
     ]);
-    return { rides: rows.map((row) => rideSummaryView(row, 'driver')), summary };
+    return {
+      rides: rows.map((row) => rideSummaryView(row, 'driver')),
+      replacedCarCharges: charges.map(replacedCarChargeView),
+      summary,
+    };
   }
 
   return { read, current, withOpenChargeQuestion, history, drivenToday };

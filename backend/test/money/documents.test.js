@@ -13,7 +13,8 @@ describe('a paid ride', () => {
   const world = worldPerTest();
   let rider, driver, ops, ride;
   const print = (file, headers) => ok(rider.get(`/rides/${ride.id}/${file}`, undefined, headers));
-  const refund = () => ok(ops.post(`/ops/rides/${ride.id}/refund`, { amount: 2, reason: 'Late' }));
+  const refund = (amount = 2) =>
+    ok(ops.post(`/ops/rides/${ride.id}/refund`, { amount, reason: 'Late' }));
 
   beforeEach(async () => {
     rider = await world.addRider({ firstName: 'राधा 🚕' });
@@ -38,7 +39,7 @@ describe('a paid ride', () => {
     await ok(ops.patch('/ops/settings', { companyName: 'New NV', companyTaxNumber: '222' }));
     await ok(ops.patch(`/ops/drivers/${driver.id}`, { fullName: 'Other Driver' }));
     await ok(rider.patch('/me', { firstName: 'Other' }));
-    await refund();
+    await refund(1);
 
     expect(await printBoth()).toEqual(before);
     expect(before[1]).toMatch(

@@ -3,6 +3,8 @@ import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { deskPerTest } from '../../../test/support/desk.js';
+import { refusal } from '../../../test/support/jestWorld.js';
+import { dumpTables } from '../../../test/support/tables.js';
 
 const { world, ops, rideTo } = deskPerTest();
 let rider, first, ride;
@@ -45,6 +47,25 @@ test("a replaced car's charge counts once for its own terminal, and is refunded 
   expect(await auditRides(world.sql)).toEqual([]);
 });
 
+test('its driver finds it under Today, with what became of it', async () => {
+  const second = await world.addDriver();
+  await second.driveTo('completed');
+  await ok(correct('refund', { driverId: first.id, amount: 1 }));
+
+  expect((await ok(first.get('/driver/today'))).replacedCarCharges).toMatchObject([
+    { rideId: ride.id, charge: { at: ride.startedAt, charged: ride.fare, refunded: '1.00' } },
+  ]);
+  expect((await ok(second.get('/driver/today'))).replacedCarCharges).toEqual([]);
+  world.clock.advance(DAY);
+  expect((await ok(first.get('/driver/today'))).replacedCarCharges).toEqual([]);
+});
+
+test('it cannot be settled on a ride that is open, or that was paid again', async () => {
+  expect(await correct('settle')).toMatchObject(refusal(409, 'step_not_allowed'));
+  await (await world.addDriver()).driveTo('completed');
+  expect(await correct('settle')).toMatchObject(refusal(409, 'step_not_allowed'));
+});
+
 test('the next driver is not shown it as their own', async () => {
   const second = await world.addDriver();
   await ok(rider.post(`/rides/${ride.id}/cancel`));
@@ -66,6 +87,32 @@ describe('when no other car came', () => {
 
     expect((await rider.ride(ride.id)).charge).toMatchObject({ state: 'refunded', net: '0.00' });
     await ok(rider.get(`/rides/${ride.id}/credit-note.pdf?number=CN-0000001`));
+  });
+
+  test('settling it gives the rider one receipt, and ends the alert', async () => {
+    await Promise.all([1, 2].map(() => ok(correct('settle'))));
+
+    const receipt = { number: 'TY-0000001', total: ride.fare, paidAt: ride.startedAt };
+    expect((await ok(rider.get('/rides'))).rides).toMatchObject([{ receipt }]);
+    expect(await world.db.Receipt.readToPrint({ rideId: ride.id, number: null })).toMatchObject({
+      driverName: first.fullName,
+      vehicle: { plate: first.vehicle.plate },
+    });
+    await ok(rider.get(`/rides/${ride.id}/receipt.pdf`));
+    expect(await isAlerted()).toBe(false);
+    expect(await netByDriver()).toEqual({ [first.id]: ride.fare });
+
+    await ok(correct('reverse', { driverId: first.id }));
+    expect((await rider.ride(ride.id)).creditNotes).toMatchObject([{ kind: 'reversal' }]);
+    expect(await auditRides(world.sql)).toEqual([]);
+  });
+
+  test('erasing its driver takes their name off that receipt', async () => {
+    await ok(correct('settle'));
+    await ok(ops.post(`/ops/drivers/${first.id}/deactivate`));
+    await ok(ops.post(`/ops/deletions/${first.id}/release`));
+
+    expect(JSON.stringify(await dumpTables(world))).not.toContain('Kensmil');
   });
 
   test('a charge that the terminal never took is reversed', async () => {

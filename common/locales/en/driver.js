@@ -270,6 +270,7 @@ export default {
     emptyMessage: 'Each ride shows here with its payment.',
     reference: 'Ref. {{reference}}',
     notCharged: 'Not charged',
+    afterReplacement: 'For a ride that was no longer yours.',
     charge: {
       partlyRefunded: '{{refunded}} refunded',
       reversed: 'Payment reversed',

@@ -275,6 +275,7 @@ export default {
     emptyMessage: 'Elke rit komt hier te staan, met de betaling.',
     reference: 'Code {{reference}}',
     notCharged: 'Niet afgerekend',
+    afterReplacement: 'Voor een rit die niet meer van jou was.',
     charge: {
       partlyRefunded: '{{refunded}} terugbetaald',
       reversed: 'Betaling teruggedraaid',

@@ -10,6 +10,7 @@ import { DriverScreen } from '../components/DriverScreen.js';
 import { Figures } from '../components/Figures.js';
 import { OutboxNotice } from '../components/OutboxNotice.js';
 import { DrivenRideCard } from './components/DrivenRideCard.js';
+import { ReplacedCarChargeCard } from './components/ReplacedCarChargeCard.js';
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -26,9 +27,9 @@ export function TodayScreen() {
   );
 }
 
-function Day({ rides, summary }) {
+function Day({ rides, replacedCarCharges = [], summary }) {
   const { t } = useTranslation();
-  if (rides.length === 0) {
+  if (rides.length + replacedCarCharges.length === 0) {
     return (
       <EmptyState
         icon="receipt-long"
@@ -42,6 +43,9 @@ function Day({ rides, summary }) {
       <Card tone="primary">
         <Figures summary={summary} />
       </Card>
+      {replacedCarCharges.map(({ rideId, ...slip }) => (
+        <ReplacedCarChargeCard key={rideId} {...slip} />
+      ))}
       {rides.map((ride) => (
         <DrivenRideCard key={ride.id} ride={ride} />
       ))}
