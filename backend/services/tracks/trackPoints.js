@@ -8,6 +8,7 @@ const FASTEST_METRES_PER_SECOND = 35;
 const LONGEST_STRAY_RUN = 3;
 
 export const isFix = ({ kind }) => kind === 'fix';
+const isAcceptance = ({ kind }) => kind === 'accept';
 export const isPlaced = ({ lat }) => lat !== null;
 
 const isWithinReach = (from, to) =>
@@ -52,7 +53,7 @@ export const isAt = (point, spots) =>
   isPlaced(point) && metresFrom(point, spots) <= AT_PICKUP_WITHIN_METRES;
 
 /**
- * Each driver's part of a ride, as `{ driverId, points, pickup }`. A car that takes over a trip
+ * Each turn of a driver on a ride, as `{ driverId, points, pickup }`. A car that takes over a trip
  * picks the rider up at `rescuePickup`. The ride keeps only the latest of those, so the last
  * position of the car before counts too.
  */
@@ -60,7 +61,8 @@ export function legsOf(ride) {
   const legs = [];
   for (const point of ride.points) {
     const before = legs.at(-1);
-    if (point.driverId !== before?.driverId) {
+    const isGivenBack = isAcceptance(point) && before?.points.some(isAcceptance);
+    if (point.driverId !== before?.driverId || isGivenBack) {
       const hadRider = before?.points.some(({ kind }) => kind === 'start');
       const pickup = hadRider
         ? [ride.rescuePickup ?? ride.pickup, ...before.points.filter(isPlaced).slice(-1)]
