@@ -154,7 +154,7 @@ export function createServices({
   });
   const outages = createOutageService({ db, clock, logger, moveRide });
   const carUse = createCarUseService({ db, bus, clock });
-  const chargeQuestions = createChargeQuestionService({ db, bus });
+  const chargeQuestions = createChargeQuestionService({ db, bus, clock });
   const separations = createSeparationService({ db, bus, clock, opsLog });
   const rideSteps = createRideStepService({
     db,

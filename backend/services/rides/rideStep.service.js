@@ -101,7 +101,7 @@ export function createRideStepService({
       if (role === 'driver' && reason === NO_SHOW_REASON) {
         await taps.checkWasAtPickup(ride, transaction);
       }
-      if (ride.startedAt) await chargeQuestions.open(ride, transaction);
+      await chargeQuestions.openAfterCancel(ride, transaction);
       if (role === 'driver' && reason === UNSAFE_REASON) {
         await alarms.reportConcern(ride, transaction);
         await separations.keepApart(ride, reason, transaction);

@@ -1,6 +1,7 @@
 import { MINUTE } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { refusal, worldPerTest } from '../../../test/support/jestWorld.js';
+import { TORARICA } from '../../../test/support/places.js';
 
 const world = worldPerTest();
 
@@ -14,7 +15,7 @@ async function addDriver() {
 }
 
 /** Ops cancel the only driver's ride at `status`, while another rider waits for a car. */
-async function cancelAt(status, { pause } = {}) {
+async function cancelAt(status, { pause, silentMs = 0 } = {}) {
   const [driver, ops, rider, waiting] = await Promise.all([
     addDriver(),
     world.addOps(),
@@ -25,6 +26,7 @@ async function cancelAt(status, { pause } = {}) {
   await driver.driveTo(status);
   if (pause) await ok(driver.patch('/driver/shift', { pause }));
   await waiting.book();
+  world.clock.advance(silentMs);
   await ok(ops.post(`/rides/${ride.id}/cancel`, { reason: 'Breakdown' }));
 
   async function nextRideStatus() {
@@ -58,6 +60,15 @@ test('a ride cancelled before the trip frees its driver at once', async () => {
   const { driver, nextRideStatus } = await cancelAt('arrived');
   expect(await nextRideStatus()).toBe('assigned');
   expect(await questionOf(driver)).toBeNull();
+});
+
+test('a phone that was out of touch may have begun the trip, so it gets no offer until it answers', async () => {
+  const { driver, ride, nextRideStatus } = await cancelAt('arrived', { silentMs: MINUTE });
+  await ok(driver.post('/driver/location', TORARICA));
+  expect(await nextRideStatus()).toBe('requested');
+
+  await ok(driver.post(`/rides/${ride.id}/not-charged`));
+  expect(await nextRideStatus()).toBe('assigned');
 });
 
 test('a driver who ends the pause gets rides again', async () => {

@@ -16,7 +16,7 @@ function toJob(ride, { outbox, startedRideId, handedOverIds }) {
   // A trip can be cancelled with the card already in the terminal. The server asks about that,
   // except while it has yet to learn that the trip began.
   const mayBeCharged = ride.chargeQuestion
-    ? ride.chargeQuestion === 'open'
+    ? ride.chargeQuestion === 'open' && !isUnsent('not-charged')
     : Boolean(ride.startedAt) || startedRideId === ride.id;
 
   return {

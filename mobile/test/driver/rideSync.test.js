@@ -61,6 +61,14 @@ test('a missed ride comes back only when ops offer it again', async () => {
   expect(rig.read(selectActiveJob).status).toBe('assigned');
 });
 
+test('late news of losing a ride does not take it away once it was given back', async () => {
+  const rig = await startRig({ rideStatus: 'assigned' });
+  await rig.app.driver.trip.advance(RIDE.id, 'en_route');
+  rig.server.shift.lostRide = { rideId: RIDE.id, version: 1, reason: 'replaced' };
+  await rig.restart();
+  expect(rig.read(selectActiveJob).status).toBe('en_route');
+});
+
 test('accepting a ride that was lost meanwhile clears it', async () => {
   const rig = await startRig({ rideStatus: 'assigned' });
   rig.server.moveRide({ driverId: 'sita' });
@@ -98,6 +106,40 @@ test('a phone that never saw the trip asks the open charge question, until it is
   rig.server.moveRide({ chargeQuestion: 'closed' });
   await rig.moveApp('active');
   expect(rig.read(selectActiveJob)).toBeUndefined();
+});
+
+describe('a charge question from a server that had lost touch', () => {
+  const QUESTION = { status: 'cancelled', cancelledBy: 'ops', chargeQuestion: 'open' };
+
+  test('is answered by a phone that began no trip, which shows only the cancellation', async () => {
+    const rig = await startRig({ rideStatus: 'arrived' });
+    rig.server.moveRide(QUESTION);
+    await rig.moveApp('active');
+    await rig.moveApp('active');
+    expect(rig.server.sent('not-charged')).toHaveLength(1);
+    expect(rig.read(selectActiveJob)).toBeUndefined();
+    expect(rig.read(selectEndedJob)).toMatchObject({ cancelledByOthers: true });
+  });
+
+  test('is put to a driver who began the trip with no signal', async () => {
+    const rig = await startRig({ rideStatus: 'arrived' });
+    rig.server.reachable = false;
+    await rig.app.driver.trip.advance(RIDE.id, 'in_progress');
+    rig.server.moveRide(QUESTION);
+    Object.assign(rig.server, { reachable: true, refusals: { status: [409, 'ride_closed'] } });
+    await rig.restart();
+    expect(rig.server.sent('not-charged')).toEqual([]);
+    expect(rig.read(selectActiveJob)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('is left alone by a phone whose shift has moved to another', async () => {
+    const rig = await startRig({ rideStatus: 'arrived' });
+    rig.server.shift.onOtherPhone = true;
+    await rig.moveApp('active');
+    rig.server.moveRide(QUESTION);
+    await rig.moveApp('active');
+    expect(rig.server.sent('not-charged')).toEqual([]);
+  });
 });
 
 test('an offer closed offline comes back if its acceptance did arrive', async () => {

@@ -39,6 +39,8 @@ export function createScriptedServer() {
         return { onShift: shift.onShift, onRide: Boolean(current), doubted: body.accuracy > 200 };
       case 'status':
         return server.moveRide({ status: body.status });
+      case 'not-charged':
+        return server.moveRide({ chargeQuestion: 'closed' });
       case 'payment':
         return server.moveRide({ payment: body, ...(current && { status: 'completed' }) });
       default:

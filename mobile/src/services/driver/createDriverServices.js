@@ -27,8 +27,10 @@ export function createDriverServices({
   realtime,
   account,
 }) {
+  const isOnOtherPhone = () => queryClient.getQueryData(shiftQuery({ api }).queryKey)?.onOtherPhone;
+
   function ring() {
-    if (queryClient.getQueryData(shiftQuery({ api }).queryKey)?.onOtherPhone) return;
+    if (isOnOtherPhone()) return;
     notifications.ring({ title: i18n.t('driver.notifications.ring') }).catch(crashReporter.report);
   }
 
@@ -41,6 +43,9 @@ export function createDriverServices({
     crashReporter,
     storage,
     ring,
+    onNeedlessQuestion(rideId) {
+      if (!isOnOtherPhone()) outbox.add(rideId, 'not-charged');
+    },
   });
   const outbox = createOutbox({ api, store, clock, crashReporter, storage, rideSync });
   const tapPosition = createTapPosition();

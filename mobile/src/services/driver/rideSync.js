@@ -1,14 +1,26 @@
 import { isOpen } from '@tyari/common/rideStates.js';
 import { selectJobs } from '../../store/driverJobs.js';
-import { rideFinished, rideReceived, selectRides } from '../../store/driverSlice.js';
+import { rideFinished, rideReceived, selectRides, selectStored } from '../../store/driverSlice.js';
 import { keepTrying } from '../keepTrying.js';
 import { DRIVER_QUERIES } from './queries.js';
 
 /** Keeps the phone's rides up to date. Every reply and event with a ride goes to `receive`. */
-export function createRideSync({ api, store, session, queryClient, crashReporter, storage, ring }) {
+export function createRideSync({
+  api,
+  store,
+  session,
+  queryClient,
+  crashReporter,
+  storage,
+  ring,
+  onNeedlessQuestion,
+}) {
   const known = (rideId) => selectRides(store.getState()).find(({ id }) => id === rideId);
-  const finish = (rideId, version = known(rideId)?.version ?? 0) =>
-    store.dispatch(rideFinished({ rideId, version }));
+
+  function finish(rideId, version = known(rideId)?.version ?? 0) {
+    const wasGivenBackSince = known(rideId)?.version > version;
+    if (!wasGivenBackSince) store.dispatch(rideFinished({ rideId, version }));
+  }
 
   function onStatusChange({ status, cancelledBy }) {
     const offered = status === 'assigned';
@@ -23,6 +35,13 @@ export function createRideSync({ api, store, session, queryClient, crashReporter
     }
   }
 
+  /** A server that had lost touch asks if the card was charged. This phone may know that no trip began. */
+  const isNeedlessQuestion = ({ id, chargeQuestion, startedAt }, before) =>
+    chargeQuestion === 'open' &&
+    isOpen(before?.status) &&
+    !startedAt &&
+    selectStored(store.getState()).startedRideId !== id;
+
   function receive(ride) {
     if (!storage.isLoaded()) return;
     if (!isOpen(ride.status)) queryClient.invalidateQueries(DRIVER_QUERIES);
@@ -35,6 +54,7 @@ export function createRideSync({ api, store, session, queryClient, crashReporter
     store.dispatch(rideReceived(ride));
     const after = known(ride.id);
     if (after?.status !== before?.status) onStatusChange(after);
+    if (isNeedlessQuestion(ride, before)) onNeedlessQuestion(ride.id);
   }
 
   async function load(rideId) {
