@@ -53,6 +53,7 @@ export const ERROR_STATUS = {
   wrong_amount: 422,
   refund_too_large: 409,
   refund_repeated: 409,
+  payment_changed: 409,
   already_refunded: 409,
   already_rated: 409,
 

@@ -30,7 +30,7 @@ const payment = {
   slipAt,
 };
 const correction = (fields) => validateCommand({ ...fields, driverId: optionalId });
-const refund = correction({ amount, reason, slipAt });
+const refund = correction({ amount, reason, slipAt, fromNet: amount });
 const slipAmount = correction({ amount: amount.required(), reason: reason.required() });
 const reversal = correction({ reason: reason.required() });
 const waiver = validateCommand({ reason: reason.required() });

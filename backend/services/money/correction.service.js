@@ -49,11 +49,15 @@ export function createCorrectionService({ db, clock, ledger, withLockedRide, mov
     if (same) throw new Refusal('refund_repeated', { number: same.creditNote });
   }
 
-  /** With no `amount`, all that is left. Giving back a cancelled ride's open charge needs no reason. */
-  const refund = (command, { amount, reason, slipAt, driverId } = {}) =>
+  /**
+   * With no `amount`, all that is left. Giving back a cancelled ride's open charge needs no reason.
+   * `fromNet` is what the caller saw was left, so that two people do not both record one slip.
+   */
+  const refund = (command, { amount, reason, slipAt, fromNet, driverId } = {}) =>
     withMoney(command, driverId, async ({ ride, charge, payment, sums }, transaction) => {
       if (sums.charges === 0) throw new Refusal('step_not_allowed');
       if (!amount && Big(sums.net).eq(0)) return;
+      if (fromNet && !Big(fromNet).eq(sums.net)) throw new Refusal('payment_changed');
       if (!reason && (amount || !payment || ride.status === 'completed')) {
         throw new Refusal('invalid_input', { field: 'reason', problem: 'required' });
       }

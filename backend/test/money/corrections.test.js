@@ -70,6 +70,19 @@ describe('on a completed ride', () => {
     await expectSoundBooks();
   });
 
+  test('of two people who record one slip at once, the second is told, and the first can retry', async () => {
+    const keys = [1, 2].map(() => ({ 'idempotency-key': randomUUID() }));
+    const send = (key) => correct('refund', { amount: '1.00', fromNet: '12.06' }, key);
+    await Promise.all(keys.map(send));
+    const retries = await Promise.all(keys.map(send));
+
+    expect(retries.sort((a, b) => a.status - b.status)).toMatchObject([
+      { status: 200 },
+      refusal(409, 'payment_changed'),
+    ]);
+    expect((await totalsOf()).refunded).toBe('1.00');
+  });
+
   test('a partial refund that is repeated with no key is refused, and names its credit note', async () => {
     const replies = await Promise.all([2, '2,00'].map((amount) => correct('refund', { amount })));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);

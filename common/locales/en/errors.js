@@ -92,6 +92,7 @@ export default {
   wrong_amount: 'The amount must equal the fare.',
   refund_too_large: 'That is more than is left of this payment. Check the refunds already made.',
   refund_repeated: 'This refund is already recorded, on credit note {{number}}.',
+  payment_changed: 'Someone has just corrected this payment. Close this to see how.',
   already_refunded: 'Money was refunded on this payment, so it cannot be reversed.',
   already_refunded_more: 'More than that has already been refunded.',
   already_rated: 'You have already rated this ride.',

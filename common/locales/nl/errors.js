@@ -97,6 +97,7 @@ export default {
   refund_too_large:
     'Dat is meer dan er van deze betaling over is. Bekijk de eerdere terugbetalingen.',
   refund_repeated: 'Deze terugbetaling is al vastgelegd, op creditnota {{number}}.',
+  payment_changed: 'Iemand heeft deze betaling net gecorrigeerd. Sluit dit om te zien hoe.',
   already_refunded: 'Op deze betaling is al terugbetaald, dus terugdraaien kan niet.',
   already_refunded_more: 'Er is al meer terugbetaald dan dat.',
   already_rated: 'Je hebt deze rit al beoordeeld.',

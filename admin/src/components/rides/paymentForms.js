@@ -120,7 +120,8 @@ export const refundForm = (ride) => ({
   isDanger: true,
   // After a lost reply the server holds the first try's amount, so the message gives that.
   async onSubmit(values, sending) {
-    const reply = await correct(ride, 'refund', withSlipMoment(values), sending);
+    const refund = { ...withSlipMoment(values), fromNet: ride.charge.net };
+    const reply = await correct(ride, 'refund', refund, sending);
     const { amount, number } = reply.ride.creditNotes.at(-1);
     toastDone(t('payment.refund.done', { amount: formatMoney(amount), number }));
   },
