@@ -197,6 +197,7 @@ describe('a replaced driver', () => {
 
     await settled(send({ driverId: first.id }));
     expect((await shiftOf(first)).lostRide).toBeNull();
+    expect((await rider.ride()).reassigned).toBe(false);
     expect((await ops.read(`rides/${ride.id}`)).replacedCars).toEqual([]);
 
     await first.driveTo('en_route');
