@@ -35,8 +35,12 @@ export function defineDriver({ sequelize, sql }) {
     doubtedSince: DataTypes.DATE,
   });
 
+  const findOnShiftIn = (vehicleId, transaction) =>
+    Driver.findOne({ where: { vehicleId, onShift: true }, transaction });
+
   return Object.assign(
     Driver,
+    { findOnShiftIn },
     carConditionQueries(sql),
     fixQueries(sql),
     positionQueries(sql),

@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { serialKey } from './columns.js';
+import { isActive } from './queries/fragments.js';
 
 const CLAIM_DUE = `
   UPDATE notifications n SET due_at = $until
@@ -12,7 +13,7 @@ const CLAIM_DUE = `
             n.expires_at AS "expiresAt",
             json_build_object('id', u.id, 'role', u.role, 'phone', u.phone, 'language', u.language)
               AS "user",
-            num_nonnulls(u.deactivated_at, u.deletion_requested_at) > 0 AS "hasLeft",
+            NOT (${isActive('u')}) AS "hasLeft",
             EXISTS (
               SELECT FROM rides r
               WHERE r.is_open AND r.id <> n.ride_id AND (r.rider_id = u.id OR r.driver_id = u.id)

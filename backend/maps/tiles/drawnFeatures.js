@@ -1,3 +1,4 @@
+import { METRES_PER_PIXEL_AT_ZOOM_0 } from '@tyari/common/city.js';
 import { toLngLat } from '@tyari/common/geo.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { roadClassOf } from '../roadClasses.js';
@@ -6,7 +7,6 @@ import { featureOf, isArea, polygonsOf, spanOf } from '../shapes.js';
 /** Closer views enlarge the tiles of this zoom. */
 export const DEEPEST_ZOOM = 14;
 
-const METRES_PER_PIXEL_AT_ZOOM_0 = 78_000;
 const SMALLEST_AREA_PIXELS = 8;
 
 const ROAD_FROM_ZOOM = { major: 5, secondary: 8, tertiary: 10, street: 12, service: 14, path: 14 };

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { prepared } from '../../config/prepared.js';
 import { absencesOf } from './attendance.js';
 import { ELIGIBILITY_COLUMNS, withHandover } from './carCondition.queries.js';
-import { lockNamed } from './fragments.js';
+import { isActive, lockNamed } from './fragments.js';
 import { IS_AVAILABLE } from './position.queries.js';
 import { IS_STRANDED } from './trip.queries.js';
 
@@ -68,7 +68,7 @@ const ABLE_DRIVERS = `
          d.pause IS NOT NULL OR d.paused_by_ops AS "isPaused", ${absencesOf('d')} AS absences,
          d.on_shift AND NOT ${IS_AVAILABLE} AS "isHeldUp", ${ELIGIBILITY_COLUMNS}
   FROM drivers d JOIN users u ON u.id = d.user_id JOIN vehicles v ON v.id = d.vehicle_id
-  WHERE u.role = 'driver' AND num_nonnulls(u.deactivated_at, u.deletion_requested_at, v.retired_at) = 0
+  WHERE u.role = 'driver' AND ${isActive('u')} AND v.retired_at IS NULL
     AND NOT v.out_of_service AND (d.on_shift OR num_nulls(d.hours, d.vetted_on, d.trained_on) = 0)`;
 
 export const reservationQueries = (sql) => ({

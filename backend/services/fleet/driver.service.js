@@ -69,8 +69,7 @@ export function createDriverService({
     if (ride) throw onRide(driver, ride);
     if (vehicle.outOfService)
       throw new Refusal('vehicle_unavailable', { problem: 'out_of_service' });
-    const where = { vehicleId: vehicle.id, onShift: true };
-    const occupant = await db.Driver.findOne({ where, transaction });
+    const occupant = await db.Driver.findOnShiftIn(vehicle.id, transaction);
     if (occupant) throw onShift(occupant);
   }
 

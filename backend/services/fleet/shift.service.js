@@ -74,8 +74,7 @@ export function createShiftService({ db, bus, clock, assignments, carUse, timeCl
   async function claimCar(driver, transaction) {
     const vehicle = await driver.getVehicle(locked(transaction));
     if (!vehicle || vehicle.retiredAt) throw new Refusal('no_vehicle');
-    const where = { vehicleId: vehicle.id, onShift: true };
-    const occupant = await db.Driver.findOne({ where, transaction });
+    const occupant = await db.Driver.findOnShiftIn(vehicle.id, transaction);
     if (occupant) throw new Refusal('vehicle_in_use', { driverName: occupant.fullName });
   }
 

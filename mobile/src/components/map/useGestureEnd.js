@@ -1,9 +1,8 @@
+import { METRES_PER_PIXEL_AT_ZOOM_0 } from '@tyari/common/city.js';
 import { metresBetween } from '@tyari/common/geo.js';
 import { useEffect, useRef } from 'react';
 
 const AT_REST_AFTER_MS = 200;
-// Near the equator, with the 512-pixel tiles of both maps.
-const METRES_PER_PIXEL_AT_ZOOM_0 = 78_000;
 // Two fingers also drag the map a little, before and after their pinch.
 const SHORTEST_PAN_PIXELS = { alone: 2, withZoom: 48 };
 
