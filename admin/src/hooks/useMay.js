@@ -1,8 +1,5 @@
 import { may } from '@tyari/common/access.js';
-import { useSession } from './useSession.js';
-
-// A page draws once more as its session ends.
-export const useUser = () => useSession().data.user ?? {};
+import { useUser } from './useSession.js';
 
 /** Whether the person at the desk holds a permission of common/access.js. */
 export const useMay = (permission) => may(useUser(), permission);

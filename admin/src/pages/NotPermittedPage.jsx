@@ -1,10 +1,7 @@
 import { Lock } from 'lucide-react';
-import { Link, Navigate, useLocation } from 'react-router-dom';
-import { Blank } from '../components/common/Blank.jsx';
-import { Button } from '../components/common/Button.jsx';
-import { Card } from '../components/common/Card.jsx';
-import { Page } from '../components/common/Page.jsx';
-import { useUser } from '../hooks/useMay.js';
+import { Navigate, useLocation } from 'react-router-dom';
+import { DeadEnd } from '../components/layout/DeadEnd.jsx';
+import { useUser } from '../hooks/useSession.js';
 import { t } from '../services/i18n.js';
 
 export default function NotPermittedPage() {
@@ -13,18 +10,11 @@ export default function NotPermittedPage() {
   if (useLocation().pathname === '/') return access && <Navigate replace to="/day-close" />;
 
   return (
-    <Page title={t('access.refused.title')}>
-      <Card>
-        <Blank
-          icon={Lock}
-          title={t('access.refused.message', { level: t(`access.level.${access}`) })}
-          hint={t('access.refused.hint')}
-        >
-          <Button as={Link} to="/" variant="primary">
-            {t('layout.notFound.home')}
-          </Button>
-        </Blank>
-      </Card>
-    </Page>
+    <DeadEnd
+      title={t('access.refused.title')}
+      icon={Lock}
+      message={t('access.refused.message', { level: t(`access.level.${access}`) })}
+      hint={t('access.refused.hint')}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { Timeline } from '../components/rides/Timeline.jsx';
 import { TrackAlerts } from '../components/tracks/TrackAlerts.jsx';
 import { useMay } from '../hooks/useMay.js';
 import { useRideData } from '../hooks/useRideData.js';
+import { isUnknownId } from '../services/http.js';
 import { t } from '../services/i18n.js';
 import { formatDateTime, formatKm, formatTime } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
@@ -25,7 +26,7 @@ export default function RidePage() {
   const query = useRideData();
   const mayAct = useMay('dispatch');
   const ride = query.data?.ride;
-  if (['invalid_input', 'not_found'].includes(query.error?.code)) return <NotFoundPage />;
+  if (isUnknownId(query.error)) return <NotFoundPage />;
 
   return (
     <Page

@@ -9,6 +9,7 @@ import { RiderNotices } from '../components/riders/RiderNotices.jsx';
 import { NotesCard } from '../components/rides/NotesCard.jsx';
 import { RideTable } from '../components/rides/RideTable.jsx';
 import { useRiderData } from '../hooks/useRiderData.js';
+import { isUnknownId } from '../services/http.js';
 import { t } from '../services/i18n.js';
 import { formatDate, orNoName } from '../utils/format.js';
 import NotFoundPage from './NotFoundPage.jsx';
@@ -32,7 +33,7 @@ function Subtitle({ rider: { phone, isGuest, createdAt } }) {
 export default function RiderPage() {
   const { query, rides } = useRiderData();
   const rider = query.data?.rider;
-  if (['invalid_input', 'not_found'].includes(query.error?.code)) return <NotFoundPage />;
+  if (isUnknownId(query.error)) return <NotFoundPage />;
 
   return (
     <Page

@@ -44,6 +44,9 @@ http.interceptors.response.use(
   },
 );
 
+/** Whether a record was asked for by an id that is unknown, or is no id at all. */
+export const isUnknownId = (error) => ['invalid_input', 'not_found'].includes(error?.code);
+
 /** Posts a file's own bytes. On a slow line that takes longer than any other call. */
 export const sendFile = (path, file) =>
   http.post(path, file, {

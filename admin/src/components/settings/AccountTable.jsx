@@ -1,6 +1,6 @@
 import { KeyRound, Trash2, UserRoundCheck, UserRoundX, UsersRound } from 'lucide-react';
 import { useFormModal } from '../../context/FormModalContext.jsx';
-import { useUser } from '../../hooks/useMay.js';
+import { useUser } from '../../hooks/useSession.js';
 import { t } from '../../services/i18n.js';
 import { formatDate } from '../../utils/format.js';
 import { PhoneLink } from '../common/cells.jsx';
