@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.js';
-import { InlineError } from '../../../components/Notice.js';
+import { ShowOlder } from '../../../components/ShowOlder.js';
 import { EmptyState, QueryState, RefreshError } from '../../../components/States.js';
 import { Text } from '../../../components/Text.js';
-import { useOnline } from '../../../hooks/useOnline.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { shiftsQuery } from '../../../services/driver/queries.js';
 import { DriverScreen } from '../components/DriverScreen.js';
@@ -24,7 +22,6 @@ export function HoursScreen() {
 
 function Shifts({ query }) {
   const { t } = useTranslation();
-  const online = useOnline();
   if (query.data.length === 0) {
     return (
       <EmptyState icon="schedule" title={t('hours.emptyTitle')} message={t('hours.emptyMessage')} />
@@ -38,13 +35,11 @@ function Shifts({ query }) {
       {query.data.map((shift) => (
         <WorkedShiftCard key={shift.id} shift={shift} />
       ))}
-      <InlineError error={online && query.isFetchNextPageError && query.error} />
       {query.hasNextPage && (
-        <Button
+        <ShowOlder
           label={t('hours.older')}
-          variant="text"
-          disabled={!online}
           loading={query.isFetchingNextPage}
+          error={query.isFetchNextPageError && query.error}
           onPress={() => query.fetchNextPage()}
         />
       )}

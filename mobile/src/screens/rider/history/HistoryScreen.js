@@ -4,10 +4,10 @@ import { Button } from '../../../components/Button.js';
 import { Stack } from '../../../components/Layout.js';
 import { Notice } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
+import { ShowOlder } from '../../../components/ShowOlder.js';
 import { EmptyState, QueryState } from '../../../components/States.js';
 import { ReservationList } from '../reservations/ReservationList.js';
-import { useReservations } from '../reservations/useReservations.js';
-import { OlderRides } from './components/OlderRides.js';
+import { useReservations } from '../hooks/useReservations.js';
 import { RideCard } from './components/RideCard.js';
 import { useStyles } from './HistoryScreen.styles.js';
 import { useHistory } from './hooks/useHistory.js';
@@ -49,7 +49,16 @@ export function HistoryScreen({ navigation }) {
         ListHeaderComponent={
           reservations.length > 0 && <ReservationList reservations={reservations} />
         }
-        ListFooterComponent={older && <OlderRides older={older} />}
+        ListFooterComponent={
+          older && (
+            <ShowOlder
+              label={t('rider.history.older')}
+              loading={older.isPending}
+              error={older.error}
+              onPress={older.mutate}
+            />
+          )
+        }
         ListEmptyComponent={
           rides ? (
             <EmptyState

@@ -14,7 +14,7 @@ import { MapBackButton } from '../components/MapBackButton.js';
 import { useChoosePlace } from '../hooks/useChoosePlace.js';
 import { useSpot } from '../hooks/useSpot.js';
 import { useStyles } from './MapPickScreen.styles.js';
-import { useTypedAddress } from './useTypedAddress.js';
+import { useTypedAddress } from './hooks/useTypedAddress.js';
 
 /**
  * `roughly` is a search result that the rider has to pin down: a guess, a long street, or an address

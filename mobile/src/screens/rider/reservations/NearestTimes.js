@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button.js';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Notice } from '../../../components/Notice.js';
 import { useStyles } from './reservations.styles.js';
-import { useWhen } from './useWhen.js';
+import { useWhen } from '../hooks/useWhen.js';
 
 /** What to offer when the server cannot promise the time that was asked for. */
 export function NearestTimes({ times, onChoose }) {

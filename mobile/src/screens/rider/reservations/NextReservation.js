@@ -8,8 +8,8 @@ import { Touchable } from '../../../components/Touchable.js';
 import { useClock } from '../../../hooks/useClock.js';
 import { useTheme } from '../../../styles/theme/index.js';
 import { useStyles } from './reservations.styles.js';
-import { useReservations } from './useReservations.js';
-import { useWhen } from './useWhen.js';
+import { useReservations } from '../hooks/useReservations.js';
+import { useWhen } from '../hooks/useWhen.js';
 
 /** One that we cancelled shows around its time, when its rider may be looking for the car. */
 function belongsOnHome({ status, pickupAt }, now) {

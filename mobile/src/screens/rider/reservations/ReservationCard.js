@@ -14,7 +14,7 @@ import { useServices } from '../../../hooks/useServices.js';
 import { RebookButton } from '../components/RebookButton.js';
 import { ChangeTimeDialog } from './ChangeTimeDialog.js';
 import { useStyles } from './reservations.styles.js';
-import { useWhen } from './useWhen.js';
+import { useWhen } from '../hooks/useWhen.js';
 
 export function ReservationCard({ reservation }) {
   const { id, status, state, tone, pickupAt, pickupNote, cancelReason } = reservation;

@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { useClock } from '../../../hooks/useClock.js';
 import { makeStyles } from '../../../styles/theme/index.js';
 import { choicesAround, closestOf } from './timeChoices.js';
-import { useWhen } from './useWhen.js';
+import { useWhen } from '../hooks/useWhen.js';
 
 /** The state of a TimePicker. `pickupAt` is always a time that can be asked for. */
 export function useTimePicker(initial) {

@@ -5,7 +5,7 @@ import { ListRow } from '../../../../components/ListRow.js';
 import { useClock } from '../../../../hooks/useClock.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { NavigateButton } from '../../components/NavigateButton.js';
-import { useAvailability } from '../useAvailability.js';
+import { useAvailability } from '../hooks/useAvailability.js';
 import { BatteryRow } from './BatteryRow.js';
 
 const HANDOVER_SHOWN_MS = 45 * MINUTE;

@@ -12,7 +12,7 @@ import { useTheme } from '../../../../styles/theme/index.js';
 import { usePermissions } from '../../hooks/usePermissions.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
-import { useAvailability } from '../useAvailability.js';
+import { useAvailability } from '../hooks/useAvailability.js';
 import { ShiftControls } from './ShiftControls.js';
 
 const LOOKS = {

@@ -14,7 +14,7 @@ import { useServices } from '../../../../hooks/useServices.js';
 import { useShortPhone } from '../../../../hooks/useShortPhone.js';
 import { FareLines } from '../../components/FareLines.js';
 import { useCarsExpected } from '../../hooks/useCarsExpected.js';
-import { useWhen } from '../../reservations/useWhen.js';
+import { useWhen } from '../../hooks/useWhen.js';
 import { useStyles } from '../QuoteScreen.styles.js';
 
 const FARE_PARTS = ['hailingFee', 'distanceCharge', 'minimumAdjustment'];

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import { useOnline } from '../../../hooks/useOnline.js';
-import { selectHasOpenRide, selectWaitingTaps } from '../../../store/driverJobs.js';
-import { selectEndingShift, selectLocationSilent } from '../../../store/driverSlice.js';
-import { usePermissions } from '../hooks/usePermissions.js';
+import { useOnline } from '../../../../hooks/useOnline.js';
+import { selectHasOpenRide, selectWaitingTaps } from '../../../../store/driverJobs.js';
+import { selectEndingShift, selectLocationSilent } from '../../../../store/driverSlice.js';
+import { usePermissions } from '../../hooks/usePermissions.js';
 
 /** `ready` if the server can offer this phone a ride, and otherwise the first reason why not. */
 export function useAvailability({ onShift, onOtherPhone, pause, obstacle }) {
