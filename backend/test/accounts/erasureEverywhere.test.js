@@ -1,14 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
+import { difference } from 'es-toolkit/array';
+import sharp from 'sharp';
 import { ok } from '../../../dev/apiClient.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { dumpTables } from '../../../test/support/tables.js';
-import { deskPerTest } from '../../../test/support/desk.js';
+import { AS_FILE, deskPerTest } from '../../../test/support/desk.js';
 
 const HOME = { lat: 5.831357, lng: -55.152468, label: 'Zwaluwstraat 12' };
 const CLINIC = { lat: 5.821975, lng: -55.183864, label: 'Discreet Clinic' };
 const ROADSIDE = { lat: 5.823571, lng: -55.175312 };
 const TRIP = { pickup: HOME, dropoff: CLINIC };
 const PLACES = [HOME, CLINIC, ROADSIDE].flatMap(Object.values);
+
+// Every table is in one of these lists, so a new one cannot be overlooked.
+const HOLD_A_RIDER = `
+  alarms device_tokens earlier_numbers ledger_entries notifications ops_log push_tickets quoted_callers
+  quotes ratings receipts reservations ride_events ride_notes ride_search rider_notes rides
+  saved_places separated_pairs sessions sign_in_codes track_points users`.match(/\w+/g);
+const HOLD_A_DRIVER = `
+  driver_photos drivers known_devices payments replaced_cars shifts track_alerts`.match(/\w+/g);
+const HOLD_NO_ONE = `
+  announcements booking_counts delivery_faults drive_time_effects drive_time_model heartbeat
+  last_counted_booking migrations place_edits receipt_counter receipt_links sent_texts service_areas
+  settings shift_periods trip_shares vehicles`.match(/\w+/g);
+/** These keep the id of an erased account, which by then is empty. */
+const KEEP_AN_ID = `
+  alarms drivers ledger_entries ops_log payments quotes ratings replaced_cars ride_events ride_search
+  rides users`.match(/\w+/g);
 
 const { world, ops: manager } = deskPerTest();
 
@@ -79,7 +98,20 @@ async function expectErased(marks, erase) {
   expect(await auditRides(world.sql)).toEqual([]);
 }
 
+/** Checks that the person really is in `tables` beforehand, by a mark or by their id. */
+async function expectErasedFrom(tables, { id }, marks, erase) {
+  expect(difference(tables, Object.keys(await tablesWith([...marks, id])))).toEqual([]);
+  await expectErased(marks, erase);
+  expect(difference(Object.keys(await tablesWith([id])), KEEP_AN_ID)).toEqual([]);
+}
+
 const release = ({ id }) => ok(manager.post(`/ops/deletions/${id}/release`));
+
+test('every table is known to hold a rider, a driver or no one', async () => {
+  expect(Object.keys(await dumpTables(world)).sort()).toEqual(
+    [...HOLD_A_RIDER, ...HOLD_A_DRIVER, ...HOLD_NO_ONE].sort(),
+  );
+});
 
 test('a rider with an open case is in no table by day 22', async () => {
   const rider = await world.addRider({ phone: '+5977412345', firstName: 'Xiomara' });
@@ -87,10 +119,18 @@ test('a rider with an open case is in no table by day 22', async () => {
   await signIn(rider.phone);
   await ok(rider.post('/me/phone/code', { phone }));
   await ok(rider.put('/me/phone', { phone, code: world.sms.lastCode(phone) }));
+  const token = await rider.allowPushes('phone-of-Xiomara');
+  world.pushes.send = async () => ({ tickets: [{ id: randomUUID(), token }], deadTokens: [] });
+  await ok(rider.post('/me/places', { kind: 'home', place: HOME }));
   await eventfulRide({ text: 'On crutches', rider, driver: await world.addDriver() });
+  await ok(manager.post('/ops/quotes', { phone, firstName: 'Xiomara', ...TRIP }));
+  // So that her news is still waiting to be sent.
+  world.sms.send = world.pushes.send = () => Promise.reject(new Error('The gateway is down'));
   await reserveFor({ phone, firstName: 'Xiomara' });
 
-  await expectErased(
+  await expectErasedFrom(
+    HOLD_A_RIDER,
+    rider,
     ['Xiomara', '7412345', '8765432', 'crutches', 'Purple', ...PLACES],
     async () => {
       await ok(rider.delete('/me'));
@@ -151,16 +191,25 @@ describe('staff are in no table once released, and what was written of them stay
   test('a driver', async () => {
     const driver = await world.addDriver({ phone: '+5977412345', fullName: 'Quincy Zeefuik' });
     const record = `/ops/drivers/${driver.id}`;
-    const ride = await eventfulRide({ text, rider: await world.addRider(), driver });
+    const photo = sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } });
+    await ok(manager.post(`${record}/photo`, await photo.png().toBuffer(), AS_FILE));
+    const rider = await world.addRider();
+    const { id: endedEarly } = await rider.book();
+    await driver.driveTo('in_progress');
+    await ok(driver.post(`/rides/${endedEarly}/status`, { status: 'awaiting_payment', ...HOME }));
+    await driver.driveTo('completed');
+    const ride = await eventfulRide({ text, rider, driver });
     const [shift] = (await manager.read('shifts', { driverId: driver.id })).shifts;
-    await signIn(driver.phone);
     await ok(manager.patch(`/ops/shifts/${shift.id}`, { breakMinutes: 1 }));
     await ok(manager.post(`${record}/absences`, { from: '2027-11-23' }));
     await ok(manager.patch(record, { phone: '8765432' }));
-    await ok(manager.post(`${record}/deactivate`));
+    await signIn('+5978765432');
 
     const marks = ['Quincy', 'Zeefuik', '7412345', '8765432', '2027-11-23'];
-    await expectErased(marks, () => release(driver));
+    await expectErasedFrom(HOLD_A_DRIVER, driver, marks, async () => {
+      await ok(manager.post(`${record}/deactivate`));
+      await release(driver);
+    });
 
     await expectTextsKept(ride);
     expect((await manager.read(`rides/${ride.id}/track`)).track).toEqual([]);
