@@ -1,8 +1,10 @@
+import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { isOpen } from '@tyari/common/rideStates.js';
-import { allOf, selectPage } from './selectPage.js';
+import { afterCursor, allOf, selectPage } from './selectPage.js';
 
-// Enough for a page of any working driver's rides, in a fleet of a hundred.
-const NEWEST_RIDES_TRIED_FIRST = 3000;
+// The first is enough for a page of any working driver's rides, in a fleet of a hundred. Reading the
+// second takes as long as asking the index would, with a million rides.
+const NEWEST_RIDES_TRIED = { first: 3000, second: 20_000 };
 
 const IDS_NEWEST_FIRST = {
   columns: 'id',
@@ -100,9 +102,10 @@ const wantsOnlyOpen = ({ status }) => status === 'open' || isOpen(status);
 // ride in time order, hoping for early matches.
 const allWhere = (table, condition) => `(SELECT * FROM ${table} WHERE ${condition} OFFSET 0)`;
 
-const newestClosed = (condition) => `(
-  SELECT * FROM ride_search WHERE ${condition}
-  ORDER BY created_at DESC, serial DESC LIMIT ${NEWEST_RIDES_TRIED_FIRST})`;
+const OPEN_RIDES = allWhere('ride_search_source', 'is_open');
+
+const newestWhere = (table, condition, count) =>
+  `(SELECT * FROM ${table} r WHERE ${condition} ORDER BY created_at DESC, serial DESC LIMIT ${count})`;
 
 export function rideSearchQueries(sql) {
   const pageOfIds = (from, where, values) =>
@@ -131,26 +134,28 @@ export function rideSearchQueries(sql) {
     },
 
     /**
-     * A common word fills the page from the newest rides. Any other is rare enough for all of its
-     * matches to be fetched by index and sorted.
+     * A common word fills the page from the newest rides, and more are tried if the first few promise
+     * that. Any other word is rare enough for all of its matches to be fetched by index and sorted.
      */
     async search(terms, filters) {
       const { condition, values } = matching(terms);
       const where = [filtering(filters), condition];
-      const closed = wantsOnlyOpen(filters) ? 'false' : filtering(filters);
+      const closed = allOf([
+        wantsOnlyOpen(filters) ? 'false' : filtering(filters),
+        filters.cursor && afterCursor(IDS_NEWEST_FIRST),
+      ]);
       const pageAmong = (closedRides) =>
-        pageOfIds(
-          `(${allWhere('ride_search_source', 'is_open')} UNION ALL ${closedRides})`,
-          where,
-          {
-            ...filters,
-            ...values,
-          },
-        );
+        pageOfIds(`(${OPEN_RIDES} UNION ALL ${closedRides})`, where, { ...filters, ...values });
+      const pageAmongNewest = (count) =>
+        pageAmong(newestWhere(newestWhere('ride_search', closed, count), condition, PAGE_SIZE + 1));
 
-      const recent = await pageAmong(newestClosed(closed));
-      if (recent.nextCursor) return withDetails(recent);
-      return withDetails(await pageAmong(allWhere('ride_search', allOf([closed, condition]))));
+      const { first, second } = NEWEST_RIDES_TRIED;
+      let page = await pageAmongNewest(first);
+      const isPromising = page.rows.length * (second / first) > PAGE_SIZE;
+      if (!page.nextCursor && isPromising) page = await pageAmongNewest(second);
+      if (!page.nextCursor)
+        page = await pageAmong(allWhere('ride_search', allOf([closed, condition])));
+      return withDetails(page);
     },
   };
 }

@@ -9,7 +9,7 @@ const DATA_EXCEPTION = '22';
 export const allOf = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
 
 /** A cursor is the sort key of a page's last row, as a JSON array. */
-function afterCursor(order, newestFirst) {
+export function afterCursor({ order, newestFirst }) {
   const values = Object.values(order).map(
     (type, index) => `($cursor::jsonb ->> ${index})::${type}`,
   );
@@ -26,7 +26,7 @@ export async function selectPage(sql, list, { cursor, q, ...values }) {
   const found = await sql(
     `SELECT ${columns}, jsonb_build_array(${keys})::text AS "sortKey"
      FROM ${from}
-     WHERE ${allOf([...where, cursor && afterCursor(order, newestFirst)])}
+     WHERE ${allOf([...where, cursor && afterCursor(list)])}
      ORDER BY ${keys.map((key) => (newestFirst ? `${key} DESC` : key))}
      LIMIT ${PAGE_SIZE + 1}`,
     {

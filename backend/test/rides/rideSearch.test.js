@@ -115,3 +115,25 @@ test("a bookkeeper finds a slip's ride, but not by its rider's number", async ()
   await expectEachToFind(['0368', 'TY-0000002', 'zoe', '887 6543'], [ride]);
   await expectEachToFind(['7412345', '2345', 'zoe 741'], []);
 });
+
+test('a word that the newest rides hold too seldom for a page is found in all of them', async () => {
+  const older = await world.sql(
+    `WITH numbered AS (SELECT n, gen_random_uuid() AS id FROM generate_series(1, 4400) n),
+     quoted AS (
+       INSERT INTO quotes
+       SELECT copy.* FROM numbered, quotes q, jsonb_populate_record(q, jsonb_build_object(
+         'id', numbered.id,
+         'dropoff', q.dropoff || CASE n % 200 WHEN 0 THEN '{"label": "Zanderij"}' ELSE '{}' END::jsonb
+       )) copy WHERE q.id = $quoteId
+     ), booked AS (
+       INSERT INTO rides (id, quote_id, rider_id, fare, status, created_at, status_at)
+       SELECT numbered.id, numbered.id, rider_id, fare, 'no_driver', created_at - n * interval '1 min', status_at
+       FROM numbered, rides WHERE quote_id = $quoteId
+     )
+     SELECT id FROM numbered WHERE n % 200 = 0 ORDER BY n`,
+    { quoteId: ride.quoteId },
+  );
+
+  expect(older).toHaveLength(22);
+  await expectEachToFind(['zanderij'], older);
+});
