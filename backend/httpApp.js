@@ -1,37 +1,16 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { createAccessGuards } from './middlewares/access.middleware.js';
 import { notFound, replyWithError } from './middlewares/error.middleware.js';
 import { createRequestLimits } from './middlewares/limit.middleware.js';
 import { logRequests, stampReply } from './middlewares/request.middleware.js';
+import { securityHeaders } from './middlewares/security.middleware.js';
 import { readJson } from './middlewares/validate.middleware.js';
 import { addRoutes } from './routes/index.js';
 
 // Half the work of the default level, for a tenth more bytes.
 const GZIP_LEVEL = 2;
-
-const securityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'self'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      workerSrc: ["'self'", 'blob:'],
-      baseUri: ["'none'"],
-      formAction: ["'self'"],
-      frameAncestors: ["'none'"],
-      objectSrc: ["'none'"],
-    },
-  },
-  // These do nothing for us in today's browsers, and would ride along on every reply to a phone.
-  originAgentCluster: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
-});
 
 /** The middleware that every request passes, around the routes. */
 export function createHttpApp({

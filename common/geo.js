@@ -7,6 +7,10 @@ import { distance } from '@turf/distance';
 export const toLngLat = ({ lat, lng }) => [lng, lat];
 export const fromLngLat = ([lng, lat]) => ({ lat, lng });
 
+const toDecimetre = (degrees) => Math.round(degrees * 1e6) / 1e6;
+
+export const roundPoint = ({ lat, lng }) => ({ lat: toDecimetre(lat), lng: toDecimetre(lng) });
+
 export const metresBetween = (from, to) =>
   distance(toLngLat(from), toLngLat(to), { units: 'meters' });
 

@@ -1,5 +1,5 @@
 import { bbox } from '@turf/bbox';
-import { fromLngLat, toLngLat } from '@tyari/common/geo.js';
+import { fromLngLat, roundPoint, toLngLat } from '@tyari/common/geo.js';
 import CheapRuler from 'cheap-ruler';
 
 /** Measures as if the earth were flat around a point: accurate across a town, and fast in inner loops. */
@@ -36,7 +36,3 @@ export function spanOf(features) {
   const bounds = boundsOf(features);
   return flatMetres(fromLngLat(bounds), fromLngLat(bounds.slice(2)));
 }
-
-const toDecimetre = (degrees) => Math.round(degrees * 1e6) / 1e6;
-
-export const roundPoint = ({ lat, lng }) => ({ lat: toDecimetre(lat), lng: toDecimetre(lng) });

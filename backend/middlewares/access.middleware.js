@@ -4,9 +4,9 @@ import { readOpsCookie } from './opsCookie.js';
 
 const ROUTER_METHODS = ['get', 'post', 'put', 'patch', 'delete', 'use'];
 
-function sessionToken(req) {
-  const bearer = req.headers.authorization?.match(/^Bearer +(\S+)$/i);
-  if (bearer) return bearer[1];
+export const bearerTokenOf = (req) => req.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+function cookieTokenOf(req) {
   // Another site can make a browser send our cookie, but not this header.
   const isFromAdmin = req.method === 'GET' || req.headers['x-requested-with'] === 'tyari-admin';
   return isFromAdmin ? readOpsCookie(req) : undefined;
@@ -31,7 +31,7 @@ export function createAccessGuards({ sessions, limits }) {
     if (roles.includes('ops')) throw new Error('Ops need a permission: use allow.ops(permission)');
 
     async function guard(req, res, next) {
-      const token = sessionToken(req);
+      const token = bearerTokenOf(req) ?? cookieTokenOf(req);
       req.user = token && (await sessions.findUser(token));
       await limits.count(req, res);
       if (!req.user) throw new Refusal('signed_out');

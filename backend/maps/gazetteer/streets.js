@@ -1,8 +1,8 @@
-import { fromLngLat } from '@tyari/common/geo.js';
+import { fromLngLat, roundPoint } from '@tyari/common/geo.js';
 import { groupBy } from '../../utils/groupBy.js';
 import { indexLines } from '../nearbyIndex.js';
 import { nameKey, nameWords, soundKey } from '../search/words.js';
-import { roundPoint, rulerAt } from '../shapes.js';
+import { rulerAt } from '../shapes.js';
 import { aliasesOf, namesIn, otherThan } from './names.js';
 
 /** Ways that lie further apart than this are two streets. */

@@ -1,9 +1,8 @@
 import { unescape } from 'node:querystring';
 import { CITY_CENTRE } from '@tyari/common/city.js';
 import { coordinatesIn } from '@tyari/common/coordinates.js';
-import { metresBetween } from '@tyari/common/geo.js';
+import { metresBetween, roundPoint } from '@tyari/common/geo.js';
 import { OpenLocationCode } from 'open-location-code';
-import { roundPoint } from '../shapes.js';
 
 const AROUND_THE_CITY_METRES = 100_000;
 

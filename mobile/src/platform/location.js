@@ -1,3 +1,4 @@
+import { roundPoint } from '@tyari/common/geo.js';
 import { FIX_EVERY_MS, SECOND } from '@tyari/common/limits.js';
 import { PALETTE } from '@tyari/common/palette.js';
 import * as Location from 'expo-location';
@@ -14,7 +15,8 @@ const LONGEST_JOB_MS = SECOND;
 const WATCH_EVERY_METRES = 10;
 const MOVING_METRES_PER_SECOND = 1;
 
-const toPoint = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
+// The system gives fifteen digits, which would travel on to the rider every five seconds.
+const toPoint = ({ coords }) => roundPoint({ lat: coords.latitude, lng: coords.longitude });
 
 function toFix(reading) {
   const { heading, speed, accuracy } = reading.coords;

@@ -9,7 +9,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 const [[taskName, runTask]] = defineTask.mock.calls;
 const reading = (coords) => ({
   timestamp: 7,
-  coords: { latitude: 5.8, longitude: -55.1, accuracy: 12, ...coords },
+  coords: { latitude: 5.800000412345, longitude: -55.099999876543, accuracy: 12, ...coords },
 });
 
 test('the task hands over fixes, with a heading only for a moving car', async () => {

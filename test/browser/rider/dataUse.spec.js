@@ -1,3 +1,4 @@
+import { roundPoint } from '@tyari/common/geo.js';
 import { FIX_EVERY_MS, MINUTE } from '@tyari/common/limits.js';
 import { LOWEST_LABEL_LAYER } from '@tyari/common/mapLayers.js';
 import { ok } from '../../../dev/apiClient.js';
@@ -19,7 +20,7 @@ const BLANK_MAP = {
   },
 };
 
-test('a whole 20-minute ride costs under 120 KB, the map aside', async ({
+test('a whole 20-minute ride costs under 100 KB, the map aside', async ({
   world,
   driver,
   riderPhone,
@@ -29,6 +30,8 @@ test('a whole 20-minute ride costs under 120 KB, the map aside', async ({
     async prepare(phone) {
       await phone.page.clock.install();
       await phone.page.route('**/map/**', (request) => request.fulfill(BLANK_MAP));
+      // Only the dev entry asks for these.
+      await phone.page.route('**/dev/messages', (request) => request.fulfill({ status: 204 }));
     },
   });
   const bytesBy = { launch: network.bytes() };
@@ -40,7 +43,8 @@ test('a whole 20-minute ride costs under 120 KB, the map aside', async ({
       if (fix % FIXES_PER_JUMP === 0)
         await page.clock.fastForward(FIXES_PER_JUMP * FIX_EVERY_MS.onRide);
       const { lat, lng } = northOf(TORARICA, fix * 7.3);
-      await ok(driver.post('/driver/location', { lat, lng: lng + fix / 7e6, heading: 12.5 }));
+      const asTheAppSends = { ...roundPoint({ lat, lng: lng + fix / 7e6 }), heading: 12.5 };
+      await ok(driver.post('/driver/location', asTheAppSends));
     }
   }
 
@@ -64,5 +68,5 @@ test('a whole 20-minute ride costs under 120 KB, the map aside', async ({
   bytesBy.receipt = network.bytes() + SERVER_HEARTBEAT_BYTES;
 
   console.log('Bytes used by the end of each part:', bytesBy);
-  expect(bytesBy.receipt).toBeLessThan(120_000);
+  expect(bytesBy.receipt).toBeLessThan(100_000);
 });
