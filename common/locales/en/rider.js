@@ -116,6 +116,7 @@ export default {
   },
   ending: {
     no_driver: 'No car was free in time. You have not been charged.',
+    noOtherCar: 'No other car was free in time. Your card was charged in the first one.',
     rider: 'You cancelled this ride.',
     driver: 'Your driver cancelled this ride.',
     ops: 'Dispatch cancelled this ride.',

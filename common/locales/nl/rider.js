@@ -118,6 +118,7 @@ export default {
   },
   ending: {
     no_driver: 'Er kwam niet op tijd een auto vrij. Je hebt niets betaald.',
+    noOtherCar: 'Er kwam niet op tijd een andere auto vrij. Je hebt in de eerste auto betaald.',
     rider: 'Je hebt deze rit geannuleerd.',
     driver: 'Je chauffeur heeft deze rit geannuleerd.',
     ops: 'De centrale heeft deze rit geannuleerd.',

@@ -18,10 +18,14 @@ const pdfLink = (rideId, file, number) => ({
   download: true,
 });
 
-function State({ payment, entries }) {
+function State({ ride: { charge, receipt }, entries }) {
   const uncollected = entries.find(isUncollected);
   if (uncollected) return <EntryKind entry={uncollected} />;
-  return payment ? <PaymentState state={payment.state} /> : <Pill>{t('payment.notCharged')}</Pill>;
+  if (!charge) return <Pill>{t('payment.notCharged')}</Pill>;
+  // A replaced car's charge is kept from the start, but is settled only with a receipt.
+  return (
+    <PaymentState state={charge.state === 'settled' && !receipt ? 'unresolved' : charge.state} />
+  );
 }
 
 function Corrections({ ride }) {
@@ -91,7 +95,7 @@ export function PaymentCard({ ride, entries }) {
       title={t('payment.title')}
       action={
         <div className="flex h-6 items-center gap-1">
-          <State payment={payment} entries={entries} />
+          <State ride={ride} entries={entries} />
           {isPaid && <Corrections ride={ride} />}
         </div>
       }

@@ -1,8 +1,11 @@
+import { paymentStands } from '@tyari/common/ledger.js';
 import rideWords from '@tyari/common/locales/en/ride.js';
 
 /** Why a ride came to nothing, in a sentence or two. */
-export function describeEnding({ status, cancelledBy, cancelReason }, t) {
-  if (status === 'no_driver') return t('rider.ending.no_driver');
+export function describeEnding({ status, cancelledBy, cancelReason, charge }, t) {
+  if (status === 'no_driver') {
+    return t(paymentStands(charge) ? 'rider.ending.noOtherCar' : 'rider.ending.no_driver');
+  }
   const who = t(`rider.ending.${cancelledBy}`);
   if (!cancelReason) return who;
   const reason = Object.hasOwn(rideWords.cancelReason, cancelReason)
