@@ -109,5 +109,7 @@ test('the desk is asked before another name closes a dormant account', async ({ 
   await tap(page, 'This is someone new');
 
   await expect(modal(page).getByRole('status')).toContainText('Fixed fare');
+  await submit(page, 'Confirm ride');
+  await expect(modal(page)).toBeHidden();
   expect((await rider.reload()).numberLostAt).not.toBeNull();
 });
