@@ -20,6 +20,8 @@ const DRAIN_WITHIN_MS = 15 * SECOND;
 // Longer than proxies keep an idle connection, so that they never reuse one that we are closing.
 const KEEP_ALIVE_MS = 75 * SECOND;
 
+export const openModels = (databaseUrl, pool) => defineModels(connectDatabase(databaseUrl, pool));
+
 /**
  * Builds the backend from what it is handed. Each part's contract stands where the real one is
  * defined: `clock` in utils/clock.js, `smsSender` and `pushSender` in gateways/, and `routeEngine`,
@@ -35,11 +37,12 @@ export function createBackend({
   routeEngine,
   geocoder,
   baseMap,
+  openDatabase = openModels,
   adminDir = ADMIN_DIR,
   extraRoutes = [],
 }) {
-  const db = defineModels(connectDatabase(databaseUrl));
-  const longSweepDb = defineModels(connectDatabase(databaseUrl, POOLS.longSweeps));
+  const db = openDatabase(databaseUrl, POOLS.calls);
+  const longSweepDb = openDatabase(databaseUrl, POOLS.longSweeps);
   const background = createBackground(logger);
   const documents = createDocuments();
   const bus = createEventBus({ databaseUrl, db, clock, logger });

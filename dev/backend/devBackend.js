@@ -31,7 +31,12 @@ const DEV_SETTINGS = {
 const pagesServedFrom = (host) => new RegExp(`^http://${host.replaceAll('.', '\\.')}:\\d+$`);
 
 /** The real backend, handed stand-ins for SMS and push, on a database that is ready to ride on. */
-export async function startDevBackend({ env, adminDir, openMap = openRealMapOrSketch }) {
+export async function startDevBackend({
+  env,
+  adminDir,
+  sampleDays,
+  openMap = openRealMapOrSketch,
+}) {
   const settings = readServerSettings({ LOG_LEVEL: 'info', ...env });
   settings.corsOrigins.push(...['localhost', '127.0.0.1', settings.host].map(pagesServedFrom));
   const devSettings = readSettings(DEV_SETTINGS, env);
@@ -47,7 +52,7 @@ export async function startDevBackend({ env, adminDir, openMap = openRealMapOrSk
     const { isSeeded } = await checkIsDevDatabase(databaseUrl);
     Object.assign(parts, await openMap(env));
     await migrate(databaseUrl);
-    if (!isSeeded) await seed(parts);
+    if (!isSeeded) await seed(parts, sampleDays);
   });
 
   const devRouter = express.Router();

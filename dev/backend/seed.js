@@ -55,9 +55,9 @@ async function openRiderCases(services, { ops, riders }) {
 }
 
 /** Replaces all users and rides with test logins and the few days of rides that lead up to now. */
-export async function seed(parts) {
+export async function seed(parts, days = SAMPLE_DAYS) {
   const until = parts.clock.now();
-  const clock = createStandingClock(earlier(until, SAMPLE_DAYS * DAY));
+  const clock = createStandingClock(earlier(until, days * DAY));
   const { db, services, stop } = createBackend({ ...parts, clock });
   try {
     console.log('Adding test logins and a few days of rides…');

@@ -11,6 +11,10 @@ import { restoreSnapshot, takeSnapshot } from './snapshot.js';
 // Production's file could point a command that a test runs at another database server.
 process.env.ENV_FILE = devNull;
 
+// A worker keeps to one database, since it must migrate any that another worker has migrated.
+const OWN_SLOT = Number(process.env.TEST_PARALLEL_INDEX ?? process.env.JEST_WORKER_ID ?? 0);
+const SLOTS_APART = 4;
+
 const snapshots = new Map();
 
 async function reset(name, dump) {
@@ -38,8 +42,8 @@ export async function borrowDatabase(dump) {
   const claim = async (name) =>
     (await holder.query('SELECT pg_try_advisory_lock(hashtext($1)) AS won', [name])).rows[0].won;
 
-  let slot = 0;
-  while (!(await claim(`tyari_testing_${slot}`))) slot += 1;
+  let slot = OWN_SLOT;
+  while (!(await claim(`tyari_testing_${slot}`))) slot += SLOTS_APART;
   const databaseUrl = await reset(`tyari_testing_${slot}`, dump);
   return { databaseUrl, release: () => holder.end() };
 }

@@ -1,6 +1,6 @@
 import { wallClockAt } from '@tyari/common/cityTime.js';
 import { HOUR } from '@tyari/common/limits.js';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 const clockIn = (hours) => format(wallClockAt(Date.now() + hours * HOUR), 'HH:mm');
 

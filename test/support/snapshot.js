@@ -5,6 +5,10 @@ const SCHEMA_IDS = `
     UNION SELECT oid FROM pg_constraint WHERE connamespace = 'public'::regnamespace
   ) objects`;
 
+const TABLES_THAT_REFUSE_DELETES = `
+  SELECT event_object_table AS name FROM information_schema.triggers
+  WHERE event_manipulation = 'DELETE'`;
+
 const RESTART_SEQUENCES = 'SELECT setval(seqrelid, seqstart, false) FROM pg_sequence';
 
 const schemaIdsOf = async (client) => (await client.query(SCHEMA_IDS)).rows[0].ids;
@@ -15,17 +19,18 @@ export async function takeSnapshot(client) {
   const tables = found.rows.map(({ tablename }) => tablename);
   const contents = tables.map((table) => `(SELECT json_agg(t)::text FROM ${table} t) AS ${table}`);
   const [rowsOf] = (await client.query(`SELECT ${contents}`)).rows;
+  const guarded = (await client.query(TABLES_THAT_REFUSE_DELETES)).rows.map(({ name }) => name);
 
   const refill = (table) => `
     INSERT INTO ${table}
     SELECT * FROM json_populate_recordset(NULL::${table}, ${client.escapeLiteral(rowsOf[table])})`;
   const statements = [
     // Triggers keep receipts and ledger entries from being deleted.
-    ...tables.map((table) => `ALTER TABLE ${table} DISABLE TRIGGER USER`),
+    ...guarded.map((table) => `ALTER TABLE ${table} DISABLE TRIGGER USER`),
     // In one statement, so that no foreign key stands in the way.
     `WITH ${tables.map((table) => `no_${table} AS (DELETE FROM ${table})`)} SELECT`,
     ...tables.filter((table) => rowsOf[table]).map(refill),
-    ...tables.map((table) => `ALTER TABLE ${table} ENABLE TRIGGER USER`),
+    ...guarded.map((table) => `ALTER TABLE ${table} ENABLE TRIGGER USER`),
     RESTART_SEQUENCES,
   ];
   return { schemaIds: await schemaIdsOf(client), script: statements.join(';') };

@@ -1,7 +1,7 @@
 import { DAY, DRIVER_SEARCH_MS, HOUR, MINUTE, QUOTE_LIFE_MS } from '@tyari/common/limits.js';
 import { createApiClient, ok } from '../../../dev/apiClient.js';
 import { auditRides } from '../../../test/support/audit.js';
-import { refusal } from '../../../test/support/jestWorld.js';
+import { refusal, startWorld } from '../../../test/support/jestWorld.js';
 import {
   ACROSS_THE_RIVER,
   HERMITAGE_MALL,
@@ -9,7 +9,6 @@ import {
   TORARICA,
 } from '../../../test/support/places.js';
 import { dumpTables } from '../../../test/support/tables.js';
-import { startWorld } from '../../../test/support/world.js';
 import { readServerSettings } from '../../config/config.js';
 import { deskPerTest } from '../../../test/support/desk.js';
 

@@ -15,8 +15,7 @@ import { openRealMapOrSketch } from '../../../dev/backend/devMap.js';
 import { standInMap } from '../../../dev/maps/standInMap.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { addCrowd } from '../../../test/support/crowd.js';
-import { borrowDatabase } from '../../../test/support/database.js';
-import { refusal } from '../../../test/support/jestWorld.js';
+import { borrowDatabase, refusal } from '../../../test/support/jestWorld.js';
 import { HERMITAGE_MALL, TORARICA } from '../../../test/support/places.js';
 import { PROJECT_ROOT } from '../../config/config.js';
 import { connectionOptions } from '../../config/database.js';
@@ -24,6 +23,8 @@ import { scratchPaths } from '../maps/townMap.js';
 
 const DEV_CLOCK = '2026-03-02T09:00:00.000Z';
 const NOT_DEV = 'holds users but not the dev seed';
+const SHORT_SEED = { sampleDays: 1 / 8 };
+const WHOLE_SEED = {};
 
 const map = standInMap();
 const pathOf = scratchPaths();
@@ -43,7 +44,7 @@ afterEach(async () => {
 
 const sql = async (text, values) => (await database.query(text, values)).rows;
 
-async function startDev(settings, routeEngine = map.routeEngine) {
+async function startDev(settings, { sampleDays, routeEngine = map.routeEngine } = SHORT_SEED) {
   const env = {
     DATABASE_URL: databaseUrl,
     PORT: '0',
@@ -51,7 +52,11 @@ async function startDev(settings, routeEngine = map.routeEngine) {
     DEV_CLOCK,
     ...settings,
   };
-  const server = await startDevBackend({ env, openMap: () => ({ ...map, routeEngine }) });
+  const server = await startDevBackend({
+    env,
+    sampleDays,
+    openMap: () => ({ ...map, routeEngine }),
+  });
   servers.push(server);
   const api = createApiClient(server.serverUrl);
 
@@ -81,7 +86,9 @@ function seedThreeRides() {
   let routes = 0;
   const route = (...ends) =>
     ++routes > 3 ? Promise.reject(new Error('Cut')) : map.routeEngine.route(...ends);
-  return expect(startDev({}, { ...map.routeEngine, route })).rejects.toThrow('Cut');
+  return expect(startDev({}, { routeEngine: { ...map.routeEngine, route } })).rejects.toThrow(
+    'Cut',
+  );
 }
 
 describe('the database', () => {
@@ -105,7 +112,8 @@ describe('the database', () => {
   test('a seed that was cut short starts over, once, and has a ride today even at midnight', async () => {
     const midnight = '2026-03-02T03:00:00.000Z';
     await seedThreeRides();
-    await Promise.all([startDev({ DEV_CLOCK: midnight }), startDev({ DEV_CLOCK: midnight })]);
+    const start = () => startDev({ DEV_CLOCK: midnight }, WHOLE_SEED);
+    await Promise.all([start(), start()]);
 
     expect((await sql('SELECT FROM receipts')).length).toBeGreaterThan(20);
     expect(await sql('SELECT FROM rides WHERE status_at > $1', [midnight])).toEqual([]);

@@ -10,7 +10,7 @@ import { RULES } from '../../../dev/simulator/rules.js';
 import { inventedScenario, pastScenario } from '../../../dev/simulator/scenarios.js';
 import { playDay, scriptDay } from '../../../dev/simulator/virtualDay.js';
 import { TORARICA } from '../../../test/support/places.js';
-import { startWorld } from '../../../test/support/world.js';
+import { startWorld } from '../../../test/support/jestWorld.js';
 
 const map = standInMap();
 

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { HOUR, MINUTE, PAGE_SIZE, SECOND } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { refusal } from '../../../test/support/jestWorld.js';
@@ -54,10 +55,10 @@ describe('the battery', () => {
     await tell(driver, { pause: 'break' });
     const { id } = await book();
     const { readIfFree } = world.db.Driver;
-    world.db.Driver.readIfFree = async (...query) => {
+    jest.spyOn(world.db.Driver, 'readIfFree').mockImplementation(async (...query) => {
       await world.sql('UPDATE vehicles SET battery_reading = 12');
       return readIfFree(...query);
-    };
+    });
 
     await tell(driver, { pause: null });
     expect((await shiftOf(driver)).batteryPercent).toBe(12);

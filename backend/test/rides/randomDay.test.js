@@ -3,7 +3,7 @@ import { nextTripStatus, RIDE_STATUSES, TRIP_STEPS } from '@tyari/common/rideSta
 import fc from 'fast-check';
 import { auditRides } from '../../../test/support/audit.js';
 import { TORARICA } from '../../../test/support/places.js';
-import { startWorld } from '../../../test/support/world.js';
+import { startWorld } from '../../../test/support/jestWorld.js';
 
 const PEOPLE_PER_ROLE = 3;
 

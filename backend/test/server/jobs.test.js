@@ -1,9 +1,10 @@
 import { jest } from '@jest/globals';
 import { DRIVER_SEARCH_MS, HOUR, SECOND } from '@tyari/common/limits.js';
 import { worldPerTest } from '../../../test/support/jestWorld.js';
+import { startWorld } from '../../../test/support/world.js';
 import { createJobs } from '../../jobs/index.js';
 
-const world = worldPerTest();
+const world = worldPerTest({}, startWorld);
 
 test.each([-45 * SECOND, 3 * HOUR])(
   "the sweeps keep their pace when the machine's clock steps by %d ms",

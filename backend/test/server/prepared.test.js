@@ -1,7 +1,8 @@
 import { worldPerTest } from '../../../test/support/jestWorld.js';
+import { startWorld } from '../../../test/support/world.js';
 import { prepared } from '../../config/prepared.js';
 
-const world = worldPerTest();
+const world = worldPerTest({}, startWorld);
 
 test('a connection prepares marked SQL once, and no other', () =>
   world.db.transaction(async (transaction) => {

@@ -1,5 +1,5 @@
 import { emptyDatabase } from '../../../dev/backend/database.js';
-import { borrowDatabase } from '../../../test/support/database.js';
+import { borrowDatabase } from '../../../test/support/jestWorld.js';
 import { readDatabaseUrl, readGatewaySettings, readServerSettings } from '../../config/config.js';
 import { connectionOptions } from '../../config/database.js';
 import { assertMigrated, migrate } from '../../config/migrator.js';
