@@ -9,7 +9,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only on its retry is listed as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  // Tests also wait on the screens' own timers, so it takes three to fill two cores.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -2,6 +2,8 @@ import { ok } from '../../dev/apiClient.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { expectText, tap } from '../support/phone.js';
 
+test.use({ drawsStreets: true });
+
 const EDGE_OF_TOWN = { lat: 5.8696, lng: -55.1005 };
 
 test('a free driver and ops see where to wait, until the driver takes a break', async ({

@@ -1,21 +1,41 @@
 import { once } from 'node:events';
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import express from 'express';
 import { APP_BUILD } from './builds.js';
 import { openNetwork } from './network.js';
-import { startWorld } from './world.js';
+import { createSparePools } from './sparePools.js';
+import { BASE_MAP_WITHOUT_STREETS, startWorld } from './world.js';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
 const DESK = { viewport: { width: 1440, height: 900 }, locale: 'en-GB' };
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
+// A map sizes its canvas by this, and a quarter of the pixels is a quarter of the drawing.
+const drawMapsCoarsely = () => Object.assign(globalThis, { devicePixelRatio: 0.5 });
 
 export { expect };
 
 export const test = base.extend({
   worldOptions: [{}, { option: true }],
 
-  async world({ worldOptions }, provide) {
-    const world = await startWorld(worldOptions);
+  // Streets and their names are slow to draw in software, so only tests of a map ask for them.
+  // Every map still draws its routes, areas and cars.
+  drawsStreets: [false, { option: true }],
+
+  openDatabase: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const pools = createSparePools();
+      await provide(pools.openDatabase);
+      await pools.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async world({ worldOptions, drawsStreets, openDatabase }, provide) {
+    const map = drawsStreets ? {} : { baseMap: BASE_MAP_WITHOUT_STREETS };
+    const world = await startWorld({ openDatabase, ...map, ...worldOptions });
     await provide(world);
     await world.stop();
   },
@@ -39,6 +59,7 @@ export const test = base.extend({
     await provide(async (options) => {
       contexts.push(await browser.newContext(options));
       const page = await contexts.at(-1).newPage();
+      await page.addInitScript(drawMapsCoarsely);
       return page.on('pageerror', (error) => uncaught.push(error.stack));
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -89,7 +110,11 @@ export async function expectAccessible(page) {
         (each) => each.playState !== 'running' || each.effect.getTiming().iterations === Infinity,
       ),
   );
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Loading axe takes longer than a check, so a page gets it once.
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE);
+  const violations = await page.evaluate(
+    async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }

@@ -9,6 +9,8 @@ import { startServer } from './server.js';
 
 const map = standInMap();
 
+export const BASE_MAP_WITHOUT_STREETS = { ...map.baseMap, tile: () => null };
+
 /**
  * A real backend on an empty database, with a clock, senders and a map of the test's own. `env`
  * gives settings, `dump` fills the database before it is migrated, and anything else replaces that

@@ -13,6 +13,8 @@ import {
   test,
 } from './desk.js';
 
+test.use({ drawsStreets: true });
+
 const boxAround = ([lng, lat], half) =>
   [
     [-1, 1],

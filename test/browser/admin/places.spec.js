@@ -12,6 +12,8 @@ import {
   test,
 } from './desk.js';
 
+test.use({ drawsStreets: true });
+
 test('a manager adds a place on the map, renames and hides another, and undoes that', async ({
   ops,
   desk,

@@ -5,6 +5,8 @@ import { TORARICA } from '../../support/places.js';
 import { SMALL_PHONE } from '../rider/riderPhone.js';
 import { expectText, test } from './desk.js';
 
+test.use({ drawsStreets: true });
+
 test("a shared trip is live, in the browser's language, with no phone number, until the ride ends", async ({
   world,
   openPage,

@@ -5,6 +5,8 @@ import { expect, expectAccessible } from '../../support/fixtures.js';
 import { ACROSS_THE_RIVER, northOf, TORARICA } from '../../support/places.js';
 import { button, expectText, openPageNamed, tableRow, test } from './desk.js';
 
+test.use({ drawsStreets: true });
+
 test('a trip that ends across the river alerts, and its page shows where the car went', async ({
   world,
   desk,

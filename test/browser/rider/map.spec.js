@@ -2,6 +2,8 @@ import { expect } from '../../support/fixtures.js';
 import { tap } from '../../support/phone.js';
 import { row, searchFor, test } from './riderPhone.js';
 
+test.use({ drawsStreets: true });
+
 test('zooming Home keeps the typed address under the pin, and dragging moves it', async ({
   riderPhone,
 }) => {

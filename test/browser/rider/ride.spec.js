@@ -11,6 +11,8 @@ import {
   test,
 } from './riderPhone.js';
 
+test.use({ drawsStreets: true });
+
 test('checks 6, 7 and 8: a ride from booking to receipt, on two phones', async ({
   world,
   driver,
