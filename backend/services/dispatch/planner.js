@@ -1,5 +1,5 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
-import { SECOND } from '@tyari/common/limits.js';
+import { DRIVER_SEARCH_MS, SECOND } from '@tyari/common/limits.js';
 import { munkres } from 'munkres';
 import { flatMetres } from '../../maps/shapes.js';
 import { fitsBefore, isDue, weighAgreedTime } from './agreedTime.js';
@@ -17,15 +17,24 @@ const HALF_WORTH_SECONDS = 180;
 const HEAD_START = { secondsPerKm: 25, mostSeconds: 250 };
 /** A shorter trip frees its car sooner. With more weight than this, long trips would lose out. */
 const TRIP_TIME_WEIGHT = 0.4;
+/** A ride that has waited has fewer chances left. */
+const TIME_WAITED_WEIGHT = 0.5;
+/** What it adds to reach a rider this soon after they booked. */
+const ON_TIME = { seconds: 600, worth: 0.1 };
 /** A rider whose car broke down on the way goes before those who have yet to set out. */
 const STRANDED_HEAD_START_SECONDS = 1800;
 
-function headStartOf({ pickup, pickupAt, tripSeconds, isStranded }) {
+const secondsWaited = ({ deadlineAt }, now) =>
+  Math.max(0, DRIVER_SEARCH_MS - (deadlineAt - now)) / SECOND;
+
+function headStartOf(ride, now) {
+  const { pickup, pickupAt, tripSeconds, isStranded } = ride;
   if (isStranded) return STRANDED_HEAD_START_SECONDS;
   if (pickupAt) return 0;
   const kmOut = flatMetres(CITY_CENTRE, pickup) / 1000;
   return (
-    Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds) -
+    Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds) +
+    secondsWaited(ride, now) * TIME_WAITED_WEIGHT -
     tripSeconds * TRIP_TIME_WEIGHT
   );
 }
@@ -48,7 +57,10 @@ function matchOf({ ride, car, drive, now }) {
 function worthOf(match, headStartSeconds, now) {
   const worthAfter = (seconds) => 0.5 ** ((seconds - headStartSeconds) / HALF_WORTH_SECONDS);
   const arrivalSeconds = match.pickupSeconds + (match.car.freeAt ? FINISH_MARGIN_SECONDS : 0);
-  if (!match.ride.pickupAt) return worthAfter(arrivalSeconds);
+  if (!match.ride.pickupAt) {
+    const isOnTime = secondsWaited(match.ride, now) + arrivalSeconds <= ON_TIME.seconds;
+    return worthAfter(arrivalSeconds) + (isOnTime ? ON_TIME.worth : 0);
+  }
   const { promiseWorth, emptySeconds } = weighAgreedTime(match, arrivalSeconds, now);
   return promiseWorth + worthAfter(emptySeconds);
 }
@@ -57,7 +69,7 @@ function worthOf(match, headStartSeconds, now) {
 function bestOf(matches, rides, now) {
   const costs = rides.map((ride, row) => {
     // A second for each place in the queue settles ties for the older ride.
-    const headStartSeconds = headStartOf(ride) - row;
+    const headStartSeconds = headStartOf(ride, now) - row;
     return matches[row].map((match) => (match ? -worthOf(match, headStartSeconds, now) : 0));
   });
   return munkres(costs)

@@ -93,10 +93,10 @@ describe('on one straight road', () => {
   const at = (metres) => ({ ...northOf(CITY_CENTRE, metres), metres });
 
   /** Rides, oldest first, and idle cars, by their metres from the centre. Gives `[car, ride]` pairs. */
-  function pairsOf(rideMetres, carMetres) {
-    const rides = rideMetres.map((metres) => ({
+  function pairsOf(rideMetres, carMetres, secondsWaited = []) {
+    const rides = rideMetres.map((metres, index) => ({
       pickup: at(metres),
-      deadlineAt: inSeconds(100),
+      deadlineAt: inSeconds(180 - (secondsWaited[index] ?? 80)),
       ...TRIP,
     }));
     const cars = carMetres.map((metres, driverId) => ({ ...at(metres), driverId }));
@@ -115,6 +115,11 @@ describe('on one straight road', () => {
       [-500, 0],
       [400, 1000],
     ]);
+  });
+
+  test('a ride that has waited long wins, unless only the other can be reached in ten minutes', () => {
+    expect(pairsOf([-1200, 1000], [0], [150, 0])).toEqual([[0, -1200]]);
+    expect(pairsOf([-3200, 3000], [0], [150, 0])).toEqual([[0, 3000]]);
   });
 
   test('a rider on the outskirts wins over a slightly nearer one in the centre', () => {
