@@ -236,7 +236,14 @@ export function createServices({
   });
   const pickupTimes = createPickupTimeService({ db, clock, areas, roads, reservationStarts });
   const demand = createDemandService({ db, clock, placeEdits, routeEngine, areas });
-  const waitingPlaces = createWaitingPlaceService({ db, bus, clock, planningLease, demand });
+  const waitingPlaces = createWaitingPlaceService({
+    db,
+    bus,
+    clock,
+    routeEngine,
+    planningLease,
+    demand,
+  });
 
   // Booking
   const places = createPlaceService({ db, areas, placeEdits });

@@ -43,28 +43,39 @@ const percent = (share) => `${(share * 100).toFixed(1)}%`;
 const minutes = (count) => `${count.toFixed(1)} min`;
 
 const COLUMNS = [
-  ['Served', ({ served }) => percent(served)],
-  ['Within 10 min', ({ withinTenMinutes }) => percent(withinTenMinutes)],
-  ['Farthest fifth', ({ farthestServed }) => percent(farthestServed)],
-  ['Longest fifth', ({ longestServed }) => percent(longestServed)],
-  ['Mean wait', ({ meanWait }) => minutes(meanWait)],
-  ['p90 wait', ({ longWait }) => minutes(longWait)],
-  ['Empty km', ({ empty }) => percent(empty)],
+  ['Served', 'served', percent],
+  ['Within 10 min', 'withinTenMinutes', percent],
+  ['Farthest fifth', 'farthestServed', percent],
+  ['Longest fifth', 'longestServed', percent],
+  ['Mean wait', 'meanWait', minutes],
+  ['p90 wait', 'longWait', minutes],
+  ['Empty km', 'empty', percent],
 ];
 
 /** `servedChange` is against the same days with no one booking ahead. */
 export const RESERVATION_COLUMNS = [
-  [`Car by ${ON_TIME_MINUTES} min after`, ({ onTime }) => percent(onTime)],
-  ['Car waits', ({ carWait }) => minutes(carWait)],
-  ['All served', ({ served }) => percent(served)],
-  ['Change in rides', ({ servedChange }) => percent(servedChange)],
+  [`Car by ${ON_TIME_MINUTES} min after`, 'onTime', percent],
+  ['Car waits', 'carWait', minutes],
+  ['All served', 'served', percent],
+  ['Change in rides', 'servedChange', percent],
 ];
+
+function printRow(name, columns, cellOf) {
+  const cells = columns.map((column) => cellOf(column).padStart(column[0].length + 2));
+  console.log(name.padEnd(18) + cells.join(''));
+}
 
 /** Prints a table. Each row is a name and its figures. */
 export function printFigures(title, rows, columns = COLUMNS) {
-  const line = (name, cellOf) =>
-    name.padEnd(18) +
-    columns.map((column) => cellOf(column).padStart(column[0].length + 2)).join('');
-  console.log(`\n${line(title, ([heading]) => heading)}`);
-  for (const [name, figures] of rows) console.log(line(name, ([, format]) => format(figures)));
+  console.log();
+  printRow(title, columns, ([heading]) => heading);
+  for (const [name, figures] of rows) {
+    printRow(name, columns, ([, key, format]) => format(figures[key]));
+  }
 }
+
+/** Adds a row to that table, with each figure as a multiple of the baseline's. */
+export const printRatios = (name, figures, baseline) =>
+  printRow(name, COLUMNS, ([, key]) =>
+    baseline[key] > 0 ? `${(figures[key] / baseline[key]).toFixed(3)}×` : '',
+  );

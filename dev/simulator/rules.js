@@ -60,8 +60,12 @@ const plannerRule = (town, demandAt) => ({
 
   spread({ cars: fleet, now }) {
     if (now % ADVISE_EVERY_MS !== 0) return [];
-    const cars = findCars(fleet, now, COVERS_WITHIN_MS);
-    return [...planMoves({ cars, zones: demandAt(now) })]
+    const { zones, secondsFrom } = demandAt(now);
+    const cars = findCars(fleet, now, COVERS_WITHIN_MS).map((car) => ({
+      ...car,
+      secondsTo: secondsFrom(car.waitAt ?? fleet[car.driverId].spot),
+    }));
+    return [...planMoves({ cars, zones })]
       .filter(({ place }) => place)
       .map(({ car, place }) => ({ car: fleet[car.driverId], place }));
   },

@@ -2,7 +2,7 @@ import { randomLcg } from 'd3-random';
 import { runCommand, SetupError } from '../../backend/utils/setupError.js';
 import { devDatabaseUrl } from '../backend/database.js';
 import { openRealMapOrSketch } from '../backend/devMap.js';
-import { figuresOf, printFigures, RESERVATION_COLUMNS } from './figures.js';
+import { figuresOf, printFigures, printRatios, RESERVATION_COLUMNS } from './figures.js';
 import { LOADS, SHAPES } from './inventedDemand.js';
 import { readOptions } from './options.js';
 import { withProgress } from './progress.js';
@@ -67,6 +67,7 @@ runCommand(async () => {
       fleetSize,
     );
     printFigures(`Cars: ${fleetSize}`, rows);
+    printRatios('Planner ÷ oldest', rows.get('Planner'), rows.get('Oldest ride first'));
     if (!isAnyReserved) continue;
 
     const rowsAhead = [...(await playAll(rules, reserved, fleetSize))].map(([name, figures]) => [

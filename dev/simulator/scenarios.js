@@ -3,17 +3,13 @@
 import { momentAt } from '@tyari/common/cityTime.js';
 import { DAY, HOUR } from '@tyari/common/limits.js';
 import { randomLcg } from 'd3-random';
+import { memoize } from 'es-toolkit/function';
 import { connectDatabase } from '../../backend/config/database.js';
 import { assertMigrated } from '../../backend/config/migrator.js';
 import { groupBy } from '../../backend/utils/groupBy.js';
 import { FIRST_SERVICE_AREA } from '../../backend/migrations/006-first-service-area.js';
 import { defineModels } from '../../backend/models/index.js';
-import {
-  comingHours,
-  expectedDemand,
-  withDrives,
-  zoneOf,
-} from '../../backend/services/dispatch/demand.js';
+import { comingHours, expectedDemand, zoneOf } from '../../backend/services/dispatch/demand.js';
 import { later } from '../../backend/utils/clock.js';
 import { SetupError } from '../../backend/utils/setupError.js';
 import { inventBookings, tripInventor } from './inventedDemand.js';
@@ -22,11 +18,15 @@ import { openTown } from './town.js';
 /** About what a month adds up to in two ordinary hours of the week. */
 const BOOKINGS_IN_HISTORY = 400;
 
+/** The expected `zones`, and `secondsFrom(spot)`, which gives the drive to each of them. */
 function demandIn({ survey, areas, spotNearest, drive }, counts) {
   const zones = expectedDemand({ survey, areas, counts });
   const spots = zones.map(({ stand, spot }) => stand ?? spotNearest(spot));
-  const drives = spots.map((to) => spots.map((from) => drive(from, to)));
-  return withDrives(zones, drives);
+  const secondsFrom = memoize((from) => spots.map((to) => drive(from, to).seconds));
+  return {
+    zones: zones.map((zone, index) => ({ ...zone, secondsTo: secondsFrom(spots[index]) })),
+    secondsFrom,
+  };
 }
 
 /** The history has the day's shape, but not its crowd: an event takes the planner by surprise. */

@@ -2,11 +2,10 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
-import { isInsideAreas } from '@tyari/common/geo.js';
+import Flatbush from 'flatbush';
 import { PROJECT_ROOT } from '../../backend/config/config.js';
 import { readJson, writeJson } from '../../backend/maps/mapFolder.js';
 import { surveyZones } from '../../backend/services/dispatch/demand.js';
-import { nearestFinder } from '../../backend/services/dispatch/waitingPlaces.js';
 import { tripEndsIn } from './inventedDemand.js';
 import { withProgress } from './progress.js';
 
@@ -40,23 +39,30 @@ async function cachedDrives({ routeEngine, baseMap }, spots) {
   return readJson(file);
 }
 
+/** Gives a function from a point to the spot nearest to it. */
+function nearestFinder(spots) {
+  const index = new Flatbush(spots.length);
+  for (const { lat, lng } of spots) index.add(lng, lat);
+  index.finish();
+  return ({ lat, lng }) => spots[index.neighbors(lng, lat, 1)[0]];
+}
+
 /** The served part of a map as about a thousand spots, with the drive between every two. */
 export async function openTown(map, areas) {
   const { mapPlaces } = map.geocoder;
-  const survey = surveyZones(mapPlaces);
+  const survey = await surveyZones({ mapPlaces, areas, routeEngine: map.routeEngine });
   const stands = [...survey.values()].map(({ stand }) => stand);
   const { homes, places } = tripEndsIn(mapPlaces, areas);
-  const spots = [...homes, ...places, ...stands.filter((stand) => isInsideAreas(stand, areas))];
+  const spots = [...homes, ...places, ...stands];
   const numbers = new Map(spots.map((spot, number) => [spot, number]));
   const { metres, seconds } = await cachedDrives(map, spots);
-  const nearestTo = nearestFinder(spots);
 
   return {
     areas,
     homes,
     places,
     survey,
-    spotNearest: (point) => spots[nearestTo(point)],
+    spotNearest: nearestFinder(spots),
     drive(from, to) {
       const pair = numbers.get(to) * spots.length + numbers.get(from);
       return { metres: metres[pair], seconds: seconds[pair] };

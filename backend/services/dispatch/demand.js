@@ -2,29 +2,34 @@ import { wallClockAt } from '@tyari/common/cityTime.js';
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { HOUR } from '@tyari/common/limits.js';
 import { sumBy } from 'es-toolkit/math';
-import { groupBy } from '../../utils/groupBy.js';
 import { nearestOf } from '../../maps/shapes.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { later } from '../../utils/clock.js';
+import { chooseStand } from './stands.js';
 
 // A zone is a square of about 900 m. Stored counts name theirs, so a new size needs a migration.
 const ZONE_DEGREES = 0.008;
 const MOST_ZONES = 250;
-const UNREACHABLE_SECONDS = 3600;
 
 /** A stop on a street stands for its houses, which book less than a shop or an office does. */
 const STREET_STOP_WEIGHT = 0.4;
 /** The map's guess weighs as much as this many bookings, so real ones soon take over. */
 const MAP_WEIGHT_IN_BOOKINGS = 100;
 
-/** Places that tend to have room for a parked car. */
-const ROOMY_CATEGORIES = ['fuel', 'mall', 'parking', 'stadium', 'market', 'supermarket'];
-
 export const zoneOf = ({ lat, lng }) =>
   [lat, lng].map((degrees) => Math.round(degrees / ZONE_DEGREES)).join();
 
+const indexesOf = (zone) => zone.split(',').map(Number);
+
 function centreOf(zone) {
-  const [lat, lng] = zone.split(',').map((index) => index * ZONE_DEGREES);
+  const [lat, lng] = indexesOf(zone).map((index) => index * ZONE_DEGREES);
   return { lat, lng };
+}
+
+/** A zone and the eight that touch it. */
+function blockAround(zone) {
+  const [rows, columns] = indexesOf(zone).map((index) => [index - 1, index, index + 1]);
+  return rows.flatMap((row) => columns.map((column) => `${row},${column}`));
 }
 
 /** From 0, the first hour of Sunday in Paramaribo, to 167. */
@@ -44,22 +49,27 @@ export const pointsOf = (mapPlaces) =>
       (stops ?? [place]).map(({ lat, lng }) => ({ lat, lng, label, category })),
     );
 
-function chooseStand(zone, points) {
-  const roomy = points.filter(({ category }) => ROOMY_CATEGORIES.includes(category));
-  const { lat, lng, label } = nearestOf(roomy.length > 0 ? roomy : points, centreOf(zone));
-  return { lat, lng, label };
-}
-
 const weightOf = ({ category }) => (category === 'street' ? STREET_STOP_WEIGHT : 1);
 
-/** For each zone, how much the map holds there, and a `stand`: a named place to wait at. */
-export const surveyZones = (mapPlaces) =>
-  new Map(
-    [...groupBy(pointsOf(mapPlaces), zoneOf)].map(([zone, points]) => [
-      zone,
-      { onMap: sumBy(points, weightOf), stand: chooseStand(zone, points) },
-    ]),
+/** For each served zone, how much the map holds there, and a `stand`: a named place to wait at. */
+export async function surveyZones({ mapPlaces, areas, routeEngine }) {
+  const isServed = (point) => isInsideAreas(point, areas);
+  const pointsByZone = groupBy(pointsOf(mapPlaces), zoneOf);
+  const middles = new Map(
+    [...pointsByZone]
+      .map(([zone, points]) => [zone, nearestOf(points, centreOf(zone))])
+      .filter(([, middle]) => isServed(middle)),
   );
+
+  const survey = new Map();
+  for (const zone of middles.keys()) {
+    const points = pointsByZone.get(zone).filter(isServed);
+    const around = blockAround(zone).flatMap((each) => middles.get(each) ?? []);
+    const stand = await chooseStand({ points, around, routeEngine });
+    survey.set(zone, { onMap: sumBy(points, weightOf), stand });
+  }
+  return survey;
+}
 
 /**
  * Where the next booking may come from: the busiest served zones, as `{ zone, spot, share, stand? }`.
@@ -84,10 +94,3 @@ export function expectedDemand({ survey, counts, areas }) {
     .slice(0, MOST_ZONES)
     .sort((a, b) => a.zone.localeCompare(b.zone));
 }
-
-/** Adds to each zone its `secondsTo` every zone, out of `drives[to][from]`. */
-export const withDrives = (zones, drives) =>
-  zones.map((zone, from) => ({
-    ...zone,
-    secondsTo: drives.map((toOne) => toOne[from]?.seconds ?? UNREACHABLE_SECONDS),
-  }));

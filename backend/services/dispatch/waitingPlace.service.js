@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { FARTHEST_FROM_ROAD_METRES, MINUTE } from '@tyari/common/limits.js';
+import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
-import { flatMetres } from '../../maps/shapes.js';
 import { locked } from '../../models/locks.js';
 import { canDoRide } from './eligibility.js';
-import { COVERS_WITHIN_MS, planMoves } from './waitingPlaces.js';
+import { COVERS_WITHIN_MS, hasReached, planMoves } from './waitingPlaces.js';
+import { createZoneTimer } from './zoneTimes.js';
 
 export const NO_ADVICE = { waitAt: null, waitAdvisedAt: null };
 
@@ -18,12 +18,12 @@ const ORDINARY_JOB = {
 };
 
 const isOnItsWay = ({ waitAt, waitAdvisedAt, ...position }, now) =>
-  waitAt &&
-  now - waitAdvisedAt < ADVICE_STANDS_MS &&
-  flatMetres(position, waitAt) > FARTHEST_FROM_ROAD_METRES;
+  waitAt && now - waitAdvisedAt < ADVICE_STANDS_MS && !hasReached(position, waitAt);
 
 /** Tells free drivers where to wait. */
-export function createWaitingPlaceService({ db, bus, clock, planningLease, demand }) {
+export function createWaitingPlaceService({ db, bus, clock, routeEngine, planningLease, demand }) {
+  const withSecondsToZones = createZoneTimer(routeEngine);
+
   const advise = (driverId, place) =>
     db.transaction(async (transaction) => {
       const now = clock.now();
@@ -40,16 +40,20 @@ export function createWaitingPlaceService({ db, bus, clock, planningLease, deman
     for (const driver of await db.Driver.findAll({ where })) await advise(driver.userId, null);
   }
 
+  async function movesOf(cars) {
+    if (cars.every(({ freeAt, waitAt }) => freeAt || waitAt)) return [];
+    return planMoves(await withSecondsToZones({ cars, zones: await demand.expected() }));
+  }
+
   async function adviseFreeDrivers() {
     if (!(await planningLease.isOurs())) return;
-    const zones = await demand.expected();
     const now = clock.now();
     const cars = (await db.planning.readCars(now, COVERS_WITHIN_MS))
       .filter((car) => !car.offRoad && canDoRide({ car, ...ORDINARY_JOB, now }))
       .map((car) => (isOnItsWay(car, now) ? car : { ...car, waitAt: null }));
 
     const advised = cars.filter(({ waitAt }) => waitAt);
-    for (const { car, place } of planMoves({ cars, zones })) {
+    for (const { car, place } of await movesOf(cars)) {
       await nextTurn();
       if (!place) continue;
       await advise(car.driverId, place);

@@ -4,30 +4,72 @@ import { ok } from '../../../dev/apiClient.js';
 import { worldPerTest } from '../../../test/support/jestWorld.js';
 import { northOf, TORARICA } from '../../../test/support/places.js';
 import { hourOfWeek, zoneOf } from '../../services/dispatch/demand.js';
+import { chooseStand } from '../../services/dispatch/stands.js';
 import { planMoves } from '../../services/dispatch/waitingPlaces.js';
+import { createZoneTimer } from '../../services/dispatch/zoneTimes.js';
+
+const at = (metres, more) => ({ ...northOf(TORARICA, metres), label: `at ${metres}`, ...more });
+
+/** One straight road, which takes a start `secondsToRoad` to get onto. It notes each start. */
+function straightRoad() {
+  const starts = [];
+  const driveOf = (from, to) => ({
+    seconds: (from.secondsToRoad ?? 0) + metresBetween(from, to) / 6,
+  });
+  return {
+    starts,
+    async drivesToEach(cars, pins) {
+      starts.push(...cars.map(({ label }) => label));
+      return pins.map((pin) => cars.map((car) => driveOf(car, pin)));
+    },
+  };
+}
 
 describe('moves, with bookings at two ends of a road', () => {
-  const at = (metres) => northOf(TORARICA, metres);
-  const STANDS = [0, 500, 3000];
-  const zones = STANDS.map((metres) => ({
+  const zones = [0, 500, 3000].map((metres) => ({
     spot: at(metres),
+    stand: at(metres),
     share: metres === 500 ? 0 : 0.5,
-    stand: { ...at(metres), label: `at ${metres}` },
-    secondsTo: STANDS.map((to) => Math.abs(to - metres) / 6),
   }));
-  const adviceFor = (...cars) =>
-    [...planMoves({ cars, zones })].map(({ place }) => place?.label ?? 'stay').slice(0, 2);
 
-  test('of three cars at one end, one goes to the other', () => {
-    expect(adviceFor(at(500), at(0), at(0))).toEqual(['at 3000', 'stay']);
+  async function adviceFor(...cars) {
+    const moves = planMoves(await createZoneTimer(straightRoad())({ cars, zones }));
+    return [...moves].map(({ place }) => place?.label ?? 'stay').slice(0, 2);
+  }
+
+  test('of three cars at one end, one goes to the other', async () => {
+    expect(await adviceFor(at(500), at(0), at(0))).toEqual(['at 3000', 'stay']);
   });
 
   test.each([
     ['waits near', at(2900)],
-    ['is on its way to', { ...at(500), waitAt: at(3000) }],
-    ['is finishing a trip at', { ...at(3000), freeAt: new Date() }],
-  ])('none goes if another car %s the other end', (_name, other) => {
-    expect(adviceFor(at(0), at(0), other)).toEqual(['stay', 'stay']);
+    ['is on its way to', at(500, { waitAt: at(3000) })],
+    ['is finishing a trip at', at(3000, { freeAt: new Date() })],
+  ])('none goes if another car %s the other end', async (_name, other) => {
+    expect(await adviceFor(at(0), at(0), other)).toEqual(['stay', 'stay']);
+  });
+
+  test('a car is routed again only once it has moved', async () => {
+    const road = straightRoad();
+    const withSecondsToZones = createZoneTimer(road);
+    for (const metres of [1000, 1005, 2000])
+      await withSecondsToZones({ cars: [at(metres)], zones });
+    expect(road.starts).toEqual(['at 0', 'at 500', 'at 3000', 'at 1000', 'at 2000']);
+  });
+});
+
+test.each([
+  [5, 'at 200'],
+  [40, 'at 100'],
+])('with the fuel station %i s off the road, cars wait %s', async (secondsToRoad, label) => {
+  const points = [
+    at(0, { category: 'street', secondsToRoad: 30 }),
+    at(100, { category: 'shop' }),
+    at(200, { category: 'fuel', secondsToRoad }),
+  ];
+  const around = [at(-900), at(900)];
+  expect(await chooseStand({ points, around, routeEngine: straightRoad() })).toMatchObject({
+    label,
   });
 });
 
