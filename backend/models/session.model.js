@@ -1,15 +1,18 @@
+import DataLoader from 'dataloader';
 import { DataTypes } from 'sequelize';
 import { prepared } from '../config/prepared.js';
 import { uuidKey } from './columns.js';
 import { HAS_UNFINISHED_RIDE } from './queries/roster.queries.js';
 
-// A driver who is deactivated during a ride may still finish it.
-const USER_OF_TOKEN = prepared(`
+// A driver who is deactivated during a ride may still finish it. The subquery hides how many
+// hashes there are, or PostgreSQL would plan for each number anew.
+const USERS_OF_TOKENS = prepared(`
   SELECT u.id, u.phone, u.first_name AS "firstName", u.role, u.access, u.language,
          u.created_at AS "createdAt", s.id AS "sessionId", s.expires_at AS "sessionExpiresAt",
-         s.has_shift AS "sessionHasShift"
+         s.has_shift AS "sessionHasShift", s.token_hash AS "tokenHash"
   FROM sessions s JOIN users u ON u.id = s.user_id
-  WHERE s.token_hash = $tokenHash AND u.deletion_requested_at IS NULL
+  WHERE s.token_hash = ANY (ARRAY(SELECT unnest($tokenHashes::text[])))
+    AND u.deletion_requested_at IS NULL
     AND (u.deactivated_at IS NULL OR ${HAS_UNFINISHED_RIDE})`);
 
 const LIVE_SESSIONS = `
@@ -26,8 +29,17 @@ export function defineSession({ sequelize, sql }) {
     asksIfCharged: DataTypes.BOOLEAN,
   });
 
+  async function readUsers(tokenHashes) {
+    const rows = await sql(USERS_OF_TOKENS, { tokenHashes });
+    const byHash = new Map(rows.map(({ tokenHash, ...user }) => [tokenHash, user]));
+    return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+  }
+
+  // Requests that arrive together share one query. Nothing is kept for the next.
+  const users = new DataLoader(readUsers, { cache: false, batchScheduleFn: setImmediate });
+
   return Object.assign(Session, {
-    readUser: async (tokenHash) => (await sql(USER_OF_TOKEN, { tokenHash }))[0],
+    readUser: (tokenHash) => users.load(tokenHash),
     readLive: (ids, now) => sql(LIVE_SESSIONS, { ids, now }),
   });
 }
