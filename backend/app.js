@@ -38,13 +38,13 @@ export function createBackend({
   geocoder,
   baseMap,
   openDatabase = openModels,
+  documents = createDocuments(),
   adminDir = ADMIN_DIR,
   extraRoutes = [],
 }) {
   const db = openDatabase(databaseUrl, POOLS.calls);
   const longSweepDb = openDatabase(databaseUrl, POOLS.longSweeps);
   const background = createBackground(logger);
-  const documents = createDocuments();
   const bus = createEventBus({ databaseUrl, db, clock, logger });
 
   const services = createServices({

@@ -1,4 +1,7 @@
 import { devNull } from 'node:os';
+import { memoize } from 'es-toolkit/function';
+import pg from 'pg';
+import { connectionOptions } from '../../backend/config/database.js';
 import { migrate } from '../../backend/config/migrator.js';
 import {
   connect,
@@ -17,20 +20,29 @@ const SLOTS_APART = 4;
 
 const snapshots = new Map();
 
-async function reset(name, dump) {
-  const databaseUrl = siblingDatabaseUrl(name);
-  if (!snapshots.has(name)) await createDatabaseIfMissing(databaseUrl);
+// Kept open, since a new connection takes ten times as long to restore a snapshot.
+const poolFor = memoize((databaseUrl) =>
+  new pg.Pool({ ...connectionOptions(databaseUrl), allowExitOnIdle: true }).on('error', () => {}),
+);
+
+async function rebuild(name, dump) {
+  const databaseUrl = await emptyDatabase(name);
   const client = await connect(databaseUrl);
   try {
-    if (!dump && (await restoreSnapshot(client, snapshots.get(name)))) return databaseUrl;
-    await emptyDatabase(name);
     if (dump) await client.query(dump);
     await migrate(databaseUrl);
     if (!dump) snapshots.set(name, await takeSnapshot(client));
-    return databaseUrl;
   } finally {
     await client.end();
   }
+}
+
+async function reset(name, dump) {
+  const databaseUrl = siblingDatabaseUrl(name);
+  const snapshot = !dump && snapshots.get(name);
+  const isRestored = snapshot && (await restoreSnapshot(poolFor(databaseUrl), snapshot));
+  if (!isRestored) await rebuild(name, dump);
+  return databaseUrl;
 }
 
 /**

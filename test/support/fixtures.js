@@ -23,19 +23,19 @@ export const test = base.extend({
   // Every map still draws its routes, areas and cars.
   drawsStreets: [false, { option: true }],
 
-  openDatabase: [
+  sparePools: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const pools = createSparePools();
-      await provide(pools.openDatabase);
+      await provide(pools.parts);
       await pools.close();
     },
     { scope: 'worker' },
   ],
 
-  async world({ worldOptions, drawsStreets, openDatabase }, provide) {
+  async world({ worldOptions, drawsStreets, sparePools }, provide) {
     const map = drawsStreets ? {} : { baseMap: BASE_MAP_WITHOUT_STREETS };
-    const world = await startWorld({ openDatabase, ...map, ...worldOptions });
+    const world = await startWorld({ ...sparePools, ...map, ...worldOptions });
     await provide(world);
     await world.stop();
   },

@@ -1,4 +1,5 @@
 import { TestEnvironment } from 'jest-environment-node';
+import { startDevBackend } from '../../dev/backend/devBackend.js';
 import { borrowDatabase } from './database.js';
 import { createSparePools } from './sparePools.js';
 import { startWorld } from './world.js';
@@ -12,10 +13,10 @@ export default class BackendEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
-    const { openDatabase } = this.#pools;
     this.global.loadedOnce = {
       borrowDatabase,
-      startWorld: (options) => startWorld({ openDatabase, ...options }),
+      startDevBackend,
+      startWorld: (options) => startWorld({ ...this.#pools.parts, ...options }),
     };
   }
 

@@ -1,5 +1,5 @@
 /** From jestEnvironment.js. */
-export const { borrowDatabase, startWorld } = globalThis.loadedOnce;
+export const { borrowDatabase, startDevBackend, startWorld } = globalThis.loadedOnce;
 
 /**
  * Gives each Jest test in the enclosing block a fresh world, through the one object that this returns.

@@ -38,7 +38,7 @@ export async function takeSnapshot(client) {
 
 /** Tells whether it could, which it cannot once the schema has changed. */
 export async function restoreSnapshot(client, snapshot) {
-  if (snapshot?.schemaIds !== (await schemaIdsOf(client))) return false;
+  if (snapshot.schemaIds !== (await schemaIdsOf(client))) return false;
   await client.query(snapshot.script);
   return true;
 }

@@ -1,11 +1,14 @@
 import { openModels } from '../../backend/app.js';
+import { createDocuments } from '../../backend/utils/documents.js';
 
 /**
- * Passes the pools that one backend has closed on to the next. A new connection has to read the
- * catalogue and plan every statement, which is more work for PostgreSQL than most tests give it.
+ * Backends that are handed these `parts` pass their connections and document threads on to the next.
+ * A new connection must plan every statement, and a new thread must load its fonts, which is more
+ * work than most tests give them.
  */
 export function createSparePools() {
   const spares = new Map();
+  const documents = createDocuments();
 
   function openDatabase(...request) {
     const key = JSON.stringify(request);
@@ -19,5 +22,8 @@ export function createSparePools() {
     return { ...db, close };
   }
 
-  return { openDatabase, close: () => Promise.all([...spares.values()].map((db) => db.close())) };
+  return {
+    parts: { openDatabase, documents: { ...documents, stop() {} } },
+    close: () => Promise.all([documents.stop(), ...[...spares.values()].map((db) => db.close())]),
+  };
 }

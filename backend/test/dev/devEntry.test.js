@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import backendConsole from 'node:console';
 import { writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { jest } from '@jest/globals';
@@ -10,12 +11,11 @@ import {
   createDatabaseIfMissing,
   siblingDatabaseUrl,
 } from '../../../dev/backend/database.js';
-import { startDevBackend } from '../../../dev/backend/devBackend.js';
 import { openRealMapOrSketch } from '../../../dev/backend/devMap.js';
 import { standInMap } from '../../../dev/maps/standInMap.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { addCrowd } from '../../../test/support/crowd.js';
-import { borrowDatabase, refusal } from '../../../test/support/jestWorld.js';
+import { borrowDatabase, refusal, startDevBackend } from '../../../test/support/jestWorld.js';
 import { HERMITAGE_MALL, TORARICA } from '../../../test/support/places.js';
 import { PROJECT_ROOT } from '../../config/config.js';
 import { connectionOptions } from '../../config/database.js';
@@ -31,7 +31,7 @@ const pathOf = scratchPaths();
 let databaseUrl, release, database, servers;
 
 beforeEach(async () => {
-  jest.spyOn(console, 'log').mockImplementation(() => {});
+  jest.spyOn(backendConsole, 'log').mockImplementation(() => {});
   ({ databaseUrl, release } = await borrowDatabase());
   database = await connect(databaseUrl);
   servers = [];
