@@ -3,12 +3,7 @@ import { memoize } from 'es-toolkit/function';
 import pg from 'pg';
 import { connectionOptions } from '../../backend/config/database.js';
 import { migrate } from '../../backend/config/migrator.js';
-import {
-  connect,
-  createDatabaseIfMissing,
-  emptyDatabase,
-  siblingDatabaseUrl,
-} from '../../dev/backend/database.js';
+import { connect, emptyDatabase, siblingDatabaseUrl } from '../../dev/backend/database.js';
 import { restoreSnapshot, takeSnapshot } from './snapshot.js';
 
 // Production's file could point a command that a test runs at another database server.
@@ -56,6 +51,10 @@ export async function borrowDatabase(dump) {
 
   let slot = OWN_SLOT;
   while (!(await claim(`tyari_testing_${slot}`))) slot += SLOTS_APART;
-  const databaseUrl = await reset(`tyari_testing_${slot}`, dump);
-  return { databaseUrl, release: () => holder.end() };
+  try {
+    return { databaseUrl: await reset(`tyari_testing_${slot}`, dump), release: () => holder.end() };
+  } catch (error) {
+    await holder.end();
+    throw error;
+  }
 }
