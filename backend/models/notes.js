@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import { earlier } from '../utils/clock.js';
 
 // The same words from the same person within this time are a double click, or a retry.
-const REPEAT_WITHIN_MS = 5 * MINUTE;
+export const REPEAT_WITHIN_MS = 5 * MINUTE;
 
 /** Adds a note on a ride or on a rider, and tells whether it did. */
 export async function addUnlessRepeated(model, note, now, transaction) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { announcementText } from '@tyari/common/announcements.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { locked } from '../../models/locks.js';
+import { REPEAT_WITHIN_MS } from '../../models/notes.js';
 import { later } from '../../utils/clock.js';
 import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 
@@ -45,6 +46,7 @@ export function createAnnouncementService({ db, bus, clock, opsLog, notifier }) 
       const isRepeat = isRunning(last) && last.en === en && last.nl === nl;
       const next = isRepeat ? last : { audience, id: randomUUID(), en, nl, createdAt: clock.now() };
       const expiresAt = later(clock.now(), minutes * MINUTE);
+      if (isRepeat && Math.abs(expiresAt - last.expiresAt) < REPEAT_WITHIN_MS) return;
       await db.Announcement.upsert({ ...next, expiresAt }, { transaction });
       if (audience === 'drivers' && !isRepeat) await replacePushes(next, transaction);
       await opsLog.record(actor, `announcement.to_${audience}`, { id: next.id }, transaction);

@@ -1,6 +1,6 @@
 import { isInsideAreas } from '@tyari/common/geo.js';
 import { Op } from 'sequelize';
-import { lockRecord } from '../../models/locks.js';
+import { locked, lockRecord } from '../../models/locks.js';
 import { Refusal } from '../../utils/refusal.js';
 import { cachedUntilChanged } from '../../realtime/cachedUntilChanged.js';
 import { changesBetween } from './opsLog.service.js';
@@ -65,7 +65,8 @@ export function createAreaService({ db, bus, clock, mapBounds, opsLog }) {
 
   const remove = (actor, { id }) =>
     db.transaction(async (transaction) => {
-      const area = await lockRecord(db.ServiceArea, id, transaction);
+      const area = await db.ServiceArea.findByPk(id, locked(transaction));
+      if (!area) return;
       await area.destroy({ transaction });
       await announce(actor, 'deleted', { area }, transaction);
     });

@@ -123,7 +123,8 @@ export function createDriverService({
     const jpeg = file && (await portraitOf(file));
     await db.transaction(async (transaction) => {
       const { driver } = await lockDriver(id, transaction);
-      if (!jpeg && !driver.photoUrl) return;
+      const held = await db.DriverPhoto.findOne({ where: { driverId: id }, transaction });
+      if (jpeg ? held?.jpeg.equals(jpeg) : !driver.photoUrl) return;
       await db.DriverPhoto.destroy({ where: { driverId: id }, transaction });
       const photo = jpeg && (await db.DriverPhoto.create({ driverId: id, jpeg }, { transaction }));
       await driver.update({ photoUrl: photo ? `/photos/${photo.id}` : null }, { transaction });
