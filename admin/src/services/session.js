@@ -1,4 +1,5 @@
 import { SECOND } from '@tyari/common/limits.js';
+import { postOnce } from './changes.js';
 import { http } from './http.js';
 import { language } from './language.js';
 import { PAGE_DATA, queryClient } from './queryClient.js';
@@ -33,8 +34,8 @@ export async function refreshSession() {
 
 export const requestCode = (phone) => http.post('/auth/code', { phone, language });
 
-export async function signIn(phone, code) {
-  const session = await http.post('/auth/ops-verify', { phone, code });
+export async function signIn(phone, code, sending) {
+  const session = await postOnce('/auth/ops-verify', { phone, code }, sending);
   queryClient.setQueryData(sessionQuery.queryKey, session);
 }
 

@@ -15,9 +15,9 @@ export function createAuthService({ db, clock, sessions, knownDevices, dormancy,
     };
   }
 
-  async function proofOf({ phone: typed, code, deviceKey }) {
+  async function proofOf({ phone: typed, code, deviceKey, 'idempotency-key': key }) {
     const phone = parseMobile(typed).number;
-    return { phone, code, scope: await scopeOf(phone, deviceKey) };
+    return { phone, code, key, scope: await scopeOf(phone, deviceKey) };
   }
 
   /** Spends the code, and gives the number's account if it has one. */

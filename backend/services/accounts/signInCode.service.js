@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { MINUTE, SIGN_IN_CODE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
-import { later } from '../../utils/clock.js';
+import { earlier, later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { hashSecret } from '../../utils/secrets.js';
 import { translatorFor } from '../../utils/translate.js';
@@ -18,6 +18,7 @@ export const SCOPES = {
 
 const newCode = () => String(randomInt(10 ** digits)).padStart(digits, '0');
 const hashCode = (phone, code) => hashSecret(`${phone} ${code}`);
+const hashSpentCode = ({ phone, code, key }) => hashSecret(`${phone} ${code} ${key}`);
 const isStaff = (user) => user !== null && user.role !== 'rider' && !user.deactivatedAt;
 
 export function createSignInCodeService({ db, clock, sms, codeLimits, dormancy }) {
@@ -31,8 +32,16 @@ export function createSignInCodeService({ db, clock, sms, codeLimits, dormancy }
   }
 
   // Dated back, so that it also counts as spent for a request that read the clock a moment earlier.
-  const expire = (where, transaction) =>
-    db.SignInCode.update({ expiresAt: new Date(0) }, { where, transaction });
+  const expire = (where, transaction, changes) =>
+    db.SignInCode.update({ expiresAt: new Date(0), ...changes }, { where, transaction });
+
+  /** A spent code is still good with the `key` of the request that spent it, whose reply may be lost. */
+  async function isRetry(proof) {
+    if (!proof.key) return false;
+    const createdAt = { [Op.gt]: earlier(clock.now(), lifeMs) };
+    const where = { phone: proof.phone, codeHash: hashSpentCode(proof), createdAt };
+    return (await db.SignInCode.count({ where })) > 0;
+  }
 
   /** Texts a fresh code, and gives the time from which another may be asked for. */
   async function send({ phone, country, address, scope, language }, wording = 'sms.code') {
@@ -53,7 +62,9 @@ export function createSignInCodeService({ db, clock, sms, codeLimits, dormancy }
   }
 
   /** Refuses a wrong code. A wrong guess counts against every code that it could have hit. */
-  async function verify({ phone, code, scope }, { spend }) {
+  async function verify(proof, { spend }) {
+    if (await isRetry(proof)) return;
+    const { phone, code, scope, key } = proof;
     // The refusal is thrown only after the commit, or the count of guesses would roll back.
     const refusal = await db.transaction(async (transaction) => {
       const unexpired = await db.SignInCode.findAll({
@@ -68,7 +79,7 @@ export function createSignInCodeService({ db, clock, sms, codeLimits, dormancy }
 
       const where = { id: unexpired.map(({ id }) => id) };
       if (live.some((stored) => stored.codeHash === hashCode(phone, code))) {
-        if (spend) await expire(where, transaction);
+        if (spend) await expire(where, transaction, key && { codeHash: hashSpentCode(proof) });
         return null;
       }
       await db.SignInCode.increment('attempts', { where, transaction });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
 import { SIGNED_OUT_CLOSE_CODE } from '@tyari/common/socketClient.js';
 import { createApiClient, ok } from '../../../dev/apiClient.js';
@@ -61,6 +62,21 @@ describe('a code', () => {
 
   test('works once, even when sent several times at once', async () => {
     expect(successes(await times(5, () => verify()))).toBe(1);
+  });
+
+  test('works again after a lost reply, but only with the same key and within its life', async () => {
+    const send = (key, code = world.sms.lastCode(PHONE)) =>
+      world.stranger.post('/auth/verify', { phone: PHONE, code }, { 'idempotency-key': key });
+    const key = randomUUID();
+    const { user } = await ok(send(key));
+
+    const { token } = await ok(send(key));
+    expect(await ok(createApiClient(world.url, token).get('/me'))).toMatchObject({ user });
+    const others = [await verify(), await send(randomUUID()), await send(key, wrongCode())];
+    world.clock.advance(5 * MINUTE);
+    for (const reply of [...others, await send(key)]) {
+      expect(reply).toMatchObject(refusal(400, 'code_expired'));
+    }
   });
 
   test('lives 5 minutes', async () => {

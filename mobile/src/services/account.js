@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { pushRegistrationTried, settingsChanged } from '../store/deviceSlice.js';
 import { keepTrying } from './keepTrying.js';
+import { newKey } from './newKey.js';
 
 const UNSENT_SIGN_OUT_KEY = 'unsentSignOut';
 // Proves that a driver has signed in on this phone before, so it outlasts a sign-out.
@@ -24,6 +25,8 @@ export function createAccount({
 }) {
   let pushesRegisteredFor = null;
   let unsentSignOut = null;
+  // Kept until a sign-in succeeds, so that its code can be sent again after a lost reply.
+  let signInKey = null;
 
   async function update(changes) {
     const { user } = await api.patch('/me', changes);
@@ -100,7 +103,10 @@ export function createAccount({
     /** `answer` is `{ firstName }` or `{ isNew }`, after the refusal `name_needed`. */
     async signIn(phone, code, answer) {
       const attempt = { phone, code, ...answer, ...(await describeDevice()) };
-      const { deviceKey, ...credentials } = await api.post('/auth/verify', attempt);
+      signInKey ??= newKey();
+      const headers = { 'Idempotency-Key': signInKey };
+      const { deviceKey, ...credentials } = await api.post('/auth/verify', attempt, { headers });
+      signInKey = null;
       if (deviceKey) await secureStorage.set(DEVICE_KEY, deviceKey).catch(crashReporter.report);
       await session.begin(credentials);
       finishSignOut();

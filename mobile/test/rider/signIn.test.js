@@ -4,7 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { readCode } from '../../src/components/smsCode/useCodeForm.js';
 import { findCountries, toE164 } from '../../src/services/phoneNumbers.js';
 import { createRig, pass, tap } from './riderRig.js';
-import { riderNamed } from './scriptedBackend.js';
+import { losingReply, riderNamed } from './scriptedBackend.js';
+
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
 test.each([
   ['741-2345', 'SR', '+5977412345'],
@@ -42,6 +44,7 @@ async function askForCode(answer) {
   await rig.launch();
   fireEvent.changeText(screen.getByLabelText('Phone number'), '7412345');
   await tap('Send code');
+  return rig;
 }
 
 test.each([
@@ -73,6 +76,22 @@ test('after a failed SMS, a code that arrives late can still be entered', async 
   await tap('I have a code');
   expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   expect(screen.queryByText(/We sent a code/)).toBeNull();
+});
+
+test('a code whose reply was lost is sent again with the same key', async () => {
+  const { backend } = await askForCode((now) => ({ phone: '+5977412345', resendAt: now }));
+  backend.answers['POST /auth/verify'] = losingReply(() => {
+    backend.answers['POST /auth/verify'] = () => ({ token: 'Mo', user: riderNamed('Mo') });
+  });
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '482913');
+  await pass(SECOND);
+  await tap('Try again');
+  await pass();
+
+  const [first, second] = backend.sent('POST /auth/verify');
+  expect(first.key).toEqual(expect.any(String));
+  expect(second.key).toBe(first.key);
+  expect(screen.getByText('Hello, Mo')).toBeOnTheScreen();
 });
 
 test("a phone's key outlasts a sign-out, and goes with the next request and its code", async () => {

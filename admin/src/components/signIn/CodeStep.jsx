@@ -26,7 +26,7 @@ export function CodeStep({ request, onResend, onBack }) {
         fullWidth
         fields={[{ ...CODE_FIELD, hint: !notSent && t('signIn.sent', { phone }) }]}
         submitLabel={t('signIn.title')}
-        onSubmit={({ code }) => signIn(request.phone, code)}
+        onSubmit={({ code }, sending) => signIn(request.phone, code, sending)}
       />
       <div className="mt-3 flex flex-wrap justify-between">
         <Button small variant="quiet" onClick={onBack}>
