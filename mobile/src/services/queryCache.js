@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { MINUTE } from '@tyari/common/limits.js';
+import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { cacheRestored } from '../store/sessionSlice.js';
 
 const KEPT = 'kept';
 
-/** A query under such a key is saved on the phone, and can be read with no network. */
+/**
+ * A query under such a key is saved on the phone, and can be read with no network. A change is saved
+ * within a second, or with `meta.savedAtOnce` without waiting.
+ */
 export const keptKey = (...parts) => [KEPT, ...parts];
 
 export const HISTORY_KEY = keptKey('rides');
@@ -43,15 +46,19 @@ export function createQueryCache({ session, store, crashReporter }) {
       setItem: (_, value) => open && AsyncStorage.setItem(key, value),
       removeItem: () => AsyncStorage.removeItem(key),
     };
-    const [stopSaving, restored] = persistQueryClient({
+    const savingEvery = (throttleTime) => ({
       queryClient,
-      persister: createAsyncStoragePersister({ storage }),
+      persister: createAsyncStoragePersister({ storage, throttleTime }),
       maxAge: Infinity,
       dehydrateOptions: {
         // The default would drop a query whose last refresh failed, just when it is needed.
         shouldDehydrateQuery: ({ queryKey, state }) =>
           queryKey[0] === KEPT && state.data !== undefined,
       },
+    });
+    const [stopSaving, restored] = persistQueryClient(savingEvery(SECOND));
+    const stopSavingAtOnce = queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.meta?.savedAtOnce) persistQueryClientSave(savingEvery(0));
     });
     restored
       .then(() => moveOldHistory(queryClient))
@@ -61,6 +68,7 @@ export function createQueryCache({ session, store, crashReporter }) {
     return () => {
       open = false;
       stopSaving();
+      stopSavingAtOnce();
       queryClient.clear();
       return storage.removeItem();
     };

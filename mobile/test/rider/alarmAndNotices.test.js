@@ -33,17 +33,29 @@ describe('Emergency', () => {
     expect(second).toMatchObject({ key: first.key, body: { lat: PICKUP.lat, lng: PICKUP.lng } });
   });
 
-  test('with no data it dials at once, and the alarm follows, also after a restart', async () => {
+  test('with no data it dials at once, and the alarm follows, also after a restart with no socket', async () => {
     rig.backend.reachable = false;
     await tap(/Emergency/);
     expect(dial.mock.calls).toEqual([['tel:115']]);
     await pass(10 * SECOND);
     expect(screen.getByText('Trying to alert dispatch…')).toBeOnTheScreen();
 
-    rig.backend.reachable = true;
+    Object.assign(rig.backend, { reachable: true, socketsBlocked: true });
     await rig.launch();
     await pass(SECOND);
     expect(rig.backend.sent('POST /alarms')[0].body.ageMs).toBeGreaterThanOrEqual(10 * SECOND);
+    expect(screen.getByText(ALERTED)).toBeOnTheScreen();
+  });
+
+  test('outlasts an app that is killed as the call starts', async () => {
+    await pass(5 * SECOND);
+    await rig.hear({ type: 'driver.location', rideId: 'ride-1', ...rig.car() });
+    rig.backend.reachable = false;
+    await tap(/Emergency/);
+
+    rig.backend.reachable = true;
+    await rig.launch();
+    await pass(SECOND);
     expect(screen.getByText(ALERTED)).toBeOnTheScreen();
   });
 });

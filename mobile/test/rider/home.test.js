@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { MINUTE } from '@tyari/common/limits.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { pickupChosen } from '../../src/store/pickupSlice.js';
 import { createRig, DROPOFF, pass, tap } from './riderRig.js';
 
@@ -86,4 +86,15 @@ test('History is kept for offline before it is ever opened, and older pages foll
   await tap('Show older rides');
   expect(screen.getAllByText(/^Page/)).toHaveLength(6);
   expect(screen.queryByText('Show older rides')).toBeNull();
+});
+
+test('a place whose reply was lost shows after a restart, however fresh the list on the phone', async () => {
+  await rig.launch();
+  await pass(2 * SECOND);
+  const savedPlaces = [{ id: 'gym', kind: 'other', name: 'Gym', place: DROPOFF }];
+  rig.backend.answers['GET /me/places'] = () => ({ savedPlaces });
+
+  await rig.launch();
+  await pass(SECOND);
+  expect(screen.getByText('Gym')).toBeOnTheScreen();
 });

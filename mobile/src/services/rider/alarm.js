@@ -10,6 +10,8 @@ export const ALARM_QUERY = { queryKey: keptKey('alarm'), queryFn: skipToken };
 /** Alerts the desk, and keeps trying until the server has answered. */
 export function createAlarm({ api, clock, queryClient, location, crashReporter }) {
   const { queryKey } = ALARM_QUERY;
+  // The call that Emergency starts puts the app in the background, where it may be killed.
+  queryClient.setQueryDefaults(queryKey, { meta: { savedAtOnce: true } });
 
   const post = ({ key, pressedAt }, position) =>
     api.post(

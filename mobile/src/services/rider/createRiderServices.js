@@ -1,3 +1,5 @@
+import { selectRestoring } from '../../store/sessionSlice.js';
+import { watchStore } from '../../store/watchStore.js';
 import { createAlarm } from './alarm.js';
 import { createFollowedRide } from './followedRide.js';
 import { createHistory } from './history.js';
@@ -29,10 +31,13 @@ export function createRiderServices({
   listen('ready', alarm.send);
   listen('ready', rides.catchUp);
   listen('ready', history.keepForOffline);
+  listen('ready', places.listSaved);
   listen('ready', reservations.refresh);
   listen('reservations.changed', reservations.refresh);
   listen('ride.state', ({ ride }) => rides.remember(ride));
   listen('driver.location', followed.moveCar);
+  // An alarm from before a restart must not wait for the socket, nor be read too late for it.
+  watchStore(store, selectRestoring, alarm.send);
   // A receipt's PDF holds the rider's name and places.
   session.whileSignedIn(() => sharing.removeFiles);
 

@@ -59,6 +59,7 @@ export function createPlaces({ api, queryClient, i18n }) {
 
   return {
     savedQuery,
+    listSaved,
     recentQuery,
     spotQuery,
     named,
