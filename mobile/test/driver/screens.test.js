@@ -98,3 +98,18 @@ test('Today says when it could not be refreshed', async () => {
   await press('button', /Today/);
   expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
 });
+
+test('a break that turns out to have gone through no longer asks for another try', async () => {
+  const { server } = await openApp();
+  const hearPause = (pause) =>
+    act(() => server.tell({ type: 'shift.state', shift: { ...server.shift, pause } }));
+  server.refusals.shift = [503, 'unavailable'];
+  await press('button', 'Break');
+  expect(screen.getByText(/try again/)).toBeOnTheScreen();
+
+  for (const pause of ['break', null]) {
+    hearPause(pause);
+    await wait();
+    expect(screen.queryByText(/try again/)).toBeNull();
+  }
+});

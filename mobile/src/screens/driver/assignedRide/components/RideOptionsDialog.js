@@ -7,6 +7,7 @@ import { Dialog, useDialogAction } from '../../../../components/Dialog.js';
 import { Stack } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useServices } from '../../../../hooks/useServices.js';
+import { usePauseError } from '../../hooks/usePauseError.js';
 import { useShift } from '../../hooks/useShift.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { CancelReasons } from './CancelReasons.js';
@@ -15,7 +16,9 @@ import { CarProblemDialog } from './CarProblemDialog.js';
 export function RideOptionsDialog({ job, onClose }) {
   const { t } = useTranslation();
   const pause = useShift().data?.pause;
-  const { mutate, isPending, error } = useDialogAction(useServices().driver.shift.update);
+  const change = useDialogAction(useServices().driver.shift.update);
+  const { mutate, isPending } = change;
+  const error = usePauseError(change);
   const [cancelling, setCancelling] = useState(false);
   const mayCancel = mayTakeStep('driver', 'cancel', job.status);
 

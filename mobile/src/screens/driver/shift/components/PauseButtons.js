@@ -6,6 +6,7 @@ import { Row } from '../../../../components/Layout.js';
 import { InlineError } from '../../../../components/Notice.js';
 import { useOnline } from '../../../../hooks/useOnline.js';
 import { useServices } from '../../../../hooks/useServices.js';
+import { usePauseError } from '../../hooks/usePauseError.js';
 import { PAUSE_ICONS } from '../../pauses.js';
 import { useStyles } from '../ShiftScreen.styles.js';
 import { BatteryDialog } from './BatteryDialog.js';
@@ -15,7 +16,9 @@ export function PauseButtons({ pause }) {
   const styles = useStyles();
   const online = useOnline();
   const { update } = useServices().driver.shift;
-  const { mutate, isPending, variables, error } = useMutation({ mutationFn: update });
+  const change = useMutation({ mutationFn: update });
+  const { mutate, isPending, variables } = change;
+  const error = usePauseError(change);
   const [askingBattery, setAskingBattery] = useState(false);
   const charging = pause === 'charging';
 
