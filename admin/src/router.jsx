@@ -7,6 +7,8 @@ import NotPermittedPage from './pages/NotPermittedPage.jsx';
 
 const routeOf = ({ path, needs, Component }) => ({
   path,
+  // Inside the shell, so that alarms still sound when a page could not be fetched.
+  ErrorBoundary: CrashPage,
   element: (
     <Permitted to={needs} otherwise={<NotPermittedPage />}>
       <Component />

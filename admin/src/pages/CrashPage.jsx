@@ -5,12 +5,12 @@ import { t } from '../services/i18n.js';
 
 export default function CrashPage() {
   return (
-    <main className="grid min-h-dvh place-items-center">
+    <div className="grid min-h-[75dvh] place-items-center">
       <Blank icon={TriangleAlert} title={t('layout.crash.title')} hint={t('layout.crash.hint')}>
         <Button variant="primary" onClick={() => window.location.reload()}>
           {t('layout.crash.reload')}
         </Button>
       </Blank>
-    </main>
+    </div>
   );
 }

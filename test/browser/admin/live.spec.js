@@ -36,9 +36,13 @@ test('Live follows the fleet, catches up after a lost connection, and ends with 
 
   network.cut();
   await expectText(page, 'No connection');
+  await openPageNamed(page, 'Reports');
+  await expectText(page, 'This page could not be shown');
   await (await world.addRider()).book();
+  await ok(driver.post('/alarms', {}));
   network.restore();
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await page.getByRole('alert').getByRole('link', { name: /alarm/i }).click();
   await expect(button(page, 'To pickup 1')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Riders waiting 1' })).toBeVisible();
 

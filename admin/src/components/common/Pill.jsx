@@ -5,7 +5,7 @@ export function Pill({ tone = 'neutral', icon: Icon, children }) {
   return (
     <span
       className={classNames(
-        'inline-flex items-center gap-1 rounded-full px-2.5 py-1 text-xs font-semibold whitespace-nowrap',
+        'inline-flex items-center gap-1 rounded-xl px-2.5 py-1 text-xs font-semibold md:whitespace-nowrap',
         TONES[tone].tinted,
       )}
     >
