@@ -31,13 +31,15 @@ export function createRiderServices({
   listen('ready', alarm.send);
   listen('ready', rides.catchUp);
   listen('ready', history.keepForOffline);
-  listen('ready', places.listSaved);
   listen('ready', reservations.refresh);
   listen('reservations.changed', reservations.refresh);
   listen('ride.state', ({ ride }) => rides.remember(ride));
   listen('driver.location', followed.moveCar);
-  // An alarm from before a restart must not wait for the socket, nor be read too late for it.
-  watchStore(store, selectRestoring, alarm.send);
+  // The app may have been closed with an alarm unsent, or before the reply to a change came.
+  watchStore(store, selectRestoring, () => {
+    alarm.send();
+    places.listSaved();
+  });
   // A receipt's PDF holds the rider's name and places.
   session.whileSignedIn(() => sharing.removeFiles);
 
