@@ -10,7 +10,7 @@ const BOARDING_SECONDS = 60;
 const IS_WAITING = `deadline_at IS NOT NULL AND status = 'requested'`;
 
 const WAITING_RIDES = prepared(`
-  SELECT r.id, r.version, r.deadline_at AS "deadlineAt",
+  SELECT r.id, r.version, r.created_at AS "createdAt", r.deadline_at AS "deadlineAt",
          r.awaited_driver_id AS "awaitedDriverId", ${TRIP_COLUMNS}, q.dropoff
   FROM rides r JOIN quotes q ON q.id = r.quote_id
   WHERE ${IS_WAITING} ORDER BY "isStranded" DESC, r.deadline_at, r.serial LIMIT $most`);

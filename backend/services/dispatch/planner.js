@@ -1,5 +1,5 @@
 import { CITY_CENTRE } from '@tyari/common/city.js';
-import { DRIVER_SEARCH_MS, SECOND } from '@tyari/common/limits.js';
+import { SECOND } from '@tyari/common/limits.js';
 import { munkres } from 'munkres';
 import { flatMetres } from '../../maps/shapes.js';
 import { fitsBefore, isDue, weighAgreedTime } from './agreedTime.js';
@@ -18,14 +18,13 @@ const HEAD_START = { secondsPerKm: 25, mostSeconds: 250 };
 /** A shorter trip frees its car sooner. With more weight than this, long trips would lose out. */
 const TRIP_TIME_WEIGHT = 0.4;
 /** A ride that has waited has fewer chances left. */
-const TIME_WAITED_WEIGHT = 0.5;
+const TIME_WAITED = { weight: 0.5, mostSeconds: 180 };
 /** What it adds to reach a rider this soon after they booked. */
 const ON_TIME = { seconds: 600, worth: 0.1 };
 /** A rider whose car broke down on the way goes before those who have yet to set out. */
 const STRANDED_HEAD_START_SECONDS = 1800;
 
-const secondsWaited = ({ deadlineAt }, now) =>
-  Math.max(0, DRIVER_SEARCH_MS - (deadlineAt - now)) / SECOND;
+const secondsWaited = ({ createdAt }, now) => (now - (createdAt ?? now)) / SECOND;
 
 function headStartOf(ride, now) {
   const { pickup, pickupAt, tripSeconds, isStranded } = ride;
@@ -34,7 +33,7 @@ function headStartOf(ride, now) {
   const kmOut = flatMetres(CITY_CENTRE, pickup) / 1000;
   return (
     Math.min(kmOut * HEAD_START.secondsPerKm, HEAD_START.mostSeconds) +
-    secondsWaited(ride, now) * TIME_WAITED_WEIGHT -
+    Math.min(secondsWaited(ride, now) * TIME_WAITED.weight, TIME_WAITED.mostSeconds) -
     tripSeconds * TRIP_TIME_WEIGHT
   );
 }
@@ -99,7 +98,7 @@ function lendKeptCars({ plan, matches, rides, now }) {
 /**
  * Pairs waiting rides with cars so that the matches together are worth the most.
  *
- * - `rides` are `{ pickup, deadlineAt }`, the longest waiting first, and then the coming reservations.
+ * - `rides` are `{ pickup, createdAt, deadlineAt }`, the oldest first, and then the coming reservations.
  * - `cars` are idle, or on a ride and expected to be free at `freeAt`.
  * - `drives[ride][car]` is `{ metres, seconds }` to the pickup, or null. A busy car's drive starts at
  *   its drop-off.

@@ -24,6 +24,7 @@ const anyFleet = fc.record({
     'id',
     {
       pickup: fc.record(position),
+      createdAt: moment(-420, 0),
       deadlineAt: moment(-5, 180),
       barredDriverIds: fc.array(fc.nat(3), { maxLength: 2 }),
       isStranded: fc.boolean(),
@@ -96,7 +97,8 @@ describe('on one straight road', () => {
   function pairsOf(rideMetres, carMetres, secondsWaited = []) {
     const rides = rideMetres.map((metres, index) => ({
       pickup: at(metres),
-      deadlineAt: inSeconds(180 - (secondsWaited[index] ?? 80)),
+      createdAt: inSeconds(-(secondsWaited[index] ?? 0)),
+      deadlineAt: inSeconds(100),
       ...TRIP,
     }));
     const cars = carMetres.map((metres, driverId) => ({ ...at(metres), driverId }));
