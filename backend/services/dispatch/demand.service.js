@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { comingHours, expectedDemand, hourOfWeek, surveyZones, zoneOf } from './demand.js';
 
 const BOOKINGS_COUNTED_AT_ONCE = 2000;
@@ -17,13 +18,12 @@ export function createDemandService({ db, clock, placeEdits, routeEngine, areas 
 
   /** The zones where the next booking may come from. The map is surveyed again only after an edit. */
   async function expected() {
-    const [mapPlaces, served] = [await placeEdits.mapPlaces(), await areas.active()];
-    if (surveyed?.mapPlaces !== mapPlaces || surveyed.served !== served) {
-      const survey = await surveyZones({ mapPlaces, areas: served, routeEngine });
-      surveyed = { mapPlaces, served, survey };
-    }
+    const map = { mapPlaces: await placeEdits.mapPlaces(), areas: await areas.active() };
+    const isAsSurveyed = isEqual(map, surveyed?.map);
+    const survey = isAsSurveyed ? surveyed.survey : await surveyZones({ ...map, routeEngine });
+    surveyed = { map, survey };
     const counts = await db.demand.readCounts(comingHours(clock.now()));
-    return expectedDemand({ survey: surveyed.survey, counts, areas: served });
+    return expectedDemand({ survey, counts, areas: map.areas });
   }
 
   return { countNewBookings, expected };

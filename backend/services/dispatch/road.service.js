@@ -1,4 +1,5 @@
 import { flatMetres } from '../../maps/shapes.js';
+import { paced } from '../../utils/paced.js';
 
 const FARTHEST_PICKUP_METRES = 50_000;
 
@@ -46,7 +47,8 @@ export function createRoadService({ db, clock, routeEngine, driveTimes }) {
 
   /** Marks the free cars that report a spot far from any road, until they report another. */
   async function findStrayCars() {
-    for (const { driverId, lat, lng, offRoad } of await db.Driver.readFree(clock.now())) {
+    const cars = await db.Driver.readFree(clock.now());
+    for await (const { driverId, lat, lng, offRoad } of paced(cars)) {
       if (offRoad || (await routeEngine.route({ lat, lng }, { lat, lng }))) continue;
       const where = { userId: driverId, lastLat: lat, lastLng: lng };
       await db.Driver.update({ offRoad: true }, { where });

@@ -1,7 +1,7 @@
 import { minBy, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { secondsFrom } from './zoneTimes.js';
 
-const UNREACHABLE_SECONDS = 3600;
 const PLACES_TRIED = 12;
 
 /** Places that tend to have room for a parked car. */
@@ -12,10 +12,6 @@ function handicapSecondsOf({ category }) {
   if (ROOMY_CATEGORIES.includes(category)) return 0;
   return category === 'street' ? 15 : 10;
 }
-
-/** Turns `drives[to][from]` into the seconds from one start to every end. */
-export const secondsFrom = (drives, from) =>
-  drives.map((toOne) => toOne[from]?.seconds ?? UNREACHABLE_SECONDS);
 
 /**
  * Picks where to wait in a zone: the one of its named `points` from which the spots `around` it are

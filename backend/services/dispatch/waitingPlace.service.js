@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
+import { paced } from '../../utils/paced.js';
 import { canDoRide } from './eligibility.js';
 import { COVERS_WITHIN_MS, hasReached, planMoves } from './waitingPlaces.js';
 import { createZoneTimer } from './zoneTimes.js';
@@ -53,8 +53,7 @@ export function createWaitingPlaceService({ db, bus, clock, routeEngine, plannin
       .map((car) => (isOnItsWay(car, now) ? car : { ...car, waitAt: null }));
 
     const advised = cars.filter(({ waitAt }) => waitAt);
-    for (const { car, place } of await movesOf(cars)) {
-      await nextTurn();
+    for await (const { car, place } of paced(await movesOf(cars))) {
       if (!place) continue;
       await advise(car.driverId, place);
       advised.push(car);

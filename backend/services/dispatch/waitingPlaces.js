@@ -1,10 +1,11 @@
-import { FARTHEST_FROM_ROAD_METRES, MINUTE, SECOND } from '@tyari/common/limits.js';
+import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import { flatMetres } from '../../maps/shapes.js';
 
 export const ADVISE_EVERY_MS = 15 * SECOND;
 /** A car that is free within about the time of a move already covers its drop-off. */
 export const COVERS_WITHIN_MS = 6 * MINUTE;
 
+const REACHED_WITHIN_METRES = 300;
 const LONGEST_MOVE_SECONDS = 600;
 /**
  * The share that a move has to take off the car's next pickup, so that a small fleet does not drive
@@ -16,7 +17,7 @@ const SHARE_OF_MOVE_LEFT = 0.1;
 /** Other cars get rides meanwhile: the odds that each of a zone's three nearest is the best left. */
 const ODDS_STILL_FREE = { first: 0.5, second: 0.3, third: 0.2 };
 
-export const hasReached = (car, place) => flatMetres(car, place) <= FARTHEST_FROM_ROAD_METRES;
+export const hasReached = (car, place) => flatMetres(car, place) <= REACHED_WITHIN_METRES;
 
 /** A zone's `share`, and the seconds to it of the three nearest cars. */
 function coverOf({ share }, to, cars) {

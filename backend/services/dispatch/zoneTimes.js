@@ -1,8 +1,12 @@
 import { chunk, uniqBy } from 'es-toolkit/array';
-import { secondsFrom } from './stands.js';
 
+const UNREACHABLE_SECONDS = 3600;
 // Each takes a search of the whole town, and quotes must not queue behind many.
 const STARTS_ROUTED_AT_ONCE = 4;
+
+/** Turns `drives[to][from]` into the seconds from one start to every end. */
+export const secondsFrom = (drives, from) =>
+  drives.map((toOne) => toOne[from]?.seconds ?? UNREACHABLE_SECONDS);
 
 /** To about 100 m, since a parked car's position wanders. */
 const keyOf = ({ lat, lng }) => `${lat.toFixed(3)} ${lng.toFixed(3)}`;

@@ -1,5 +1,6 @@
 import { SECOND } from '@tyari/common/limits.js';
 import { lockRecord } from '../../models/locks.js';
+import { paced } from '../../utils/paced.js';
 import { findTrackAlerts } from './trackRules.js';
 
 export const REVIEW_EVERY_MS = 30 * SECOND;
@@ -18,7 +19,7 @@ export function createTrackAlertService({ db, clock, areas, opsLog, planningLeas
     if (!(await planningLease.isOurs())) return;
     const where = { isOpen: true, status: 'in_progress' };
     const trips = await db.Ride.findAll({ attributes: ['id'], where, raw: true });
-    for (const { id } of trips) await review(id);
+    for await (const { id } of paced(trips)) await review(id);
   }
 
   const markChecked = (actor, { id }) =>
