@@ -28,6 +28,6 @@ test('a connection that is cut as it opens fails its query, and not the process'
     await expect(db.sql('SELECT 1')).rejects.toThrow(/connection/);
   } finally {
     await db.close();
-    server.close();
+    await once(server.close(), 'close');
   }
 });
