@@ -13,6 +13,16 @@ const ENTRIES = {
   newestFirst: true,
 };
 
+// Subqueries, since for a join the planner would read every ride.
+const isErased = (userId) => `(SELECT erased_at FROM users WHERE id = ${userId}) IS NOT NULL`;
+const riderOf = (rideId) => `(SELECT rider_id FROM rides WHERE id = ${rideId})`;
+
+const LATEST_SUBJECTS_OF_ERASED = `
+  SELECT DISTINCT l.subject_id AS id
+  FROM (SELECT subject_id FROM ops_log ORDER BY id DESC LIMIT $entries) l
+  LEFT JOIN alarms a ON a.id = l.subject_id
+  WHERE ${isErased(riderOf('coalesce(a.ride_id, l.subject_id)'))} OR ${isErased('a.user_id')}`;
+
 export function defineOpsLog({ sequelize, sql }) {
   const OpsLog = sequelize.define(
     'OpsLog',
@@ -37,5 +47,9 @@ export function defineOpsLog({ sequelize, sql }) {
       ];
       return selectPage(sql, { ...ENTRIES, where }, filters);
     },
+
+    /** The ids of erased people's rides and alarms, among the subjects of the latest `entries`. */
+    readSubjectsOfErased: async (entries) =>
+      (await sql(LATEST_SUBJECTS_OF_ERASED, { entries })).map(({ id }) => id),
   });
 }

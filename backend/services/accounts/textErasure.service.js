@@ -1,7 +1,8 @@
 import { Op } from 'sequelize';
-import { OF_ERASED_PEOPLE } from '../../models/erased.js';
 import { blankerFor } from './blanking.js';
 
+// Far more than ops do between two sweeps. A count, unlike an age, outlasts any outage.
+const LOG_ENTRIES_SWEPT = 10_000;
 const IS_GIVEN = { [Op.not]: null };
 
 const idsOf = (rows) => rows.map(({ id }) => id);
@@ -85,7 +86,10 @@ export function createTextErasureService({ db }) {
   }
 
   /** Ops can still refund a ride or close an alarm after its person was erased, and may name them. */
-  const eraseLateTexts = () => clearAllTexts(OF_ERASED_PEOPLE);
+  async function eraseLateTexts() {
+    const ids = await db.OpsLog.readSubjectsOfErased(LOG_ENTRIES_SWEPT);
+    await clearAllTexts({ rideId: ids, alarmId: ids });
+  }
 
   /** Each is `[model, column, where]`. */
   const textsOfRides = (rideId) => [
