@@ -31,9 +31,10 @@ export function createJobs({ services, background, logger }) {
     [EVERY_SECOND, 'escalating alarms', services.alarmResponses.escalateUntaken],
     [EVERY_SECOND, 'releasing abandoned rides', services.assignments.releaseAbandoned],
     [every(WATCH_EVERY_MS), 'watching reservations', services.reservationWatch.review],
-    // These two also run on every relevant event; the schedule catches what a crash dropped.
+    // These three also run on every relevant event; the schedule catches what a crash dropped.
     [EVERY_SECOND, 'serving waiting rides', services.dispatch.serveWaitingRides],
     [EVERY_SECOND, 'sending pushes and texts', services.notifier.sendDue],
+    [EVERY_SECOND, 'loading place edits', services.placeEdits.keepLoaded],
     [EVERY_MINUTE, 'counting bookings', services.demand.countNewBookings],
     [every(ADVISE_EVERY_MS), 'advising free drivers', services.waitingPlaces.adviseFreeDrivers],
     [every(REVIEW_EVERY_MS), 'reviewing tracks', services.trackAlerts.reviewTripsUnderWay],

@@ -104,7 +104,7 @@ export function createServices({
   const opsLog = createOpsLogService({ db, clock });
   const companySettings = createCompanySettingsService({ db, bus, opsLog });
   const areas = createAreaService({ db, bus, clock, mapBounds, opsLog });
-  const placeEdits = createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine });
+  const placeEdits = createPlaceEditService({ db, bus, background, opsLog, geocoder, routeEngine });
 
   // Pushes and texts
   const sms = createSmsService({ db, clock, logger, smsLimits, smsSender });

@@ -8,10 +8,16 @@ const spotOf = ({ lat, lng }) => (lat === undefined ? undefined : { lat, lng });
 const asLogged = ({ lat, lng, ...fields }) => ({ ...fields, spot: spotOf({ lat, lng }) });
 
 /** The places that ops add to the map, rename, move or hide. */
-export function createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine }) {
+export function createPlaceEditService({ db, bus, background, opsLog, geocoder, routeEngine }) {
   const editedMap = cachedUntilChanged(bus, async () =>
     geocoder.withEdits(await db.PlaceEdit.findAll({ order: ['id'], raw: true })),
   );
+
+  let lastLoaded = geocoder;
+  const keepLoaded = background.coalesced('loading place edits', async () => {
+    lastLoaded = await editedMap.read();
+  });
+  bus.on('service', keepLoaded);
 
   async function checkReachable(spot) {
     if (spot && !(await routeEngine.route(spot, spot))) throw new Refusal('no_route');
@@ -68,6 +74,9 @@ export function createPlaceEditService({ db, bus, opsLog, geocoder, routeEngine 
   return {
     search: async (text, options) => (await editedMap.read()).search(text, options),
     nameSpot: async (point) => (await editedMap.read()).nameSpot(point),
+    /** Never reads the database, so it may miss an edit that was just made. */
+    nameSpotFromMemory: (point) => lastLoaded.nameSpot(point),
+    keepLoaded,
     mapPlaces: async () => (await editedMap.read()).mapPlaces,
     list: db.PlaceEdit.readPage,
     read: (id) => db.PlaceEdit.findByPk(id, { rejectOnEmpty: new Refusal('not_found') }),

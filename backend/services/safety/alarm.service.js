@@ -49,7 +49,7 @@ export function createAlarmService({ db, bus, clock, placeEdits }) {
       { source: 'car', ...(isAtCar && { lat: driver?.lastLat, lng: driver?.lastLng }) },
       { source: 'pickup', lat: pickup?.lat, lng: pickup?.lng },
     ].find(isUsable);
-    return best && { ...best, label: (await placeEdits.nameSpot(best)).label };
+    return best && { ...best, label: (await placeEdits.nameSpotFromMemory(best)).label };
   }
 
   async function save(alarm, { ride, driver, ...fields }, transaction) {

@@ -58,9 +58,23 @@ test("one of the map's places is renamed, moved, hidden and restored", async () 
 
 test('an alarm names a place as it was renamed', async () => {
   await add({ replaces: HERMITAGE_MALL, name: 'Zuid Plaza' });
+  await world.settle();
   await ok((await world.addDriver()).post('/alarms', HERMITAGE_MALL));
 
   expect((await ops.read('alerts')).alerts[0].position.label).toBe('Zuid Plaza');
+});
+
+test('an alarm is raised and named while the edits cannot be read', async () => {
+  const driver = await world.addDriver();
+  await world.db.transaction(async (transaction) => {
+    await world.sql('LOCK TABLE place_edits', undefined, transaction);
+    const heard = new Promise((resolve) => world.bus.on('service', resolve));
+    await world.bus.publish('service', {});
+    await heard;
+    await ok(driver.post('/alarms', HERMITAGE_MALL));
+  });
+
+  expect((await ops.read('alerts')).alerts[0].position.label).toBe(HERMITAGE_MALL.label);
 });
 
 test('a waiting place takes its new name, and is none once it is hidden', async () => {
