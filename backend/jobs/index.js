@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
 import { ADVISE_EVERY_MS } from '../services/dispatch/waitingPlaces.js';
+import { CHECK_SHIFTS_EVERY_MS } from '../services/fleet/shift.service.js';
 import { WATCH_EVERY_MS } from '../services/reservations/reservationWatch.service.js';
 import { REVIEW_EVERY_MS } from '../services/tracks/trackAlert.service.js';
 
@@ -38,7 +39,7 @@ export function createJobs({ services, background, logger }) {
     [EVERY_MINUTE, 'counting bookings', services.demand.countNewBookings],
     [every(ADVISE_EVERY_MS), 'advising free drivers', services.waitingPlaces.adviseFreeDrivers],
     [every(REVIEW_EVERY_MS), 'reviewing tracks', services.trackAlerts.reviewTripsUnderWay],
-    [EVERY_MINUTE, 'ending forgotten shifts', services.shifts.endForgotten],
+    [every(CHECK_SHIFTS_EVERY_MS), 'ending forgotten shifts', services.shifts.endForgotten],
     [EVERY_MINUTE, 'signing deactivated drivers out', services.deactivations.finishDue],
     [EVERY_MINUTE, 'following shifts', services.timeClock.followAll],
     [EVERY_MINUTE, 'finding stray cars', services.roads.findStrayCars],

@@ -3,6 +3,9 @@ import { uuidKey } from './columns.js';
 import { shiftPeriodQueries } from './queries/shiftPeriod.queries.js';
 import { timesheetQueries } from './queries/timesheet.queries.js';
 
+const LAST_CHECK = 'SELECT shifts_checked_at AS at FROM heartbeat';
+const NOTE_CHECK = 'UPDATE heartbeat SET shifts_checked_at = $now';
+
 export function defineShift({ sequelize, sql }) {
   const Shift = sequelize.define('Shift', {
     id: uuidKey(),
@@ -19,5 +22,7 @@ export function defineShift({ sequelize, sql }) {
   return Object.assign(Shift, shiftPeriodQueries(sql), timesheetQueries(sql), {
     findLatest: (driverId, transaction) =>
       Shift.findOne({ where: { driverId }, order: [['serial', 'DESC']], transaction }),
+    readLastCheck: async () => (await sql(LAST_CHECK))[0].at,
+    noteCheck: (now) => sql(NOTE_CHECK, { now }),
   });
 }

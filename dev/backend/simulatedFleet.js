@@ -21,10 +21,11 @@ const STARTS = [
 export async function createSimulatedFleet({ backend, clock, serverUrl, satnav, size, pace }) {
   const { db, services } = backend;
   const users = [];
+  const sentHome = [];
 
   // Someone who drives in a second tab should get the rides.
   async function standsAside() {
-    const userId = { [Op.notIn]: users.map(({ id }) => id) };
+    const userId = { [Op.notIn]: [...users, ...sentHome].map(({ id }) => id) };
     const lastSeenAt = { [Op.gte]: earlier(clock.now(), DRIVER_SILENT_AFTER_MS) };
     return (await db.Driver.count({ where: { userId, lastSeenAt } })) > 0;
   }
@@ -32,9 +33,13 @@ export async function createSimulatedFleet({ backend, clock, serverUrl, satnav, 
   for (const [index, account] of FLEET.entries()) {
     const user = await db.User.findOne({ where: { phone: account.phone } });
     if (index < size) users.push(user ?? (await peopleAdder(db, clock.now()).addDriver(account)));
-    else if (user?.role === 'driver') {
-      await services.shifts.end(user.id, { by: 'driver', despiteRide: true });
-    }
+    else if (user?.role === 'driver') sentHome.push(user);
+  }
+  for (const { id } of sentHome) {
+    await services.shifts.end(id, { by: 'driver' }).catch((error) => {
+      // Like a driver whose phone has died, they keep the ride until ops close it.
+      if (error.code !== 'ride_in_progress') throw error;
+    });
   }
   const moves = await Promise.all(
     users.map(async (user, index) => {

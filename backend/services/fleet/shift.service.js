@@ -7,6 +7,7 @@ import { conditionView, shiftView } from '../../views/shift.view.js';
 import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
 import { isAccurate, isNullIsland } from './fixQuality.js';
 
+export const CHECK_SHIFTS_EVERY_MS = MINUTE;
 const OVERTIME_MS = HOUR;
 const UNPLANNED_SHIFT_MS = 8 * HOUR;
 const IDLE_BEFORE_ENDING_MS = 30 * MINUTE;
@@ -111,13 +112,12 @@ export function createShiftService({ db, bus, clock, assignments, carUse, timeCl
 
   /**
    * Ends a shift as part of a larger transaction. A ride that is only assigned goes back to
-   * dispatch. An accepted one stands in the way, unless `despiteRide` leaves it for ops to close.
-   * `by` says who ended it, and `at` when, if not now.
+   * dispatch. An accepted one stands in the way. `by` says who ended it, and `at` when, if not now.
    */
-  const endWithin = (transaction, driverId, { despiteRide = false, ...ending }) =>
+  const endWithin = (transaction, driverId, ending) =>
     change(driverId, transaction, async (driver) => {
       const ride = await db.Ride.findOne({ where: { driverId, isOpen: true }, transaction });
-      if (ride?.acceptedAt && !despiteRide) throw new Refusal('ride_in_progress');
+      if (ride?.acceptedAt) throw new Refusal('ride_in_progress');
       if (!driver.onShift) return null;
       if (ride) transaction.afterCommit(assignments.releaseAbandoned);
       await timeClock.close(driver, ending, transaction);
@@ -131,27 +131,42 @@ export function createShiftService({ db, bus, clock, assignments, carUse, timeCl
   const endOwn = (driverId, { ageMs = 0 }) =>
     end(driverId, { by: 'driver', at: backdated(clock.now(), ageMs, OLDEST_END_MS) });
 
-  const endIfIdle = (shift) =>
+  /** When the driver last had a ride, also one that then went to another car. Null during a ride. */
+  async function idleSince(driverId, transaction) {
+    const where = { driverId };
+    const rides = await db.Ride.findAll({
+      where,
+      order: [['serial', 'DESC']],
+      limit: RIDES_THAT_MAY_BE_LAST,
+      transaction,
+    });
+    if (rides.some(({ isOpen }) => isOpen)) return null;
+    const replacedAt = await db.ReplacedCar.max('replacedAt', { where, transaction });
+    return new Date(Math.max(replacedAt ?? 0, ...rides.map(({ statusAt }) => statusAt)));
+  }
+
+  const endIfIdle = (shift, earliestEnd) =>
     db.transaction(async (transaction) => {
       const { driverId } = shift;
       const driver = await db.Driver.findByPk(driverId, locked(transaction));
-      const rides = await db.Ride.findAll({
-        where: { driverId },
-        order: [['serial', 'DESC']],
-        limit: RIDES_THAT_MAY_BE_LAST,
-        transaction,
-      });
-      if (driver.shiftId !== shift.id || rides.some(({ isOpen }) => isOpen)) return;
-      const lastRideAt = Math.max(0, ...rides.map(({ statusAt }) => statusAt));
-      const at = forgottenAt(shift, lastRideAt + IDLE_BEFORE_ENDING_MS);
+      const since = await idleSince(driverId, transaction);
+      if (driver.shiftId !== shift.id || !since) return;
+      const dueAt = forgottenAt(shift, later(since, IDLE_BEFORE_ENDING_MS));
+      const at = new Date(Math.max(dueAt, earliestEnd));
       if (at <= clock.now()) await endWithin(transaction, driverId, { by: 'system', at });
     });
 
-  /** Ends shifts that were left on, so that no one is tracked all night. */
+  /**
+   * Ends shifts that were left on, so that no one is tracked all night. An end is dated back only
+   * over checks that an outage missed, since a shift that passed a check was being worked.
+   */
   async function endForgotten() {
+    const now = clock.now();
+    const earliestEnd = Math.min(now, later(await db.Shift.readLastCheck(), CHECK_SHIFTS_EVERY_MS));
     for (const shift of await db.Shift.findAll({ where: { endedAt: null }, include: 'driver' })) {
-      if (forgottenAt(shift) <= clock.now()) await endIfIdle(shift);
+      if (forgottenAt(shift) <= now) await endIfIdle(shift, earliestEnd);
     }
+    await db.Shift.noteCheck(now);
   }
 
   return { read, start, update, end, endOwn, endWithin, endForgotten };
