@@ -256,7 +256,6 @@ export function createServices({
     areas,
     roads,
     opsLog,
-    quotes,
     callers,
     bookings,
     availability,

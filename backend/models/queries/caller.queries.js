@@ -30,11 +30,13 @@ const DELETE_UNBOOKED = `
   WHERE is_desk_only AND role = 'rider' AND blocked_at IS NULL AND created_at < $addedBefore
     AND NOT EXISTS (SELECT FROM quotes WHERE rider_id = u.id)`;
 
-const NOTE_QUOTED = 'INSERT INTO quoted_callers VALUES ($quoteId, $firstName, $language)';
+const NOTE_QUOTED = `
+  INSERT INTO quoted_callers (quote_id, phone, first_name, language)
+  VALUES ($quoteId, $phone, $firstName, $language)`;
 
 // An account that was closed at its owner's wish takes its quotes with it.
 const QUOTED = `
-  SELECT u.phone, c.first_name AS "firstName", c.language
+  SELECT c.phone, c.first_name AS "firstName", c.language
   FROM quoted_callers c JOIN quotes q ON q.id = c.quote_id JOIN users u ON u.id = q.rider_id
   WHERE c.quote_id = $quoteId AND u.role = 'rider'
     AND (u.deletion_requested_at IS NULL OR u.number_lost_at IS NOT NULL)`;
@@ -48,13 +50,14 @@ const FORGET_QUOTED = `
 
 /** The riders behind a number that phones the desk. */
 export const callerQueries = (sql) => ({
-  addIfNew: (caller) => sql(ADD, caller),
+  addIfNew: (caller, transaction) => sql(ADD, caller, transaction),
   /** A mobile number's one account, or a landline's guests, whom `firstName` narrows to one. */
-  readPeople: (phone, firstName = null) => sql(PEOPLE, { phone, firstName }),
+  readPeople: ({ phone, firstName = null }, transaction) =>
+    sql(PEOPLE, { phone, firstName }, transaction),
   readRecentRides: (phone, now) => sql(RECENT_RIDES, { phone, now }),
   noteQuoted: (caller) => sql(NOTE_QUOTED, caller),
-  readQuoted: async (quoteId) => (await sql(QUOTED, { quoteId }))[0],
-  giveQuote: (quoteId, riderId) => sql(GIVE_QUOTE, { quoteId, riderId }),
+  readQuoted: async (quoteId, transaction) => (await sql(QUOTED, { quoteId }, transaction))[0],
+  giveQuote: (quoteId, riderId, transaction) => sql(GIVE_QUOTE, { quoteId, riderId }, transaction),
   forgetQuoted: (riderId, transaction) => sql(FORGET_QUOTED, { riderId }, transaction),
   destroyUnbooked: (addedBefore) => sql(DELETE_UNBOOKED, { addedBefore }),
 });

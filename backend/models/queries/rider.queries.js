@@ -112,7 +112,8 @@ export const riderQueries = (sql) => ({
     }),
 
   /** What stops the rider from booking: `{ blockedAt, blockReason, waitsUntil }`, each or null. */
-  readStanding: async (riderId, now) => (await sql(STANDING, { riderId, now }))[0],
+  readStanding: async (riderId, now, transaction) =>
+    (await sql(STANDING, { riderId, now }, transaction))[0],
   readMadeToWait: (now) => sql(MADE_TO_WAIT, { now }),
   readRideCounts: async (riderId) => (await sql(RIDE_COUNTS, { riderId }))[0],
 

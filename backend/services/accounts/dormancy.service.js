@@ -21,11 +21,13 @@ export function createDormancyService({ db, clock, sessions }) {
     Boolean(user) && db.riders.isDormant(user.id, clock.now(), transaction);
 
   /** Runs `work(user, transaction)` only if the number's account is dormant. */
+  async function ifDormantWithin(transaction, phone, work) {
+    const user = await db.User.findByPhone(phone, locked(transaction));
+    return (await isDormant(user, transaction)) ? work(user, transaction) : null;
+  }
+
   const ifDormant = (phone, work) =>
-    db.transaction(async (transaction) => {
-      const user = await db.User.findByPhone(phone, locked(transaction));
-      return (await isDormant(user, transaction)) ? work(user, transaction) : null;
-    });
+    db.transaction((transaction) => ifDormantWithin(transaction, phone, work));
 
   /** Frees the number. Until the account is erased, ops can move it to its owner's new one. */
   async function setAside(user, transaction) {
@@ -80,7 +82,15 @@ export function createDormancyService({ db, clock, sessions }) {
       return !opens;
     });
 
+  /** When the desk books: the right `firstName` wakes the account, and any other closes it. */
+  const wakeOrClose = ({ phone, firstName }, transaction) =>
+    ifDormantWithin(transaction, phone, (user) =>
+      opensWith(user, firstName)
+        ? user.update(awake(), { transaction })
+        : setAside(user, transaction),
+    );
+
   const freeNumber = (phone) => ifDormant(phone, setAside);
 
-  return { isDormant, lockHolder, awake, challenge, tryName, freeNumber };
+  return { isDormant, lockHolder, awake, challenge, tryName, wakeOrClose, freeNumber };
 }

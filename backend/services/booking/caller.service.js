@@ -18,8 +18,8 @@ function usualPlaces(rides, end, otherEnd) {
 
 /** People who phone the desk. A mobile number is one rider's account, and a landline has guests. */
 export function createCallerService({ db, clock, dormancy, quotes }) {
-  async function findRider(phone, firstName) {
-    const [user] = await db.callers.readPeople(phone, firstName);
+  async function findRider(caller, transaction) {
+    const [user] = await db.callers.readPeople(caller, transaction);
     if (user && user.role !== 'rider') throw new Refusal('phone_is_staff');
     return user;
   }
@@ -27,7 +27,7 @@ export function createCallerService({ db, clock, dormancy, quotes }) {
   async function lookUp(typed) {
     const parsed = parsePhone(typed);
     const [holder, rides] = await Promise.all([
-      isMobile(parsed) ? findRider(parsed.number) : null,
+      isMobile(parsed) ? findRider({ phone: parsed.number }) : null,
       db.callers.readRecentRides(parsed.number, clock.now()),
     ]);
     const account = (await dormancy.isDormant(holder)) ? null : holder;
@@ -44,10 +44,10 @@ export function createCallerService({ db, clock, dormancy, quotes }) {
     };
   }
 
-  async function findOrAdd({ phone, firstName, language }) {
-    const isGuest = !isMobile(parsePhone(phone));
-    await db.callers.addIfNew({ phone, firstName, language, isGuest, now: clock.now() });
-    return db.User.findByPk((await findRider(phone, firstName)).id);
+  async function findOrAdd(caller, transaction) {
+    const isGuest = !isMobile(parsePhone(caller.phone));
+    await db.callers.addIfNew({ ...caller, isGuest, now: clock.now() }, transaction);
+    return db.User.findByPk((await findRider(caller, transaction)).id, { transaction });
   }
 
   /** Asking a fare renames no one and closes no account. Until `confirm`, it is the holder's quote. */
@@ -55,21 +55,24 @@ export function createCallerService({ db, clock, dormancy, quotes }) {
     const caller = { phone: parsePhone(typed).number, firstName, language };
     const staysDormant = await dormancy.tryName(caller.phone, { firstName, isNew });
     const made = await quotes.create((await findOrAdd(caller)).id, trip);
-    await db.callers.noteQuoted({ quoteId: made.id, firstName, language });
+    await db.callers.noteQuoted({ quoteId: made.id, ...caller });
     return staysDormant ? { ...made, riderId: null } : made;
   }
 
-  /** Before the desk books a quote. A name and a language that were chosen in the app are left alone. */
-  async function confirm(quoteId) {
-    const caller = await db.callers.readQuoted(quoteId);
+  /**
+   * Makes a quote the caller's own, in the transaction that books it, so that a refusal changes no
+   * account. A name and a language that were chosen in the app are left alone.
+   */
+  async function confirm(quoteId, transaction) {
+    const caller = await db.callers.readQuoted(quoteId, transaction);
     if (!caller) return;
-    const { phone, firstName, language } = caller;
-    const staysDormant = await dormancy.tryName(phone, { firstName });
-    if (staysDormant) await dormancy.freeNumber(phone);
-    const rider = await findOrAdd(caller);
-    if (rider.isDeskOnly) await rider.update({ firstName, language: language ?? rider.language });
-    else if (!rider.firstName) await rider.update({ firstName });
-    await db.callers.giveQuote(quoteId, rider.id);
+    const { firstName, language } = caller;
+    await dormancy.wakeOrClose(caller, transaction);
+    const rider = await findOrAdd(caller, transaction);
+    if (rider.isDeskOnly) rider.set({ firstName, language: language ?? rider.language });
+    else rider.firstName ??= firstName;
+    await rider.save({ transaction });
+    await db.callers.giveQuote(quoteId, rider.id, transaction);
   }
 
   return { lookUp, quote, confirm };

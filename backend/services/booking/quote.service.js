@@ -41,9 +41,5 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes, avail
     return { ...quote.get(), pickupSeconds };
   }
 
-  /** The refusal for an expired quote, with a fresh one beside it. */
-  const refuseExpired = async (quote) =>
-    new Refusal('quote_expired', undefined, { quote: await create(quote.riderId, quote) });
-
-  return { create, refuseExpired };
+  return { create };
 }

@@ -13,7 +13,6 @@ export function createReservationService({
   areas,
   roads,
   opsLog,
-  quotes,
   callers,
   bookings,
   availability,
@@ -38,29 +37,23 @@ export function createReservationService({
     }
   }
 
-  /** Gives the id of the quote's reservation, whether this call or an earlier one made it. */
-  async function reserve(actor, { quoteId, pickupNote, linkOrigin }) {
-    if (isAtDesk(actor)) await callers.confirm(quoteId);
-    const quote = await db.Quote.findByPk(quoteId);
-    if (!quote?.pickup || !(isAtDesk(actor) || actor.id === quote.riderId))
-      throw new Refusal('not_found');
-    const { riderId, pickupAt, tripSeconds } = quote;
-    if (!pickupAt) throw new Refusal('wrong_quote', { problem: 'for_now' });
+  const add = (actor, { quoteId, pickupNote, linkOrigin }) =>
+    db.transaction(async (transaction) => {
+      if (isAtDesk(actor)) await callers.confirm(quoteId, transaction);
+      const quote = await db.Quote.findByPk(quoteId, { transaction });
+      if (!quote?.pickup || !(isAtDesk(actor) || actor.id === quote.riderId))
+        throw new Refusal('not_found');
+      const { riderId, pickupAt, tripSeconds } = quote;
+      if (!pickupAt) throw new Refusal('wrong_quote', { problem: 'for_now' });
 
-    const findMade = (transaction) => db.Reservation.findOne({ where: { quoteId }, transaction });
-    const made = await findMade();
-    if (made) return made.id;
-    const bar = await bookings.whyBarred({ id: riderId }, { isAtDesk: isAtDesk(actor) });
-    if (bar) throw bar;
-    if (quote.expiresAt <= clock.now()) throw await quotes.refuseExpired(quote);
-
-    return db.transaction(async (transaction) => {
       // Holding the rider keeps a block, a deletion or a second tap from slipping in beside this.
       const rider = await lockRecord(db.User, riderId, transaction);
+      const made = await db.Reservation.findOne({ where: { quoteId }, transaction });
+      if (made) return made.id;
       if (rider.role !== 'rider' || rider.deletionRequestedAt) throw new Refusal('not_found');
-      if (rider.blockedAt) throw new Refusal('rider_blocked');
-      const justMade = await findMade(transaction);
-      if (justMade) return justMade.id;
+      const bar = await bookings.whyBarred(rider, { isAtDesk: isAtDesk(actor) }, transaction);
+      if (bar) throw bar;
+      if (quote.expiresAt <= clock.now()) throw new Refusal('quote_expired');
 
       await takeSlot({ riderId, pickupAt, tripSeconds }, transaction);
       const reservation = db.Reservation.build({ quoteId, riderId, createdAt: clock.now() });
@@ -73,7 +66,10 @@ export function createReservationService({
       await log(actor, 'reserved', reservation, transaction);
       return reservation.id;
     });
-  }
+
+  /** Gives the id of the quote's reservation, whether this call or an earlier one made it. */
+  const reserve = (actor, booking) =>
+    bookings.renewingExpired(booking.quoteId, () => add(actor, booking));
 
   async function readRow(actor, id) {
     const row = await db.Reservation.read(id);

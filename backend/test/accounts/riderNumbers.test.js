@@ -79,7 +79,7 @@ test('an account that is used now and then never needs its name', async () => {
   expect((await ok(verify())).user.id).toBe(rider.id);
 });
 
-test('a caller with no app is renamed by a booking, and not by a fare', async () => {
+test('a caller with no app is renamed by a booking, and not by a fare or a refusal', async () => {
   const ops = await world.addOps();
   const trip = { phone: NEW, pickup: TORARICA, dropoff: HERMITAGE_MALL };
   const lookUp = async () => (await ok(ops.get('/ops/callers?phone=8765432'))).caller;
@@ -90,6 +90,10 @@ test('a caller with no app is renamed by a booking, and not by a fare', async ()
 
   await ok(ops.post('/ops/rides', { quoteId: quote.id }));
   expect(await lookUp()).toMatchObject({ firstName: 'Mo', language: 'en' });
+
+  const quoteId = (await ok(ops.post('/ops/quotes', { ...trip, firstName: 'Ro' }))).quote.id;
+  expect(await ops.post('/ops/rides', { quoteId })).toMatchObject(refusal(409, 'ride_in_progress'));
+  expect((await lookUp()).firstName).toBe('Mo');
 });
 
 describe('after 180 days unused', () => {
@@ -172,27 +176,71 @@ describe('after 180 days unused', () => {
     },
   );
 
-  test('booking it closes the account, once, whichever of the fares is confirmed', async () => {
+  describe("a stranger's fare", () => {
     const ask = async (more) =>
       (await ok(ops.post('/ops/quotes', { ...trip, firstName: 'Dwight', ...more }))).quote.id;
-    const hours = { start: '00:00', end: '23:59', days: [1, 2, 3, 4, 5, 6, 7] };
-    await world.addDriver({ hours, onShift: false });
-    const pickupAt = momentAt(plusDays(localDay(world.clock.now()), 2), '12:00');
-    const [forLater, quoteId] = [await ask({ pickupAt }), await ask()];
+    const inTwoDays = () => momentAt(plusDays(localDay(world.clock.now()), 2), '12:00');
+    const accounts = async () => (await ok(ops.get('/ops/riders?phone=7412345'))).riders;
+    let driver;
 
-    await ok(ops.post('/reservations', { quoteId: forLater }));
-    const [{ ride }, repeat] = await Promise.all(
-      [1, 2].map(() => ok(ops.post('/ops/rides', { quoteId }))),
-    );
+    beforeEach(async () => {
+      const hours = { start: '00:00', end: '23:59', days: [1, 2, 3, 4, 5, 6, 7] };
+      driver = await world.addDriver({ hours, onShift: false });
+    });
 
-    expect(repeat.ride.id).toBe(ride.id);
-    expect((await ok(ops.get('/ops/reservations'))).reservations).toMatchObject([
-      { rider: { id: ride.riderId } },
-    ]);
-    expect((await ok(ops.get('/ops/riders?phone=7412345'))).riders).toMatchObject([
-      { id: ride.riderId, firstName: 'Dwight', closedAt: null },
-      { id: rider.id, closedAt: expect.any(String) },
-    ]);
+    test('closes the account once it is booked, whichever of the fares is confirmed', async () => {
+      const [forLater, quoteId] = [await ask({ pickupAt: inTwoDays() }), await ask()];
+
+      await ok(ops.post('/reservations', { quoteId: forLater }));
+      const [{ ride }, repeat] = await Promise.all(
+        [1, 2].map(() => ok(ops.post('/ops/rides', { quoteId }))),
+      );
+
+      expect(repeat.ride.id).toBe(ride.id);
+      expect((await ok(ops.get('/ops/reservations'))).reservations).toMatchObject([
+        { rider: { id: ride.riderId } },
+      ]);
+      expect(await accounts()).toMatchObject([
+        { id: ride.riderId, firstName: 'Dwight', closedAt: null },
+        { id: rider.id, closedAt: expect.any(String) },
+      ]);
+    });
+
+    test('closes nothing when it is refused', async () => {
+      const [forLater, forNow] = [await ask({ pickupAt: inTwoDays() }), await ask()];
+      const codeOf = async (path, quoteId) => (await ops.post(path, { quoteId })).body.error.code;
+
+      expect(await codeOf('/ops/rides', forLater)).toBe('wrong_quote');
+      expect(await codeOf('/reservations', forNow)).toBe('wrong_quote');
+      await ok(ops.post(`/ops/drivers/${driver.id}/deactivate`, {}));
+      expect(await codeOf('/reservations', forLater)).toBe('time_unavailable');
+      expect(await accounts()).toMatchObject([{ id: rider.id, closedAt: null }]);
+    });
+
+    test.each([
+      ['/ops/rides', () => null],
+      ['/reservations', inTwoDays],
+    ])("is still the stranger's when %s renews it", async (path, time) => {
+      const quoteId = await ask({ pickupAt: time() });
+      world.clock.advance(6 * MINUTE);
+      const { error, quote } = (await ops.post(path, { quoteId })).body;
+      expect([error.code, quote.riderId]).toEqual(['quote_expired', null]);
+      expect(await accounts()).toMatchObject([{ id: rider.id, closedAt: null }]);
+
+      await ok(ops.post(path, { quoteId: quote.id }));
+      const [stranger] = await accounts();
+      expect(stranger.firstName).toBe('Dwight');
+      expect((await world.db.Quote.findByPk(quote.id)).riderId).toBe(stranger.id);
+    });
+
+    test('does not follow the old owner to a new number', async () => {
+      const quoteId = await ask();
+      await ok(ops.post(`/ops/riders/${rider.id}/phone/code`, { phone: NEW }));
+      await ok(ops.put(`/ops/riders/${rider.id}/phone`, proof(NEW)));
+
+      const { ride } = await ok(ops.post('/ops/rides', { quoteId }));
+      expect(ride.rider).toMatchObject({ firstName: 'Dwight', phone: OLD });
+    });
   });
 
   test("the desk's misspellings close nothing and cost no guess", async () => {
