@@ -7,21 +7,17 @@ export const ATTEMPT_OF_REPLACED_CAR = 0;
 const CHARGE = `(
   SELECT json_build_object('at', min(at), 'charged', sum(charged)::text,
            'refunded', sum(refunded)::text, 'net', sum(charged - refunded)::text)
-  FROM card_entries
-  WHERE ride_id = c.ride_id AND driver_id = c.driver_id AND attempt = ${ATTEMPT_OF_REPLACED_CAR}
+  FROM card_entries WHERE ride_id = c.ride_id AND driver_id = c.driver_id
   HAVING count(*) > 0
 )`;
 
-// A driver who got the ride back is listed only for a charge.
 const OF_RIDE = `
   SELECT c.driver_id AS "driverId", d.full_name AS "driverName", u.phone AS "driverPhone",
          d.photo_url AS "photoUrl", c.vehicle, c.replaced_at AS "replacedAt",
          c.charge_reported_at AS "chargeReportedAt", c.approval_ref AS "approvalRef",
          ${CHARGE} AS charge
   FROM replaced_cars c JOIN drivers d ON d.user_id = c.driver_id JOIN users u ON u.id = c.driver_id
-  JOIN rides r ON r.id = c.ride_id
-  WHERE r.id = $rideId AND (c.driver_id IS DISTINCT FROM r.driver_id OR c.charge_reported_at IS NOT NULL)
-  ORDER BY c.replaced_at DESC`;
+  WHERE c.ride_id = $rideId ORDER BY c.replaced_at DESC`;
 
 const CHARGED_SINCE = `
   SELECT c.ride_id AS "rideId", c.approval_ref AS "approvalRef", ${CHARGE} AS charge

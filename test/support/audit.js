@@ -1,12 +1,5 @@
 import { MONEY_BREACHES } from './moneyAudit.js';
 
-/** The version at which ops last gave the ride to the driver of the event `e`, or null. */
-const TURN = `(
-  SELECT max(version) FROM ride_events
-  WHERE ride_id = e.ride_id AND driver_id = e.driver_id AND step = 'assign' AND actor_role = 'ops'
-    AND version <= e.version
-)`;
-
 /** What must hold whatever happened, each as a query for the rows that break it. */
 const BREACHES = {
   'a rider holds two rides': `
@@ -19,10 +12,11 @@ const BREACHES = {
   "a ride's log does not lead to its state": `
     SELECT r.id FROM rides r LEFT JOIN ride_events e ON e.ride_id = r.id GROUP BY r.id
     HAVING count(e) <> r.version OR (array_agg(e.status ORDER BY e.version DESC))[1] <> r.status`,
-  "a step was taken twice in one driver's turn": `
-    SELECT ride_id, step FROM ride_events e WHERE step NOT IN ('refund', 'reverse', 'pay_again', 'slip_amount', 'settle', 'charge_after_cancel',
+  'a step was taken twice for one driver': `
+    SELECT ride_id, step FROM ride_events WHERE step NOT IN ('refund', 'reverse', 'pay_again', 'slip_amount', 'settle', 'charge_after_cancel',
       'await_car', 'stop_awaiting', 'extend', 'message', 'release')
-    GROUP BY ride_id, step, driver_id, ${TURN} HAVING count(*) > 1`,
+      AND (step, actor_role) <> ('assign', 'ops')
+    GROUP BY ride_id, step, driver_id HAVING count(*) > 1`,
   'a ride was reassigned twice in one search': `
     SELECT r.id FROM rides r JOIN ride_events e ON e.ride_id = r.id
     WHERE r.first_started_at IS NULL GROUP BY r.id
@@ -32,7 +26,7 @@ const BREACHES = {
   'a replaced driver changed the ride afterwards': `
     SELECT e.ride_id, e.step FROM ride_events gone JOIN ride_events e USING (ride_id)
     WHERE gone.step = 'replace_car' AND e.version > gone.version
-      AND gone.driver_id IN (e.actor_id, e.driver_id) AND coalesce(${TURN}, 0) < gone.version`,
+      AND gone.driver_id IN (e.actor_id, e.driver_id)`,
   "a payment is not that of the ride's last driver": `
     SELECT r.id FROM payments p JOIN rides r ON r.id = p.ride_id
     WHERE p.confirmed_by_driver_id IS DISTINCT FROM r.driver_id`,

@@ -47,9 +47,8 @@ const wholeRides = (condition) =>
   SELECT ${summaryColumns(asDate)},
          r.pickup_note AS "pickupNote", r.status_at AS "statusAt", r.deadline_at AS "deadlineAt",
          r.card_declined_at AS "cardDeclinedAt", r.charge_question AS "chargeQuestion",
-         r.lost_driver_id IS NOT NULL OR EXISTS (
-           SELECT FROM replaced_cars WHERE ride_id = r.id AND driver_id IS DISTINCT FROM r.driver_id
-         ) AS reassigned,
+         r.lost_driver_id IS NOT NULL OR EXISTS (SELECT FROM replaced_cars WHERE ride_id = r.id)
+           AS reassigned,
          r.rescue_pickup AS "rescuePickup", r.rescue_geometry AS "rescueGeometry",
          r.rebooked_ride_id AS "rebookedRideId",
          r.awaited_driver_id AS "awaitedDriverId",

@@ -8,8 +8,7 @@ export const TRIP_SECONDS = 'coalesce(r.rescue_seconds, q.trip_seconds)';
 export const IS_STRANDED = '(r.first_started_at IS NOT NULL)';
 
 const OFFERED_TO = `SELECT driver_id FROM ride_events WHERE ride_id = r.id AND step = 'assign'`;
-const CHARGED_BY = `
-  SELECT driver_id FROM replaced_cars WHERE ride_id = r.id AND charge_reported_at IS NOT NULL`;
+const TAKEN_FROM = 'SELECT driver_id FROM replaced_cars WHERE ride_id = r.id';
 
 const tripBarring = (drivers) => `
   ${PICKUP} AS pickup, ${TRIP_SECONDS} AS "tripSeconds", ${IS_STRANDED} AS "isStranded",
@@ -20,8 +19,8 @@ const tripBarring = (drivers) => `
 /** What the planner and `canDoRide` read. Dispatch offers a ride to no driver twice. */
 export const TRIP_COLUMNS = tripBarring(OFFERED_TO);
 
-/** Ops may offer it again, though not to a replaced driver who has charged the card. */
-export const TRIP_COLUMNS_FOR_OPS = tripBarring(CHARGED_BY);
+/** Ops may offer it again, though not to a replaced driver, whose queued taps would then count. */
+export const TRIP_COLUMNS_FOR_OPS = tripBarring(TAKEN_FROM);
 
 const TRIP = prepared(`
   SELECT ${TRIP_COLUMNS_FOR_OPS}, q.dropoff

@@ -19,10 +19,8 @@ const WITHOUT_DRIVER = {
 };
 
 /** The next offer can follow within a second, and the driver must see that it is another ride. */
-const isStillToBeRead = (lostRide, ride, now) =>
-  lostRide?.reason === REPLACED_REASON &&
-  lostRide.rideId !== ride.id &&
-  now - new Date(lostRide.at) < DRIVER_ANSWER_MS;
+const isStillToBeRead = (lostRide, now) =>
+  lostRide?.reason === REPLACED_REASON && now - new Date(lostRide.at) < DRIVER_ANSWER_MS;
 
 /** How a ride gets a driver, and how it loses one. */
 export function createAssignmentService({
@@ -63,7 +61,7 @@ export function createAssignmentService({
       ...(ride.lostDriverId === driverId && { lostDriverId: null }),
     };
     if (driver.lostRide || driver.waitAt) {
-      const lostRide = isStillToBeRead(driver.lostRide, ride, clock.now()) ? driver.lostRide : null;
+      const lostRide = isStillToBeRead(driver.lostRide, clock.now()) ? driver.lostRide : null;
       await updateDriver(driver, { lostRide, ...NO_ADVICE }, transaction);
     }
     await moveRide(ride, command, { step: 'assign', changes }, transaction);

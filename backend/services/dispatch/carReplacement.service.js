@@ -46,7 +46,7 @@ export function createCarReplacementService({
 
   async function takeCarOff(ride, command, { trip, reason, pause }, transaction) {
     const { id: rideId, driverId, vehicleId, vehicle } = ride;
-    await db.ReplacedCar.upsert(
+    await db.ReplacedCar.create(
       { rideId, driverId, vehicleId, vehicle, replacedAt: clock.now() },
       { transaction },
     );
@@ -114,7 +114,6 @@ export function createCarReplacementService({
     const findReport = () =>
       db.RideEvent.findOne({
         where: { rideId, driverId: actor.id, reasonCode: CAR_PROBLEM_REASON },
-        order: [['version', 'DESC']],
       });
     try {
       await withRoutedRide(command, null, async (ride, { trip }, transaction) => {

@@ -1,4 +1,4 @@
-import { DRIVER_ANSWER_MS, DRIVER_SEARCH_MS, SECOND } from '@tyari/common/limits.js';
+import { DRIVER_ANSWER_MS, DRIVER_SEARCH_MS } from '@tyari/common/limits.js';
 import { isOpen, mayTakeStep, RIDE_STEPS } from '@tyari/common/rideStates.js';
 import { locked } from '../../models/locks.js';
 import { later } from '../../utils/clock.js';
@@ -8,8 +8,6 @@ import { maySeeRide } from '../../views/ride.view.js';
 export const SYSTEM = { id: null, role: 'system' };
 
 const WAIT_MS = { requested: DRIVER_SEARCH_MS, assigned: DRIVER_ANSWER_MS };
-/** A tap that did not wait for anything is no older than this when it arrives. */
-const FRESH_TAP_MS = 5 * SECOND;
 const STAMPS = ['createdAt', ...Object.values(RIDE_STEPS).flatMap((step) => step.stamp ?? [])];
 
 /** Refuses a step that RIDE_STEPS does not allow this role from the ride's state. */
@@ -44,22 +42,11 @@ function enterState(ride, { to, stamp }, { happenedAt, recordedAt }) {
  * A service locks the ride, decides what to do, and moves it.
  */
 export function createRideMover({ db, bus, clock, opsLog, taps, rideNotifications }) {
-  /** A driver who got a ride back may still have taps on their way from when they first had it. */
-  async function isFromEarlierTurn(ride, { actor, ageMs = 0 }, transaction) {
-    const turnMs = clock.now() - ride.assignedAt;
-    if (actor.role !== 'driver' || ageMs <= turnMs + FRESH_TAP_MS) return false;
-    const where = { rideId: ride.id, driverId: actor.id };
-    return (await db.ReplacedCar.count({ where, transaction })) > 0;
-  }
-
   /** Gives what `work(ride, transaction)` gives. A command that the ride has seen is skipped. */
-  const withLockedRide = ({ rideId, actor, ageMs, idempotencyKey }, work) =>
+  const withLockedRide = ({ rideId, actor, idempotencyKey }, work) =>
     db.transaction(async (transaction) => {
       const ride = await db.Ride.findByPk(rideId, locked(transaction));
       if (!ride || !maySeeRide(actor, ride)) throw new Refusal('not_found');
-      if (await isFromEarlierTurn(ride, { actor, ageMs }, transaction)) {
-        throw new Refusal('not_found');
-      }
       const where = { rideId, idempotencyKey };
       if (idempotencyKey && (await db.RideEvent.count({ where, transaction })) > 0) return;
       return work(ride, transaction);

@@ -8,7 +8,6 @@ const FASTEST_METRES_PER_SECOND = 35;
 const LONGEST_STRAY_RUN = 3;
 
 export const isFix = ({ kind }) => kind === 'fix';
-const isAcceptance = ({ kind }) => kind === 'accept';
 export const isPlaced = ({ lat }) => lat !== null;
 
 const isWithinReach = (from, to) =>
@@ -53,7 +52,7 @@ export const isAt = (point, spots) =>
   isPlaced(point) && metresFrom(point, spots) <= AT_PICKUP_WITHIN_METRES;
 
 /**
- * Each turn of a driver on a ride, as `{ driverId, points, pickup }`. A car that takes over a trip
+ * Each driver's part of a ride, as `{ driverId, points, pickup }`. A car that takes over a trip
  * picks the rider up at `rescuePickup`. The ride keeps only the latest of those, so the last
  * position of the car before counts too.
  */
@@ -61,8 +60,7 @@ export function legsOf(ride) {
   const legs = [];
   for (const point of ride.points) {
     const before = legs.at(-1);
-    const isGivenBack = isAcceptance(point) && before?.points.some(isAcceptance);
-    if (point.driverId !== before?.driverId || isGivenBack) {
+    if (point.driverId !== before?.driverId) {
       const hadRider = before?.points.some(({ kind }) => kind === 'start');
       const pickup = hadRider
         ? [ride.rescuePickup ?? ride.pickup, ...before.points.filter(isPlaced).slice(-1)]

@@ -1,7 +1,7 @@
 export default {
   another: 'Send another car',
   choose: 'Choose a car',
-  beforePickup: '{{name}} loses this ride. The fare stays the same.',
+  beforePickup: '{{name}} loses this ride and cannot get it back. The fare stays the same.',
   riderAboard:
     'The new car comes to where the rider is now, and the fare stays the same. {{name}} loses the ride, and gets no other until they report back.',
   positionOld:

@@ -1,7 +1,8 @@
 export default {
   another: 'Andere auto sturen',
   choose: 'Auto kiezen',
-  beforePickup: '{{name}} raakt deze rit kwijt. De ritprijs blijft gelijk.',
+  beforePickup:
+    '{{name}} raakt deze rit kwijt en krijgt hem niet terug. De ritprijs blijft gelijk.',
   riderAboard:
     'De nieuwe auto komt naar waar de passagier nu is, en de ritprijs blijft gelijk. {{name}} raakt de rit kwijt en moet zich melden voor nieuwe ritten.',
   positionOld:

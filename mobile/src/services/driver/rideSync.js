@@ -16,11 +16,8 @@ export function createRideSync({
   onNeedlessQuestion,
 }) {
   const known = (rideId) => selectRides(store.getState()).find(({ id }) => id === rideId);
-
-  function finish(rideId, version = known(rideId)?.version ?? 0) {
-    const wasGivenBackSince = known(rideId)?.version > version;
-    if (!wasGivenBackSince) store.dispatch(rideFinished({ rideId, version }));
-  }
+  const finish = (rideId, version = known(rideId)?.version ?? 0) =>
+    store.dispatch(rideFinished({ rideId, version }));
 
   function onStatusChange({ status, cancelledBy }) {
     const offered = status === 'assigned';

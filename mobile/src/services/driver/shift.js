@@ -10,8 +10,6 @@ const NO_REPLY = ['offline', 'timeout'];
 
 const isOnShiftHere = (shift) => Boolean(shift?.onShift && !shift.onOtherPhone);
 
-const isSameLoss = (one, other) => one.rideId === other?.rideId && one.version === other.version;
-
 /** Starts, pauses and ends the shift, and switches tracking on and off to match it. */
 export function createShift({
   api,
@@ -42,7 +40,7 @@ export function createShift({
     switchTracking();
 
     const lost = shift.lostRide;
-    if (!lost || isSameLoss(lost, before?.lostRide)) return;
+    if (!lost || lost.rideId === before?.lostRide?.rideId) return;
     rideSync.finish(lost.rideId, lost.version);
     if (before && !['declined', CAR_PROBLEM_REASON].includes(lost.reason)) ring();
   }
