@@ -204,6 +204,21 @@ test('an outbox stored by version 1.0.0 is read and sent', async () => {
   expect(rig.read(selectEndedJob).status).toBe('completed');
 });
 
+test('a charge that is recorded for a lost ride is done with, even if no more gets through', async () => {
+  const rig = await driveOffline();
+  rig.app.driver.trip.confirmPayment(RIDE.id, '4821');
+  rig.server.refusals = {
+    status: [404, 'not_found'],
+    payment: [404, 'not_found', { problem: 'charge_recorded' }],
+    current: [503, 'unavailable'],
+  };
+  await reconnect(rig);
+
+  expect(rig.server.sent('payment')).toHaveLength(1);
+  expect(rig.read(selectOutbox)).toEqual([]);
+  expect(rig.read(selectActiveJob)).toBeUndefined();
+});
+
 test('a payment handed to dispatch is never asked for again', async () => {
   const rig = await payOffline();
   rig.server.refusals.payment = [409, 'step_not_allowed'];

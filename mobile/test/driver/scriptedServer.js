@@ -23,8 +23,8 @@ export function createScriptedServer() {
 
   function answer({ name, body, token }) {
     const lastPart = name.split('/').at(-1);
-    const [status, code] = server.refusals[lastPart] ?? [];
-    if (code) return { status, error: { code } };
+    const [status, code, details] = server.refusals[lastPart] ?? [];
+    if (code) return { status, error: { code, details } };
 
     const { ride, shift } = server;
     const current = ride && ride.driverId === token && isOpen(ride.status) ? ride : null;

@@ -47,8 +47,11 @@ export function createOutbox({ api, store, clock, crashReporter, storage, rideSy
         await deliver(entry);
       } catch (error) {
         if (!isRefusal(error)) throw error;
+        // The ride went to another car, but what this one charged is in the books.
+        const isRecorded = error.details?.problem === 'charge_recorded';
+        if (isRecorded) rideSync.finish(entry.rideId);
         rideSync.refresh();
-        if (entry.call === 'payment') {
+        if (entry.call === 'payment' && !isRecorded) {
           store.dispatch(entryRefused({ entryId: entry.id, code: error.code }));
           refusedPayment = error;
         } else {
