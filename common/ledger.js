@@ -23,9 +23,9 @@ export function parseAmount(typed) {
 export const paymentStands = (payment) => Boolean(payment) && payment.state !== 'reversed';
 
 /** What became of a ride's charge: its state or `partlyRefunded`. Null if it was simply paid. */
-export function outcomeOfCharge({ charge }) {
+export function outcomeOfCharge({ status, charge }) {
   if (!charge) return null;
   const isKept = ['taken', 'settled'].includes(charge.state);
   if (isKept && Number(charge.refunded) > 0) return 'partlyRefunded';
-  return charge.state === 'taken' ? null : charge.state;
+  return status === 'completed' && charge.state === 'taken' ? null : charge.state;
 }

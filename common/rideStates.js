@@ -56,7 +56,7 @@ export const RIDE_STEPS = {
   // Whoever pays or cancels second changes no outcome, but what they typed is kept.
   late_reference: { by: { driver: ['completed', 'cancelled'], ops: ['completed', 'cancelled'] } },
   late_reason: { by: { ops: ['cancelled'] } },
-  settle: { by: { ops: ['cancelled', 'no_driver'] } },
+  settle: { by: { ops: ['cancelled'] } },
   refund: { by: { ops: CLOSED_STATUSES } },
   reverse: { by: { ops: CLOSED_STATUSES } },
   pay_again: { by: { driver: ['completed'], ops: ['completed'] } },

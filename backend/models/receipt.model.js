@@ -1,6 +1,5 @@
 import { DataTypes } from 'sequelize';
 import { primaryKey } from './columns.js';
-import { ATTEMPT_OF_REPLACED_CAR } from './replacedCar.model.js';
 
 const numbered = (prefix) => (count) => `${prefix}-${String(count).padStart(7, '0')}`;
 export const receiptNumber = numbered('TY');
@@ -14,7 +13,7 @@ const CONTENT = `
   SELECT q.hailing_fee AS "hailingFee", q.distance_charge AS "distanceCharge",
          q.minimum_adjustment AS "minimumAdjustment",
          (SELECT first_name FROM users WHERE id = r.rider_id) AS "riderName",
-         (SELECT full_name FROM drivers WHERE user_id = $driverId) AS "driverName"
+         (SELECT full_name FROM drivers WHERE user_id = r.driver_id) AS "driverName"
   FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $rideId`;
 
 const toPrint = (columns, condition) => `
@@ -22,8 +21,7 @@ const toPrint = (columns, condition) => `
          coalesce(replaced.vehicle, r.vehicle) AS vehicle,
          q.pickup, q.dropoff, q.distance_km AS "distanceKm"
   FROM ledger_entries e LEFT JOIN receipts c USING (ride_id, attempt)
-  LEFT JOIN replaced_cars replaced ON e.attempt = ${ATTEMPT_OF_REPLACED_CAR}
-    AND (replaced.ride_id, replaced.driver_id) = (e.ride_id, e.driver_id)
+  LEFT JOIN replaced_cars replaced USING (ride_id, driver_id)
   JOIN rides r ON r.id = e.ride_id JOIN quotes q ON q.id = r.quote_id
   WHERE e.ride_id = $rideId AND ${condition} ORDER BY e.id DESC LIMIT 1`;
 
@@ -38,11 +36,8 @@ const CREDIT_NOTE = toPrint(
   'e.credit_note = $number',
 );
 
-const ERASE_NAME = [
-  'UPDATE receipts SET rider_name = NULL FROM rides r WHERE r.id = ride_id AND r.rider_id = $userId',
-  `UPDATE receipts c SET driver_name = NULL FROM ledger_entries e
-   WHERE (e.ride_id, e.attempt) = (c.ride_id, c.attempt) AND e.driver_id = $userId`,
-];
+const eraseName = (role) => `
+  UPDATE receipts SET ${role}_name = NULL FROM rides r WHERE r.id = ride_id AND r.${role}_id = $userId`;
 
 export function defineReceipt({ sequelize, sql }) {
   const Receipt = sequelize.define('Receipt', {
@@ -66,12 +61,12 @@ export function defineReceipt({ sequelize, sql }) {
   return Object.assign(Receipt, {
     nextReceipt: nextOf('last_number', receiptNumber),
     nextCreditNote: nextOf('last_credit_note', creditNoteNumber),
-    readContent: async (charge, transaction) => (await sql(CONTENT, charge, transaction))[0],
+    readContent: async (rideId, transaction) => (await sql(CONTENT, { rideId }, transaction))[0],
     readToPrint: async (which) => (await sql(RECEIPT, which))[0],
     readCreditNoteToPrint: async (which) => (await sql(CREDIT_NOTE, which))[0],
 
     async eraseNamesOf(userId, transaction) {
-      for (const statement of ERASE_NAME) await sql(statement, { userId }, transaction);
+      for (const role of ['rider', 'driver']) await sql(eraseName(role), { userId }, transaction);
     },
   });
 }

@@ -20,10 +20,10 @@ const driverOf = (row) => row.driverName && { fullName: row.driverName, photoUrl
 
 const ratingOf = (row) => row.stars && { stars: row.stars, feedback: row.feedback };
 
-/** What a car charged after it had been replaced. That is no payment of the ride. */
+/** What a car charged after it had been replaced. It gets no receipt, so it is never `settled`. */
 function replacedCarChargeOf({ at, charged, refunded, net }) {
   const stateIfGivenBack = Number(refunded) > 0 ? 'refunded' : 'reversed';
-  const state = Number(net) > 0 ? 'settled' : stateIfGivenBack;
+  const state = Number(net) > 0 ? 'taken' : stateIfGivenBack;
   return { state, at: new Date(at), charged, refunded, net };
 }
 
@@ -60,7 +60,7 @@ const receiptOf = (row) =>
     lines: row.receiptLines,
     total: row.fare,
     issuedAt: row.receiptIssuedAt,
-    paidAt: row.paidAt ?? chargeOf(row).at,
+    paidAt: row.paidAt,
   };
 
 const messagesOf = (row) => row.messages.map((each) => ({ ...each, at: new Date(each.at) }));

@@ -32,8 +32,7 @@ export const MONEY_BREACHES = {
     WHERE e.attempt > 0 GROUP BY e.ride_id, e.attempt, p.attempt, p.state
     HAVING ${LEFT} < 0 OR (${LEFT} = 0) <> (e.attempt < p.attempt OR p.state IN ('refunded', 'reversed'))`,
   "a replaced car's charge is not in the books once, or more was given back": `
-    SELECT c.ride_id FROM replaced_cars c
-    LEFT JOIN (SELECT * FROM ledger_entries WHERE attempt = 0) e USING (ride_id, driver_id)
+    SELECT c.ride_id FROM replaced_cars c LEFT JOIN ledger_entries e USING (ride_id, driver_id)
     GROUP BY c.ride_id, c.driver_id
     HAVING ${LEFT} < 0
       OR count(*) FILTER (WHERE e.kind = 'charge') <> num_nonnulls(c.charge_reported_at)`,
@@ -43,10 +42,6 @@ export const MONEY_BREACHES = {
   'a ride hides its corrections': `
     SELECT ride_id FROM payments JOIN ledger_entries USING (ride_id)
     WHERE kind <> 'charge' AND ledger_entries.attempt > 0 AND NOT is_corrected`,
-  'a receipt has no charge of its total': `
-    SELECT number FROM receipts c WHERE NOT EXISTS (
-      SELECT FROM ledger_entries
-      WHERE (ride_id, attempt, amount, kind) = (c.ride_id, c.attempt, c.total, 'charge'))`,
   'a reversed receipt has no credit note': `
     SELECT c.number FROM receipts c JOIN ledger_entries e USING (ride_id, attempt)
     WHERE e.kind = 'reversal' AND e.credit_note IS NULL`,

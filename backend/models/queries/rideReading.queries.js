@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from '@tyari/common/limits.js';
 import { prepared } from '../../config/prepared.js';
-import { ATTEMPT_OF_REPLACED_CAR } from '../replacedCar.model.js';
 
 const PAST_EVERY_SERIAL = '9223372036854775807';
 const MOST_RIDES_IN_A_DAY = 200;
@@ -31,7 +30,7 @@ const SUMMARY_JOINS = `
   JOIN quotes q ON q.id = r.quote_id
   LEFT JOIN drivers d ON d.user_id = r.driver_id
   LEFT JOIN payments p ON p.ride_id = r.id
-  LEFT JOIN receipts c ON c.ride_id = r.id AND c.attempt = coalesce(p.attempt, ${ATTEMPT_OF_REPLACED_CAR})
+  LEFT JOIN receipts c ON c.ride_id = r.id AND c.attempt = p.attempt
   LEFT JOIN ratings g ON g.ride_id = r.id`;
 
 // Those with the present driver, for as long as the two are trying to meet.

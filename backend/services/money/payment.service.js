@@ -82,27 +82,32 @@ export function createPaymentService({
       else await receipts.issue(ride, { attempt, issuedAt: recordedAt }, transaction);
     });
 
-  /** A driver who was replaced cannot pay for the ride, but their terminal did charge a card. */
+  /**
+   * A driver who was replaced cannot pay for the ride, but their terminal did charge a card. Gives
+   * whether that charge is in the books.
+   */
   const recordForReplacedCar = ({ rideId, actor, ageMs = 0 }, { approvalRef }) =>
     db.transaction(async (transaction) => {
       const ride = await db.Ride.findByPk(rideId, locked(transaction));
-      const where = { rideId, driverId: actor.id, chargeReportedAt: null };
+      const where = { rideId, driverId: actor.id };
       const car = await db.ReplacedCar.findOne({ where, transaction });
-      if (!car) return;
+      if (!car) return false;
+      if (car.chargeReportedAt) return true;
 
       const now = clock.now();
       const at = backdated(now, ageMs, now - ride.createdAt);
       await car.update({ chargeReportedAt: now, approvalRef }, { transaction });
       const charge = chargeFor(ride, { attempt: ATTEMPT_OF_REPLACED_CAR, approvalRef, at });
       await ledger.record(car, charge, transaction);
+      return true;
     });
 
   async function confirm(command, slip) {
     try {
       await record(command, slip);
     } catch (error) {
-      if (error.code === 'not_found') await recordForReplacedCar(command, slip);
-      throw error;
+      const isRecorded = error.code === 'not_found' && (await recordForReplacedCar(command, slip));
+      throw isRecorded ? new Refusal('not_found', { problem: 'charge_recorded' }) : error;
     }
   }
 
@@ -120,30 +125,12 @@ export function createPaymentService({
       await chargeQuestions.close(ride, transaction);
     });
 
-  /** For a ride with no payment. Only a rider who was charged once has paid the fare. */
-  async function settleReplacedCar(ride, command, transaction) {
-    const rideId = ride.id;
-    if (await db.Receipt.count({ where: { rideId }, transaction })) return;
-    const charges = await db.LedgerEntry.findAll({
-      where: { rideId, kind: 'charge' },
-      transaction,
-    });
-    const isPaidOnce =
-      charges.length === 1 && Big((await db.ledger.readSums(charges[0], transaction)).net).gt(0);
-    if (!isPaidOnce) throw new Refusal('step_not_allowed');
-
-    const { recordedAt } = await moveRide(ride, command, { step: 'settle' }, transaction);
-    const [{ attempt, driverId }] = charges;
-    await receipts.issue(ride, { attempt, driverId, issuedAt: recordedAt }, transaction);
-  }
-
-  /** Keeps a charge on a ride that was not completed. The ride keeps its state, and gets its receipt. */
+  /** Keeps a charge made on a cancelled ride. The ride stays cancelled, and gets its receipt. */
   const settle = (command) =>
     withLockedRide(command, async (ride, transaction) => {
       const payment = await db.Payment.findByPk(ride.id, { transaction });
-      if (!payment) return settleReplacedCar(ride, command, transaction);
-      if (payment.state === 'settled') return;
-      if (payment.state !== 'unresolved') throw new Refusal('step_not_allowed');
+      if (payment?.state === 'settled') return;
+      if (payment?.state !== 'unresolved') throw new Refusal('step_not_allowed');
 
       const { recordedAt } = await moveRide(ride, command, { step: 'settle' }, transaction);
       await payment.update({ state: 'settled' }, { transaction });

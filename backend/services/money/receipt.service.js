@@ -3,11 +3,8 @@ import { fareLines } from './fare.js';
 
 export function createReceiptService({ db, documents }) {
   /** The company's details and both names are copied, so that no later edit reaches the receipt. */
-  async function issue(ride, { attempt, issuedAt, driverId = ride.driverId }, transaction) {
-    const { riderName, driverName, ...fare } = await db.Receipt.readContent(
-      { rideId: ride.id, driverId },
-      transaction,
-    );
+  async function issue(ride, { attempt, issuedAt }, transaction) {
+    const { riderName, driverName, ...fare } = await db.Receipt.readContent(ride.id, transaction);
     await db.Receipt.create(
       {
         ...(await db.Receipt.nextReceipt(transaction)),

@@ -4,10 +4,9 @@ import { ok } from '../../../dev/apiClient.js';
 import { auditRides } from '../../../test/support/audit.js';
 import { deskPerTest } from '../../../test/support/desk.js';
 import { refusal } from '../../../test/support/jestWorld.js';
-import { dumpTables } from '../../../test/support/tables.js';
 
 const { world, ops, rideTo } = deskPerTest();
-let rider, first, ride;
+let rider, first, ride, firstReplies;
 
 const correct = (how, body, headers) =>
   ops.post(`/ops/rides/${ride.id}/${how}`, { reason: 'Paid twice', ...body }, headers);
@@ -24,7 +23,7 @@ beforeEach(async () => {
   await ok(ops.post(`/ops/rides/${ride.id}/assign`));
   world.clock.advance(MINUTE);
   const slip = { amount: ride.fare, ageMs: MINUTE };
-  await Promise.all([1, 2].map(() => first.post(`/rides/${ride.id}/payment`, slip)));
+  firstReplies = await Promise.all([1, 2].map(() => first.post(`/rides/${ride.id}/payment`, slip)));
 });
 
 test("a replaced car's charge counts once for its own terminal, and is refunded there", async () => {
@@ -60,10 +59,55 @@ test('its driver finds it under Today, with what became of it', async () => {
   expect((await ok(first.get('/driver/today'))).replacedCarCharges).toEqual([]);
 });
 
-test('it cannot be settled on a ride that is open, or that was paid again', async () => {
-  expect(await correct('settle')).toMatchObject(refusal(409, 'step_not_allowed'));
-  await (await world.addDriver()).driveTo('completed');
-  expect(await correct('settle')).toMatchObject(refusal(409, 'step_not_allowed'));
+test('its driver is told that it is recorded, also on a repeat, and no other driver is', async () => {
+  const pay = (driver) => driver.post(`/rides/${ride.id}/payment`, { amount: ride.fare });
+  for (const reply of [...firstReplies, await pay(first)]) {
+    expect(reply).toMatchObject(refusal(404, 'not_found'));
+    expect(reply.body.error.details).toEqual({ problem: 'charge_recorded' });
+  }
+
+  await ok(rider.post(`/rides/${ride.id}/cancel`));
+  const toStranger = await pay(await world.addDriver());
+  expect(toStranger).toMatchObject(refusal(404, 'not_found'));
+  expect(toStranger.body.error.details).toBeUndefined();
+  expect(await netByDriver()).toEqual({ [first.id]: ride.fare });
+});
+
+describe.each([
+  ['was cancelled', 'in_progress', () => ops.post(`/rides/${ride.id}/cancel`, { reason: 'Paid' })],
+  ['had its payment reversed', 'completed', () => correct('reverse')],
+])("when the next car's trip %s", (_, status, endUnpaid) => {
+  const totals = async () => (await ops.read('day-close')).totals;
+
+  beforeEach(async () => {
+    await (await world.addDriver()).driveTo(status);
+    await ok(endUnpaid());
+  });
+
+  test.each(['refund', 'reverse'])('the fare is unpaid only once ops %s it', async (how) => {
+    expect(await totals()).toMatchObject({ net: ride.fare, unpaid: '0.00' });
+    await ok(correct(how, { driverId: first.id }));
+    expect(await totals()).toMatchObject({ net: '0.00', unpaid: ride.fare });
+  });
+
+  test("no unpaid fare holds the rider's erasure", async () => {
+    await ok(rider.delete('/me'));
+    expect((await ops.read('deletions')).deletions).toMatchObject([
+      { heldFor: ['unresolved_charge'] },
+    ]);
+  });
+});
+
+test("the next car's late payment gets the ride's only receipt", async () => {
+  const second = await world.addDriver();
+  await second.driveTo('in_progress');
+  await ok(ops.post(`/rides/${ride.id}/cancel`, { reason: 'Paid' }));
+  await correct('settle');
+  await ok(second.post(`/rides/${ride.id}/payment`, { amount: ride.fare }));
+  await ok(correct('settle'));
+
+  expect((await rider.ride(ride.id)).receipt.number).toBe('TY-0000001');
+  expect(await auditRides(world.sql)).toEqual([]);
 });
 
 test('the next driver is not shown it as their own', async () => {
@@ -80,7 +124,7 @@ describe('when no other car came', () => {
   test('the rider sees the charge, and its refund has a credit note', async () => {
     expect(await rider.ride(ride.id)).toMatchObject({
       status: 'no_driver',
-      charge: { at: ride.startedAt, net: ride.fare },
+      charge: { state: 'taken', at: ride.startedAt, net: ride.fare },
     });
 
     await ok(correct('refund', { driverId: first.id }));
@@ -89,30 +133,13 @@ describe('when no other car came', () => {
     await ok(rider.get(`/rides/${ride.id}/credit-note.pdf?number=CN-0000001`));
   });
 
-  test('settling it gives the rider one receipt, and ends the alert', async () => {
-    await Promise.all([1, 2].map(() => ok(correct('settle'))));
+  test('it cannot be settled, and a note keeps it with no receipt', async () => {
+    expect(await correct('settle')).toMatchObject(refusal(409, 'step_not_allowed'));
+    await ok(ops.post(`/ops/rides/${ride.id}/notes`, { text: 'Paid only once' }));
 
-    const receipt = { number: 'TY-0000001', total: ride.fare, paidAt: ride.startedAt };
-    expect((await ok(rider.get('/rides'))).rides).toMatchObject([{ receipt }]);
-    expect(await world.db.Receipt.readToPrint({ rideId: ride.id, number: null })).toMatchObject({
-      driverName: first.fullName,
-      vehicle: { plate: first.vehicle.plate },
-    });
-    await ok(rider.get(`/rides/${ride.id}/receipt.pdf`));
     expect(await isAlerted()).toBe(false);
+    expect(await rider.ride(ride.id)).toMatchObject({ charge: { state: 'taken' }, receipt: null });
     expect(await netByDriver()).toEqual({ [first.id]: ride.fare });
-
-    await ok(correct('reverse', { driverId: first.id }));
-    expect((await rider.ride(ride.id)).creditNotes).toMatchObject([{ kind: 'reversal' }]);
-    expect(await auditRides(world.sql)).toEqual([]);
-  });
-
-  test('erasing its driver takes their name off that receipt', async () => {
-    await ok(correct('settle'));
-    await ok(ops.post(`/ops/drivers/${first.id}/deactivate`));
-    await ok(ops.post(`/ops/deletions/${first.id}/release`));
-
-    expect(JSON.stringify(await dumpTables(world))).not.toContain('Kensmil');
   });
 
   test('a charge that the terminal never took is reversed', async () => {

@@ -272,6 +272,7 @@ export default {
     notCharged: 'Not charged',
     afterReplacement: 'For a ride that was no longer yours.',
     charge: {
+      taken: 'Charge recorded',
       partlyRefunded: '{{refunded}} refunded',
       reversed: 'Payment reversed',
       unresolved: 'Charged, with dispatch',

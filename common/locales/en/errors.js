@@ -32,6 +32,7 @@ export default {
   signed_out: 'Your session has ended. Please sign in again.',
   forbidden: 'Your account may not do this.',
   not_found: 'We could not find that.',
+  not_found_charge_recorded: 'This ride is no longer yours, but the card payment is recorded.',
   too_many_requests: 'Too many requests. Wait a moment and try again.',
   server_error: 'Something went wrong on our side. Please try again.',
   unavailable: 'Tyari is briefly unavailable. Please try again.',

@@ -135,7 +135,8 @@ export default {
     about: {
       unresolved:
         'The ride was cancelled, so we are checking this charge. You will see a receipt or a refund here.',
-      refunded: 'The ride was cancelled, so we refunded this charge.',
+      taken: 'This was in the car that was replaced, so it has no receipt. Any refund shows here.',
+      refunded: 'We refunded this charge.',
       otherAmount: 'The terminal took another amount than the fare. Any refund shows here.',
     },
     booked: 'Booked',
@@ -167,6 +168,7 @@ export default {
     title: 'History',
     rebook: 'Rebook',
     charge: {
+      taken: 'Card charged in the car that was replaced',
       unresolved: 'Card charged. We are checking it.',
       settled: 'Card charged for the trip that you made',
       refunded: 'Card charged, and refunded in full',

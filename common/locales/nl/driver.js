@@ -277,6 +277,7 @@ export default {
     notCharged: 'Niet afgerekend',
     afterReplacement: 'Voor een rit die niet meer van jou was.',
     charge: {
+      taken: 'Betaling vastgelegd',
       partlyRefunded: '{{refunded}} terugbetaald',
       reversed: 'Betaling teruggedraaid',
       unresolved: 'Ligt bij de centrale',

@@ -34,6 +34,7 @@ export default {
   signed_out: 'Je sessie is verlopen. Log opnieuw in.',
   forbidden: 'Dit kan niet met jouw account.',
   not_found: 'We konden dit niet vinden.',
+  not_found_charge_recorded: 'Deze rit is niet meer van jou, maar de kaartbetaling is vastgelegd.',
   too_many_requests: 'Te veel verzoeken. Wacht even en probeer het opnieuw.',
   server_error: 'Er ging bij ons iets mis. Probeer het opnieuw.',
   unavailable: 'Tyari is even niet bereikbaar. Probeer het opnieuw.',

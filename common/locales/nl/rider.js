@@ -136,7 +136,9 @@ export default {
     about: {
       unresolved:
         'De rit is geannuleerd, dus we kijken deze betaling na. Je ziet hier straks een bon of een terugbetaling.',
-      refunded: 'De rit is geannuleerd, dus we hebben dit terugbetaald.',
+      taken:
+        'Dit was in de auto die is vervangen, dus er is geen bon. Een terugbetaling zie je hier.',
+      refunded: 'We hebben dit terugbetaald.',
       otherAmount:
         'De terminal rekende een ander bedrag af dan de ritprijs. Een terugbetaling zie je hier.',
     },
@@ -177,6 +179,7 @@ export default {
     title: 'Mijn ritten',
     rebook: 'Boek weer',
     charge: {
+      taken: 'Afgerekend in de auto die is vervangen',
       unresolved: 'Afgerekend. We kijken het na.',
       settled: 'Afgerekend voor de rit die je maakte',
       refunded: 'Afgerekend en volledig terugbetaald',

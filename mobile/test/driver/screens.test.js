@@ -99,6 +99,33 @@ test('Today says when it could not be refreshed', async () => {
   expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
 });
 
+test('Today lists a charge for a lost ride among the rides, by its time', async () => {
+  const rig = await openApp();
+  const at = (hour) => `2027-01-15T${hour}:00:00.000Z`;
+  const paidRide = (hour) => ({
+    id: `ride-${hour}`,
+    status: 'completed',
+    fare: '5.00',
+    payment: { state: 'taken', confirmedAt: at(hour), approvalRef: `${hour}00` },
+  });
+  const charge = { state: 'taken', at: at(11), charged: '12.06', refunded: '0.00' };
+  rig.app.queryClient.setQueryData(todayQuery(rig.app).queryKey, {
+    rides: [paidRide(12), paidRide(10)],
+    replacedCarCharges: [{ rideId: 'ride-11', approvalRef: '1100', charge }],
+    summary: rig.server.shift.summary,
+    asOf: Date.now(),
+  });
+  rig.server.reachable = false;
+  await press('button', /Today/);
+
+  expect(screen.getAllByText(/Ref\./).map(({ props }) => props.children)).toEqual([
+    'Ref. 1200',
+    'Ref. 1100 · Charge recorded',
+    'Ref. 1000',
+  ]);
+  expect(screen.getByText('$12.06')).toBeOnTheScreen();
+});
+
 test('a break that turns out to have gone through no longer asks for another try', async () => {
   const { server } = await openApp();
   const hearPause = (pause) =>

@@ -1,8 +1,10 @@
+import { MINUTE } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { expect, expectAccessible } from '../../support/fixtures.js';
 import { doubleTap } from '../../support/phone.js';
 import { northOf, TORARICA } from '../../support/places.js';
-import { SMALL_PHONE } from '../rider/riderPhone.js';
+import { openTab } from '../driver/driverPhone.js';
+import { row, SMALL_PHONE } from '../rider/riderPhone.js';
 import { button, expectText, modal, openPageNamed, submitAndClose, tap, test } from './desk.js';
 
 const ROADSIDE = northOf(TORARICA, 900);
@@ -44,6 +46,41 @@ test('a breakdown on the trip, as its rider, its driver and the desk see it', as
   await nearest.driveTo('completed');
   await expectText(riderPhone, 'Paid by card in car');
   await expectText(riderPhone, `$${ride.fare}`);
+});
+
+test("a replaced car's queued charge, as its driver, the desk and the rider see it", async ({
+  world,
+  ops,
+  desk,
+  rideIn,
+  openPhone,
+}) => {
+  const { driver, rider, ride } = await rideIn('in_progress');
+  const atDropoff = { as: driver, position: ride.dropoff, ...SMALL_PHONE };
+  const { page: phone, network } = await openPhone(atDropoff);
+  await expect.poll(() => network.requests).toContain('POST /driver/location');
+  await expect(button(phone, 'End trip')).toBeVisible();
+  network.cut();
+  await ok(ops.post(`/ops/rides/${ride.id}/assign`));
+  for (const name of ['End trip', 'Approved, send when online']) await tap(phone, name);
+  network.restore();
+  await expectText(phone, 'Dispatch gave your ride to another car');
+  await expect.poll(() => world.db.LedgerEntry.count()).toBe(1);
+
+  const page = await desk(`rides/${ride.id}`);
+  await expectText(page, 'Any note on this ride ends the alert');
+  await expect(page.getByText('Not charged')).toBeHidden();
+
+  await world.advance(31 * MINUTE);
+  const { page: riderPhone } = await openPhone({ as: rider, ...SMALL_PHONE });
+  await tap(riderPhone, 'History');
+  await row(riderPhone, 'Card charged in the car that was replaced').click();
+  await expectText(riderPhone, 'so it has no receipt');
+  await expectText(riderPhone, 'Your card was charged in the first one.');
+
+  await openTab(phone, 'Today');
+  await expectText(phone, 'Charge recorded');
+  await expect(phone.getByText('not recorded')).toHaveCount(0);
 });
 
 test('from Live, a declined ride is booked again, and a driver is paused and moved', async ({

@@ -6,13 +6,12 @@ import { t } from '../../services/i18n.js';
 import { formatMoney, formatTime, orErased } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Notice } from '../common/Notice.jsx';
-import { refundForm, reverseForm, settleForm } from './paymentForms.js';
+import { refundForm, reverseForm } from './paymentForms.js';
 
-function ReplacedCarCharge({ ride, car, isOnlyCharge }) {
+function ReplacedCarCharge({ ride, car }) {
   const { driverName, approvalRef, charge } = car;
   const openForm = useFormModal();
   const mayCorrect = useMay('manage') && !isOpen(ride.status);
-  const isSettled = isOnlyCharge && Boolean(ride.receipt);
   const offer = (label, form) => (
     <Button small onClick={() => openForm(form({ id: ride.id, ...car }))}>
       {label}
@@ -20,21 +19,19 @@ function ReplacedCarCharge({ ride, car, isOnlyCharge }) {
   );
   const corrections = (
     <>
-      {isOnlyCharge && !isSettled && offer(t('payment.settle.action'), settleForm)}
       {offer(t('payment.refund.action'), refundForm)}
       {Number(charge.refunded) === 0 && offer(t('payment.reverse.action'), reverseForm)}
     </>
   );
 
   return (
-    <Notice tone={isSettled ? 'primary' : 'warning'} actions={mayCorrect && corrections}>
+    <Notice tone="warning" actions={mayCorrect && corrections}>
       {t('sendCar.charged', {
         name: orErased(driverName),
         amount: formatMoney(charge.charged),
         time: formatTime(charge.at),
         reference: approvalRef ?? t('common.notGiven'),
-      })}{' '}
-      {t(isSettled ? 'sendCar.chargeSettled' : 'sendCar.chargeOpen')}
+      })}
     </Notice>
   );
 }
@@ -42,12 +39,11 @@ function ReplacedCarCharge({ ride, car, isOnlyCharge }) {
 export function CarChangeNotices({ ride, replacedCars }) {
   const { rescuePickup } = ride;
   const charged = replacedCars.filter(({ charge }) => Number(charge?.net) > 0);
-  const isOnlyCharge = !ride.payment && replacedCars.filter(({ charge }) => charge).length === 1;
 
   return (
     <>
       {charged.map((car) => (
-        <ReplacedCarCharge key={car.driverId} ride={ride} car={car} isOnlyCharge={isOnlyCharge} />
+        <ReplacedCarCharge key={car.driverId} ride={ride} car={car} />
       ))}
       {rescuePickup && (
         <Notice tone="warning">{t('sendCar.brokenOff', { place: placeLine(rescuePickup) })}</Notice>

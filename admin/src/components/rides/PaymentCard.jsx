@@ -18,14 +18,11 @@ const pdfLink = (rideId, file, number) => ({
   download: true,
 });
 
-function State({ ride: { charge, receipt }, entries }) {
+function State({ charge, entries }) {
+  if (!charge && entries.length === 0) return <Pill>{t('payment.notCharged')}</Pill>;
   const uncollected = entries.find(isUncollected);
   if (uncollected) return <EntryKind entry={uncollected} />;
-  if (!charge) return <Pill>{t('payment.notCharged')}</Pill>;
-  // A replaced car's charge is kept from the start, but is settled only with a receipt.
-  return (
-    <PaymentState state={charge.state === 'settled' && !receipt ? 'unresolved' : charge.state} />
-  );
+  return charge && <PaymentState state={charge.state} />;
 }
 
 function Corrections({ ride }) {
@@ -95,7 +92,7 @@ export function PaymentCard({ ride, entries }) {
       title={t('payment.title')}
       action={
         <div className="flex h-6 items-center gap-1">
-          <State ride={ride} entries={entries} />
+          <State charge={ride.charge} entries={entries} />
           {isPaid && <Corrections ride={ride} />}
         </div>
       }

@@ -14,10 +14,7 @@ export default {
   searching: 'Dispatch is choosing a car.',
   brokenOff: 'The trip was broken off at {{place}}, to go on in another car.',
   charged:
-    '{{name}} reported a card payment of {{amount}} at {{time}}, after losing this ride (reference: {{reference}}). It counts in the takings of that car.',
-  chargeOpen:
-    'Once the ride has ended, a manager can refund it or, if the rider paid only once, settle it.',
-  chargeSettled: 'It is settled, and the rider has a receipt.',
+    '{{name}} reported a card payment of {{amount}} at {{time}}, after losing this ride (reference: {{reference}}). It counts in the takings of that car. Once the ride has ended, a manager can refund it. If the rider paid only once, add a note to keep it. Any note on this ride ends the alert, and the charge then holds up no deletion.',
   bookAgain: { action: 'Book again', done: 'Booked again.', open: 'Open the new ride' },
   alert: {
     rider_stranded: 'Stranded rider is waiting for another car',

@@ -15,10 +15,7 @@ export default {
   searching: 'Er wordt een auto gekozen.',
   brokenOff: 'De rit is onderbroken bij {{place}}, om verder te gaan in een andere auto.',
   charged:
-    '{{name}} meldde om {{time}} een kaartbetaling van {{amount}}, maar was deze rit al kwijt (referentie: {{reference}}). Die telt mee voor die auto.',
-  chargeOpen:
-    'Na afloop van de rit kan een manager het bedrag terugbetalen, of het behouden als de passagier maar één keer heeft betaald.',
-  chargeSettled: 'De betaling is behouden, en de passagier heeft een bon.',
+    '{{name}} meldde om {{time}} een kaartbetaling van {{amount}}, maar was deze rit al kwijt (referentie: {{reference}}). Die telt mee voor die auto. Na afloop van de rit kan een manager het bedrag terugbetalen. Heeft de passagier maar één keer betaald, voeg dan een notitie toe om het te houden. Na elke notitie bij deze rit verdwijnt de melding, en houdt de betaling geen verwijdering meer tegen.',
   bookAgain: { action: 'Opnieuw boeken', done: 'Opnieuw geboekt.', open: 'Nieuwe rit openen' },
   alert: {
     rider_stranded: 'Gestrande passagier wacht op een andere auto',

@@ -27,9 +27,17 @@ export function TodayScreen() {
   );
 }
 
+/** Newest first. A payment's time is the one on the terminal's slip. */
+const linesOf = (rides, slips) =>
+  [
+    ...rides.map((ride) => ({ ride, at: ride.payment?.confirmedAt ?? ride.createdAt })),
+    ...slips.map((slip) => ({ slip, at: slip.charge.at })),
+  ].sort((one, other) => new Date(other.at) - new Date(one.at));
+
 function Day({ rides, replacedCarCharges = [], summary }) {
   const { t } = useTranslation();
-  if (rides.length + replacedCarCharges.length === 0) {
+  const lines = linesOf(rides, replacedCarCharges);
+  if (lines.length === 0) {
     return (
       <EmptyState
         icon="receipt-long"
@@ -43,12 +51,13 @@ function Day({ rides, replacedCarCharges = [], summary }) {
       <Card tone="primary">
         <Figures summary={summary} />
       </Card>
-      {replacedCarCharges.map(({ rideId, ...slip }) => (
-        <ReplacedCarChargeCard key={rideId} {...slip} />
-      ))}
-      {rides.map((ride) => (
-        <DrivenRideCard key={ride.id} ride={ride} />
-      ))}
+      {lines.map(({ ride, slip, at }) =>
+        ride ? (
+          <DrivenRideCard key={ride.id} ride={ride} at={at} />
+        ) : (
+          <ReplacedCarChargeCard key={slip.rideId} {...slip} />
+        ),
+      )}
     </>
   );
 }

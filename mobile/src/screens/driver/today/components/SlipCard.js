@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '../../../../components/Amount.js';
 import { Card } from '../../../../components/Card.js';
 import { Row, Stack } from '../../../../components/Layout.js';
+import { StatusPill } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 
 /** One line of the driver's day, to hold beside the terminal's slips. With no `amount`, it has none. */
-export function SlipCard({ at, amount, approvalRef, charge, distanceKm, pill, children }) {
+export function SlipCard({ at, amount, approvalRef, charge, distanceKm, status, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const outcome = outcomeOfCharge({ charge });
+  const outcome = outcomeOfCharge({ status, charge });
   const facts = [
     distanceKm && format.km(distanceKm),
     approvalRef && t('driver.today.reference', { reference: approvalRef }),
@@ -32,7 +33,7 @@ export function SlipCard({ at, amount, approvalRef, charge, distanceKm, pill, ch
         </Row>
         {children}
         <Row spread>
-          {pill}
+          {status && <StatusPill status={status} />}
           <Text variant="small" color="textMuted">
             {facts.filter(Boolean).join(' · ')}
           </Text>
