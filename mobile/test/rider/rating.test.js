@@ -58,6 +58,22 @@ describe('another rating after a lost reply leaves the first stars', () => {
   });
 });
 
+test('a complaint that is being typed when the lost rating turns up can still be sent', async () => {
+  await rateAndLoseReply(5);
+  write('He drove');
+  const rated = (more) => rig.moveRide('completed', { rating: { stars: 5, ...more } });
+  await rig.hear({ type: 'ride.state', ride: rated() });
+  await pass();
+
+  rig.backend.answers['POST /rides/ride-1/feedback'] = ({ body }) => ({ ride: rated(body) });
+  write('He drove too fast.');
+  await tap('Submit');
+  expect(rig.backend.sent('/feedback')).toMatchObject([
+    { body: { feedback: 'He drove too fast.' } },
+  ]);
+  expect(screen.getByText('Thank you')).toBeOnTheScreen();
+});
+
 test('Skip asks before it drops typed feedback', async () => {
   write('The seat was wet.');
   await tap('Skip');

@@ -21,15 +21,17 @@ export function RateScreen({ navigation, route }) {
   const feedback = typed.trim() || undefined;
   const rating = useMutation({ mutationFn: () => rider.rides.rate(rideId, { stars, feedback }) });
   const held = useQuery(rider.rides.rideQuery(rideId)).data?.rating;
+  // A rating whose reply was lost can turn up while the rider is typing, and must leave the form be.
+  const isAnswered = rating.isSuccess && Boolean(held);
   const { question, askThen } = useDiscardQuestion(
-    Boolean(feedback) && !held,
+    Boolean(feedback) && !isAnswered,
     t('rider.rate.discardTitle'),
   );
 
   const leave = () =>
     rider.followed.get()?.id === rideId ? rider.rides.finish() : navigation.goBack();
 
-  if (held) {
+  if (isAnswered) {
     return (
       <Screen
         title={t('rider.rate.title')}
