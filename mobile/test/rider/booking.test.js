@@ -59,6 +59,41 @@ test('the pickup time follows the cars while the fare stands still', async () =>
   expect(rig.backend.sent('/quotes')).toHaveLength(1);
 });
 
+test('Searching offers no new note until there is a driver, and loses none in the writing', async () => {
+  await rideTo(KFC);
+  await tap('Confirm ride');
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+  expect(screen.queryByText('Add a note for your driver')).toBeNull();
+
+  await rig.hear({ type: 'ride.state', ride: rig.moveRide('assigned') });
+  await tap('Add a note for your driver');
+  writeNote('Blue house');
+  await rig.hear({ type: 'ride.state', ride: rig.moveRide('requested') });
+  expect(screen.getByDisplayValue('Blue house')).toBeOnTheScreen();
+});
+
+test('rebooking a cancelled reservation keeps its note, which Searching shows', async () => {
+  const reservation = {
+    id: 'reservation-1',
+    status: 'cancelled',
+    cancelReason: 'no_cars',
+    pickupAt: '2027-01-16T09:00:00.000Z',
+    pickup: PICKUP,
+    dropoff: KFC,
+    pickupNote: 'Blue house',
+  };
+  rig.backend.answers['GET /reservations'] = () => ({ reservations: [reservation] });
+  rig.app.rider.reservations.refresh();
+  await pass();
+  await tap('History');
+  await tap('Rebook');
+  await pass();
+  await tap('Confirm ride');
+
+  expect(rig.backend.sent('POST /rides')[0].body.pickupNote).toBe('Blue house');
+  expect(screen.getByLabelText('Edit your note: Blue house')).toBeOnTheScreen();
+});
+
 test('a note outlasts a new destination, but not a new pickup', async () => {
   await rideTo(KFC);
   await tap('Note');

@@ -60,7 +60,7 @@ export function ReservationCard({ reservation }) {
           <Text variant="small" color="textMuted">
             {t('reservations.cancelledBecause', { context: cancelReason })}
           </Text>
-          <RebookButton ride={reservation} size="small" />
+          <RebookButton ride={reservation} note={pickupNote} size="small" />
         </>
       )}
       {dialog === 'time' && <ChangeTimeDialog reservation={reservation} onClose={close} />}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../../../components/ActionDialog.js';
 import { Icon } from '../../../../components/Icon.js';
@@ -10,11 +9,10 @@ import { PickupNoteField } from '../../components/PickupNoteField.js';
 import { useStyles } from '../RideScreen.styles.js';
 
 /** The note as the driver has it. Tapping it opens it for correction. */
-export function PickupNote({ ride: { id, pickupNote } }) {
+export function PickupNote({ ride: { id, pickupNote }, draft, setDraft }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { rider } = useServices();
-  const [draft, setDraft] = useState(null);
   return (
     <>
       <Touchable
