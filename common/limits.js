@@ -46,6 +46,9 @@ export const MOST_STARS_OF_A_LOW_RATING = 2;
 export const LOW_BATTERY_PERCENT = 20;
 export const BATTERY_RESERVE_PERCENT = 10;
 export const ERASED_WITHIN_DAYS = 30;
+export const BACKUPS_KEPT_DAYS = 7;
+/** A backup made just before an erasure must itself be gone within the promised time. */
+export const RECORD_HELD_DAYS = ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1;
 export const APPROVAL_REF_DIGITS = 4;
 
 /** The most characters that each kind of text may hold. */

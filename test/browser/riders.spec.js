@@ -45,11 +45,13 @@ test('the desk finds a rider who keeps cancelling, blocks them, moves them and e
   await page.getByRole('table').getByRole('link').first().click();
   await page.getByRole('link', { name: "Open the rider's page" }).click();
   await tap(page, 'Erase on request');
+  await expect(dialog).toContainText('after 22 days if a case is open');
   await send('Erase on request');
   await expect(dialog).toBeHidden();
 
   await page.getByRole('link', { name: 'Deletions' }).click();
   await expectText(page, 'Unpaid fare, Block');
+  await expect(page.getByText('automatically after 22 days')).toBeVisible();
   await tap(page, 'Erase record');
   await send('Erase record');
   await expectText(page, 'No deletion is waiting');

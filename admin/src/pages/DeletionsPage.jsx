@@ -1,4 +1,4 @@
-import { ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
+import { RECORD_HELD_DAYS } from '@tyari/common/limits.js';
 import { Card } from '../components/common/Card.jsx';
 import { Page } from '../components/common/Page.jsx';
 import { DeletionTable } from '../components/deletions/DeletionTable.jsx';
@@ -13,7 +13,7 @@ export default function DeletionsPage() {
       <Card
         flush
         title={t('deletions.waiting')}
-        subtitle={t('deletions.when', { days: ERASED_WITHIN_DAYS })}
+        subtitle={t('deletions.when', { days: RECORD_HELD_DAYS })}
       >
         <DeletionTable list={list} />
       </Card>

@@ -1,13 +1,10 @@
-import { DAY, ERASED_WITHIN_DAYS } from '@tyari/common/limits.js';
+import { DAY, RECORD_HELD_DAYS } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
 import { earlier, later } from '../../utils/clock.js';
 import { DEVICE_KNOWN_FOR_MS } from './knownDevice.service.js';
 import { SCOPES } from './signInCode.service.js';
 
-// A backup made just before an erasure must itself be gone within the promised time.
-export const BACKUPS_KEPT_DAYS = 7;
-export const RECORD_HELD_MS = (ERASED_WITHIN_DAYS - BACKUPS_KEPT_DAYS - 1) * DAY;
 export const LEFTOVERS_KEPT_MS = DAY;
 
 const ERASED_DRIVER = {
@@ -24,7 +21,7 @@ const ERASED_DRIVER = {
 
 /** From when the sweep erases an account. Ops may need a driver's record, or an open case, longer. */
 export const erasureDueAt = ({ role, isHeld, deletionRequestedAt }) =>
-  later(deletionRequestedAt, role === 'driver' || isHeld ? RECORD_HELD_MS : 0);
+  later(deletionRequestedAt, role === 'driver' || isHeld ? RECORD_HELD_DAYS * DAY : 0);
 
 /** Removes personal data: of those who asked, and whatever has outlived its use. */
 export function createErasureService({ db, clock, textErasure }) {

@@ -3,20 +3,18 @@ import { SEATS } from '@tyari/common/city.js';
 import { formatMoney } from '@tyari/common/format.js';
 import { LANGUAGES } from '@tyari/common/i18n.js';
 import {
+  BACKUPS_KEPT_DAYS,
   DAY,
   ERASED_WITHIN_DAYS,
   MAX_LENGTH,
   MINUTE,
+  RECORD_HELD_DAYS,
   SIGN_IN_CODE,
   TRACK_KEPT_DAYS,
 } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import ejs from 'ejs';
-import {
-  BACKUPS_KEPT_DAYS,
-  LEFTOVERS_KEPT_MS,
-  RECORD_HELD_MS,
-} from '../../services/accounts/erasure.service.js';
+import { LEFTOVERS_KEPT_MS } from '../../services/accounts/erasure.service.js';
 import { DEVICE_KNOWN_FOR_MS } from '../../services/accounts/knownDevice.service.js';
 import { IDLE_LIFE_MS } from '../../services/accounts/session.service.js';
 import { fareFor, HAILING_FEE, MINIMUM_FARE, PER_KM } from '../../services/money/fare.js';
@@ -33,7 +31,7 @@ const FIGURES = {
   erasedWithinDays: ERASED_WITHIN_DAYS,
   trackDays: TRACK_KEPT_DAYS,
   backupDays: BACKUPS_KEPT_DAYS,
-  heldDays: RECORD_HELD_MS / DAY,
+  heldDays: RECORD_HELD_DAYS,
   knownDeviceDays: DEVICE_KNOWN_FOR_MS / DAY,
   // Their sweep runs once a night.
   leftoverDays: LEFTOVERS_KEPT_MS / DAY + 1,

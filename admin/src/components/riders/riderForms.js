@@ -1,4 +1,4 @@
-import { ERASED_WITHIN_DAYS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
+import { OPS_MAX_LENGTH, RECORD_HELD_DAYS } from '@tyari/common/limits.js';
 import { formatPhone } from '@tyari/common/phone.js';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
@@ -65,7 +65,7 @@ export const numberForm = ({ id }) => ({
 
 export const closeAccountForm = ({ id }) => ({
   title: t('riders.close.title'),
-  description: t('riders.close.description', { days: ERASED_WITHIN_DAYS }),
+  description: t('riders.close.description', { days: RECORD_HELD_DAYS }),
   submitLabel: t('riders.close.action'),
   isDanger: true,
   onSubmit: () => save(http.post(`/ops/riders/${id}/erase`), t('riders.close.done')),

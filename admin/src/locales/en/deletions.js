@@ -2,7 +2,7 @@ export default {
   title: 'Deletions',
   subtitle: 'People who asked for their data to be erased.',
   waiting: 'Waiting requests',
-  when: 'A rider is erased within the hour. A driver, or a rider with an open case, is erased when you choose Erase record, and within {{days}} days in any case.',
+  when: 'A rider is erased within the hour. A driver, or a rider with an open case, is erased when you choose Erase record, or automatically after {{days}} days.',
   requests: 'Deletion requests',
   person: 'Person',
   asked: 'Asked',

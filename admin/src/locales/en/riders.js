@@ -53,7 +53,7 @@ export default {
     action: 'Erase on request',
     title: 'Close and erase this account?',
     description:
-      'Only if the rider asks for it. They are signed out, and erased within the hour, or within {{days}} days if a case is open. This cannot be undone.',
+      'Only if the rider asks for it. They are signed out, and erased within the hour, or after {{days}} days if a case is open. This cannot be undone.',
     done: 'Account closed.',
   },
   alert: {

@@ -2,7 +2,7 @@ export default {
   title: 'Verwijderingen',
   subtitle: 'Mensen die hebben gevraagd hun gegevens te wissen.',
   waiting: 'Openstaande verzoeken',
-  when: 'Een passagier wordt binnen een uur gewist. Een chauffeur, of een passagier voor wie nog iets loopt, wordt gewist als je Gegevens wissen kiest, en in elk geval binnen {{days}} dagen.',
+  when: 'Een passagier wordt binnen een uur gewist. Een chauffeur, of een passagier voor wie nog iets loopt, wordt gewist als je Gegevens wissen kiest, of automatisch na {{days}} dagen.',
   requests: 'Verwijderverzoeken',
   person: 'Persoon',
   asked: 'Gevraagd',

@@ -53,7 +53,7 @@ export default {
     action: 'Wissen op verzoek',
     title: 'Dit account sluiten en wissen?',
     description:
-      'Alleen als de passagier erom vraagt. Die wordt uitgelogd en binnen het uur gewist, of binnen {{days}} dagen als er nog iets loopt. Dit kan niet ongedaan worden gemaakt.',
+      'Alleen als de passagier erom vraagt. Die wordt uitgelogd en binnen het uur gewist, of na {{days}} dagen als er nog iets loopt. Dit kan niet ongedaan worden gemaakt.',
     done: 'Account gesloten.',
   },
   alert: {
