@@ -32,5 +32,9 @@ export const daysOfMonth = (month) => ({
 
 export const plusDays = (day, count) => localDay(momentAt(day).getTime() + count * DAY);
 
+/** `today` or `tomorrow`, if the moment falls on one of them. */
+export const nearDayOf = (moment, today) =>
+  ({ [today]: 'today', [plusDays(today, 1)]: 'tomorrow' })[localDay(moment)];
+
 /** From 1, Monday, to 7. */
 export const weekdayOf = (day) => getISODay(wallClockAt(momentAt(day)));

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@tyari/common/i18n.js';
+import { parseAmount } from '@tyari/common/ledger.js';
 import { MAX_LENGTH } from '@tyari/common/limits.js';
 import { isMatch } from 'date-fns/isMatch';
 import { isValid } from 'date-fns/isValid';
@@ -63,14 +64,13 @@ export const tapPosition = { lat: lat.failover(null), lng: lng.failover(null), a
 /** However wrong a phone's clock is, its request is taken. The services bound the age. */
 export const ageMs = Joi.number().unsafe().empty(null);
 
-export const money = Joi.alternatives(
-  oneLine
-    .replace(',', '.')
-    .pattern(/^\d{1,6}(\.\d{1,2})?$/)
-    .message('{#label} must be an amount such as 12.06')
-    .required(),
-  Joi.number().strict().min(0),
-);
+export const amount = Joi.any()
+  .empty(null)
+  .custom(
+    (typed, helpers) =>
+      parseAmount(typed) ??
+      helpers.message('{#label} must be an amount such as 12.06', { name: 'not_an_amount' }),
+  );
 
 /** For a change: a field that is left out stays as it is, and a null or blank one is emptied. */
 export const clearable = (schema) => Joi.alternatives(schema.empty(['', null]).default(null));

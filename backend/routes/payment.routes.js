@@ -1,30 +1,16 @@
-import { parseAmount } from '@tyari/common/ledger.js';
 import { APPROVAL_REF_DIGITS, OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import Joi from 'joi';
 import { validate, validateCommand } from '../middlewares/validate.middleware.js';
-import { ageMs, digits, id, language, line, money, optionalId } from './fields.js';
+import { ageMs, amount, digits, id, language, line, moment, optionalId } from './fields.js';
 
-// A time with no zone would be read in the server's.
-const slipAt = Joi.string()
-  .empty(['', null])
-  .pattern(/T.*(Z|[+-]\d\d:\d\d)$/)
-  .custom((text) => Joi.attempt(text, Joi.date().iso()));
-
-const amount = Joi.any()
-  .empty(null)
-  .custom(
-    (typed, helpers) =>
-      parseAmount(typed) ??
-      helpers.message('{#label} must be an amount such as 12.06', { name: 'not_an_amount' }),
-  );
-
+const slipAt = moment.empty(['', null]);
 const reason = line(OPS_MAX_LENGTH.correctionReason);
 const number = Joi.string()
   .uppercase()
   .pattern(/^[A-Z]{2}-\d{1,12}$/);
 
 const payment = {
-  amount: money.required(),
+  amount: amount.required(),
   approvalRef: digits(APPROVAL_REF_DIGITS),
   ageMs,
   slipAt,

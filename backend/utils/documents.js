@@ -1,6 +1,7 @@
 import { MINUTE } from '@tyari/common/limits.js';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+import { createQueues } from './queues.js';
 import { Refusal } from './refusal.js';
 
 // Two, so that a long export leaves one for receipts.
@@ -20,8 +21,8 @@ export function createDocuments() {
     niceIncrement: 5,
   });
   const onFreeThread = pLimit(THREADS);
-  const queues = new Map();
-  let waiting = 0;
+  const enqueue = createQueues();
+  const waitingAskers = [];
 
   /**
    * Gives the bytes that the worker's function named `kind` makes of what `load()` gives. Each asker
@@ -29,20 +30,16 @@ export function createDocuments() {
    * loaded only once a thread is free, so a queue holds none.
    */
   async function render({ asker, kind, load }) {
-    const queue = queues.get(asker) ?? { inTurn: pLimit(1), waiting: 0 };
-    if (queue.waiting >= MOST_WAITING.ofOneAsker || waiting >= MOST_WAITING.inAll) {
+    const ofAsker = waitingAskers.filter((other) => other === asker).length;
+    if (ofAsker >= MOST_WAITING.ofOneAsker || waitingAskers.length >= MOST_WAITING.inAll) {
       throw new Refusal('too_many_requests', { retryAfterSeconds: 1 });
     }
-    queues.set(asker, queue);
-    queue.waiting += 1;
-    waiting += 1;
+    waitingAskers.push(asker);
     try {
       const make = async () => pool.run(await load(), { name: kind });
-      return Buffer.from(await queue.inTurn(() => onFreeThread(make)));
+      return Buffer.from(await enqueue(asker, () => onFreeThread(make)));
     } finally {
-      waiting -= 1;
-      queue.waiting -= 1;
-      if (queue.waiting === 0) queues.delete(asker);
+      waitingAskers.splice(waitingAskers.indexOf(asker), 1);
     }
   }
 

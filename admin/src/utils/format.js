@@ -1,6 +1,7 @@
 import * as shared from '@tyari/common/format.js';
 import { describeColour } from '@tyari/common/i18n.js';
 import { DAY, HOUR, MINUTE, SECOND } from '@tyari/common/limits.js';
+import { isCancelCode } from '@tyari/common/rideStates.js';
 import { format, isValid, parseISO, setISODay } from 'date-fns';
 import { t } from '../services/i18n.js';
 import { language } from '../services/language.js';
@@ -64,10 +65,8 @@ export function formatWeekdays(days) {
   return isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
-const CANCEL_REASONS = t('ride.cancelReason', { returnObjects: true });
-
 export const formatCancelReason = (reason) =>
-  Object.hasOwn(CANCEL_REASONS, reason) ? CANCEL_REASONS[reason] : reason;
+  isCancelCode(reason) ? t(`ride.cancelReason.${reason}`) : reason;
 
 /** Erasure leaves a record with no name or place. */
 export const orErased = (text) => text ?? t('common.erased');

@@ -54,7 +54,7 @@ export function createVehicleService({ db, bus, clock, opsLog, assignments }) {
       await db.Driver.findAll({ where, order: ['userId'], ...locked(transaction) });
       const vehicle = await lockRecord(db.Vehicle, id, transaction);
       if (vehicle.retiredAt) return;
-      const occupant = await db.Driver.findOne({ where: { ...where, onShift: true }, transaction });
+      const occupant = await db.Driver.findOnShiftIn(id, transaction);
       if (occupant) throw new Refusal('shift_running', { driverName: occupant.fullName });
 
       await vehicle.update({ retiredAt: clock.now() }, { transaction });

@@ -116,7 +116,7 @@ describe('on a completed ride', () => {
 
   test('a refund counts on the day of its slip', async () => {
     world.clock.advance(20 * HOUR);
-    await ok(correct('refund', { amount: 1, slipAt: '2027-03-10T23:57:00-03:00' }));
+    await ok(correct('refund', { amount: 1, slipAt: '2027-03-10T23:57:00-0300' }));
     await ok(correct('refund', { amount: 2 }));
     const early = await correct('refund', { amount: 1, slipAt: '2027-03-10T11:00:00-03:00' });
 

@@ -45,7 +45,7 @@ describe('once the trip has ended', () => {
       expect(await pay({ approvalRef })).toMatchObject(refusal(400, 'invalid_input'));
     }
     expect(
-      (await ok(pay({ amount: ' 5,0', approvalRef: '' }))).ride.payment.approvalRef,
+      (await ok(pay({ amount: ' $5,0', approvalRef: '' }))).ride.payment.approvalRef,
     ).toBeNull();
   });
 

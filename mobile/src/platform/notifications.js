@@ -1,11 +1,10 @@
-import { pickLanguage } from '@tyari/common/i18n.js';
 import { REQUEST_TIMEOUT_MS, SECOND } from '@tyari/common/limits.js';
 import en from '@tyari/common/locales/en/phone.js';
 import nl from '@tyari/common/locales/nl/phone.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
+import { phoneLanguage } from './phoneLanguage.js';
 import { withTimeout } from './withTimeout.js';
 
 const ALARM_ID = 'driver-alarm';
@@ -41,7 +40,7 @@ Notifications.setNotificationHandler({
 });
 
 async function createChannels() {
-  const words = { en, nl }[pickLanguage(getLocales().map((locale) => locale.languageTag))];
+  const words = { en, nl }[phoneLanguage()];
   for (const [id, channel] of Object.entries(CHANNELS)) {
     await Notifications.setNotificationChannelAsync(id, { name: words.channels[id], ...channel });
   }

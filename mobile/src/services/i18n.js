@@ -1,4 +1,4 @@
-import { createI18n, pickLanguage } from '@tyari/common/i18n.js';
+import { createI18n } from '@tyari/common/i18n.js';
 import enAccount from '@tyari/common/locales/en/account.js';
 import enAlarm from '@tyari/common/locales/en/alarm.js';
 import enApp from '@tyari/common/locales/en/app.js';
@@ -17,7 +17,7 @@ import nlMessages from '@tyari/common/locales/nl/messages.js';
 import nlHours from '@tyari/common/locales/nl/hours.js';
 import nlReservations from '@tyari/common/locales/nl/reservations.js';
 import nlRider from '@tyari/common/locales/nl/rider.js';
-import { getLocales } from 'expo-localization';
+import { phoneLanguage } from '../platform/phoneLanguage.js';
 import { selectChosenLanguage } from '../store/deviceSlice.js';
 import { watchStore } from '../store/watchStore.js';
 
@@ -45,8 +45,6 @@ const WORDS = {
     reservations: nlReservations,
   },
 };
-
-const phoneLanguage = () => pickLanguage(getLocales().map((locale) => locale.languageTag));
 
 /** Speaks the language chosen in Account, or else the phone's. */
 export function createAppI18n({ store }) {

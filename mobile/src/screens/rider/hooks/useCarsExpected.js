@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { localDay, plusDays } from '@tyari/common/cityTime.js';
+import { localDay, nearDayOf } from '@tyari/common/cityTime.js';
 import { MINUTE } from '@tyari/common/limits.js';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../../hooks/useClock.js';
@@ -23,6 +23,6 @@ export function useCarsExpected(lacksCar) {
   const today = useClock((now) => now < Date.parse(at) && localDay(now));
   if (!today) return null;
 
-  const day = { [today]: 'today', [plusDays(today, 1)]: 'tomorrow' }[localDay(at)] ?? 'later';
+  const day = nearDayOf(at, today) ?? 'later';
   return t(`messages.carsExpected.${day}`, { time: format.time(at), date: format.date(at) });
 }

@@ -1,4 +1,4 @@
-import { localDay, plusDays } from '@tyari/common/cityTime.js';
+import { localDay, nearDayOf } from '@tyari/common/cityTime.js';
 import { formatTime, formatWeekdayDate } from '@tyari/common/format.js';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../../hooks/useClock.js';
@@ -9,7 +9,7 @@ export function useWhen() {
   const today = useClock(localDay);
 
   function day(moment) {
-    const name = { [today]: 'today', [plusDays(today, 1)]: 'tomorrow' }[localDay(moment)];
+    const name = nearDayOf(moment, today);
     return name ? t(`reservations.day.${name}`) : formatWeekdayDate(moment, i18n.language);
   }
 

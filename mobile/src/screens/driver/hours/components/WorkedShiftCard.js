@@ -2,21 +2,11 @@ import { formatDuration } from '@tyari/common/format.js';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { Card } from '../../../../components/Card.js';
+import { Fact } from '../../../../components/Fact.js';
 import { Row, Stack } from '../../../../components/Layout.js';
 import { Pill } from '../../../../components/Pill.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
-
-function Line({ name, value, variant = 'small' }) {
-  return (
-    <Row spread accessible>
-      <Text variant="small" color="textMuted">
-        {name}
-      </Text>
-      <Text variant={variant}>{value}</Text>
-    </Row>
-  );
-}
 
 function Remark({ shift: { endedAt, endedBy, corrected } }) {
   const { t } = useTranslation();
@@ -40,14 +30,18 @@ export function WorkedShiftCard({ shift }) {
           </Text>
           <Remark shift={shift} />
         </Row>
-        <Line name={t('hours.worked')} value={duration(shift.workedSeconds)} variant="bodyStrong" />
-        {breakSeconds > 0 && <Line name={t('hours.breaks')} value={duration(breakSeconds)} />}
+        <Fact
+          label={t('hours.worked')}
+          value={duration(shift.workedSeconds)}
+          variant="bodyStrong"
+        />
+        {breakSeconds > 0 && <Fact label={t('hours.breaks')} value={duration(breakSeconds)} />}
         {chargingSeconds > 0 && (
-          <Line name={t('driver.shift.pause.charging')} value={duration(chargingSeconds)} />
+          <Fact label={t('driver.shift.pause.charging')} value={duration(chargingSeconds)} />
         )}
-        <Line name={t('hours.driven')} value={format.km(shift.drivenKm)} />
-        <Line
-          name={t('driver.summary.rides', { count: shift.rides })}
+        <Fact label={t('hours.driven')} value={format.km(shift.drivenKm)} />
+        <Fact
+          label={t('driver.summary.rides', { count: shift.rides })}
           value={format.money(shift.cardTotal)}
         />
       </Stack>
@@ -56,7 +50,7 @@ export function WorkedShiftCard({ shift }) {
           <Divider />
           <Stack gap="xs">
             {lostRides.map(({ at, reason }, index) => (
-              <Line key={index} name={t(`hours.lost.${reason}`)} value={format.time(at)} />
+              <Fact key={index} label={t(`hours.lost.${reason}`)} value={format.time(at)} />
             ))}
           </Stack>
         </>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { Card } from '../../../../components/Card.js';
-import { Row, Stack } from '../../../../components/Layout.js';
+import { Fact } from '../../../../components/Fact.js';
+import { Stack } from '../../../../components/Layout.js';
 import { RouteEnds } from '../../../../components/RouteEnds.js';
-import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { spacing } from '../../../../styles/theme/spacing.js';
 import { DriverRow } from '../../components/DriverRow.js';
@@ -36,18 +36,5 @@ export function TripCard({ ride }) {
         )}
       </Stack>
     </Card>
-  );
-}
-
-function Fact({ label, value }) {
-  return (
-    <Row accessible spread>
-      <Text variant="small" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="small" selectable>
-        {value}
-      </Text>
-    </Row>
   );
 }
