@@ -3,6 +3,9 @@ import { bearing } from '@turf/bearing';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 
+/** Along the equator. Stored drive times are keyed by squares measured with it, so it cannot change. */
+export const METRES_PER_DEGREE = 111_320;
+
 /** A point is `{ lat, lng }` everywhere but in GeoJSON, which wants `[lng, lat]`. */
 export const toLngLat = ({ lat, lng }) => [lng, lat];
 export const fromLngLat = ([lng, lat]) => ({ lat, lng });

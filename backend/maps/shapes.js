@@ -32,7 +32,7 @@ export function centreOf(feature) {
 }
 
 /** Metres from corner to corner. */
-export function spanOf(features) {
+export function metresAcross(features) {
   const bounds = boundsOf(features);
   return flatMetres(fromLngLat(bounds), fromLngLat(bounds.slice(2)));
 }

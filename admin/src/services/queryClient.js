@@ -3,7 +3,7 @@ import { onReconnect } from './connection.js';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // A failure shows at once with t('common.tryAgain'), where the default would pause behind a spinner.
+    // A failed fetch shows its error at once. By default it would retry, or wait offline, behind a spinner.
     queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
   },
 });

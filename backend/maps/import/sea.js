@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { featureOf, spanOf } from '../shapes.js';
+import { featureOf, metresAcross } from '../shapes.js';
 import { isClosed, joinChains } from './chains.js';
 import { withHoles } from './osmFeatures.js';
 
@@ -66,7 +66,7 @@ export function seaFeatures({ ways, positionOf }, frame, dryPoints) {
   if (chains.length === 0) return [];
 
   const lineOf = (chain) => chain.map(positionOf);
-  const spans = chains.map((chain) => spanOf([featureOf('LineString', lineOf(chain))]));
+  const spans = chains.map((chain) => metresAcross([featureOf('LineString', lineOf(chain))]));
   const shortest = Math.max(...spans) * SHORTEST_SHARE_OF_COAST;
   const coasts = chains
     .filter((chain, at) => !isClosed(chain) && spans[at] >= shortest)

@@ -2,7 +2,7 @@ import { METRES_PER_PIXEL_AT_ZOOM_0 } from '@tyari/common/city.js';
 import { toLngLat } from '@tyari/common/geo.js';
 import { PLACE_CATEGORIES } from '../../data/placeCategories.js';
 import { roadClassOf } from '../roadClasses.js';
-import { featureOf, isArea, polygonsOf, spanOf } from '../shapes.js';
+import { featureOf, isArea, polygonsOf, metresAcross } from '../shapes.js';
 
 /** Closer views enlarge the tiles of this zoom. */
 export const DEEPEST_ZOOM = 14;
@@ -33,7 +33,9 @@ export const isWaterArea = (feature) => {
 };
 
 function zoomThatShows(area) {
-  const zoom = Math.log2((METRES_PER_PIXEL_AT_ZOOM_0 * SMALLEST_AREA_PIXELS) / spanOf([area]));
+  const zoom = Math.log2(
+    (METRES_PER_PIXEL_AT_ZOOM_0 * SMALLEST_AREA_PIXELS) / metresAcross([area]),
+  );
   return Math.min(DEEPEST_ZOOM, Math.ceil(zoom));
 }
 

@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@tyari/common/geo.js';
 import { DRIVER_SILENT_AFTER_MS } from '@tyari/common/limits.js';
 import { prepared } from '../../config/prepared.js';
 import { BATTERY_STALE_AFTER_MS } from './carCondition.queries.js';
@@ -9,9 +10,8 @@ const SMALLEST_MOVE_METRES = 40;
 // Two fixes agree if a car at top speed could have got from one to within this of the other.
 const AGREE_WITHIN_METRES = 1000;
 const TOP_METRES_PER_SECOND = 40;
-// This near the equator, a degree is as long eastwards as northwards.
-const METRES_PER_DEGREE = 111_000;
 
+// This near the equator, a degree is as long eastwards as northwards.
 const metresFrom = (lat, lng) =>
   `(point(${lng}, ${lat}) <-> point($lng, $lat)) * ${METRES_PER_DEGREE}`;
 

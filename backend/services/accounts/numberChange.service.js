@@ -43,7 +43,7 @@ export function createNumberChangeService({
     rider.phone === phone && !rider.numberLostAt && !(await dormancy.isDormant(rider));
 
   /** Someone who tried a new SIM first has an account on it. With `replaceAccount`, that gives way. */
-  async function freeNumber(rider, { phone, replaceAccount }, transaction) {
+  async function takeFromHolder(rider, { phone, replaceAccount }, transaction) {
     if (phone === rider.phone && !rider.numberLostAt) return;
     const holder = await dormancy.lockHolder(phone, transaction);
     if (!holder) return;
@@ -63,7 +63,7 @@ export function createNumberChangeService({
     await staff.claimingNumber(async (transaction) => {
       const rider = await lockRecord(db.User, id, transaction);
       if (!mayMove(rider)) throw new Refusal('not_found');
-      await freeNumber(rider, { phone, replaceAccount }, transaction);
+      await takeFromHolder(rider, { phone, replaceAccount }, transaction);
       const details = { label: rider.firstName, changes: changesBetween(rider, { phone }) };
       await rider.update({ phone, ...dormancy.awake() }, { transaction });
       await signInCodes.spend(proof, transaction);

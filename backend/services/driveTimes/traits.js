@@ -1,7 +1,7 @@
 import { UTC_OFFSET_HOURS } from '@tyari/common/cityTime.js';
+import { METRES_PER_DEGREE } from '@tyari/common/geo.js';
 import { DAY, HOUR } from '@tyari/common/limits.js';
 
-const METRES_PER_DEGREE = 111_320;
 const ZONE_METRES = 500;
 const DISTRICT_METRES = 1500;
 const HOURS_PER_PART_OF_DAY = 3;
@@ -19,7 +19,7 @@ const KINDS = {
   lastDay: { id: 3, spread: 0.05, lastsMs: 2 * DAY },
   hourOfDay: { id: 4, spread: 0.1 },
   hourOfWorkdayOrWeekend: { id: 5, spread: 0.1 },
-  hourOfWeek: { id: 6, spread: 0.05 },
+  hourFromMonday: { id: 6, spread: 0.05 },
   length: { id: 7, spread: 0.15 },
   roadSpeed: { id: 8, spread: 0.05 },
   windingness: { id: 9, spread: 0.2 },
@@ -47,19 +47,19 @@ function between(kind, value, { wrapAt = Infinity, group } = {}) {
   ];
 }
 
-const hourOfWeek = (at) => (at / HOUR + UTC_OFFSET_HOURS + DAYS_FROM_MONDAY_TO_1970 * 24) % 168;
+const hourFromMonday = (at) => (at / HOUR + UTC_OFFSET_HOURS + DAYS_FROM_MONDAY_TO_1970 * 24) % 168;
 const weekendAt = (hour) => Number(hour >= 5 * 24);
 
 /** What all drives that start at the time `at` have in common. */
 export function traitsOfMoment(at) {
-  const hour = hourOfWeek(at);
+  const hour = hourFromMonday(at);
   return [
     trait(KINDS.city, 1),
     trait(KINDS.lastHour, 1),
     trait(KINDS.lastDay, 1),
     ...between(KINDS.hourOfDay, hour, { wrapAt: 24 }),
     ...between(KINDS.hourOfWorkdayOrWeekend, hour, { wrapAt: 24, group: weekendAt(hour) }),
-    ...between(KINDS.hourOfWeek, hour, { wrapAt: 168 }),
+    ...between(KINDS.hourFromMonday, hour, { wrapAt: 168 }),
   ];
 }
 
@@ -78,7 +78,7 @@ export function traitsOfDrive({ from, to, metres, seconds }, at) {
   const [start, end] = [onGrid(from, from.lat), onGrid(to, from.lat)];
   const [east, north] = [end.x - start.x, end.y - start.y];
   const direction = Math.round((Math.atan2(north, east) / Math.PI) * 4) & 7;
-  const hour = hourOfWeek(at);
+  const hour = hourFromMonday(at);
   const partOfDay = Math.floor((hour % 24) / HOURS_PER_PART_OF_DAY) * 2 + weekendAt(hour);
 
   const traits = [

@@ -1,6 +1,13 @@
 import { BOOK_AHEAD, bookableRange } from '@tyari/common/reservations.js';
 import { Refusal } from '../../utils/refusal.js';
-import { overlapFinder, hasSlot, nearestTimes, overlapping, rosterOf, spanOf } from './coverage.js';
+import {
+  overlapFinder,
+  hasSlot,
+  nearestTimes,
+  overlapping,
+  rosterOf,
+  takenSpanOf,
+} from './coverage.js';
 
 /** Which times can be promised. */
 export function createAvailabilityService({ db, clock }) {
@@ -22,13 +29,13 @@ export function createAvailabilityService({ db, clock }) {
     const others = (await db.Reservation.readTakenSlots(transaction)).filter(
       (other) => other.id !== id,
     );
-    const takenDuring = overlapFinder(others.map(spanOf));
+    const takenDuring = overlapFinder(others.map(takenSpanOf));
     const own = others.filter((other) => other.riderId === riderId);
     const held = own.filter(({ status }) => status === 'booked').length;
 
     const barredDriverIds = pairs.map(({ driverId }) => driverId);
-    const spanAt = (time) => spanOf({ pickupAt: time, tripSeconds, barredDriverIds });
-    const clashesAt = (time) => overlapping(own.map(spanOf), spanAt(time)).length > 0;
+    const spanAt = (time) => takenSpanOf({ pickupAt: time, tripSeconds, barredDriverIds });
+    const clashesAt = (time) => overlapping(own.map(takenSpanOf), spanAt(time)).length > 0;
     const works = (time) => !clashesAt(time) && hasSlot(spanAt(time), { takenDuring, rosteredFor });
 
     // A clash with the rider's own is the clearer refusal, and they get it on confirming.

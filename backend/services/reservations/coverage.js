@@ -51,7 +51,7 @@ export function rosterOf(drivers, now) {
 }
 
 /** For how long a reservation takes up a car, and whose it cannot be. */
-export const spanOf = ({ pickupAt, tripSeconds, barredDriverIds = [] }) => ({
+export const takenSpanOf = ({ pickupAt, tripSeconds, barredDriverIds = [] }) => ({
   from: pickupAt - FETCHING_MS,
   until: +pickupAt + tripSeconds * SECOND,
   barredDriverIds,

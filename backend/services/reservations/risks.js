@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { isServed } from '../company/area.service.js';
 import { canDoRide, NO_DRIVE } from '../dispatch/eligibility.js';
-import { overlapFinder, peakOf, slotsAmong, rosterOf, spanOf } from './coverage.js';
+import { overlapFinder, peakOf, slotsAmong, rosterOf, takenSpanOf } from './coverage.js';
 
 /** From this long before its time, whoever is on shift counts, whatever their hours. */
 const NEAR_MS = HOUR;
@@ -23,7 +23,7 @@ export function whyVoid({ pickupAt, hasRiderLeft, isRiderOnRide, lastRideAt }, n
 function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) {
   if (!isServed(reservation, areas)) return 'outside_area';
 
-  const span = spanOf(reservation);
+  const span = takenSpanOf(reservation);
   const msLeft = reservation.pickupAt - now;
   const rostered = rosteredFor(span);
   const due = new Set(
@@ -49,7 +49,7 @@ function riskOf(reservation, { takenDuring, rosteredFor, drivers, areas, now }) 
 
 /** Adds to each of the coming reservations its gravest `risk`, or null. */
 export function withRisks(reservations, { drivers, areas, now }) {
-  const takenDuring = overlapFinder(reservations.map(spanOf));
+  const takenDuring = overlapFinder(reservations.map(takenSpanOf));
   const outlook = { takenDuring, rosteredFor: rosterOf(drivers, now), drivers, areas, now };
   return reservations.map((reservation) => ({
     risk: riskOf(reservation, outlook),

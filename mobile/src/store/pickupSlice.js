@@ -12,7 +12,7 @@ export const pickupSlice = createSlice({
   name: 'pickup',
   initialState,
   reducers: {
-    positionFound(pickup, { payload: position }) {
+    riderPositionFound(pickup, { payload: position }) {
       pickup.locationProblem = null;
       pickup.position = position;
       if (
@@ -23,7 +23,7 @@ export const pickupSlice = createSlice({
       }
     },
     /** The payload is `denied`, `approximate` or `unavailable`. */
-    positionLost: ({ chosen }, { payload }) => ({
+    riderPositionLost: ({ chosen }, { payload }) => ({
       ...initialState,
       chosen,
       locationProblem: payload,
@@ -36,10 +36,11 @@ export const pickupSlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
   selectors: {
     selectPickup: (pickup) => pickup.chosen ?? pickup.nearPosition,
-    selectPosition: (pickup) => pickup.position,
+    selectRiderPosition: (pickup) => pickup.position,
     selectLocationProblem: (pickup) => pickup.locationProblem,
   },
 });
 
-export const { positionFound, positionLost, pickupChosen, pickupForgotten } = pickupSlice.actions;
-export const { selectPickup, selectPosition, selectLocationProblem } = pickupSlice.selectors;
+export const { riderPositionFound, riderPositionLost, pickupChosen, pickupForgotten } =
+  pickupSlice.actions;
+export const { selectPickup, selectRiderPosition, selectLocationProblem } = pickupSlice.selectors;

@@ -2,9 +2,8 @@ import { OPS_MAX_LENGTH } from '@tyari/common/limits.js';
 import { save } from '../../services/changes.js';
 import { http } from '../../services/http.js';
 import { t } from '../../services/i18n.js';
-import { optionalText, requiredText } from '../../utils/rules.js';
-
-const NOTE_BOX = { label: t('notes.label'), type: 'textarea' };
+import { optionalText } from '../../utils/rules.js';
+import { NOTE_BOX } from '../notes/noteForm.js';
 
 export const markFeedback = (rideId, values) =>
   save(
@@ -24,14 +23,4 @@ export const handleFeedbackForm = (rideId) => ({
   ],
   submitLabel: t('feedback.markHandled'),
   onSubmit: ({ note }) => markFeedback(rideId, { handled: true, note }),
-});
-
-export const noteForm = (path) => ({
-  title: t('notes.add.title'),
-  description: t('notes.subtitle'),
-  fields: [
-    { ...NOTE_BOX, name: 'text', rule: requiredText(OPS_MAX_LENGTH.note, t('notes.missing')) },
-  ],
-  submitLabel: t('notes.add.action'),
-  onSubmit: (values) => save(http.post(path, values), t('notes.add.done')),
 });

@@ -84,6 +84,7 @@ export function createDriverServices({
     ring,
   });
 
+  // Tells the server that this app asks "Was the card charged?", so that no ride is offered behind it.
   const describePhone = keepTrying(
     async () => storage.isLoaded() && api.put('/driver/phone', { asksIfCharged: true }),
     crashReporter,

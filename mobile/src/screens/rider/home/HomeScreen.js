@@ -6,7 +6,7 @@ import { Row, Stack } from '../../../components/Layout.js';
 import { PositionMarker } from '../../../components/map/markers.js';
 import { PinMapScreen } from '../../../components/map/PinMapScreen.js';
 import { useShortPhone } from '../../../hooks/useShortPhone.js';
-import { pickupChosen, selectPickup, selectPosition } from '../../../store/pickupSlice.js';
+import { pickupChosen, selectPickup, selectRiderPosition } from '../../../store/pickupSlice.js';
 import { MenuButtons } from '../components/MenuButtons.js';
 import { useSpot } from '../hooks/useSpot.js';
 import { NextReservation } from '../reservations/NextReservation.js';
@@ -18,7 +18,7 @@ import { useDevicePosition } from './hooks/useDevicePosition.js';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const position = useSelector(selectPosition);
+  const position = useSelector(selectRiderPosition);
   const pickup = useSelector(selectPickup);
   const { label, outside } = useSpot(pickup);
   const locate = useDevicePosition();

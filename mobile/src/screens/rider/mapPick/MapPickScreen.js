@@ -9,7 +9,7 @@ import { PinMapScreen } from '../../../components/map/PinMapScreen.js';
 import { Notice } from '../../../components/Notice.js';
 import { EndDot } from '../../../components/RouteEnds.js';
 import { Text } from '../../../components/Text.js';
-import { selectPickup, selectPosition } from '../../../store/pickupSlice.js';
+import { selectPickup, selectRiderPosition } from '../../../store/pickupSlice.js';
 import { MapBackButton } from '../components/MapBackButton.js';
 import { useChoosePlace } from '../hooks/useChoosePlace.js';
 import { useSpot } from '../hooks/useSpot.js';
@@ -25,7 +25,7 @@ export function MapPickScreen({ route }) {
   const styles = useStyles();
   const { goal, roughly } = route.params;
   const task = roughly?.isGuess ? 'guess' : (roughly?.kind ?? 'any');
-  const position = useSelector(selectPosition);
+  const position = useSelector(selectRiderPosition);
   const pickup = useSelector(selectPickup);
   const [{ lat, lng }, setPoint] = useState(roughly ?? pickup ?? CITY_CENTRE);
   const spot = useSpot({ lat, lng });

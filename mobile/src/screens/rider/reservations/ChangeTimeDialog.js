@@ -4,8 +4,9 @@ import { Dialog, useDialogAction } from '../../../components/Dialog.js';
 import { InlineError } from '../../../components/Notice.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { useTimePicker } from '../hooks/useTimePicker.js';
 import { NearestTimes } from './NearestTimes.js';
-import { TimePicker, useTimePicker } from './TimePicker.js';
+import { TimePicker } from './TimePicker.js';
 
 export function ChangeTimeDialog({ reservation, onClose }) {
   const { t } = useTranslation();

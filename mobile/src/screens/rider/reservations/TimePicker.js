@@ -1,24 +1,13 @@
 import { formatTime } from '@tyari/common/format.js';
-import { MINUTE } from '@tyari/common/limits.js';
-import { bookableTimes } from '@tyari/common/reservations.js';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Row, Stack } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { useClock } from '../../../hooks/useClock.js';
 import { makeStyles } from '../../../styles/theme/index.js';
-import { choicesAround, closestOf } from './timeChoices.js';
+import { choicesAround } from './timeChoices.js';
 import { useWhen } from '../hooks/useWhen.js';
-
-/** The state of a TimePicker. `pickupAt` is always a time that can be asked for. */
-export function useTimePicker(initial) {
-  const times = bookableTimes(useClock((now) => now - (now % MINUTE)));
-  const [wanted, choose] = useState(initial ?? times[0]);
-  const chosen = closestOf(times, new Date(wanted).getTime());
-  return { times, chosen, choose, pickupAt: new Date(chosen).toISOString() };
-}
 
 /** Offers only the times that can be booked, on Paramaribo's clocks whatever the phone's zone. */
 export function TimePicker({ picker: { times, chosen, choose } }) {

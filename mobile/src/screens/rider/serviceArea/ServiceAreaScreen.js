@@ -8,7 +8,7 @@ import { MapLayout } from '../../../components/map/MapLayout.js';
 import { PositionMarker } from '../../../components/map/markers.js';
 import { Text } from '../../../components/Text.js';
 import { useServiceInfo } from '../../../hooks/useServiceInfo.js';
-import { selectPosition } from '../../../store/pickupSlice.js';
+import { selectRiderPosition } from '../../../store/pickupSlice.js';
 import { MapBackButton } from '../components/MapBackButton.js';
 
 function messageFor(areas) {
@@ -19,7 +19,7 @@ function messageFor(areas) {
 export function ServiceAreaScreen({ navigation }) {
   const { t } = useTranslation();
   const { areas } = useServiceInfo();
-  const position = useSelector(selectPosition);
+  const position = useSelector(selectRiderPosition);
   const view = useMemo(
     () => (areas?.length ? { bounds: boundsOfAreas(areas) } : undefined),
     [areas],

@@ -3,7 +3,11 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../../../hooks/useServices.js';
-import { pickupForgotten, positionFound, positionLost } from '../../../../store/pickupSlice.js';
+import {
+  pickupForgotten,
+  riderPositionFound,
+  riderPositionLost,
+} from '../../../../store/pickupSlice.js';
 
 // A rider who has been away this long has moved on, and the old pin would call a car to nobody.
 const PICKUP_KEPT_MS = 10 * MINUTE;
@@ -42,17 +46,17 @@ export function useDevicePosition() {
 
   useEffect(() => {
     if (!access) return;
-    if (access.permission === 'approximate') return void dispatch(positionLost('approximate'));
-    if (access.permission !== 'granted') return void dispatch(positionLost('denied'));
+    if (access.permission === 'approximate') return void dispatch(riderPositionLost('approximate'));
+    if (access.permission !== 'granted') return void dispatch(riderPositionLost('denied'));
 
     let waiting = true;
     function report({ lat, lng }) {
       waiting = false;
-      dispatch(positionFound({ lat, lng }));
+      dispatch(riderPositionFound({ lat, lng }));
     }
     location.current().then(
       (position) => waiting && report(position),
-      () => waiting && dispatch(positionLost('unavailable')),
+      () => waiting && dispatch(riderPositionLost('unavailable')),
     );
     const stopWatching = location.watch(report);
     return () => {

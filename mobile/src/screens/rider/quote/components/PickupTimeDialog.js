@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button.js';
 import { Dialog } from '../../../../components/Dialog.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
-import { TimePicker, useTimePicker } from '../../reservations/TimePicker.js';
+import { useTimePicker } from '../../hooks/useTimePicker.js';
+import { TimePicker } from '../../reservations/TimePicker.js';
 
 /** `onDone` gets the pickup time, or nothing for a ride now. */
 export function PickupTimeDialog({ pickupAt, onDone }) {

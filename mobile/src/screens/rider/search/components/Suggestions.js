@@ -6,7 +6,7 @@ import { ListRow } from '../../../../components/ListRow.js';
 import { EmptyState } from '../../../../components/States.js';
 import { Text } from '../../../../components/Text.js';
 import { useServices } from '../../../../hooks/useServices.js';
-import { selectPosition } from '../../../../store/pickupSlice.js';
+import { selectRiderPosition } from '../../../../store/pickupSlice.js';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces.js';
 import { placeIcon } from '../../placeIcons.js';
 import { useStyles } from '../SearchScreen.styles.js';
@@ -15,7 +15,7 @@ import { useStyles } from '../SearchScreen.styles.js';
 export function Suggestions({ choosing, onChoose }) {
   const { t } = useTranslation();
   const { rider } = useServices();
-  const position = useSelector(selectPosition);
+  const position = useSelector(selectRiderPosition);
   const { data: recent = [] } = useQuery(rider.places.recentQuery);
   const { saved: allSaved } = useSavedPlaces();
   const saved = choosing === 'saved' ? [] : allSaved;

@@ -5,7 +5,7 @@ import { formatDateTime } from '../../utils/format.js';
 import { Button } from '../common/Button.jsx';
 import { Card } from '../common/Card.jsx';
 import { TwoLines } from '../common/cells.jsx';
-import { noteForm } from '../feedback/feedbackForms.js';
+import { noteForm } from './noteForm.js';
 
 const bylineOf = ({ authorName, createdAt, aboutFeedback, action = 'noted' }) =>
   [
