@@ -95,6 +95,7 @@ export const isCancelCode = (reason) =>
 
 export const isOpen = (status) => OPEN_STATUSES.includes(status);
 export const isDriven = (status) => DRIVEN_STATUSES.includes(status);
+export const isCarComing = (status) => status === 'assigned' || status === 'en_route';
 export const mayTakeStep = (role, step, status) =>
   RIDE_STEPS[step].by[role]?.includes(status) ?? false;
 

@@ -1,7 +1,7 @@
 import { t } from '../../services/i18n.js';
 import { formatMoney } from '../../utils/format.js';
 import { Pill } from '../common/Pill.jsx';
-import { PaymentState } from '../rides/RideStatus.jsx';
+import { PaymentState } from '../rides/PaymentState.jsx';
 
 const TAKEN_OFF = ['refund', 'reversal', 'undercharge'];
 

@@ -11,7 +11,7 @@ import { Pill } from '../common/Pill.jsx';
 import { RowMenu } from '../common/RowMenu.jsx';
 import { EntryAmount, EntryKind, isPayment, isUncollected } from '../dayClose/entryCells.jsx';
 import { refundForm, reverseForm, slipAmountForm } from './paymentForms.js';
-import { PaymentState } from './RideStatus.jsx';
+import { PaymentState } from './PaymentState.jsx';
 
 const pdfLink = (rideId, file, number) => ({
   href: `/rides/${rideId}/${file}.pdf?${new URLSearchParams({ number, language })}`,

@@ -1,7 +1,7 @@
-import { PAYMENT_STATE, RIDE_STATUS } from '../../utils/rideStatuses.js';
+import { RIDE_STATUS } from '../../utils/rideStatuses.js';
 import { Pill } from '../common/Pill.jsx';
 
-const pillOf = ({ tone, label }) => <Pill tone={tone}>{label}</Pill>;
-
-export const RideStatus = ({ status }) => pillOf(RIDE_STATUS[status]);
-export const PaymentState = ({ state }) => pillOf(PAYMENT_STATE[state]);
+export function RideStatus({ status }) {
+  const { tone, label } = RIDE_STATUS[status];
+  return <Pill tone={tone}>{label}</Pill>;
+}

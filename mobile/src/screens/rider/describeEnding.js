@@ -1,5 +1,5 @@
 import { paymentStands } from '@tyari/common/ledger.js';
-import rideWords from '@tyari/common/locales/en/ride.js';
+import { isCancelCode } from '@tyari/common/rideStates.js';
 
 /** Why a ride came to nothing, in a sentence or two. */
 export function describeEnding({ status, cancelledBy, cancelReason, charge }, t) {
@@ -8,8 +8,6 @@ export function describeEnding({ status, cancelledBy, cancelReason, charge }, t)
   }
   const who = t(`rider.ending.${cancelledBy}`);
   if (!cancelReason) return who;
-  const reason = Object.hasOwn(rideWords.cancelReason, cancelReason)
-    ? t(`ride.cancelReason.${cancelReason}`)
-    : cancelReason;
+  const reason = isCancelCode(cancelReason) ? t(`ride.cancelReason.${cancelReason}`) : cancelReason;
   return `${who} ${t('rider.ending.reason', { reason })}`;
 }

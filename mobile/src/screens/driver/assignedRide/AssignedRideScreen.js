@@ -1,5 +1,6 @@
 import { decodeRoute } from '@tyari/common/geo.js';
 import { pointsOfTrip } from '@tyari/common/mapLayers.js';
+import { isCarComing } from '@tyari/common/rideStates.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useSelector } from 'react-redux';
 import { Announcement } from '../../../components/Announcement.js';
@@ -23,7 +24,7 @@ export function AssignedRideScreen({ job }) {
   const styles = useStyles();
   const car = useSelector(selectPosition);
   const { ride, status } = job;
-  const trip = useWithApproach(ride, status === 'assigned' || status === 'en_route');
+  const trip = useWithApproach(ride, isCarComing(status));
 
   // The route ends on the road, which can be some way from the rider's pins.
   const route = decodeRoute(ride.routeGeometry);

@@ -1,3 +1,4 @@
+import { isCarComing } from '@tyari/common/rideStates.js';
 import { CarMarker } from '../../../../components/map/CarMarker.js';
 import { MapScreen } from '../../../../components/map/MapScreen.js';
 import { useWithApproach } from '../../../../components/map/useWithApproach.js';
@@ -5,10 +6,8 @@ import { MenuButtons } from '../../components/MenuButtons.js';
 import { useCar } from '../hooks/useCar.js';
 import { useRideFocus } from '../hooks/useRideFocus.js';
 
-const CAR_IS_COMING = ['assigned', 'en_route'];
-
 export function RideMap({ ride, ...card }) {
-  const coming = CAR_IS_COMING.includes(ride.status);
+  const coming = isCarComing(ride.status);
   const trip = useWithApproach(ride, coming);
   return (
     <MapScreen
