@@ -99,7 +99,7 @@ export function createDriverServices({
     if (AppState.currentState === 'active') refreshPermissions();
   }
 
-  // The driver may have just come back from the phone's settings.
+  // The app is not told when a permission changes in the phone's settings, so it asks on each return.
   async function refreshPermissions() {
     const read = () => queryClient.invalidateQueries(permissionsQuery({ location, notifications }));
     read();
