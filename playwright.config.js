@@ -9,8 +9,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only on its retry is listed as flaky.
   retries: process.env.CI ? 1 : 0,
-  // Tests also wait on the screens' own timers, so it takes three to fill two cores.
-  workers: 3,
+  // Tests also wait on the screens' own timers, so it takes four to fill two cores.
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
