@@ -153,17 +153,17 @@ test('drivers are found by name, number or plate, and by a missing check', async
 });
 
 describe('a photo', () => {
-  const snapshot = () =>
-    sharp({ create: { width: 1200, height: 900, channels: 3, background: 'teal' } })
+  const snapshot = (background = 'teal') =>
+    sharp({ create: { width: 1200, height: 900, channels: 3, background } })
       .withExif({ IFD0: { Artist: 'Ravi at home' } })
       .jpeg()
       .toBuffer();
 
   test('is stored small and square without its EXIF, and an old one stops being served', async () => {
     const path = `/ops/drivers/${(await world.addDriver()).id}/photo`;
-    const upload = async () =>
-      (await ok(ops.post(path, await snapshot(), AS_FILE))).driver.photoUrl;
-    const [first, second] = [await upload(), await upload()];
+    const upload = async (colour) =>
+      (await ok(ops.post(path, await snapshot(colour), AS_FILE))).driver.photoUrl;
+    const [first, second] = [await upload('teal'), await upload('navy')];
 
     const { width, height, exif } = await sharp(await ok(world.stranger.get(second))).metadata();
     expect({ width, height, exif }).toEqual({ width: 256, height: 256, exif: undefined });
