@@ -1,6 +1,8 @@
 -- Who the desk says that a quote is for. The rider's account follows only once the quote is booked.
 CREATE TABLE quoted_callers (
   quote_id uuid PRIMARY KEY REFERENCES quotes ON DELETE CASCADE,
+  -- Its holder may move to another number before the quote is booked.
+  phone text NOT NULL,
   first_name text NOT NULL,
   language text
 );

@@ -10,7 +10,8 @@ const number = Joi.string()
   .pattern(/^[A-Z]{2}-\d{1,12}$/);
 
 const payment = {
-  amount: amount.required(),
+  // Any other number is well formed, and is refused later for not being the fare.
+  amount: Joi.alternatives(amount.required(), Joi.number().min(0)).required(),
   approvalRef: digits(APPROVAL_REF_DIGITS),
   ageMs,
   slipAt,
