@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@tyari/common/limits.js';
 import cron from 'node-cron';
-import { ADVISE_EVERY_MS } from '../services/dispatch/waitingPlaces.js';
 import { CHECK_SHIFTS_EVERY_MS } from '../services/fleet/shift.service.js';
 import { WATCH_EVERY_MS } from '../services/reservations/reservationWatch.service.js';
 import { REVIEW_EVERY_MS } from '../services/tracks/trackAlert.service.js';
+import { ADVISE_EVERY_MS } from '../services/waiting/moves.js';
 
 // A schedule starts a job, and gives a function that stops it.
 

@@ -25,13 +25,12 @@ import { createPlaceEditService } from './company/placeEdit.service.js';
 import { createAssignmentService } from './dispatch/assignment.service.js';
 import { createCarChoiceService } from './dispatch/carChoice.service.js';
 import { createCarReplacementService } from './dispatch/carReplacement.service.js';
-import { createDemandService } from './dispatch/demand.service.js';
 import { createDispatchService } from './dispatch/dispatch.service.js';
 import { createPickupTimeService } from './dispatch/pickupTime.service.js';
 import { createPlanningLease } from './dispatch/planningLease.js';
 import { createRoadService } from './dispatch/road.service.js';
 import { createSeparationService } from './dispatch/separation.service.js';
-import { createWaitingPlaceService } from './dispatch/waitingPlace.service.js';
+import { createDemandService } from './waiting/demand.service.js';
 import { createDriveTimeService } from './driveTimes/driveTime.service.js';
 import { createCarUseService } from './fleet/carUse.service.js';
 import { createCarWarningService } from './fleet/carWarning.service.js';
@@ -81,6 +80,7 @@ import { createCancelledTripService } from './tracks/cancelledTrip.service.js';
 import { createTapService } from './tracks/tap.service.js';
 import { createTrackService } from './tracks/track.service.js';
 import { createTrackAlertService } from './tracks/trackAlert.service.js';
+import { createWaitingPlaceService } from './waiting/waitingPlace.service.js';
 
 /** Every service is handed what it uses by name, and can use only those above it. */
 export function createServices({
@@ -235,6 +235,8 @@ export function createServices({
     withLockedRide,
   });
   const pickupTimes = createPickupTimeService({ db, clock, areas, roads, reservationStarts });
+
+  // Where to wait
   const demand = createDemandService({ db, clock, placeEdits, routeEngine, areas });
   const waitingPlaces = createWaitingPlaceService({
     db,

@@ -2,7 +2,7 @@ import { isInsideAreas } from '@tyari/common/geo.js';
 import { HOUR } from '@tyari/common/limits.js';
 import { randomExponential } from 'd3-random';
 import { flatMetres } from '../../backend/maps/shapes.js';
-import { pointsOf } from '../../backend/services/dispatch/demand.js';
+import { pointsOf } from '../../backend/services/waiting/demand.js';
 
 const TRIP_ENDS_OF_EACH_KIND = 450;
 const WALKED_METRES = 700;

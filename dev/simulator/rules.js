@@ -6,7 +6,7 @@ import {
   ADVISE_EVERY_MS,
   COVERS_WITHIN_MS,
   planMoves,
-} from '../../backend/services/dispatch/waitingPlaces.js';
+} from '../../backend/services/waiting/moves.js';
 
 /** The simple rules take a reservation for an ordinary booking, made this long before its time. */
 const FIXED_LEAD_MS = 15 * MINUTE;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import Flatbush from 'flatbush';
 import { PROJECT_ROOT } from '../../backend/config/config.js';
 import { readJson, writeJson } from '../../backend/maps/mapFolder.js';
-import { surveyZones } from '../../backend/services/dispatch/demand.js';
+import { surveyZones } from '../../backend/services/waiting/demand.js';
 import { tripEndsIn } from './inventedDemand.js';
 import { withProgress } from './progress.js';
 

@@ -5,9 +5,9 @@ import { later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { vehicleView } from '../../views/shift.view.js';
 import { SYSTEM } from '../rides/moveRide.js';
+import { NO_ADVICE } from '../waiting/waitingPlace.service.js';
 import { searchEndOf } from './agreedTime.js';
 import { canDoRide } from './eligibility.js';
-import { NO_ADVICE } from './waitingPlace.service.js';
 
 const WITHOUT_DRIVER = {
   driverId: null,

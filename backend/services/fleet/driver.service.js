@@ -5,7 +5,7 @@ import { checkRange } from '../../utils/dayRange.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView } from '../../views/shift.view.js';
 import { changesBetween } from '../company/opsLog.service.js';
-import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
+import { NO_ADVICE } from '../waiting/waitingPlace.service.js';
 import { portraitOf } from './portrait.js';
 
 const firstNameOf = (fullName) => fullName.split(' ')[0];

@@ -4,7 +4,7 @@ import { locked } from '../../models/locks.js';
 import { backdated, later } from '../../utils/clock.js';
 import { Refusal } from '../../utils/refusal.js';
 import { conditionView, shiftView } from '../../views/shift.view.js';
-import { NO_ADVICE } from '../dispatch/waitingPlace.service.js';
+import { NO_ADVICE } from '../waiting/waitingPlace.service.js';
 import { isAccurate, isNullIsland } from './fixQuality.js';
 
 export const CHECK_SHIFTS_EVERY_MS = MINUTE;

@@ -3,10 +3,10 @@ import { DAY, HOUR, MINUTE } from '@tyari/common/limits.js';
 import { ok } from '../../../dev/apiClient.js';
 import { worldPerTest } from '../../../test/support/jestWorld.js';
 import { northOf, TORARICA } from '../../../test/support/places.js';
-import { hourOfWeek, zoneOf } from '../../services/dispatch/demand.js';
-import { chooseStand } from '../../services/dispatch/stands.js';
-import { planMoves } from '../../services/dispatch/waitingPlaces.js';
-import { createZoneTimer } from '../../services/dispatch/zoneTimes.js';
+import { hourOfWeek, zoneOf } from '../../services/waiting/demand.js';
+import { planMoves } from '../../services/waiting/moves.js';
+import { chooseStand } from '../../services/waiting/stands.js';
+import { createZoneTimer } from '../../services/waiting/zoneTimes.js';
 
 const at = (metres, more) => ({ ...northOf(TORARICA, metres), label: `at ${metres}`, ...more });
 

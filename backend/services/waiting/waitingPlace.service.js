@@ -2,8 +2,8 @@ import { MINUTE } from '@tyari/common/limits.js';
 import { Op } from 'sequelize';
 import { locked } from '../../models/locks.js';
 import { paced } from '../../utils/paced.js';
-import { canDoRide } from './eligibility.js';
-import { COVERS_WITHIN_MS, hasReached, planMoves } from './waitingPlaces.js';
+import { canDoRide } from '../dispatch/eligibility.js';
+import { COVERS_WITHIN_MS, hasReached, planMoves } from './moves.js';
 import { createZoneTimer } from './zoneTimes.js';
 
 export const NO_ADVICE = { waitAt: null, waitAdvisedAt: null };
