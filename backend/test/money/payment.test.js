@@ -41,6 +41,7 @@ describe('once the trip has ended', () => {
 
   test('the amount must equal the fare, and the reference is 4 digits or nothing', async () => {
     expect(await pay({ amount: '5.01' })).toMatchObject(refusal(422, 'wrong_amount'));
+    expect(await pay({ amount: '0.00' })).toMatchObject(refusal(422, 'wrong_amount'));
     for (const approvalRef of ['123', '12a4', '4111111111111111']) {
       expect(await pay({ approvalRef })).toMatchObject(refusal(400, 'invalid_input'));
     }
