@@ -9,6 +9,7 @@ import { expectScreen, row, test } from './riderPhone.js';
 
 const MINUTES = { toPickup: 5, trip: 20 };
 const FIXES_PER_JUMP = 3;
+const ANDROID_USER_AGENT = 'okhttp/4.12.0';
 // The server pings by a timer that no test can move: a 2-byte ping and a 6-byte pong a minute.
 const SERVER_HEARTBEAT_BYTES = 8 * (MINUTES.toPickup + MINUTES.trip);
 // A style that failed to load would be asked for again and again.
@@ -27,11 +28,15 @@ test('a whole 20-minute ride costs under 100 KB, the map aside', async ({
 }) => {
   test.slow();
   const { page, network } = await riderPhone({
+    userAgent: ANDROID_USER_AGENT,
     async prepare(phone) {
       await phone.page.clock.install();
       await phone.page.route('**/map/**', (request) => request.fulfill(BLANK_MAP));
-      // Only the dev entry asks for these.
+      // Only the dev entry asks for these: its fake texts, and the user of the token it is given.
       await phone.page.route('**/dev/messages', (request) => request.fulfill({ status: 204 }));
+      await phone.page.route('**/me', (request) => request.continue({ url: `${world.url}/me` }), {
+        times: 1,
+      });
     },
   });
   const bytesBy = { launch: network.bytes() };
