@@ -7,8 +7,6 @@ export default defineConfig({
   globalSetup: './test/support/builds.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   // Tests also wait on the screens' own timers, so it takes four to fill two cores.
   workers: 4,
   timeout: 120_000,
