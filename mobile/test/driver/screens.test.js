@@ -140,3 +140,17 @@ test('a break that turns out to have gone through no longer asks for another try
     expect(screen.queryByText(/try again/)).toBeNull();
   }
 });
+
+test('Keep working is not offered once the shift is known to have ended', async () => {
+  const rig = await openApp();
+  const { shift } = rig.app.driver;
+  rig.server.reachable = false;
+  await act(shift.end);
+  await wait();
+  expect(screen.getByRole('button', { name: 'Keep working' })).toBeOnTheScreen();
+
+  await act(async () => shift.receive({ shift: { ...rig.server.shift, onShift: false } }));
+  await wait();
+  expect(screen.queryByRole('button', { name: 'Keep working' })).toBeNull();
+  expect(screen.getByText('Off shift')).toBeOnTheScreen();
+});

@@ -13,8 +13,8 @@ export function useAvailability({ onShift, onOtherPhone, pause, obstacle }) {
   const hasOpenRide = useSelector(selectHasOpenRide);
   const answerUnsent = useSelector(selectWaitingTaps).length > 0;
 
-  if (ending) return 'ending';
   if (!onShift) return 'off';
+  if (ending) return 'ending';
   if (onOtherPhone) return 'otherPhone';
   if (hasOpenRide || answerUnsent) return 'closingRide';
   if (pause) return pause;
