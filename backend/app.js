@@ -26,6 +26,8 @@ export const openModels = (databaseUrl, pool) => defineModels(connectDatabase(da
  * Builds the backend from what it is handed. Each part's contract stands where the real one is
  * defined: `clock` in utils/clock.js, `smsSender` and `pushSender` in gateways/, and `routeEngine`,
  * `geocoder` and `baseMap` in maps/. Each of `extraRoutes` is a function that adds to the Express app.
+ * `openDatabase` and `documents` are for a caller that runs many backends in turn, and keeps their
+ * connections and threads.
  */
 export function createBackend({
   settings,

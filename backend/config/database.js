@@ -13,6 +13,8 @@ export const POOLS = {
 };
 
 const CONNECT_WITHIN_MS = 10 * SECOND;
+// A new connection is slow for its first hundred queries, and is needed just when calls pile up.
+const KEPT_IDLE_MS = 30 * MINUTE;
 // Calls that wait for a lock each hold a connection, and would soon leave none for the others.
 const LOCK_WITHIN_MS = 3 * SECOND;
 // A connection that the network dropped in silence would hold dispatch up until TCP gave up on it.
@@ -76,7 +78,7 @@ export function connectDatabase(databaseUrl, { size, statementMs } = POOLS.calls
       // A server that freezes inside a transaction must not keep its locks from the others.
       idle_in_transaction_session_timeout: 30 * SECOND,
     },
-    pool: { max: size, acquire: CONNECT_WITHIN_MS },
+    pool: { max: size, acquire: CONNECT_WITHIN_MS, idle: KEPT_IDLE_MS },
     // Times come from the clock that the backend is handed, never from Sequelize.
     define: { underscored: true, timestamps: false },
     logging: false,
@@ -85,6 +87,8 @@ export function connectDatabase(databaseUrl, { size, statementMs } = POOLS.calls
   // Over a long history PostgreSQL would compile the reports, which takes longer than running them.
   sequelize.afterConnect((connection) => connection.query('SET jit = off'));
 
+  const lastSteps = new WeakMap();
+
   return {
     sequelize,
     /** Runs SQL that a model cannot express, and gives its rows. `values` fills each `$name`. */
@@ -92,7 +96,14 @@ export function connectDatabase(databaseUrl, { size, statementMs } = POOLS.calls
       const [rows] = await sequelize.query(text, { bind: values, transaction });
       return rows;
     },
-    transaction: (work) => sequelize.transaction(work),
+    transaction: (work) =>
+      sequelize.transaction(async (transaction) => {
+        lastSteps.set(transaction, []);
+        const result = await work(transaction);
+        for (const step of lastSteps.get(transaction)) await step();
+        return result;
+      }),
+    beforeCommit: (transaction, step) => lastSteps.get(transaction).push(step),
     close: () => sequelize.close(),
   };
 }

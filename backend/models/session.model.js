@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import { DataTypes } from 'sequelize';
 import { prepared } from '../config/prepared.js';
+import { batched } from '../utils/batched.js';
 import { uuidKey } from './columns.js';
 import { HAS_UNFINISHED_RIDE } from './queries/roster.queries.js';
 
@@ -35,11 +35,8 @@ export function defineSession({ sequelize, sql }) {
     return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
   }
 
-  // Requests that arrive together share one query. Nothing is kept for the next.
-  const users = new DataLoader(readUsers, { cache: false, batchScheduleFn: setImmediate });
-
   return Object.assign(Session, {
-    readUser: (tokenHash) => users.load(tokenHash),
+    readUser: batched(readUsers),
     readLive: (ids, now) => sql(LIVE_SESSIONS, { ids, now }),
   });
 }

@@ -2,11 +2,15 @@ import { EventEmitter } from 'node:events';
 import { SECOND } from '@tyari/common/limits.js';
 import pg from 'pg';
 import { connectionOptions } from '../config/database.js';
+import { prepared } from '../config/prepared.js';
+import { batched } from '../utils/batched.js';
 import { describeError } from '../utils/logger.js';
 
 const CHANNEL = 'tyari';
 const CHECK_EVERY_MS = 5 * SECOND;
 const RETRY_AFTER_MS = SECOND / 2;
+
+const NOTIFY = prepared(`SELECT pg_notify('${CHANNEL}', json_array_elements_text($events))`);
 
 /**
  * Events between servers, over LISTEN/NOTIFY. The topics are:
@@ -25,6 +29,7 @@ const RETRY_AFTER_MS = SECOND / 2;
  */
 export function createEventBus({ databaseUrl, db, clock, logger }) {
   const subscribers = new EventEmitter();
+  const unsent = new WeakMap();
   let listener = null;
   let lastAnsweredAt;
   let timer;
@@ -87,6 +92,21 @@ export function createEventBus({ databaseUrl, db, clock, logger }) {
     await client?.end();
   }
 
+  const send = (events, transaction) =>
+    db.sql(NOTIFY, { events: JSON.stringify(events) }, transaction);
+
+  const sendOne = batched(send);
+
+  /** A transaction's events go out together, and only if it commits. */
+  async function publish(topic, event, transaction) {
+    if (!transaction) return sendOne([topic, event]);
+    if (!unsent.has(transaction)) {
+      unsent.set(transaction, []);
+      db.beforeCommit(transaction, () => send(unsent.get(transaction), transaction));
+    }
+    unsent.get(transaction).push([topic, event]);
+  }
+
   return {
     start: listen,
     stop() {
@@ -95,10 +115,6 @@ export function createEventBus({ databaseUrl, db, clock, logger }) {
     },
     isListening: () => listener !== null,
     on: (topic, subscriber) => subscribers.on(topic, subscriber),
-    /** Inside a transaction, the event goes out only if that commits. */
-    publish(topic, event, transaction) {
-      const payload = JSON.stringify([topic, event]);
-      return db.sql(`SELECT pg_notify('${CHANNEL}', $payload)`, { payload }, transaction);
-    },
+    publish,
   };
 }
