@@ -1,5 +1,13 @@
 import { DataTypes } from 'sequelize';
+import { prepared } from '../config/prepared.js';
 import { uuidKey } from './columns.js';
+
+const ADD = prepared(`
+  INSERT INTO quotes (rider_id, pickup, dropoff, route_geometry, distance_km, hailing_fee,
+                      distance_charge, minimum_adjustment, total, trip_seconds, pickup_at, expires_at)
+  VALUES ($riderId, $pickup, $dropoff, $routeGeometry, $distanceKm, $hailingFee,
+          $distanceCharge, $minimumAdjustment, $total, $tripSeconds, $pickupAt, $expiresAt)
+  RETURNING id, currency`);
 
 const DELETE_UNBOOKED = `
   DELETE FROM quotes q
@@ -32,6 +40,7 @@ export function defineQuote({ sequelize, sql }) {
   );
 
   return Object.assign(Quote, {
+    add: async (quote) => ({ ...(await sql(ADD, quote))[0], ...quote }),
     destroyUnbooked: (expiredBefore) => sql(DELETE_UNBOOKED, { expiredBefore }),
   });
 }

@@ -1,5 +1,13 @@
+import { mapValues } from 'es-toolkit/object';
 import { DataTypes } from 'sequelize';
+import { prepared } from '../config/prepared.js';
 import { primaryKey } from './columns.js';
+
+const ADD = prepared(`
+  INSERT INTO ride_events (ride_id, version, step, status, actor_role, actor_id, driver_id,
+                           reason_code, note, idempotency_key, happened_at, recorded_at)
+  VALUES ($rideId, $version, $step, $status, $actorRole, $actorId, $driverId,
+          $reasonCode, $note, $idempotencyKey, $happenedAt, $recordedAt)`);
 
 const RIDES_SINCE = `
   SELECT id, rider_id AS "riderId", driver_id AS "driverId" FROM rides
@@ -31,6 +39,12 @@ export function defineRideEvent({ sequelize, sql }) {
   });
 
   return Object.assign(RideEvent, {
+    add: (event, transaction) =>
+      sql(
+        ADD,
+        mapValues(event, (value) => value ?? null),
+        transaction,
+      ),
     readRidesSince: (since) => sql(RIDES_SINCE, { since }),
     hasNote: async (rideId, note, transaction) =>
       (await RideEvent.count({ where: { rideId, note }, transaction })) > 0,

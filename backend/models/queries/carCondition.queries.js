@@ -1,5 +1,6 @@
 import { BATTERY_RESERVE_PERCENT, HOUR, MINUTE, RANGE_KM } from '@tyari/common/limits.js';
 import { handoverTime } from '@tyari/common/shiftHours.js';
+import { prepared } from '../../config/prepared.js';
 import { absencesOf, ofLatestShift } from './attendance.js';
 import { isActive } from './fragments.js';
 
@@ -42,19 +43,21 @@ export const ELIGIBILITY_COLUMNS = `
     HAVING count(*) > 0
   ) END AS roster`;
 
-export const withHandover = ({ roster, ...car }, now) => ({
-  ...car,
-  handoverAt: roster && handoverTime(roster, now),
-});
+/** Changes the row itself, since every plan and quote reads all the cars. */
+export function withHandover(car, now) {
+  car.handoverAt = car.roster && handoverTime(car.roster, now);
+  car.roster = undefined;
+  return car;
+}
 
 /** All that can keep rides from a car whose driver is ready for them. */
 export const CONDITION_COLUMNS = `
   ${BATTERY_COLUMNS}, ${ELIGIBILITY_COLUMNS}, v.out_of_service AS "outOfService",
   d.off_road AS "offRoad", d.doubted_since AS "doubtedSince", d.paused_by_ops AS "pausedByOps"`;
 
-const CONDITION = `
+const CONDITION = prepared(`
   SELECT ${CONDITION_COLUMNS} FROM drivers d LEFT JOIN vehicles v ON v.id = d.vehicle_id
-  WHERE d.user_id = $driverId`;
+  WHERE d.user_id = $driverId`);
 
 const WAITING_CARS = `
   SELECT d.user_id AS "driverId", d.last_warning AS "lastWarning", ${CONDITION_COLUMNS}

@@ -14,7 +14,7 @@ export const IS_AVAILABLE = `(
 
 const FREE_CARS = `
   SELECT d.user_id AS "driverId", d.last_lat AS lat, d.last_lng AS lng, d.off_road AS "offRoad",
-         ${ELIGIBILITY_COLUMNS}
+         v.model, v.plate, v.colour, ${ELIGIBILITY_COLUMNS}
   FROM drivers d JOIN vehicles v ON v.id = d.vehicle_id
   WHERE ${IS_AVAILABLE} AND NOT ${HAS_RIDE}`;
 

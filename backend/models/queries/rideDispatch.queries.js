@@ -47,16 +47,16 @@ const ABANDONED = `
 
 const CAR_IS_COMING = `r.status IN ('assigned', 'en_route')`;
 
-const CLAIM_ETA = `
+const CLAIM_ETA = prepared(`
   UPDATE rides r SET eta_routed_at = $now FROM quotes q
   WHERE r.id = $rideId AND r.driver_id = $driverId AND q.id = r.quote_id
     AND r.eta_seconds IS NOT NULL AND r.eta_routed_at <= $routedBefore
   RETURNING r.version, ${CAR_IS_COMING} AS "isApproach",
-            CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE ${PICKUP} END AS target`;
+            CASE r.status WHEN 'in_progress' THEN q.dropoff ELSE ${PICKUP} END AS target`);
 
 // In a trip's last two minutes, its drop-off is never put off. So a car that stands still just short
 // of it becomes overdue, and dispatch stops counting on it.
-const SAVE_ETA = `
+const SAVE_ETA = prepared(`
   UPDATE rides r SET eta_seconds = $seconds,
     drop_off_due_at = CASE WHEN r.status = 'in_progress' AND $seconds::int <= 120
       THEN least(r.drop_off_due_at, r.eta_routed_at + $seconds::int * interval '1 s') END
@@ -64,7 +64,7 @@ const SAVE_ETA = `
   WHERE r.id = $rideId AND r.version = $version AND r.is_open
     AND d.user_id = r.driver_id AND d.on_shift AND NOT d.off_road
   RETURNING r.id AS "rideId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
-            d.last_seen_at AS "recordedAt", r.eta_seconds AS "etaSeconds"`;
+            d.last_seen_at AS "recordedAt", r.eta_seconds AS "etaSeconds"`);
 
 const CLAIM_FIRST_APPROACH = `
   UPDATE rides r SET approach_geometry = '' FROM quotes q, drivers d

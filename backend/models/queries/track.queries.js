@@ -1,4 +1,5 @@
 import { ACCEPTED_STATUSES } from '@tyari/common/rideStates.js';
+import { prepared } from '../../config/prepared.js';
 
 const COLUMNS = 'ride_id, driver_id, at, lat, lng, accuracy';
 
@@ -35,11 +36,11 @@ const ADD_LATE_FIXES = `
   WHERE (${HAD_THE_RIDE} OR ${UNAWARE_OF_CANCELLATION}) AND ${NOBODY_IS_ERASED}
   ON CONFLICT DO NOTHING`;
 
-const ADD_TAP = `
+const ADD_TAP = prepared(`
   INSERT INTO track_points (${COLUMNS}, kind)
   SELECT $rideId::uuid, $driverId, $at, $lat, $lng, $accuracy::float8, $step
   WHERE ${NOBODY_IS_ERASED}
-  ON CONFLICT DO NOTHING`;
+  ON CONFLICT DO NOTHING`);
 
 const HAS_TAP = `
   SELECT true FROM track_points WHERE ride_id = $rideId AND driver_id = $driverId AND kind = $step`;
@@ -55,7 +56,7 @@ const NEAREST_FIX = `
   ) fixes
   ORDER BY "secondsApart", serial DESC LIMIT 1`;
 
-const RIDE_WITH_POINTS = `
+const RIDE_WITH_POINTS = prepared(`
   SELECT q.pickup, q.dropoff, q.route_geometry AS "routeGeometry", q.trip_seconds AS "tripSeconds",
          r.rescue_pickup AS "rescuePickup",
          coalesce((
@@ -64,7 +65,7 @@ const RIDE_WITH_POINTS = `
              'at', (extract(epoch FROM at) * 1000)::bigint
            ) ORDER BY at, p.serial) FROM track_points p WHERE ride_id = r.id
          ), '[]') AS points
-  FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $rideId`;
+  FROM rides r JOIN quotes q ON q.id = r.quote_id WHERE r.id = $rideId`);
 
 const DESTROY_AFTER = 'DELETE FROM track_points WHERE ride_id = $rideId AND at > $at';
 

@@ -28,17 +28,17 @@ export function createQuoteService({ db, clock, areas, roads, pickupTimes, avail
     // Pins that lie far apart can still share the spot where a car stops.
     checkLongEnough(trip.metres);
 
-    const quote = await db.Quote.create({
+    const quote = await db.Quote.add({
       riderId,
       pickup,
       dropoff,
       ...fareFor(trip.metres),
       routeGeometry: encodeRoute(trip.points),
       tripSeconds: trip.seconds,
-      pickupAt,
+      pickupAt: pickupAt ?? null,
       expiresAt: later(clock.now(), QUOTE_LIFE_MS),
     });
-    return { ...quote.get(), pickupSeconds };
+    return { ...quote, pickupSeconds };
   }
 
   return { create };

@@ -37,34 +37,35 @@ export function createAssignmentService({
     await bus.publish('shift', { driverId: driver.userId }, transaction);
   }
 
-  async function canStillDo(ride, driverId, drive, transaction) {
+  /** The driver's car, if it is still free and can do the ride. */
+  async function readAbleCar(ride, driverId, drive, transaction) {
     const now = clock.now();
     const car = await db.Driver.readIfFree(driverId, now, transaction);
-    return (
-      car && canDoRide({ car, ride: await db.Ride.readTrip(ride.id, transaction), drive, now })
-    );
+    const trip = await db.Ride.readTrip(ride.id, transaction);
+    return car && canDoRide({ car, ride: trip, drive, now }) ? car : null;
   }
 
   /** Tells whether it did. Routing held no lock, so the car is checked again. */
   async function giveToDriver(ride, command, { car: { driverId }, drive }, transaction) {
     const driver = await db.Driver.findByPk(driverId, locked(transaction));
-    if (!(await canStillDo(ride, driverId, drive, transaction))) return false;
+    const car = await readAbleCar(ride, driverId, drive, transaction);
+    if (!car) return false;
 
     const changes = {
       driverId,
       vehicleId: driver.vehicleId,
-      vehicle: vehicleView(await driver.getVehicle({ transaction })),
+      vehicle: vehicleView(car),
       promisedPickupSeconds: drive.seconds,
       etaSeconds: drive.seconds,
       etaRoutedAt: clock.now(),
       awaitedDriverId: null,
       ...(ride.lostDriverId === driverId && { lostDriverId: null }),
     };
+    await moveRide(ride, command, { step: 'assign', changes }, transaction);
     if (driver.lostRide || driver.waitAt) {
       const lostRide = isStillToBeRead(driver.lostRide, clock.now()) ? driver.lostRide : null;
       await updateDriver(driver, { lostRide, ...NO_ADVICE }, transaction);
     }
-    await moveRide(ride, command, { step: 'assign', changes }, transaction);
     return true;
   }
 

@@ -66,7 +66,9 @@ export function createRideMover({ db, bus, clock, opsLog, taps, rideNotification
     // A step that takes the ride from its driver still concerns that driver.
     const driverId = changes.driverId ?? ride.driverId;
     enterState(ride, RIDE_STEPS[step], { happenedAt, recordedAt });
-    await ride.set({ ...changes, version: ride.version + 1 }).save({ transaction });
+    await ride
+      .set({ ...changes, version: ride.version + 1 })
+      .save({ transaction, validate: false });
 
     const { id, version, status, riderId } = ride;
     const event = {
@@ -83,7 +85,7 @@ export function createRideMover({ db, bus, clock, opsLog, taps, rideNotification
       happenedAt,
       recordedAt,
     };
-    await db.RideEvent.create(event, { transaction, returning: false });
+    await db.RideEvent.add(event, transaction);
     await taps.noteMove(ride, { before, event, position }, transaction);
     if (actor.role === 'ops') await opsLog.record(actor, `ride.${step}`, { id }, transaction);
     await bus.publish('ride', { id, version, status, riderId, driverId }, transaction);
