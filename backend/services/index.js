@@ -29,6 +29,7 @@ import { createDispatchService } from './dispatch/dispatch.service.js';
 import { createPickupTimeService } from './dispatch/pickupTime.service.js';
 import { createPlanningLease } from './dispatch/planningLease.js';
 import { createRoadService } from './dispatch/road.service.js';
+import { createRoadPlanner } from './dispatch/roadPlanner.js';
 import { createSeparationService } from './dispatch/separation.service.js';
 import { createDemandService } from './waiting/demand.service.js';
 import { createDriveTimeService } from './driveTimes/driveTime.service.js';
@@ -204,6 +205,7 @@ export function createServices({
 
   // Dispatch
   const roads = createRoadService({ db, clock, routeEngine, driveTimes });
+  const roadPlanner = createRoadPlanner(roads);
   const assignments = createAssignmentService({
     db,
     bus,
@@ -221,7 +223,7 @@ export function createServices({
     background,
     planningLease,
     outages,
-    roads,
+    roadPlanner,
     assignments,
     reservationStarts,
   });
@@ -234,7 +236,7 @@ export function createServices({
     carUse,
     withLockedRide,
   });
-  const pickupTimes = createPickupTimeService({ db, clock, areas, roads, reservationStarts });
+  const pickupTimes = createPickupTimeService({ db, clock, areas, roadPlanner, reservationStarts });
 
   // Where to wait
   const demand = createDemandService({ db, clock, placeEdits, routeEngine, areas });

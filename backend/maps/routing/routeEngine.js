@@ -1,4 +1,5 @@
 import { fromLngLat } from '@tyari/common/geo.js';
+import { chunk } from 'es-toolkit/array';
 import { flatMetres } from '../shapes.js';
 import { unpackLine } from '../packedLines.js';
 import { COSTING, OTHER_CARRIAGEWAY_METRES } from './engineConfig.js';
@@ -6,6 +7,10 @@ import { createKerbFinder } from './kerbFinder.js';
 
 /** Valhalla's codes for: too far, unconnected regions, no road near, and no path. */
 const NO_ROUTE_CODES = [154, 170, 171, 442];
+
+// Each car adds a tenth of a millisecond to a search, so many are shared out. One of Node's four
+// threads is left for other calls.
+const SHARED_OUT = { leastCarsEach: 16, mostThreads: 3 };
 
 const locationOf = ({ lat, lng }) => ({ lat, lon: lng });
 
@@ -88,7 +93,7 @@ export function createRouteEngine(actor, kerbs, frontagesOf) {
     };
   }
 
-  async function drivesToEach(cars, pins) {
+  async function drivesInOneCall(cars, pins) {
     const [starts, ends] = [await Promise.all(cars.map(placeCar)), pins.map((pin) => forPin(pin))];
     const inMatrix = await matrixOf(starts.filter(Boolean), ends.filter(Boolean));
     const drives = ends.map(() => []);
@@ -98,6 +103,15 @@ export function createRouteEngine(actor, kerbs, frontagesOf) {
       }
     }
     return drives;
+  }
+
+  async function drivesTo(cars, pin) {
+    const size = Math.max(
+      SHARED_OUT.leastCarsEach,
+      Math.ceil(cars.length / SHARED_OUT.mostThreads),
+    );
+    const shares = await Promise.all(chunk(cars, size).map((some) => drivesInOneCall(some, [pin])));
+    return shares.flat(2);
   }
 
   return {
@@ -111,7 +125,8 @@ export function createRouteEngine(actor, kerbs, frontagesOf) {
       };
     },
 
-    drivesToEach,
-    drivesTo: async (cars, pin) => (await drivesToEach(cars, [pin]))[0],
+    drivesTo,
+    drivesToEach: async (cars, pins) =>
+      pins.length === 1 ? [await drivesTo(cars, pins[0])] : drivesInOneCall(cars, pins),
   };
 }

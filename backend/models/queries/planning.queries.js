@@ -26,10 +26,10 @@ const DROP_OFF_AT = `CASE
   ) + (SELECT ${BOARDING_SECONDS} + ${TRIP_SECONDS} FROM quotes q WHERE id = r.quote_id) * interval '1 s'
 END`;
 
-const CARS = prepared(`
+const carsWith = (...moreColumns) =>
+  prepared(`
   SELECT d.user_id AS "driverId", d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
-         d.off_road AS "offRoad", d.wait_at AS "waitAt", d.wait_advised_at AS "waitAdvisedAt",
-         ${ELIGIBILITY_COLUMNS}, finish.free_at AS "freeAt",
+         ${[ELIGIBILITY_COLUMNS, ...moreColumns]}, finish.free_at AS "freeAt",
          CASE WHEN r.id IS NOT NULL THEN (
            SELECT json_build_object(
              'lat', dropoff -> 'lat', 'lng', dropoff -> 'lng',
@@ -43,16 +43,23 @@ const CARS = prepared(`
   LATERAL (SELECT ${DROP_OFF_AT} + interval '${PAYING_MS} ms' AS free_at) finish
   WHERE ${IS_AVAILABLE} AND (r.id IS NULL OR finish.free_at < $freeBy)`);
 
+const CARS = carsWith();
+const CARS_WITH_ADVICE = carsWith(
+  'd.off_road AS "offRoad"',
+  'd.wait_at AS "waitAt"',
+  'd.wait_advised_at AS "waitAdvisedAt"',
+);
+
 /** A finishing car is planned with as it will be at its drop-off. */
-function asWhenFree({ tripEnd, ...car }) {
-  if (!tripEnd) return car;
-  const { lat, lng, metresLeft, isAwaited } = tripEnd;
+function asWhenFree(car) {
+  if (!car.tripEnd) return car;
+  const { lat, lng, metresLeft, isAwaited } = car.tripEnd;
   const spareMetres = car.spareMetres && car.spareMetres - metresLeft;
-  return { ...car, lat, lng, heading: null, spareMetres, isAwaited };
+  return Object.assign(car, { lat, lng, heading: null, spareMetres, isAwaited });
 }
 
-async function readCars(sql, { now, withinMs, evenIfFetching = false }) {
-  const cars = await sql(CARS, { now, freeBy: later(now, withinMs), evenIfFetching });
+async function readCars(sql, query, { now, withinMs, evenIfFetching = false }) {
+  const cars = await sql(query, { now, freeBy: later(now, withinMs), evenIfFetching });
   return cars.map((car) => asWhenFree(withHandover(car, now)));
 }
 
@@ -68,14 +75,14 @@ const FREE_LEASE = 'DELETE FROM planning_lease WHERE holder = $holder';
 export const planningQueries = (sql) => ({
   readWaitingRides: (most) => sql(WAITING_RIDES, { most }),
 
-  /** The idle cars, and those that should be free within the given time. */
-  readCars: (now, withinMs = DRIVER_SEARCH_MS) => readCars(sql, { now, withinMs }),
+  /** The idle cars, and those that should be free before a search that starts now ends. */
+  readCars: (now) => readCars(sql, CARS, { now, withinMs: DRIVER_SEARCH_MS }),
 
-  /** Those that could do one of these rides. For an agreed time, that is any car with a ride too. */
-  readCarsFor: (rides, now) =>
-    rides.some(({ pickupAt }) => pickupAt)
-      ? readCars(sql, { now, withinMs: DAY, evenIfFetching: true })
-      : readCars(sql, { now, withinMs: DRIVER_SEARCH_MS }),
+  /** Those that are free within the given time, with where each was advised to wait. */
+  readCarsWithAdvice: (now, withinMs) => readCars(sql, CARS_WITH_ADVICE, { now, withinMs }),
+
+  /** Also every car with a ride, since any of them could be free by an agreed time. */
+  readAllCars: (now) => readCars(sql, CARS, { now, withinMs: DAY, evenIfFetching: true }),
 
   claimLease: async (holder, ms) => (await sql(CLAIM_LEASE, { holder, ms })).length > 0,
   freeLease: (holder) => sql(FREE_LEASE, { holder }),

@@ -1,8 +1,8 @@
+import { isDriven } from '@tyari/common/rideStates.js';
 import pLimit from 'p-limit';
 import { describeError } from '../../utils/logger.js';
 import { isDue } from './agreedTime.js';
 import { isToBeSent } from './planner.js';
-import { createRoadPlanner } from './roadPlanner.js';
 
 // These two leave the event loop and the database's connections free for requests.
 const MOST_RIDES_IN_A_PLAN = 200;
@@ -17,12 +17,12 @@ export function createDispatchService({
   background,
   planningLease,
   outages,
-  roads,
+  roadPlanner,
   assignments,
   reservationStarts,
 }) {
-  const plan = createRoadPlanner(roads);
   const limit = pLimit(RIDES_MOVED_AT_ONCE);
+  let expectsRides = true;
 
   /** A step that fails holds up no other, and lets no ride search for ever. */
   const orElse = (fallback) => (error) => {
@@ -32,20 +32,38 @@ export function createDispatchService({
   const moveEach = (items, move) =>
     Promise.all(items.map((item) => limit(move, item).catch(orElse('failed'))));
 
+  /** If rides are expected, the cars are read alongside them. */
+  async function readWork(now) {
+    const readingCars = expectsRides && db.planning.readCars(now);
+    // Until it is known to be false, so that no event in between is missed.
+    expectsRides = true;
+    const [rides, reservations] = await Promise.all([
+      db.planning.readWaitingRides(MOST_RIDES_IN_A_PLAN),
+      reservationStarts.findPlannable(now),
+      readingCars,
+    ]);
+    const wanted = [...rides, ...reservations];
+    expectsRides = wanted.length > 0;
+    if (!expectsRides) return null;
+
+    const cars = wanted.some(({ pickupAt }) => pickupAt)
+      ? await db.planning.readAllCars(now)
+      : await (readingCars || db.planning.readCars(now));
+    return { rides, reservations, cars };
+  }
+
   const serveWaitingRides = background.coalesced('dispatch', async () => {
     if (!(await planningLease.isOurs())) return;
     // Before the deadlines are read, so that an outage cannot end in between.
     const dueBy = outages.deadlineTime();
     const now = clock.now();
-    const [rides, reservations] = await Promise.all([
-      db.planning.readWaitingRides(MOST_RIDES_IN_A_PLAN),
-      reservationStarts.findPlannable(now),
-    ]);
-    const wanted = [...rides, ...reservations];
-    if (wanted.length === 0) return;
+    const work = await readWork(now);
+    if (!work) return;
 
-    const cars = await db.planning.readCarsFor(wanted, now);
-    const matches = await plan({ rides: wanted, cars, now }).catch(orElse([]));
+    const { rides, reservations, cars } = work;
+    const matches = await roadPlanner
+      .plan({ rides: [...rides, ...reservations], cars, now })
+      .catch(orElse([]));
 
     // Each becomes a ride, which the next plan gives its car.
     const matchOf = (reservation) => matches.find(({ ride }) => ride === reservation);
@@ -64,6 +82,7 @@ export function createDispatchService({
 
     const sent = toSend.filter((_, index) => outcomes[index] === 'assigned');
     const unserved = rides.filter((ride) => sent.every((match) => match.ride !== ride));
+    expectsRides = unserved.length + reservations.length > 0;
     await moveEach(unserved, (ride) => {
       if (ride.deadlineAt <= dueBy) return assignments.giveUp(ride);
       const awaited = matches.find((match) => match.ride === ride && match.car.freeAt);
@@ -71,7 +90,12 @@ export function createDispatchService({
     });
   });
 
-  for (const topic of ['ride', 'shift', 'resync']) bus.on(topic, serveWaitingRides);
+  bus.on('ride', ({ status }) => {
+    expectsRides ||= status === 'requested';
+    // A driver's step matters only to rides that were waiting already.
+    if (expectsRides || !isDriven(status)) serveWaitingRides();
+  });
+  for (const topic of ['shift', 'resync']) bus.on(topic, serveWaitingRides);
 
   return { serveWaitingRides };
 }

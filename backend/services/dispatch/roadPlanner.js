@@ -1,10 +1,17 @@
+import { MINUTE } from '@tyari/common/limits.js';
+import { LRUCache } from 'lru-cache';
+import { flatMetres } from '../../maps/shapes.js';
 import { roughDrive } from './agreedTime.js';
 import { planRides } from './planner.js';
 
-const FIRST_CARS_ROUTED = 5;
+/** The quickest car is nearly always among these, and its time rules most others out. */
+const FIRST_CARS_ROUTED = 8;
 
-const rideKey = ({ id, pickup }) => `${id} ${pickup.lat} ${pickup.lng}`;
-const carKey = ({ lat, lng, heading }) => `${lat} ${lng} ${heading}`;
+/** Long enough for a rider to confirm a quote, and too short for traffic to change. */
+const DRIVES_KEPT = { ms: MINUTE, pickups: 1000 };
+
+const keyOf = ({ lat, lng, label }) => `${lat} ${lng} ${label}`;
+const hasMoved = (car, before) => car.heading !== before.heading || flatMetres(car, before) > 1;
 
 /** The columns of a ride's nearest unrouted cars that could still beat every routed idle one. */
 function rivalsIn(drives, cars, count) {
@@ -17,43 +24,53 @@ function rivalsIn(drives, cars, count) {
 }
 
 /**
- * Gives `plan({ rides, cars, now })`, which runs the planner without routing every pair. It starts
- * from guesses that no real drive beats, routes the cars that the plan picks, and plans again. Once
- * a plan rests on no guess, routing the rest could not improve it. The next call reuses the drives.
+ * Runs the planner without routing every pair. It starts from guesses that no real drive beats, routes
+ * the cars that the plan picks, and plans again. Once a plan rests on no guess, routing the rest could
+ * not improve it. Later plans reuse the drives, so a booking mostly needs only those of its quote.
  */
 export function createRoadPlanner(roads) {
-  let last = { rideKeys: [], carKeys: [], drives: [] };
+  const routedByPickup = new LRUCache({ max: DRIVES_KEPT.pickups });
 
-  async function knownOrGuessedDrives(rides, cars) {
+  /** A map from a driver to `{ from, drive }`. */
+  function routedTo(pickup, now) {
+    const key = keyOf(pickup);
+    const isFresh = now - routedByPickup.get(key)?.since < DRIVES_KEPT.ms;
+    if (!isFresh) routedByPickup.set(key, { since: now, routed: new Map() });
+    return routedByPickup.get(key).routed;
+  }
+
+  async function knownOrGuessedDrives({ rides, cars, now }) {
     const guessDrive = await roads.bestCaseGuesser();
-    const [rideKeys, carKeys] = [rides.map(rideKey), cars.map(carKey)];
-    const lastColumns = new Map(last.carKeys.map((key, column) => [key, column]));
-    const drives = rides.map(({ pickup, isNotRouted }, row) => {
+    return rides.map(({ pickup, isNotRouted }) => {
       if (isNotRouted) return cars.map((car) => roughDrive(car, pickup));
-      const lastRow = last.drives[last.rideKeys.indexOf(rideKeys[row])];
-      return cars.map((car, column) => {
-        const known = lastRow?.[lastColumns.get(carKeys[column])];
-        return known === undefined ? guessDrive(car, pickup) : known;
+      const routed = routedTo(pickup, now);
+      return cars.map((car) => {
+        const known = routed.get(car.driverId);
+        return known && !hasMoved(car, known.from) ? known.drive : guessDrive(car, pickup);
       });
     });
-    last = { rideKeys, carKeys, drives };
-    return drives;
   }
 
   /** One search from a car reaches every pickup, so each car is routed to all that lack it. */
-  async function routeColumns({ rides, cars, drives }, columns) {
+  async function routeColumns({ rides, cars, drives, now }, columns) {
     const rows = [...rides.keys()].filter((row) => columns.some((at) => drives[row][at]?.isGuess));
     const routed = await roads.drivesToEach(
       columns.map((column) => cars[column]),
       rows.map((row) => rides[row].pickup),
     );
-    rows.forEach((row, i) => columns.forEach((column, j) => (drives[row][column] = routed[i][j])));
+    rows.forEach((row, i) => {
+      const kept = routedTo(rides[row].pickup, now);
+      columns.forEach((column, j) => {
+        const { driverId, lat, lng, heading } = cars[column];
+        drives[row][column] = routed[i][j];
+        kept.set(driverId, { from: { lat, lng, heading }, drive: routed[i][j] });
+      });
+    });
   }
 
-  return async function plan({ rides, cars, now }) {
-    const drives = await knownOrGuessedDrives(rides, cars);
-    // The count doubles, so a pickup that no car can reach takes few rounds.
-    for (let count = FIRST_CARS_ROUTED; ; count *= 2) {
+  async function plan({ rides, cars, now }) {
+    const drives = await knownOrGuessedDrives({ rides, cars, now });
+    for (let count = FIRST_CARS_ROUTED; ; count = Infinity) {
       const matches = planRides({ rides, cars, drives, now });
       const columns = matches
         .filter(({ drive }) => drive.isGuess)
@@ -62,7 +79,9 @@ export function createRoadPlanner(roads) {
           return [row.indexOf(drive), ...rivalsIn(row, cars, count)];
         });
       if (columns.length === 0) return matches;
-      await routeColumns({ rides, cars, drives }, [...new Set(columns)]);
+      await routeColumns({ rides, cars, drives, now }, [...new Set(columns)]);
     }
-  };
+  }
+
+  return { plan, forgetDrivesTo: (pickup) => routedByPickup.delete(keyOf(pickup)) };
 }

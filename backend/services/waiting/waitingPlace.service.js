@@ -48,7 +48,7 @@ export function createWaitingPlaceService({ db, bus, clock, routeEngine, plannin
   async function adviseFreeDrivers() {
     if (!(await planningLease.isOurs())) return;
     const now = clock.now();
-    const cars = (await db.planning.readCars(now, COVERS_WITHIN_MS))
+    const cars = (await db.planning.readCarsWithAdvice(now, COVERS_WITHIN_MS))
       .filter((car) => !car.offRoad && canDoRide({ car, ...ORDINARY_JOB, now }))
       .map((car) => (isOnItsWay(car, now) ? car : { ...car, waitAt: null }));
 

@@ -132,7 +132,7 @@ describe('on one straight road', () => {
 describe('routing only the cars that a plan picks', () => {
   function countingPlanner() {
     const routed = [];
-    const plan = createRoadPlanner({
+    const { plan } = createRoadPlanner({
       bestCaseGuesser: async () => (car, pickup) => {
         const metres = Math.floor(metresBetween(car, pickup));
         return { metres, seconds: metres / 9, isGuess: true };
@@ -160,7 +160,7 @@ describe('routing only the cars that a plan picks', () => {
     expect(await countingPlanner().plan({ rides, cars, now })).toHaveLength(1);
   });
 
-  test('routes five of 1,000 cars for a lone ride, and none for the next plan', async () => {
+  test('routes eight of 1,000 cars for a lone ride, and each again only once it moves', async () => {
     const { plan, routed } = countingPlanner();
     const rides = [{ id: 1, pickup: CITY_CENTRE, deadlineAt: inSeconds(180), ...TRIP }];
     const cars = Array.from({ length: 1000 }, (_, driverId) => ({
@@ -170,6 +170,9 @@ describe('routing only the cars that a plan picks', () => {
 
     await plan({ rides, cars, now });
     await plan({ rides, cars: cars.toReversed(), now });
-    expect(routed).toEqual([5]);
+    expect(routed).toEqual([8]);
+
+    const moved = cars.with(0, { driverId: 0, ...northOf(CITY_CENTRE, 20) });
+    expect(await plan({ rides, cars: moved, now })).toMatchObject([{ drive: { metres: 20 } }]);
   });
 });

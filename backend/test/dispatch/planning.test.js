@@ -105,16 +105,20 @@ test('a search ends on time even if the route engine fails', async () => {
 });
 
 describe('of two servers', () => {
-  test('only one routes for a booking, whichever took it', async () => {
+  test.each([
+    ['only one routes for a booking, whichever took it', MINUTE, 1],
+    ['neither routes for a booking that the planning one has just quoted', 0, 0],
+  ])('%s', async (_name, msSinceQuote, routings) => {
     const other = await world.addServer();
     const [rider, driver] = await Promise.all([world.addRider(), driverAt(100)]);
     const quoteId = (await rider.quote()).id;
+    world.clock.advance(msSinceQuote);
     const routing = jest.spyOn(world.routeEngine, 'drivesToEach');
 
     await ok(createApiClient(other.url, rider.token).post('/rides', { quoteId }));
     await Promise.all([world.settle(), other.settle()]);
     expect((await rider.ride()).driverId).toBe(driver.id);
-    expect(routing).toHaveBeenCalledTimes(1);
+    expect(routing).toHaveBeenCalledTimes(routings);
   });
 
   test('one takes over from another that died holding the lease, though the clock stands still', async () => {
