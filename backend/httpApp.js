@@ -4,7 +4,7 @@ import express from 'express';
 import { createAccessGuards } from './middlewares/access.middleware.js';
 import { notFound, replyWithError } from './middlewares/error.middleware.js';
 import { createRequestLimits } from './middlewares/limit.middleware.js';
-import { logRequests, stampReply } from './middlewares/request.middleware.js';
+import { giveWayTo, logRequests, stampReply } from './middlewares/request.middleware.js';
 import { securityHeaders } from './middlewares/security.middleware.js';
 import { readJson } from './middlewares/validate.middleware.js';
 import { addRoutes } from './routes/index.js';
@@ -39,6 +39,8 @@ export function createHttpApp({
   if (settings.corsOrigins.length > 0) {
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: 'X-Server-Time', maxAge: 3600 }));
   }
+  // A large fleet's positions would otherwise delay every step of finding a rider's car.
+  app.use('/driver/location', giveWayTo(services.dispatch.whenNewestRideIsPlanned));
   app.use(readJson);
 
   for (const addExtraRoutes of extraRoutes) addExtraRoutes(app);

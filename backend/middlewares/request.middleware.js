@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+const GIVES_WAY_FOR_MS = 30;
+
 /** Gives every reply an id and the server's time. Nothing is cached unless its route says so. */
 export const stampReply = (clock) => (req, res, next) => {
   req.id = randomUUID();
@@ -21,5 +23,14 @@ export const logRequests = (logger) => (req, res, next) => {
       requestId: req.id,
     }),
   );
+  next();
+};
+
+/** Holds a request back until `whenDone()` resolves, though never for long enough to be noticed. */
+export const giveWayTo = (whenDone) => async (req, res, next) => {
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, GIVES_WAY_FOR_MS);
+    whenDone().then(() => resolve(clearTimeout(timer)));
+  });
   next();
 };

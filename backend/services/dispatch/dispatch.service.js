@@ -23,6 +23,7 @@ export function createDispatchService({
 }) {
   const limit = pLimit(RIDES_MOVED_AT_ONCE);
   let expectsRides = true;
+  let servingNewest = Promise.resolve();
 
   /** A step that fails holds up no other, and lets no ride search for ever. */
   const orElse = (fallback) => (error) => {
@@ -91,11 +92,15 @@ export function createDispatchService({
   });
 
   bus.on('ride', ({ status }) => {
-    expectsRides ||= status === 'requested';
-    // A driver's step matters only to rides that were waiting already.
-    if (expectsRides || !isDriven(status)) serveWaitingRides();
+    if (status === 'requested') {
+      expectsRides = true;
+      servingNewest = serveWaitingRides();
+    } else if (expectsRides || !isDriven(status)) {
+      // A driver's step matters only to rides that were waiting already.
+      serveWaitingRides();
+    }
   });
   for (const topic of ['shift', 'resync']) bus.on(topic, serveWaitingRides);
 
-  return { serveWaitingRides };
+  return { serveWaitingRides, whenNewestRideIsPlanned: () => servingNewest };
 }

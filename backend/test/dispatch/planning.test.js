@@ -104,6 +104,25 @@ test('a search ends on time even if the route engine fails', async () => {
   expect(world.logs).toContainEqual(expect.objectContaining({ level: 'error' }));
 });
 
+test('a plan that is stuck holds up no position', async () => {
+  const [rider, driver] = await Promise.all([world.addRider(), driverAt(100)]);
+  const quoteId = (await rider.quote()).id;
+  world.clock.advance(MINUTE);
+  const { drivesToEach } = world.routeEngine;
+  let reply;
+  jest.spyOn(world.routeEngine, 'drivesToEach').mockImplementationOnce(async (...request) => {
+    reply = await createApiClient(world.url, driver.token).post(
+      '/driver/location',
+      northOf(TORARICA, 110),
+    );
+    return drivesToEach(...request);
+  });
+
+  await ok(rider.post('/rides', { quoteId }));
+  await world.settle();
+  expect(reply.body).toEqual({ onShift: true, onRide: false });
+});
+
 describe('of two servers', () => {
   test.each([
     ['only one routes for a booking, whichever took it', MINUTE, 1],
